@@ -1,0 +1,24 @@
+import type { ChannelStatus, Emitter, Rendition } from '@homecam/protocol'
+import type { AudioFrame, VideoFrame } from './frames'
+import type { WarmBuffer } from './warm-buffer'
+
+/** Keeps a stream running. One that is made only on demand stops after its last release. */
+export interface Lease<F extends VideoFrame | AudioFrame> {
+  buffer: WarmBuffer<F>
+  release(): void
+}
+
+/** One source, opened once. Its buffers outlive every restart and change of the source. */
+export interface Channel {
+  readonly status: ChannelStatus
+  readonly statusChanges: Emitter<ChannelStatus>
+  /** Full-quality H.264 for snapshots and recordings. It may have B-frames. */
+  readonly original: WarmBuffer<VideoFrame>
+  /** AAC for recordings. Empty when the source has no sound. */
+  readonly aac: WarmBuffer<AudioFrame>
+  /** A stream for the live picture, never with B-frames. */
+  video(rendition: Rendition): Lease<VideoFrame>
+  /** 20 ms Opus packets for live sound. */
+  opus(): Lease<AudioFrame>
+  close(): Promise<void>
+}

@@ -1,0 +1,33 @@
+export interface VideoFormat {
+  codec: 'h264' | 'vp8'
+  width: number
+  height: number
+  /** H.264 only: the AVCDecoderConfigurationRecord, with four-byte lengths. */
+  avcC: Buffer
+  /** H.264 only: each SPS, then each PPS, without start codes. */
+  parameterSets: Buffer[]
+}
+
+export interface AudioFormat {
+  codec: 'aac' | 'opus'
+  sampleRate: number
+  channels: number
+  /** AAC only: the AudioSpecificConfig. */
+  config: Buffer
+}
+
+export interface Frame<Format> {
+  /** When it is shown or heard, on the camera's clock. All of a channel's streams share this. */
+  at: number
+  /** Equal to `at`, unless the stream has B-frames. It always rises, across restarts too. */
+  decodeAt: number
+  /** Decoding can start here. Always true for sound. */
+  key: boolean
+  /** One access unit. H.264 is NAL units with four-byte lengths. */
+  data: Buffer
+  /** The same object until the stream changes or restarts, which it does only at a keyframe. */
+  format: Format
+}
+
+export type VideoFrame = Frame<VideoFormat>
+export type AudioFrame = Frame<AudioFormat>

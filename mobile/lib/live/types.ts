@@ -1,0 +1,55 @@
+import type { ChannelStatus, Emitter, Quality, Rendition } from '@homecam/protocol'
+
+/** A device's data channel for captures. It outlives the connections that carry it. */
+export interface FileLine {
+  readonly isOpen: boolean
+  /** Fires for each new connection, so that transfers can resume by id. */
+  readonly opened: Emitter
+  readonly closed: Emitter
+  readonly messages: Emitter<string | Uint8Array>
+  /** Returns false when no connection is open. Nothing is queued. */
+  send(text: string): boolean
+  /** Keeps the device connected, from any screen, until the returned function is called. */
+  hold(): () => void
+}
+
+/** The frame on screen. */
+export interface Moment {
+  channel: number
+  /** On the camera's clock. */
+  at: number
+}
+
+export type LivePhase =
+  'connecting' | 'live' | 'reconnecting' | 'source_fault' | 'device_offline' | 'phone_offline'
+
+export interface LiveMeasures {
+  width: number
+  height: number
+  bitsPerSecond: number
+  framesPerSecond: number
+  delayMs: number
+  roundTripMs: number
+  /** From 0 to 1. */
+  loss: number
+  signal: 'good' | 'fair' | 'poor'
+  relayed: boolean
+}
+
+export interface LiveState {
+  phase: LivePhase
+  /** Changes only with the connection. Give it to `VideoView`. */
+  picture: unknown
+  /** When the picture on screen was last fresh, by `Date.now()`. Null while there is none. */
+  freshAt: number | null
+  channel: number
+  /** What the user chose. */
+  quality: Quality
+  /** What is arriving. */
+  rendition: Rendition | null
+  /** Why SD is arriving though HD was chosen. Null during the brief SD start, too. */
+  steppedDown: 'slow_link' | 'cannot_decode' | null
+  source: ChannelStatus | null
+  muted: boolean
+  measures: LiveMeasures | null
+}

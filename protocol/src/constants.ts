@@ -1,0 +1,20 @@
+const SECOND = 1000
+const MINUTE = 60 * SECOND
+const DAY = 24 * 60 * MINUTE
+
+export const REQUEST_TIMEOUT_MS = 10 * SECOND
+export const HEARTBEAT_INTERVAL_MS = 30 * SECOND
+export const OFFLINE_AFTER_MS = 90 * SECOND
+export const PAIRING_TOKEN_LENGTH = 32
+export const PAIRING_TOKEN_LIFETIME_MS = 10 * MINUTE
+export const DEVICE_NAME_MAX_LENGTH = 30
+export const MAX_CHANNELS = 16
+
+export const SLOW_LINK_BPS = 1_000_000
+export const SLOW_LINK_AFTER_MS = 5 * SECOND
+
+export const RECORDING_LEAD_MS = 5 * SECOND
+export const RECORDING_CAP_MS = 10 * MINUTE
+export const RECORDING_ABANDONED_AFTER_MS = 60 * SECOND
+export const UNCONFIRMED_CAPTURE_LIFETIME_MS = 7 * DAY
+export const MIN_FREE_PHONE_BYTES = 200_000_000

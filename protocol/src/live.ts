@@ -1,0 +1,53 @@
+import { z } from 'zod'
+import { channelIndexSchema, channelStatusSchema } from './device'
+
+/** Both sides create these data channels by id, which saves a round trip. */
+export const CONTROL_CHANNEL = { label: 'control', id: 0 } as const
+export const FILES_CHANNEL = { label: 'files', id: 1 } as const
+
+export const MAX_SDP_LENGTH = 32_000
+export const sdpSchema = z.string().max(MAX_SDP_LENGTH)
+
+export const qualitySchema = z.enum(['hd', 'sd'])
+export type Quality = z.infer<typeof qualitySchema>
+
+/** What the camera can send. `vp8` is SD for a viewer that cannot decode H.264. */
+export const renditionSchema = z.enum(['hd', 'sd', 'vp8'])
+export type Rendition = z.infer<typeof renditionSchema>
+
+export const playRequestSchema = z.object({
+  channel: channelIndexSchema,
+  rendition: renditionSchema,
+})
+export type PlayRequest = z.infer<typeof playRequestSchema>
+
+export const viewerMessageSchema = z.discriminatedUnion('type', [
+  playRequestSchema.extend({ type: z.literal('play') }),
+  z.object({ type: z.literal('pause') }),
+  z.object({ type: z.literal('ping'), sentAt: z.number() }),
+  z.object({ type: z.literal('offer'), sdp: sdpSchema }),
+  z.object({ type: z.literal('sound'), on: z.boolean() }),
+])
+export type ViewerMessage = z.infer<typeof viewerMessageSchema>
+
+export const streamReportSchema = z.object({
+  channel: channelIndexSchema,
+  source: channelStatusSchema,
+  /** Null until the first frame is on its way. */
+  rendition: renditionSchema.nullable(),
+  /** HD was asked for, and the link cannot carry it. */
+  slowLink: z.boolean(),
+  /** From a frame's time on the camera's clock to its arrival at the viewer. */
+  lagMs: z.number(),
+})
+export type StreamReport = z.infer<typeof streamReportSchema>
+
+export const cameraMessageSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('pong'), sentAt: z.number(), now: z.number() }),
+  z.object({ type: z.literal('answer'), sdp: sdpSchema }),
+  /** `replayed` frames come from the buffer, and are older than a live picture may be. */
+  z.object({ type: z.literal('started'), replayed: z.int().min(0) }),
+  streamReportSchema.extend({ type: z.literal('report') }),
+  z.object({ type: z.literal('refused'), message: z.string() }),
+])
+export type CameraMessage = z.infer<typeof cameraMessageSchema>
