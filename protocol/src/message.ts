@@ -1,15 +1,18 @@
-import { z } from 'zod'
+import type { z } from 'zod'
 
-/** Reads one JSON message from a socket or data channel. */
-export function parseMessage<Schema extends z.ZodType>(schema: Schema, text: string) {
-  return jsonText.pipe(z.any()).pipe(schema).safeParse(text)
-}
+export type Parsed<Message> =
+  { data: Message; problem?: undefined } | { data?: undefined; problem: string }
 
-const jsonText = z.string().transform((text, context): unknown => {
+/** Reads one JSON message from a socket or data channel. `problem` is one line for the sender. */
+export function parseMessage<Message>(schema: z.ZodType<Message>, text: string): Parsed<Message> {
+  let json: unknown
   try {
-    return JSON.parse(text)
+    json = JSON.parse(text)
   } catch {
-    context.addIssue({ code: 'custom', message: 'The message is not JSON' })
-    return z.NEVER
+    return { problem: 'The message is not JSON' }
   }
-})
+  const result = schema.safeParse(json)
+  if (result.success) return { data: result.data }
+  const { path, message } = result.error.issues[0]!
+  return { problem: path.length > 0 ? `${path.join('.')}: ${message}` : message }
+}
