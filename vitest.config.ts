@@ -1,0 +1,25 @@
+import { fileURLToPath } from 'node:url'
+import { defineConfig } from 'vitest/config'
+
+const appFolder = fileURLToPath(new URL('./mobile/', import.meta.url))
+
+export const appAlias = [{ find: /^@\//, replacement: appFolder }]
+
+export default defineConfig({
+  resolve: { alias: appAlias },
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 20_000 } },
+    projects: [
+      ...['protocol', 'server', 'camera', 'cli', 'scripts'].map((name) =>
+        project(name, `${name}/test`)
+      ),
+      project('integration', 'e2e/integration'),
+    ],
+  },
+})
+
+function project(name: string, folder: string) {
+  return { extends: true as const, test: { name, include: [`${folder}/**/*.test.ts`] } }
+}
