@@ -1,0 +1,90 @@
+import { useRef, useState } from 'react'
+import { View } from 'react-native'
+import { Gesture, GestureDetector } from 'react-native-gesture-handler'
+import { useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated'
+import { scheduleOnRN } from 'react-native-worklets'
+import { useZoomInputs } from '@/lib/zoom/use-zoom-inputs'
+import { panBy, pointAt, toggleZoom, zoomBy } from '@/lib/zoom/zoom'
+import type { ZoomTarget } from '@/lib/zoom/zoom-inputs'
+
+const DOUBLE_TAP_GAP_MS = 250
+const TAP_SLOP = 16
+
+export interface ZoomSurfaceOptions {
+  /** The picture's accessible name. */
+  label: string
+  /** Leaves sideways swipes to a pager around the picture while it is not zoomed. */
+  inPager?: boolean
+  onTap?: () => void
+  onZoomedChange?: (zoomed: boolean) => void
+}
+
+export function ZoomSurface(props: ZoomTarget & ZoomSurfaceOptions) {
+  const { zoom, frame, picture, label, inPager, onTap, onZoomedChange } = props
+  const surface = useRef<View>(null)
+  const inputProps = useZoomInputs(surface, { zoom, frame, picture })
+  const lastFocus = useSharedValue({ x: 0, y: 0 })
+  const [zoomed, setZoomed] = useState(false)
+
+  const reportZoomed = (value: boolean) => {
+    setZoomed(value)
+    onZoomedChange?.(value)
+  }
+  useAnimatedReaction(
+    () => zoom.get().scale > 1,
+    (now, before) => {
+      if (now !== (before ?? false)) scheduleOnRN(reportZoomed, now)
+    }
+  )
+
+  const pinch = Gesture.Pinch()
+    .withTestId('zoom-pinch')
+    .onStart(({ focalX, focalY }) => lastFocus.set(pointAt(focalX, focalY, frame, picture)))
+    .onChange(({ focalX, focalY, scaleChange, numberOfPointers }) => {
+      // When one finger lifts, the focus jumps to the other.
+      if (numberOfPointers < 2) return
+      const from = lastFocus.get()
+      const to = pointAt(focalX, focalY, frame, picture)
+      zoom.set(panBy(zoomBy(zoom.get(), scaleChange, from), { x: to.x - from.x, y: to.y - from.y }))
+      lastFocus.set(to)
+    })
+
+  const pan = Gesture.Pan()
+    .withTestId('zoom-pan')
+    .enabled(zoomed)
+    .maxPointers(1)
+    .onChange(({ changeX, changeY }) =>
+      zoom.set(panBy(zoom.get(), { x: changeX / picture.width, y: changeY / picture.height }))
+    )
+
+  const doubleTap = Gesture.Tap()
+    .withTestId('zoom-double-tap')
+    .numberOfTaps(2)
+    .maxDelay(DOUBLE_TAP_GAP_MS)
+    .maxDistance(TAP_SLOP * 2)
+    .onEnd(({ x, y }, recognised) => {
+      if (recognised) zoom.set(withTiming(toggleZoom(zoom.get(), pointAt(x, y, frame, picture))))
+    })
+
+  const tap = Gesture.Tap()
+    .withTestId('zoom-tap')
+    .maxDistance(TAP_SLOP)
+    .runOnJS(true)
+    .onEnd((_event, recognised) => {
+      if (recognised) onTap?.()
+    })
+
+  return (
+    <GestureDetector
+      gesture={Gesture.Race(Gesture.Simultaneous(pinch, pan), Gesture.Exclusive(doubleTap, tap))}
+      touchAction={inPager && !zoomed ? 'pan-x' : 'none'}>
+      <View
+        ref={surface}
+        collapsable={false}
+        aria-label={label}
+        className="web:-outline-offset-2 absolute inset-0"
+        {...inputProps}
+      />
+    </GestureDetector>
+  )
+}

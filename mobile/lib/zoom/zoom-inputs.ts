@@ -1,0 +1,19 @@
+import type { RefObject } from 'react'
+import type { View, ViewProps } from 'react-native'
+import type { SharedValue } from 'react-native-reanimated'
+import { zoomBy, type Size, type Zoom } from './zoom'
+
+const STEP = 1.5
+
+export interface ZoomTarget {
+  zoom: SharedValue<Zoom>
+  frame: Size
+  picture: Size
+}
+
+/** Zooming without touch gestures. Returns props for the surface. */
+export type UseZoomInputs = (surface: RefObject<View | null>, target: ZoomTarget) => ViewProps
+
+export function stepZoom(zoom: Zoom, direction: 'in' | 'out') {
+  return zoomBy(zoom, direction === 'in' ? STEP : 1 / STEP, { x: 0, y: 0 })
+}
