@@ -1,0 +1,2 @@
+export { files } from './store'
+export type { FileStore, OpenFile } from './types'

@@ -1,0 +1,34 @@
+import { format } from 'date-fns'
+import type { LocalMedia } from './media'
+
+const EXTENSIONS = { snapshot: 'jpg', clip: 'mp4' }
+/** With four bytes to a character, this stays under the 255 bytes that file systems allow. */
+const MAX_CHARACTERS = 50
+
+const MARKUP = /<\/?[a-z]+>/gi
+const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff\p{Cs}]/gu
+const SEPARATORS = /[/\\|]/g
+/** What a file system refuses, and what changes its meaning in a file's address. */
+const UNSAFE = /[\p{Cc}<>:"?*%#^`{}[\]]/gu
+/** Windows reserves these before a dot, whatever follows. */
+const RESERVED = /^(con|prn|aux|nul|com[\d¹²³]|lpt[\d¹²³]) ?\./i
+
+/** Such as `Front door 2027-01-06 14.03.22.mp4`, in the phone's time zone. */
+export function readableName(media: Pick<LocalMedia, 'kind' | 'deviceName' | 'createdAt'>) {
+  const time = format(media.createdAt, 'yyyy-MM-dd HH.mm.ss')
+  return `${safeText(media.deviceName)} ${time}.${EXTENSIONS[media.kind]}`.trimStart()
+}
+
+function safeText(text: string) {
+  const cleaned = text
+    .normalize('NFC')
+    .replace(MARKUP, '')
+    .replace(INVISIBLE, '')
+    .replace(SEPARATORS, '-')
+    .replace(UNSAFE, ' ')
+    .replace(/\s+/g, ' ')
+    .replace(/\.{2,}/g, '.')
+    .replace(/^[-.~ ]+/, '')
+    .replace(RESERVED, '$1-')
+  return [...cleaned].slice(0, MAX_CHARACTERS).join('').trim()
+}
