@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Button } from './button'
+import { Card } from './card'
+import { Modal, ModalTitle, type ModalProps } from './modal'
+import { Text } from './text'
+
+interface Props extends Omit<ModalProps, 'children'> {
+  title: string
+  message: string
+  confirmLabel: string
+  onConfirm(): void
+}
+
+/** Either button closes it. */
+export function ConfirmDialog({ title, message, confirmLabel, onConfirm, ...modal }: Props) {
+  const { t } = useTranslation()
+  function confirm() {
+    modal.onClose()
+    onConfirm()
+  }
+  return (
+    <Modal placement="justify-center p-6" {...modal}>
+      <Card className="gap-2 p-5">
+        <ModalTitle title={title} />
+        <Text className="text-muted">{message}</Text>
+        <View className="mt-4 flex-row flex-wrap justify-end gap-2">
+          <Button variant="secondary" label={t('common.cancel')} onPress={modal.onClose} />
+          <Button label={confirmLabel} onPress={confirm} />
+        </View>
+      </Card>
+    </Modal>
+  )
+}

@@ -1,0 +1,15 @@
+import type { LucideIcon } from 'lucide-react-native'
+import type { ColorName } from '@/lib/theme/tokens'
+import { useColors } from '@/lib/theme/use-colors'
+
+interface Props {
+  as: LucideIcon
+  tone?: ColorName
+  size?: number
+  filled?: boolean
+}
+
+export function Icon({ as: Glyph, tone = 'ink', size = 20, filled }: Props) {
+  const color = useColors()[tone]
+  return <Glyph aria-hidden color={color} fill={filled ? color : 'none'} size={size} />
+}

@@ -1,0 +1,39 @@
+const { readdirSync } = require('node:fs')
+const path = require('node:path')
+
+const mocksFolder = path.join(__dirname, 'test/mocks')
+
+/** `test/mocks/NAME.ts` stands in for the package NAME in every test. */
+const mocks = readdirSync(mocksFolder, { recursive: true })
+  .filter((file) => /\.tsx?$/.test(file))
+  .map((file) => [
+    `^${file.replace(/\.tsx?$/, '').replaceAll(path.sep, '/')}$`,
+    path.join(mocksFolder, file),
+  ])
+
+function project(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`)
+  const [untransformed, ...otherIgnored] = preset.transformIgnorePatterns
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    transformIgnorePatterns: [
+      untransformed.replace('(?!(', '(?!(@rn-primitives|'),
+      ...otherIgnored,
+    ],
+    moduleNameMapper: {
+      ...Object.fromEntries(mocks),
+      '\\.css$': '<rootDir>/test/support/stylesheet.js',
+      '^lucide-react-native/icons/(.*)$': path.join(
+        path.dirname(require.resolve('lucide-react-native')),
+        'icons/$1.js'
+      ),
+      '^@/(.*)$': '<rootDir>/$1',
+    },
+  }
+}
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 }

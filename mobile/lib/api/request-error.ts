@@ -1,0 +1,33 @@
+import type { ApiError } from '@homecam/protocol'
+import { i18n } from '@/lib/i18n'
+
+export class RequestError extends Error {
+  readonly code: string
+  readonly field: string | null
+
+  /** `status` is null when no usable answer came. */
+  constructor(
+    { message, code, field }: ApiError,
+    readonly status: number | null
+  ) {
+    super(message)
+    this.code = code
+    this.field = field
+  }
+
+  static local(code: 'timeout' | 'unreachable' | 'bad_reply' | 'signed_out') {
+    return new RequestError({ code, field: null, message: code }, null)
+  }
+
+  /** The same request may well succeed a moment later. */
+  get transient() {
+    return this.status === null || this.status >= 500
+  }
+}
+
+/** One line in the user's language, or the server's own words for a code that we do not know. */
+export function describeError(error: unknown): string {
+  if (!(error instanceof RequestError)) return i18n.t('common.errors.unknown')
+  const texts: Record<string, string> = i18n.t('common.errors', { returnObjects: true })
+  return texts[error.code] ?? error.message
+}

@@ -1,0 +1,15 @@
+import {
+  APP_SOCKET_PATH,
+  ServerLine,
+  serverToAppSchema,
+  type AppToServer,
+  type ServerToApp,
+} from '@homecam/protocol'
+import { useSession } from '@/lib/auth/session'
+
+/** Open while signed in and in the foreground: see `keepConnected`. */
+export const serverLine = new ServerLine<ServerToApp, AppToServer>({
+  schema: serverToAppSchema,
+  dial: () => new WebSocket(useSession.getState().server?.replace(/^http/, 'ws') + APP_SOCKET_PATH),
+  token: () => useSession.getState().accessToken ?? '',
+})

@@ -1,0 +1,41 @@
+import { parseMessage, sessionSchema } from '@homecam/protocol'
+import { z } from 'zod'
+import { create } from 'zustand'
+import { vault } from './vault'
+
+/** The address is kept with the tokens, so that they go to no server but their own. */
+const signInSchema = sessionSchema.extend({ server: z.string() })
+export type SignIn = z.infer<typeof signInSchema>
+
+const SIGNED_OUT = { user: null, server: null, accessToken: null, refreshToken: null }
+
+export const useSession = create<SignIn | typeof SIGNED_OUT>(readVault)
+
+vault.onOutsideChange(reloadSession)
+
+export function saveSession(signIn: SignIn) {
+  vault.write(JSON.stringify(signIn))
+  useSession.setState(signIn)
+}
+
+export function endSession() {
+  vault.write('')
+  useSession.setState(SIGNED_OUT)
+}
+
+/** Takes over what another tab may have stored. */
+export function reloadSession() {
+  useSession.setState(readVault())
+  return useSession.getState()
+}
+
+/** Not called when only the tokens are renewed. */
+export function onAccountChange(listener: () => void) {
+  return useSession.subscribe((session, previous) => {
+    if (session.user?.id !== previous.user?.id) listener()
+  })
+}
+
+function readVault() {
+  return parseMessage(signInSchema, vault.read()).data ?? SIGNED_OUT
+}

@@ -1,0 +1,75 @@
+import { deviceListSchema, parseMessage, type Device } from '@homecam/protocol'
+import { queryOptions } from '@tanstack/react-query'
+import { request } from '@/lib/api/client'
+import { json } from '@/lib/api/http'
+import { queryClient } from '@/lib/api/query-client'
+import { serverLine } from '@/lib/api/server-line'
+import { cache } from '@/lib/storage'
+
+const CACHE_KEY = 'devices'
+
+/** Never stale: the socket keeps it current, so opening a screen costs no request. */
+export const deviceListQuery = queryOptions({
+  queryKey: ['devices'],
+  queryFn: fetchDevices,
+  initialData: readCache,
+  staleTime: Infinity,
+  gcTime: Infinity,
+})
+
+export function findDevice(id: string): Device | undefined {
+  return currentDevices()?.find((device) => device.id === id)
+}
+
+export function followDevices() {
+  const stops = [
+    serverLine.messages.on((message) => {
+      if (message.type === 'device') storeDevice(message.device)
+    }),
+    serverLine.changes.on((state) => {
+      if (state === 'ready') void reloadDevices()
+    }),
+  ]
+  return () => stops.forEach((stop) => stop())
+}
+
+export function storeDevice(device: Device) {
+  const devices = currentDevices()
+  if (devices) queryClient.setQueryData(deviceListQuery.queryKey, remember(merge(devices, device)))
+  // A list that is on its way may be older than this news.
+  if (!devices || queryClient.isFetching(deviceListQuery)) void reloadDevices()
+}
+
+export async function reloadDevices() {
+  await queryClient.cancelQueries(deviceListQuery, { revert: false, silent: true })
+  await queryClient.prefetchQuery({ ...deviceListQuery, staleTime: 0 })
+}
+
+async function fetchDevices({ signal }: { signal: AbortSignal }) {
+  const { items } = await request({ path: '/devices', read: json(deviceListSchema) })
+  return signal.aborted ? items : remember(items.filter(isListed))
+}
+
+function merge(devices: Device[], changed: Device) {
+  const merged = devices.some(({ id }) => id === changed.id)
+    ? devices.map((device) => (device.id === changed.id ? changed : device))
+    : [...devices, changed]
+  return merged.filter(isListed)
+}
+
+function isListed({ status }: Device) {
+  return status === 'online' || status === 'offline'
+}
+
+function currentDevices() {
+  return queryClient.getQueryData(deviceListQuery.queryKey) ?? readCache()
+}
+
+function readCache() {
+  return parseMessage(deviceListSchema, cache.getString(CACHE_KEY) ?? '').data?.items
+}
+
+function remember(items: Device[]) {
+  cache.set(CACHE_KEY, JSON.stringify({ items }))
+  return items
+}

@@ -1,0 +1,3 @@
+export { findDevice } from './device-list'
+export { useDevice } from './use-device'
+export { useDevices } from './use-devices'

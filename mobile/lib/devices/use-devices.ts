@@ -1,0 +1,6 @@
+import { useQuery } from '@tanstack/react-query'
+import { deviceListQuery } from './device-list'
+
+export function useDevices() {
+  return useQuery(deviceListQuery)
+}

@@ -1,0 +1,45 @@
+import type { Device } from '@homecam/protocol'
+import { useQuery } from '@tanstack/react-query'
+import { fromByteArray } from 'base64-js'
+import { useMMKVString } from 'react-native-mmkv'
+import { request } from '@/lib/api/client'
+import { useNetwork } from '@/lib/network'
+import { cache } from '@/lib/storage'
+
+/** A browser gives the whole app about 5 million characters, and the gallery's index comes first. */
+const MAX_CACHED_CHARACTERS = 2_000_000
+const PREFIX = 'thumbnail.'
+
+/** The newest picture at hand as a data address: the last one stays until the next has come. */
+export function useThumbnail({ id, thumbnailAt }: Device): string | undefined {
+  const offline = useNetwork((network) => network.offline)
+  const [cached] = useMMKVString(PREFIX + id, cache)
+  const { data } = useQuery({
+    queryKey: ['thumbnail', id, thumbnailAt],
+    queryFn: () => fetchThumbnail(id),
+    enabled: thumbnailAt !== null && !offline,
+    placeholderData: (previous, query) => (query?.queryKey[1] === id ? previous : undefined),
+    staleTime: Infinity,
+    gcTime: 0,
+  })
+  return data ?? cached
+}
+
+async function fetchThumbnail(deviceId: string) {
+  const jpeg = await request({
+    path: `/devices/${deviceId}/thumbnail`,
+    read: (response) => response.arrayBuffer(),
+  })
+  const uri = `data:image/jpeg;base64,${fromByteArray(new Uint8Array(jpeg))}`
+  const key = PREFIX + deviceId
+  if (charactersBeside(key) + uri.length <= MAX_CACHED_CHARACTERS) cache.set(key, uri)
+  else cache.remove(key)
+  return uri
+}
+
+function charactersBeside(ownKey: string) {
+  return cache
+    .getAllKeys()
+    .filter((key) => key !== ownKey)
+    .reduce((sum, key) => sum + (cache.getString(key)?.length ?? 0), 0)
+}

@@ -1,0 +1,7 @@
+import { createMMKV } from 'react-native-mmkv'
+
+/** Outlives a sign-out: preferences and the gallery's index. */
+export const storage = createMMKV({ id: 'homecam' })
+
+/** Copies of what the server holds, for use offline. Emptied at sign-out. */
+export const cache = createMMKV({ id: 'homecam-cache' })

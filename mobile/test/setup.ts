@@ -1,0 +1,13 @@
+import { configure } from '@testing-library/react-native'
+import '@/lib/i18n'
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'))
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'))
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default
+)
+// MMKV keeps its data in memory under Jest, but still imports its native bridge.
+jest.mock('react-native-nitro-modules', () => ({}))
+
+configure({ asyncUtilTimeout: 15_000 })
