@@ -1,0 +1,131 @@
+import { open, rm, writeFile, type FileHandle } from 'node:fs/promises'
+import { join } from 'node:path'
+import {
+  Emitter,
+  encodeRecord,
+  type CaptureEnd,
+  type CaptureKind,
+  type NewRecord,
+} from '@homecam/protocol'
+import type { StoreOptions } from './store'
+
+/** A disk that falls this far behind would otherwise fill the memory. */
+const MAX_UNWRITTEN_BYTES = 128 * 1024 * 1024
+
+export function endPath(dir: string, id: string) {
+  return join(dir, `${id}.end`)
+}
+
+/** One capture's file. Writes are queued, so they land in the order of the calls. */
+export class Reel {
+  /** Fires when the reel has grown or ended. */
+  readonly changes = new Emitter()
+  /** What is in the file, and so can be sent. */
+  bytes = 0
+  startAt: number | null = null
+  end: CaptureEnd | null = null
+  endedAt: number | null = null
+
+  private path: string
+  private file?: FileHandle
+  private queue = Promise.resolve()
+  private unwritten = 0
+  private syncing = false
+
+  constructor(
+    readonly id: string,
+    readonly kind: CaptureKind,
+    private options: StoreOptions,
+    stored?: Pick<Reel, 'bytes' | 'end' | 'endedAt'>
+  ) {
+    this.path = join(options.dir, `${id}.${kind}`)
+    if (stored) Object.assign(this, stored)
+    else this.enqueue(async () => void (this.file = await open(this.path, 'w', 0o600)))
+  }
+
+  append(record: NewRecord) {
+    const bytes = encodeRecord(record)
+    this.unwritten += bytes.length
+    if (this.unwritten > MAX_UNWRITTEN_BYTES) return this.finish('interrupted')
+    this.enqueue(async () => {
+      await this.write(bytes)
+      this.unwritten -= bytes.length
+    })
+  }
+
+  /** Keeps the record's place in the reel while it is being made. */
+  appendLater(record: Promise<NewRecord | undefined>) {
+    this.enqueue(async () => {
+      const made = await record
+      if (made) await this.write(encodeRecord(made))
+    })
+  }
+
+  /** Runs beside the writes, so that a slow card does not hold up the phone's copy. */
+  sync() {
+    if (!this.file || this.syncing || this.end) return
+    this.syncing = true
+    this.file
+      .datasync()
+      .catch((error) => this.enqueue(() => Promise.reject(error)))
+      .finally(() => (this.syncing = false))
+  }
+
+  finish(end: CaptureEnd) {
+    this.enqueue(() => this.seal(end))
+  }
+
+  async read(offset: number, length: number) {
+    const file = await open(this.path)
+    try {
+      const { buffer, bytesRead } = await file.read(Buffer.allocUnsafe(length), 0, length, offset)
+      if (bytesRead === 0) throw new Error('The file is shorter than it was')
+      return buffer.subarray(0, bytesRead)
+    } finally {
+      await file.close()
+    }
+  }
+
+  settle() {
+    return this.queue
+  }
+
+  async erase() {
+    await this.queue
+    try {
+      await rm(endPath(this.options.dir, this.id), { force: true })
+      await rm(this.path, { force: true })
+    } catch (err) {
+      this.options.log.warn({ err }, 'A capture could not be deleted')
+    }
+  }
+
+  private async write(bytes: Uint8Array) {
+    await this.file!.appendFile(bytes)
+    this.bytes += bytes.length
+    this.changes.emit()
+  }
+
+  private enqueue(step: () => Promise<void>) {
+    this.queue = this.queue
+      .then(() => (this.end ? undefined : step()))
+      .catch((err: NodeJS.ErrnoException) => {
+        this.options.log.warn({ err }, 'A capture could not be written')
+        return this.seal(err.code === 'ENOSPC' ? 'store_full' : 'interrupted')
+      })
+  }
+
+  /** The end is noted only after the sync, so a reel that has one is whole. */
+  private async seal(end: CaptureEnd) {
+    this.end = end
+    this.endedAt = this.options.now()
+    this.changes.emit()
+    if (!this.file) return
+    try {
+      await this.file.datasync().finally(() => this.file!.close())
+      await writeFile(endPath(this.options.dir, this.id), end, { flush: true })
+    } catch (err) {
+      this.options.log.warn({ err }, 'The end of a capture could not be noted')
+    }
+  }
+}
