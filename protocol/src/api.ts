@@ -1,9 +1,10 @@
 import { z } from 'zod'
-import { PAIRING_TOKEN_LENGTH } from './constants'
+import { DEVICE_NAME_MAX_LENGTH, PAIRING_TOKEN_LENGTH } from './constants'
 import { cardStateSchema, channelStatusesSchema, deviceSchema, deviceTypeSchema } from './device'
 
 export const PASSWORD_MIN_LENGTH = 8
 export const PASSWORD_MAX_LENGTH = 256
+export const MAX_THUMBNAIL_BYTES = 1024 * 1024
 
 /** `message` is English. `code` is stable, so that the app can word it in the user's language. */
 export const apiErrorSchema = z.object({
@@ -24,11 +25,23 @@ export type User = z.infer<typeof userSchema>
 
 const email = z.string().trim().toLowerCase().max(254).pipe(z.email())
 
+/** A code means the same in either case, and with any spaces or dashes. */
+export const codeSchema = z
+  .string()
+  .max(100)
+  .overwrite((code) => code.replace(/[\s\u2010-\u2015-]/g, '').toLowerCase())
+
+/** No control characters: a name is one line, and databases cut or refuse a NUL. */
+const label = z
+  .string()
+  .trim()
+  .refine((text) => [...text].every((character) => character >= ' '), 'Use plain text on one line')
+
 export const signUpSchema = z.object({
   email,
   password: z.string().min(PASSWORD_MIN_LENGTH).max(PASSWORD_MAX_LENGTH),
-  displayName: z.string().trim().max(60).optional(),
-  invitation: z.string().max(100).optional(),
+  displayName: label.max(60).optional(),
+  invitation: codeSchema.optional(),
 })
 export const signInSchema = z.object({
   email,
@@ -50,9 +63,14 @@ export const healthSchema = z.object({
 
 export const deviceListSchema = z.object({ items: z.array(deviceSchema) })
 
+export const deviceEditSchema = z.object({
+  name: label.min(1).max(DEVICE_NAME_MAX_LENGTH).optional(),
+  room: label.max(DEVICE_NAME_MAX_LENGTH).nullish(),
+})
+
 export const pairingRequestSchema = z.object({
   deviceType: deviceTypeSchema,
-  timeZone: z.string().max(64),
+  timeZone: z.string().trim().max(64).refine(isTimeZone, 'Unknown time zone'),
 })
 export const pairingTokenSchema = z.object({
   token: z.string(),
@@ -60,11 +78,14 @@ export const pairingTokenSchema = z.object({
   deviceId: z.uuid(),
 })
 
-const serial = z.string().trim().min(1).max(64)
-const firmware = z.string().max(64)
+const serial = label.min(1).max(64)
+const firmware = label.max(64)
 
 export const claimSchema = z.object({
-  token: z.string().trim().length(PAIRING_TOKEN_LENGTH),
+  token: codeSchema.length(
+    PAIRING_TOKEN_LENGTH,
+    `A pairing token has ${PAIRING_TOKEN_LENGTH} characters`
+  ),
   serial,
   firmware,
 })
@@ -76,8 +97,17 @@ export const heartbeatSchema = z.object({
   status: z.literal('online'),
   batteryPct: z.int().min(0).max(100).nullish(),
   cardState: cardStateSchema,
-  cardFreeMb: z.int().min(0).nullish(),
+  cardFreeMb: z.int32().min(0).nullish(),
   firmware,
   channels: channelStatusesSchema.optional(),
 })
 export type Heartbeat = z.infer<typeof heartbeatSchema>
+
+function isTimeZone(timeZone: string) {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone })
+    return true
+  } catch {
+    return false
+  }
+}

@@ -1,0 +1,39 @@
+import ipaddr from 'ipaddr.js'
+
+const HOME_RANGES = ['loopback', 'private', 'linkLocal', 'uniqueLocal']
+const HOME_NAME = /^[^.]+$|\.(localhost|local|lan|internal|home\.arpa)$/
+
+export type ServerAddressProblem = 'malformed' | 'insecure'
+export type ServerAddress =
+  { url: string; problem?: undefined } | { url?: undefined; problem: ServerAddressProblem }
+
+/**
+ * Turns an address as typed or pasted into the server's origin. Plain HTTP is accepted, and
+ * assumed when no scheme is given, only on a home network.
+ */
+export function parseServerAddress(text: string): ServerAddress {
+  const typed = text.trim()
+  const hasScheme = typed.includes('://')
+  const url = parseUrl(hasScheme ? typed : `https://${typed}`)
+  if (!url || !/^https?:$/.test(url.protocol) || url.username || url.password) {
+    return { problem: 'malformed' }
+  }
+  const atHome = isHomeNetworkHost(url.hostname)
+  if (!hasScheme && atHome) return parseServerAddress(`http://${typed}`)
+  if (url.protocol === 'http:' && !atHome) return { problem: 'insecure' }
+  return { url: url.origin.toLowerCase() }
+}
+
+export function isHomeNetworkHost(hostname: string) {
+  const host = hostname.toLowerCase().replace(/^\[|\]$|\.$/g, '')
+  if (ipaddr.isValid(host)) return HOME_RANGES.includes(ipaddr.process(host).range())
+  return HOME_NAME.test(host)
+}
+
+function parseUrl(text: string) {
+  try {
+    return new URL(text)
+  } catch {
+    return undefined
+  }
+}
