@@ -25,10 +25,17 @@ export const viewerMessageSchema = z.discriminatedUnion('type', [
   playRequestSchema.extend({ type: z.literal('play') }),
   z.object({ type: z.literal('pause') }),
   z.object({ type: z.literal('ping'), sentAt: z.number() }),
+  /** Turns sound on or off, by the direction of its audio section. */
   z.object({ type: z.literal('offer'), sdp: sdpSchema }),
-  z.object({ type: z.literal('sound'), on: z.boolean() }),
 ])
 export type ViewerMessage = z.infer<typeof viewerMessageSchema>
+
+export const streamStartSchema = z.object({
+  channel: channelIndexSchema,
+  /** How many frames from the buffer come before the live one. */
+  replayed: z.int().min(0),
+})
+export type StreamStart = z.infer<typeof streamStartSchema>
 
 export const streamReportSchema = z.object({
   channel: channelIndexSchema,
@@ -45,8 +52,9 @@ export type StreamReport = z.infer<typeof streamReportSchema>
 export const cameraMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('pong'), sentAt: z.number(), now: z.number() }),
   z.object({ type: z.literal('answer'), sdp: sdpSchema }),
-  /** `replayed` frames come from the buffer, and are older than a live picture may be. */
-  z.object({ type: z.literal('started'), replayed: z.int().min(0) }),
+  streamStartSchema.extend({ type: z.literal('started') }),
+  /** Asks a quiet viewer for a ping. A phone's timers stop in the background, its events do not. */
+  z.object({ type: z.literal('probe') }),
   streamReportSchema.extend({ type: z.literal('report') }),
   z.object({ type: z.literal('refused'), message: z.string() }),
 ])

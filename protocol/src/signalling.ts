@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { deviceSchema } from './device'
-import { playRequestSchema, sdpSchema } from './live'
+import { playRequestSchema, sdpSchema, streamStartSchema } from './live'
 
 export const APP_SOCKET_PATH = '/socket'
 export const DEVICE_SOCKET_PATH = '/device/socket'
@@ -27,6 +27,8 @@ export const signalSchema = z.discriminatedUnion('kind', [
     candidate: z.string().max(512),
     mid: z.string().max(32),
   }),
+  /** Stands in for the control message of that name until the data channels open. */
+  streamStartSchema.extend({ kind: z.literal('started') }),
   z.object({ kind: z.literal('bye') }),
 ])
 export type Signal = z.infer<typeof signalSchema>
