@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config'
-import { appAlias } from './vitest.config'
+import { appAlias } from './vitest.config.ts'
 
 export default defineConfig({
   resolve: { alias: appAlias },

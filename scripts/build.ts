@@ -1,0 +1,119 @@
+import { existsSync } from 'node:fs'
+import { mkdir, readFile, readdir, rename, rm, writeFile } from 'node:fs/promises'
+import path from 'node:path'
+import { UserError } from '@homecam/protocol'
+import esbuild from 'esbuild'
+import { lock } from 'proper-lockfile'
+import manifest from '../package.json'
+import { EXPO_ENV, announce, prepare } from './commands'
+import { contentHash } from './content-hash'
+import { DIST, HOMECAM, MOBILE, ROOT, tool } from './paths'
+
+const STAGING = path.join(DIST, '.staging')
+const COMMON_INPUTS = ['package.json', 'package-lock.json', 'scripts/build.ts', 'protocol']
+const CHUNK_PREFIX = 'homecam-'
+
+interface Part {
+  name: string
+  inputs: string[]
+  settings?: unknown
+  output: string
+  /** Builds into STAGING, then moves the result to `output`. */
+  make(): Promise<void>
+}
+
+const PARTS: Part[] = [
+  { name: 'program', inputs: ['cli', 'server', 'camera'], output: HOMECAM, make: bundleProgram },
+  {
+    name: 'web',
+    inputs: ['mobile'],
+    settings: Object.entries(process.env)
+      .filter(([name]) => /^(EXPO_PUBLIC_|APP_VARIANT$|SENTRY_DSN$)/.test(name))
+      .sort(),
+    output: path.join(DIST, 'web'),
+    make: exportWebApp,
+  },
+]
+
+/** Builds the named parts, or all of them, where their sources have changed. */
+export async function build(names: string[] = []) {
+  const unknown = names.find((name) => !PARTS.some((part) => part.name === name))
+  if (unknown) throw new UserError(`There is no part named "${unknown}": use program or web.`)
+
+  await mkdir(DIST, { recursive: true })
+  const lockfilePath = path.join(DIST, '.lock')
+  if (existsSync(lockfilePath)) announce('Waiting for another build')
+  const release = await lock(DIST, {
+    lockfilePath,
+    stale: 30_000,
+    retries: { retries: 3600, factor: 1, minTimeout: 500 },
+  })
+  try {
+    for (const part of PARTS) {
+      if (names.length === 0 || names.includes(part.name)) await buildIfChanged(part)
+    }
+  } finally {
+    await remove(STAGING)
+    await release()
+  }
+}
+
+async function buildIfChanged(part: Part) {
+  const stamp = path.join(DIST, `.${part.name}.hash`)
+  const hash = contentHash(ROOT, [...COMMON_INPUTS, ...part.inputs], part.settings)
+  const isBuilt = existsSync(part.output) && existsSync(stamp)
+  if (isBuilt && (await readFile(stamp, 'utf8')) === hash) return
+  await remove(stamp)
+  await remove(STAGING)
+  await part.make()
+  await writeFile(stamp, hash)
+}
+
+async function bundleProgram() {
+  announce('Building the homecam command')
+  await esbuild
+    .build({
+      absWorkingDir: ROOT,
+      entryPoints: { homecam: 'cli/src/main.ts' },
+      outdir: STAGING,
+      chunkNames: `${CHUNK_PREFIX}[hash]`,
+      bundle: true,
+      splitting: true,
+      format: 'esm',
+      platform: 'node',
+      target: 'node20.19',
+      external: Object.keys(manifest.dependencies),
+    })
+    .catch(() => {
+      throw new UserError('The homecam command did not build.')
+    })
+  await esbuild.stop()
+
+  // A chunk is named by its content, so the entry, moved last, switches to the new set at once.
+  const chunks = await chunksIn(STAGING)
+  for (const name of [...chunks, path.basename(HOMECAM)]) {
+    await rename(path.join(STAGING, name), path.join(DIST, name))
+  }
+  for (const name of await chunksIn(DIST)) {
+    if (!chunks.includes(name)) await remove(path.join(DIST, name))
+  }
+}
+
+async function exportWebApp(this: Part) {
+  const fresh = path.join(STAGING, 'web')
+  await prepare(
+    'Building the web app. The first time takes about a minute.',
+    [tool('expo'), 'export', '--platform', 'web', '--output-dir', fresh],
+    { cwd: MOBILE, env: EXPO_ENV }
+  )
+  if (existsSync(this.output)) await rename(this.output, path.join(STAGING, 'replaced'))
+  await rename(fresh, this.output)
+}
+
+async function chunksIn(folder: string) {
+  return (await readdir(folder)).filter((name) => name.startsWith(CHUNK_PREFIX))
+}
+
+function remove(target: string) {
+  return rm(target, { recursive: true, force: true })
+}

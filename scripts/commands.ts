@@ -1,0 +1,55 @@
+import { spawn } from 'node:child_process'
+import { once } from 'node:events'
+import { constants } from 'node:os'
+import { UserError } from '@homecam/protocol'
+import { ROOT } from './paths'
+
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const
+
+export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' }
+
+export interface RunOptions {
+  cwd?: string
+  env?: Record<string, string>
+  /** Sends the command's output to stderr, which keeps stdout for the product's own. */
+  aside?: boolean
+}
+
+/** The user stopped a command. Nothing more is started. */
+export class Interrupted extends Error {
+  constructor(readonly exitCode: number) {
+    super('Interrupted')
+  }
+}
+
+/** Resolves with the exit code. A stop signal is passed on, and the command is waited for. */
+export async function run([command, ...args]: string[], options: RunOptions = {}) {
+  const child = spawn(command!, args, {
+    cwd: options.cwd ?? ROOT,
+    env: { ...process.env, ...options.env },
+    stdio: ['inherit', options.aside ? process.stderr : 'inherit', 'inherit'],
+  })
+  let interrupted = false
+  const passOn = (signal: NodeJS.Signals) => {
+    if (!interrupted) child.kill(signal)
+    interrupted = true
+  }
+  for (const signal of STOP_SIGNALS) process.on(signal, passOn)
+  const [code, signal] = (await once(child, 'exit')) as [number | null, NodeJS.Signals]
+  for (const signal of STOP_SIGNALS) process.off(signal, passOn)
+
+  const exitCode = code ?? 128 + constants.signals[signal]
+  if (interrupted) throw new Interrupted(exitCode)
+  return exitCode
+}
+
+/** A set-up command, which has to succeed. */
+export async function prepare(title: string, command: string[], options: RunOptions = {}) {
+  announce(title)
+  const exitCode = await run(command, { ...options, aside: true })
+  if (exitCode !== 0) throw new UserError(`This failed: ${command.join(' ')}`)
+}
+
+export function announce(text: string) {
+  console.error(`> ${text}`)
+}

@@ -1,0 +1,110 @@
+import path from 'node:path'
+import { UserError } from '@homecam/protocol'
+import { build } from './build'
+import { EXPO_ENV, Interrupted, announce, run } from './commands'
+import { installMediaMtx, installPackages, type PackageName } from './install'
+import { CACHE, HOMECAM, MOBILE, ROOT, USER_FOLDER, tool } from './paths'
+import { EVERYDAY_SUITES, SYSTEM_SUITES, runSuites, totalOfAllSuites } from './suites'
+
+const TEST_PACKAGES: PackageName[] = ['ffmpeg', 'chromium', 'procps']
+const TYPED_FOLDERS = ['protocol', 'server', 'camera', 'cli', 'mobile', 'e2e', 'scripts']
+const DEMO_ENV = { HOMECAM_DATA: process.env.HOMECAM_DATA ?? path.join(ROOT, '.data', 'demo') }
+const DEV_SERVER_PORT = '8470'
+const DEV_APP_PORT = '8081'
+
+/** Each task resolves with the exit code. */
+const TASKS: Record<string, (args: string[]) => Promise<number>> = {
+  async start(args) {
+    await installPackages(['ffmpeg'])
+    await build()
+    return run([process.execPath, HOMECAM, 'demo', ...args], { cwd: USER_FOLDER, env: DEMO_ENV })
+  },
+
+  async build(parts) {
+    await build(parts)
+    return 0
+  },
+
+  async test() {
+    await installPackages(TEST_PACKAGES)
+    await build()
+    return runSuites(EVERYDAY_SUITES)
+  },
+
+  async 'test:system'() {
+    await prepareSystemTests()
+    return runSuites(SYSTEM_SUITES)
+  },
+
+  async dev() {
+    await installPackages(['ffmpeg'])
+    return run([tool('concurrently'), '--kill-others', 'npm:dev:server', 'npm:dev:mobile'])
+  },
+
+  async 'dev:server'(args) {
+    await installPackages(['ffmpeg'])
+    const watch = [tool('tsx'), 'watch', '--clear-screen=false', path.join(ROOT, 'cli/src/main.ts')]
+    return run([...watch, 'demo', ...args], {
+      cwd: USER_FOLDER,
+      env: {
+        ...DEMO_ENV,
+        HOMECAM_PORT: DEV_SERVER_PORT,
+        HOMECAM_ALLOW_ORIGIN: `http://localhost:${DEV_APP_PORT}`,
+      },
+    })
+  },
+
+  'dev:mobile'(args) {
+    return run([tool('expo'), 'start', '--web', '--port', DEV_APP_PORT, ...args], {
+      cwd: MOBILE,
+      env: {
+        ...EXPO_ENV,
+        BROWSER: 'none',
+        EXPO_PUBLIC_SERVER_URL: `http://127.0.0.1:${DEV_SERVER_PORT}`,
+      },
+    })
+  },
+
+  lint: (args) => run([tool('eslint'), '--max-warnings=0', ...args]),
+  format: () => run([tool('prettier'), '--write', '--log-level=warn', '.']),
+  'format:check': () => run([tool('prettier'), '--check', '.']),
+
+  async typecheck() {
+    let exitCode = 0
+    for (const folder of TYPED_FOLDERS) {
+      announce(`Checking the types in ${folder}`)
+      exitCode = Math.max(exitCode, await run([tool('tsc'), '--project', folder]))
+    }
+    return exitCode
+  },
+
+  'build:phones'() {
+    const platforms = ['--platform', 'ios', '--platform', 'android']
+    // React Native ships Hermes's compiler for Linux on x64 only.
+    const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : []
+    const output = ['--output-dir', path.join(CACHE, 'phone-bundles')]
+    return run([tool('expo'), 'export', ...platforms, ...bytecode, ...output], {
+      cwd: MOBILE,
+      env: EXPO_ENV,
+    })
+  },
+
+  total: async ([failedSteps]) => totalOfAllSuites(Number(failedSteps)),
+}
+
+const [name = '', ...args] = process.argv.slice(2)
+try {
+  const task = TASKS[name]
+  if (!task) throw new UserError(`Name one of these tasks: ${Object.keys(TASKS).join(', ')}`)
+  process.exitCode = await task(args)
+} catch (error) {
+  if (error instanceof Interrupted) process.exit(error.exitCode)
+  console.error(error instanceof UserError ? error.message : error)
+  process.exit(1)
+}
+
+async function prepareSystemTests() {
+  await installPackages([...TEST_PACKAGES, 'coturn', 'iproute2', 'nftables'])
+  await installMediaMtx()
+  await build()
+}
