@@ -1,0 +1,71 @@
+import type { Page } from '@playwright/test'
+import { ROW_HEIGHT, SAMPLES, decodeTimeCode } from './time-code'
+import { waitFor } from './wait'
+
+export interface ShownFrame {
+  /** The wall clock when the page presented the frame. */
+  shownAt: number
+  /** The time drawn in the frame, or null if it has none. */
+  time: number | null
+  width: number
+  height: number
+}
+
+/** Notes every frame that any <video> presents from now on, until the page is reloaded. */
+export async function watchFrames(page: Page) {
+  const watcher = await page.evaluateHandle(watchInPage, { samples: SAMPLES, row: ROW_HEIGHT })
+  const seen: ShownFrame[] = []
+
+  async function frames() {
+    const fresh = await watcher.evaluate((state) => state.frames.splice(0))
+    for (const { grey, ...frame } of fresh) seen.push({ ...frame, time: decodeTimeCode(grey) })
+    return seen
+  }
+
+  return {
+    frames,
+    waitForFrame: (matches: (frame: ShownFrame) => boolean) =>
+      waitFor('a frame', async () => (await frames()).find(matches)).then((frame) => frame!),
+    stop: () => watcher.evaluate((state) => void (state.stopped = true)),
+  }
+}
+
+/** The next frame that a <video> presents. */
+export async function nextFrame(page: Page) {
+  const watcher = await watchFrames(page)
+  const frame = await watcher.waitForFrame(() => true)
+  await watcher.stop()
+  return frame
+}
+
+export function ageOf({ shownAt, time }: ShownFrame) {
+  return time === null ? Infinity : shownAt - time
+}
+
+// This runs in the page. It names no inner function, since tsx would wrap it in a helper.
+function watchInPage({ samples, row }: { samples: number; row: number }) {
+  const state = { stopped: false, frames: [] as (Omit<ShownFrame, 'time'> & { grey: number[] })[] }
+  const canvas = new OffscreenCanvas(samples, 1).getContext('2d', { willReadFrequently: true })!
+  const awaited = new WeakSet<HTMLVideoElement>()
+  const page = {
+    follow(video: HTMLVideoElement) {
+      if (state.stopped || awaited.has(video)) return
+      awaited.add(video)
+      video.requestVideoFrameCallback((_, { width, height }) => {
+        const shownAt = Date.now()
+        canvas.drawImage(video, 0, (height * row) / 4, width, (height * row) / 2, 0, 0, samples, 1)
+        const { data } = canvas.getImageData(0, 0, samples, 1)
+        const green = data.filter((_value, index) => index % 4 === 1)
+        state.frames.push({ shownAt, width, height, grey: Array.from(green) })
+        awaited.delete(video)
+        page.follow(video)
+      })
+    },
+    followAll() {
+      document.querySelectorAll('video').forEach(page.follow)
+    },
+  }
+  new MutationObserver(page.followAll).observe(document, { childList: true, subtree: true })
+  page.followAll()
+  return state
+}
