@@ -46,7 +46,7 @@ async function refresh() {
     if (stillCurrent()) saveSession({ ...session, server })
   } catch (error) {
     if (!isUnauthorized(error)) throw error
-    if (stillCurrent()) endSession()
+    if (stillCurrent()) endSession({ byServer: true })
   }
 }
 

@@ -9,18 +9,21 @@ export type SignIn = z.infer<typeof signInSchema>
 
 const SIGNED_OUT = { user: null, server: null, accessToken: null, refreshToken: null }
 
-export const useSession = create<SignIn | typeof SIGNED_OUT>(readVault)
+/** `endedByServer`: the last sign-in was refused, and the user did not sign out. */
+type SessionState = (SignIn | typeof SIGNED_OUT) & { endedByServer: boolean }
+
+export const useSession = create<SessionState>(() => ({ ...readVault(), endedByServer: false }))
 
 vault.onOutsideChange(reloadSession)
 
 export function saveSession(signIn: SignIn) {
   vault.write(JSON.stringify(signIn))
-  useSession.setState(signIn)
+  useSession.setState({ ...signIn, endedByServer: false })
 }
 
-export function endSession() {
+export function endSession({ byServer = false } = {}) {
   vault.write('')
-  useSession.setState(SIGNED_OUT)
+  useSession.setState({ ...SIGNED_OUT, endedByServer: byServer })
 }
 
 /** Takes over what another tab may have stored. */

@@ -1,1 +1,35 @@
-export const auth = {} as const
+export const auth = {
+  tagline: 'Your cameras and doorbells, on your own server.',
+  signUpTagline: 'One account for the household. Each phone signs in to it.',
+  server: 'Server address',
+  serverHint: 'The address that your server prints when it starts.',
+  serverProblems: {
+    malformed: 'Enter an address like 192.168.1.20:8080 or https://home.example.com.',
+    insecure: 'Outside your home network, the address must start with https://.',
+  },
+  email: 'E-mail',
+  password: 'Password',
+  passwordHint: 'At least {{limit}} characters.',
+  reveal: 'Show characters',
+  conceal: 'Hide characters',
+  invitation: 'Invitation code',
+  invitationHint: 'Your server prints it when it first starts.',
+  signIn: 'Sign in',
+  signUp: 'Sign up',
+  toSignUp: 'Create an account',
+  toSignIn: 'I have an account',
+  account: {
+    signedInAs: 'Signed in as',
+    server: 'Server',
+    connected: 'Connected',
+    unreachable: 'Unreachable',
+    version: 'Home Camera {{version}}',
+    signOut: 'Sign out',
+    signOutAnyway: 'Sign out anyway',
+    waitingTitle: 'Captures are still on a camera',
+    waiting_one:
+      '1 capture has not reached this phone yet. Stay signed in until it has arrived, or it may be lost.',
+    waiting_other:
+      '{{count}} captures have not reached this phone yet. Stay signed in until they have arrived, or they may be lost.',
+  },
+} as const

@@ -1,0 +1,25 @@
+import '@/global.css'
+import '@/lib/i18n'
+import { StatusBar } from 'expo-status-bar'
+import { useEffect } from 'react'
+import { SignInScreen } from '@/components/auth/sign-in-screen'
+import { AppStack } from '@/components/shell/app-stack'
+import { Providers } from '@/components/shell/providers'
+import { useSession } from '@/lib/auth/session'
+import { startApp } from '@/lib/start-app'
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/crash-screen'
+
+export const unstable_settings = { anchor: '(tabs)' }
+
+/** Sign-in stands in place of the screens and is no route, so a link survives it. */
+export default function RootLayout() {
+  const userId = useSession((session) => session.user?.id)
+  useEffect(() => startApp(), [])
+  return (
+    <Providers>
+      <StatusBar style="auto" />
+      {userId ? <AppStack key={userId} /> : <SignInScreen />}
+    </Providers>
+  )
+}

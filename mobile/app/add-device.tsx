@@ -1,0 +1,1 @@
+export { AddDeviceScreen as default } from '@/components/pairing/add-device-screen'

@@ -1,0 +1,78 @@
+import type { Device } from '@homecam/protocol'
+import { router } from 'expo-router'
+import BatteryFull from 'lucide-react-native/icons/battery-full'
+import BatteryLow from 'lucide-react-native/icons/battery-low'
+import BatteryMedium from 'lucide-react-native/icons/battery-medium'
+import VideoOff from 'lucide-react-native/icons/video-off'
+import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, View } from 'react-native'
+import { Badge } from '@/components/ui/badge'
+import { Card } from '@/components/ui/card'
+import { Icon } from '@/components/ui/icon'
+import { Text } from '@/components/ui/text'
+import { useCardTexts } from '@/lib/devices/use-card-texts'
+import { startWatching } from '@/lib/live'
+import { DEVICE_ICONS } from './device-icons'
+import { DeviceThumbnail } from './device-thumbnail'
+
+export const DeviceCard = memo(function DeviceCard({ device }: { device: Device }) {
+  const { t } = useTranslation()
+  const { status, online, trouble, battery, pictureAge } = useCardTexts(device)
+  const place = device.room ?? t(`devices.types.${device.type}`)
+  return (
+    <Pressable
+      role="button"
+      aria-label={[device.name, place, status, trouble, battery].filter(Boolean).join(', ')}
+      className="grow rounded-lg active:opacity-80"
+      onPress={() => openLiveView(device)}>
+      <Card className="grow web:hover:border-muted">
+        <View className="aspect-video w-full">
+          <DeviceThumbnail device={device} />
+          {trouble && (
+            <View className="absolute inset-0 items-center justify-center gap-2 bg-video/80 px-6">
+              <Icon as={VideoOff} tone="on-video" size={28} />
+              <Text variant="label" className="text-center text-on-video">
+                {trouble}
+              </Text>
+            </View>
+          )}
+          {pictureAge && (
+            <Badge variant="overlay" label={pictureAge} className="absolute bottom-2 left-2" />
+          )}
+        </View>
+        <View className="flex-row items-center gap-3 p-3">
+          <Icon as={DEVICE_ICONS[device.type]} tone="muted" size={22} />
+          <View className="flex-1">
+            <Text numberOfLines={2} className="font-semibold leading-5">
+              {device.name}
+            </Text>
+            <Text variant="caption" numberOfLines={1}>
+              {place}
+            </Text>
+          </View>
+          <View className="max-w-[60%] flex-row flex-wrap justify-end gap-1.5">
+            {device.batteryPct !== null && (
+              <Badge
+                icon={batteryIcon(device.batteryPct)}
+                label={t('devices.percent', { percent: device.batteryPct })}
+              />
+            )}
+            <Badge dot={online} variant={online ? 'calm' : 'neutral'} label={status} />
+          </View>
+        </View>
+      </Card>
+    </Pressable>
+  )
+})
+
+/** The picture is asked for first, so that it travels while the screen mounts. */
+function openLiveView(device: Device) {
+  startWatching(device)
+  router.push(`/live/${device.id}`, { dangerouslySingular: true })
+}
+
+function batteryIcon(percent: number) {
+  if (percent <= 25) return BatteryLow
+  return percent <= 70 ? BatteryMedium : BatteryFull
+}

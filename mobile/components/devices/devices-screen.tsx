@@ -1,0 +1,72 @@
+import { router } from 'expo-router'
+import Plus from 'lucide-react-native/icons/plus'
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import WifiOff from 'lucide-react-native/icons/wifi-off'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Platform } from 'react-native'
+import { Banner } from '@/components/ui/banner'
+import { IconButton } from '@/components/ui/icon-button'
+import { Screen } from '@/components/ui/screen'
+import { describeError } from '@/lib/api/request-error'
+import { useDevices } from '@/lib/devices'
+import { reloadDevices } from '@/lib/devices/device-list'
+import { useNetwork } from '@/lib/network'
+import { DeviceGrid } from './device-grid'
+import { NoDevices } from './no-devices'
+
+export function DevicesScreen() {
+  const { t } = useTranslation()
+  const { data: devices, error } = useDevices()
+  const offline = useNetwork((network) => network.offline)
+  const [refreshing, setRefreshing] = useState(false)
+
+  async function refresh() {
+    setRefreshing(true)
+    await reloadDevices()
+    setRefreshing(false)
+  }
+
+  const addDevice = () => router.push('/add-device')
+  const actions = !!devices?.length && (
+    <>
+      {/* A browser has no pull to refresh. */}
+      {Platform.OS === 'web' && (
+        <IconButton
+          icon={RefreshCw}
+          label={t('devices.refresh')}
+          disabled={refreshing}
+          onPress={refresh}
+        />
+      )}
+      <IconButton
+        icon={Plus}
+        variant="secondary"
+        label={t('devices.addDevice')}
+        disabled={offline}
+        onPress={addDevice}
+      />
+    </>
+  )
+
+  return (
+    <Screen title={t('common.tabs.devices')} actions={actions}>
+      {devices && offline && (
+        <Banner icon={WifiOff} text={t('common.offline')} className="mx-4 mb-3" />
+      )}
+      {devices && !offline && error && (
+        <Banner
+          text={describeError(error)}
+          action={{ label: t('common.retry'), onPress: refresh }}
+          className="mx-4 mb-3"
+        />
+      )}
+      <DeviceGrid
+        devices={devices ?? []}
+        refreshing={refreshing}
+        onRefresh={refresh}
+        empty={<NoDevices onAdd={addDevice} onRetry={refresh} />}
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,26 @@
+import { keepConnected } from '@/lib/api/keep-connected'
+import { queryClient } from '@/lib/api/query-client'
+import { onAccountChange } from '@/lib/auth/session'
+import { startCaptures } from '@/lib/captures'
+import { followDevices } from '@/lib/devices/device-list'
+import { followCaptureOwners } from '@/lib/gallery/owners'
+import { watchNetwork } from '@/lib/network'
+import { cache } from '@/lib/storage'
+
+/** Starts what runs behind every screen, and returns the function that stops it. */
+export function startApp() {
+  const stops = [
+    onAccountChange(forgetServerData),
+    watchNetwork(),
+    followDevices(),
+    followCaptureOwners(),
+    startCaptures(),
+    keepConnected(),
+  ]
+  return () => stops.forEach((stop) => stop())
+}
+
+function forgetServerData() {
+  cache.clearAll()
+  queryClient.clear()
+}
