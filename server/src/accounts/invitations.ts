@@ -1,0 +1,42 @@
+import { randomInt } from 'node:crypto'
+import { codeSchema } from '@homecam/protocol'
+import { timestamp, type Context } from '../context'
+import { INVITATION_LIFETIME_MS } from '../limits'
+import { Refusal } from '../refusal'
+import { digest } from '../secrets'
+
+const UNAMBIGUOUS_CHARACTERS = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789'
+
+type InvitationContext = Pick<Context, 'db' | 'now'>
+
+export async function createInvitation(context: InvitationContext) {
+  const code = Array.from({ length: 3 }, randomGroup).join('-')
+  await context.db
+    .insertInto('invitations')
+    .values({
+      codeHash: digest(codeSchema.parse(code)),
+      expiresAt: timestamp(context, INVITATION_LIFETIME_MS),
+    })
+    .execute()
+  return code
+}
+
+export async function spendInvitation(context: InvitationContext, code: string | undefined) {
+  if (!code) {
+    const message = 'This server needs an invitation code. "homecam invite" prints one.'
+    throw new Refusal(403, 'invitation_required', message, 'invitation')
+  }
+  const { numDeletedRows } = await context.db
+    .deleteFrom('invitations')
+    .where('codeHash', '=', digest(code))
+    .where('expiresAt', '>', timestamp(context))
+    .executeTakeFirstOrThrow()
+  if (numDeletedRows > 0) return
+  const message = 'This invitation code is wrong, used or expired'
+  throw new Refusal(403, 'invitation_invalid', message, 'invitation')
+}
+
+function randomGroup() {
+  const pick = () => UNAMBIGUOUS_CHARACTERS[randomInt(UNAMBIGUOUS_CHARACTERS.length)]
+  return Array.from({ length: 4 }, pick).join('')
+}

@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto'
+import { userSchema, type Session } from '@homecam/protocol'
+import { timestamp, type Context } from '../context'
+import type { SessionRow } from '../database/tables'
+import {
+  ENDED_SESSION_MEMORY_MS,
+  MAX_REVOKED_PER_MESSAGE,
+  REFRESH_REPEAT_WINDOW_MS,
+  SESSION_IDLE_LIFETIME_MS,
+} from '../limits'
+import { unauthorized } from '../refusal'
+import { readAccessToken, readRefreshToken, signAccessToken, signRefreshToken } from './tokens'
+
+export async function startSession(context: Context, userId: string) {
+  const session = await context.db
+    .insertInto('sessions')
+    .values({ id: randomUUID(), userId, generation: 0, rotatedAt: timestamp(context) })
+    .returningAll()
+    .executeTakeFirstOrThrow()
+  return grant(context, session)
+}
+
+export async function authenticateUser(context: Context, accessToken: string) {
+  const sessionId = await readAccessToken(context, accessToken)
+  if (!sessionId) throw unauthorized()
+  return requireSession(context, sessionId)
+}
+
+/**
+ * The newest token rotates. So does the one before it, whose reply may have been lost: within a
+ * minute it gets the same token again, and later a new one that outdates the lost one. Any other
+ * token of the sign-in means that two parties hold it, and ends it.
+ */
+export async function refreshSession(context: Context, refreshToken: string): Promise<Session> {
+  const token = readRefreshToken(context, refreshToken)
+  if (!token) throw unauthorized()
+  const session = await requireSession(context, token.sessionId)
+
+  const isRepeat = token.generation === session.parentGeneration
+  if (!isRepeat && token.generation !== session.generation) {
+    await endSession(context, session.id)
+    throw unauthorized()
+  }
+  if (isRepeat && session.rotatedAt > timestamp(context, -REFRESH_REPEAT_WINDOW_MS)) {
+    return grant(context, session)
+  }
+  const rotated = await context.db
+    .updateTable('sessions')
+    .set({
+      generation: session.generation + 1,
+      parentGeneration: token.generation,
+      rotatedAt: timestamp(context),
+    })
+    .where('id', '=', session.id)
+    .where('generation', '=', session.generation)
+    .returningAll()
+    .executeTakeFirst()
+  return rotated ? grant(context, rotated) : refreshSession(context, refreshToken)
+}
+
+export async function signOut(context: Context, refreshToken: string) {
+  const token = readRefreshToken(context, refreshToken)
+  if (!token) throw unauthorized()
+  await endSession(context, token.sessionId)
+}
+
+/** For a device that may have been away when they ended. */
+export async function recentlyEndedSessionIds({ db }: Context, userId: string) {
+  const sessions = await db
+    .selectFrom('sessions')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('endedAt', 'is not', null)
+    .orderBy('endedAt', 'desc')
+    .limit(MAX_REVOKED_PER_MESSAGE)
+    .execute()
+  return sessions.map(({ id }) => id)
+}
+
+export async function expireSessions(context: Context) {
+  const idle = await openSessions(context)
+    .where('rotatedAt', '<=', timestamp(context, -SESSION_IDLE_LIFETIME_MS))
+    .execute()
+  for (const { id } of idle) await endSession(context, id)
+  await context.db
+    .deleteFrom('sessions')
+    .where('endedAt', '<=', timestamp(context, -ENDED_SESSION_MEMORY_MS))
+    .execute()
+}
+
+async function endSession(context: Context, id: string) {
+  const ended = await context.db
+    .updateTable('sessions')
+    .set({ endedAt: timestamp(context) })
+    .where('id', '=', id)
+    .where('endedAt', 'is', null)
+    .returning('userId')
+    .executeTakeFirst()
+  if (!ended) return
+  await context.bus.publish('dismissed', id, null)
+  await context.bus.publish('devices', ended.userId, { type: 'revoked', sessionIds: [id] })
+}
+
+function requireSession(context: Context, id: string) {
+  return openSessions(context).where('id', '=', id).executeTakeFirstOrThrow(unauthorized)
+}
+
+function openSessions({ db }: Context) {
+  return db.selectFrom('sessions').selectAll().where('endedAt', 'is', null)
+}
+
+async function grant(context: Context, session: SessionRow): Promise<Session> {
+  const user = await context.db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', session.userId)
+    .executeTakeFirstOrThrow(unauthorized)
+  return {
+    accessToken: await signAccessToken(context, session.id),
+    refreshToken: signRefreshToken(context, session.id, session.generation),
+    user: userSchema.parse(user),
+  }
+}

@@ -1,0 +1,38 @@
+import { createHmac, timingSafeEqual } from 'node:crypto'
+import { errors, jwtVerify, SignJWT } from 'jose'
+import type { Context } from '../context'
+import { ACCESS_TOKEN_LIFETIME_MS } from '../limits'
+
+export function signAccessToken({ keys, now }: Context, sessionId: string) {
+  return new SignJWT()
+    .setProtectedHeader({ alg: 'HS256' })
+    .setSubject(sessionId)
+    .setExpirationTime(new Date(now() + ACCESS_TOKEN_LIFETIME_MS))
+    .sign(keys.accessTokens)
+}
+
+/** Resolves to the session's id. */
+export async function readAccessToken({ keys, now }: Context, token: string) {
+  try {
+    const options = { algorithms: ['HS256'], currentDate: new Date(now()) }
+    return (await jwtVerify(token, keys.accessTokens, options)).payload.sub
+  } catch (error) {
+    if (error instanceof errors.JOSEError) return undefined
+    throw error
+  }
+}
+
+/** Signed rather than stored, so that every old token is recognised without a growing table. */
+export function signRefreshToken({ keys }: Context, sessionId: string, generation: number) {
+  const claim = `${sessionId}.${generation}`
+  return `${claim}.${createHmac('sha256', keys.refreshTokens).update(claim).digest('base64url')}`
+}
+
+export function readRefreshToken(context: Context, token: string) {
+  const [sessionId = '', generationText] = token.split('.')
+  const generation = Number(generationText)
+  const given = Buffer.from(token)
+  const expected = Buffer.from(signRefreshToken(context, sessionId, generation))
+  if (given.length !== expected.length || !timingSafeEqual(given, expected)) return undefined
+  return { sessionId, generation }
+}

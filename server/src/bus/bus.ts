@@ -1,0 +1,30 @@
+import type { ServerToApp, ServerToDevice, Signal, Unsubscribe } from '@homecam/protocol'
+
+/** Each kind of topic, and the plain data that travels on it. */
+export interface Topics {
+  /** By user id: for every app of the account. */
+  apps: ServerToApp
+  /** By user id: for every device of the account. */
+  devices: ServerToDevice
+  /** By device id. */
+  device: ServerToDevice
+  /** By the id of one app's socket. */
+  viewer: { deviceId: string; peerAlias: string; signal: Signal }
+  /** By session id or device id: its sockets must close. */
+  dismissed: null
+}
+
+/** The only way from one connection to another. */
+export interface Bus {
+  /** Resolves to whether anyone was listening. */
+  publish<Kind extends keyof Topics>(
+    kind: Kind,
+    id: string,
+    message: Topics[Kind]
+  ): Promise<boolean>
+  subscribe<Kind extends keyof Topics>(
+    kind: Kind,
+    id: string,
+    listener: (message: Topics[Kind]) => void
+  ): Unsubscribe
+}

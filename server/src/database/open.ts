@@ -1,0 +1,40 @@
+import { UserError } from '@homecam/protocol'
+import { Kysely, Migrator, SqliteAdapter, SqliteDialect } from 'kysely'
+import Sqlite from 'libsql'
+import * as accountsAndDevices from './migrations/001-accounts-and-devices'
+import type { Database } from './tables'
+
+const MIGRATIONS = { '001-accounts-and-devices': accountsAndDevices }
+
+export async function openDatabase(path: string): Promise<Database> {
+  const db: Database = new Kysely({ dialect: new Dialect({ database: async () => connect(path) }) })
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } })
+  const { error } = await migrator.migrateToLatest()
+  if (!error) return db
+  await db.destroy()
+  throw new UserError(`Cannot open the database ${path}: ${(error as Error).message}`)
+}
+
+function connect(path: string) {
+  const sqlite = new Sqlite(path)
+  sqlite.exec(`
+    pragma busy_timeout = 5000;
+    pragma journal_mode = wal;
+    pragma synchronous = full;
+    pragma foreign_keys = on;
+  `)
+  return sqlite
+}
+
+/** Kysely would migrate SQLite outside a transaction, and a crash would leave half a schema. */
+class Dialect extends SqliteDialect {
+  override createAdapter() {
+    return new TransactionalAdapter()
+  }
+}
+
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl() {
+    return true
+  }
+}

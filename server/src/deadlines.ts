@@ -1,0 +1,27 @@
+import { expireSessions } from './accounts/sessions'
+import { timestamp, type Context } from './context'
+import { expirePairingTokens } from './devices/pairing'
+import { markOverdueDevicesOffline } from './devices/presence'
+
+const CHECK_INTERVAL_MS = 1000
+
+export async function applyDeadlines(context: Context) {
+  await markOverdueDevicesOffline(context)
+  await expirePairingTokens(context)
+  await expireSessions(context)
+  await context.db.deleteFrom('invitations').where('expiresAt', '<=', timestamp(context)).execute()
+}
+
+/** Returns the function that stops it. */
+export function watchDeadlines(context: Context) {
+  let running: Promise<void> | undefined
+  const timer = setInterval(() => {
+    running ??= applyDeadlines(context)
+      .catch((err: unknown) => context.log.error({ err }, 'Could not apply the deadlines'))
+      .finally(() => (running = undefined))
+  }, CHECK_INTERVAL_MS)
+  return async () => {
+    clearInterval(timer)
+    await running
+  }
+}

@@ -1,0 +1,80 @@
+import type { ChannelStatus, Device } from '@homecam/protocol'
+import type { Context } from '../context'
+import type { DeviceRow } from '../database/tables'
+import { notFound, Refusal, unauthorized } from '../refusal'
+import { digest } from '../secrets'
+
+export async function listDevices(context: Context, ownerId: string) {
+  const rows = await existingDevices(context)
+    .where('ownerId', '=', ownerId)
+    .where('status', '!=', 'pairing')
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute()
+  return { items: rows.map(describeDevice) }
+}
+
+export async function requireOwnDevice(context: Context, ownerId: string, id: string) {
+  const row = await existingDevices(context).where('id', '=', id).executeTakeFirst()
+  if (!row) throw notFound('device')
+  if (row.ownerId === ownerId) return row
+  throw new Refusal(403, 'forbidden', 'This device belongs to another account')
+}
+
+export function findOwnDeviceByRoom(context: Context, ownerId: string, roomId: string) {
+  return existingDevices(context)
+    .where('streamRoomId', '=', roomId)
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirst()
+}
+
+export function authenticateDevice(context: Context, secret: string) {
+  return existingDevices(context)
+    .where('secretHash', '=', digest(secret))
+    .executeTakeFirstOrThrow(unauthorized)
+}
+
+/** Saves a change and tells the owner's apps. */
+export async function changeDevice(context: Context, id: string, change: Partial<DeviceRow>) {
+  const row = await context.db
+    .updateTable('devices')
+    .set({ ...change, id })
+    .where('id', '=', id)
+    .where('status', '!=', 'removed')
+    .returningAll()
+    .executeTakeFirstOrThrow(() => notFound('device'))
+  return announceDevice(context, row)
+}
+
+export async function announceDevice({ bus }: Context, row: DeviceRow) {
+  const device = describeDevice(row)
+  if (row.status !== 'pairing') await bus.publish('apps', row.ownerId, { type: 'device', device })
+  return device
+}
+
+export function describeDevice(row: DeviceRow): Device {
+  return {
+    id: row.id,
+    ownerId: row.ownerId,
+    serial: row.serial ?? '',
+    type: row.type,
+    name: row.name,
+    room: row.room,
+    status: row.status,
+    lastSeenAt: row.lastSeenAt,
+    firmware: row.firmware,
+    hasPtz: row.type === 'ptz_camera',
+    batteryPct: row.batteryPct,
+    cardState: row.cardState,
+    cardFreeMb: row.cardFreeMb,
+    streamRoomId: row.streamRoomId,
+    createdAt: row.createdAt,
+    channels: JSON.parse(row.channels) as ChannelStatus[],
+    offlineCause: row.offlineCause,
+    thumbnailAt: row.thumbnailAt,
+  }
+}
+
+export function existingDevices({ db }: Pick<Context, 'db'>) {
+  return db.selectFrom('devices').selectAll().where('status', '!=', 'removed')
+}

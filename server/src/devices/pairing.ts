@@ -1,0 +1,123 @@
+import { randomBytes, randomUUID } from 'node:crypto'
+import {
+  OFFLINE_AFTER_MS,
+  PAIRING_TOKEN_LENGTH,
+  PAIRING_TOKEN_LIFETIME_MS,
+  type claimSchema,
+  type DeviceType,
+  type pairingRequestSchema,
+} from '@homecam/protocol'
+import type { z } from 'zod'
+import { timestamp, type Context } from '../context'
+import { MAX_DEVICES_PER_ACCOUNT } from '../limits'
+import { Refusal } from '../refusal'
+import { digest } from '../secrets'
+import { announceDevice, existingDevices } from './devices'
+
+const DEFAULT_NAMES: Record<DeviceType, string> = {
+  ptz_camera: 'Pan-tilt camera',
+  camera: 'Camera',
+  recorder: 'Recorder',
+  doorbell: 'Doorbell',
+}
+
+export async function createPairingToken(
+  context: Context,
+  ownerId: string,
+  { deviceType, timeZone }: z.infer<typeof pairingRequestSchema>
+) {
+  const owned = await existingDevices(context).where('ownerId', '=', ownerId).execute()
+  if (owned.length >= MAX_DEVICES_PER_ACCOUNT) {
+    const message = `An account holds at most ${MAX_DEVICES_PER_ACCOUNT} devices and open pairing tokens`
+    throw new Refusal(409, 'too_many_devices', message)
+  }
+  const token = randomBytes(PAIRING_TOKEN_LENGTH / 2).toString('hex')
+  const deviceId = randomUUID()
+  const expiresAt = timestamp(context, PAIRING_TOKEN_LIFETIME_MS)
+  await context.db.transaction().execute(async (db) => {
+    await db
+      .insertInto('devices')
+      .values({
+        id: deviceId,
+        ownerId,
+        type: deviceType,
+        name: DEFAULT_NAMES[deviceType],
+        timeZone,
+        status: 'pairing',
+        lastSeenAt: timestamp(context),
+        firmware: '',
+        cardState: 'none',
+        channels: '[]',
+        streamRoomId: randomUUID(),
+        createdAt: timestamp(context),
+      })
+      .execute()
+    await db
+      .insertInto('pairingTokens')
+      .values({ tokenHash: digest(token), deviceId, expiresAt })
+      .execute()
+  })
+  return { token, expiresAt, deviceId }
+}
+
+/** A refusal rolls everything back, so it does not spend the token. */
+export async function claimDevice(
+  context: Context,
+  { token, serial, firmware }: z.infer<typeof claimSchema>
+) {
+  const secret = randomBytes(32).toString('base64url')
+  const device = await context.db.transaction().execute(async (db) => {
+    const { deviceId } = await db
+      .updateTable('pairingTokens')
+      .set({ claimedBySerial: serial })
+      .where('tokenHash', '=', digest(token))
+      .where('claimedBySerial', 'is', null)
+      .where('expiresAt', '>', timestamp(context))
+      .returning('deviceId')
+      .executeTakeFirstOrThrow(invalidToken)
+    const { ownerId } = await existingDevices({ db })
+      .where('id', '=', deviceId)
+      .executeTakeFirstOrThrow(invalidToken)
+    const holder = await existingDevices({ db }).where('serial', '=', serial).executeTakeFirst()
+    if (holder) throw holder.ownerId === ownerId ? alreadyPaired() : boundElsewhere()
+    return db
+      .updateTable('devices')
+      .set({
+        serial,
+        firmware,
+        secretHash: digest(secret),
+        status: 'online',
+        lastSeenAt: timestamp(context),
+        heartbeatDueAt: timestamp(context, OFFLINE_AFTER_MS),
+      })
+      .where('id', '=', deviceId)
+      .returningAll()
+      .executeTakeFirstOrThrow()
+  })
+  await announceDevice(context, device)
+  return { deviceId: device.id, secret }
+}
+
+export async function expirePairingTokens(context: Context) {
+  const now = timestamp(context)
+  const unclaimed = context.db
+    .selectFrom('pairingTokens')
+    .select('deviceId')
+    .where('expiresAt', '<=', now)
+    .where('claimedBySerial', 'is', null)
+  await context.db.deleteFrom('devices').where('id', 'in', unclaimed).execute()
+  await context.db.deleteFrom('pairingTokens').where('expiresAt', '<=', now).execute()
+}
+
+function invalidToken() {
+  return new Refusal(403, 'token_invalid', 'The pairing token is wrong, used or expired', 'token')
+}
+
+function boundElsewhere() {
+  return new Refusal(409, 'bound_elsewhere', 'Device is bound to another account', 'serial')
+}
+
+function alreadyPaired() {
+  const message = 'Device is already paired to this account. Remove it there to pair it again.'
+  return new Refusal(409, 'already_paired', message, 'serial')
+}

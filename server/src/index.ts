@@ -1,0 +1,1 @@
+export { createInvitationIn, startServer, type Server, type ServerOptions } from './server'

@@ -1,0 +1,25 @@
+const SECOND = 1000
+const MINUTE = 60 * SECOND
+const DAY = 24 * 60 * MINUTE
+
+export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE
+export const REFRESH_REPEAT_WINDOW_MS = MINUTE
+export const SESSION_IDLE_LIFETIME_MS = 180 * DAY
+export const ENDED_SESSION_MEMORY_MS = 30 * DAY
+export const INVITATION_LIFETIME_MS = 7 * DAY
+
+export const MAX_JSON_BYTES = 16 * 1024
+export const MAX_DEVICES_PER_ACCOUNT = 200
+
+export const REQUEST_RATE = { limit: 3000, windowMs: MINUTE }
+export const GUESS_RATE_PER_ADDRESS = { limit: 30, windowMs: 10 * MINUTE }
+export const GUESS_RATE_PER_EMAIL = { limit: 100, windowMs: 60 * MINUTE }
+
+export const DIAL_RATE = { limit: 3000, windowMs: MINUTE }
+export const SOCKET_MESSAGE_RATE = { limit: 2000, windowMs: 10 * SECOND }
+export const HELLO_TIMEOUT_MS = 10 * SECOND
+export const SOCKET_PROBE_INTERVAL_MS = 30 * SECOND
+export const MAX_SOCKET_BACKLOG_BYTES = 2 * 1024 * 1024
+export const MAX_SOCKETS_PER_CALLER = 32
+export const MAX_PEERS_PER_SOCKET = 256
+export const MAX_REVOKED_PER_MESSAGE = 500

@@ -1,0 +1,22 @@
+import { randomUUID } from 'node:crypto'
+import { readFile, rename, rm, writeFile } from 'node:fs/promises'
+
+/** After a crash the file holds all of the old bytes or all of the new ones. */
+export async function writePrivateFile(path: string, bytes: Buffer) {
+  const draft = `${path}.${randomUUID()}.tmp`
+  try {
+    await writeFile(draft, bytes, { mode: 0o600, flush: true })
+    await rename(draft, path)
+  } finally {
+    await rm(draft, { force: true })
+  }
+}
+
+export async function readFileIfPresent(path: string) {
+  try {
+    return await readFile(path)
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return undefined
+    throw error
+  }
+}

@@ -1,0 +1,25 @@
+import type { ApiError } from '@homecam/protocol'
+
+/** A request that the server turns down, and the reply that says why. */
+export class Refusal extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly field: string | null = null
+  ) {
+    super(message)
+  }
+
+  toJSON(): ApiError {
+    return { field: this.field, message: this.message, code: this.code }
+  }
+}
+
+export function unauthorized() {
+  return new Refusal(401, 'unauthorized', 'The token is missing, wrong or no longer valid')
+}
+
+export function notFound(what: string) {
+  return new Refusal(404, 'not_found', `There is no such ${what}`)
+}

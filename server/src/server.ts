@@ -1,0 +1,99 @@
+import { once } from 'node:events'
+import { existsSync } from 'node:fs'
+import { createServer, type Server as HttpServer } from 'node:http'
+import { isIPv6, type AddressInfo } from 'node:net'
+import { join } from 'node:path'
+import { UserError } from '@homecam/protocol'
+import type { Logger } from 'pino'
+import { createInvitation } from './accounts/invitations'
+import { hasUsers } from './accounts/users'
+import { localBus } from './bus/local-bus'
+import type { Context } from './context'
+import { applyDeadlines, watchDeadlines } from './deadlines'
+import { restartDeadlines } from './devices/presence'
+import { createApp, type AppOptions } from './http/app'
+import { serveSockets } from './sockets/sockets'
+import { DATABASE_FILE, openStorage } from './storage'
+
+const LOOPBACK = '127.0.0.1'
+const SHUTDOWN_GRACE_MS = 2000
+
+export interface ServerOptions extends AppOptions {
+  /** Without one, everything lives in memory: that is the stand-in server. */
+  dataDir?: string
+  port: number
+  host?: string
+  openSignUp?: boolean
+  now?: () => number
+  log: Logger
+}
+
+export type Server = Awaited<ReturnType<typeof startServer>>
+
+export async function startServer(options: ServerOptions) {
+  const { host = LOOPBACK, openSignUp = false, now = Date.now, log } = options
+  const storage = await openStorage(options.dataDir)
+  const context: Context = { ...storage, bus: localBus(), now, openSignUp, log }
+  const http = createServer(createApp(context, options))
+  try {
+    await restartDeadlines(context)
+    await listen(http, options.port, host)
+  } catch (error) {
+    await context.db.destroy()
+    throw error
+  }
+  const closeSockets = serveSockets(context, http, options.allowedOrigins)
+  const stopDeadlines = watchDeadlines(context)
+  const { address, port } = http.address() as AddressInfo
+
+  return {
+    /** Where this computer reaches it. */
+    url: `http://${localName(address)}:${port}`,
+    port,
+    hasUsers: () => hasUsers(context),
+    invite: () => createInvitation(context),
+    /** Runs by itself every second. Call it after moving an injected clock. */
+    applyDeadlines: () => applyDeadlines(context),
+    async close() {
+      closeSockets()
+      await Promise.all([drain(http), stopDeadlines()])
+      await context.db.destroy()
+    },
+  }
+}
+
+/** Works whether or not a server is running on that folder. */
+export async function createInvitationIn(dataDir: string) {
+  if (!existsSync(join(dataDir, DATABASE_FILE))) {
+    throw new UserError(`${dataDir} holds no server. Name the server's folder with --data.`)
+  }
+  const { db } = await openStorage(dataDir)
+  return createInvitation({ db, now: Date.now }).finally(() => db.destroy())
+}
+
+async function listen(http: HttpServer, port: number, host: string) {
+  try {
+    await once(http.listen(port, host), 'listening')
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException
+    if (code === 'EADDRINUSE')
+      throw new UserError(`Port ${port} is in use. Choose another with --port.`)
+    if (code === 'EACCES')
+      throw new UserError(`This user may not open port ${port}. Choose another with --port.`)
+    throw new UserError(
+      `Cannot listen on ${host}: it is not an address of this computer (${code}).`
+    )
+  }
+}
+
+/** Lets requests that are under way finish, for a short while. */
+async function drain(http: HttpServer) {
+  const deadline = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE_MS)
+  await once(http.close(), 'close')
+  clearTimeout(deadline)
+}
+
+function localName(address: string) {
+  if (address === '0.0.0.0' || address === '::') return LOOPBACK
+  return isIPv6(address) ? `[${address}]` : address
+}

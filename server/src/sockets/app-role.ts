@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto'
+import { appToServerSchema, type AppToServer, type ServerToApp } from '@homecam/protocol'
+import { authenticateUser } from '../accounts/sessions'
+import type { SessionRow } from '../database/tables'
+import { findOwnDeviceByRoom } from '../devices/devices'
+import { MAX_PEERS_PER_SOCKET } from '../limits'
+import type { Role } from './connection'
+import { iceServers } from './ice-servers'
+import { peerAlias } from './peer-alias'
+
+export const appRole: Role<SessionRow, Extract<AppToServer, { type: 'signal' }>, ServerToApp> = {
+  schema: appToServerSchema,
+  authenticate: authenticateUser,
+
+  async welcome(context, session, app) {
+    const { bus } = context
+    const socketId = randomUUID()
+    const peers = new Map<string, { peerId: string; deviceId: string }>()
+
+    app.send({ type: 'ready', iceServers: iceServers() })
+    app.hold(bus.subscribe('apps', session.userId, app.send))
+    app.hold(
+      bus.subscribe('viewer', socketId, ({ deviceId, peerAlias, signal }) => {
+        const peer = peers.get(peerAlias)
+        if (peer?.deviceId === deviceId) app.send({ type: 'signal', peerId: peer.peerId, signal })
+      })
+    )
+
+    return async ({ roomId, peerId, signal }) => {
+      const alias = peerAlias(socketId, roomId, peerId)
+      const deviceId =
+        peers.get(alias)?.deviceId ??
+        (await findOwnDeviceByRoom(context, session.userId, roomId))?.id
+      if (!deviceId) return app.send({ type: 'refused', peerId, reason: 'forbidden' })
+
+      if (signal.kind === 'bye') peers.delete(alias)
+      else peers.set(alias, { peerId, deviceId })
+      if (peers.size > MAX_PEERS_PER_SOCKET) peers.delete(peers.keys().next().value!)
+
+      const isOffer = signal.kind === 'offer'
+      const delivered = await bus.publish('device', deviceId, {
+        type: 'signal',
+        peerId: alias,
+        sessionId: session.id,
+        signal,
+        iceServers: isOffer ? iceServers() : undefined,
+      })
+      if (isOffer && !delivered) app.send({ type: 'refused', peerId, reason: 'unreachable' })
+    }
+  },
+}

@@ -1,0 +1,124 @@
+import { parseMessage, SOCKET_UNAUTHORIZED, type Unsubscribe } from '@homecam/protocol'
+import type { WebSocket } from 'ws'
+import type { z } from 'zod'
+import type { Context } from '../context'
+import {
+  HELLO_TIMEOUT_MS,
+  MAX_SOCKET_BACKLOG_BYTES,
+  SOCKET_MESSAGE_RATE,
+  SOCKET_PROBE_INTERVAL_MS,
+} from '../limits'
+import { Refusal } from '../refusal'
+import type { Roster } from './roster'
+
+const POLICY_VIOLATION = 1008
+const SERVER_ERROR = 1011
+
+type Greeting = { type: 'hello'; token: string } | { type: 'ping' }
+type Reply = { type: 'pong' } | { type: 'error'; message: string }
+
+export interface Peer<Outbound> {
+  send(message: Outbound): void
+  /** Ends a subscription when the socket closes. */
+  hold(unsubscribe: Unsubscribe): void
+}
+
+/** What sets the app's socket apart from the device's. */
+export interface Role<Caller extends { id: string }, Signal extends { type: 'signal' }, Outbound> {
+  schema: z.ZodType<Greeting | Signal>
+  authenticate(context: Context, token: string): Promise<Caller>
+  /** Sends `ready`, and resolves to the handler of the caller's signals. */
+  welcome(
+    context: Context,
+    caller: Caller,
+    peer: Peer<Outbound>
+  ): Promise<(message: Signal) => Promise<unknown>>
+}
+
+/** Runs one socket: the hello, pings, limits, and its messages strictly in order. */
+export function serveConnection<
+  Caller extends { id: string },
+  Signal extends { type: 'signal' },
+  Outbound,
+>(context: Context, roster: Roster, socket: WebSocket, role: Role<Caller, Signal, Outbound>) {
+  const peer = peerOf<Outbound | Reply>(socket)
+  const withinRate = messageMeter(context)
+  const helloTimer = setTimeout(() => socket.terminate(), HELLO_TIMEOUT_MS)
+  peer.hold(() => clearTimeout(helloTimer))
+  peer.hold(dropWhenDead(socket))
+
+  let onSignal: ((message: Signal) => Promise<unknown>) | undefined
+  let queue: Promise<unknown> = Promise.resolve()
+
+  socket.on('error', (err) => context.log.debug({ err }, 'A socket failed'))
+  socket.on('message', (data) => {
+    if (!withinRate()) return socket.close(POLICY_VIOLATION, 'Too many messages')
+    queue = queue.then(() => receive(String(data))).catch(fail)
+  })
+
+  async function receive(text: string) {
+    if (socket.readyState !== socket.OPEN) return
+    const { data: message, problem } = parseMessage(role.schema, text)
+    if (problem !== undefined) return peer.send({ type: 'error', message: problem })
+    if (message.type === 'ping') return peer.send({ type: 'pong' })
+    if (message.type === 'signal') return onSignal ? onSignal(message) : dismiss()
+    if (onSignal) return peer.send({ type: 'error', message: 'Say hello only once' })
+    return greet(message.token)
+  }
+
+  async function greet(token: string) {
+    const { id } = await role.authenticate(context, token)
+    peer.hold(context.bus.subscribe('dismissed', id, dismiss))
+    // A sign-out just before that subscription would otherwise go unheard.
+    const caller = await role.authenticate(context, token)
+    clearTimeout(helloTimer)
+    peer.hold(roster.add(id, socket))
+    onSignal = await role.welcome(context, caller, peer)
+  }
+
+  function dismiss() {
+    socket.close(SOCKET_UNAUTHORIZED, 'Not signed in')
+  }
+
+  function fail(err: unknown) {
+    if (err instanceof Refusal) return dismiss()
+    if (socket.readyState === socket.OPEN) context.log.error({ err }, 'A socket message failed')
+    socket.close(SERVER_ERROR)
+  }
+}
+
+function peerOf<Outbound>(socket: WebSocket): Peer<Outbound> {
+  return {
+    send(message) {
+      if (socket.bufferedAmount > MAX_SOCKET_BACKLOG_BYTES) socket.terminate()
+      else socket.send(JSON.stringify(message))
+    },
+    hold(unsubscribe) {
+      if (socket.readyState === socket.CLOSED) unsubscribe()
+      else socket.once('close', unsubscribe)
+    },
+  }
+}
+
+function messageMeter({ now }: Context) {
+  let windowStart = now()
+  let count = 0
+  return () => {
+    if (Math.abs(now() - windowStart) >= SOCKET_MESSAGE_RATE.windowMs) {
+      windowStart = now()
+      count = 0
+    }
+    return ++count <= SOCKET_MESSAGE_RATE.limit
+  }
+}
+
+function dropWhenDead(socket: WebSocket): Unsubscribe {
+  let answered = true
+  socket.on('pong', () => (answered = true))
+  const timer = setInterval(() => {
+    if (!answered) return socket.terminate()
+    answered = false
+    socket.ping()
+  }, SOCKET_PROBE_INTERVAL_MS)
+  return () => clearInterval(timer)
+}

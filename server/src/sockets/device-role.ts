@@ -1,0 +1,27 @@
+import { deviceToServerSchema, type DeviceToServer, type ServerToDevice } from '@homecam/protocol'
+import { recentlyEndedSessionIds } from '../accounts/sessions'
+import type { DeviceRow } from '../database/tables'
+import { authenticateDevice } from '../devices/devices'
+import type { Role } from './connection'
+import { socketIdOf } from './peer-alias'
+
+type DeviceSignal = Extract<DeviceToServer, { type: 'signal' }>
+
+export const deviceRole: Role<DeviceRow, DeviceSignal, ServerToDevice> = {
+  schema: deviceToServerSchema,
+  authenticate: authenticateDevice,
+
+  async welcome(context, { id: deviceId, ownerId }, device) {
+    const { bus } = context
+    device.send({ type: 'ready' })
+    device.hold(bus.subscribe('device', deviceId, device.send))
+    device.hold(bus.subscribe('devices', ownerId, device.send))
+
+    const sessionIds = await recentlyEndedSessionIds(context, ownerId)
+    if (sessionIds.length > 0) device.send({ type: 'revoked', sessionIds })
+    await bus.publish('apps', ownerId, { type: 'reachable', deviceId })
+
+    return ({ peerId: peerAlias, signal }) =>
+      bus.publish('viewer', socketIdOf(peerAlias), { deviceId, peerAlias, signal })
+  },
+}
