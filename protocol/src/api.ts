@@ -63,7 +63,7 @@ export const healthSchema = z.object({
 
 export const deviceListSchema = z.object({ items: z.array(deviceSchema) })
 
-export const deviceUpdateSchema = z.object({
+export const deviceEditSchema = z.object({
   name: label.min(1).max(DEVICE_NAME_MAX_LENGTH).optional(),
   room: label.max(DEVICE_NAME_MAX_LENGTH).nullish(),
 })

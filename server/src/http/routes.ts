@@ -1,6 +1,6 @@
 import {
   claimSchema,
-  deviceUpdateSchema,
+  deviceEditSchema,
   heartbeatSchema,
   pairingRequestSchema,
   refreshSchema,
@@ -82,7 +82,7 @@ export const routes = [
     method: 'patch',
     path: '/devices/:id',
     access: 'owner',
-    body: deviceUpdateSchema,
+    body: deviceEditSchema,
     handle: (context, { caller, body }) => changeDevice(context, caller.id, body),
   }),
   route({

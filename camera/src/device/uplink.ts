@@ -1,0 +1,82 @@
+import {
+  DEVICE_SOCKET_PATH,
+  Emitter,
+  MAX_SOCKET_MESSAGE_BYTES,
+  ServerLine,
+  serverToDeviceSchema,
+  type DeviceToServer,
+  type ServerToDevice,
+} from '@homecam/protocol'
+import type { Logger } from 'pino'
+import { WebSocket } from 'ws'
+import type { Channel } from '../media/channel'
+import { startHeartbeats } from './heartbeats'
+import type { Identity } from './identity'
+import { callServer, ServerRefusal, type Call } from './server-call'
+import { startThumbnails } from './thumbnails'
+
+export interface UplinkOptions {
+  server: string
+  identity: Identity
+  channels: Channel[]
+  batteryPct(): number | null
+  log: Logger
+}
+
+/** All that a paired device says to its server. It outlasts any outage. */
+export function startUplink({ server, identity, channels, batteryPct, log }: UplinkOptions) {
+  const stopped = new AbortController()
+  const disowned = new Emitter()
+  const line = new ServerLine<ServerToDevice, DeviceToServer>({
+    schema: serverToDeviceSchema,
+    dial: () =>
+      new WebSocket(server + DEVICE_SOCKET_PATH, { maxPayload: MAX_SOCKET_MESSAGE_BYTES }),
+    token: () => identity.secret,
+  })
+
+  async function send(call: Call<void>) {
+    try {
+      await callServer(server, { ...call, token: identity.secret, signal: stopped.signal })
+      return true
+    } catch (err) {
+      if (!(err instanceof ServerRefusal)) return false
+      if (err.code === 'unauthorized') disowned.emit()
+      else log.warn({ err }, `The server refused ${call.path}`)
+      return false
+    }
+  }
+
+  const heartbeats = startHeartbeats({
+    serial: identity.serial,
+    channels,
+    batteryPct,
+    send: (body) => send({ method: 'POST', path: '/device/heartbeat', body }),
+  })
+  const thumbnails = startThumbnails({
+    channels,
+    isConnected: () => line.state === 'ready',
+    send: (body) => send({ method: 'PUT', path: '/device/thumbnail', body }),
+    log,
+  })
+
+  line.unauthorized.on(() => disowned.emit())
+  line.changes.on((state) => {
+    if (state === 'down') log.warn(`Cannot reach the server at ${server}. Still trying.`)
+    if (state !== 'ready') return
+    log.info(`Connected to ${server}`)
+    void heartbeats.beat()
+  })
+  line.open()
+
+  return {
+    line,
+    /** The server no longer knows this device's secret. */
+    disowned,
+    stop() {
+      heartbeats.stop()
+      thumbnails.stop()
+      line.close()
+      stopped.abort()
+    },
+  }
+}

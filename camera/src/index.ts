@@ -1,0 +1,11 @@
+export {
+  deviceListSchema,
+  deviceTypeSchema,
+  isHomeNetworkHost,
+  pairingTokenSchema,
+  sessionSchema,
+  type DeviceType,
+} from '@homecam/protocol'
+export { startCamera, type Camera, type CameraOptions } from './device/camera'
+export { lockFolder, readJsonFile, writeJsonFile } from './device/data-folder'
+export { callServer, type Call } from './device/server-call'

@@ -1,0 +1,30 @@
+import { startServer } from '@homecam/server'
+import { watchInterruption } from '../interruption'
+import { createLog } from '../log'
+
+export interface ServingOptions {
+  port: number
+  data: string
+  webRoot: string
+  allowOrigin?: string[]
+  logLevel: string
+}
+
+export async function runServer(options: ServingOptions & { host: string; openSignUp?: boolean }) {
+  const { interrupted } = watchInterruption()
+  const server = await startServer({
+    ...options,
+    dataDir: options.data,
+    allowedOrigins: options.allowOrigin,
+    log: createLog(options.logLevel),
+  })
+  try {
+    console.log(`The server is at ${server.url}`)
+    if (!options.openSignUp && !(await server.hasUsers())) {
+      console.log(`Sign up there with the invitation code ${await server.invite()}`)
+    }
+    await interrupted
+  } finally {
+    await server.close()
+  }
+}

@@ -1,0 +1,87 @@
+import { existsSync } from 'node:fs'
+import { isIP } from 'node:net'
+import { homedir } from 'node:os'
+import { join } from 'node:path'
+import { fileURLToPath } from 'node:url'
+import { InvalidArgumentError, Option, type Command } from 'commander'
+
+const DEFAULT_PORT = 8470
+const YES = /^(1|true|yes|on)$/i
+const NO = /^(0|false|no|off)$/i
+
+/** `--bind-address` is also HOMECAM_BIND_ADDRESS. An empty variable counts as not set. */
+export function option(flags: string, description: string) {
+  const made = new Option(flags, description)
+  const variable = `HOMECAM_${made.name().toUpperCase().replaceAll('-', '_')}`
+  if (process.env[variable]?.trim() === '') delete process.env[variable]
+  return made.env(variable)
+}
+
+/** Repeatable on the command line, and one to a line in its variable. */
+export function listOption(flags: string, description: string, parse = (text: string) => text) {
+  return option(flags, description).argParser((text, earlier: string[] = []) => {
+    const lines = text.split('\n').map((line) => line.trim())
+    return [...earlier, ...lines.filter(Boolean).map(parse)]
+  })
+}
+
+/** Commander turns a switch on for any value of its variable, even "false". */
+export function readSwitchVariables(command: Command) {
+  for (const each of command.options) {
+    const name = each.attributeName()
+    if (!each.isBoolean() || command.getOptionValueSource(name) !== 'env') continue
+    const value = process.env[each.envVar!]!.trim()
+    if (!YES.test(value) && !NO.test(value))
+      command.error(`error: ${each.envVar} must be true or false`)
+    command.setOptionValue(name, YES.test(value))
+  }
+}
+
+export function dataOption(folder: string) {
+  return option('--data <dir>', 'the folder for all that is kept')
+    .argParser((dir) => dir.replace(/^~(?=$|[/\\])/, () => homedir()))
+    .default(join(homedir(), '.homecam', folder), `~/.homecam/${folder}`)
+}
+
+export function logLevelOption() {
+  return option('--log-level <level>', 'how much to log').choices([
+    'error',
+    'warn',
+    'info',
+    'debug',
+  ])
+}
+
+export function portOption() {
+  return option('--port <port>', 'the port to listen on, or 0 for any free one')
+    .argParser(parsePort)
+    .default(DEFAULT_PORT)
+}
+
+export function webRootOption() {
+  const bundled = fileURLToPath(new URL('./web', import.meta.url))
+  const fromSource = fileURLToPath(new URL('../../dist/web', import.meta.url))
+  return option('--web-root <dir>', 'the folder of the web build').default(
+    existsSync(bundled) ? bundled : fromSource,
+    'dist/web'
+  )
+}
+
+export function allowOriginOption() {
+  return listOption('--allow-origin <url>', 'another site that may call the server', parseOrigin)
+}
+
+export function parseIpAddress(text: string) {
+  if (!isIP(text.trim())) throw new InvalidArgumentError('Give an IP address of this computer.')
+  return text.trim()
+}
+
+function parsePort(text: string) {
+  if (/^\s*\d+\s*$/.test(text) && Number(text) <= 65535) return Number(text)
+  throw new InvalidArgumentError('A port is a number from 0 to 65535.')
+}
+
+function parseOrigin(text: string) {
+  if (/^https?:/i.test(text) && URL.canParse(text)) return new URL(text).origin
+  throw new InvalidArgumentError('Give an address such as http://localhost:8081.')
+}

@@ -1,0 +1,74 @@
+import { Command } from 'commander'
+import manifest from '../package.json' with { type: 'json' }
+import {
+  allowOriginOption,
+  dataOption,
+  listOption,
+  logLevelOption,
+  option,
+  parseIpAddress,
+  portOption,
+  readSwitchVariables,
+  webRootOption,
+} from './options'
+
+/** Each command is loaded when it runs, so that a camera's memory holds nothing of the server. */
+export function createProgram() {
+  const program = new Command('homecam')
+    .description('A home camera and doorbell manager that a household runs itself')
+    .version(manifest.version)
+    .hook('preAction', (_, command) => readSwitchVariables(command))
+
+  program
+    .command('demo')
+    .description('run the server with four stand-in devices, or with your own camera')
+    .addOption(portOption())
+    .addOption(dataOption('demo'))
+    .addOption(option('--source <source>', 'pair this camera or file in place of the stand-ins'))
+    .addOption(option('--substream <source>', "that camera's smaller stream, for SD"))
+    .addOption(option('--json', 'print one line of JSON once the devices are online'))
+    .addOption(option('--lan', 'let phones on the home network in, and close sign-up'))
+    .addOption(webRootOption())
+    .addOption(allowOriginOption())
+    .addOption(logLevelOption().default('warn'))
+    .action(async (options) => (await import('./commands/demo')).runDemo(options))
+
+  program
+    .command('server')
+    .description('run the server alone')
+    .addOption(portOption())
+    .addOption(
+      option('--host <address>', 'where to listen; 0.0.0.0 for every network').default('127.0.0.1')
+    )
+    .addOption(dataOption('server'))
+    .addOption(option('--open-sign-up', 'let anyone sign up, without an invitation code'))
+    .addOption(webRootOption())
+    .addOption(allowOriginOption())
+    .addOption(logLevelOption().default('info'))
+    .action(async (options) => (await import('./commands/server')).runServer(options))
+
+  program
+    .command('invite')
+    .description('print a new one-time invitation code for signing up')
+    .addOption(dataOption('server'))
+    .action(async (options) => (await import('./commands/invite')).runInvite(options))
+
+  program
+    .command('camera')
+    .description('run one device')
+    .addOption(option('--server <url>', "the server's address").makeOptionMandatory())
+    .addOption(listOption('--source <source>', 'a camera or file; repeat for a recorder'))
+    .addOption(listOption('--substream <source>', "each source's smaller stream, for SD"))
+    .addOption(
+      option('--type <type>', 'camera, ptz_camera, doorbell or recorder').default('camera')
+    )
+    .addOption(dataOption('camera'))
+    .addOption(option('--pair <token>', 'a pairing token, needed at the first start'))
+    .addOption(
+      option('--bind-address <ip>', 'send video only from this address').argParser(parseIpAddress)
+    )
+    .addOption(logLevelOption().default('info'))
+    .action(async (options) => (await import('./commands/camera')).runCamera(options))
+
+  return program
+}
