@@ -39,16 +39,9 @@ export async function startServer(rig: Rig, launch: Launch = {}) {
 
 /** `homecam camera`, paired to the account and online. It keeps its data across a restart. */
 export async function startCamera(rig: Rig, account: Account, launch: CameraLaunch = {}) {
-  const { source = 'stand-in:porch', type = 'camera', name = 'Camera' } = launch
-  const { token, deviceId } = await account.pairingToken(type)
-  const data = rig.newFolder('camera')
-  const args = [
-    ...['camera', '--server', launch.serverUrl ?? account.url, '--type', type],
-    ...['--data', data, '--pair', token],
-    ...[source].flat().flatMap((text) => ['--source', text]),
-    ...(launch.substream ? ['--substream', launch.substream] : []),
-  ]
-  const program = await rig.start(homecam(args, launch))
+  const { name = 'Camera', serverUrl = account.url } = launch
+  const { token, deviceId } = await account.pairingToken(launch.type)
+  const program = await claimWithCamera(rig, serverUrl, token, launch)
   await program.waitUntil('its first heartbeat', async () => {
     const device = await account.device(deviceId)
     if (!device || device.status === 'pairing') return false
@@ -56,7 +49,24 @@ export async function startCamera(rig: Rig, account: Account, launch: CameraLaun
     return device.channels.length > 0 && device.channels.every(({ size }) => size)
   })
   await account.rename(deviceId, name)
-  return Object.assign(program, { deviceId, name, data })
+  return Object.assign(program, { deviceId, name })
+}
+
+/** `homecam camera` with a pairing token from elsewhere. It waits for nothing. */
+export async function claimWithCamera(
+  rig: Rig,
+  serverUrl: string,
+  token: string,
+  launch: CameraLaunch = {}
+) {
+  const { source = 'stand-in:porch', type = 'camera' } = launch
+  const data = rig.newFolder('camera')
+  const args = [
+    ...['camera', '--server', serverUrl, '--type', type, '--data', data, '--pair', token],
+    ...[source].flat().flatMap((text) => ['--source', text]),
+    ...(launch.substream ? ['--substream', launch.substream] : []),
+  ]
+  return Object.assign(await rig.start(homecam(args, launch)), { data })
 }
 
 /** `homecam demo`, once its devices are online. */
@@ -73,6 +83,6 @@ function homecam(args: string[], launch: Launch) {
   return {
     name: `homecam ${args[0]}`,
     command: [...(launch.prefix ?? []), process.execPath, HOMECAM, ...args, ...(launch.args ?? [])],
-    env: { HOMECAM_BIND: LOOPBACK, ...launch.env },
+    env: { HOMECAM_BIND_ADDRESS: LOOPBACK, ...launch.env },
   }
 }
