@@ -10,6 +10,7 @@ export { isFinished, MIME_TYPES, posterName, type LocalMedia, type MediaKind } f
 const KEY_PREFIX = 'media.'
 
 type Essential = 'id' | 'ownerId' | 'deviceId' | 'deviceName' | 'kind' | 'createdAt' | 'state'
+type Changes = Partial<Omit<LocalMedia, 'id' | 'fileName'>>
 export type NewMedia = Pick<LocalMedia, Essential> & Partial<Omit<LocalMedia, 'fileName'>>
 
 /** Every account's items, by id. Screens use `useOwnMedia`. */
@@ -37,29 +38,52 @@ export function addMedia(fields: NewMedia): LocalMedia {
 }
 
 /** Does nothing if the item was deleted. Throws when the index cannot be written. */
-export function updateMedia(id: string, changes: Partial<Omit<LocalMedia, 'id' | 'fileName'>>) {
-  const stored = galleryStorage.getString(KEY_PREFIX + id)
-  if (stored === undefined) return
-  // Merging into the stored text keeps another tab's changes and a later release's fields.
-  galleryStorage.set(KEY_PREFIX + id, JSON.stringify({ ...JSON.parse(stored), ...changes }))
+export function updateMedia(id: string, changes: Changes) {
+  merge(id, changes)
   refresh(id)
 }
 
-/** The files go first, so that a failure leaves an item that can be deleted again. */
+export function reassignMedia(items: LocalMedia[], ownerId: string) {
+  for (const { id } of items) merge(id, { ownerId })
+  refresh(...items.map(({ id }) => id))
+}
+
 export async function removeMedia(id: string) {
+  await erase(id)
+  refresh(id)
+}
+
+/** Tells the screens once, however many go. Resolves to the number that could not be removed. */
+export async function removeSeveral(ids: string[]) {
+  let failures = 0
+  for (const id of ids) await erase(id).catch(() => failures++)
+  refresh(...ids)
+  return failures
+}
+
+/** The files go first, so that a failure leaves an item that can be deleted again. */
+async function erase(id: string) {
   const media = read(id)
   if (!media) return
   await files.remove(media.fileName)
   await files.remove(posterName(id))
   galleryStorage.remove(KEY_PREFIX + id)
-  refresh(id)
 }
 
-function refresh(id: string) {
+/** Merging into the stored text keeps another tab's changes and a later release's fields. */
+function merge(id: string, changes: Changes) {
+  const stored = galleryStorage.getString(KEY_PREFIX + id)
+  if (stored === undefined) return
+  galleryStorage.set(KEY_PREFIX + id, JSON.stringify({ ...JSON.parse(stored), ...changes }))
+}
+
+function refresh(...ids: string[]) {
   const items = new Map(useLibrary.getState().items)
-  const media = read(id)
-  if (media) items.set(id, media)
-  else items.delete(id)
+  for (const id of ids) {
+    const media = read(id)
+    if (media) items.set(id, media)
+    else items.delete(id)
+  }
   useLibrary.setState({ items })
 }
 

@@ -1,4 +1,4 @@
-import { format } from 'date-fns'
+import { format } from 'date-fns/format'
 import type { LocalMedia } from './media'
 
 const EXTENSIONS = { snapshot: 'jpg', clip: 'mp4' }

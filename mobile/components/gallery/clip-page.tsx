@@ -1,0 +1,79 @@
+import { VideoView } from 'expo-video'
+import { useEffect, useState, type ReactNode } from 'react'
+import { Pressable, View } from 'react-native'
+import type { LocalMedia } from '@/lib/gallery/media'
+import { useClipPlayer, type Span } from '@/lib/gallery/use-clip-player'
+import { useKeys } from '@/lib/gallery/use-keys'
+import { PlaybackBar } from './playback-bar'
+import { Poster } from './poster'
+import { TrimPanel } from './trim-panel'
+
+const WHOLE: Span = { start: 0, end: Infinity }
+
+export interface ClipPageOptions {
+  trimming: boolean
+  /** With the new clip's id, unless the user cancelled. */
+  onTrimEnd(id?: string): void
+}
+
+interface Props extends ClipPageOptions {
+  media: LocalMedia
+  uri: string
+  onError(): void
+}
+
+export function ClipPage({ media, uri, trimming, onTrimEnd, onError }: Props) {
+  const [kept, setKept] = useState(WHOLE)
+  const duration = media.durationSec ?? 0
+  const clip = useClipPlayer(uri, kept, duration)
+  useKeys({ ' ': clip.togglePlay })
+  useEffect(() => {
+    if (clip.failed) onError()
+  }, [clip.failed, onError])
+
+  function endTrim(id?: string) {
+    setKept(WHOLE)
+    onTrimEnd(id)
+  }
+
+  return (
+    <ClipFrame
+      media={media}
+      controls={
+        trimming ? (
+          <TrimPanel media={media} clip={clip} onSpanChange={setKept} onEnd={endTrim} />
+        ) : (
+          <PlaybackBar clip={clip} duration={duration} />
+        )
+      }>
+      <VideoView
+        player={clip.player}
+        nativeControls={false}
+        playsInline
+        // Android's default surface does not follow the pager's slide.
+        surfaceType="textureView"
+        style={{ position: 'absolute', width: '100%', height: '100%' }}
+      />
+      <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={clip.togglePlay} />
+    </ClipFrame>
+  )
+}
+
+/** The same layout with and without a player, so that the picture does not jump as it starts. */
+export function ClipFrame(props: {
+  media: LocalMedia
+  controls?: ReactNode
+  children?: ReactNode
+}) {
+  return (
+    <>
+      <View className="flex-1">
+        <Poster media={props.media} fit="contain" />
+        {props.children}
+      </View>
+      <View className="min-h-[60px] w-full max-w-3xl justify-center self-center px-3">
+        {props.controls}
+      </View>
+    </>
+  )
+}

@@ -1,0 +1,37 @@
+import Trash from 'lucide-react-native/icons/trash'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ConfirmDialog } from '@/components/ui/confirm-dialog'
+import { remove } from '@/lib/gallery/actions'
+import { isFinished, type LocalMedia } from '@/lib/gallery/media'
+import { useTask } from '@/lib/gallery/use-task'
+import type { ActionProps } from './action-button'
+
+export function DeleteAction({ items, as: Trigger, onDone }: ActionProps) {
+  const { t } = useTranslation()
+  const { busy, run } = useTask()
+  // What the question was about, whatever `items` becomes while it is open.
+  const [asked, setAsked] = useState<LocalMedia[]>([])
+
+  return (
+    <>
+      <Trigger
+        icon={Trash}
+        label={t('gallery.delete.action')}
+        busy={busy}
+        disabled={items.length === 0}
+        onPress={() => setAsked(items)}
+      />
+      <ConfirmDialog
+        open={asked.length > 0}
+        onClose={() => setAsked([])}
+        title={t('gallery.delete.title', { count: asked.length })}
+        message={t(
+          asked.every(isFinished) ? 'gallery.delete.message' : 'gallery.delete.unfinished'
+        )}
+        confirmLabel={t('gallery.delete.action')}
+        onConfirm={() => void run(() => remove(asked)).then(onDone)}
+      />
+    </>
+  )
+}

@@ -1,0 +1,141 @@
+import { UserError } from '@homecam/protocol'
+import { useQuery } from '@tanstack/react-query'
+import { useMemo, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Button } from '@/components/ui/button'
+import { Spinner } from '@/components/ui/spinner'
+import { Text } from '@/components/ui/text'
+import { formatBytes } from '@/lib/format'
+import { clockLabel } from '@/lib/gallery/describe'
+import type { LocalMedia } from '@/lib/gallery/media'
+import { openClip, trimMedia } from '@/lib/gallery/trim-media'
+import { moveEdge, nearestEdge, nearestStop, type Edge } from '@/lib/gallery/trim-stops'
+import type { ClipPlayer, Span } from '@/lib/gallery/use-clip-player'
+import { useTask } from '@/lib/gallery/use-task'
+import { keyframeTimes, trimmedBytes, type Clip } from '@/lib/mp4'
+import { showToast } from '@/lib/toast'
+import { PlayButton } from './playback-bar'
+import { Track, TrackHandle, TrackSpan } from './track'
+
+const EDGES = ['start', 'end'] as const
+/** The end's keyframe is the first frame to go, so the preview shows one just before it. */
+const LAST_FRAME_SEC = 0.05
+
+interface Props {
+  media: LocalMedia
+  clip: ClipPlayer
+  onSpanChange(span: Span): void
+  onEnd(id?: string): void
+}
+
+export function TrimPanel(props: Props) {
+  const { t } = useTranslation()
+  const { data: index, isPending } = useQuery({
+    queryKey: ['clip-index', props.media.id],
+    queryFn: () => openClip(props.media),
+    networkMode: 'always',
+    retry: false,
+    gcTime: 0,
+  })
+  if (index && keyframeTimes(index).length > 1) return <TrimControls index={index} {...props} />
+  return (
+    <View className="h-40 items-center justify-center gap-3">
+      {isPending ? (
+        <Spinner tone="on-video" />
+      ) : (
+        <Text role="alert" className="text-center text-on-video">
+          {t(index ? 'gallery.trim.tooShort' : 'gallery.trim.failed')}
+        </Text>
+      )}
+      <Button variant="overlay" label={t('common.cancel')} onPress={() => props.onEnd()} />
+    </View>
+  )
+}
+
+function TrimControls({ index, media, clip, onSpanChange, onEnd }: Props & { index: Clip }) {
+  const { t } = useTranslation()
+  const { busy, run } = useTask()
+  const [stops] = useState(() => [...keyframeTimes(index), index.durationSec])
+  const [cut, setCut] = useState({ start: 0, end: stops.length - 1 })
+  const held = useRef<Edge>('start')
+  const span = { start: stops[cut.start]!, end: stops[cut.end]! }
+  const bytes = useMemo(
+    () => trimmedBytes(index, { startSec: span.start, endSec: span.end }),
+    [index, span.start, span.end]
+  )
+
+  function move(edge: Edge, stop: number) {
+    const next = moveEdge(stops, cut, edge, stop)
+    if (busy || next[edge] === cut[edge]) return
+    const kept = { start: stops[next.start]!, end: stops[next.end]! }
+    setCut(next)
+    onSpanChange(kept)
+    clip.player.pause()
+    clip.seek(edge === 'start' ? kept.start : kept.end - LAST_FRAME_SEC)
+  }
+
+  async function saveCopy() {
+    try {
+      onEnd((await trimMedia(media, span)).id)
+      showToast(t('gallery.trim.done'))
+    } catch (error) {
+      showToast(error instanceof UserError ? error.message : t('gallery.trim.failed'))
+    }
+  }
+
+  return (
+    <View className="h-40 justify-center gap-2">
+      <View className="flex-row items-center gap-2">
+        <PlayButton clip={clip} />
+        <Track
+          duration={index.durationSec}
+          onGrab={(seconds) => (held.current = nearestEdge(stops, cut, seconds))}
+          onDrag={(seconds) => move(held.current, nearestStop(stops, seconds))}>
+          <TrackSpan className="h-9 rounded bg-on-video/15" from={0} to={index.durationSec} />
+          <TrackSpan
+            className="h-9 border-y-2 border-video-accent bg-video-accent/25"
+            from={span.start}
+            to={span.end}
+          />
+          <TrackSpan
+            className="h-8 border-l-2 border-on-video"
+            from={clip.position}
+            to={clip.position}
+          />
+          {EDGES.map((edge) => (
+            <TrackHandle
+              key={edge}
+              label={t(`gallery.trim.${edge}`)}
+              at={span[edge]}
+              onStep={(by) => move(edge, cut[edge] + by)}
+              className="h-11 w-3.5 rounded bg-video-accent"
+            />
+          ))}
+        </Track>
+      </View>
+      <Text tabular variant="label" aria-live="polite" className="text-center text-on-video">
+        {t('gallery.trim.result', {
+          start: clockLabel(span.start),
+          end: clockLabel(span.end),
+          size: formatBytes(bytes),
+        })}
+      </Text>
+      <View className="w-full max-w-lg flex-row gap-2 self-center px-1">
+        <Button
+          variant="overlay"
+          label={t('common.cancel')}
+          disabled={busy}
+          onPress={() => onEnd()}
+        />
+        <Button
+          className="flex-1"
+          label={t('gallery.trim.confirm')}
+          busy={busy}
+          disabled={cut.end - cut.start === stops.length - 1}
+          onPress={() => void run(saveCopy)}
+        />
+      </View>
+    </View>
+  )
+}

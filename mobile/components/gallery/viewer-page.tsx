@@ -1,0 +1,50 @@
+import { Image } from 'expo-image'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Zoomable } from '@/components/ui/zoomable'
+import { accessibleName } from '@/lib/gallery/describe'
+import { isFinished, MIME_TYPES, type LocalMedia } from '@/lib/gallery/media'
+import { useFileUri } from '@/lib/gallery/use-file-uri'
+import { ClipFrame, ClipPage, type ClipPageOptions } from './clip-page'
+import { PageNotice, UnfinishedNotice } from './page-notice'
+import { Poster } from './poster'
+
+interface Props extends ClipPageOptions {
+  media: LocalMedia
+  /** Only the active page holds a player, since one takes over the phone's sound. */
+  active: boolean
+  onZoomedChange(zoomed: boolean): void
+}
+
+export function ViewerPage({ media, active, onZoomedChange, ...clipOptions }: Props) {
+  const { t } = useTranslation()
+  const wanted = isFinished(media) && (active || media.kind === 'snapshot')
+  const { uri, missing } = useFileUri(wanted ? media.fileName : null, MIME_TYPES[media.kind])
+  const [broken, setBroken] = useState(false)
+
+  if (!isFinished(media)) return <UnfinishedNotice media={media} />
+  if (missing || broken) return <PageNotice media={media} text={t('gallery.viewer.unreadable')} />
+  if (media.kind === 'clip') {
+    if (!uri) return <ClipFrame media={media} />
+    return <ClipPage media={media} uri={uri} onError={() => setBroken(true)} {...clipOptions} />
+  }
+  return (
+    <Zoomable
+      label={accessibleName(media)}
+      aspectRatio={media.width / media.height || undefined}
+      interactive={active}
+      onZoomedChange={onZoomedChange}>
+      <Poster media={media} fit="contain" />
+      <Image
+        source={uri}
+        alt=""
+        contentFit="contain"
+        allowDownscaling={false}
+        cachePolicy="none"
+        onError={() => setBroken(true)}
+        style={StyleSheet.absoluteFill}
+      />
+    </Zoomable>
+  )
+}

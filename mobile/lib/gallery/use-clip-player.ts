@@ -1,0 +1,59 @@
+import { useEvent } from 'expo'
+import { useVideoPlayer, type VideoPlayer } from 'expo-video'
+import { useEffect, useRef, useState } from 'react'
+
+const TICK_MS = 50
+const END_SLACK_SEC = 0.1
+
+export interface Span {
+  start: number
+  end: number
+}
+
+export type ClipPlayer = ReturnType<typeof useClipPlayer>
+
+/** Starts by itself and keeps within `span`. The player is released when the caller unmounts. */
+export function useClipPlayer(uri: string, span: Span, duration: number) {
+  const player = useVideoPlayer(uri)
+  const { status } = useEvent(player, 'statusChange', { status: player.status })
+  const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing })
+  const { muted } = useEvent(player, 'mutedChange', { muted: player.muted })
+  const [position, setPosition] = useState(0)
+  const started = useRef(false)
+
+  useEffect(() => {
+    if (status !== 'readyToPlay' || started.current) return
+    started.current = true
+    // A browser refuses to play sound on a page that has not been touched since it loaded.
+    if (globalThis.navigator?.userActivation?.hasBeenActive !== false) player.play()
+  }, [player, status])
+
+  useEffect(() => {
+    if (!isPlaying) return
+    const timer = setInterval(() => {
+      setPosition(player.currentTime)
+      if (player.currentTime >= span.end) player.pause()
+    }, TICK_MS)
+    return () => clearInterval(timer)
+  }, [player, isPlaying, span.end])
+
+  function seek(seconds: number) {
+    change(player, { currentTime: seconds })
+    setPosition(seconds)
+  }
+
+  function togglePlay() {
+    if (isPlaying) return player.pause()
+    const at = player.currentTime
+    if (at < span.start || at >= Math.min(span.end, duration) - END_SLACK_SEC) seek(span.start)
+    player.play()
+  }
+
+  const toggleMute = () => change(player, { muted: !muted })
+  const failed = status === 'error'
+  return { player, failed, isPlaying, muted, position, seek, togglePlay, toggleMute }
+}
+
+function change(player: VideoPlayer, values: Partial<Pick<VideoPlayer, 'currentTime' | 'muted'>>) {
+  Object.assign(player, values)
+}

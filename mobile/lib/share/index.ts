@@ -1,0 +1,1 @@
+export { shareMedia } from './share-media'
