@@ -8,7 +8,6 @@ import { EVERYDAY_SUITES, SYSTEM_SUITES, runSuites, totalOfAllSuites } from './s
 
 const TEST_PACKAGES: PackageName[] = ['ffmpeg', 'chromium', 'procps']
 const TYPED_FOLDERS = ['protocol', 'server', 'camera', 'cli', 'mobile', 'e2e', 'scripts']
-const DEMO_ENV = { HOMECAM_DATA: process.env.HOMECAM_DATA ?? path.join(ROOT, '.data', 'demo') }
 const DEV_SERVER_PORT = '8470'
 const DEV_APP_PORT = '8081'
 
@@ -17,7 +16,7 @@ const TASKS: Record<string, (args: string[]) => Promise<number>> = {
   async start(args) {
     await installPackages(['ffmpeg'])
     await build()
-    return run([process.execPath, HOMECAM, 'demo', ...args], { cwd: USER_FOLDER, env: DEMO_ENV })
+    return run([process.execPath, HOMECAM, 'demo', ...args], { cwd: USER_FOLDER })
   },
 
   async build(parts) {
@@ -47,7 +46,6 @@ const TASKS: Record<string, (args: string[]) => Promise<number>> = {
     return run([...watch, 'demo', ...args], {
       cwd: USER_FOLDER,
       env: {
-        ...DEMO_ENV,
         HOMECAM_PORT: DEV_SERVER_PORT,
         HOMECAM_ALLOW_ORIGIN: `http://localhost:${DEV_APP_PORT}`,
       },
