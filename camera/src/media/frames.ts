@@ -31,3 +31,11 @@ export interface Frame<Format> {
 
 export type VideoFrame = Frame<VideoFormat>
 export type AudioFrame = Frame<AudioFormat>
+
+/** A source's video as it came, which may need converting before anything else reads it. */
+export interface CodedFormat {
+  codec: VideoFormat['codec'] | 'hevc'
+  parameterSets: Buffer[]
+}
+
+export type CodedFrame = Frame<CodedFormat>

@@ -1,0 +1,61 @@
+import { words } from './ffmpeg'
+import type { VideoFormat } from './frames'
+
+const SD_PIXELS = 640 * 360
+const SD_RATE = '-maxrate 450k -bufsize 225k'
+const SQUARE_PIXELS = 'scale=trunc(iw*sar/2)*2:trunc(ih/2)*2:out_range=tv,setsar=1,format=yuv420p'
+
+export type Size = Pick<VideoFormat, 'width' | 'height'>
+
+/** How ffmpeg makes one rendition. */
+export interface Recipe {
+  codec: VideoFormat['codec']
+  filter: string
+  encoder: string
+}
+
+/** H.264 at the source's size. The fastest preset, since a small computer may have to keep up. */
+export const FULL_SIZE: Recipe = {
+  codec: 'h264',
+  filter: SQUARE_PIXELS,
+  encoder: `${x264('ultrafast', 1)} -crf 23 -maxrate 6M -bufsize 3M`,
+}
+
+export function sdRecipe(shape: Size): Recipe {
+  return {
+    codec: 'h264',
+    filter: sdFilter(shape, ''),
+    encoder: `${x264('veryfast', 0.5)} -threads 1 -crf 25 ${SD_RATE}`,
+  }
+}
+
+/** VP8 has no way to name its colours: they are always BT.601. */
+export function vp8Recipe(shape: Size): Recipe {
+  return {
+    codec: 'vp8',
+    filter: sdFilter(shape, ':out_color_matrix=bt601'),
+    encoder: `-c:v libvpx -deadline realtime -cpu-used 8 -lag-in-frames 0 -threads 1
+      -b:v 400k ${SD_RATE} ${keyframesEvery(1)}`,
+  }
+}
+
+/** Output options that keep every frame, and its time to the millisecond. */
+export function encoderOptions({ filter, encoder }: Recipe) {
+  return words(`-vf ${filter} ${encoder} -fps_mode passthrough -enc_time_base:v 1:1000`)
+}
+
+function x264(preset: string, keyframeSeconds: number) {
+  return `-c:v libx264 -preset ${preset} -tune zerolatency -profile:v baseline -sc_threshold 0
+    ${keyframesEvery(keyframeSeconds)}`
+}
+
+function keyframesEvery(seconds: number) {
+  return `-g 600 -force_key_frames expr:if(n_forced,gte(t-prev_forced_t,${seconds - 0.01}),1)`
+}
+
+function sdFilter({ width, height }: Size, colour: string) {
+  const scale = Math.min(1, Math.sqrt(SD_PIXELS / (width * height)))
+  const even = (length: number) => Math.max(2, 2 * Math.round((length * scale) / 2))
+  const size = `${even(width)}:${even(height)}`
+  return `scale=${size}:flags=bilinear:out_range=tv${colour},setsar=1,format=yuv420p`
+}

@@ -1,0 +1,59 @@
+import { buffer as readAll } from 'node:stream/consumers'
+import pLimit from 'p-limit'
+import type { Channel } from './channel'
+import { lastLine, runFfmpeg, words } from './ffmpeg'
+import type { VideoFrame } from './frames'
+import { ivfFrame, ivfHeader, ivfInput } from './ivf'
+import type { Size } from './recipes'
+
+const TIMEOUT_MS = 30_000
+const inTurn = pLimit(2)
+
+export interface Still extends Size {
+  jpeg: Buffer
+  /** The time of the frame that it shows. */
+  at: number
+}
+
+/** The frame that is on screen at `at`, or the nearest that the buffer has. Rejects if none. */
+export async function renderJpeg(
+  channel: Pick<Channel, 'original'>,
+  at: number,
+  { maxWidth = Infinity }: { maxWidth?: number } = {}
+): Promise<Still> {
+  const frames = channel.original.from(at)
+  if (frames.length === 0) throw new Error('The source has given no picture yet')
+  const shown = frames.reduce((best, frame) =>
+    frame.at <= at && frame.at > best.at ? frame : best
+  )
+  const needed = frames.slice(0, frames.indexOf(shown) + 1)
+  const width = Math.min(shown.format.width, Math.floor(maxWidth))
+  const height = Math.round((shown.format.height * width) / shown.format.width)
+  return { jpeg: await inTurn(encodeLast, needed, { width, height }), at: shown.at, width, height }
+}
+
+async function encodeLast(frames: VideoFrame[], { width, height }: Size) {
+  const timeOf = (frame: VideoFrame) => Math.round(frame.at - frames[0]!.decodeAt)
+  const filters = [
+    `select=gte(pts\\,${timeOf(frames.at(-1)!)})`,
+    // A JPEG is always full-range BT.601, whatever the stream is.
+    `scale=${width}:${height}:out_color_matrix=bt601:out_range=pc:flags=bicubic+accurate_rnd`,
+    'setsar=1,format=yuvj420p',
+  ]
+  const ffmpeg = runFfmpeg([
+    ...ivfInput('h264'),
+    ...words(`-vf ${filters.join()} -fps_mode passthrough -frames:v 1 -c:v mjpeg -q:v 2
+      -threads 1 -bitexact -f image2pipe pipe:1`),
+  ])
+  const timeout = setTimeout(() => void ffmpeg.stop(), TIMEOUT_MS)
+  try {
+    ffmpeg.pipe(0).write(ivfHeader('h264'))
+    for (const frame of frames) ffmpeg.pipe(0).write(ivfFrame(frame, timeOf(frame)))
+    ffmpeg.pipe(0).end()
+    const jpeg = await readAll(ffmpeg.pipe(1))
+    if (jpeg.length > 0) return jpeg
+    throw new Error(`The picture could not be decoded: ${lastLine(await ffmpeg.ended)}`)
+  } finally {
+    clearTimeout(timeout)
+  }
+}

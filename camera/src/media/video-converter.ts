@@ -1,0 +1,92 @@
+import { AccessUnitReader, flvNals } from './access-units'
+import { runFfmpeg, words, type Ffmpeg } from './ffmpeg'
+import { flvOutput, flvReader } from './flv'
+import type { CodedFrame, VideoFormat, VideoFrame } from './frames'
+import { ivfFrame, ivfHeader, ivfInput, ivfReader } from './ivf'
+import { encoderOptions, type Recipe } from './recipes'
+
+const MAX_BEHIND_MS = 2000
+const MAX_QUEUED_BYTES = 32_000_000
+/** Keeps the times of frames that are shown before the first keyframe above zero. */
+const TIME_MARGIN_MS = 1000
+
+export interface Conversion {
+  recipe: Recipe
+  /** The stream so far, from a keyframe. */
+  backlog: CodedFrame[]
+  /** Frames before this are decoded and not encoded. */
+  from: number
+  framesPerSecond: number
+  onFrame(frame: VideoFrame): void
+}
+
+/** One ffmpeg that re-encodes one format. Each frame keeps the `at` of the frame that it shows. */
+export class VideoConverter {
+  readonly ffmpeg: Ffmpeg
+  private origin: number
+  private doneUpTo?: number
+  private skipping = false
+
+  constructor({ recipe, backlog, from, framesPerSecond, onFrame }: Conversion) {
+    const { at, format } = backlog[0]!
+    this.origin = at - TIME_MARGIN_MS
+    const filter = `select=gte(pts\\,${from - this.origin}),${recipe.filter}`
+    this.ffmpeg = runFfmpeg([
+      // Each frame thread holds one frame back, which only H.265 is slow enough to be worth.
+      ...words(`-threads ${format.codec === 'hevc' ? 2 : 1}`),
+      ...ivfInput(format.codec),
+      ...encoderOptions({ ...recipe, filter }),
+      // Without this, x264 takes the millisecond time base for the frame rate, and starves frames.
+      ...(recipe.codec === 'h264' ? ['-x264-params', `fps=${framesPerSecond}`] : []),
+      ...(recipe.codec === 'h264' ? flvOutput(1) : words('-f ivf -flush_packets 1 pipe:1')),
+    ])
+    const read = recipe.codec === 'h264' ? h264Reader : vp8Reader
+    this.ffmpeg.pipe(1).on(
+      'data',
+      read((picture, time) => {
+        this.doneUpTo = this.origin + time
+        onFrame({ ...picture, at: this.doneUpTo, decodeAt: this.doneUpTo })
+      })
+    )
+    this.ffmpeg.pipe(0).write(ivfHeader(format.codec))
+    for (const frame of backlog) this.write(frame)
+  }
+
+  /** When ffmpeg falls behind, the rest of a keyframe interval is left out, so no delay builds. */
+  write(frame: CodedFrame) {
+    const input = this.ffmpeg.pipe(0)
+    const behind = frame.decodeAt - (this.doneUpTo ?? Infinity) > MAX_BEHIND_MS
+    if (frame.key) {
+      this.skipping = false
+      if (behind) this.doneUpTo = undefined
+    } else this.skipping ||= behind
+    this.skipping ||= input.writableLength > MAX_QUEUED_BYTES
+    if (!this.skipping) input.write(ivfFrame(frame, frame.at - this.origin))
+  }
+}
+
+type OnPicture = (picture: Pick<VideoFrame, 'key' | 'data' | 'format'>, time: number) => void
+
+function h264Reader(onPicture: OnPicture) {
+  const units = new AccessUnitReader('h264')
+  const nalsOf = flvNals()
+  return flvReader((packet) => {
+    const unit = units.read(nalsOf(packet))
+    if (!unit) return
+    onPicture({ key: unit.key, data: unit.data, format: unit.format as VideoFormat }, packet.time)
+  })
+}
+
+function vp8Reader(onPicture: OnPicture) {
+  let format: VideoFormat | undefined
+  return ivfReader((data, time) => {
+    format ??= {
+      codec: 'vp8',
+      width: data.readUInt16LE(6) & 0x3fff,
+      height: data.readUInt16LE(8) & 0x3fff,
+      avcC: Buffer.alloc(0),
+      parameterSets: [],
+    }
+    onPicture({ key: (data[0]! & 1) === 0, data, format }, time)
+  })
+}

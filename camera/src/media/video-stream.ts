@@ -1,0 +1,108 @@
+import type { Logger } from 'pino'
+import { lastLine } from './ffmpeg'
+import type { CodedFormat, CodedFrame, VideoFrame } from './frames'
+import type { Recipe } from './recipes'
+import { VideoConverter } from './video-converter'
+import { WarmBuffer, type BufferBounds } from './warm-buffer'
+
+const RATE_WINDOW_FRAMES = 60
+const MIN_RATE_FRAMES = 3
+const RATE_TOLERANCE = 1.3
+
+type Input = Pick<WarmBuffer<CodedFrame>, 'from'>
+
+/**
+ * A buffer that follows another stream, as it is or converted. What it follows, and how, may
+ * change with any frame. The buffer still changes format only at a keyframe, and never goes back.
+ */
+export class VideoStream {
+  readonly buffer: WarmBuffer<VideoFrame>
+  private following?: { format: CodedFormat; filter?: string }
+  private converter?: VideoConverter
+  private converterRate = 0
+  private converterFailed = false
+  private lastFailure?: string
+  private recentTimes: number[] = []
+  private last?: VideoFrame
+  private awaitingKey = true
+
+  constructor(
+    bounds: BufferBounds,
+    private log: Logger
+  ) {
+    this.buffer = new WarmBuffer(bounds)
+  }
+
+  /** `frame` is the newest of `input`. Without a recipe it must be usable as it is. */
+  take(frame: CodedFrame, input: Input, recipe?: Recipe) {
+    if (frame.format !== this.following?.format || recipe?.filter !== this.following.filter) {
+      void this.stop()
+      this.following = { format: frame.format, filter: recipe?.filter }
+    }
+    if (!recipe) return this.append(frame as VideoFrame)
+    this.recentTimes = [...this.recentTimes.slice(1 - RATE_WINDOW_FRAMES), frame.at]
+    if (frame.key && (this.converterFailed || this.rateHasChanged())) void this.stopConverter()
+    if (this.converter) this.converter.write(frame)
+    else this.startConverter(frame, input.from(Infinity), recipe)
+  }
+
+  stop() {
+    this.following = undefined
+    this.recentTimes = []
+    return this.stopConverter()
+  }
+
+  private async stopConverter() {
+    const converter = this.converter
+    this.converter = undefined
+    this.converterFailed = false
+    this.awaitingKey = true
+    await converter?.ffmpeg.stop()
+  }
+
+  private startConverter(frame: CodedFrame, backlog: CodedFrame[], recipe: Recipe) {
+    const ownTimes = this.recentTimes.length >= MIN_RATE_FRAMES
+    const times = ownTimes ? this.recentTimes : backlog.map(({ at }) => at)
+    if (times.length < MIN_RATE_FRAMES || backlog[0]?.format !== frame.format) return
+    this.converterRate = frameRate(times)
+    const newestShown = backlog.findLast(({ at }) => at <= frame.decodeAt) ?? backlog[0]
+    const converter = new VideoConverter({
+      recipe,
+      backlog,
+      from: Math.max(newestShown.at, (this.last?.decodeAt ?? 0) + 1),
+      framesPerSecond: this.converterRate,
+      onFrame: (converted) => this.append(converted),
+    })
+    this.converter = converter
+    void converter.ffmpeg.ended.then((errors) => {
+      if (converter !== this.converter) return
+      this.converterFailed = true
+      if (errors && !this.lastFailure) this.log.warn(`Converting video failed: ${lastLine(errors)}`)
+      this.lastFailure = errors
+    })
+  }
+
+  /** Cameras slow down at night, and the encoder's bits for each frame must follow. */
+  private rateHasChanged() {
+    if (this.recentTimes.length < RATE_WINDOW_FRAMES) return false
+    const ratio = frameRate(this.recentTimes) / this.converterRate
+    return Math.max(ratio, 1 / ratio) > RATE_TOLERANCE
+  }
+
+  private append(frame: VideoFrame) {
+    const earliest = (this.last?.decodeAt ?? 0) + 1
+    if (this.awaitingKey && !frame.key) return
+    this.awaitingKey = false
+    const decodeAt = Math.max(frame.decodeAt, earliest)
+    const late = decodeAt > frame.decodeAt
+    this.last = late ? { ...frame, decodeAt, at: Math.max(frame.at, decodeAt) } : frame
+    this.buffer.push(this.last)
+  }
+}
+
+function frameRate(times: number[]) {
+  const sorted = times.toSorted((a, b) => a - b)
+  const gaps = sorted.slice(1).map((time, index) => time - sorted[index]!)
+  const median = gaps.sort((a, b) => a - b)[(gaps.length - 1) >> 1]!
+  return Math.min(Math.max(Math.round(1000 / median), 1), 60)
+}

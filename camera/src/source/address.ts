@@ -1,0 +1,58 @@
+import { UserError } from '@homecam/protocol'
+
+const HOST = String.raw`(\[[\da-f:.]+\]|[\w.-]+)`
+const HOST_AND_PATH = new RegExp(String.raw`^${HOST}(:\d+)?([/?]|$)`, 'i')
+const SURELY_A_HOST = new RegExp(String.raw`^(${HOST}(:\d+|/)|[\w-]+(\.[\w-]+)+([?]|$))`, 'i')
+
+export interface Login {
+  user: string
+  password: string
+}
+
+export interface Address {
+  /** Without the user name and password. */
+  url: URL
+  /** What the typed login may mean, likeliest first: `%40` could be `@`, or just `%40`. */
+  logins: Login[]
+}
+
+/** Reads `scheme://user:password@host/path`, where the password may hold any character. */
+export function parseAddress(text: string): Address {
+  const [, scheme, rest = ''] = /^([a-z]+):\/\/(.*)$/is.exec(text) ?? []
+  const hostStart = findHost(rest)
+  const address = `${scheme}://${rest.slice(hostStart).replaceAll('#', '%23')}`
+  if (hostStart === undefined || !URL.canParse(address)) {
+    throw new UserError(`A camera's address must look like ${scheme}://user:password@host/path`)
+  }
+  return { url: new URL(address), logins: hostStart ? loginsIn(rest.slice(0, hostStart - 1)) : [] }
+}
+
+/** Safe to log. Some makers put the password in the path. */
+export function labelOf({ url }: Address) {
+  return `${url.protocol}//${url.host}`
+}
+
+export function hostnameOf(url: URL) {
+  return url.hostname.replace(/^\[|\]$/g, '')
+}
+
+function findHost(rest: string) {
+  const starts = [0, ...[...rest.matchAll(/@/g)].map(({ index }) => index + 1)]
+  const possible = starts.filter((start) => HOST_AND_PATH.test(rest.slice(start)))
+  return possible.findLast((start) => SURELY_A_HOST.test(rest.slice(start))) ?? possible.at(-1)
+}
+
+function loginsIn(text: string): Login[] {
+  const [user = '', ...parts] = text.split(':')
+  const typed = { user, password: parts.join(':') }
+  const decoded = { user: decode(typed.user), password: decode(typed.password) }
+  return decoded.user === user && decoded.password === typed.password ? [typed] : [decoded, typed]
+}
+
+function decode(text: string) {
+  try {
+    return decodeURIComponent(text)
+  } catch {
+    return text
+  }
+}

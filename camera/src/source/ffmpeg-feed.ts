@@ -1,0 +1,52 @@
+import { flvNals } from '../media/access-units'
+import { runFfmpeg, words, type Ffmpeg } from '../media/ffmpeg'
+import { flvOutput, flvReader } from '../media/flv'
+import { encoderOptions, FULL_SIZE } from '../media/recipes'
+import { AAC_ENCODER, aacReader } from '../media/sound-converter'
+import type { FeedSink } from './feed'
+
+/** Keeps both outputs above zero, where ffmpeg would otherwise shift each by its own amount. */
+const SHARED_START = words('-output_ts_offset 10')
+
+export const COPY_VIDEO = words('-c:v copy')
+export const CONVERT_VIDEO = encoderOptions(FULL_SIZE)
+
+export interface FfmpegInput {
+  input: string[]
+  /** The picture's stream specifier, and the output options that make H.264 of it. */
+  video: { stream: string; options: string[] }
+  /** The sound's stream specifier, if there is sound. */
+  soundStream?: string
+  /** Writes what ffmpeg reads from its pipes. */
+  supply?(ffmpeg: Ffmpeg): void
+}
+
+/** Reads an input until it ends or `signal` aborts. Returns ffmpeg's errors if it ended itself. */
+export async function readWithFfmpeg(
+  { input, video, soundStream, supply }: FfmpegInput,
+  sink: FeedSink,
+  signal: AbortSignal
+) {
+  if (signal.aborted) return ''
+  const output = (stream: string, options: string[], descriptor: number) => [
+    ...['-map', stream, '-map_metadata', '-1', ...options],
+    ...[...SHARED_START, ...flvOutput(descriptor)],
+  ]
+  const ffmpeg = runFfmpeg([
+    ...input,
+    ...output(video.stream, video.options, 1),
+    ...(soundStream ? output(soundStream, AAC_ENCODER, 3) : []),
+  ])
+  const nalsOf = flvNals()
+  const readPictures = flvReader((packet) => {
+    sink.picture({ codec: 'h264', nals: nalsOf(packet), time: packet.time })
+  })
+  const readSound = aacReader((data, format, time) => sink.sound({ data, format, time }))
+  ffmpeg.pipe(1).on('data', readPictures)
+  ffmpeg.pipe(3).on('data', readSound)
+  signal.addEventListener('abort', () => void ffmpeg.stop())
+  sink.expectSlowStart()
+  supply?.(ffmpeg)
+  const errors = await ffmpeg.ended
+  return signal.aborted ? '' : errors
+}

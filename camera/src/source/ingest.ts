@@ -1,0 +1,134 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+import { Emitter, type SourceFault } from '@homecam/protocol'
+import type { Logger } from 'pino'
+import type { AudioFrame, CodedFrame } from '../media/frames'
+import { FULL_SIZE } from '../media/recipes'
+import { SoundConverter } from '../media/sound-converter'
+import { VideoStream } from '../media/video-stream'
+import { WarmBuffer, type BufferBounds } from '../media/warm-buffer'
+import { SourceError, type FeedSink, type Source } from './feed'
+import { Session, type SessionOutput } from './session'
+
+const TICK_MS = 250
+const SILENT_AFTER_MS = 3000
+const SLOW_START_MS = 20_000
+const RETRY_MS = 400
+/** Cameras lock an account that fails too often, and a broken source need not be hammered. */
+const SLOW_RETRY_MS: Partial<Record<SourceFault, number>> = { wrong_password: 15_000, failed: 2000 }
+
+/** Keeps one source connected, and turns whatever it sends into usable H.264 and AAC. */
+export class Ingest {
+  readonly video: VideoStream
+  readonly sounds = new Emitter<AudioFrame>()
+  /** Fires when `fault` or `hasSound` may have changed. */
+  readonly changes = new Emitter()
+  fault: SourceFault | null = null
+  hasSound = false
+  hasBFrames = false
+
+  private coded: WarmBuffer<CodedFrame>
+  private toAac = new SoundConverter('aac', (frame) => this.sounds.emit(frame))
+  private closing = new AbortController()
+  private connection = new AbortController()
+  private logged = new Set<SourceFault>()
+  /** Counted down by ticks, not read from a clock, so a stall of our own is not taken for one. */
+  private patience = { packet: 0, picture: SLOW_START_MS, sound: 0 }
+  private ticker = setInterval(() => this.tick(), TICK_MS)
+  private running: Promise<void>
+
+  constructor(
+    private source: Source,
+    bounds: BufferBounds,
+    private log: Logger
+  ) {
+    this.coded = new WarmBuffer({ ...bounds, keepMs: 0 })
+    this.video = new VideoStream(bounds, log)
+    this.video.buffer.arrivals.on(() => this.recover())
+    this.running = this.stayConnected()
+  }
+
+  async close() {
+    clearInterval(this.ticker)
+    this.closing.abort()
+    this.connection.abort()
+    await this.running
+  }
+
+  private async stayConnected() {
+    const { signal } = this.closing
+    while (!signal.aborted) {
+      const failure = await this.connect()
+      if (failure && !signal.aborted) this.fail(failure)
+      const wait = (failure && SLOW_RETRY_MS[failure.fault]) ?? RETRY_MS
+      await sleep(wait, undefined, { signal }).catch(() => {})
+    }
+  }
+
+  private async connect() {
+    const session = new Session(this.output())
+    const sink: FeedSink = {
+      picture: (packet) => {
+        this.patience.packet = SILENT_AFTER_MS
+        session.picture(packet)
+      },
+      sound: (packet) => session.sound(packet),
+      expectSlowStart: () => (this.patience.packet = SLOW_START_MS),
+    }
+    this.connection = new AbortController()
+    this.patience.packet = SILENT_AFTER_MS
+    try {
+      await this.source.feed(sink, this.connection.signal)
+      return this.connection.signal.aborted ? new SourceError('silent') : undefined
+    } catch (error) {
+      return error instanceof SourceError ? error : new SourceError('failed', (error as Error).name)
+    } finally {
+      session.close()
+      await Promise.all([this.video.stop(), this.toAac.stop()])
+    }
+  }
+
+  private output(): SessionOutput {
+    return {
+      picture: (frame, { usable, hasBFrames }) => {
+        this.hasBFrames = usable && hasBFrames
+        this.coded.push(frame)
+        this.video.take(frame, this.coded, usable ? undefined : FULL_SIZE)
+      },
+      sound: (frame) => {
+        this.patience.sound = SILENT_AFTER_MS
+        this.setHasSound(true)
+        if (frame.format.codec === 'aac') this.sounds.emit(frame as AudioFrame)
+        else this.toAac.write(frame)
+      },
+    }
+  }
+
+  private tick() {
+    if ((this.patience.packet -= TICK_MS) <= 0) this.connection.abort()
+    if ((this.patience.picture -= TICK_MS) <= 0 && !this.fault) this.fail(new SourceError('silent'))
+    if (!this.fault && (this.patience.sound -= TICK_MS) < 0) this.setHasSound(false)
+  }
+
+  private setHasSound(hasSound: boolean) {
+    if (hasSound === this.hasSound) return
+    this.hasSound = hasSound
+    this.changes.emit()
+  }
+
+  private fail(error: SourceError) {
+    if (!this.logged.has(error.fault)) this.log.warn(error.about(this.source.label))
+    this.logged.add(error.fault)
+    this.fault = error.fault
+    this.changes.emit()
+  }
+
+  private recover() {
+    this.patience.picture = SILENT_AFTER_MS
+    if (!this.fault) return
+    this.log.info(`The source ${this.source.label} is sending a picture`)
+    this.logged.clear()
+    this.fault = null
+    this.patience.sound = SILENT_AFTER_MS
+    this.changes.emit()
+  }
+}

@@ -1,0 +1,131 @@
+import { isDeepStrictEqual } from 'node:util'
+import { Emitter, type ChannelStatus, type Rendition } from '@homecam/protocol'
+import type { Logger } from 'pino'
+import { cameraNow } from '../clock'
+import type { Channel, Lease } from '../media/channel'
+import type { AudioFrame, VideoFrame } from '../media/frames'
+import { FULL_SIZE, sdRecipe, vp8Recipe, type Size } from '../media/recipes'
+import { SoundConverter } from '../media/sound-converter'
+import { VideoStream } from '../media/video-stream'
+import { WarmBuffer } from '../media/warm-buffer'
+import type { Source } from './feed'
+import { Ingest } from './ingest'
+
+const RECORDED = { keepMs: 20_000, maxBytes: 64_000_000 }
+const RECORDED_SOUND = { keepMs: 35_000, maxBytes: 4_000_000 }
+const LIVE = { keepMs: 3000, maxBytes: 32_000_000 }
+const SUBSTREAM_LOST_AFTER_MS = 1500
+const SHAPE_TOLERANCE = 0.04
+
+/** Decides, frame by frame, where each of a channel's streams comes from. */
+export class SourceChannel implements Channel {
+  status: ChannelStatus = { fault: null, hasSound: false, size: null }
+  readonly statusChanges = new Emitter<ChannelStatus>()
+  readonly original: WarmBuffer<VideoFrame>
+  readonly aac = new WarmBuffer<AudioFrame>(RECORDED_SOUND)
+
+  private main: Ingest
+  private substream?: Ingest
+  /** When the substream last gave a frame, while SD comes from it. */
+  private substreamSeenAt = -Infinity
+  private streams: Record<Rendition, VideoStream>
+  private opusBuffer = new WarmBuffer<AudioFrame>(LIVE)
+  private toOpus = new SoundConverter('opus', (frame) => this.opusBuffer.push(frame))
+  private leases = { vp8: new Set<object>(), opus: new Set<object>() }
+
+  constructor(main: Source, substream: Source | undefined, log: Logger) {
+    const stream = () => new VideoStream(LIVE, log)
+    this.streams = { hd: stream(), sd: stream(), vp8: stream() }
+    this.main = new Ingest(main, RECORDED, log)
+    this.original = this.main.video.buffer
+    this.substream = substream && new Ingest(substream, LIVE, log)
+
+    this.main.changes.on(() => this.updateStatus())
+    this.main.sounds.on((frame) => this.onSound(frame))
+    this.original.arrivals.on((frame) => this.onOriginal(frame))
+    this.substream?.video.buffer.arrivals.on((frame) => this.onSubstream(frame, this.substream!))
+    this.streams.hd.buffer.arrivals.on((frame) => this.onHd(frame))
+    this.streams.sd.buffer.arrivals.on((frame) => this.makeVp8(frame))
+  }
+
+  video(rendition: Rendition): Lease<VideoFrame> {
+    const stream = this.streams[rendition]
+    if (rendition !== 'vp8') return { buffer: stream.buffer, release() {} }
+    const lease = leaseOn(stream.buffer, this.leases.vp8, stream)
+    const { latest } = this.streams.sd.buffer
+    if (latest && this.leases.vp8.size === 1) this.makeVp8(latest)
+    return lease
+  }
+
+  opus() {
+    return leaseOn(this.opusBuffer, this.leases.opus, this.toOpus)
+  }
+
+  async close() {
+    await Promise.all([this.main.close(), this.substream?.close()])
+    await Promise.all([...Object.values(this.streams), this.toOpus].map((each) => each.stop()))
+  }
+
+  private onOriginal(frame: VideoFrame) {
+    const { width, height } = frame.format
+    if (frame.key) this.updateStatus({ width, height })
+    this.streams.hd.take(frame, this.original, this.main.hasBFrames ? FULL_SIZE : undefined)
+  }
+
+  private onHd(frame: VideoFrame) {
+    if (this.sdIsFromSubstream()) return
+    this.streams.sd.take(frame, this.streams.hd.buffer, sdRecipe(frame.format))
+  }
+
+  private onSubstream(frame: VideoFrame, { video, hasBFrames }: Ingest) {
+    if (!frame.key && !this.sdIsFromSubstream()) return
+    this.substreamSeenAt = cameraNow()
+    // Many cameras squeeze a 16:9 picture into a 4:3 substream without saying so.
+    const shape = this.status.size ?? frame.format
+    const usable = !hasBFrames && sameShape(shape, frame.format)
+    this.streams.sd.take(frame, video.buffer, usable ? undefined : sdRecipe(shape))
+  }
+
+  private sdIsFromSubstream() {
+    return cameraNow() - this.substreamSeenAt < SUBSTREAM_LOST_AFTER_MS
+  }
+
+  private makeVp8(frame: VideoFrame) {
+    if (this.leases.vp8.size === 0) return
+    this.streams.vp8.take(frame, this.streams.sd.buffer, vp8Recipe(frame.format))
+  }
+
+  private onSound(frame: AudioFrame) {
+    if (frame.at <= (this.aac.latest?.at ?? 0)) return
+    this.aac.push(frame)
+    if (this.leases.opus.size > 0) this.toOpus.write(frame)
+  }
+
+  private updateStatus(size = this.status.size) {
+    const status = { fault: this.main.fault, hasSound: this.main.hasSound, size }
+    if (isDeepStrictEqual(status, this.status)) return
+    this.status = status
+    this.statusChanges.emit(status)
+  }
+}
+
+function leaseOn<F extends VideoFrame | AudioFrame>(
+  buffer: WarmBuffer<F>,
+  holders: Set<object>,
+  maker: { stop(): Promise<void> }
+): Lease<F> {
+  const lease = {
+    buffer,
+    release() {
+      if (!holders.delete(lease) || holders.size > 0) return
+      void maker.stop()
+      buffer.clear()
+    },
+  }
+  holders.add(lease)
+  return lease
+}
+
+function sameShape(a: Size, b: Size) {
+  return Math.abs((a.width * b.height) / (a.height * b.width) - 1) < SHAPE_TOLERANCE
+}

@@ -1,0 +1,63 @@
+const WINDOW_MS = 1500
+const STEP_ABOVE_MS = 200
+const SLEW = 0.01
+const JUMP_BACK_MS = 500
+
+/**
+ * Maps a stream's timestamps to the camera's clock, by the arrivals that were least delayed.
+ * It follows a slow or fast source clock gently, and a jump at once.
+ */
+export class Anchor {
+  /** Add this to a timestamp. It never puts a frame after its own arrival. */
+  offset = Infinity
+  private lastTime = -Infinity
+  private windowStart = -Infinity
+  private leastOffset = Infinity
+  private owed = 0
+
+  observe(time: number, arrival: number) {
+    const offset = arrival - time
+    const elapsed = time - this.lastTime
+    this.lastTime = time
+    if (elapsed < -JUMP_BACK_MS || this.offset === Infinity) {
+      this.offset = offset
+      return this.startWindow(arrival, offset, 0)
+    }
+    const slew = Math.min(this.owed, Math.max(elapsed, 0) * SLEW)
+    this.owed = offset < this.offset ? 0 : this.owed - slew
+    this.offset = Math.min(this.offset + slew, offset)
+    this.leastOffset = Math.min(this.leastOffset, offset)
+    if (arrival - this.windowStart < WINDOW_MS) return
+    const late = this.leastOffset - this.offset
+    if (late > STEP_ABOVE_MS) this.offset = this.leastOffset
+    this.startWindow(arrival, offset, Math.max(this.leastOffset - this.offset, 0))
+  }
+
+  private startWindow(arrival: number, offset: number, owed: number) {
+    this.windowStart = arrival
+    this.leastOffset = offset
+    this.owed = owed
+  }
+}
+
+/** Works out when frames are decoded from when they are shown, which is all that RTP says. */
+export class DecodeOrder {
+  /** How many frames are sent ahead of their turn. It grows if the stream understated it. */
+  depth = 0
+  /** False for the first few frames, whose decoding times are made up. */
+  steady = false
+  private waiting: number[] = []
+  private last = -Infinity
+
+  next(time: number, statedDepth: number) {
+    if (time < this.last - JUMP_BACK_MS) this.waiting = []
+    else if (time < this.last) this.depth = Math.min(this.depth + 1, 16)
+    this.depth = Math.max(this.depth, statedDepth)
+    this.waiting.push(time)
+    this.waiting.sort((a, b) => a - b)
+    const missing = this.depth + 1 - this.waiting.length
+    this.steady = missing <= 0
+    this.last = this.steady ? this.waiting.shift()! : this.waiting[0]! - missing
+    return this.last
+  }
+}
