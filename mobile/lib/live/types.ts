@@ -1,4 +1,6 @@
 import type { ChannelStatus, Emitter, Quality, Rendition } from '@homecam/protocol'
+import type { StoreApi } from 'zustand'
+import type { Picture } from './rtc-types'
 
 /** A device's data channel for captures. It outlives the connections that carry it. */
 export interface FileLine {
@@ -39,7 +41,7 @@ export interface LiveMeasures {
 export interface LiveState {
   phase: LivePhase
   /** Changes only with the connection. Give it to `VideoView`. */
-  picture: unknown
+  picture: Picture | null
   /** When the picture on screen was last fresh, by `Date.now()`. Null while there is none. */
   freshAt: number | null
   channel: number
@@ -52,4 +54,14 @@ export interface LiveState {
   source: ChannelStatus | null
   muted: boolean
   measures: LiveMeasures | null
+}
+
+export interface LiveView {
+  readonly store: StoreApi<LiveState>
+  setQuality: (quality: Quality) => void
+  setChannel: (channel: number) => void
+  setMuted: (muted: boolean) => void
+  retry: () => void
+  /** Null when the picture is not live. */
+  moment: () => Moment | null
 }

@@ -1,0 +1,117 @@
+import type { StreamReport, StreamStart } from '@homecam/protocol'
+import type { Counters } from './counters'
+import type { LiveMeasures } from './types'
+
+/** With the sampling interval, this marks a picture within 2 s of its last fresh frame. */
+const STALE_MS = 1500
+/** So few frames are decoded within a screen refresh or two. More would be a visible fast-forward. */
+const SHORT_REPLAY_FRAMES = 20
+const WINDOW_MS = 4000
+const DELAY_WINDOW_MS = 1000
+const UNDECODED_MS = 2000
+/** Above these, the link explains a lack of frames better than the decoder does. */
+const UNDECODED_MAX_LOSS = 0.1
+const UNDECODED_MAX_LAG_MS = 700
+
+/** What one connection has really delivered of one channel. Times are by `performance.now()`. */
+export class Reception {
+  report: StreamReport | null = null
+  /** When a live frame was last seen to reach the screen. */
+  shownAt: number | null = null
+
+  private samples: Counters[] = []
+  private framesBefore: number | null = null
+  private replayed: number | null = null
+  private isPainted = false
+  private undecodedSince: Counters | null = null
+  private heldMs = 0
+
+  /** From the camera's clock to the screen. */
+  get delayMs() {
+    return (this.report?.lagMs ?? 0) + this.heldMs
+  }
+
+  /** How old the picture on screen is. */
+  ageMs(now: number) {
+    return this.shownAt === null ? null : now - this.shownAt + this.delayMs
+  }
+
+  isFresh(now: number) {
+    return (this.ageMs(now) ?? Infinity) < STALE_MS
+  }
+
+  started({ replayed }: StreamStart, now: number) {
+    this.replayed = replayed
+    this.showShortReplay(now)
+  }
+
+  reported(report: StreamReport) {
+    this.report = report
+    this.replayed ??= 0
+  }
+
+  painted(now: number) {
+    this.isPainted = true
+    this.showShortReplay(now)
+  }
+
+  counted(counters: Counters) {
+    const previous = this.samples.at(-1) ?? counters
+    this.samples = [...this.samples.filter(({ at }) => counters.at - at < WINDOW_MS), counters]
+    this.framesBefore ??= counters.framesDecoded
+
+    if (counters.framesDecoded === previous.framesDecoded) {
+      if (counters.packets === previous.packets) this.undecodedSince = null
+      else this.undecodedSince ??= previous
+      return
+    }
+    this.undecodedSince = null
+    const caughtUp = counters.framesDecoded - this.framesBefore > (this.replayed ?? Infinity)
+    if (!caughtUp && this.shownAt === null) return
+    this.shownAt = counters.at
+    const from = this.samples.find(({ at }) => counters.at - at < DELAY_WINDOW_MS)!
+    const frames = counters.framesDecoded - from.framesDecoded
+    if (frames > 0) this.heldMs = (counters.heldMs - from.heldMs) / frames
+  }
+
+  /** True once for each spell in which packets arrive well but no frame comes of them. */
+  takeDecodeFailure() {
+    const [since, latest] = [this.undecodedSince, this.samples.at(-1)]
+    if (!since || !latest || latest.at - since.at < UNDECODED_MS) return false
+    this.undecodedSince = null
+    const lagMs = this.report?.lagMs ?? 0
+    return lossBetween(since, latest) < UNDECODED_MAX_LOSS && lagMs < UNDECODED_MAX_LAG_MS
+  }
+
+  get measures(): LiveMeasures | null {
+    const [first, last] = [this.samples[0], this.samples.at(-1)]
+    if (!first || !last || first === last || this.shownAt === null || last.width === 0) return null
+    const seconds = (last.at - first.at) / 1000
+    const loss = lossBetween(first, last)
+    return {
+      width: last.width,
+      height: last.height,
+      bitsPerSecond: ((last.bytes - first.bytes) * 8) / seconds,
+      framesPerSecond: (last.framesDecoded - first.framesDecoded) / seconds,
+      delayMs: this.delayMs,
+      roundTripMs: last.roundTripMs,
+      loss,
+      signal: signalOf(loss, last.roundTripMs, this.report?.slowLink ?? false),
+      relayed: last.relayed,
+    }
+  }
+
+  private showShortReplay(now: number) {
+    if (this.isPainted && (this.replayed ?? Infinity) <= SHORT_REPLAY_FRAMES) this.shownAt ??= now
+  }
+}
+
+function lossBetween(first: Counters, last: Counters) {
+  const lost = Math.max(last.packetsLost - first.packetsLost, 0)
+  return lost / Math.max(lost + last.packets - first.packets, 1)
+}
+
+function signalOf(loss: number, roundTripMs: number, slowLink: boolean) {
+  if (loss > 0.08 || roundTripMs > 400) return 'poor'
+  return loss > 0.01 || roundTripMs > 150 || slowLink ? 'fair' : 'good'
+}

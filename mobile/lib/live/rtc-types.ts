@@ -1,0 +1,16 @@
+import type { Emitter } from '@homecam/protocol'
+
+/** A connection's video, ready to be shown before any screen asks for it. */
+export interface Picture {
+  /** A stream's address on a phone, a video element in a browser. */
+  readonly surface: string | HTMLVideoElement
+  /** Fires when the surface has its first frame. */
+  readonly painted: Emitter
+  release(): void
+}
+
+export interface Rtc {
+  createPeerConnection(configuration: RTCConfiguration): RTCPeerConnection
+  createPicture(stream: MediaStream): Picture
+  routeToLoudspeaker(on: boolean): void
+}
