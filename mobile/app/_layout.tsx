@@ -1,7 +1,7 @@
 import '@/global.css'
 import '@/lib/i18n'
 import { StatusBar } from 'expo-status-bar'
-import { useEffect } from 'react'
+import { useLayoutEffect } from 'react'
 import { SignInScreen } from '@/components/auth/sign-in-screen'
 import { AppStack } from '@/components/shell/app-stack'
 import { Providers } from '@/components/shell/providers'
@@ -15,7 +15,8 @@ export const unstable_settings = { anchor: '(tabs)' }
 /** Sign-in stands in place of the screens and is no route, so a link survives it. */
 export default function RootLayout() {
   const userId = useSession((session) => session.user?.id)
-  useEffect(() => startApp(), [])
+  // A layout effect, so that it comes before the screens' own effects.
+  useLayoutEffect(() => startApp(), [])
   return (
     <Providers>
       <StatusBar style="auto" />

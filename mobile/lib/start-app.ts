@@ -3,7 +3,8 @@ import { queryClient } from '@/lib/api/query-client'
 import { onAccountChange } from '@/lib/auth/session'
 import { startCaptures } from '@/lib/captures'
 import { followDevices } from '@/lib/devices/device-list'
-import { followCaptureOwners } from '@/lib/gallery/owners'
+import { startGallery } from '@/lib/gallery/start'
+import { runLinks } from '@/lib/live'
 import { watchNetwork } from '@/lib/network'
 import { cache } from '@/lib/storage'
 
@@ -13,9 +14,10 @@ export function startApp() {
     onAccountChange(forgetServerData),
     watchNetwork(),
     followDevices(),
-    followCaptureOwners(),
+    startGallery(),
     startCaptures(),
     keepConnected(),
+    runLinks(),
   ]
   return () => stops.forEach((stop) => stop())
 }

@@ -9,7 +9,7 @@ import { Text } from './text'
 interface Props {
   text: string
   icon?: LucideIcon
-  action?: { label: string; onPress(): void }
+  action?: { label: string; onPress(): unknown }
   className?: string
 }
 

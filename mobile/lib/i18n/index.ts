@@ -9,9 +9,12 @@ import { live } from './en/live'
 
 const en = { auth, captures, common, devices, gallery, live }
 
+/** Given the literal texts, i18next's types would accept only strings as values to fill in. */
+type Texts<Tree> = { [Key in keyof Tree]: Tree[Key] extends string ? string : Texts<Tree[Key]> }
+
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en }
+    resources: { translation: Texts<typeof en> }
   }
 }
 

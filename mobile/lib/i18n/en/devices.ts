@@ -38,7 +38,7 @@ export const devices = {
     commandTitle: 'Start the device',
     commandMessage: 'Run this on the camera, or on a computer beside it.',
     sourceHint:
-      'In place of SOURCE, put an rtsp:// address, a USB camera such as /dev/video0, or a video file.',
+      'In place of SOURCE, put an rtsp:// address, a USB camera such as /dev/video0, or a video file. For a second device on the same computer, add --data and a folder of its own.',
     copy: 'Copy command',
     copied: 'Command copied',
     copyFailed: 'Could not copy. Select the command and copy it yourself.',
