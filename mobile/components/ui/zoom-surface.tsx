@@ -13,16 +13,14 @@ const TAP_SLOP = 16
 export interface ZoomSurfaceOptions {
   /** The picture's accessible name. */
   label: string
-  /** Leaves sideways swipes to a pager around the picture while it is not zoomed. */
-  inPager?: boolean
   onTap?: () => void
   onZoomedChange?: (zoomed: boolean) => void
 }
 
 export function ZoomSurface(props: ZoomTarget & ZoomSurfaceOptions) {
-  const { zoom, frame, picture, label, inPager, onTap, onZoomedChange } = props
+  const { zoom, frame, picture, label, onTap, onZoomedChange } = props
   const surface = useRef<View>(null)
-  const inputProps = useZoomInputs(surface, { zoom, frame, picture })
+  const { props: inputProps, pinchOrigin } = useZoomInputs(surface, { zoom, frame, picture })
   const lastFocus = useSharedValue({ x: 0, y: 0 })
   const [zoomed, setZoomed] = useState(false)
 
@@ -37,15 +35,21 @@ export function ZoomSurface(props: ZoomTarget & ZoomSurfaceOptions) {
     }
   )
 
+  const focusOf = ({ focalX, focalY }: { focalX: number; focalY: number }) => {
+    'worklet'
+    const { left, top } = pinchOrigin()
+    return pointAt(focalX - left, focalY - top, frame, picture)
+  }
   const pinch = Gesture.Pinch()
     .withTestId('zoom-pinch')
-    .onStart(({ focalX, focalY }) => lastFocus.set(pointAt(focalX, focalY, frame, picture)))
-    .onChange(({ focalX, focalY, scaleChange, numberOfPointers }) => {
+    .onStart((event) => lastFocus.set(focusOf(event)))
+    .onChange((event) => {
       // When one finger lifts, the focus jumps to the other.
-      if (numberOfPointers < 2) return
+      if (event.numberOfPointers < 2) return
       const from = lastFocus.get()
-      const to = pointAt(focalX, focalY, frame, picture)
-      zoom.set(panBy(zoomBy(zoom.get(), scaleChange, from), { x: to.x - from.x, y: to.y - from.y }))
+      const to = focusOf(event)
+      const scaled = zoomBy(zoom.get(), event.scaleChange, from)
+      zoom.set(panBy(scaled, { x: to.x - from.x, y: to.y - from.y }))
       lastFocus.set(to)
     })
 
@@ -76,13 +80,12 @@ export function ZoomSurface(props: ZoomTarget & ZoomSurfaceOptions) {
 
   return (
     <GestureDetector
-      gesture={Gesture.Race(Gesture.Simultaneous(pinch, pan), Gesture.Exclusive(doubleTap, tap))}
-      touchAction={inPager && !zoomed ? 'pan-x' : 'none'}>
+      gesture={Gesture.Race(Gesture.Simultaneous(pinch, pan), Gesture.Exclusive(doubleTap, tap))}>
       <View
         ref={surface}
         collapsable={false}
         aria-label={label}
-        className="web:-outline-offset-2 absolute inset-0"
+        className="absolute inset-0 web:-outline-offset-2"
         {...inputProps}
       />
     </GestureDetector>

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react'
+import { useEffect, useMemo, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
 import { fitInside, NO_ZOOM, type Size } from '@/lib/zoom/zoom'
@@ -9,13 +9,17 @@ interface ZoomableProps extends ZoomSurfaceOptions {
   children: ReactNode
   /** Of the picture that `children` draws. The frame's own by default. */
   aspectRatio?: number
+  /** The zoom is undone when this changes. */
+  subject?: string | number
   /** False leaves the gestures out. Turning it on does not remount `children`. */
   interactive?: boolean
 }
 
 /** Fills its parent, and zooms by pinch, double tap, wheel, keyboard and screen reader. */
-export function Zoomable({ children, aspectRatio, interactive = true, ...options }: ZoomableProps) {
+export function Zoomable(props: ZoomableProps) {
+  const { children, aspectRatio, subject, interactive = true, ...options } = props
   const zoom = useSharedValue(NO_ZOOM)
+  useEffect(() => zoom.set(NO_ZOOM), [zoom, subject])
   const [frame, setFrame] = useState<Size>({ width: 1, height: 1 })
   const picture = useMemo(
     () => (aspectRatio ? fitInside(frame, aspectRatio) : frame),

@@ -39,7 +39,10 @@ export const useZoomInputs: UseZoomInputs = (surface, { zoom, frame, picture }) 
     }
   }, [surface, zoom, frame, picture])
 
-  return { role: 'img', tabIndex: 0 }
+  return {
+    props: { role: 'img', tabIndex: 0 },
+    pinchOrigin: () => (surface.current as unknown as HTMLElement).getBoundingClientRect(),
+  }
 }
 
 function wheelFactor({ deltaY, deltaMode, ctrlKey }: WheelEvent) {

@@ -11,8 +11,14 @@ export interface ZoomTarget {
   picture: Size
 }
 
-/** Zooming without touch gestures. Returns props for the surface. */
-export type UseZoomInputs = (surface: RefObject<View | null>, target: ZoomTarget) => ViewProps
+interface ZoomInputs {
+  /** Lets the surface zoom without touch gestures. */
+  props: ViewProps
+  /** The surface's corner, in the coordinates in which a pinch reports its focus. */
+  pinchOrigin(): { left: number; top: number }
+}
+
+export type UseZoomInputs = (surface: RefObject<View | null>, target: ZoomTarget) => ZoomInputs
 
 export function stepZoom(zoom: Zoom, direction: 'in' | 'out') {
   return zoomBy(zoom, direction === 'in' ? STEP : 1 / STEP, { x: 0, y: 0 })

@@ -10,9 +10,7 @@ export interface Point {
 }
 
 /** The offset is in the picture's own units, so a zoom shows the same spot in a resized frame. */
-export interface Zoom extends Point {
-  scale: number
-}
+export type Zoom = { scale: number; x: number; y: number }
 
 export const NO_ZOOM: Zoom = { scale: 1, x: 0, y: 0 }
 export const MAX_SCALE = 8

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import Animated from 'react-native-reanimated'
+import type { FadingControls } from '@/lib/live-screen/use-fading-controls'
+
+const FADE_MS = 200
+
+interface Props {
+  controls: FadingControls
+  className?: string
+  children: ReactNode
+}
+
+/** Faded controls take no touches, but a keyboard or a screen reader still finds them. */
+export function Fading({ controls: { visible, wake }, className, children }: Props) {
+  return (
+    <Animated.View
+      testID="live-fading"
+      style={{
+        flexShrink: 1,
+        opacity: visible ? 1 : 0,
+        pointerEvents: visible ? 'auto' : 'none',
+        transitionProperty: 'opacity',
+        transitionDuration: FADE_MS,
+      }}>
+      <View className={className} onTouchStart={wake} onFocus={wake}>
+        {children}
+      </View>
+    </Animated.View>
+  )
+}

@@ -1,0 +1,31 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { LastCapture } from '@/components/gallery/last-capture'
+import { IconButton } from '@/components/ui/icon-button'
+import { Text } from '@/components/ui/text'
+import { goBack } from '@/lib/go-back'
+import type { Rect } from '@/lib/live-screen/layout'
+import { useLive } from '@/lib/live-screen/live-context'
+import { MAX_FIXED_TEXT_SCALE } from './overlay-text'
+
+export function Header({ place }: { place: Rect }) {
+  const { t } = useTranslation()
+  const { device } = useLive()
+  const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FIXED_TEXT_SCALE }
+  const subtitle = [device.room, t(`devices.types.${device.type}`)].filter(Boolean).join(' · ')
+  return (
+    <View className="absolute flex-row items-center gap-1 pl-1.5 pr-4" style={place}>
+      <IconButton icon={ArrowLeft} label={t('common.back')} onPress={goBack} />
+      <View className="flex-1">
+        <Text role="heading" variant="heading" {...oneLine}>
+          {device.name}
+        </Text>
+        <Text variant="caption" {...oneLine}>
+          {subtitle}
+        </Text>
+      </View>
+      <LastCapture deviceId={device.id} />
+    </View>
+  )
+}

@@ -1,0 +1,93 @@
+import { useIsFocused } from 'expo-router'
+import { StatusBar } from 'expo-status-bar'
+import ArrowLeft from 'lucide-react-native/icons/arrow-left'
+import { useEffect, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { LastCapture } from '@/components/gallery/last-capture'
+import { IconButton } from '@/components/ui/icon-button'
+import { goBack } from '@/lib/go-back'
+import { useLive } from '@/lib/live-screen/live-context'
+import type { FadingControls } from '@/lib/live-screen/use-fading-controls'
+import { CaptureControls } from './capture-controls'
+import { NextChannelControl } from './channel-controls'
+import { Fading } from './fading'
+import { OverlayText } from './overlay-text'
+import { RecordingBadge } from './recording-badge'
+import { RecordingStatus } from './recording-status'
+import { QualityControl, SoundControl } from './stream-controls'
+import { touches } from './touches'
+
+interface Props {
+  controls: FadingControls
+  status: ReactNode
+  fullScreenButton: ReactNode
+  notices: ReactNode
+  onShutter(): void
+}
+
+export function ImmersiveControls({
+  controls,
+  status,
+  fullScreenButton,
+  notices,
+  onShutter,
+}: Props) {
+  const { t } = useTranslation()
+  const { device, view } = useLive()
+  const insets = useSafeAreaInsets()
+  const focused = useIsFocused()
+  const { wake } = controls
+
+  useEffect(
+    () =>
+      view.store.subscribe((now, before) => {
+        if (now.steppedDown && !before.steppedDown) wake()
+      }),
+    [view, wake]
+  )
+
+  return (
+    <View className="absolute flex-row gap-3 p-3" style={[insets, touches.childrenOnly]}>
+      {focused && <StatusBar hidden />}
+      <View className="flex-1 items-start gap-2" style={touches.childrenOnly}>
+        <Fading controls={controls} className="flex-row flex-wrap items-center gap-x-2">
+          <IconButton
+            variant="overlay"
+            icon={ArrowLeft}
+            label={t('common.back')}
+            onPress={goBack}
+          />
+          <View className="max-w-48 rounded-2xl bg-video/70 px-2.5 py-1">
+            <OverlayText role="heading" numberOfLines={1} className="font-semibold">
+              {device.name}
+            </OverlayText>
+          </View>
+          {status}
+        </Fading>
+        <RecordingBadge />
+        <View className="flex-1 justify-end overflow-hidden" style={touches.childrenOnly}>
+          <Fading controls={controls} className="w-96 max-w-full gap-2">
+            {notices}
+            <RecordingStatus />
+          </Fading>
+        </View>
+        <Fading controls={controls} className="flex-row items-center gap-3">
+          <SoundControl overPicture />
+          <QualityControl overPicture />
+          <NextChannelControl />
+          <LastCapture deviceId={device.id} />
+        </Fading>
+      </View>
+      <View className="items-end pb-11" style={touches.childrenOnly}>
+        <Fading controls={controls}>{fullScreenButton}</Fading>
+        <View className="flex-1 justify-center" style={touches.childrenOnly}>
+          <Fading controls={controls} className="gap-4">
+            <CaptureControls overPicture onShutter={onShutter} />
+          </Fading>
+        </View>
+      </View>
+    </View>
+  )
+}

@@ -1,0 +1,90 @@
+import { RECORDING_CAP_MS } from '@homecam/protocol'
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Button } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
+import { Icon } from '@/components/ui/icon'
+import { Text } from '@/components/ui/text'
+import { setWifiOnly, useRecording, useTransfer } from '@/lib/captures'
+import type { RecordingState } from '@/lib/captures/types'
+import { isFinished } from '@/lib/gallery/library'
+import { useOwnMedia } from '@/lib/gallery/use-own-media'
+import { formatPercent } from '@/lib/live-screen/facts'
+import { useLive } from '@/lib/live-screen/live-context'
+import { useNetwork } from '@/lib/network'
+
+/** The recording under way, or else this device's newest clip that is still to arrive. */
+export function RecordingStatus() {
+  const deviceId = useLive().device.id
+  const recording = useRecording(deviceId)
+  const arriving = useOwnMedia({ deviceId, kind: 'clip' }).find((clip) => !isFinished(clip))
+  if (recording) return <Recording {...recording} />
+  return arriving && <Transfer mediaId={arriving.id} />
+}
+
+function Recording({ mediaId, leadMs }: RecordingState) {
+  const { t } = useTranslation()
+  const seconds = Math.round((leadMs ?? 0) / 1000)
+  return (
+    <Card className="gap-3 p-3">
+      <View className="flex-row items-center gap-3">
+        <Icon as={RotateCcwClock} tone="accent" />
+        <View aria-live="polite" className="flex-1">
+          <Text variant="label">
+            {seconds > 0 ? t('live.recording.lead', { count: seconds }) : t('live.recording.now')}
+          </Text>
+          <Text variant="caption">
+            {t('live.recording.cap', { minutes: RECORDING_CAP_MS / 60_000 })}
+          </Text>
+        </View>
+      </View>
+      <WifiChoice mediaId={mediaId} />
+    </Card>
+  )
+}
+
+function Transfer({ mediaId }: { mediaId: string }) {
+  const { t } = useTranslation()
+  const transfer = useTransfer(mediaId)
+  if (!transfer) return null
+  const percent = Math.floor((transfer.progress ?? 0) * 100)
+  const title = t(`live.transfer.${transfer.waitingFor ?? 'running'}`)
+  return (
+    <Card className="gap-3 p-3">
+      <View className="flex-row justify-between gap-3">
+        <Text variant="label" className="shrink">
+          {title}
+        </Text>
+        <Text tabular variant="caption">
+          {formatPercent(percent)}
+        </Text>
+      </View>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={title}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        className="h-1.5 overflow-hidden rounded-full bg-border">
+        <View className="h-full bg-accent" style={{ width: `${percent}%` }} />
+      </View>
+      <WifiChoice mediaId={mediaId} />
+    </Card>
+  )
+}
+
+function WifiChoice({ mediaId }: { mediaId: string }) {
+  const { t } = useTranslation()
+  const mobileData = useNetwork((network) => network.mobileData)
+  const transfer = useTransfer(mediaId)
+  if (!mobileData || !transfer) return null
+  return (
+    <Button
+      variant="secondary"
+      label={t(transfer.wifiOnly ? 'live.transfer.useMobileData' : 'live.transfer.leaveForWifi')}
+      onPress={() => setWifiOnly(mediaId, !transfer.wifiOnly)}
+    />
+  )
+}

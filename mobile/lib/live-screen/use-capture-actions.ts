@@ -1,0 +1,40 @@
+import {
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+} from 'expo-haptics'
+import { useTranslation } from 'react-i18next'
+import { startRecording, stopRecording, takeSnapshot } from '@/lib/captures'
+import { showToast } from '@/lib/toast'
+import { useLive } from './live-context'
+
+export function useCaptureActions(onShutter: () => void) {
+  const { t } = useTranslation()
+  const { device, view } = useLive()
+
+  const refuse = (reason: string) => {
+    void notificationAsync(NotificationFeedbackType.Warning)
+    showToast(reason)
+  }
+
+  return {
+    snapshot() {
+      const moment = view.moment()
+      if (!moment) return refuse(t('live.refused.snapshot'))
+      takeSnapshot(device, moment)
+      onShutter()
+      void impactAsync(ImpactFeedbackStyle.Light)
+    },
+    record() {
+      const moment = view.moment()
+      if (!moment) return refuse(t('live.refused.record'))
+      startRecording(device, moment)
+      void impactAsync(ImpactFeedbackStyle.Medium)
+    },
+    stop() {
+      stopRecording(device.id)
+      void impactAsync(ImpactFeedbackStyle.Medium)
+    },
+  }
+}
