@@ -2,6 +2,9 @@ import { joinBytes, viewOf } from './capture-bytes'
 
 export const AAC_FRAME_SAMPLES = 1024
 export const MAX_RECORD_BYTES = 32 * 1024 * 1024
+/** Past either of these the camera starts the next clip, so that a clip's index stays bounded. */
+export const MAX_CLIP_FRAMES = 66_000
+export const MAX_CLIP_BYTES = 2_000_000_000
 
 /**
  * A capture is a reel: records that are only ever appended, and that are the same on the camera's

@@ -1,4 +1,4 @@
-import type { NewRecord } from '@homecam/protocol'
+import { MAX_CLIP_BYTES, MAX_CLIP_FRAMES, type NewRecord } from '@homecam/protocol'
 import type { AudioFrame, VideoFrame } from '../media/frames'
 import { SoundTrack } from './sound-track'
 
@@ -15,7 +15,7 @@ export interface TimelineOutput {
  * MP4, so each change starts the next clip.
  */
 export class Timeline {
-  private clip?: { first: VideoFrame; sound?: SoundTrack }
+  private clip?: { first: VideoFrame; frames: number; bytes: number; sound?: SoundTrack }
   /** The frames since the last keyframe. */
   private group: VideoFrame[] = []
   private recentSound: AudioFrame[] = []
@@ -25,8 +25,7 @@ export class Timeline {
   addVideo(frame: VideoFrame) {
     if (frame.key) this.group = []
     this.group.push(frame)
-    if (frame.key && !this.clip?.first.format.avcC.equals(frame.format.avcC))
-      this.startClip(frame.at)
+    if (frame.key && this.needsNextClip(frame)) this.startClip(frame.at)
     else this.writeVideo(frame)
   }
 
@@ -36,7 +35,7 @@ export class Timeline {
       return
     }
     if (this.clip.sound?.accepts(frame.format) === false) this.startClip(frame.at)
-    this.clip.sound ??= new SoundTrack(frame, this.clip.first.at, this.output.append)
+    this.clip.sound ??= new SoundTrack(frame, this.clip.first.at, this.append)
     this.clip.sound.add(frame)
   }
 
@@ -44,12 +43,17 @@ export class Timeline {
     if (this.clip) this.output.append({ kind: 'end', at })
   }
 
+  private needsNextClip({ format }: VideoFrame) {
+    if (!this.clip?.first.format.avcC.equals(format.avcC)) return true
+    return this.clip.frames >= MAX_CLIP_FRAMES || this.clip.bytes >= MAX_CLIP_BYTES
+  }
+
   /** A clip must open with a keyframe, so after a change of sound it repeats the current group. */
   private startClip(changedAt: number) {
     this.end(changedAt)
     const first = this.group[0]!
     const { width, height, avcC } = first.format
-    this.clip = { first }
+    this.clip = { first, frames: 0, bytes: 0 }
     this.output.append({ kind: 'clip', at: first.at, shape: [width, height], data: avcC })
     this.output.clipStarted(first.at)
     for (const frame of this.group) this.writeVideo(frame)
@@ -59,6 +63,12 @@ export class Timeline {
   private writeVideo({ key, at, decodeAt, data }: VideoFrame) {
     // A frame shown before the clip's first keyframe refers to pictures that the clip lacks.
     if (!this.clip || at < this.clip.first.at) return
-    this.output.append({ kind: key ? 'keyframe' : 'frame', at, decodeAt, data })
+    this.append({ kind: key ? 'keyframe' : 'frame', at, decodeAt, data })
+  }
+
+  private append = (record: NewRecord) => {
+    this.clip!.frames += 1
+    this.clip!.bytes += record.data?.length ?? 0
+    this.output.append(record)
   }
 }

@@ -27,8 +27,8 @@ export interface CapturesState {
   transfers: Record<string, TransferState>
 }
 
-/** Why the app itself ends a recording or a transfer. */
-export type PhoneProblem = 'low_storage' | 'write_failed'
+/** What can go wrong on the phone's side. */
+export type PhoneProblem = 'low_storage' | 'write_failed' | 'not_started'
 
 /** Something to tell the user, as a key in the texts. */
 export type CaptureNotice = Exclude<CaptureEnd, 'done'> | CaptureRefusal | PhoneProblem

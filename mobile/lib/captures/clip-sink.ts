@@ -1,0 +1,121 @@
+import type { ReelRecord } from '@homecam/protocol'
+import type { OpenFile } from '../files/types'
+import { ClipWriter, type Clip } from '../mp4'
+import { finishClosing, startClosing } from './closing'
+import type { Environment } from './environment'
+import { fileNamesOf, savePoster } from './items'
+import { mediaIdOf, type Job } from './job'
+import type { Outcome, Sink } from './sink'
+
+/** The index is rewritten as the clip grows by this share, which keeps the total work linear. */
+const INDEX_GROWTH = 0.05
+
+export class ClipSink implements Sink {
+  satisfied = false
+  private writer?: ClipWriter
+  private openFiles: OpenFile[] = []
+  private endAt?: number
+  private indexedSec = 0
+  private outcome?: Outcome
+
+  constructor(
+    private env: Environment,
+    private job: Job
+  ) {}
+
+  async open() {
+    const { env, job } = this
+    const { closing } = job
+    if (closing) await finishClosing(env, job)
+    if (closing && !closing.next) {
+      this.outcome = closing.state
+      this.satisfied = true
+      return job.partOffset
+    }
+    const names = fileNamesOf(env, job)
+    for (const name of [names.media, names.log]) this.openFiles.push(await env.files.open(name))
+    this.writer = await ClipWriter.open(this.openFiles[0]!, this.openFiles[1]!)
+    this.endAt = undefined
+    this.indexedSec = 0
+    return this.writer.mark ?? job.partOffset
+  }
+
+  async take(record: ReelRecord, start: number, end: number) {
+    const { kind, at, decodeAt, shape, data } = record
+    if (kind === 'poster') return savePoster(this.env, this.job, record)
+    if (kind === 'clip') return this.startClip(record, start)
+    const { stopAt } = this.job
+    const writer = this.writer!
+    if (stopAt !== null && decodeAt >= stopAt) {
+      this.endAt = stopAt
+      this.satisfied = true
+      return
+    }
+    if (kind === 'end') this.endAt = at
+    if (kind === 'sound') {
+      writer.startSound({ at, sampleRate: shape[0], channels: shape[1], config: data })
+    }
+    if (kind === 'audio') writer.addAudio(data, end)
+    if (kind === 'keyframe' || kind === 'frame') {
+      writer.addVideo({ at, decodeAt, key: kind === 'keyframe', data }, end)
+    }
+    if (!writer.wantsFlush) return
+    await writer.flush()
+    if (writer.storedSec > this.indexedSec * (1 + INDEX_GROWTH)) await this.publishIndex()
+  }
+
+  async showPartial() {
+    try {
+      await this.writer?.flush()
+      await this.publishIndex()
+    } finally {
+      const id = mediaIdOf(this.job)
+      const playable = this.writer && this.env.library.findMedia(id)?.durationSec
+      if (playable) this.env.library.updateMedia(id, { state: 'cut_short' })
+    }
+  }
+
+  async finish(whole: boolean) {
+    const complete = this.satisfied || (whole && this.endAt !== undefined)
+    this.outcome ??= await this.closeClip(complete ? 'complete' : 'cut_short', null)
+    return this.outcome
+  }
+
+  async close() {
+    this.writer = undefined
+    for (const file of this.openFiles.splice(0)) await file.close()
+  }
+
+  private async startClip({ at, shape: [width, height], data }: ReelRecord, offset: number) {
+    const capturedAt = this.job.tappedAt + at - this.job.at
+    if (this.writer!.started) {
+      await this.closeClip('complete', { offset, capturedAt })
+      await this.open()
+    }
+    this.writer!.start({ at, capturedAt, width, height, avcC: data })
+  }
+
+  private async closeClip(
+    state: 'complete' | 'cut_short',
+    next: NonNullable<Job['closing']>['next']
+  ): Promise<Outcome> {
+    await this.writer!.flush()
+    const clip = await this.publishIndex({ at: this.endAt })
+    await this.close()
+    if (!clip) return 'empty'
+    await startClosing(this.env, this.job, clip, { state, next })
+    await finishClosing(this.env, this.job)
+    return state
+  }
+
+  private async publishIndex(end?: { at?: number }): Promise<Clip | undefined> {
+    const writer = this.writer
+    const clip = await writer?.writeIndex(end)
+    if (!writer || !clip) return undefined
+    const { durationSec, width, height } = clip
+    this.indexedSec = writer.storedSec
+    const changes = { durationSec, width, height, bytes: writer.size }
+    this.env.library.updateMedia(mediaIdOf(this.job), changes)
+    return clip
+  }
+}

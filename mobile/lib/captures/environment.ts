@@ -1,0 +1,46 @@
+import {
+  MIN_FREE_PHONE_BYTES,
+  RECORDING_ABANDONED_AFTER_MS,
+  RECORDING_CAP_MS,
+  UNCONFIRMED_CAPTURE_LIFETIME_MS,
+} from '@homecam/protocol'
+import type { FileStore } from '../files/types'
+import type * as Library from '../gallery/library'
+import type { FileLine } from '../live/types'
+import type { JobStore } from './job'
+import type { CaptureNotice } from './types'
+
+export const TRANSFER_LIMITS = {
+  capMs: RECORDING_CAP_MS,
+  /** A camera that is silent for this long ends the recording, and what has arrived plays. */
+  abandonedAfterMs: RECORDING_ABANDONED_AFTER_MS,
+  lifetimeMs: UNCONFIRMED_CAPTURE_LIFETIME_MS,
+  /** Below this a recording ends. Its rest is still fetched, down to `reservedBytes`. */
+  minFreeBytes: MIN_FREE_PHONE_BYTES,
+  reservedBytes: 20_000_000,
+  /** How far the camera may send beyond what is stored. */
+  windowBytes: 2 * 1024 * 1024,
+  /** A clip up to this size is rewritten without the unused space of its index. */
+  tightenBelowBytes: 32_000_000,
+  /** Between tries after a failed write, and before a stalled transfer is asked for again. */
+  retryMs: 5000,
+  /** A capture that no app has touched for this long is not another browser tab's. */
+  leaseMs: 4000,
+  tickMs: 1000,
+}
+
+/** All that the transfers need of the platform. */
+export interface Environment {
+  files: FileStore
+  library: Pick<
+    typeof Library,
+    'addMedia' | 'updateMedia' | 'removeMedia' | 'findMedia' | 'posterName'
+  >
+  jobs: JobStore
+  fileLine(deviceId: string): FileLine
+  onMobileData(): boolean
+  notify(notice: CaptureNotice, deviceName: string): void
+  newId(): string
+  now(): number
+  limits: typeof TRANSFER_LIMITS
+}

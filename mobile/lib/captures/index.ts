@@ -1,0 +1,20 @@
+import { useSession } from '@/lib/auth/session'
+import { captures } from './instance'
+
+export type { RecordingState, TransferState } from './types'
+export { useRecording } from './use-recording'
+export { useTransfer } from './use-transfer'
+
+export const takeSnapshot = captures.takeSnapshot.bind(captures)
+export const startRecording = captures.startRecording.bind(captures)
+export const stopRecording = captures.stopRecording.bind(captures)
+export const setWifiOnly = captures.setWifiOnly.bind(captures)
+export const discardCapture = captures.discard.bind(captures)
+export const countOnCamera = captures.countOnCamera.bind(captures)
+
+/** Resumes the transfers of whoever is signed in, from now on. */
+export function startCaptures() {
+  const follow = () => void captures.setOwner(useSession.getState().user?.id ?? null)
+  follow()
+  return useSession.subscribe(follow)
+}

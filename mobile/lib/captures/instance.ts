@@ -1,0 +1,34 @@
+import { getRandomBytes } from 'expo-crypto'
+import { create } from 'zustand'
+import { files } from '@/lib/files'
+import * as library from '@/lib/gallery/library'
+import { i18n } from '@/lib/i18n'
+import { fileLine } from '@/lib/live'
+import { useNetwork } from '@/lib/network'
+import { storage } from '@/lib/storage'
+import { showToast } from '@/lib/toast'
+import { Captures } from './captures'
+import { TRANSFER_LIMITS } from './environment'
+import { JobStore } from './job'
+import type { CapturesState } from './types'
+
+export const captures = new Captures({
+  files,
+  library,
+  jobs: new JobStore(storage),
+  fileLine,
+  onMobileData: () => useNetwork.getState().mobileData,
+  notify: (notice, device) => showToast(i18n.t(`captures.${notice}`, { device })),
+  newId,
+  now: () => Date.now(),
+  limits: TRANSFER_LIMITS,
+})
+
+export const useCaptures = create<CapturesState>(() => ({ recordings: {}, transfers: {} }))
+captures.changes.on(useCaptures.setState)
+
+/** A browser has no `randomUUID` at a plain-HTTP address. */
+function newId() {
+  const digits = Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0'))
+  return digits.join('').replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-')
+}

@@ -1,0 +1,33 @@
+export const VIDEO_TIMESCALE = 90_000
+
+export interface Sample {
+  offset: number
+  size: number
+  /** When it is decoded, in its track's ticks from the clip's start. It can be just before that. */
+  time: number
+  /** How much later it is shown. */
+  shift: number
+  key: boolean
+}
+
+export interface Track {
+  timescale: number
+  /** The whole `avc1` or `mp4a` box. */
+  description: Uint8Array
+  samples: Sample[]
+}
+
+/** All that an MP4's index says. */
+export interface Clip {
+  /** In milliseconds since 1970. */
+  capturedAt: number
+  durationSec: number
+  width: number
+  height: number
+  video: Track
+  sound?: Track
+}
+
+export function shownAt({ time, shift }: Sample) {
+  return time + shift
+}

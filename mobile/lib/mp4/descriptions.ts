@@ -1,0 +1,45 @@
+import { joinBytes } from '@homecam/protocol'
+import { box, halfWords, words } from './boxes'
+
+const DATA_REFERENCE = halfWords([0, 0, 0, 1])
+const DPI_72 = 72 << 16
+const MPEG4_AUDIO = 0x40
+const AUDIO_STREAM = 0x15
+
+export function describeVideo(width: number, height: number, avcC: Uint8Array) {
+  const compressorName = new Uint8Array(32)
+  return box(
+    'avc1',
+    DATA_REFERENCE,
+    words([0, 0, 0, 0]),
+    halfWords([width, height]),
+    words([DPI_72, DPI_72, 0]),
+    halfWords([1]),
+    compressorName,
+    halfWords([24, 0xffff]),
+    box('avcC', avcC)
+  )
+}
+
+export function describeSound(sampleRate: number, channels: number, config: Uint8Array) {
+  const unknownBufferAndRates = new Uint8Array(11)
+  const decoder = descriptor(
+    4,
+    Uint8Array.of(MPEG4_AUDIO, AUDIO_STREAM),
+    unknownBufferAndRates,
+    descriptor(5, config)
+  )
+  const stream = descriptor(3, Uint8Array.of(0, 0, 0), decoder, descriptor(6, Uint8Array.of(2)))
+  return box(
+    'mp4a',
+    DATA_REFERENCE,
+    words([0, 0]),
+    halfWords([channels, 16, 0, 0, sampleRate > 0xffff ? 0 : sampleRate, 0]),
+    box('esds', words([0]), stream)
+  )
+}
+
+function descriptor(tag: number, ...contents: Uint8Array[]) {
+  const body = joinBytes(contents)
+  return joinBytes([Uint8Array.of(tag, body.length), body])
+}

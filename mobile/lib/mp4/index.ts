@@ -1,0 +1,5 @@
+export type { Clip } from './clip'
+export { ClipWriter, INDEX_SPACE } from './clip-writer'
+export { copyBytes } from './copy'
+export { readClip } from './read-clip'
+export { keyframeTimes, trimmedBytes, writeTrim, type TrimRange } from './trim'
