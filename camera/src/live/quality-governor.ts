@@ -32,8 +32,7 @@ export class QualityGovernor {
   update(reading: LinkReading, now: number) {
     const capacityBps = reading.capacityBps ?? Infinity
     const neededBps = Math.max(SLOW_LINK_BPS, reading.hdBps)
-    const floorBps = reading.sendingHd ? SLOW_LINK_BPS : neededBps
-    const slow = reading.late || reading.loss > HEAVY_LOSS || capacityBps < floorBps
+    const slow = reading.late || reading.loss > HEAVY_LOSS || capacityBps < neededBps
 
     if (slow || capacityBps < neededBps * HEADROOM) this.lastTightAt = now
     if (slow) {
