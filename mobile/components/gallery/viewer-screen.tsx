@@ -31,10 +31,10 @@ export function ViewerScreen({ id, filter }: { id: string; filter: MediaFilter }
   const trimming = currentId !== undefined && trimmingId === currentId
 
   useEffect(() => {
-    if (!focused) return
+    if (!focused || currentId === id) return
     if (currentId) router.setParams({ id: currentId })
     else if (started) goBack()
-  }, [currentId, started, focused])
+  }, [id, currentId, started, focused])
 
   useKeys(
     focused && !trimming

@@ -1,6 +1,8 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system'
 import type { FileStore, OpenFile } from './types'
 
+const ZEROS_AT_ONCE = 1024 * 1024
+
 export const files: FileStore = {
   async open(name) {
     const file = new File(root(), name)
@@ -44,18 +46,30 @@ function namesIn(folder: Directory): string[] {
 
 function openFile(file: File): OpenFile {
   const handle = file.open(FileMode.ReadWrite)
+
+  function size() {
+    const bytes = handle.size
+    if (bytes === null) throw new Error('The file is closed')
+    return bytes
+  }
+
+  function writeAt(offset: number, bytes: Uint8Array) {
+    handle.offset = offset
+    handle.writeBytes(bytes)
+  }
+
   return {
-    async size() {
-      if (handle.size === null) throw new Error('The file is closed')
-      return handle.size
-    },
+    size: async () => size(),
     async read(offset, length) {
       handle.offset = offset
       return handle.readBytes(length)
     },
     async write(offset, bytes) {
-      handle.offset = offset
-      handle.writeBytes(bytes)
+      // Zeros that are written take their room now, so that filling the gap later needs none.
+      for (let end = size(); end < offset; end += ZEROS_AT_ONCE) {
+        writeAt(end, new Uint8Array(Math.min(ZEROS_AT_ONCE, offset - end)))
+      }
+      writeAt(offset, bytes)
     },
     async close() {
       handle.close()

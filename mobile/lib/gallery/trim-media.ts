@@ -1,19 +1,20 @@
 import { UserError } from '@homecam/protocol'
-import { randomUUID } from 'expo-crypto'
-import { files, type OpenFile } from '@/lib/files'
+import { withFile } from '@/lib/captures/items'
+import { files } from '@/lib/files'
 import { formatBytes } from '@/lib/format'
 import { i18n } from '@/lib/i18n'
 import { readClip, trimmedBytes, writeTrim } from '@/lib/mp4'
 import { galleryStorage } from './gallery-storage'
 import { addMedia, findMedia } from './library'
 import { mediaFileName, posterName, type LocalMedia } from './media'
+import { newId } from './new-id'
 import type { Span } from './use-clip-player'
 
 /** The file of a copy being written, so that a killed app leaves no hidden file. */
 const PENDING_KEY = 'pending-trim'
 
 export function openClip(media: LocalMedia) {
-  return withFile(media.fileName, readClip)
+  return withFile(files, media.fileName, readClip)
 }
 
 /** Adds the span as a new item, dated from its own first frame. The original is only read. */
@@ -26,12 +27,12 @@ export async function trimMedia(media: LocalMedia, { start, end }: Span) {
   }
 
   const createdAt = new Date(Date.parse(media.createdAt) + start * 1000).toISOString()
-  const copy = { ...media, id: randomUUID(), createdAt, bytes, durationSec: end - start }
+  const copy = { ...media, id: newId(), createdAt, bytes, durationSec: end - start }
   const fileName = mediaFileName(copy)
   galleryStorage.set(PENDING_KEY, fileName)
   try {
-    await withFile(media.fileName, (source) =>
-      withFile(fileName, (target) => writeTrim(clip, source, target, range))
+    await withFile(files, media.fileName, (source) =>
+      withFile(files, fileName, (target) => writeTrim(clip, source, target, range))
     )
     if (media.hasPoster) await copyFile(posterName(media.id), posterName(copy.id))
     return addMedia({ ...copy, state: 'complete' })
@@ -52,11 +53,6 @@ export async function removeUnfinishedTrim() {
 }
 
 async function copyFile(from: string, to: string) {
-  const bytes = await withFile(from, async (file) => file.read(0, await file.size()))
-  await withFile(to, (file) => file.write(0, bytes))
-}
-
-async function withFile<Result>(name: string, work: (file: OpenFile) => Promise<Result>) {
-  const file = await files.open(name)
-  return work(file).finally(() => file.close())
+  const bytes = await withFile(files, from, async (file) => file.read(0, await file.size()))
+  await withFile(files, to, (file) => file.write(0, bytes))
 }

@@ -35,8 +35,10 @@ export const gallery = {
       downloads_one: 'Download started',
       downloads_other: '{{count, number}} downloads started',
     },
-    failed: "Saved {{saved}} of {{total}}. The rest couldn't be written: check the free space.",
-    unfinished: "Saved {{saved}} of {{total}}. The rest haven't arrived from the camera yet.",
+    failed:
+      "Saved {{saved, number}} of {{total, number}}. The rest couldn't be written: check the free space.",
+    unfinished:
+      "Saved {{saved, number}} of {{total, number}}. The rest haven't arrived from the camera yet.",
     refusedTitle: 'Allow adding to your photos',
     refusedMessage:
       "Saving needs permission to add to your photo library. Home Camera doesn't look at what is there.",
@@ -69,7 +71,7 @@ export const gallery = {
     waitForWifi: 'Wait for Wi-Fi',
     fetchNow: 'Use mobile data',
     starting: 'Arriving from the camera…',
-    arriving: 'Arriving from the camera: {{percent}}%',
+    arriving: 'Arriving from the camera: {{percent, number}}%',
     cut_short: "Cut short: the end of this clip didn't arrive.",
     unreadable: "This file is missing or can't be opened.",
     goneTitle: 'Capture not found',

@@ -1,0 +1,154 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
+import { File } from 'expo-file-system'
+import { Asset, requestPermissionsAsync } from 'expo-media-library'
+import { router, Stack } from 'expo-router'
+import { renderRouter } from 'expo-router/testing-library'
+import { shareAsync } from 'expo-sharing'
+import { Linking } from 'react-native'
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
+import GalleryRoute from '@/app/(tabs)/gallery'
+import MediaRoute from '@/app/media/[id]'
+import { LastCapture } from '@/components/gallery/last-capture'
+import { Providers } from '@/components/shell/providers'
+import { files } from '@/lib/files'
+import { allMedia } from '@/lib/gallery/library'
+import { useToast } from '@/lib/toast'
+import { livePlayers } from '../../mocks/expo-video'
+import { signInAs, uuid } from '../../support/fixtures'
+import { emptyGallery, indexMedia, storeMedia } from '../../support/media'
+
+jest.mock('@/lib/live', () => ({}))
+jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }))
+
+const CLIP = { kind: 'clip', durationSec: 12, createdAt: '2024-05-01T12:00:00.000Z' } as const
+const GARDEN = { deviceId: uuid(101), deviceName: 'Garden' }
+
+beforeEach(async () => {
+  jest.clearAllMocks()
+  await emptyGallery()
+  signInAs()
+})
+
+async function show(initialUrl: string) {
+  const routes = {
+    _layout: () => <Stack screenOptions={{ headerShown: false }} />,
+    index: () => <LastCapture deviceId={uuid(100)} />,
+    gallery: GalleryRoute,
+    'media/[id]': MediaRoute,
+  }
+  renderRouter(routes, { initialUrl, wrapper: Providers })
+  await act(async () => {})
+}
+
+const press = async (name: string | RegExp) =>
+  userEvent.press((await screen.findAllByRole('button', { name })).at(-1))
+const tiles = () => screen.queryAllByLabelText(/^(Picture|Clip),/)
+const toast = () => useToast.getState().toast?.text
+
+test("another account's items show neither in the grid nor by their address", async () => {
+  const { id } = await storeMedia({ ownerId: uuid(2) })
+  await show('/gallery')
+  expect(screen.getByText('No captures yet')).toBeOnTheScreen()
+  act(() => router.push(`/media/${id}`))
+  expect(screen.getByText('Capture not found')).toBeOnTheScreen()
+})
+
+test('the grid marks lengths and states, sums the space, and filters', async () => {
+  await storeMedia()
+  await storeMedia({ ...CLIP, ...GARDEN, state: 'cut_short' })
+  await show('/gallery')
+  expect(screen.getByText('2 captures · 2 kB')).toBeOnTheScreen()
+  expect(screen.getByLabelText(/^Clip, Garden, .*, 0:12, Cut short$/)).toBeOnTheScreen()
+  await press('Pictures')
+  expect(tiles()).toHaveLength(1)
+  await press(/^Garden$/)
+  await press('Show all')
+  expect(tiles()).toHaveLength(2)
+})
+
+test('deleting several asks first, and spares what a filter hides', async () => {
+  const kept = await storeMedia(CLIP)
+  await storeMedia()
+  await storeMedia({ state: 'on_camera' })
+  await show('/gallery')
+  await press('Select')
+  await press('Select all')
+  await press('Pictures')
+  await press('Delete')
+  expect(screen.getByText('Delete 2 captures?')).toBeOnTheScreen()
+  expect(allMedia()).toHaveLength(3)
+  await press('Delete')
+  await waitFor(() => expect(allMedia()).toEqual([kept]))
+  expect(await files.list()).toEqual([kept.fileName])
+})
+
+test('saving several says how many failed', async () => {
+  await storeMedia()
+  await storeMedia()
+  jest.mocked(Asset.create).mockRejectedValueOnce(new Error('full'))
+  await show('/gallery')
+  await press('Select')
+  await press('Select all')
+  await press('Save')
+  await waitFor(() => expect(toast()).toMatch(/^Saved 1 of 2\./))
+})
+
+test('permission is asked at Save, write-only, and a refusal leads to Settings', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue()
+  jest.mocked(requestPermissionsAsync).mockResolvedValueOnce({ granted: false } as never)
+  await show(`/media/${(await storeMedia()).id}`)
+  expect(requestPermissionsAsync).not.toHaveBeenCalled()
+  await press('Save')
+  await press('Open Settings')
+  expect(requestPermissionsAsync).toHaveBeenCalledWith(true, [])
+  expect(openSettings).toHaveBeenCalled()
+  expect(Asset.create).not.toHaveBeenCalled()
+})
+
+test('Last capture, then Share, hands over the stored file with no copy', async () => {
+  const media = await storeMedia({ deviceName: '../Front <b>door</b>: 1/2' })
+  indexMedia({ kind: 'clip', state: 'recording', createdAt: new Date().toISOString() })
+  await show('/')
+  await press('Last capture')
+  await press('Share')
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled())
+  const [uri, options] = jest.mocked(shareAsync).mock.calls[0]
+  expect(new File(uri).name).toBe('Front door 1-2 2025-01-06 14.03.22.jpg')
+  expect(uri).toBe((await files.locate(media.fileName, 'image/jpeg')).uri)
+  expect(options).toMatchObject({ mimeType: 'image/jpeg', UTI: 'public.jpeg' })
+})
+
+test('a clip has a player only while it is the page on screen', async () => {
+  await storeMedia()
+  await storeMedia(CLIP)
+  await show('/')
+  await press('Last capture')
+  expect(livePlayers.size).toBe(0)
+  const swipe = { translationX: -300, velocityX: 0 }
+  act(() => fireGestureHandler(getByGestureTestId('pager-swipe'), [swipe, swipe]))
+  await screen.findByRole('button', { name: 'Pause' })
+  expect(livePlayers.size).toBe(1)
+  await press('Back')
+  expect(livePlayers.size).toBe(0)
+})
+
+test('deleting in the viewer shows the next item, and leaves after the last', async () => {
+  await storeMedia()
+  await storeMedia({ ...GARDEN, createdAt: CLIP.createdAt })
+  await show('/gallery')
+  await press(/^Picture, Porch/)
+  await press('Delete')
+  await press('Delete')
+  await screen.findByText('1 of 1')
+  await press('Delete')
+  await press('Delete')
+  expect(await screen.findByText('No captures yet')).toBeOnTheScreen()
+})
+
+test.each([
+  ['on_camera', /^Still on the camera/],
+  ['complete', /^This file is missing/],
+] as const)('a clip that is %s with no file says so', async (state, text) => {
+  await show(`/media/${indexMedia({ ...CLIP, state }).id}`)
+  expect(await screen.findByText(text)).toBeOnTheScreen()
+})
