@@ -1,0 +1,78 @@
+import { RTCPeerConnection } from 'react-native-webrtc'
+import { serverLine } from '@/lib/api/server-line'
+
+export const CAMERA_CLOCK_AHEAD_MS = 1_000_000
+export const LAG_MS = 100
+
+/** Plays the server and a camera that sends 25 frames a second, at 2 Mbit/s. */
+export function fakeCamera() {
+  const camera = {
+    /** False while the path is down. */
+    reachable: true,
+    registered: true,
+    flowing: true,
+    undecodable: [],
+    replayed: 5,
+    fault: null,
+    slowLink: false,
+    offers: [],
+    commands: [],
+    request: undefined,
+    get peer() {
+      return RTCPeerConnection.all.at(-1)
+    },
+    stop: () => clearInterval(timer),
+  }
+  const tell = (message) => {
+    if (camera.reachable) camera.peer.channels[0].fire('message', { data: JSON.stringify(message) })
+  }
+
+  function obey(message) {
+    if (!camera.reachable) return
+    if (message.type === 'ping') {
+      return tell({ ...message, type: 'pong', now: performance.now() + CAMERA_CLOCK_AHEAD_MS })
+    }
+    camera.commands.push(message)
+    if (message.type === 'offer') return tell({ type: 'answer', sdp: '' })
+    const { channel } = message
+    const isNew = channel !== undefined && channel !== camera.request?.channel
+    camera.request = message.type === 'play' ? message : undefined
+    if (isNew) setTimeout(() => tell({ type: 'started', channel, replayed: camera.replayed }), 1)
+  }
+
+  function answer({ peerId, signal }) {
+    camera.offers.push(signal)
+    if (!camera.registered) {
+      return serverLine.messages.emit({ type: 'refused', peerId, reason: 'unreachable' })
+    }
+    camera.request = undefined
+    const reply = (signal) => serverLine.messages.emit({ type: 'signal', peerId, signal })
+    reply({ kind: 'candidate', candidate: 'early', mid: '0' })
+    reply({ kind: 'answer', sdp: '' })
+    const { channels } = camera.peer
+    channels[0].addEventListener('sent', ({ text }) => obey(JSON.parse(text)))
+    setTimeout(() => {
+      for (const channel of channels) channel.readyState = 'open'
+      channels[0].fire('open')
+    }, 20)
+  }
+
+  serverLine.state = 'ready'
+  jest.spyOn(serverLine, 'send').mockImplementation((message) => {
+    if (camera.reachable && message.signal.kind === 'offer') answer(message)
+    return true
+  })
+
+  const timer = setInterval(() => {
+    if (!camera.request || !camera.reachable) return
+    const { channel, rendition } = camera.request
+    const source = { fault: camera.fault, hasSound: true, size: null }
+    tell({ type: 'report', channel, rendition, source, slowLink: camera.slowLink, lagMs: LAG_MS })
+    if (!camera.flowing) return
+    camera.peer.video.packetsReceived += 10
+    camera.peer.video.bytesReceived += 10_000
+    if (!camera.undecodable.includes(rendition)) camera.peer.video.framesDecoded++
+  }, 40)
+
+  return camera
+}

@@ -1,0 +1,250 @@
+import { render, screen, fireEvent } from '@testing-library/react-native'
+import { AppState } from 'react-native'
+import InCallManager from 'react-native-incall-manager'
+import { RTCPeerConnection } from 'react-native-webrtc'
+import { VideoView } from '@/components/live/video-view'
+import { queryClient } from '@/lib/api/query-client'
+import { serverLine } from '@/lib/api/server-line'
+import { fileLine, runLinks, startWatching } from '@/lib/live'
+import { linkTo } from '@/lib/live/links'
+import { sessionFor, watch } from '@/lib/live/sessions'
+import { networkChanges, useNetwork } from '@/lib/network'
+import { makeDevice, uuid } from '../support/fixtures'
+import { CAMERA_CLOCK_AHEAD_MS, fakeCamera, LAG_MS } from './fake-camera'
+
+let camera, device, session, stops, setAppState
+let devices = 0
+
+const wait = (ms: number) => jest.advanceTimersByTimeAsync(ms)
+const state = () => session.store.getState()
+
+async function watchLive() {
+  stops.push(watch(device.id))
+  await wait(1500)
+  expect(state().phase).toBe('live')
+}
+
+beforeEach(() => {
+  jest.useFakeTimers()
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
+    setAppState = (next) => listener((AppState.currentState = next))
+    return { remove() {} }
+  })
+  AppState.currentState = 'active'
+  useNetwork.setState({ offline: false })
+  RTCPeerConnection.all = []
+  device = makeDevice({ id: uuid(++devices) })
+  queryClient.setQueryData(['devices'], [device])
+  camera = fakeCamera()
+  session = sessionFor(device.id)
+  stops = [runLinks(), camera.stop]
+})
+
+afterEach(() => {
+  for (const stop of stops) stop()
+  queryClient.clear()
+  jest.useRealTimers()
+})
+
+describe('the start', () => {
+  it('needs one message on a connection made beforehand, which carries nothing until then', async () => {
+    stops.push(linkTo(device.id).hold('screen'))
+    await wait(1000)
+    expect(camera.request).toBeUndefined()
+    expect(camera.peer.candidates).toHaveLength(1)
+    startWatching(device)
+    expect(camera.request).toEqual({ type: 'play', channel: 0, rendition: 'hd' })
+    await watchLive()
+    expect(camera.offers).toHaveLength(1)
+  })
+
+  it('asks for the picture in the offer otherwise, without sound', async () => {
+    await watchLive()
+    expect(camera.offers).toEqual([
+      { kind: 'offer', sdp: 'video recvonly', play: { channel: 0, rendition: 'hd' } },
+    ])
+  })
+
+  it('mounts the view only once there is a track, and is live at its first frame', async () => {
+    camera.flowing = false
+    stops.push(watch(device.id))
+    render(<VideoView {...state()} />)
+    expect(screen.queryByTestId('rtc-view')).toBeNull()
+    await wait(100)
+    screen.rerender(<VideoView {...state()} />)
+    const view = screen.getByTestId('rtc-view')
+    expect(view.props).toMatchObject({ streamURL: 'stream-0', objectFit: 'contain', zOrder: 0 })
+    expect(state().phase).toBe('connecting')
+    fireEvent(view, 'dimensionsChange')
+    expect(state().phase).toBe('live')
+  })
+
+  it('is not live while a long replay is still being decoded', async () => {
+    camera.replayed = 250
+    stops.push(watch(device.id))
+    await wait(500)
+    state().picture.painted.emit()
+    expect(state().phase).toBe('connecting')
+    expect(session.moment()).toBeNull()
+    camera.peer.video.framesDecoded += 250
+    await wait(100)
+    expect(state().phase).toBe('live')
+  })
+
+  it('stops a stream whose screen never opened', async () => {
+    startWatching(device)
+    await wait(6000)
+    expect(camera.peer.connectionState).toBe('closed')
+  })
+})
+
+describe('the status', () => {
+  it('is measured', async () => {
+    await watchLive()
+    await wait(5000)
+    expect(state().measures).toMatchObject({ width: 1280, relayed: true, signal: 'good' })
+    expect(state().measures.bitsPerSecond / 2e6).toBeCloseTo(1, 1)
+    expect(state().measures.framesPerSecond).toBeCloseTo(25, 0)
+    camera.peer.video.packetsLost += 200
+    await wait(1500)
+    expect(state().measures.signal).toBe('poor')
+  })
+
+  it("names the frame on screen by the camera's clock, less the delay", async () => {
+    await watchLive()
+    const behindMs = performance.now() + CAMERA_CLOCK_AHEAD_MS - session.moment().at
+    expect(behindMs).toBeGreaterThanOrEqual(LAG_MS)
+    expect(behindMs).toBeLessThan(LAG_MS + 50)
+  })
+
+  it('marks a frozen picture within 2 s, keeps it, and names a fault of the source', async () => {
+    await watchLive()
+    const { picture } = state()
+    camera.flowing = false
+    await wait(2000)
+    expect(state()).toMatchObject({ phase: 'reconnecting', picture, measures: null })
+    expect(Math.abs(Date.now() - state().freshAt - 2000)).toBeLessThan(350)
+    expect(session.moment()).toBeNull()
+    camera.fault = 'silent'
+    await wait(100)
+    expect(state()).toMatchObject({ phase: 'source_fault', source: { fault: 'silent' } })
+    Object.assign(camera, { fault: null, flowing: true })
+    await wait(500)
+    expect(state().phase).toBe('live')
+  })
+
+  it('stays live when only the server goes, and is offline when the path goes too', async () => {
+    await watchLive()
+    serverLine.state = 'down'
+    useNetwork.setState({ offline: true })
+    await wait(5000)
+    expect(state().phase).toBe('live')
+    camera.reachable = false
+    await wait(3000)
+    expect(state().phase).toBe('phone_offline')
+  })
+
+  it('calls a camera offline that the server cannot reach, and dials when it returns', async () => {
+    camera.registered = false
+    stops.push(watch(device.id))
+    await wait(4500)
+    expect(state().phase).toBe('device_offline')
+    camera.registered = true
+    serverLine.messages.emit({ type: 'reachable', deviceId: device.id })
+    await wait(450)
+    expect(state().phase).toBe('live')
+  })
+})
+
+describe('recovery', () => {
+  it('replaces a silent connection, and shows the old picture until the new one is live', async () => {
+    await watchLive()
+    const opened = jest.fn()
+    fileLine(device.id).opened.on(opened)
+    camera.reachable = false
+    await wait(20_000)
+    expect(state()).toMatchObject({ phase: 'reconnecting', picture: { surface: 'stream-0' } })
+    camera.reachable = true
+    await wait(3000)
+    expect(state().phase).toBe('live')
+    expect(state().picture.surface).not.toBe('stream-0')
+    expect(opened).toHaveBeenCalledTimes(1)
+  })
+
+  it('makes a new connection at a network change', async () => {
+    await watchLive()
+    networkChanges.emit()
+    await wait(500)
+    expect(RTCPeerConnection.all.map((peer) => peer.connectionState)).toEqual(['closed', 'new'])
+    expect(state().phase).toBe('live')
+  })
+
+  it('hangs up in the background, but not under a share sheet', async () => {
+    await watchLive()
+    setAppState('inactive')
+    expect(camera.peer.connectionState).toBe('new')
+    setAppState('background')
+    expect(camera.peer.connectionState).toBe('closed')
+    await wait(60_000)
+    setAppState('active')
+    expect(state().phase).not.toBe('live')
+    await wait(500)
+    expect(state().phase).toBe('live')
+  })
+
+  it('keeps a transfer connected in the background, with the picture paused', async () => {
+    await watchLive()
+    stops.push(fileLine(device.id).hold())
+    setAppState('background')
+    await wait(10_000)
+    expect(camera.request).toBeUndefined()
+    expect(fileLine(device.id).send('text')).toBe(true)
+  })
+})
+
+describe('choices', () => {
+  it('steps down to SD, then to VP8, when packets come and nothing decodes', async () => {
+    camera.undecodable = ['hd', 'sd']
+    stops.push(watch(device.id))
+    await wait(5500)
+    expect(camera.commands.map(({ rendition }) => rendition)).toEqual(['hd', 'sd', 'vp8'])
+    expect(state()).toMatchObject({ phase: 'live', steppedDown: 'cannot_decode' })
+  })
+
+  it('says when a slow link brought SD, and remembers a chosen quality', async () => {
+    await watchLive()
+    camera.slowLink = true
+    await wait(100)
+    expect(state().steppedDown).toBe('slow_link')
+    session.setQuality('sd')
+    stops.pop()()
+    await watchLive()
+    expect(camera.request.rendition).toBe('sd')
+    expect(state().steppedDown).toBeNull()
+  })
+
+  it('is not live on a new channel until that channel shows', async () => {
+    await watchLive()
+    session.setChannel(1)
+    expect(session.moment()).toBeNull()
+    await wait(500)
+    expect(session.moment().channel).toBe(1)
+  })
+
+  it('negotiates sound only when unmuted, on the loudspeaker, and gives it back', async () => {
+    await watchLive()
+    session.setMuted(false)
+    session.setMuted(true)
+    await wait(100)
+    const offers = camera.commands.filter(({ type }) => type === 'offer').map(({ sdp }) => sdp)
+    expect(offers.at(-1)).toBe('video recvonly,audio inactive')
+    session.setMuted(false)
+    await wait(100)
+    expect(camera.commands.at(-1).sdp).toBe('video recvonly,audio recvonly')
+    expect(InCallManager.start).toHaveBeenLastCalledWith({ media: 'video' })
+    const { peer } = camera
+    stops.pop()()
+    expect(InCallManager.stop).toHaveBeenCalledTimes(2)
+    expect(peer.connectionState).toBe('closed')
+  })
+})
