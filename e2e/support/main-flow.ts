@@ -57,7 +57,7 @@ export async function watchCaptureAndShare(
 }
 
 async function expectTrueOverlay(page: Page, { width, height, kbps }: SourceFacts) {
-  await expect(page.getByText(new RegExp(`${width}\\s?×\\s?${height}`))).toBeVisible()
+  await expect(page.getByTestId('live-resolution')).toHaveText(`${width}×${height}`)
   await expect(page.locator('video')).toHaveJSProperty('videoHeight', height)
   await expect(async () => {
     const shown = await shownKbps(page)
@@ -67,9 +67,8 @@ async function expectTrueOverlay(page: Page, { width, height, kbps }: SourceFact
 }
 
 async function shownKbps(page: Page) {
-  const figure = /([\d.]+)\s?([kM])b(?:it\/s|ps)/
-  const [, value, unit] = figure.exec(await page.getByText(figure).innerText())!
-  return Number(value) * (unit === 'M' ? 1000 : 1)
+  const text = await page.getByTestId('live-bitrate').innerText()
+  return parseFloat(text) * (text.endsWith('Mbps') ? 1000 : 1)
 }
 
 async function shareLastCapture(page: Page, folder: string) {

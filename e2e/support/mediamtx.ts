@@ -11,6 +11,7 @@ const READER = 'viewer'
 export interface MediaMtxOptions {
   /** Readers need it, as the user `viewer`. Publishers need none. */
   password?: string
+  /** While it has a viewer, MediaMTX listens for mDNS on every interface: use a network namespace. */
   whep?: boolean
 }
 
