@@ -1,0 +1,73 @@
+import { HEARTBEAT_INTERVAL_MS, OFFLINE_AFTER_MS } from '@homecam/protocol'
+import { expect, test } from 'vitest'
+import { connectApp } from '../support/socket'
+import { newFolder, startStage, WORKING } from '../support/stage'
+
+const UNPLUGGED = { ...WORKING, fault: 'unreachable' }
+
+async function paired(options?) {
+  const stage = await startStage(options)
+  const owner = await stage.signUp()
+  const device = await stage.pair(owner)
+  async function beatFor90Seconds(channels) {
+    for (let beat = 0; beat < 3; beat++) {
+      await stage.heartbeat(device, { channels })
+      await stage.pass(HEARTBEAT_INTERVAL_MS)
+    }
+  }
+  return { stage, owner, device, beatFor90Seconds, current: () => stage.device(owner, device.id) }
+}
+
+test('90 s without a heartbeat is offline, and the app hears of each change once', async () => {
+  const { stage, owner, device } = await paired()
+  const app = await connectApp(stage, owner)
+  await stage.pass(OFFLINE_AFTER_MS - 1)
+  expect(await app.drain()).toEqual([])
+  await stage.pass(1)
+  await stage.pass(OFFLINE_AFTER_MS)
+  await stage.heartbeat(device, { batteryPct: 80 })
+  expect(await app.drain()).toMatchObject([
+    {
+      type: 'device',
+      device: { status: 'offline', offlineCause: null, lastSeenAt: device.lastSeenAt },
+    },
+    { type: 'device', device: { status: 'online', batteryPct: 80 } },
+  ])
+})
+
+test('a source silent for 90 s is offline with its cause, until it gives a picture', async () => {
+  const { stage, device, beatFor90Seconds, current } = await paired()
+  await beatFor90Seconds([UNPLUGGED])
+  const offline = { status: 'offline', offlineCause: 'unreachable', lastSeenAt: device.lastSeenAt }
+  expect(await current()).toMatchObject(offline)
+  await beatFor90Seconds([UNPLUGGED])
+  expect(await current()).toMatchObject(offline)
+
+  await stage.heartbeat(device, { channels: [{ ...WORKING, size: null }] })
+  expect(await current()).toMatchObject({ status: 'offline' })
+  await stage.heartbeat(device, { channels: [WORKING] })
+  expect(await current()).toMatchObject({ status: 'online', offlineCause: null })
+})
+
+test('the cause is dropped when the program falls silent too', async () => {
+  const { stage, beatFor90Seconds, current } = await paired()
+  await beatFor90Seconds([UNPLUGGED])
+  await stage.pass(OFFLINE_AFTER_MS)
+  expect(await current()).toMatchObject({ status: 'offline', offlineCause: null })
+})
+
+test('a recorder with one working channel stays online', async () => {
+  const { beatFor90Seconds, current } = await paired()
+  await beatFor90Seconds([UNPLUGGED, WORKING])
+  expect(await current()).toMatchObject({ status: 'online', channels: [UNPLUGGED, WORKING] })
+})
+
+test("a server's own absence is not held against its devices", async () => {
+  const { stage, device, current } = await paired({ dataDir: newFolder() })
+  await stage.heartbeat(device, { channels: [UNPLUGGED] })
+  await stage.restartAfter(3 * OFFLINE_AFTER_MS)
+  await stage.pass(OFFLINE_AFTER_MS - 1)
+  expect(await current()).toMatchObject({ status: 'online' })
+  await stage.pass(1)
+  expect(await current()).toMatchObject({ status: 'offline' })
+})

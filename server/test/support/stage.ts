@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto'
+import { mkdtempSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { pino } from 'pino'
+import { onTestFinished } from 'vitest'
+import { startServer } from '../../src'
+
+export const PASSWORD = 'correct horse'
+export const JPEG = Buffer.concat([Buffer.from('ffd8ffe0', 'hex'), Buffer.from('the front door')])
+export const WORKING = { fault: null, hasSound: true, size: { width: 1280, height: 720 } }
+
+export function newFolder() {
+  const dir = mkdtempSync(join(tmpdir(), 'homecam-server-'))
+  onTestFinished(() => rmSync(dir, { recursive: true, force: true }))
+  return dir
+}
+
+/** A real server on a clock that only the test moves. */
+export async function startStage(options = {}) {
+  let time = Date.parse('2026-03-01T12:00:00Z')
+  const start = () =>
+    startServer({
+      port: 0,
+      openSignUp: true,
+      now: () => time,
+      log: pino({ level: 'error' }),
+      ...options,
+    })
+  const stage = {
+    server: await start(),
+
+    async pass(ms) {
+      time += ms
+      await stage.server.applyDeadlines()
+    },
+
+    async restartAfter(ms) {
+      await stage.server.close()
+      time += ms
+      stage.server = await start()
+    },
+
+    async call(method, path, { token, body, headers }: any = {}) {
+      const isRaw = typeof body === 'string' || Buffer.isBuffer(body)
+      const response = await fetch(stage.server.url + path, {
+        method: method.toUpperCase(),
+        headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
+        body: isRaw ? body : JSON.stringify(body),
+        redirect: 'manual',
+      })
+      const bytes = Buffer.from(await response.arrayBuffer())
+      const isJson = response.headers.get('content-type')?.includes('json')
+      return {
+        status: response.status,
+        headers: response.headers,
+        body: isJson ? JSON.parse(bytes.toString()) : bytes,
+      }
+    },
+
+    post: (path, body, token?) => stage.call('POST', path, { body, token }),
+
+    async signUp(email = `${randomUUID()}@example.com`) {
+      return (await stage.post('/auth/signup', { email, password: PASSWORD })).body
+    },
+
+    async signIn({ user }) {
+      return (await stage.post('/auth/signin', { email: user.email, password: PASSWORD })).body
+    },
+
+    async pairingToken({ accessToken }) {
+      const request = { deviceType: 'camera', timeZone: 'Europe/Madrid' }
+      return (await stage.post('/devices/pairing-token', request, accessToken)).body
+    },
+
+    claim: (token, serial: string = randomUUID()) =>
+      stage.post('/device/claim', { token, serial, firmware: '1.0' }),
+
+    async pair(owner, serial?) {
+      const { token } = await stage.pairingToken(owner)
+      const { deviceId, secret } = (await stage.claim(token, serial)).body
+      return { ...(await stage.device(owner, deviceId)), secret }
+    },
+
+    async device({ accessToken }, id) {
+      return (await stage.call('GET', `/devices/${id}`, { token: accessToken })).body
+    },
+
+    async devices({ accessToken }) {
+      return (await stage.call('GET', '/devices', { token: accessToken })).body.items
+    },
+
+    heartbeat({ serial, secret }, fields = {}) {
+      const beat = {
+        serial,
+        ts: '2020-01-01T00:00:00Z',
+        status: 'online',
+        cardState: 'none',
+        firmware: '1.0',
+      }
+      return stage.post('/device/heartbeat', { ...beat, ...fields }, secret)
+    },
+  }
+  onTestFinished(() => stage.server.close())
+  return stage
+}
