@@ -21,7 +21,7 @@ export function AccountScreen() {
   if (!user) return null
   return (
     <Screen title={t('common.tabs.account')}>
-      <ScrollView contentContainerClassName="w-full max-w-form gap-4 self-center px-4 pb-4">
+      <ScrollView contentContainerClassName="w-full max-w-xl gap-4 px-4 pb-4">
         <Card>
           <Row icon={CircleUser} label={t('auth.account.signedInAs')} value={user.email} />
           <View className="ml-14 h-px bg-border" />

@@ -38,7 +38,15 @@ export const DeviceCard = memo(function DeviceCard({ device }: { device: Device 
             </View>
           )}
           {pictureAge && (
-            <Badge variant="overlay" label={pictureAge} className="absolute bottom-2 left-2" />
+            <Badge variant="overlay" label={pictureAge} className="absolute left-2 top-2" />
+          )}
+          {device.batteryPct !== null && (
+            <Badge
+              variant="overlay"
+              icon={batteryIcon(device.batteryPct)}
+              label={t('devices.percent', { percent: device.batteryPct })}
+              className="absolute right-2 top-2"
+            />
           )}
         </View>
         <View className="flex-row items-center gap-3 p-3">
@@ -51,15 +59,7 @@ export const DeviceCard = memo(function DeviceCard({ device }: { device: Device 
               {place}
             </Text>
           </View>
-          <View className="max-w-[60%] flex-row flex-wrap justify-end gap-1.5">
-            {device.batteryPct !== null && (
-              <Badge
-                icon={batteryIcon(device.batteryPct)}
-                label={t('devices.percent', { percent: device.batteryPct })}
-              />
-            )}
-            <Badge dot={online} variant={online ? 'calm' : 'neutral'} label={status} />
-          </View>
+          <Badge dot={online} variant={online ? 'calm' : 'neutral'} label={status} />
         </View>
       </Card>
     </Pressable>

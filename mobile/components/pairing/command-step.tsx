@@ -13,7 +13,7 @@ import { StepHeading } from './step-heading'
 const MONOSPACE = { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) }
 
 interface Props {
-  command: string
+  command: string[]
   expired: boolean
   onRetry(): void
 }
@@ -22,7 +22,7 @@ export function CommandStep({ command, expired, onRetry }: Props) {
   const { t } = useTranslation()
 
   async function copy() {
-    const copied = await setStringAsync(command)
+    const copied = await setStringAsync(command.join(' '))
     showToast(t(copied ? 'devices.pairing.copied' : 'devices.pairing.copyFailed'))
   }
 
@@ -37,9 +37,9 @@ export function CommandStep({ command, expired, onRetry }: Props) {
       ) : (
         <>
           <Text className="text-muted">{t('devices.pairing.commandMessage')}</Text>
-          <Card className="bg-video p-4">
-            <Text selectable className="text-sm leading-6 text-on-video" style={MONOSPACE}>
-              {command}
+          <Card className="bg-video p-3">
+            <Text selectable className="text-[13px] leading-6 text-on-video" style={MONOSPACE}>
+              {command.join(' \\\n')}
             </Text>
           </Card>
           <Text variant="caption">{t('devices.pairing.sourceHint')}</Text>

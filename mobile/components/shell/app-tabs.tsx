@@ -4,11 +4,13 @@ import CircleUser from 'lucide-react-native/icons/circle-user'
 import House from 'lucide-react-native/icons/house'
 import Images from 'lucide-react-native/icons/images'
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '@/components/ui/icon'
 import { useColors } from '@/lib/theme/use-colors'
 
-const BAR_HEIGHT = 58
+const BAR_HEIGHT = 60
+const SIDE_RAIL_FROM = 1000
 const TABS = [
   { route: 'index', name: 'devices', icon: House },
   { route: 'alerts', name: 'alerts', icon: Bell },
@@ -20,13 +22,18 @@ export function AppTabs() {
   const { t } = useTranslation()
   const colors = useColors()
   const { bottom } = useSafeAreaInsets()
+  const rail = useWindowDimensions().width >= SIDE_RAIL_FROM
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.muted,
-        tabBarStyle: { height: BAR_HEIGHT + bottom },
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+        tabBarPosition: rail ? 'left' : 'bottom',
+        tabBarVariant: rail ? 'material' : 'uikit',
+        tabBarLabelPosition: 'below-icon',
+        tabBarActiveBackgroundColor: rail ? colors.page : undefined,
+        tabBarStyle: rail ? undefined : { height: BAR_HEIGHT + bottom, paddingTop: 2 },
+        tabBarLabelStyle: { fontFamily: 'System', fontSize: 12, lineHeight: 16, fontWeight: '600' },
       }}>
       {TABS.map(({ route, name, icon }) => (
         <Tabs.Screen

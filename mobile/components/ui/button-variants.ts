@@ -4,7 +4,7 @@ import type { ColorName } from '@/lib/theme/tokens'
 export const buttonSurface = cva('items-center justify-center active:opacity-60', {
   variants: {
     variant: {
-      primary: 'bg-accent web:hover:bg-accent/90',
+      primary: 'bg-accent web:hover:brightness-110',
       secondary: 'border border-border bg-panel web:hover:border-muted',
       ghost: 'web:hover:bg-ink/5',
       danger: 'border border-border bg-panel web:hover:border-accent',

@@ -63,7 +63,9 @@ class FakeSocket {
   }
 
   send(text: string) {
-    this.sent.push(JSON.parse(text))
+    const message = JSON.parse(text)
+    this.sent.push(message)
+    if (message.type === 'ping') setTimeout(() => this.push({ type: 'pong' }))
   }
 
   close() {

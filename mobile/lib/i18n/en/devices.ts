@@ -36,7 +36,7 @@ export const devices = {
       recorder: 'Several cameras on one box',
     },
     commandTitle: 'Start the device',
-    commandMessage: 'Run this on the camera, or on a computer beside it.',
+    commandMessage: 'Run this on the camera or a computer near it.',
     sourceHint:
       'In place of SOURCE, put an rtsp:// address, a USB camera such as /dev/video0, or a video file. For a second device on the same computer, add --data and a folder of its own.',
     copy: 'Copy command',
