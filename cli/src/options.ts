@@ -20,8 +20,8 @@ export function option(flags: string, description: string) {
 /** Repeatable on the command line, and one to a line in its variable. */
 export function listOption(flags: string, description: string, parse = (text: string) => text) {
   return option(flags, description).argParser((text, earlier: string[] = []) => {
-    const lines = text.split('\n').map((line) => line.trim())
-    return [...earlier, ...lines.filter(Boolean).map(parse)]
+    const lines = text.trimEnd().split('\n')
+    return [...earlier, ...lines.map((line) => parse(line.trim()))]
   })
 }
 

@@ -17,6 +17,7 @@ export function createProgram() {
   const program = new Command('homecam')
     .description('A home camera and doorbell manager that a household runs itself')
     .version(manifest.version)
+    .configureOutput({ outputError: (text, write) => write(hidePasswords(text)) })
     .hook('preAction', (_, command) => readSwitchVariables(command))
 
   program
@@ -71,4 +72,9 @@ export function createProgram() {
     .action(async (options) => (await import('./commands/camera')).runCamera(options))
 
   return program
+}
+
+/** A usage error quotes what was typed, which may be a camera's address. */
+function hidePasswords(text: string) {
+  return text.replace(/\/\/.*@/, '//…@')
 }

@@ -15,9 +15,12 @@ export function startHeartbeats({ serial, channels, batteryPct, send }: Heartbea
   let isSending = false
   let isOwed = false
 
-  async function beat() {
+  function beat() {
     isOwed = true
-    if (isSending) return
+    if (!isSending) void sendWhileOwed()
+  }
+
+  async function sendWhileOwed() {
     isSending = true
     while (isOwed) {
       isOwed = false

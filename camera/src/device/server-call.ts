@@ -1,3 +1,7 @@
+import { once } from 'node:events'
+import { request as httpRequest, type IncomingMessage } from 'node:http'
+import { request as httpsRequest } from 'node:https'
+import { text as readText } from 'node:stream/consumers'
 import { apiErrorSchema, parseMessage, REQUEST_TIMEOUT_MS, UserError } from '@homecam/protocol'
 import type { z } from 'zod'
 
@@ -31,32 +35,28 @@ export async function callServer<Reply = void>(server: string, call: Call<Reply>
   throw new UserError(`${server} does not answer like a Home Camera server`)
 }
 
+/** Not `fetch`, which adds about 15 MB to a camera's memory. */
 async function exchange(server: string, { method, path, token, body, signal }: Call<unknown>) {
   const isJpeg = Buffer.isBuffer(body)
-  // AbortSignal.any would keep a little memory on the long-lived signal for every call.
-  const request = new AbortController()
-  const abort = () => request.abort(new Error('no answer'))
-  const timeout = setTimeout(abort, REQUEST_TIMEOUT_MS)
-  signal?.addEventListener('abort', abort)
+  const request = (server.startsWith('https:') ? httpsRequest : httpRequest)(server + path, {
+    method,
+    headers: {
+      'Content-Type': isJpeg ? 'image/jpeg' : 'application/json',
+      ...(token && { Authorization: `Bearer ${token}` }),
+    },
+    agent: false,
+    signal,
+  })
+  const timeout = setTimeout(() => request.destroy(new Error('no answer')), REQUEST_TIMEOUT_MS)
+  // Once the reply has begun, reading it reports the same error.
+  request.on('error', () => {}).end(isJpeg ? body : JSON.stringify(body))
   try {
-    signal?.throwIfAborted()
-    const response = await fetch(server + path, {
-      method,
-      headers: {
-        'Content-Type': isJpeg ? 'image/jpeg' : 'application/json',
-        ...(token && { Authorization: `Bearer ${token}` }),
-      },
-      body: isJpeg ? body : JSON.stringify(body),
-      redirect: 'error',
-      signal: request.signal,
-    })
-    return { ok: response.ok, text: await response.text() }
+    const [response] = (await once(request, 'response')) as [IncomingMessage]
+    return { ok: response.statusCode! < 300, text: await readText(response) }
   } catch (error) {
-    const { cause = error } = error as Error
-    const { code, message } = cause as NodeJS.ErrnoException
+    const { code, message } = error as NodeJS.ErrnoException
     throw new UserError(`Cannot reach the server at ${server} (${code ?? message})`)
   } finally {
     clearTimeout(timeout)
-    signal?.removeEventListener('abort', abort)
   }
 }

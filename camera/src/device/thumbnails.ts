@@ -39,7 +39,9 @@ export function startThumbnails({ channels, isConnected, send, log }: ThumbnailO
     }
   }
 
-  const subscriptions = channels.map((channel) => channel.original.arrivals.on(sendIfDue))
+  const subscriptions = channels.map((channel) =>
+    channel.original.arrivals.on(() => void sendIfDue())
+  )
   return {
     stop() {
       for (const unsubscribe of subscriptions) unsubscribe()

@@ -64,7 +64,7 @@ export function startUplink({ server, identity, channels, batteryPct, log }: Upl
     if (state === 'down') log.warn(`Cannot reach the server at ${server}. Still trying.`)
     if (state !== 'ready') return
     log.info(`Connected to ${server}`)
-    void heartbeats.beat()
+    heartbeats.beat()
   })
   line.open()
 

@@ -1,3 +1,6 @@
+import { createSocket } from 'node:dgram'
+import { once } from 'node:events'
+import { isIPv6 } from 'node:net'
 import { deviceTypeSchema, startCamera } from '@homecam/camera'
 import { UserError } from '@homecam/camera/user-error'
 import { watchInterruption } from '../interruption'
@@ -16,6 +19,7 @@ interface CameraCommandOptions {
 
 export async function runCamera(options: CameraCommandOptions) {
   const { signal, interrupted } = watchInterruption()
+  if (options.bindAddress) await checkBindable(options.bindAddress)
   const camera = await startCamera({
     server: options.server,
     type: parseType(options.type),
@@ -39,4 +43,16 @@ function parseType(text: string) {
   const { data: type } = deviceTypeSchema.safeParse(text.trim().toLowerCase().replace('-', '_'))
   if (!type) throw new UserError(`--type is one of ${deviceTypeSchema.options.join(', ')}.`)
   return type
+}
+
+/** Otherwise the device would look healthy, and fail only when someone watches. */
+async function checkBindable(address: string) {
+  const socket = createSocket(isIPv6(address) ? 'udp6' : 'udp4')
+  try {
+    await once(socket.bind(0, address), 'listening')
+  } catch {
+    throw new UserError(`--bind-address ${address} is not an address of this computer.`)
+  } finally {
+    socket.close()
+  }
 }

@@ -1,4 +1,5 @@
 import { STATUS_CODES, type IncomingMessage, type Server } from 'node:http'
+import type { Duplex } from 'node:stream'
 import { APP_SOCKET_PATH, DEVICE_SOCKET_PATH, MAX_SOCKET_MESSAGE_BYTES } from '@homecam/protocol'
 import { ipKeyGenerator, MemoryStore, type Options } from 'express-rate-limit'
 import { WebSocketServer, type WebSocket } from 'ws'
@@ -22,7 +23,9 @@ export function serveSockets(context: Context, server: Server, allowedOrigins: s
     [DEVICE_SOCKET_PATH, (socket) => serveConnection(context, roster, socket, deviceRole)],
   ])
 
-  server.on('upgrade', async (request, stream, head) => {
+  server.on('upgrade', (request, stream, head) => void upgrade(request, stream, head))
+
+  async function upgrade(request: IncomingMessage, stream: Duplex, head: Buffer) {
     stream.on('error', () => stream.destroy())
     const refuse = (status: number) => {
       const reply = `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n\r\n`
@@ -33,7 +36,7 @@ export function serveSockets(context: Context, server: Server, allowedOrigins: s
     if (isForeign(request, allowedOrigins)) return refuse(403)
     if (await dialsTooOften(request)) return refuse(429)
     sockets.handleUpgrade(request, stream, head, handler)
-  })
+  }
 
   async function dialsTooOften({ socket }: IncomingMessage) {
     const { totalHits } = await dials.increment(ipKeyGenerator(socket.remoteAddress ?? ''))

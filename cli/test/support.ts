@@ -1,0 +1,94 @@
+import { execFileSync, spawn } from 'node:child_process'
+import { once } from 'node:events'
+import { mkdtempSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { fileURLToPath } from 'node:url'
+import { callServer, deviceListSchema, pairingTokenSchema, sessionSchema } from '@homecam/camera'
+import { expect, onTestFinished } from 'vitest'
+
+const MAIN = fileURLToPath(new URL('../src/main.ts', import.meta.url))
+
+export function newFolder() {
+  const dir = mkdtempSync(join(tmpdir(), 'homecam-cli-'))
+  onTestFinished(() => rmSync(dir, { recursive: true, force: true }))
+  return dir
+}
+
+export function makeClip() {
+  const file = join(newFolder(), 'clip.mp4')
+  const recipe =
+    '-v error -f lavfi -i testsrc=s=320x180:r=10:d=2 -c:v libx264 -bf 0 -pix_fmt yuv420p'
+  execFileSync('ffmpeg', [...recipe.split(' '), file])
+  return file
+}
+
+/** Runs the command in a process group of its own, as a terminal would. */
+export function homecam(args: string[], env = {}) {
+  const child = spawn(process.execPath, ['--import', 'tsx', MAIN, ...args], {
+    env: { ...process.env, ...env },
+    detached: true,
+  })
+  const signalGroup = (signal) => {
+    try {
+      return process.kill(-child.pid!, signal)
+    } catch {
+      return false
+    }
+  }
+  const run = {
+    stdout: '',
+    stderr: '',
+    exitCode: once(child, 'close').then(([code]) => code),
+    async printed(pattern: RegExp) {
+      await expect.poll(() => run.stdout + run.stderr, { timeout: 90_000 }).toMatch(pattern)
+      return pattern.exec(run.stdout + run.stderr)![0]
+    },
+    /** Only the command is signalled: it has to stop its own children. */
+    async interrupt() {
+      child.kill('SIGINT')
+      expect(await run.exitCode, run.stderr).toBe(0)
+      await expect.poll(() => signalGroup(0)).toBe(false)
+    },
+    async kill() {
+      signalGroup('SIGKILL')
+      await run.exitCode
+    },
+  }
+  child.stdout.on('data', (text) => (run.stdout += text))
+  child.stderr.on('data', (text) => (run.stderr += text))
+  onTestFinished(run.kill)
+  return run
+}
+
+export async function expectOneLine(args: string[], cause: RegExp, env?) {
+  const run = homecam(args, env)
+  expect(await run.exitCode, run.stderr).toBe(1)
+  expect(run.stderr.trim().split('\n')).toEqual([expect.stringMatching(cause)])
+}
+
+export async function openAccount(url: string, path: string, form: object) {
+  const { accessToken: token } = await callServer(url, {
+    method: 'POST',
+    path,
+    body: form,
+    reply: sessionSchema,
+  })
+  const call = (request): any => callServer(url, { ...request, token })
+  return {
+    devices: async () =>
+      (await call({ method: 'GET', path: '/devices', reply: deviceListSchema })).items,
+    remove: (id) => call({ method: 'DELETE', path: `/devices/${id}` }),
+    async pairingToken(deviceType = 'camera') {
+      const body = { deviceType, timeZone: 'UTC' }
+      return (
+        await call({
+          method: 'POST',
+          path: '/devices/pairing-token',
+          body,
+          reply: pairingTokenSchema,
+        })
+      ).token
+    },
+  }
+}
