@@ -40,11 +40,9 @@ export class Peer {
     for (const [name, codec] of Object.entries(terms.codecs)) {
       if (!codec) continue
       const { payloadType, repairType, parameters } = codec
-      media.parseSdpLine(`a=rtpmap:${payloadType} ${name.toUpperCase()}/90000`)
+      media.addVideoCodec(payloadType, name.toUpperCase())
       if (parameters) media.parseSdpLine(`a=fmtp:${payloadType} ${parameters}`)
-      for (const feedback of ['nack', 'nack pli', 'transport-cc']) {
-        media.parseSdpLine(`a=rtcp-fb:${payloadType} ${feedback}`)
-      }
+      media.parseSdpLine(`a=rtcp-fb:${payloadType} transport-cc`)
       if (repairType !== undefined) media.addRTXCodec(repairType, payloadType, 90000)
     }
     const { arrivalTimesId, playoutDelayId } = terms
