@@ -4,6 +4,9 @@ import { waitFor } from './wait'
 
 const STOP_TIMEOUT_MS = 20_000
 
+const running = new Set<ChildProcessWithoutNullStreams>()
+process.on('exit', () => running.forEach((child) => child.kill()))
+
 export interface ProgramOptions {
   name: string
   command: string[]
@@ -32,6 +35,7 @@ export class Program {
     const env = { ...environmentWithoutSettings(), ...this.options.env }
     this.stdout = ''
     this.child = spawn(command!, args, { cwd: this.options.cwd, env })
+    stopWithThisProcess(this.child)
     this.child.stdout.setEncoding('utf8').on('data', (text: string) => {
       this.stdout += text
       this.log += text
@@ -90,6 +94,12 @@ export class Program {
   resume() {
     this.child.kill('SIGCONT')
   }
+}
+
+/** For a test run or benchmark that crashes before it closes its rig. */
+function stopWithThisProcess(child: ChildProcessWithoutNullStreams) {
+  running.add(child)
+  child.once('exit', () => running.delete(child))
 }
 
 /** A developer's own settings must not reach the programs under test. */
