@@ -23,7 +23,7 @@ export interface ActionProps {
 }
 
 export function PanelButton(props: ButtonProps) {
-  return <Button variant="secondary" className="flex-1" {...props} />
+  return <Button variant="secondary" className="shrink grow px-2" {...props} />
 }
 
 export function ViewerButton({ icon, label, busy, disabled, onPress }: ButtonProps) {

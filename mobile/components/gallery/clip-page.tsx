@@ -1,9 +1,10 @@
 import { VideoView } from 'expo-video'
-import { useEffect, useState, type ReactNode } from 'react'
-import { Pressable, View } from 'react-native'
+import { useEffect, useState } from 'react'
+import { Pressable } from 'react-native'
 import type { LocalMedia } from '@/lib/gallery/media'
 import { useClipPlayer, type Span } from '@/lib/gallery/use-clip-player'
 import { useKeys } from '@/lib/gallery/use-keys'
+import { PageFrame } from './page-frame'
 import { PlaybackBar } from './playback-bar'
 import { Poster } from './poster'
 import { TrimPanel } from './trim-panel'
@@ -37,15 +38,16 @@ export function ClipPage({ media, uri, trimming, onTrimEnd, onError }: Props) {
   }
 
   return (
-    <ClipFrame
+    <PageFrame
       media={media}
-      controls={
+      footer={
         trimming ? (
           <TrimPanel media={media} clip={clip} onSpanChange={setKept} onEnd={endTrim} />
         ) : (
           <PlaybackBar clip={clip} duration={duration} />
         )
       }>
+      <Poster media={media} fit="contain" />
       <VideoView
         player={clip.player}
         nativeControls={false}
@@ -55,25 +57,6 @@ export function ClipPage({ media, uri, trimming, onTrimEnd, onError }: Props) {
         style={{ position: 'absolute', width: '100%', height: '100%' }}
       />
       <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={clip.togglePlay} />
-    </ClipFrame>
-  )
-}
-
-/** The same layout with and without a player, so that the picture does not jump as it starts. */
-export function ClipFrame(props: {
-  media: LocalMedia
-  controls?: ReactNode
-  children?: ReactNode
-}) {
-  return (
-    <>
-      <View className="flex-1">
-        <Poster media={props.media} fit="contain" />
-        {props.children}
-      </View>
-      <View className="min-h-[60px] w-full max-w-3xl justify-center self-center px-3">
-        {props.controls}
-      </View>
-    </>
+    </PageFrame>
   )
 }

@@ -6,21 +6,24 @@ import { Text } from '@/components/ui/text'
 import { setWifiOnly, useTransfer } from '@/lib/captures'
 import type { LocalMedia } from '@/lib/gallery/media'
 import { useNetwork } from '@/lib/network'
+import { PageFrame } from './page-frame'
 import { Poster } from './poster'
 import { TransferBar } from './transfer-bar'
 
 /** Stands in the viewer for an item that cannot be shown. */
 export function PageNotice(props: { media: LocalMedia; text: string; children?: ReactNode }) {
   return (
-    <View className="flex-1 items-center justify-center px-14">
-      {props.media.hasPoster && <Poster media={props.media} fit="contain" />}
-      <View className="w-full max-w-form gap-3 overflow-hidden rounded-lg border border-on-video/20 bg-video/85 p-4">
-        <Text tabular className="text-center text-on-video">
-          {props.text}
-        </Text>
-        {props.children}
+    <PageFrame media={props.media}>
+      <View className="flex-1 items-center justify-center px-6">
+        {props.media.hasPoster && <Poster media={props.media} fit="contain" />}
+        <View className="w-full max-w-form gap-3 overflow-hidden rounded-lg border border-on-video/20 bg-video/85 p-4">
+          <Text tabular className="text-center text-on-video">
+            {props.text}
+          </Text>
+          {props.children}
+        </View>
       </View>
-    </View>
+    </PageFrame>
   )
 }
 

@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { cn } from '@/lib/cn'
 import { clockLabel } from '@/lib/gallery/describe'
+import { adjustable } from './adjustable'
 
 /** Room at each end for a handle to be grabbed. */
 const INSET = 12
@@ -86,18 +87,13 @@ export function TrackHandle({ label, at, onStep, className }: HandleProps) {
   }
   return (
     <View
-      accessible
-      role="slider"
+      {...adjustable(onStep)}
       tabIndex={0}
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={Math.round(duration)}
       aria-valuenow={Math.round(at)}
       aria-valuetext={clockLabel(at)}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) =>
-        onStep(nativeEvent.actionName === 'increment' ? 1 : -1)
-      }
       className="absolute -ml-[22px] h-11 w-11 items-center justify-center"
       style={{ left: percent(at, duration) }}
       {...keyboard}>

@@ -2,11 +2,13 @@ import { Image } from 'expo-image'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
+import { Text } from '@/components/ui/text'
 import { Zoomable } from '@/components/ui/zoomable'
 import { accessibleName } from '@/lib/gallery/describe'
 import { isFinished, MIME_TYPES, type LocalMedia } from '@/lib/gallery/media'
 import { useFileUri } from '@/lib/gallery/use-file-uri'
-import { ClipFrame, ClipPage, type ClipPageOptions } from './clip-page'
+import { ClipPage, type ClipPageOptions } from './clip-page'
+import { PageFrame } from './page-frame'
 import { PageNotice, UnfinishedNotice } from './page-notice'
 import { Poster } from './poster'
 
@@ -26,25 +28,37 @@ export function ViewerPage({ media, active, onZoomedChange, ...clipOptions }: Pr
   if (!isFinished(media)) return <UnfinishedNotice media={media} />
   if (missing || broken) return <PageNotice media={media} text={t('gallery.viewer.unreadable')} />
   if (media.kind === 'clip') {
-    if (!uri) return <ClipFrame media={media} />
+    if (!uri)
+      return (
+        <PageFrame media={media}>
+          <Poster media={media} fit="contain" />
+        </PageFrame>
+      )
     return <ClipPage media={media} uri={uri} onError={() => setBroken(true)} {...clipOptions} />
   }
+  const pixels = media.width > 0 && (
+    <Text tabular variant="caption" className="text-center text-video-muted">
+      {t('gallery.viewer.pixels', { width: media.width, height: media.height })}
+    </Text>
+  )
   return (
-    <Zoomable
-      label={accessibleName(media)}
-      aspectRatio={media.width / media.height || undefined}
-      interactive={active}
-      onZoomedChange={onZoomedChange}>
-      <Poster media={media} fit="contain" />
-      <Image
-        source={uri}
-        alt=""
-        contentFit="contain"
-        allowDownscaling={false}
-        cachePolicy="none"
-        onError={() => setBroken(true)}
-        style={StyleSheet.absoluteFill}
-      />
-    </Zoomable>
+    <PageFrame media={media} footer={pixels}>
+      <Zoomable
+        label={accessibleName(media)}
+        aspectRatio={media.width / media.height || undefined}
+        interactive={active}
+        onZoomedChange={onZoomedChange}>
+        <Poster media={media} fit="contain" />
+        <Image
+          source={uri}
+          alt=""
+          contentFit="contain"
+          allowDownscaling={false}
+          cachePolicy="none"
+          onError={() => setBroken(true)}
+          style={StyleSheet.absoluteFill}
+        />
+      </Zoomable>
+    </PageFrame>
   )
 }

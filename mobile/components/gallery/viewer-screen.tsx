@@ -61,7 +61,7 @@ export function ViewerScreen({ id, filter }: { id: string; filter: MediaFilter }
         paddingRight: insets.right,
       }}>
       {focused && <StatusBar style="light" />}
-      <ViewerHeader media={current} index={index} count={items.length} />
+      <ViewerHeader media={current} index={index} count={items.length} onStep={step} />
       <View className="flex-1 justify-center">
         <Pager
           pages={[newer, current, older]}
@@ -70,6 +70,8 @@ export function ViewerScreen({ id, filter }: { id: string; filter: MediaFilter }
           onStep={step}
           renderPage={(media, isCurrent) => (
             <ViewerPage
+              // A clip that was cut short can still be completed, which makes it another file.
+              key={media.state}
               media={media}
               active={isCurrent && focused}
               trimming={trimming}
@@ -81,7 +83,7 @@ export function ViewerScreen({ id, filter }: { id: string; filter: MediaFilter }
         {arrows && newer && (
           <IconButton
             variant="overlay"
-            className="absolute left-3"
+            className="absolute bottom-16 left-3 md:bottom-auto"
             icon={ChevronLeft}
             label={t('gallery.viewer.newer')}
             onPress={() => step(-1)}
@@ -90,7 +92,7 @@ export function ViewerScreen({ id, filter }: { id: string; filter: MediaFilter }
         {arrows && older && (
           <IconButton
             variant="overlay"
-            className="absolute right-3"
+            className="absolute bottom-16 right-3 md:bottom-auto"
             icon={ChevronRight}
             label={t('gallery.viewer.older')}
             onPress={() => step(1)}

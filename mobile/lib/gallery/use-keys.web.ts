@@ -6,7 +6,7 @@ export const useKeys: UseKeys = (actions) => {
     const onKey = (event: KeyboardEvent) => {
       const action = actions[event.key]
       const taken = event.defaultPrevented || event.altKey || event.ctrlKey || event.metaKey
-      if (!action || taken || document.querySelector('[aria-modal="true"]')) return
+      if (!action || taken || document.querySelector('[role="dialog"]')) return
       event.preventDefault()
       action()
     }

@@ -55,6 +55,7 @@ export const gallery = {
   },
   viewer: {
     position: '{{index, number}} of {{count, number}}',
+    pixels: '{{width}} × {{height}}',
     newer: 'Newer',
     older: 'Older',
     play: 'Play',

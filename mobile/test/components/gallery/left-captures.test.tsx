@@ -9,8 +9,6 @@ import { makeSession, SERVER, signInAs, uuid } from '../../support/fixtures'
 import { emptyGallery, storeMedia } from '../../support/media'
 import { renderWithProviders } from '../../support/render'
 
-jest.mock('@/lib/live', () => ({}))
-
 const ELSEWHERE = 'https://elsewhere.example'
 const signOut = () => endSession()
 const beRefused = () => endSession({ byServer: true })

@@ -17,7 +17,6 @@ import { livePlayers } from '../../mocks/expo-video'
 import { signInAs, uuid } from '../../support/fixtures'
 import { emptyGallery, indexMedia, storeMedia } from '../../support/media'
 
-jest.mock('@/lib/live', () => ({}))
 jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }))
 
 const CLIP = { kind: 'clip', durationSec: 12, createdAt: '2024-05-01T12:00:00.000Z' } as const
