@@ -53,7 +53,8 @@ const TASKS: Record<string, (args: string[]) => Promise<number>> = {
   },
 
   'dev:mobile'(args) {
-    return run([tool('expo'), 'start', '--web', '--port', DEV_APP_PORT, ...args], {
+    const options = args.length > 0 ? args : ['--localhost']
+    return run([tool('expo'), 'start', '--web', '--port', DEV_APP_PORT, ...options], {
       cwd: MOBILE,
       env: {
         ...EXPO_ENV,
