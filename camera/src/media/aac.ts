@@ -1,7 +1,5 @@
 import type { AudioFormat } from './frames'
 
-export const AAC_FRAME_SAMPLES = 1024
-
 const LOW_COMPLEXITY = 2
 const SAMPLE_RATES = [
   96000, 88200, 64000, 48000, 44100, 32000, 24000, 22050, 16000, 12000, 11025, 8000, 7350,

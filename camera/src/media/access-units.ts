@@ -8,12 +8,15 @@ export type NalCodec = 'h264' | 'hevc'
 const H264 = { idr: 5, sei: 6, sps: 7, pps: 8, delimiter: 9, filler: 12 }
 const HEVC = { firstKey: 16, lastKey: 21, vps: 32, pps: 34 }
 const RECOVERY_POINT = 6
+const B_SLICE = 1
 const MAX_PARAMETER_SET_BYTES = 4096
 
 export interface AccessUnit {
   key: boolean
   /** Not a keyframe, but a decoder that starts here has a whole picture before long. */
   recoveryPoint: boolean
+  /** False when it is surely not a B-frame. */
+  mayBeReordered: boolean
   data: Buffer
   format: VideoFormat | CodedFormat
   /** H.264 only. */
@@ -31,7 +34,8 @@ export class AccessUnitReader {
   /** Undefined when there is no picture in `nals`, or nothing that says how to decode it. */
   read(nals: Buffer[]): AccessUnit | undefined {
     const rest = nals.filter((nal) => !this.keepParameterSet(nal) && !this.isPadding(nal))
-    if (!rest.some((nal) => isSlice(this.codec, nal))) return undefined
+    const slice = rest.find((nal) => isSlice(this.codec, nal))
+    if (!slice) return undefined
     const key = rest.some((nal) => this.isKey(nal))
     const recoveryPoint = !key && this.codec === 'h264' && rest.some(marksRecoveryPoint)
     if (this.changed && (key || recoveryPoint)) {
@@ -40,7 +44,8 @@ export class AccessUnitReader {
     }
     // Sets that change between keyframes stay in the stream, since the format cannot change yet.
     const data = joinNals(this.changed ? nals : rest)
-    return this.current && { key, recoveryPoint, data, ...this.current }
+    const mayBeReordered = this.codec === 'h264' ? isBSlice(slice) : !key
+    return this.current && { key, recoveryPoint, mayBeReordered, data, ...this.current }
   }
 
   private keepParameterSet(nal: Buffer) {
@@ -116,6 +121,12 @@ function buildAvcC(sps: Buffer, pictureSets: Buffer[]) {
     joinNals(pictureSets, 2),
     Buffer.from(highProfileTail),
   ])
+}
+
+function isBSlice(slice: Buffer) {
+  const bits = new NalBits(Buffer.concat([slice.subarray(1, 9), Buffer.alloc(32, 0xff)]))
+  bits.unsigned()
+  return bits.unsigned() % 5 === B_SLICE
 }
 
 function marksRecoveryPoint(nal: Buffer) {

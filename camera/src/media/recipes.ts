@@ -21,6 +21,12 @@ export const FULL_SIZE: Recipe = {
   encoder: `${x264('ultrafast', 1)} -crf 23 -maxrate 6M -bufsize 3M`,
 }
 
+export const STAND_IN: Recipe = {
+  codec: 'h264',
+  filter: 'setsar=1',
+  encoder: `${x264('ultrafast', 2)} -deblock 0:0 -threads 1 -crf 23 -maxrate 2M -bufsize 2M`,
+}
+
 export function sdRecipe(shape: Size): Recipe {
   return {
     codec: 'h264',

@@ -1,4 +1,5 @@
-import { AAC_FRAME_SAMPLES, aacFormat } from './aac'
+import { AAC_FRAME_SAMPLES } from '@homecam/protocol'
+import { aacFormat } from './aac'
 import { NO_PROBING, runFfmpeg, words, type Ffmpeg } from './ffmpeg'
 import { FLV_SOUND_HEADER, flvAacConfigTag, flvOutput, flvReader, flvSoundTag } from './flv'
 import type { AudioFormat, AudioFrame, Frame } from './frames'

@@ -5,7 +5,7 @@ import type { CodedFrame, VideoFormat, VideoFrame } from './frames'
 import { ivfFrame, ivfHeader, ivfInput, ivfReader } from './ivf'
 import { encoderOptions, type Recipe } from './recipes'
 
-const MAX_BEHIND_MS = 2000
+const MAX_BEHIND_SECONDS = 3
 const MAX_QUEUED_BYTES = 32_000_000
 /** Keeps the times of frames that are shown before the first keyframe above zero. */
 const TIME_MARGIN_MS = 1000
@@ -24,12 +24,15 @@ export interface Conversion {
 export class VideoConverter {
   readonly ffmpeg: Ffmpeg
   private origin: number
-  private doneUpTo?: number
+  /** The times of the frames that have gone in and not yet come out. */
+  private unfinished: number[] = []
+  private maxUnfinished: number
   private skipping = false
 
   constructor({ recipe, backlog, from, framesPerSecond, onFrame }: Conversion) {
     const { at, format } = backlog[0]!
     this.origin = at - TIME_MARGIN_MS
+    this.maxUnfinished = Math.max(framesPerSecond, 10) * MAX_BEHIND_SECONDS
     const filter = `select=gte(pts\\,${from - this.origin}),${recipe.filter}`
     this.ffmpeg = runFfmpeg([
       // Each frame thread holds one frame back, which only H.265 is slow enough to be worth.
@@ -44,24 +47,23 @@ export class VideoConverter {
     this.ffmpeg.pipe(1).on(
       'data',
       read((picture, time) => {
-        this.doneUpTo = this.origin + time
-        onFrame({ ...picture, at: this.doneUpTo, decodeAt: this.doneUpTo })
+        const shownAt = this.origin + time
+        this.unfinished = this.unfinished.filter((other) => other > shownAt)
+        onFrame({ ...picture, at: shownAt, decodeAt: shownAt })
       })
     )
     this.ffmpeg.pipe(0).write(ivfHeader(format.codec))
-    for (const frame of backlog) this.write(frame)
+    for (const frame of backlog) this.ffmpeg.pipe(0).write(ivfFrame(frame, frame.at - this.origin))
   }
 
   /** When ffmpeg falls behind, the rest of a keyframe interval is left out, so no delay builds. */
   write(frame: CodedFrame) {
     const input = this.ffmpeg.pipe(0)
-    const behind = frame.decodeAt - (this.doneUpTo ?? Infinity) > MAX_BEHIND_MS
-    if (frame.key) {
-      this.skipping = false
-      if (behind) this.doneUpTo = undefined
-    } else this.skipping ||= behind
-    this.skipping ||= input.writableLength > MAX_QUEUED_BYTES
-    if (!this.skipping) input.write(ivfFrame(frame, frame.at - this.origin))
+    const behind = this.unfinished.length >= this.maxUnfinished
+    this.skipping = frame.key ? input.writableLength > MAX_QUEUED_BYTES : this.skipping || behind
+    if (this.skipping) return
+    this.unfinished = [...this.unfinished.slice(-this.maxUnfinished), frame.at]
+    input.write(ivfFrame(frame, frame.at - this.origin))
   }
 }
 

@@ -20,8 +20,9 @@ export interface SoundPacket {
 export interface FeedSink {
   picture(packet: PicturePacket): void
   sound(packet: SoundPacket): void
-  /** The first picture may be a whole keyframe interval away. */
-  expectSlowStart(): void
+  /** Gives the first picture this long from now, or the usual time, before `signal` aborts. */
+  allow(ms?: number): void
+  offerSubstream(substream: Source): void
 }
 
 /**

@@ -8,6 +8,9 @@ import type { FeedSink } from './feed'
 /** Keeps both outputs above zero, where ffmpeg would otherwise shift each by its own amount. */
 const SHARED_START = words('-output_ts_offset 10')
 
+/** ffmpeg gives nothing before a keyframe. */
+const FIRST_KEYFRAME_MS = 20_000
+
 export const COPY_VIDEO = words('-c:v copy')
 export const CONVERT_VIDEO = encoderOptions(FULL_SIZE)
 
@@ -45,7 +48,7 @@ export async function readWithFfmpeg(
   ffmpeg.pipe(1).on('data', readPictures)
   ffmpeg.pipe(3).on('data', readSound)
   signal.addEventListener('abort', () => void ffmpeg.stop())
-  sink.expectSlowStart()
+  sink.allow(FIRST_KEYFRAME_MS)
   supply?.(ffmpeg)
   const errors = await ffmpeg.ended
   return signal.aborted ? '' : errors

@@ -31,7 +31,7 @@ export async function fileSource(path: string, label: string): Promise<Source> {
   return {
     label,
     async feed(sink, signal) {
-      sink.expectSlowStart()
+      sink.allow(PROBE_TIMEOUT_MS)
       const errors = await readWithFfmpeg(await inspect(absolute), sink, signal)
       if (errors) throw new SourceError('failed', lastLine(errors))
     },

@@ -30,32 +30,32 @@ export async function openChannels({
   if (substreams.length > sources.length) {
     throw new UserError('There are more substreams than sources')
   }
-  const pairs = await Promise.all(
-    sources.map(async (text, index) => {
-      const { main, substream } = await sourceFor(text.trim())
-      const named = substreams[index]?.trim()
-      return { main, substream: named ? (await sourceFor(named)).main : substream }
-    })
-  )
-  return pairs.map(({ main, substream }, index) => {
-    const name = (source: Source, role: string) => {
-      const notes = [sources.length > 1 && `channel ${index + 1}`, role].filter(Boolean).join(', ')
-      return notes ? { ...source, label: `${source.label} (${notes})` } : source
-    }
-    return new SourceChannel(name(main, ''), substream && name(substream, 'substream'), log)
-  })
+  const open = async (text: string, index: number) => {
+    const source = await sourceFor(text.trim())
+    return sources.length > 1
+      ? { ...source, label: `${source.label} (channel ${index + 1})` }
+      : source
+  }
+  const [mains, subs] = await Promise.all([
+    Promise.all(sources.map(open)),
+    Promise.all(substreams.map((text, index) => (text.trim() ? open(text, index) : undefined))),
+  ])
+  return mains.map((main, index) => new SourceChannel(main, subs[index], log))
 }
 
-async function sourceFor(text: string): Promise<{ main: Source; substream?: Source }> {
+async function sourceFor(text: string): Promise<Source> {
   if (/^rtsps?:\/\//i.test(text)) {
     const address = parseAddress(text)
-    return { main: { label: labelOf(address), feed: (...args) => readRtsp(address, ...args) } }
+    return { label: labelOf(address), feed: (sink, signal) => readRtsp(address, sink, signal) }
   }
-  if (/^stand-in:/i.test(text)) {
-    return { main: await standInSource(text.toLowerCase().slice('stand-in:'.length)) }
+  if (/^(onvif:\/\/|https?:\/\/.*\/onvif)/i.test(text)) {
+    // Loaded only here, since it costs memory that most cameras need not spend.
+    const { onvifSource } = await import('./onvif')
+    return onvifSource(parseAddress(text))
   }
-  if (USB_DEVICE.test(text)) return { main: usbSource(text) }
+  if (/^stand-in:/i.test(text)) return standInSource(text.toLowerCase().replace('stand-in:', ''))
+  if (USB_DEVICE.test(text)) return usbSource(text)
   if (text === '' || text.includes('://')) throw new UserError(`A source must be ${KINDS}`)
   // A mistyped address ends up here, with its password.
-  return { main: await fileSource(text, text.replace(/:.*@/s, ':…@')) }
+  return fileSource(text, text.replace(/:.*@/s, ':…@'))
 }

@@ -22,6 +22,7 @@ export class Ingest {
   readonly sounds = new Emitter<AudioFrame>()
   /** Fires when `fault` or `hasSound` may have changed. */
   readonly changes = new Emitter()
+  readonly substreamOffers = new Emitter<Source>()
   fault: SourceFault | null = null
   hasSound = false
   hasBFrames = false
@@ -33,6 +34,7 @@ export class Ingest {
   private logged = new Set<SourceFault>()
   /** Counted down by ticks, not read from a clock, so a stall of our own is not taken for one. */
   private patience = { packet: 0, picture: SLOW_START_MS, sound: 0 }
+  private startAllowance = SILENT_AFTER_MS
   private ticker = setInterval(() => this.tick(), TICK_MS)
   private running: Promise<void>
 
@@ -59,6 +61,10 @@ export class Ingest {
     while (!signal.aborted) {
       const failure = await this.connect()
       if (failure && !signal.aborted) this.fail(failure)
+      // Some cameras send nothing before their next keyframe, however far off that is.
+      if (failure?.fault === 'silent' && !this.coded.latest) {
+        this.startAllowance = Math.min(2 * this.startAllowance, SLOW_START_MS)
+      }
       const wait = (failure && SLOW_RETRY_MS[failure.fault]) ?? RETRY_MS
       await sleep(wait, undefined, { signal }).catch(() => {})
     }
@@ -72,17 +78,17 @@ export class Ingest {
         session.picture(packet)
       },
       sound: (packet) => session.sound(packet),
-      expectSlowStart: () => (this.patience.packet = SLOW_START_MS),
+      allow: (ms = this.startAllowance) => (this.patience.packet = ms),
+      offerSubstream: (substream) => this.substreamOffers.emit(substream),
     }
     this.connection = new AbortController()
-    this.patience.packet = SILENT_AFTER_MS
+    sink.allow()
     try {
       await this.source.feed(sink, this.connection.signal)
       return this.connection.signal.aborted ? new SourceError('silent') : undefined
     } catch (error) {
       return error instanceof SourceError ? error : new SourceError('failed', (error as Error).name)
     } finally {
-      session.close()
       await Promise.all([this.video.stop(), this.toAac.stop()])
     }
   }

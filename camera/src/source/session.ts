@@ -1,11 +1,13 @@
 import { cameraNow } from '../clock'
-import { AccessUnitReader } from '../media/access-units'
+import { AccessUnitReader, type AccessUnit } from '../media/access-units'
 import type { CodedFrame, Frame } from '../media/frames'
 import type { SoundFormat } from '../media/sound-converter'
 import type { PicturePacket, SoundPacket } from './feed'
 import { Anchor, DecodeOrder } from './timeline'
 
-const SETTLE_MS = 150
+const OPENING_MS = 150
+const OPENING_PICTURES = 4
+const MAX_OPENING_PACKETS = 2000
 const MAX_KEYFRAME_GAP_MS = 12_000
 
 export interface PictureTraits {
@@ -19,75 +21,87 @@ export interface SessionOutput {
   sound(frame: Frame<SoundFormat>): void
 }
 
+interface Picture extends AccessUnit {
+  time: number
+  arrival: number
+}
+
 /** Turns one connection's packets into frames on the camera's clock. */
 export class Session {
   private units?: AccessUnitReader
   private order = new DecodeOrder()
   private pictureAnchor = new Anchor()
   private soundAnchor = new Anchor()
-  private format?: CodedFrame['format']
+  private sequenceSet?: Buffer
   private lastKeyTime = -Infinity
   private startsAtRecoveryPoints = false
   private lastDecodeAt = 0
-  /** A connection opens with a burst, whose true times are known only once it is over. */
-  private held?: (() => void)[] = []
-  private settleTimer?: NodeJS.Timeout
+  /**
+   * The first moments are held back. A connection may open with a burst, whose true times show
+   * only once it is over, and it takes a few pictures to see whether there are B-frames.
+   */
+  private opening?: { pictures: Picture[]; sounds: SoundPacket[] } = { pictures: [], sounds: [] }
 
-  constructor(private output: SessionOutput) {}
+  constructor(
+    private output: SessionOutput,
+    private now = cameraNow
+  ) {}
 
   picture({ codec, nals, time }: PicturePacket) {
     this.units ??= new AccessUnitReader(codec)
     const unit = this.units.read(nals)
     if (!unit) return
-    const { data, format, sps } = unit
-    if (this.format && format !== this.format) this.order = new DecodeOrder()
-    this.format = format
+    const picture = { ...unit, time, arrival: this.now() }
+    if (!this.opening) return this.emitPicture(picture, this.observe(picture))
+
+    const { pictures, sounds } = this.opening
+    pictures.push(picture)
+    const seenEnough =
+      pictures.length >= OPENING_PICTURES && picture.arrival - pictures[0]!.arrival >= OPENING_MS
+    if (!seenEnough && pictures.length < MAX_OPENING_PACKETS) return
+    this.opening = undefined
+    this.order = DecodeOrder.learnedFrom(pictures)
+    const decodeTimes = pictures.map((held) => this.observe(held))
+    pictures.forEach((held, index) => this.emitPicture(held, decodeTimes[index]!))
+    for (const sound of sounds) this.emitSound(sound)
+  }
+
+  sound(packet: SoundPacket) {
+    if (packet.sentUpTo !== undefined) this.soundAnchor.observe(packet.sentUpTo, this.now())
+    if (!this.opening) return this.emitSound(packet)
+    if (this.opening.sounds.push(packet) > MAX_OPENING_PACKETS) this.opening.sounds.shift()
+  }
+
+  private observe(picture: Picture) {
+    const sequenceSet = picture.format.parameterSets[0]!
+    const { depth } = this.order
+    if (this.sequenceSet && sequenceSet !== this.sequenceSet) this.order = new DecodeOrder()
+    this.sequenceSet = sequenceSet
+    const decodeTime = this.order.next(picture)
+    if (this.order.depth !== depth) this.pictureAnchor.restart()
+    if (this.order.steady || !this.pictureAnchor.isSet) {
+      this.pictureAnchor.observe(decodeTime, picture.arrival)
+    }
+    return decodeTime
+  }
+
+  private emitPicture(picture: Picture, decodeTime: number) {
+    const { time, data, format, sps, recoveryPoint } = picture
     // A phone can start only at a true keyframe, so a stream without them has to be converted.
-    if (unit.key) this.lastKeyTime = time
-    if (unit.recoveryPoint && time - this.lastKeyTime > MAX_KEYFRAME_GAP_MS) {
-      this.startsAtRecoveryPoints = true
-    }
-    const key = unit.key || (unit.recoveryPoint && this.startsAtRecoveryPoints)
-    const decodeTime = this.order.next(time, sps?.reorderDepth ?? 0)
-    const traits = {
-      usable: sps?.usable === true && !this.startsAtRecoveryPoints,
-      hasBFrames: this.order.depth > 0,
-    }
-    if (this.order.steady) this.pictureAnchor.observe(decodeTime, cameraNow())
-    if (this.pictureAnchor.offset < Infinity) {
-      this.settleTimer ??= setTimeout(() => this.settle(), SETTLE_MS)
-    }
-    this.whenSettled(() => {
-      const { offset } = this.pictureAnchor
-      const decodeAt = Math.max(Math.round(decodeTime + offset), this.lastDecodeAt + 1)
-      const at = Math.max(Math.round(time + offset), decodeAt)
-      this.lastDecodeAt = decodeAt
-      this.output.picture({ at, decodeAt, key, data, format }, traits)
-    })
+    if (picture.key) this.lastKeyTime = time
+    this.startsAtRecoveryPoints ||= recoveryPoint && time - this.lastKeyTime > MAX_KEYFRAME_GAP_MS
+    const key = picture.key || (recoveryPoint && this.startsAtRecoveryPoints)
+    const { offset } = this.pictureAnchor
+    const decodeAt = Math.max(Math.round(decodeTime + offset), this.lastDecodeAt + 1)
+    const at = Math.max(Math.round(time + offset), decodeAt)
+    this.lastDecodeAt = decodeAt
+    const usable = sps?.usable === true && !this.startsAtRecoveryPoints
+    const hasBFrames = this.order.depth > 0
+    this.output.picture({ at, decodeAt, key, data, format }, { usable, hasBFrames })
   }
 
-  sound({ format, data, time, sentUpTo }: SoundPacket) {
-    if (sentUpTo !== undefined) this.soundAnchor.observe(sentUpTo, cameraNow())
-    const anchor = sentUpTo === undefined ? this.pictureAnchor : this.soundAnchor
-    if (!this.format) return
-    this.whenSettled(() => {
-      const at = time + anchor.offset
-      this.output.sound({ at, decodeAt: at, key: true, data, format })
-    })
-  }
-
-  close() {
-    clearTimeout(this.settleTimer)
-  }
-
-  private whenSettled(emit: () => void) {
-    if (this.held) this.held.push(emit)
-    else emit()
-  }
-
-  private settle() {
-    const held = this.held!
-    this.held = undefined
-    for (const emit of held) emit()
+  private emitSound({ format, data, time, sentUpTo }: SoundPacket) {
+    const at = time + (sentUpTo === undefined ? this.pictureAnchor : this.soundAnchor).offset
+    this.output.sound({ at, decodeAt: at, key: true, data, format })
   }
 }

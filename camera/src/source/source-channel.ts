@@ -16,6 +16,7 @@ const RECORDED_SOUND = { keepMs: 35_000, maxBytes: 4_000_000 }
 const LIVE = { keepMs: 3000, maxBytes: 32_000_000 }
 const SUBSTREAM_LOST_AFTER_MS = 1500
 const SHAPE_TOLERANCE = 0.04
+const MAX_SUBSTREAM_PIXELS = 1280 * 720
 
 /** Decides, frame by frame, where each of a channel's streams comes from. */
 export class SourceChannel implements Channel {
@@ -33,17 +34,21 @@ export class SourceChannel implements Channel {
   private toOpus = new SoundConverter('opus', (frame) => this.opusBuffer.push(frame))
   private leases = { vp8: new Set<object>(), opus: new Set<object>() }
 
-  constructor(main: Source, substream: Source | undefined, log: Logger) {
+  constructor(
+    main: Source,
+    substream: Source | undefined,
+    private log: Logger
+  ) {
     const stream = () => new VideoStream(LIVE, log)
     this.streams = { hd: stream(), sd: stream(), vp8: stream() }
     this.main = new Ingest(main, RECORDED, log)
     this.original = this.main.video.buffer
-    this.substream = substream && new Ingest(substream, LIVE, log)
+    if (substream) this.openSubstream(substream)
 
     this.main.changes.on(() => this.updateStatus())
     this.main.sounds.on((frame) => this.onSound(frame))
     this.original.arrivals.on((frame) => this.onOriginal(frame))
-    this.substream?.video.buffer.arrivals.on((frame) => this.onSubstream(frame, this.substream!))
+    this.main.substreamOffers.on((offered) => this.openSubstream(offered))
     this.streams.hd.buffer.arrivals.on((frame) => this.onHd(frame))
     this.streams.sd.buffer.arrivals.on((frame) => this.makeVp8(frame))
   }
@@ -66,6 +71,13 @@ export class SourceChannel implements Channel {
     await Promise.all([...Object.values(this.streams), this.toOpus].map((each) => each.stop()))
   }
 
+  private openSubstream(source: Source) {
+    if (this.substream) return
+    const ingest = new Ingest({ ...source, label: `${source.label} (substream)` }, LIVE, this.log)
+    ingest.video.buffer.arrivals.on((frame) => this.onSubstream(frame, ingest))
+    this.substream = ingest
+  }
+
   private onOriginal(frame: VideoFrame) {
     const { width, height } = frame.format
     if (frame.key) this.updateStatus({ width, height })
@@ -82,7 +94,8 @@ export class SourceChannel implements Channel {
     this.substreamSeenAt = cameraNow()
     // Many cameras squeeze a 16:9 picture into a 4:3 substream without saying so.
     const shape = this.status.size ?? frame.format
-    const usable = !hasBFrames && sameShape(shape, frame.format)
+    const small = frame.format.width * frame.format.height <= MAX_SUBSTREAM_PIXELS
+    const usable = small && !hasBFrames && sameShape(shape, frame.format)
     this.streams.sd.take(frame, video.buffer, usable ? undefined : sdRecipe(shape))
   }
 

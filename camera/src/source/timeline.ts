@@ -1,7 +1,9 @@
 const WINDOW_MS = 1500
 const STEP_ABOVE_MS = 200
 const SLEW = 0.01
-const JUMP_BACK_MS = 500
+const JUMP_BACK_MS = 200
+const MAX_REORDER_MS = 3000
+const MAX_REORDER_DEPTH = 16
 
 /**
  * Maps a stream's timestamps to the camera's clock, by the arrivals that were least delayed.
@@ -9,7 +11,8 @@ const JUMP_BACK_MS = 500
  */
 export class Anchor {
   /** Add this to a timestamp. It never puts a frame after its own arrival. */
-  offset = Infinity
+  offset = 0
+  isSet = false
   private lastTime = -Infinity
   private windowStart = -Infinity
   private leastOffset = Infinity
@@ -19,7 +22,8 @@ export class Anchor {
     const offset = arrival - time
     const elapsed = time - this.lastTime
     this.lastTime = time
-    if (elapsed < -JUMP_BACK_MS || this.offset === Infinity) {
+    if (elapsed < -JUMP_BACK_MS || !this.isSet) {
+      this.isSet = true
       this.offset = offset
       return this.startWindow(arrival, offset, 0)
     }
@@ -33,6 +37,11 @@ export class Anchor {
     this.startWindow(arrival, offset, Math.max(this.leastOffset - this.offset, 0))
   }
 
+  /** The next arrival sets the offset afresh. */
+  restart() {
+    this.isSet = false
+  }
+
   private startWindow(arrival: number, offset: number, owed: number) {
     this.windowStart = arrival
     this.leastOffset = offset
@@ -40,19 +49,34 @@ export class Anchor {
   }
 }
 
+interface Reorderable {
+  time: number
+  mayBeReordered: boolean
+  sps?: { reorderDepth: number }
+}
+
 /** Works out when frames are decoded from when they are shown, which is all that RTP says. */
 export class DecodeOrder {
-  /** How many frames are sent ahead of their turn. It grows if the stream understated it. */
-  depth = 0
   /** False for the first few frames, whose decoding times are made up. */
   steady = false
   private waiting: number[] = []
   private last = -Infinity
 
-  next(time: number, statedDepth: number) {
-    if (time < this.last - JUMP_BACK_MS) this.waiting = []
-    else if (time < this.last) this.depth = Math.min(this.depth + 1, 16)
-    this.depth = Math.max(this.depth, statedDepth)
+  /** `depth` is how many frames are sent ahead of their turn. It stays 0 until one is seen to be. */
+  constructor(public depth = 0) {}
+
+  static learnedFrom(frames: Reorderable[]) {
+    const trial = new DecodeOrder()
+    for (const frame of frames) trial.next(frame)
+    return new DecodeOrder(trial.depth)
+  }
+
+  next({ time, mayBeReordered, sps }: Reorderable) {
+    if (time < this.last && !(mayBeReordered && this.last - time < MAX_REORDER_MS)) {
+      this.waiting = []
+    } else if (time < this.last) {
+      this.depth = Math.min(Math.max(this.depth + 1, sps?.reorderDepth ?? 0), MAX_REORDER_DEPTH)
+    }
     this.waiting.push(time)
     this.waiting.sort((a, b) => a - b)
     const missing = this.depth + 1 - this.waiting.length

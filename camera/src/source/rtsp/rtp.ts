@@ -1,4 +1,4 @@
-import { AAC_FRAME_SAMPLES } from '../../media/aac'
+import { AAC_FRAME_SAMPLES } from '@homecam/protocol'
 import { isSlice, nalType, type NalCodec } from '../../media/access-units'
 import type { AudioFormat } from '../../media/frames'
 import { splitAtStartCodes, splitNals } from '../../media/nal'

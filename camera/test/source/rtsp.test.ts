@@ -1,0 +1,126 @@
+import { expect, test } from 'vitest'
+import { cameraNow } from '../../src/clock'
+import { CAMERA_CLIPS, makeClip } from '../support/clips'
+import { startMockCamera } from '../support/mock-rtsp'
+import {
+  decodeBrightness,
+  expectGoodChannel,
+  nextFrames,
+  openSource,
+} from '../support/watch-channel'
+
+const PASSWORD = 'p@ss#/%1@'
+
+test('parameter sets that are only in the description are enough', async () => {
+  const camera = await startMockCamera(await makeClip())
+  const { channel } = await openSource(camera.url)
+  await expectGoodChannel(channel, '320x180', false)
+  expect(camera.connections()).toBe(1)
+})
+
+test.for([
+  [PASSWORD, PASSWORD],
+  [PASSWORD, encodeURIComponent(PASSWORD)],
+  ['100%41', '100%41'],
+])('the password %s connects when typed as %s', async ([password, typed]) => {
+  const { port } = await startMockCamera(await makeClip(), password)
+  const { channel, lines } = await openSource(`rtsp://admin:${typed}@127.0.0.1:${port}/live`)
+  await nextFrames(channel.original, 1)
+  expect(lines).toEqual([])
+})
+
+test('each fault has its own code and one line, without the password', async () => {
+  const clip = await makeClip()
+  const [camera, gone] = [await startMockCamera(clip, PASSWORD), await startMockCamera(clip)]
+  gone.close()
+  const opened = await Promise.all([
+    openSource(camera.url.replace(PASSWORD, `${PASSWORD}x`)),
+    openSource(camera.url.replace('/live', '/password=p@ss')),
+    openSource(gone.url.replace('//', `//admin:${PASSWORD}@`)),
+  ])
+  await expect.poll(camera.connections).toBeGreaterThan(4)
+  const faults = opened.map(({ channel }) => channel.status.fault)
+  expect(faults).toEqual(['wrong_password', 'wrong_path', 'unreachable'])
+  expect(opened.map(({ lines }) => lines)).toEqual([
+    [expect.stringContaining('refused the user name or password')],
+    [expect.stringContaining('has no stream at that path')],
+    [expect.stringContaining('cannot be reached')],
+  ])
+  expect(opened.flatMap(({ lines }) => lines).join()).not.toMatch(/p@ss|p%40ss/)
+})
+
+test('a camera that goes silent, then returns with sound only, recovers', async () => {
+  const camera = await startMockCamera(await makeClip())
+  const { channel } = await openSource(camera.url)
+  await nextFrames(channel.original, 3)
+  camera.silent = true
+  await expect.poll(() => channel.status.fault).toBe('silent')
+  camera.soundOnly = true
+  camera.hangUp()
+  await expect.poll(() => channel.status.fault).toBe('not_video')
+  const backAt = cameraNow()
+  Object.assign(camera, { silent: false, soundOnly: false })
+  await expect.poll(() => channel.status.fault).toBe(null)
+  await expect.poll(() => channel.video('sd').buffer.latest?.at).toBeGreaterThan(backAt)
+
+  const frames = channel.original.from(0)
+  const times = frames.map(({ decodeAt }) => decodeAt)
+  expect(times[0]).toBeLessThan(backAt)
+  expect(times).toEqual([...new Set(times)].sort())
+  expect(await decodeBrightness(frames)).toHaveLength(frames.length)
+})
+
+test('size, B-frames and bit depth may change on one connection', async () => {
+  const camera = await startMockCamera(await makeClip())
+  const { channel } = await openSource(camera.url)
+  await nextFrames(channel.original, 1)
+  const changes = [
+    { ...CAMERA_CLIPS['b-frames'], size: '256x192' },
+    { ...CAMERA_CLIPS['ten-bit'], size: '192x108' },
+    { size: '384x216' },
+  ]
+  for (const clip of changes) {
+    await camera.changeTo(await makeClip(clip))
+    await expect
+      .poll(() => channel.video('sd').buffer.latest?.format.width)
+      .toBe(parseInt(clip.size))
+    await nextFrames(channel.original, 12)
+    await expectGoodChannel(channel, clip.size, false)
+  }
+  expect(camera.connections()).toBe(1)
+})
+
+test('a stream with recovery points and no keyframes is converted', async () => {
+  const camera = await startMockCamera(await makeClip(CAMERA_CLIPS['recovery-points']))
+  await expect.poll(camera.position).toBeGreaterThan(0)
+  const { channel } = await openSource(camera.url)
+  await expectGoodChannel(channel, '320x180', false)
+})
+
+test('SD is the substream, and is made while that is down', async () => {
+  const main = await startMockCamera(await makeClip({ size: '480x270' }))
+  const substream = await startMockCamera(await makeClip({ size: '256x144' }))
+  const { channel } = await openSource(main.url, substream.url)
+  const width = () => channel.video('sd').buffer.latest?.format.width
+  await expect.poll(width).toBe(256)
+  substream.silent = true
+  await expect.poll(width).toBe(480)
+  expect(channel.status.fault).toBe(null)
+  substream.silent = false
+  await expect.poll(width).toBe(256)
+})
+
+test('a squeezed substream gets the shape of the main stream', async () => {
+  const main = await startMockCamera(await makeClip({ picture: 'color=c=black' }))
+  const substream = await startMockCamera(
+    await makeClip({ size: '160x120', picture: 'color=c=white' })
+  )
+  const { channel } = await openSource(main.url, substream.url)
+  const { buffer } = channel.video('sd')
+  await expect
+    .poll(async () => {
+      const frames = buffer.from(Infinity)
+      return [frames[0].format.width, (await decodeBrightness(frames))[0] > 200]
+    })
+    .toEqual([320, true])
+})

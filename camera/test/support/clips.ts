@@ -1,0 +1,72 @@
+import { execFile } from 'node:child_process'
+import { mkdtempSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { promisify } from 'node:util'
+import { onTestFinished } from 'vitest'
+import { words } from '../../src/media/ffmpeg'
+
+export const CLIP_FPS = 10
+const H264 = '-c:v libx264 -preset veryfast -pix_fmt yuv420p -sc_threshold 0 -g 10 -bf 0'
+
+export interface ClipOptions {
+  size?: string
+  seconds?: number
+  /** A lavfi source in place of the test picture. */
+  picture?: string
+  /** Output options that override plain H.264 with a 440 Hz tone in AAC. */
+  options?: string
+  extension?: string
+}
+
+/** Short clips shaped like what real cameras send. */
+export const CAMERA_CLIPS = {
+  plain: {},
+  'b-frames': { options: '-bf 2 -b_strategy 0' },
+  h265: { options: '-c:v libx265 -preset ultrafast -x265-params log-level=none:keyint=10' },
+  g711: { options: '-c:a pcm_alaw -ar 8000', extension: 'mkv' },
+  silent: { options: '-an' },
+  'rare-keyframes': { options: '-g 100', seconds: 10 },
+  'five-megapixels': { size: '2560x1920', seconds: 1, options: '-preset ultrafast -ar 16000' },
+  mjpeg: {
+    size: '320x176',
+    options: '-c:v mjpeg -pix_fmt yuvj420p -huffman default -an',
+    extension: 'mkv',
+  },
+  'ten-bit': { options: '-pix_fmt yuv420p10le' },
+  'recovery-points': { options: '-intra-refresh 1', seconds: 30 },
+} satisfies Record<string, ClipOptions>
+
+/** A path in a folder that goes when the test ends. */
+export function scratchFile(name: string) {
+  const folder = mkdtempSync(join(tmpdir(), 'homecam-clip-'))
+  onTestFinished(() => rmSync(folder, { recursive: true, force: true }))
+  return join(folder, name)
+}
+
+export async function makeClip(clip: ClipOptions = {}) {
+  const { size = '320x180', seconds = 2, picture = 'testsrc2', options = '' } = clip
+  const file = scratchFile(`clip.${clip.extension ?? 'mp4'}`)
+  const source = picture.replace(/^\w+=?/, (name) => {
+    const start = `${name.replace('=', '')}=s=${size}:r=${CLIP_FPS}`
+    return name.endsWith('=') ? `${start}:` : start
+  })
+  await ffmpegOutput([
+    ...['-f', 'lavfi', '-i', source],
+    ...words(`-f lavfi -i sine=440 -t ${seconds} ${H264} -c:a aac ${options}`),
+    file,
+  ])
+  return file
+}
+
+/** Runs ffmpeg to its end. Fails if it reports any error. */
+export async function ffmpegOutput(args: string[], input?: Buffer) {
+  const running = promisify(execFile)('ffmpeg', ['-v', 'error', ...args], {
+    encoding: 'buffer',
+    maxBuffer: Infinity,
+  })
+  running.child.stdin!.on('error', () => {}).end(input)
+  const { stdout, stderr } = await running
+  if (stderr.length > 0) throw new Error(stderr.toString())
+  return stdout
+}

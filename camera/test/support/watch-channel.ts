@@ -1,0 +1,107 @@
+import { expect, onTestFinished } from 'vitest'
+import pino from 'pino'
+import { cameraNow } from '../../src/clock'
+import { flvNals } from '../../src/media/access-units'
+import type { Channel } from '../../src/media/channel'
+import { words } from '../../src/media/ffmpeg'
+import { FLV_SOUND_HEADER, flvAacConfigTag, flvReader, flvSoundTag } from '../../src/media/flv'
+import type { AudioFrame, Frame, VideoFrame } from '../../src/media/frames'
+import { ivfFrame, ivfHeader, ivfInput } from '../../src/media/ivf'
+import { renderJpeg } from '../../src/media/still'
+import type { WarmBuffer } from '../../src/media/warm-buffer'
+import { openChannels } from '../../src/source'
+import { CLIP_FPS, ffmpegOutput } from './clips'
+
+/** Opens one source until the test ends. `lines` fills with what it logs. */
+export async function openSource(source: string, substream = '') {
+  const lines: string[] = []
+  const log = pino({}, { write: (line) => lines.push(JSON.parse(line).msg) })
+  const [channel] = await openChannels({ sources: [source], substreams: [substream], log })
+  onTestFinished(() => channel.close())
+  return { channel, lines }
+}
+
+/** The next `count` frames to arrive, after those since the last keyframe. */
+export async function nextFrames<F extends Frame<unknown>>(buffer: WarmBuffer<F>, count: number) {
+  const frames = buffer.from(Infinity)
+  const wanted = frames.length + count
+  const stop = buffer.arrivals.on((frame) => frames.push(frame))
+  await expect.poll(() => frames.length, { timeout: 30_000 }).toBeGreaterThanOrEqual(wanted)
+  stop()
+  return frames
+}
+
+/** The mean brightness of each decoded picture. Fails on any decoding error. */
+export async function decodeBrightness(frames: VideoFrame[]) {
+  const { codec } = frames[0].format
+  const body = frames.map((frame) => {
+    const record = ivfFrame(codec === 'vp8' ? { ...frame, data: Buffer.alloc(0) } : frame, frame.at)
+    if (codec !== 'vp8') return record
+    record.writeUInt32LE(frame.data.length)
+    return Buffer.concat([record, frame.data])
+  })
+  const output = words('-vf scale=1:1:flags=area,format=gray -fps_mode passthrough')
+  const args = [...ivfInput(codec), ...output, ...words('-enc_time_base 1:1000 -f rawvideo -')]
+  return [...(await ffmpegOutput(args, Buffer.concat([ivfHeader(codec), ...body])))]
+}
+
+export async function meanColour(jpeg: Buffer) {
+  const filter = '-vf format=rgb24,scale=1:1:flags=area'
+  return [...(await ffmpegOutput(words(`-f mjpeg -i - ${filter} -f rawvideo -`), jpeg))]
+}
+
+/** The pitch of AAC frames, in Hz. */
+export async function pitchOf(frames: AudioFrame[]) {
+  const tags = frames.map(({ at, data }) => flvSoundTag('aac', Math.round(at - frames[0].at), data))
+  const flv = Buffer.concat([FLV_SOUND_HEADER, flvAacConfigTag(frames[0].format.config), ...tags])
+  const pcm = await ffmpegOutput(words('-f flv -i - -ac 1 -ar 8000 -f s16le -'), flv)
+  const periods: number[] = []
+  for (let index = 1, last = 0; index < pcm.length / 2; index++) {
+    if (pcm.readInt16LE(2 * index - 2) >= 0 || pcm.readInt16LE(2 * index) < 0) continue
+    periods.push(index - last)
+    last = index
+  }
+  return 8000 / median(periods)
+}
+
+/** The NAL units of each frame of a clip, with the parameter sets in the first. */
+export async function readPictures(file: string) {
+  const flv = await ffmpegOutput(['-i', file, ...words('-an -c:v copy -f flv -')])
+  const nalsOf = flvNals()
+  const pictures: { nals: Buffer[]; time: number }[] = []
+  flvReader((packet) => pictures.push({ nals: nalsOf(packet), time: packet.time }))(flv)
+  return pictures
+}
+
+/** What must hold for every camera stream, whatever it was sent as. */
+export async function expectGoodChannel(channel: Channel, size: string, hasSound: boolean) {
+  const [width, height] = size.split('x').map(Number)
+  const buffers = [channel.original, channel.video('hd').buffer, channel.video('sd').buffer]
+  const [original, hd, sd] = await Promise.all(buffers.map((buffer) => nextFrames(buffer, 12)))
+  expect(channel.status).toEqual({ fault: null, hasSound, size: { width, height } })
+  expect(hd[0].format).toMatchObject({ codec: 'h264', width, height })
+  expect(sd[0].format.width / sd[0].format.height).toBeCloseTo(width / height, 1)
+  expect(sd[0].format.width * sd[0].format.height).toBeLessThan(640 * 370)
+
+  for (const frames of [original, hd, sd]) {
+    expect(await decodeBrightness(frames)).toHaveLength(frames.length)
+    const gaps = frames.slice(1).map((frame, index) => frame.decodeAt - frames[index].decodeAt)
+    expect(Math.min(...gaps)).toBeGreaterThan(0)
+    expect(median(gaps)).toBeCloseTo(1000 / CLIP_FPS, -1)
+  }
+  const shown = new Set(channel.original.from(0).map(({ at }) => at))
+  expect([...hd, ...sd].filter(({ at, decodeAt }) => at !== decodeAt || !shown.has(at))).toEqual([])
+  expect(await renderJpeg(channel, cameraNow())).toMatchObject({ width, height })
+
+  if (!hasSound) return expect(channel.aac.latest).toBeUndefined()
+  const [aac, opus] = await Promise.all([
+    nextFrames(channel.aac, 10),
+    nextFrames(channel.opus().buffer, 10),
+  ])
+  expect(await pitchOf(aac)).toBeCloseTo(440, -2)
+  expect(opus[1].at - opus[0].at).toBeCloseTo(20)
+}
+
+function median(values: number[]) {
+  return values.toSorted((a, b) => a - b)[values.length >> 1]
+}
