@@ -14,13 +14,18 @@ async function runDemo(args: string[]) {
 
 test('each run shows its own devices, under the same sign-in', { timeout: 300_000 }, async () => {
   const data = ['--data', newFolder()]
+  const down = await runDemo([...data, '--source', 'rtsp://127.0.0.1:1/main'])
+  expect(down.devices).toMatchObject([{ channels: [{ fault: 'unreachable' }] }])
   const own = await runDemo([...data, '--source', makeClip()])
   expect(own.devices).toMatchObject([
-    { name: 'Camera', status: 'online', channels: [{ size: { width: 320, height: 180 } }] },
+    {
+      id: down.devices[0].id,
+      name: 'Camera',
+      status: 'online',
+      channels: [{ size: { width: 320, height: 180 } }],
+    },
   ])
   await expectOneLine(['demo', '--port', '0', ...data, '--source', 'gone.mp4'], /gone\.mp4/)
-  const other = await runDemo([...data, '--source', makeClip()])
-  expect(other.devices.map(({ id }) => id)).toEqual([own.devices[0].id])
 
   const standIns = await runDemo(data)
   expect(standIns.signIn).toEqual(own.signIn)

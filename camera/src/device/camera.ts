@@ -24,6 +24,8 @@ export interface CameraOptions extends IdentityOptions {
 export interface Camera {
   deviceId: string
   serial: string
+  /** Until then, the status that the server shows is from an earlier run. */
+  hasReported(): boolean
   /** Resolves when the server no longer knows the device, which has then closed. */
   unpaired: Promise<void>
   close(): Promise<void>
@@ -62,7 +64,8 @@ export async function startCamera(options: CameraOptions): Promise<Camera> {
     teardown.push(() => live.close())
 
     const unpaired = new Promise<void>((resolve) => uplink.disowned.on(resolve)).then(close)
-    return { deviceId: identity.deviceId, serial: identity.serial, unpaired, close }
+    const { deviceId, serial } = identity
+    return { deviceId, serial, hasReported: uplink.hasReported, unpaired, close }
   } catch (error) {
     await close()
     throw error

@@ -46,11 +46,14 @@ export function startUplink({ server, identity, channels, batteryPct, log }: Upl
     }
   }
 
+  let hasReported = false
   const heartbeats = startHeartbeats({
     serial: identity.serial,
     channels,
     batteryPct,
-    send: (body) => send({ method: 'POST', path: '/device/heartbeat', body }),
+    async send(body) {
+      if (await send({ method: 'POST', path: '/device/heartbeat', body })) hasReported = true
+    },
   })
   const thumbnails = startThumbnails({
     channels,
@@ -70,6 +73,7 @@ export function startUplink({ server, identity, channels, batteryPct, log }: Upl
 
   return {
     line,
+    hasReported: () => hasReported,
     /** The server no longer knows this device's secret. */
     disowned,
     stop() {
