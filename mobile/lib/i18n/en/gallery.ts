@@ -5,7 +5,7 @@ export const gallery = {
   yesterday: 'Yesterday',
   summary_one: '{{count}} capture · {{size}}',
   summary_other: '{{count, number}} captures · {{size}}',
-  filters: { snapshot: 'Pictures', clip: 'Clips', all: 'All' },
+  filters: { snapshot: 'Snapshots', clip: 'Recordings', all: 'All' },
   empty: {
     title: 'No captures yet',
     message: 'Snapshots and recordings that you take in Live View are kept here, on this device.',
