@@ -1,7 +1,7 @@
-import { getRandomBytes } from 'expo-crypto'
 import { create } from 'zustand'
 import { files } from '@/lib/files'
 import * as library from '@/lib/gallery/library'
+import { newId } from '@/lib/gallery/new-id'
 import { i18n } from '@/lib/i18n'
 import { fileLine } from '@/lib/live'
 import { useNetwork } from '@/lib/network'
@@ -26,9 +26,3 @@ export const captures = new Captures({
 
 export const useCaptures = create<CapturesState>(() => ({ recordings: {}, transfers: {} }))
 captures.changes.on(useCaptures.setState)
-
-/** A browser has no `randomUUID` at a plain-HTTP address. */
-function newId() {
-  const digits = Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0'))
-  return digits.join('').replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-')
-}

@@ -14,6 +14,7 @@ import type { CaptureNotice, RecordingState, TransferState } from './types'
 const CAP_GRACE_MS = 2000
 /** A longer pause between ticks means that the app slept, not that the camera was silent. */
 const MAX_TICKS_COUNTED = 3
+const MAX_RETRY_DOUBLINGS = 6
 
 /** Sees one job through: asks for it on every connection, fetches it, then releases it. */
 export class Transfer {
@@ -23,7 +24,8 @@ export class Transfer {
   private download?: Download
   private status?: CaptureStatus
   private silentMs = 0
-  private failedAt = -Infinity
+  private retryAt = -Infinity
+  private failures = 0
   private told = new Set<CaptureNotice>()
   /** Why the capture is missing or incomplete, to be told when it is finished. */
   private loss?: CaptureNotice
@@ -101,7 +103,7 @@ export class Transfer {
       this.giveUp('gone')
     }
     if (freeBytes < limits.reservedBytes && job.kind === 'recording') {
-      this.failedAt = env.now()
+      this.retryAt = env.now() + limits.retryMs
       download?.fail()
     }
     if (download) this.pull.restartIfStalled(download, this.status?.bytes ?? 0)
@@ -131,7 +133,7 @@ export class Transfer {
     if (this.closed) return
     this.talk.keepConnected(this.needsCamera())
     if (job.stage === 'releasing') return
-    if (env.now() - this.failedAt >= env.limits.retryMs) this.download ??= this.startDownload()
+    if (env.now() >= this.retryAt) this.download ??= this.startDownload()
     const { download } = this
     if (!download || this.waitsForWifi()) this.pull.pause()
     else this.pull.advance(download)
@@ -149,7 +151,9 @@ export class Transfer {
       finished: (outcome) => this.finish(outcome),
       failed: () => {
         this.download = undefined
-        this.failedAt = env.now()
+        // Each try fetches a window anew, which must not run through a data plan.
+        const wait = env.limits.retryMs * 2 ** Math.min(this.failures++, MAX_RETRY_DOUBLINGS)
+        this.retryAt = env.now() + wait
         this.tell('write_failed')
         this.stop()
         this.ask()

@@ -51,33 +51,39 @@ function snap(clip: Clip, range: TrimRange): TrimRange {
   return { startSec, endSec: endSec ?? clip.durationSec }
 }
 
-function cut(clip: Clip, range: TrimRange): Clip {
+function cut(clip: Clip, { startSec, endSec }: TrimRange): Clip {
   const { video, sound } = clip
+  const lastSec = endSec < clip.durationSec ? endSec : Infinity
   return {
     ...clip,
-    capturedAt: clip.capturedAt + range.startSec * 1000,
-    durationSec: range.endSec - range.startSec,
-    video: cutTrack(video, range, (start, end) => {
-      const next = video.samples.find((sample) => sample.key && shownAt(sample) >= end)
-      const decodedBy = next?.time ?? Infinity
-      return (sample) => shownAt(sample) >= start && sample.time < decodedBy
-    }),
-    sound:
-      sound &&
-      cutTrack(sound, range, (start, end) => {
-        return ({ time }) => time + AAC_FRAME_SAMPLES > start && time < end
-      }),
+    capturedAt: clip.capturedAt + startSec * 1000,
+    durationSec: endSec - startSec,
+    video: cutVideo(video, ticksOf(video, startSec), ticksOf(video, lastSec)),
+    sound: sound && cutSound(sound, ticksOf(sound, startSec), ticksOf(sound, lastSec)),
   }
 }
 
-function cutTrack(
-  track: Track,
-  { startSec, endSec }: TrimRange,
-  between: (start: number, end: number) => (sample: Sample) => boolean
-): Track {
-  const start = Math.round(startSec * track.timescale)
-  const kept = track.samples.filter(between(start, Math.round(endSec * track.timescale)))
+function cutVideo(track: Track, start: number, end: number) {
+  const nextKey = track.samples.find((sample) => sample.key && shownAt(sample) >= end)
+  const decodedBy = nextKey?.time ?? Infinity
+  return keep(track, start, (sample) => shownAt(sample) >= start && sample.time < decodedBy)
+}
+
+/** Some players let a last frame sound in full, so one that reaches past the end is left out. */
+function cutSound(track: Track, start: number, end: number) {
+  return keep(track, start, ({ time }) => {
+    const frameEnd = time + AAC_FRAME_SAMPLES
+    return frameEnd > start && frameEnd <= end
+  })
+}
+
+function keep(track: Track, start: number, isKept: (sample: Sample) => boolean): Track {
+  const kept = track.samples.filter(isKept)
   return { ...track, samples: kept.map((sample) => ({ ...sample, time: sample.time - start })) }
+}
+
+function ticksOf({ timescale }: Track, seconds: number) {
+  return Math.round(seconds * timescale)
 }
 
 function samplesOf({ video, sound }: Clip) {

@@ -1,0 +1,148 @@
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { setTimeout as sleep } from 'node:timers/promises'
+import pino from 'pino'
+import { afterAll, expect, onTestFinished, vi } from 'vitest'
+import { startCaptureService, type CaptureService } from '../../../camera/src/capture/service'
+import { WarmBuffer } from '../../../camera/src/media/warm-buffer'
+import { decodeWarnings, probe } from '../../support/ffmpeg'
+import { FOOTAGE_SEC, type Footage } from './footage'
+import { DEVICE, Phone } from './phone'
+
+const STEP_MS = 100
+/** The two clocks need not agree. */
+const CAMERA_AHEAD_MS = 3_600_000
+const SOUND_LAG_MS = 300
+
+export const scratch = mkdtempSync(join(tmpdir(), 'homecam-captures-'))
+afterAll(() => rmSync(scratch, { recursive: true }))
+
+/** A real capture service and a real app, on a clock that the test moves. */
+export class World {
+  readonly dir = mkdtempSync(join(scratch, 'camera-'))
+  readonly phone: Phone
+  readonly channel = {
+    status: { hasSound: true },
+    original: new WarmBuffer({ keepMs: 20_000, maxBytes: Infinity }),
+    aac: new WarmBuffer({ keepMs: 35_000, maxBytes: Infinity }),
+  }
+  /** Which streams the source is giving. */
+  gives = { video: true, audio: true }
+  service: CaptureService
+  private epoch = this.cameraNow()
+
+  private constructor(
+    public footage: Footage,
+    private limits: object
+  ) {
+    this.phone = new Phone(limits)
+  }
+
+  /** The footage has run for 9 s, so a recording that starts now reaches back to 4 s. */
+  static async start(footage: Footage, limits = {}, { sound = true } = {}) {
+    vi.useFakeTimers({
+      toFake: ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'Date'],
+    })
+    const world = new World(footage, limits)
+    onTestFinished(() => world.end())
+    world.channel.status.hasSound = world.gives.audio = sound
+    await world.startCamera()
+    await world.play(9)
+    return world
+  }
+
+  get moment() {
+    return { channel: 0, at: this.cameraNow() }
+  }
+
+  get onCamera() {
+    return readdirSync(this.dir)
+  }
+
+  async startCamera() {
+    this.service = await startCaptureService({
+      channels: [this.channel],
+      dir: this.dir,
+      log: pino({ level: 'silent' }),
+      now: () => this.cameraNow(),
+      limits: { minFreeBytes: 0, ...this.limits, ...this.limits.camera },
+    })
+    this.connect()
+  }
+
+  connect() {
+    this.phone.line.connect(this.service)
+  }
+
+  record() {
+    this.phone.app.startRecording(DEVICE, this.moment)
+  }
+
+  stop() {
+    this.phone.app.stopRecording(DEVICE.id)
+  }
+
+  async play(seconds: number) {
+    for (let step = 0; step < Math.round((seconds * 1000) / STEP_MS); step++) {
+      const from = this.cameraNow() - this.epoch
+      const { video, audio } = this.footage
+      if (this.gives.video) this.feed(this.channel.original, video, from)
+      if (this.gives.audio) this.feed(this.channel.aac, audio, from - SOUND_LAG_MS)
+      vi.advanceTimersByTime(STEP_MS)
+      await new Promise(setImmediate)
+    }
+  }
+
+  /** Waits for the disk and the link, while the clock stands still. */
+  async until(isDone: () => unknown, between = () => sleep(2)) {
+    const deadline = performance.now() + 40_000
+    while (!isDone()) {
+      if (performance.now() > deadline) throw new Error(`Gave up waiting for ${isDone}`)
+      await between()
+    }
+  }
+
+  playUntil(isDone: () => unknown) {
+    return this.until(isDone, () => this.play(0.1).then(() => sleep(2)))
+  }
+
+  /** Runs until the phone has everything and the camera has nothing. */
+  async finish() {
+    await this.playUntil(() => this.phone.isIdle)
+    expect(this.onCamera).toEqual([])
+    expect(
+      [...this.phone.files.contents.keys()].filter((name) => /log$|tight$/.test(name))
+    ).toEqual([])
+  }
+
+  /** Writes an item's file to the disk, and checks that it plays. */
+  async inspect(item = this.phone.items[0]) {
+    return inspect(this.phone.files.bytesOf(item.fileName))
+  }
+
+  async end() {
+    this.phone.kill()
+    await this.service.close()
+    vi.useRealTimers()
+  }
+
+  private cameraNow() {
+    return Date.now() + CAMERA_AHEAD_MS
+  }
+
+  private feed(buffer, frames: Footage['video'], from: number) {
+    for (const frame of frames) {
+      if (frame.decodeAt < from || frame.decodeAt >= from + STEP_MS) continue
+      if (frame.at >= FOOTAGE_SEC * 1000) return
+      buffer.push({ ...frame, at: frame.at + this.epoch, decodeAt: frame.decodeAt + this.epoch })
+    }
+  }
+}
+
+export async function inspect(bytes: Uint8Array) {
+  const file = join(mkdtempSync(join(scratch, 'file-')), 'capture')
+  writeFileSync(file, bytes)
+  expect(await decodeWarnings(file)).toBe('')
+  return { file, bytes: Buffer.from(bytes), ...(await probe(file)) }
+}
