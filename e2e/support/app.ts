@@ -65,5 +65,5 @@ export async function expectMovingVideo(page: Page) {
 
 function buttonStartingWith(page: Page, text: string) {
   const escaped = text.replace(/[^\w\s]/g, '\\$&')
-  return page.getByRole('button', { name: new RegExp(`^${escaped}`) })
+  return page.getByRole('button', { name: new RegExp(`^${escaped}(?!\\w)`) })
 }
