@@ -2,7 +2,7 @@ import { AppState } from 'react-native'
 import { onAccountChange, useSession } from '@/lib/auth/session'
 import { networkChanges, useNetwork } from '@/lib/network'
 import { renewTokens } from './client'
-import { serverLine } from './server-line'
+import { presentedToken, serverLine } from './server-line'
 
 /** Runs the server's socket, and from its state says whether the phone is offline. */
 export function keepConnected() {
@@ -34,7 +34,6 @@ function openOrClose() {
 }
 
 function renew() {
-  const { accessToken } = useSession.getState()
   // The line keeps dialling, so a refresh that fails is tried again at the next refusal.
-  if (accessToken) renewTokens(accessToken).catch(() => {})
+  renewTokens(presentedToken()).catch(() => {})
 }

@@ -7,9 +7,16 @@ import {
 } from '@homecam/protocol'
 import { useSession } from '@/lib/auth/session'
 
+let presented = ''
+
 /** Open while signed in and in the foreground: see `keepConnected`. */
 export const serverLine = new ServerLine<ServerToApp, AppToServer>({
   schema: serverToAppSchema,
   dial: () => new WebSocket(useSession.getState().server?.replace(/^http/, 'ws') + APP_SOCKET_PATH),
-  token: () => useSession.getState().accessToken ?? '',
+  token: () => (presented = useSession.getState().accessToken ?? ''),
 })
+
+/** The token of the last hello. A request may have renewed the session's since. */
+export function presentedToken() {
+  return presented
+}

@@ -1,6 +1,7 @@
 import { SOCKET_UNAUTHORIZED } from '@homecam/protocol'
 import { configure } from '@react-native-community/netinfo'
 import { AppState } from 'react-native'
+import { renewTokens } from '@/lib/api/client'
 import { keepConnected } from '@/lib/api/keep-connected'
 import { serverLine } from '@/lib/api/server-line'
 import { endSession } from '@/lib/auth/session'
@@ -62,6 +63,13 @@ test('a refused token is renewed for the next dial', async () => {
   await jest.advanceTimersByTimeAsync(1000)
   server.socket().accept()
   expect(server.socket().sent).toEqual([{ type: 'hello', token: 'access-2' }])
+})
+
+test('a token that a request has already renewed is not renewed again', async () => {
+  await renewTokens('access-1')
+  server.socket().drop(SOCKET_UNAUTHORIZED)
+  await jest.advanceTimersByTimeAsync(1000)
+  expect(server.calls('POST /auth/refresh')).toHaveLength(1)
 })
 
 test('another network replaces the socket, and a weaker signal does not', () => {
