@@ -5,6 +5,7 @@ import { beforeAll, describe, expect, it, vi } from 'vitest'
 import { INDEX_SPACE } from '@/lib/mp4'
 import { makeFootage, picturesIn, range } from './captures-support/footage'
 import { DEVICE } from './captures-support/phone'
+import { renderer } from './captures-support/still'
 import { scratch, World } from './captures-support/world'
 
 vi.mock('../../camera/src/media/still', () => import('./captures-support/still'))
@@ -212,6 +213,21 @@ describe('the camera', () => {
     await world.finish()
     expect([item.state, phone.notices]).toEqual(['cut_short', ['interrupted']])
     await expectPlaysFromStart(world, 8)
+  })
+
+  it('is slow to make the poster, which holds up no frame and is not lost', async () => {
+    let release
+    renderer.ready = new Promise((resolve) => (release = resolve))
+    const { world, phone, item } = await underWay()
+    phone.line.drop()
+    world.stop()
+    await world.play(3)
+    world.connect()
+    await world.play(3)
+    release()
+    await world.finish()
+    await expectWhole(world, 140)
+    expect(item.hasPoster).toBe(true)
   })
 
   it('has a full store: it says so, and nothing is left in the gallery', async () => {

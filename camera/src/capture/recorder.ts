@@ -42,7 +42,7 @@ export class Recorder {
 
     this.timeline = new Timeline({
       append: (record) => reel.append(record),
-      clipStarted: (clipAt) => addPoster({ reel, channel, at: Math.max(at, clipAt), log }),
+      addPoster: (clipAt) => addPoster({ reel, channel, at: Math.max(at, clipAt), log }),
     })
     this.interleaver = new Interleaver({
       expectsSound: () => channel.status.hasSound,

@@ -29,6 +29,7 @@ export class Reel {
   private path: string
   private file?: FileHandle
   private queue = Promise.resolve()
+  private batch?: Uint8Array[]
   private unwritten = 0
   private syncing = false
 
@@ -43,14 +44,20 @@ export class Reel {
     else this.enqueue(async () => void (this.file = await open(this.path, 'w', 0o600)))
   }
 
+  /** Records that come while the disk is busy go out together, in one write. */
   append(record: NewRecord) {
     const bytes = encodeRecord(record)
     this.unwritten += bytes.length
     if (this.unwritten > MAX_UNWRITTEN_BYTES) return this.finish('interrupted')
+    if (this.batch) return void this.batch.push(bytes)
+    const batch = [bytes]
     this.enqueue(async () => {
-      await this.write(bytes)
-      this.unwritten -= bytes.length
+      if (this.batch === batch) this.batch = undefined
+      const joined = Buffer.concat(batch)
+      await this.write(joined)
+      this.unwritten -= joined.length
     })
+    this.batch = batch
   }
 
   /** Keeps the record's place in the reel while it is being made. */
@@ -107,6 +114,7 @@ export class Reel {
   }
 
   private enqueue(step: () => Promise<void>) {
+    this.batch = undefined
     this.queue = this.queue
       .then(() => (this.end ? undefined : step()))
       .catch((err: NodeJS.ErrnoException) => {

@@ -15,12 +15,24 @@ interface StillRequest {
 
 export function takeSnapshot(request: StillRequest) {
   request.reel.appendLater(renderStill('picture', request))
-  addPoster(request)
+  request.reel.appendLater(renderStill('poster', request))
   request.reel.finish('done')
 }
 
+/**
+ * Frames do not wait for the poster, which goes in when it is ready. The returned function makes
+ * whatever is appended next wait for it.
+ */
 export function addPoster(request: StillRequest) {
-  request.reel.appendLater(renderStill('poster', request))
+  const { reel } = request
+  let placed = false
+  const poster = renderStill('poster', request)
+  const place = () => {
+    if (!placed) reel.appendLater(poster)
+    placed = true
+  }
+  void poster.then(place)
+  return place
 }
 
 async function renderStill(

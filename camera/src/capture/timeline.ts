@@ -7,7 +7,8 @@ const RECENT_SOUND_FRAMES = 4
 
 export interface TimelineOutput {
   append(record: NewRecord): void
-  clipStarted(at: number): void
+  /** Calling the result puts the poster ahead of all later records. */
+  addPoster(at: number): () => void
 }
 
 /**
@@ -18,6 +19,7 @@ export class Timeline {
   private clip?: { first: VideoFrame; frames: number; bytes: number; sound?: SoundTrack }
   /** The frames since the last keyframe. */
   private group: VideoFrame[] = []
+  private placePoster?: () => void
   private recentSound: AudioFrame[] = []
 
   constructor(private output: TimelineOutput) {}
@@ -40,6 +42,7 @@ export class Timeline {
   }
 
   end(at: number) {
+    this.placePoster?.()
     if (this.clip) this.output.append({ kind: 'end', at })
   }
 
@@ -55,7 +58,7 @@ export class Timeline {
     const { width, height, avcC } = first.format
     this.clip = { first, frames: 0, bytes: 0 }
     this.output.append({ kind: 'clip', at: first.at, shape: [width, height], data: avcC })
-    this.output.clipStarted(first.at)
+    this.placePoster = this.output.addPoster(first.at)
     for (const frame of this.group) this.writeVideo(frame)
     for (const frame of this.recentSound.splice(0)) this.addAudio(frame)
   }

@@ -14,6 +14,7 @@ export class ClipSink implements Sink {
   satisfied = false
   private writer?: ClipWriter
   private openFiles: OpenFile[] = []
+  private reachedStop = false
   private endAt?: number
   private indexedSec = 0
   private outcome?: Outcome
@@ -42,15 +43,11 @@ export class ClipSink implements Sink {
 
   async take(record: ReelRecord, start: number, end: number) {
     const { kind, at, decodeAt, shape, data } = record
-    if (kind === 'poster') return savePoster(this.env, this.job, record)
+    if (kind === 'poster') await savePoster(this.env, this.job, record)
+    else if (decodeAt >= (this.job.stopAt ?? Infinity)) this.reachedStop = true
+    if (this.reachedStop) return this.passStop(record)
     if (kind === 'clip') return this.startClip(record, start)
-    const { stopAt } = this.job
     const writer = this.writer!
-    if (stopAt !== null && decodeAt >= stopAt) {
-      this.endAt = stopAt
-      this.satisfied = true
-      return
-    }
     if (kind === 'end') this.endAt = at
     if (kind === 'sound') {
       writer.startSound({ at, sampleRate: shape[0], channels: shape[1], config: data })
@@ -76,7 +73,7 @@ export class ClipSink implements Sink {
   }
 
   async finish(whole: boolean) {
-    const complete = this.satisfied || (whole && this.endAt !== undefined)
+    const complete = this.reachedStop || (whole && this.endAt !== undefined)
     this.outcome ??= await this.closeClip(complete ? 'complete' : 'cut_short', null)
     return this.outcome
   }
@@ -84,6 +81,13 @@ export class ClipSink implements Sink {
   async close() {
     this.writer = undefined
     for (const file of this.openFiles.splice(0)) await file.close()
+  }
+
+  /** After a very short recording, the poster can still be on its way. */
+  private passStop({ kind }: ReelRecord) {
+    const { env, job } = this
+    this.endAt = job.stopAt!
+    this.satisfied = kind === 'end' || env.library.findMedia(mediaIdOf(job))?.hasPoster === true
   }
 
   private async startClip({ at, shape: [width, height], data }: ReelRecord, offset: number) {
