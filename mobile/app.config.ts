@@ -41,7 +41,6 @@ export default function appConfig(): ExpoConfig {
     experiments: { typedRoutes: true, baseUrl: '/app' },
     plugins: [
       'expo-router',
-      'expo-localization',
       'expo-video',
       ['expo-secure-store', { faceIDPermission: false }],
       // Android cannot allow plain HTTP by address range, so the app checks the address itself.

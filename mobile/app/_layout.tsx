@@ -1,5 +1,7 @@
 import '@/global.css'
 import '@/lib/i18n'
+// The router would evaluate Live View's modules only at the first tap, which must be quick too.
+import '@/components/live/live-screen'
 import { StatusBar } from 'expo-status-bar'
 import { useLayoutEffect } from 'react'
 import { SignInScreen } from '@/components/auth/sign-in-screen'

@@ -22,6 +22,7 @@ jest.mock('@/lib/captures', () => ({
   startCaptures: () => () => {},
   countOnCamera: jest.fn(() => 0),
 }))
+jest.mock('@/components/live/live-screen', () => ({}))
 jest.mock('@/components/gallery/left-captures', () => ({ LeftCaptures: () => null }))
 jest.mock('@/lib/gallery/start', () => ({ startGallery: () => () => {} }))
 
