@@ -13,7 +13,9 @@ export function Header({ place }: { place: Rect }) {
   const { t } = useTranslation()
   const { device } = useLive()
   const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FIXED_TEXT_SCALE }
-  const subtitle = [device.room, t(`devices.types.${device.type}`)].filter(Boolean).join(' · ')
+  const subtitle = [device.room, t(`devices.types.${device.type}`)]
+    .filter((part) => part && part !== device.name)
+    .join(' · ')
   return (
     <View className="absolute flex-row items-center gap-1 pl-1.5 pr-4" style={place}>
       <IconButton icon={ArrowLeft} label={t('common.back')} onPress={goBack} />
@@ -21,9 +23,11 @@ export function Header({ place }: { place: Rect }) {
         <Text role="heading" variant="heading" {...oneLine}>
           {device.name}
         </Text>
-        <Text variant="caption" {...oneLine}>
-          {subtitle}
-        </Text>
+        {subtitle !== '' && (
+          <Text variant="caption" {...oneLine}>
+            {subtitle}
+          </Text>
+        )}
       </View>
       <LastCapture deviceId={device.id} />
     </View>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
 import { Zoomable } from '@/components/ui/zoomable'
 import { stopRecording } from '@/lib/captures'
+import { cn } from '@/lib/cn'
 import { useLiveView } from '@/lib/live'
 import { layOut } from '@/lib/live-screen/layout'
 import { LiveContext } from '@/lib/live-screen/live-context'
@@ -46,7 +47,13 @@ export function LiveScreen({ device }: { device: Device }) {
   return (
     <LiveContext value={live}>
       <View className="flex-1 overflow-hidden bg-page">
-        <View testID="live-picture" className="absolute bg-video" style={layout.picture}>
+        <View
+          testID="live-picture"
+          className={cn(
+            'absolute overflow-hidden bg-video',
+            layout.kind === 'wide' && 'rounded-lg'
+          )}
+          style={layout.picture}>
           <Zoomable
             label={t('live.picture', { name: device.name })}
             aspectRatio={aspectRatio}

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native'
 import BatteryFull from 'lucide-react-native/icons/battery-full'
 import BatteryLow from 'lucide-react-native/icons/battery-low'
 import BatteryMedium from 'lucide-react-native/icons/battery-medium'
-import Pause from 'lucide-react-native/icons/pause'
+import Clock from 'lucide-react-native/icons/clock'
 import Signal from 'lucide-react-native/icons/signal'
 import SignalLow from 'lucide-react-native/icons/signal-low'
 import SignalMedium from 'lucide-react-native/icons/signal-medium'
@@ -79,7 +79,7 @@ function Age() {
   const now = useNow(AGE_TICK_MS)
   const text =
     takenAt === null ? t('live.notLive') : t('live.stillFrom', { age: formatAge(takenAt, now) })
-  return <Figure testID="live-age" icon={Pause} tone="video-warn" text={text} />
+  return <Figure testID="live-age" icon={Clock} tone="video-warn" text={text} />
 }
 
 interface FigureProps {

@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/ui/empty-state'
 import { Screen } from '@/components/ui/screen'
 import { Spinner } from '@/components/ui/spinner'
 import { useDevices } from '@/lib/devices'
+import { useNetwork } from '@/lib/network'
 
 export function UnknownDevice() {
   return (
@@ -22,9 +23,10 @@ export function UnknownDevice() {
 function Explanation() {
   const { t } = useTranslation()
   const { isFetching, isSuccess, refetch } = useDevices()
+  const offline = useNetwork((network) => network.offline)
 
   if (isFetching) return <Spinner size="large" className="grow" />
-  if (!isSuccess) {
+  if (offline || !isSuccess) {
     return (
       <EmptyState
         icon={WifiOff}

@@ -12,7 +12,7 @@ export function formatBitrate({ bitsPerSecond }: LiveMeasures) {
   const kilobits = Math.round(bitsPerSecond / 1000)
   return kilobits < 1000
     ? i18n.t('live.units.kbps', { value: formatNumber(kilobits) })
-    : i18n.t('live.units.mbps', { value: formatNumber(kilobits / 1000, 1) })
+    : i18n.t('live.units.mbps', { value: kilobits / 1000 })
 }
 
 export function formatAge(time: number, now: number) {

@@ -38,29 +38,25 @@ export function layOut({ window, insets, aspectRatio, fullScreen }: LayoutInput)
   const top = insets.top + HEADER_HEIGHT
   const body = { left: insets.left, top, width, height: window.height - top }
   return landscape && width >= WIDE_FROM_WIDTH
-    ? { kind: 'wide', header, ...sideBySide(body, aspectRatio, insets.bottom) }
+    ? { kind: 'wide', header, ...sideBySide(body, insets.bottom) }
     : { kind: 'stacked', header, ...stacked(body, aspectRatio) }
 }
 
 function stacked(body: Rect, aspectRatio: number) {
-  const tallest = body.height * MAX_STACKED_PICTURE_SHARE
-  const height = pictureHeight({ width: body.width, height: tallest }, aspectRatio)
+  const room = { width: body.width, height: body.height * MAX_STACKED_PICTURE_SHARE }
+  const height = Math.max(MIN_PICTURE_HEIGHT, Math.ceil(fitInside(room, aspectRatio).height))
   return {
     picture: { ...body, height },
     panel: { ...body, top: body.top + height, height: body.height - height },
   }
 }
 
-function sideBySide(body: Rect, aspectRatio: number, bottomInset: number) {
+function sideBySide(body: Rect, bottomInset: number) {
   const left = body.left + MARGIN
   const width = body.width - MARGIN - SIDE_PANEL_WIDTH
-  const height = pictureHeight({ width, height: body.height - MARGIN - bottomInset }, aspectRatio)
+  const height = body.height - MARGIN - bottomInset
   return {
     picture: { left, top: body.top, width, height },
     panel: { ...body, left: left + width, width: SIDE_PANEL_WIDTH },
   }
-}
-
-function pictureHeight(room: Size, aspectRatio: number) {
-  return Math.max(MIN_PICTURE_HEIGHT, Math.round(fitInside(room, aspectRatio).height))
 }

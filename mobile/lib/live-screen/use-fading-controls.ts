@@ -10,7 +10,9 @@ export function useFadingControls(mayFade: boolean) {
   const [faded, setFaded] = useState(false)
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined)
 
-  const fade = useCallback(async () => setFaded(!(await display.needsControls())), [])
+  const fade = useCallback(() => {
+    void display.needsControls().then((needed) => setFaded(!needed))
+  }, [])
   const wake = useCallback(() => {
     setFaded(false)
     clearTimeout(timer.current)

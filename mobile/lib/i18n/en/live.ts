@@ -99,7 +99,7 @@ export const live = {
   },
   units: {
     kbps: '{{value}} kbps',
-    mbps: '{{value}} Mbps',
+    mbps: '{{value, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}} Mbps',
     fps: '{{value}} fps',
     ms: '{{value}} ms',
     percent: '{{value}}%',
