@@ -10,10 +10,12 @@ import { IconButton } from '@/components/ui/icon-button'
 import { goBack } from '@/lib/go-back'
 import { useLive } from '@/lib/live-screen/live-context'
 import type { FadingControls } from '@/lib/live-screen/use-fading-controls'
+import { useLiveState } from '@/lib/live-screen/use-live-state'
 import { CaptureControls } from './capture-controls'
 import { NextChannelControl } from './channel-controls'
 import { Fading } from './fading'
 import { OverlayText } from './overlay-text'
+import { PhaseMessage } from './phase-message'
 import { RecordingBadge } from './recording-badge'
 import { RecordingStatus } from './recording-status'
 import { QualityControl, SoundControl } from './stream-controls'
@@ -38,6 +40,7 @@ export function ImmersiveControls({
   const { device, view } = useLive()
   const insets = useSafeAreaInsets()
   const focused = useIsFocused()
+  const isLive = useLiveState((state) => state.phase === 'live')
   const { wake } = controls
 
   useEffect(
@@ -51,6 +54,7 @@ export function ImmersiveControls({
   return (
     <View className="absolute flex-row gap-3 p-3" style={[insets, touches.childrenOnly]}>
       {focused && <StatusBar hidden />}
+      <PhaseMessage className="absolute inset-x-16 inset-y-0" />
       <View className="flex-1 items-start gap-2" style={touches.childrenOnly}>
         <Fading controls={controls} className="flex-row flex-wrap items-center gap-x-2">
           <IconButton
@@ -67,11 +71,15 @@ export function ImmersiveControls({
           {status}
         </Fading>
         <RecordingBadge />
-        <View className="flex-1 justify-end overflow-hidden" style={touches.childrenOnly}>
-          <Fading controls={controls} className="w-96 max-w-full gap-2">
-            {notices}
-            <RecordingStatus />
-          </Fading>
+        <View
+          className="max-w-full flex-1 justify-end overflow-hidden"
+          style={touches.childrenOnly}>
+          {isLive && (
+            <Fading controls={controls} className="w-96 max-w-full gap-2">
+              {notices}
+              <RecordingStatus />
+            </Fading>
+          )}
         </View>
         <Fading controls={controls} className="flex-row items-center gap-3">
           <SoundControl overPicture />
@@ -82,7 +90,7 @@ export function ImmersiveControls({
       </View>
       <View className="items-end pb-11" style={touches.childrenOnly}>
         <Fading controls={controls}>{fullScreenButton}</Fading>
-        <View className="flex-1 justify-center" style={touches.childrenOnly}>
+        <View className="flex-1 justify-center portrait:justify-end" style={touches.childrenOnly}>
           <Fading controls={controls} className="gap-4">
             <CaptureControls overPicture onShutter={onShutter} />
           </Fading>

@@ -6,6 +6,7 @@ import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { Icon } from '@/components/ui/icon'
 import { Spinner } from '@/components/ui/spinner'
+import { cn } from '@/lib/cn'
 import { formatRelative } from '@/lib/format'
 import type { LivePhase } from '@/lib/live/types'
 import { useLive } from '@/lib/live-screen/live-context'
@@ -18,12 +19,12 @@ import { touches } from './touches'
 const LAST_SEEN_TICK_MS = 15_000
 const ICONS = { source_fault: VideoOff, device_offline: CloudOff, phone_offline: WifiOff }
 
-export function PhaseMessage() {
+export function PhaseMessage({ className }: { className: string }) {
   const phase = useLiveState((state) => state.phase)
   return (
     <View
       aria-live="polite"
-      className="absolute inset-0 items-center justify-center gap-1 px-4 pt-10"
+      className={cn('items-center justify-center gap-1 px-4', className)}
       style={touches.childrenOnly}>
       {phase !== 'live' && <Message phase={phase} />}
     </View>

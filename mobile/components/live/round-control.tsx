@@ -32,15 +32,15 @@ export function RoundControl(props: Props) {
       aria-label={label}
       className={cn(
         'items-center gap-1.5 active:opacity-60',
-        overPicture ? 'rounded-full' : 'min-w-16 rounded-lg'
+        overPicture ? 'rounded-full' : 'min-w-[64px] rounded-lg'
       )}
       onPress={onPress}>
       <View
         className={cn(
           buttonSurface({ variant, disabled: dimmed }),
           'rounded-full',
-          large ? 'h-[68px] w-[68px]' : 'h-12 w-12',
-          !large && !overPicture && 'my-2.5'
+          large ? 'h-[68px] w-[68px]' : 'h-[48px] w-[48px]',
+          !large && !overPicture && 'my-[10px]'
         )}
         style={{ pointerEvents: 'none' }}>
         {typeof face === 'string' ? (

@@ -56,17 +56,19 @@ export function Surroundings({ layout, fullScreen, controls }: Props) {
       {layout.kind !== 'immersive' && <Header place={layout.header} />}
       <View className="absolute" style={[layout.picture, touches.childrenOnly]}>
         <Flash shots={shots} />
-        <PhaseMessage />
         {layout.kind === 'immersive' ? (
           <ImmersiveControls {...{ controls, status, fullScreenButton, notices, onShutter }} />
         ) : (
-          <View className="flex-row items-start gap-2 px-2 py-1.5" style={touches.childrenOnly}>
-            <View className="flex-1 items-start" style={touches.childrenOnly}>
-              {status}
-              <RecordingBadge />
+          <>
+            <View className="flex-row items-start gap-2 px-2 pt-1.5" style={touches.childrenOnly}>
+              <View className="flex-1 items-start" style={touches.childrenOnly}>
+                {status}
+                <RecordingBadge />
+              </View>
+              {fullScreenButton}
             </View>
-            {fullScreenButton}
-          </View>
+            <PhaseMessage className="flex-1 pb-3" />
+          </>
         )}
       </View>
       {layout.kind !== 'immersive' && (
