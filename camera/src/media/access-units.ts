@@ -27,6 +27,7 @@ export interface AccessUnit {
 export class AccessUnitReader {
   private sets = new Map<number, Buffer>()
   private changed = false
+  private pictureSetsAreStale = false
   private current?: Pick<AccessUnit, 'format' | 'sps'>
 
   constructor(private codec: NalCodec) {}
@@ -52,9 +53,15 @@ export class AccessUnitReader {
     const type = nalType(this.codec, nal)
     const [first, last] = this.codec === 'h264' ? [H264.sps, H264.pps] : [HEVC.vps, HEVC.pps]
     if (type < first || type > last) return false
+    // Some encoders number their sets anew at each keyframe, and the old ones then name nothing.
+    if (type === last && this.pictureSetsAreStale) {
+      this.sets = new Map([...this.sets].filter(([slot]) => slot < last * 256))
+      this.pictureSetsAreStale = false
+    }
     const slot = type * 256 + (type === last ? this.pictureSetId(nal) : 0)
     if (nal.length > MAX_PARAMETER_SET_BYTES || this.sets.get(slot)?.equals(nal)) return true
     this.sets.set(slot, Buffer.from(nal))
+    this.pictureSetsAreStale ||= type !== last
     this.changed = true
     return true
   }

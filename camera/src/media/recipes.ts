@@ -1,5 +1,6 @@
 import { words } from './ffmpeg'
 import type { VideoFormat } from './frames'
+import { parseSps } from './sps'
 
 const SD_PIXELS = 640 * 360
 const SD_RATE = '-maxrate 450k -bufsize 225k'
@@ -36,10 +37,10 @@ export function sdRecipe(shape: Size): Recipe {
 }
 
 /** VP8 has no way to name its colours: they are always BT.601. */
-export function vp8Recipe(shape: Size): Recipe {
+export function vp8Recipe(source: VideoFormat): Recipe {
   return {
     codec: 'vp8',
-    filter: sdFilter(shape, ':out_color_matrix=bt601'),
+    filter: sdFilter(source, toBt601(source)),
     encoder: `-c:v libvpx -deadline realtime -cpu-used 8 -lag-in-frames 0 -threads 1
       -b:v 400k ${SD_RATE} ${keyframesEvery(1)}`,
   }
@@ -48,6 +49,12 @@ export function vp8Recipe(shape: Size): Recipe {
 /** Output options that keep every frame, and its time to the millisecond. */
 export function encoderOptions({ filter, encoder }: Recipe) {
   return words(`-vf ${filter} ${encoder} -fps_mode passthrough -enc_time_base:v 1:1000`)
+}
+
+/** Options for the scale filter. Chromium shows untagged H.264 as BT.709, and ffmpeg as BT.601. */
+export function toBt601({ parameterSets }: VideoFormat) {
+  const tagged = parseSps(parameterSets[0]!)?.namesColourMatrix
+  return `:in_color_matrix=${tagged ? 'auto' : 'bt709'}:out_color_matrix=bt601`
 }
 
 function x264(preset: string, keyframeSeconds: number) {

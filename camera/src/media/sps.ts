@@ -4,6 +4,7 @@ const PROFILES_WITH_CHROMA_FORMAT = [100, 110, 122, 244, 44, 83, 86, 118, 128, 1
 const CHROMA_420 = 1
 const CHROMA_444 = 3
 const EXTENDED_ASPECT = 255
+const UNSPECIFIED_MATRIX = 2
 
 export interface Sps {
   width: number
@@ -12,6 +13,7 @@ export interface Sps {
   usable: boolean
   /** How many frames may be sent ahead of their turn. 0 also when the stream does not say. */
   reorderDepth: number
+  namesColourMatrix: boolean
 }
 
 /** Reads an H.264 sequence parameter set (ITU-T H.264, 7.3.2.1.1). Undefined if it is broken. */
@@ -47,6 +49,7 @@ function readPicture(bits: NalBits): Sps {
     height: (rows * 16 - crop()) * (progressive ? 1 : 2),
     usable: plainSamples && progressive && profile <= 100,
     reorderDepth: 0,
+    namesColourMatrix: false,
   }
 }
 
@@ -84,7 +87,10 @@ function readUsability(bits: NalBits, sps: Sps) {
   if (bits.flag()) bits.flag() // overscan
   if (bits.flag()) {
     bits.read(4) // video format and range
-    if (bits.flag()) bits.read(24) // colour description
+    if (bits.flag()) {
+      bits.read(16) // primaries and transfer
+      sps.namesColourMatrix = bits.read(8) !== UNSPECIFIED_MATRIX
+    }
   }
   if (bits.flag()) bits.skipNumbers(2) // chroma location
   if (bits.flag()) bits.read(65) // timing

@@ -4,7 +4,7 @@ import type { Channel } from './channel'
 import { lastLine, runFfmpeg, words } from './ffmpeg'
 import type { VideoFrame } from './frames'
 import { ivfFrame, ivfHeader, ivfInput } from './ivf'
-import type { Size } from './recipes'
+import { toBt601, type Size } from './recipes'
 
 const TIMEOUT_MS = 30_000
 const inTurn = pLimit(2)
@@ -37,7 +37,7 @@ async function encodeLast(frames: VideoFrame[], { width, height }: Size) {
   const filters = [
     `select=gte(pts\\,${timeOf(frames.at(-1)!)})`,
     // A JPEG is always full-range BT.601, whatever the stream is.
-    `scale=${width}:${height}:out_color_matrix=bt601:out_range=pc:flags=bicubic+accurate_rnd`,
+    `scale=${width}:${height}:flags=bicubic+accurate_rnd:out_range=pc${toBt601(frames[0]!.format)}`,
     'setsar=1,format=yuvj420p',
   ]
   const ffmpeg = runFfmpeg([

@@ -38,7 +38,9 @@ export async function openChannels({
   }
   const [mains, subs] = await Promise.all([
     Promise.all(sources.map(open)),
-    Promise.all(substreams.map((text, index) => (text.trim() ? open(text, index) : undefined))),
+    Promise.all(
+      substreams.map(async (text, index) => (text.trim() ? open(text, index) : undefined))
+    ),
   ])
   return mains.map((main, index) => new SourceChannel(main, subs[index], log))
 }

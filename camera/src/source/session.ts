@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util'
 import { cameraNow } from '../clock'
 import { AccessUnitReader, type AccessUnit } from '../media/access-units'
 import type { CodedFrame, Frame } from '../media/frames'
@@ -32,12 +33,12 @@ export class Session {
   private order = new DecodeOrder()
   private pictureAnchor = new Anchor()
   private soundAnchor = new Anchor()
-  private sequenceSet?: Buffer
+  private sps: AccessUnit['sps']
   private lastKeyTime = -Infinity
   private startsAtRecoveryPoints = false
   private lastDecodeAt = 0
   /**
-   * The first moments are held back. A connection may open with a burst, whose true times show
+   * A stream's first moments are held back. It may open with a burst, whose true times show
    * only once it is over, and it takes a few pictures to see whether there are B-frames.
    */
   private opening?: { pictures: Picture[]; sounds: SoundPacket[] } = { pictures: [], sounds: [] }
@@ -52,15 +53,18 @@ export class Session {
     const unit = this.units.read(nals)
     if (!unit) return
     const picture = { ...unit, time, arrival: this.now() }
+    if (!isDeepStrictEqual(unit.sps, this.sps)) this.opening ??= { pictures: [], sounds: [] }
+    this.sps = unit.sps
     if (!this.opening) return this.emitPicture(picture, this.observe(picture))
 
     const { pictures, sounds } = this.opening
     pictures.push(picture)
-    const seenEnough =
-      pictures.length >= OPENING_PICTURES && picture.arrival - pictures[0]!.arrival >= OPENING_MS
-    if (!seenEnough && pictures.length < MAX_OPENING_PACKETS) return
-    this.opening = undefined
+    const brief = picture.arrival - pictures[0]!.arrival < OPENING_MS
+    if (pictures.length < (brief ? MAX_OPENING_PACKETS : OPENING_PICTURES)) return
     this.order = DecodeOrder.learnedFrom(pictures)
+    if (pictures.length <= this.order.depth) return
+    this.opening = undefined
+    this.pictureAnchor.restart()
     const decodeTimes = pictures.map((held) => this.observe(held))
     pictures.forEach((held, index) => this.emitPicture(held, decodeTimes[index]!))
     for (const sound of sounds) this.emitSound(sound)
@@ -73,15 +77,10 @@ export class Session {
   }
 
   private observe(picture: Picture) {
-    const sequenceSet = picture.format.parameterSets[0]!
     const { depth } = this.order
-    if (this.sequenceSet && sequenceSet !== this.sequenceSet) this.order = new DecodeOrder()
-    this.sequenceSet = sequenceSet
     const decodeTime = this.order.next(picture)
     if (this.order.depth !== depth) this.pictureAnchor.restart()
-    if (this.order.steady || !this.pictureAnchor.isSet) {
-      this.pictureAnchor.observe(decodeTime, picture.arrival)
-    }
+    if (this.order.steady) this.pictureAnchor.observe(decodeTime, picture.arrival)
     return decodeTime
   }
 

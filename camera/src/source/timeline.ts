@@ -1,6 +1,7 @@
 const WINDOW_MS = 1500
 const STEP_ABOVE_MS = 200
 const SLEW = 0.01
+const SLEW_WINDOWS = 6
 const JUMP_BACK_MS = 200
 const MAX_REORDER_MS = 3000
 const MAX_REORDER_DEPTH = 16
@@ -12,10 +13,11 @@ const MAX_REORDER_DEPTH = 16
 export class Anchor {
   /** Add this to a timestamp. It never puts a frame after its own arrival. */
   offset = 0
-  isSet = false
+  private isSet = false
   private lastTime = -Infinity
   private windowStart = -Infinity
   private leastOffset = Infinity
+  private earlierLeastOffsets: number[] = []
   private owed = 0
 
   observe(time: number, arrival: number) {
@@ -25,6 +27,7 @@ export class Anchor {
     if (elapsed < -JUMP_BACK_MS || !this.isSet) {
       this.isSet = true
       this.offset = offset
+      this.earlierLeastOffsets = []
       return this.startWindow(arrival, offset, 0)
     }
     const slew = Math.min(this.owed, Math.max(elapsed, 0) * SLEW)
@@ -32,9 +35,13 @@ export class Anchor {
     this.offset = Math.min(this.offset + slew, offset)
     this.leastOffset = Math.min(this.leastOffset, offset)
     if (arrival - this.windowStart < WINDOW_MS) return
-    const late = this.leastOffset - this.offset
-    if (late > STEP_ABOVE_MS) this.offset = this.leastOffset
-    this.startWindow(arrival, offset, Math.max(this.leastOffset - this.offset, 0))
+    if (this.leastOffset - this.offset > STEP_ABOVE_MS) {
+      this.offset = this.leastOffset
+      this.earlierLeastOffsets = []
+    }
+    const recent = [...this.earlierLeastOffsets.slice(1 - SLEW_WINDOWS), this.leastOffset]
+    this.earlierLeastOffsets = recent
+    this.startWindow(arrival, offset, Math.max(Math.min(...recent) - this.offset, 0))
   }
 
   /** The next arrival sets the offset afresh. */

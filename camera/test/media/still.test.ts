@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
 import { renderJpeg } from '../../src/media/still'
 import { WarmBuffer } from '../../src/media/warm-buffer'
-import { makeClip } from '../support/clips'
+import { CAMERA_CLIPS, makeClip } from '../support/clips'
 import { decodeBrightness, meanColour, nextFrames, openSource } from '../support/watch-channel'
 
 /** Frame n is a grey of 10 n. */
@@ -40,18 +40,27 @@ test.for([
   ['BT.709', 'bt709', 'tv', '-colorspace bt709'],
   ['BT.601', 'bt601', 'tv', '-colorspace smpte170m'],
   ['full-range', 'bt709', 'pc', '-colorspace bt709 -color_range pc'],
-  ['untagged', 'bt601', 'tv', '-bsf:v h264_metadata=matrix_coefficients=2'],
+  [
+    'untagged, which Chromium shows as BT.709,',
+    'bt709',
+    'tv',
+    '-bsf:v h264_metadata=matrix_coefficients=2',
+  ],
 ])('%s colours are kept, in SD too', async ([, matrix, range, tags]) => {
   const picture = `color=c=0xc85a1e,format=rgb24,scale=out_color_matrix=${matrix}:out_range=${range},format=yuv420p`
   const { channel } = await openSource(await makeClip({ picture, options: tags }))
   const sd = channel.video('sd').buffer
   await nextFrames(sd, 1)
-  for (const original of [channel.original, sd]) {
-    const colour = await meanColour((await renderJpeg({ original }, Infinity)).jpeg)
-    expect(Math.max(...colour.map((value, index) => Math.abs(value - ORANGE[index])))).toBeLessThan(
-      6
-    )
-  }
+  expect(await colourError(channel.original)).toBeLessThan(6)
+  expect(await colourError(sd)).toBeLessThan(6)
+})
+
+test('the colours of MJPEG survive converting', async () => {
+  const { channel } = await openSource(
+    await makeClip({ ...CAMERA_CLIPS.mjpeg, picture: 'color=c=0xc85a1e' })
+  )
+  await nextFrames(channel.original, 1)
+  expect(await colourError(channel.original)).toBeLessThan(6)
 })
 
 test('a narrower picture keeps the shape, and none is enlarged', async () => {
@@ -65,3 +74,8 @@ test('it is refused before the first frame', async () => {
   const original = new WarmBuffer({ keepMs: 0, maxBytes: 0 })
   await expect(renderJpeg({ original }, 0)).rejects.toThrow('no picture yet')
 })
+
+async function colourError(original) {
+  const colour = await meanColour((await renderJpeg({ original }, Infinity)).jpeg)
+  return Math.max(...colour.map((value, index) => Math.abs(value - ORANGE[index])))
+}

@@ -68,19 +68,21 @@ test('a step back in the timestamps is not taken for B-frames', () => {
   expect(DecodeOrder.learnedFrom(frames).depth).toBe(0)
 })
 
-test.for(['plain', 'b-frames'])(
-  'an opening burst of %s video lands in the past, evenly',
-  async (name) => {
-    const pictures = await readPictures(await makeClip(CAMERA_CLIPS[name]))
-    const frames = []
-    let now = 0
-    const session = new Session({ picture: (frame) => frames.push(frame), sound() {} }, () => now)
-    for (const [index, picture] of pictures.entries()) {
-      now = 10_000 + Math.max(index, 8) * 100
-      session.picture({ codec: 'h264', ...picture })
-    }
-    const times = frames.map(({ at }) => at).sort((a, b) => a - b)
-    expect(times).toEqual(times.map((_, index) => times[0] + index * 100))
-    expect(frames.at(-1).decodeAt).toBe(now)
+test.for([
+  ['plain', 0],
+  ['plain', 8],
+  ['b-frames', 0],
+  ['b-frames', 8],
+])('%s video that opens with a burst of %i is timed evenly, up to now', async ([name, burst]) => {
+  const pictures = await readPictures(await makeClip(CAMERA_CLIPS[name]))
+  const frames = []
+  let now = 0
+  const session = new Session({ picture: (frame) => frames.push(frame), sound() {} }, () => now)
+  for (const [index, picture] of pictures.entries()) {
+    now = 10_000 + Math.max(index, burst) * 100
+    session.picture({ codec: 'h264', ...picture })
   }
-)
+  const times = frames.map(({ at }) => at).sort((a, b) => a - b)
+  expect(times).toEqual(times.map((_, index) => times[0] + index * 100))
+  expect(frames.at(-1).decodeAt).toBe(now)
+})

@@ -109,7 +109,7 @@ export function aacDepacketizer(
     if (payload.length < 2 + 2 * count) return
     const earlier = partial.time === time ? [partial.data] : []
     let data = Buffer.concat([...earlier, payload.subarray(2 + 2 * count)])
-    const sentUpTo = time + (count - 1) * frameMs
+    const sentUpTo = time + count * frameMs
     for (let index = 0; index < count; index++) {
       const size = payload.readUInt16BE(2 + 2 * index) >> 3
       if (size > data.length) return void (partial = { time, data })
