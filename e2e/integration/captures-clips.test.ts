@@ -1,7 +1,9 @@
+import { MAX_CLIP_FRAMES } from '@homecam/protocol'
 import fc from 'fast-check'
 import { beforeAll, describe, expect, it, vi } from 'vitest'
-import { keyframeTimes, readClip, trimmedBytes, writeTrim } from '@/lib/mp4'
+import { ClipWriter, keyframeTimes, readClip, trimmedBytes, writeTrim } from '@/lib/mp4'
 import { beepsIn, makeFootage, packetsOf, picturesIn, range } from './captures-support/footage'
+import { MemoryFiles } from './captures-support/memory-files'
 import { DEVICE } from './captures-support/phone'
 import { inspect, scratch, World } from './captures-support/world'
 
@@ -167,6 +169,24 @@ describe('a recording', () => {
     expect(world.phone.notices).toEqual(['cap'])
     expect(world.phone.state.recordings).toEqual({})
   })
+})
+
+it('has room in the index for the longest clip, with every frame timed unevenly', async () => {
+  const files = new MemoryFiles()
+  const file = await files.open('clip')
+  const writer = await ClipWriter.open(file, await files.open('log'))
+  writer.start({ at: 0, capturedAt: 0, width: 16, height: 16, avcC: Uint8Array.of(1) })
+  const frames = MAX_CLIP_FRAMES + 2000
+  for (let index = 0; index < frames; index++) {
+    const decodeAt = index * 9 + (index % 2)
+    const frame = { at: decodeAt + (index % 3), decodeAt, key: index % 10 === 0 }
+    writer.addVideo({ ...frame, data: Uint8Array.of(index) }, index)
+    if (writer.wantsFlush) await writer.flush()
+  }
+  await writer.flush()
+  const written = await writer.writeIndex({})
+  const { samples } = (await readClip(file)).video
+  expect([samples.length, samples.at(-1)]).toEqual([frames, written.video.samples.at(-1)])
 })
 
 describe('a trim', () => {

@@ -144,6 +144,28 @@ describe('the app', () => {
     expect(phone.notices).toEqual(['abandoned'])
   })
 
+  it.each([
+    ['its tight copy', /tight$/],
+    ['that copy back', /mp4$/],
+  ])('is killed while it writes %s, and the clip plays with no camera', async (_, fatalName) => {
+    const { world, phone, item } = await underWay()
+    let killed = false
+    phone.files.failsWrite = (name) => {
+      if (killed || !phone.files.contents.has(`${item.id}.tight`) || !fatalName.test(name))
+        return false
+      phone.kill()
+      return (killed = true)
+    }
+    world.stop()
+    await world.playUntil(() => killed)
+    phone.launch()
+    await world.playUntil(() => item.state === 'complete' || item.state === 'cut_short')
+    await expectPlaysFromStart(world, 10)
+    world.connect()
+    await world.finish()
+    await expectWhole(world, 140)
+  })
+
   it('is opened in a second tab, which leaves the recording alone', async () => {
     const { world, phone } = await underWay()
     const firstTab = phone.app

@@ -41,11 +41,11 @@ export async function removeItem(env: Environment, mediaId: string) {
 export async function withFile<Result>(
   files: FileStore,
   name: string,
-  use: (file: OpenFile) => Promise<Result>
+  work: (file: OpenFile) => Promise<Result>
 ) {
   const file = await files.open(name)
   try {
-    return await use(file)
+    return await work(file)
   } finally {
     await file.close()
   }
