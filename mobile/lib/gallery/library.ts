@@ -5,7 +5,7 @@ import { galleryStorage } from './gallery-storage'
 import { localMediaSchema, mediaFileName, posterName, type LocalMedia } from './media'
 import { watchOtherTabs } from './other-tabs'
 
-export { isFinished, MIME_TYPES, posterName, type LocalMedia, type MediaKind } from './media'
+export { isFinished, posterName, type LocalMedia } from './media'
 
 const KEY_PREFIX = 'media.'
 

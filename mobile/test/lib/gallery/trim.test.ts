@@ -1,0 +1,65 @@
+import { files } from '@/lib/files'
+import { allMedia } from '@/lib/gallery/library'
+import { removeUnfinishedTrim, trimMedia } from '@/lib/gallery/trim-media'
+import { moveEdge, nearestEdge, nearestStop } from '@/lib/gallery/trim-stops'
+import { writeTrim } from '@/lib/mp4'
+import { emptyGallery, storeMedia } from '../../support/media'
+
+jest.mock('@/lib/mp4', () => ({
+  readClip: async () => ({}),
+  trimmedBytes: () => 400,
+  writeTrim: jest.fn(),
+}))
+
+const SPAN = { start: 2, end: 6 }
+let original
+
+beforeEach(async () => {
+  await emptyGallery()
+  original = await storeMedia({ kind: 'clip', durationSec: 10 })
+  jest.spyOn(files, 'freeBytes').mockResolvedValue(400)
+})
+
+async function expectOnlyTheOriginal() {
+  expect(allMedia()).toEqual([original])
+  expect(await files.list()).toEqual([original.fileName])
+}
+
+test('the copy is a new item, named for its own first frame', async () => {
+  const copy = await trimMedia(original, SPAN)
+  expect(copy).toMatchObject({ durationSec: 4, bytes: 400 })
+  expect(copy.fileName).toBe(`${copy.id}/Porch 2025-01-06 14.03.24.mp4`)
+  expect(allMedia()).toEqual([original, copy])
+  expect(await files.list()).toContain(copy.fileName)
+})
+
+test('a copy that would not fit is refused with its size', async () => {
+  jest.mocked(files.freeBytes).mockResolvedValue(399)
+  await expect(trimMedia(original, SPAN)).rejects.toThrow('needs 400 B')
+  await expectOnlyTheOriginal()
+})
+
+test('a failed write leaves nothing behind', async () => {
+  jest.mocked(writeTrim).mockRejectedValueOnce(new Error('full'))
+  await expect(trimMedia(original, SPAN)).rejects.toThrow('full')
+  await expectOnlyTheOriginal()
+})
+
+test('what a killed app was writing goes at the next start', async () => {
+  await new Promise((writing) => {
+    jest.mocked(writeTrim).mockImplementationOnce(() => new Promise(() => writing(null)))
+    void trimMedia(original, SPAN)
+  })
+  expect(await files.list()).toHaveLength(2)
+  await removeUnfinishedTrim()
+  await expectOnlyTheOriginal()
+})
+
+test('handles snap to the nearest stop and never meet', () => {
+  const stops = [0, 2, 4, 5.5]
+  const whole = { start: 0, end: 3 }
+  expect([nearestStop(stops, 2.9), nearestStop(stops, 5)]).toEqual([1, 3])
+  expect([nearestEdge(stops, whole, 2), nearestEdge(stops, whole, 3)]).toEqual(['start', 'end'])
+  expect(moveEdge(stops, whole, 'start', 3)).toEqual({ start: 2, end: 3 })
+  expect(moveEdge(stops, whole, 'end', -1)).toEqual({ start: 0, end: 1 })
+})
