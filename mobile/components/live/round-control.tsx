@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { cn } from '@/lib/cn'
 import { MAX_FIXED_TEXT_SCALE } from './overlay-text'
+import { touches } from './touches'
 
 interface Props {
   /** An icon, or two or three characters. */
@@ -42,7 +43,8 @@ export function RoundControl(props: Props) {
           large ? 'h-[68px] w-[68px]' : 'h-[48px] w-[48px]',
           !large && !overPicture && 'my-[10px]'
         )}
-        style={{ pointerEvents: 'none' }}>
+        aria-hidden
+        style={touches.ignore}>
         {typeof face === 'string' ? (
           <Text
             maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
