@@ -7,6 +7,7 @@ import { ivfFrame, ivfHeader, ivfInput } from './ivf'
 import { toBt601, type Size } from './recipes'
 
 const TIMEOUT_MS = 30_000
+const EXACT_SCALING = 'bicubic+accurate_rnd+full_chroma_int'
 const inTurn = pLimit(2)
 
 export interface Still extends Size {
@@ -37,7 +38,7 @@ async function encodeLast(frames: VideoFrame[], { width, height }: Size) {
   const filters = [
     `select=gte(pts\\,${timeOf(frames.at(-1)!)})`,
     // A JPEG is always full-range BT.601, whatever the stream is.
-    `scale=${width}:${height}:flags=bicubic+accurate_rnd:out_range=pc${toBt601(frames[0]!.format)}`,
+    `scale=${width}:${height}:flags=${EXACT_SCALING}:out_range=pc${toBt601(frames[0]!.format)}`,
     'setsar=1,format=yuvj420p',
   ]
   const ffmpeg = runFfmpeg([
