@@ -132,8 +132,8 @@ export class Connection {
     clearInterval(this.timer)
     this.options.signal({ kind: 'bye' })
     this.sparePicture?.release()
-    this.peer.close()
     this.closed.emit()
+    this.peer.close()
   }
 
   private openChannel(

@@ -2,7 +2,7 @@ import { Emitter, type IceServer, type PlayRequest, type Signal } from '@homecam
 import { Connection } from './connection'
 import type { FileLine } from './types'
 
-const REDIAL_MS = 400
+const REDIAL_MS = 500
 const MAX_IDLE_REDIAL_MS = 30_000
 const UNREACHABLE_REDIAL_MS = 5000
 /** The first attempt gives up soon. Later ones wait longer, in case the path is only slow. */

@@ -134,6 +134,7 @@ export class LiveSession implements LiveView {
       connection.messages.on((message) => this.receive(message)),
       connection.pictures.on((picture) => this.show(picture)),
       connection.closed.on(() => {
+        this.pictures.shown?.freeze()
         this.reception = new Reception()
         this.publish()
       }),

@@ -6,6 +6,8 @@ export interface Picture {
   readonly surface: string | HTMLVideoElement
   /** Fires when the surface has its first frame. */
   readonly painted: Emitter
+  /** Keeps the last frame on screen. Call it before the connection closes. */
+  freeze(): void
   release(): void
 }
 

@@ -13,6 +13,7 @@ export const rtc: Rtc = {
   createPicture: (stream) => ({
     surface: (stream as unknown as native.MediaStream).toURL(),
     painted: new Emitter(),
+    freeze() {},
     release() {},
   }),
 

@@ -14,7 +14,12 @@ export const rtc: Rtc = {
     video.style.cssText = 'position:absolute;inset:0;width:100%;height:100%;object-fit:contain'
     video.addEventListener('loadeddata', () => painted.emit(), { once: true })
     video.srcObject = stream
-    return { surface: video, painted, release: () => (video.srcObject = null) }
+    return {
+      surface: video,
+      painted,
+      freeze: () => video.pause(),
+      release: () => (video.srcObject = null),
+    }
   },
 
   routeToLoudspeaker() {},
