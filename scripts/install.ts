@@ -27,6 +27,7 @@ const PACKAGES = {
   coturn: { isPresent: () => findProgram('turnserver') },
   iproute2: { isPresent: () => findProgram('ip', '/usr/sbin/ip'), names: { dnf: 'iproute' } },
   nftables: { isPresent: () => findProgram('nft', '/usr/sbin/nft') },
+  socat: { isPresent: () => findProgram('socat') },
 } satisfies Record<string, SystemPackage>
 export type PackageName = keyof typeof PACKAGES
 

@@ -3,7 +3,7 @@ import { UserError } from '@homecam/protocol'
 import { build } from './build'
 import { EXPO_ENV, Interrupted, announce, run } from './commands'
 import { installMediaMtx, installPackages, type PackageName } from './install'
-import { CACHE, HOMECAM, MOBILE, ROOT, USER_FOLDER, tool } from './paths'
+import { CACHE, HOMECAM, IN_NAMESPACE, MOBILE, ROOT, USER_FOLDER, tool } from './paths'
 import { EVERYDAY_SUITES, SYSTEM_SUITES, runSuites, totalOfAllSuites } from './suites'
 
 const TEST_PACKAGES: PackageName[] = ['ffmpeg', 'chromium', 'procps']
@@ -33,6 +33,11 @@ const TASKS: Record<string, (args: string[]) => Promise<number>> = {
   async 'test:system'() {
     await prepareSystemTests()
     return runSuites(SYSTEM_SUITES)
+  },
+
+  async bench(args) {
+    await prepareSystemTests()
+    return run([...IN_NAMESPACE, tool('tsx'), 'e2e/bench/index.ts', ...args])
   },
 
   async dev() {
@@ -103,7 +108,7 @@ try {
 }
 
 async function prepareSystemTests() {
-  await installPackages([...TEST_PACKAGES, 'coturn', 'iproute2', 'nftables'])
+  await installPackages([...TEST_PACKAGES, 'coturn', 'iproute2', 'nftables', 'socat'])
   await installMediaMtx()
   await build()
 }

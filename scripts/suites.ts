@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, readFileSync, readdirSync, rmSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { announce, run, type RunOptions } from './commands'
-import { DIST, MOBILE, tool } from './paths'
+import { DIST, IN_NAMESPACE, MOBILE, tool } from './paths'
 import { countResults, sum, type Tally } from './tally'
 
 const REPORTS = path.join(DIST, '.reports')
@@ -17,8 +17,8 @@ export const EVERYDAY_SUITES: Record<string, Suite> = {
 }
 
 export const SYSTEM_SUITES: Record<string, Suite> = {
-  system: vitest('vitest.system.config.ts'),
-  'system-browser': playwright('e2e/playwright.system.config.ts'),
+  system: inNamespace(vitest('vitest.system.config.ts')),
+  'system-browser': inNamespace(playwright('e2e/playwright.system.config.ts')),
 }
 
 /** Runs every suite, also after a failure, and resolves with the exit code. */
@@ -67,6 +67,13 @@ function playwright(config: string): Suite {
     command: [tool('playwright'), 'test', '-c', config, '--reporter=list,json'],
     env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report },
   })
+}
+
+function inNamespace(suite: Suite): Suite {
+  return (report) => {
+    const { command, ...options } = suite(report)
+    return { ...options, command: [...IN_NAMESPACE, ...command] }
+  }
 }
 
 function readJson(file: string) {

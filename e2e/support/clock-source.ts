@@ -15,6 +15,8 @@ const DEFAULTS = {
   sound: false,
   /** Output options that override ours, such as `['-bf', '2']` or `['-c:a', 'pcm_alaw']`. */
   encoderArgs: [] as string[],
+  /** A video to loop under the clock, in place of the generated picture. */
+  footage: '',
 }
 type Settings = typeof DEFAULTS
 export type ClockOptions = Partial<Settings>
@@ -82,18 +84,21 @@ function frameTime(frame: number, fps: number) {
   return Math.round((frame * 1000) / fps)
 }
 
-function inputs({ width, height, fps, sound }: Settings, graphEnd: string) {
+function inputs({ width, height, fps, sound, footage }: Settings, graphEnd: string) {
   const row = 2 * Math.round((height * ROW_HEIGHT) / 2)
   const graph = [
     `[0:v]scale=${width}:${row}:flags=neighbor,format=yuv420p,setsar=1[row]`,
-    // Still grain makes keyframes as large as a real camera's.
-    `testsrc2=s=${width}x${height - row}:r=${fps},noise=c0s=12[scene]`,
+    footage
+      ? `[${sound ? 2 : 1}:v]fps=${fps},scale=${width}:${height - row},setsar=1[scene]`
+      : // Still grain makes keyframes as large as a real camera's.
+        `testsrc2=s=${width}x${height - row}:r=${fps},noise=c0s=12[scene]`,
     `[row][scene]vstack=shortest=1${graphEnd}`,
   ]
   return [
     ...['-probesize', '32', '-f', 'rawvideo', '-pixel_format', 'gray'],
     ...['-video_size', `${BLOCKS}x1`, '-framerate', String(fps), '-i', 'pipe:0'],
     ...(sound ? ['-f', 'lavfi', '-i', TONE] : []),
+    ...(footage ? ['-stream_loop', '-1', '-i', footage] : []),
     ...['-filter_complex_threads', '1', '-filter_complex', graph.join(';')],
   ]
 }

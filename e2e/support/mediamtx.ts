@@ -11,29 +11,30 @@ const READER = 'viewer'
 export interface MediaMtxOptions {
   /** Readers need it, as the user `viewer`. Publishers need none. */
   password?: string
-  /** While it has a viewer, MediaMTX listens for mDNS on every interface: use a network namespace. */
-  whep?: boolean
+  /** Serves WHEP at this address. MediaMTX then listens for mDNS everywhere: use a namespace. */
+  whepAt?: string
 }
 
 export type MediaMtx = Awaited<ReturnType<typeof startMediaMtx>>
 
 /** An RTSP server over TCP, on loopback alone. */
-export async function startMediaMtx(rig: Rig, { password, whep = false }: MediaMtxOptions = {}) {
+export async function startMediaMtx(rig: Rig, { password, whepAt }: MediaMtxOptions = {}) {
   const executable = findMediaMtx()
   if (!executable) throw new Error('MediaMTX is missing. `npm run test:system` installs it.')
   const rtspAddress = `${LOOPBACK}:${await freePort()}`
-  const webrtcAddress = `${LOOPBACK}:${await freePort()}`
+  const webrtcHost = whepAt ?? LOOPBACK
+  const webrtcAddress = `${webrtcHost}:${await freePort()}`
   const config = {
     ...{ rtmp: false, hls: false, srt: false, api: false, metrics: false, playback: false },
     rtspAddress,
     rtspTransports: ['tcp'],
     // Longer than the silences that tests inflict on a publisher.
     readTimeout: '60s',
-    webrtc: whep,
+    webrtc: whepAt !== undefined,
     webrtcAddress,
-    webrtcLocalUDPAddress: `${LOOPBACK}:${await freeUdpPort()}`,
+    webrtcLocalUDPAddress: `${webrtcHost}:${await freeUdpPort()}`,
     webrtcIPsFromInterfaces: false,
-    webrtcAdditionalHosts: [LOOPBACK],
+    webrtcAdditionalHosts: [webrtcHost],
     webrtcICEServers2: [],
     authInternalUsers: [
       { user: 'any', permissions: [{ action: 'publish' }] },
@@ -47,7 +48,7 @@ export async function startMediaMtx(rig: Rig, { password, whep = false }: MediaM
   const program = await rig.start({
     name: 'MediaMTX',
     command: [executable, configFile],
-    onStart: (started) => started.waitForStdout(whep ? /\[WebRTC]/ : /\[RTSP]/),
+    onStart: (started) => started.waitForStdout(whepAt ? /\[WebRTC]/ : /\[RTSP]/),
   })
   const userInfo = password ? `${READER}:${password}@` : ''
   return Object.assign(program, {
