@@ -1,8 +1,9 @@
 import { existsSync } from 'node:fs'
-import { isIP } from 'node:net'
+import { isIP, isIPv4 } from 'node:net'
 import { homedir } from 'node:os'
 import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
+import { isHomeNetworkHost } from '@homecam/protocol'
 import { InvalidArgumentError, Option, type Command } from 'commander'
 
 const DEFAULT_PORT = 8470
@@ -71,6 +72,18 @@ export function allowOriginOption() {
   return listOption('--allow-origin <url>', 'another site that may call the server', parseOrigin)
 }
 
+export function relayOptions() {
+  return [
+    option(
+      '--public-address <host>',
+      'where the internet reaches this server; starts the relay'
+    ).argParser(parsePublicHost),
+    option('--relay-port <port>', "the relay's port (default: 3478)").argParser(parseFixedPort),
+    option('--relay-host <host>', 'use the coturn at this name or address').argParser(parseHost),
+    option('--relay-secret-file <file>', "the file with that coturn's static-auth-secret"),
+  ]
+}
+
 export function parseIpAddress(text: string) {
   if (!isIP(text.trim())) throw new InvalidArgumentError('Give an IP address of this computer.')
   return text.trim()
@@ -79,6 +92,26 @@ export function parseIpAddress(text: string) {
 function parsePort(text: string) {
   if (/^\s*\d+\s*$/.test(text) && Number(text) <= 65535) return Number(text)
   throw new InvalidArgumentError('A port is a number from 0 to 65535.')
+}
+
+function parseFixedPort(text: string) {
+  const port = parsePort(text)
+  if (port === 0) throw new InvalidArgumentError('The relay needs a fixed port.')
+  return port
+}
+
+/** A pasted web address gives its host. */
+function parseHost(text: string) {
+  const address = text.includes('://') ? text.trim() : `https://${text.trim()}`
+  const host = URL.canParse(address) ? new URL(address).hostname : ''
+  if (isIPv4(host) || /^[a-z\d][a-z\d.-]*$/.test(host)) return host
+  throw new InvalidArgumentError('Give a name such as home.example.com, or an IPv4 address.')
+}
+
+function parsePublicHost(text: string) {
+  const host = parseHost(text)
+  if (!isHomeNetworkHost(host)) return host
+  throw new InvalidArgumentError('That is a home-network address. Give the one on the internet.')
 }
 
 function parseOrigin(text: string) {

@@ -9,6 +9,7 @@ import {
   parseIpAddress,
   portOption,
   readSwitchVariables,
+  relayOptions,
   webRootOption,
 } from './options'
 
@@ -34,7 +35,7 @@ export function createProgram() {
     .addOption(logLevelOption().default('warn'))
     .action(async (options) => (await import('./commands/demo')).runDemo(options))
 
-  program
+  const server = program
     .command('server')
     .description('run the server alone')
     .addOption(portOption())
@@ -47,6 +48,7 @@ export function createProgram() {
     .addOption(allowOriginOption())
     .addOption(logLevelOption().default('info'))
     .action(async (options) => (await import('./commands/server')).runServer(options))
+  for (const each of relayOptions()) server.addOption(each)
 
   program
     .command('invite')

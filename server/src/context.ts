@@ -3,6 +3,7 @@ import type { BlobStore } from './blobs/blob-store'
 import type { Bus } from './bus/bus'
 import type { Database } from './database/tables'
 import type { Keys } from './keys'
+import type { Relay } from './relay/relay'
 
 /** What every rule of the server works with. */
 export interface Context {
@@ -10,6 +11,7 @@ export interface Context {
   blobs: BlobStore
   keys: Keys
   bus: Bus
+  relay: Relay
   now(): number
   openSignUp: boolean
   log: Logger

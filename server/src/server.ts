@@ -12,13 +12,14 @@ import type { Context } from './context'
 import { applyDeadlines, watchDeadlines } from './deadlines'
 import { restartDeadlines } from './devices/presence'
 import { createApp, type AppOptions } from './http/app'
+import { openRelay, type RelayOptions } from './relay/open'
 import { serveSockets } from './sockets/sockets'
 import { DATABASE_FILE, openStorage } from './storage'
 
 const LOOPBACK = '127.0.0.1'
 const SHUTDOWN_GRACE_MS = 2000
 
-export interface ServerOptions extends AppOptions {
+export interface ServerOptions extends AppOptions, RelayOptions {
   /** Without one, everything lives in memory: that is the stand-in server. */
   dataDir?: string
   port: number
@@ -33,13 +34,17 @@ export type Server = Awaited<ReturnType<typeof startServer>>
 export async function startServer(options: ServerOptions) {
   const { host = LOOPBACK, openSignUp = false, now = Date.now, log } = options
   const storage = await openStorage(options.dataDir)
-  const context: Context = { ...storage, bus: localBus(), now, openSignUp, log }
+  const relay = await openRelay(options, now).catch(async (error: unknown) => {
+    await storage.db.destroy()
+    throw error
+  })
+  const context: Context = { ...storage, bus: localBus(), relay, now, openSignUp, log }
   const http = createServer(createApp(context, options))
   try {
     await restartDeadlines(context)
     await listen(http, options.port, host)
   } catch (error) {
-    await context.db.destroy()
+    await Promise.all([relay.close(), context.db.destroy()])
     throw error
   }
   const closeSockets = serveSockets(context, http, options.allowedOrigins)
@@ -56,7 +61,7 @@ export async function startServer(options: ServerOptions) {
     applyDeadlines: () => applyDeadlines(context),
     async close() {
       closeSockets()
-      await Promise.all([drain(http), stopDeadlines()])
+      await Promise.all([drain(http), stopDeadlines(), relay.close()])
       await context.db.destroy()
     },
   }

@@ -1,4 +1,4 @@
-import { startServer } from '@homecam/server'
+import { startServer, type ServerOptions } from '@homecam/server'
 import { watchInterruption } from '../interruption'
 import { createLog } from '../log'
 
@@ -10,7 +10,7 @@ export interface ServingOptions {
   logLevel: string
 }
 
-export async function runServer(options: ServingOptions & { host: string; openSignUp?: boolean }) {
+export async function runServer(options: ServingOptions & Omit<ServerOptions, 'log'>) {
   const { interrupted } = watchInterruption()
   const server = await startServer({
     ...options,

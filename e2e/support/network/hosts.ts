@@ -6,6 +6,7 @@ import type { Rig } from '../rig'
 
 /** This process's address on the LAN that scripts/in-namespace.sh makes. */
 export const HOME_ADDRESS = '10.77.0.2'
+export const HOME_GATEWAY = '10.77.0.1'
 
 let names = 0
 
@@ -32,6 +33,10 @@ export class Host {
   ip(...commands: string[]) {
     this.run(['ip', '-batch', '-'], commands.join('\n'))
   }
+
+  nft(rules: string) {
+    this.run(['nft', '-f', '-'], rules)
+  }
 }
 
 /** Where the test itself runs, with every program that is given no prefix. */
@@ -53,16 +58,28 @@ export function interfaceName() {
   return `net${process.pid.toString(36)}-${names++}`
 }
 
-/** A phone on the home's LAN, with no delay and no limit. */
-export async function phoneOnLan(rig: Rig, address = '10.77.0.50') {
-  const phone = await newHost(rig, 'phone')
+/** Plugs a host into a bridge of another. Its own end gets the bridge's name. */
+export function plugIn(host: Host, address: string, hub: Host, bridge: string) {
   const port = interfaceName()
-  homeHost().ip(
-    `link add ${port} master lan type veth peer name eth0 netns ${phone.pid}`,
-    `link set ${port} up`
+  hub.ip(
+    `link add ${port} master ${bridge} type veth peer name ${bridge} netns ${host.pid}`,
+    `link set ${port} up`,
+    // An earlier host may have had this address.
+    `neighbour flush dev ${bridge}`
   )
-  phone.ip(`address add ${address}/24 dev eth0`, 'link set eth0 up', 'route add default dev eth0')
-  return phone
+  host.ip(`address add ${address}/24 dev ${bridge}`, `link set ${bridge} up`)
+}
+
+/** A computer on the home's LAN, with no delay and no limit. */
+export async function hostOnLan(rig: Rig, name: string, address: string) {
+  const host = await newHost(rig, name)
+  plugIn(host, address, homeHost(), 'lan')
+  host.ip(`route add default via ${HOME_GATEWAY}`)
+  return host
+}
+
+export function phoneOnLan(rig: Rig, address = '10.77.0.50') {
+  return hostOnLan(rig, 'phone', address)
 }
 
 /** Chromium as users have it, hiding its addresses behind mDNS names. The caller closes it. */

@@ -3,9 +3,8 @@ import { appToServerSchema, type AppToServer, type ServerToApp } from '@homecam/
 import { authenticateUser } from '../accounts/sessions'
 import type { SessionRow } from '../database/tables'
 import { findOwnDeviceByRoom } from '../devices/devices'
-import { MAX_PEERS_PER_SOCKET } from '../limits'
+import { MAX_PEERS_PER_SOCKET, RELAY_LOGIN_RENEWAL_MS } from '../limits'
 import type { Role } from './connection'
-import { iceServers } from './ice-servers'
 import { peerAlias } from './peer-alias'
 
 export const appRole: Role<SessionRow, Extract<AppToServer, { type: 'signal' }>, ServerToApp> = {
@@ -13,11 +12,14 @@ export const appRole: Role<SessionRow, Extract<AppToServer, { type: 'signal' }>,
   authenticate: authenticateUser,
 
   async welcome(context, session, app) {
-    const { bus } = context
+    const { bus, relay } = context
     const socketId = randomUUID()
     const peers = new Map<string, { peerId: string; deviceId: string }>()
 
-    app.send({ type: 'ready', iceServers: iceServers() })
+    const sendReady = () => app.send({ type: 'ready', iceServers: relay.forApp(session.id) })
+    const renewal = setInterval(sendReady, RELAY_LOGIN_RENEWAL_MS)
+    app.hold(() => clearInterval(renewal))
+    sendReady()
     app.hold(bus.subscribe('apps', session.userId, app.send))
     app.hold(
       bus.subscribe('viewer', socketId, ({ deviceId, peerAlias, signal }) => {
@@ -43,7 +45,6 @@ export const appRole: Role<SessionRow, Extract<AppToServer, { type: 'signal' }>,
         peerId: alias,
         sessionId: session.id,
         signal,
-        iceServers: isOffer ? iceServers() : undefined,
       })
       if (isOffer && !delivered) app.send({ type: 'refused', peerId, reason: 'unreachable' })
     }

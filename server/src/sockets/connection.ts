@@ -18,6 +18,8 @@ type Greeting = { type: 'hello'; token: string } | { type: 'ping' }
 type Reply = { type: 'pong' } | { type: 'error'; message: string }
 
 export interface Peer<Outbound> {
+  /** The IP address that the socket comes from. */
+  address: string
   send(message: Outbound): void
   /** Ends a subscription when the socket closes. */
   hold(unsubscribe: Unsubscribe): void
@@ -40,8 +42,14 @@ export function serveConnection<
   Caller extends { id: string },
   Signal extends { type: 'signal' },
   Outbound,
->(context: Context, roster: Roster, socket: WebSocket, role: Role<Caller, Signal, Outbound>) {
-  const peer = peerOf<Outbound | Reply>(socket)
+>(
+  context: Context,
+  roster: Roster,
+  socket: WebSocket,
+  address: string,
+  role: Role<Caller, Signal, Outbound>
+) {
+  const peer = peerOf<Outbound | Reply>(socket, address)
   const withinRate = messageMeter(context)
   const helloTimer = setTimeout(() => socket.terminate(), HELLO_TIMEOUT_MS)
   peer.hold(() => clearTimeout(helloTimer))
@@ -87,8 +95,9 @@ export function serveConnection<
   }
 }
 
-function peerOf<Outbound>(socket: WebSocket): Peer<Outbound> {
+function peerOf<Outbound>(socket: WebSocket, address: string): Peer<Outbound> {
   return {
+    address,
     send(message) {
       if (socket.bufferedAmount > MAX_SOCKET_BACKLOG_BYTES) socket.terminate()
       else socket.send(JSON.stringify(message))

@@ -12,9 +12,15 @@ export const deviceRole: Role<DeviceRow, DeviceSignal, ServerToDevice> = {
   authenticate: authenticateDevice,
 
   async welcome(context, { id: deviceId, ownerId }, device) {
-    const { bus } = context
+    const { bus, relay } = context
     device.send({ type: 'ready' })
-    device.hold(bus.subscribe('device', deviceId, device.send))
+    device.hold(
+      bus.subscribe('device', deviceId, (message) => {
+        if (message.type !== 'signal' || message.signal.kind !== 'offer')
+          return device.send(message)
+        device.send({ ...message, iceServers: relay.forDevice(deviceId, device.address) })
+      })
+    )
     device.hold(bus.subscribe('devices', ownerId, device.send))
 
     const sessionIds = await recentlyEndedSessionIds(context, ownerId)

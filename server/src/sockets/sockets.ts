@@ -18,9 +18,9 @@ export function serveSockets(context: Context, server: Server, allowedOrigins: s
   const dials = new MemoryStore()
   dials.init(DIAL_RATE as Options)
 
-  const handlers = new Map<string | undefined, (socket: WebSocket) => void>([
-    [APP_SOCKET_PATH, (socket) => serveConnection(context, roster, socket, appRole)],
-    [DEVICE_SOCKET_PATH, (socket) => serveConnection(context, roster, socket, deviceRole)],
+  const handlers = new Map<string | undefined, (socket: WebSocket, address: string) => void>([
+    [APP_SOCKET_PATH, (...caller) => serveConnection(context, roster, ...caller, appRole)],
+    [DEVICE_SOCKET_PATH, (...caller) => serveConnection(context, roster, ...caller, deviceRole)],
   ])
 
   server.on('upgrade', (request, stream, head) => void upgrade(request, stream, head))
@@ -34,12 +34,13 @@ export function serveSockets(context: Context, server: Server, allowedOrigins: s
     const handler = handlers.get(request.url)
     if (!handler) return refuse(404)
     if (isForeign(request, allowedOrigins)) return refuse(403)
-    if (await dialsTooOften(request)) return refuse(429)
-    sockets.handleUpgrade(request, stream, head, handler)
+    const address = request.socket.remoteAddress ?? ''
+    if (await dialsTooOften(address)) return refuse(429)
+    sockets.handleUpgrade(request, stream, head, (socket) => handler(socket, address))
   }
 
-  async function dialsTooOften({ socket }: IncomingMessage) {
-    const { totalHits } = await dials.increment(ipKeyGenerator(socket.remoteAddress ?? ''))
+  async function dialsTooOften(address: string) {
+    const { totalHits } = await dials.increment(ipKeyGenerator(address))
     return totalHits > DIAL_RATE.limit
   }
 
