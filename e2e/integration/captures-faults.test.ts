@@ -237,7 +237,7 @@ describe('the camera', () => {
     await expectPlaysFromStart(world, 8)
   })
 
-  it('is slow to make the poster, which holds up no frame and is not lost', async () => {
+  it('is slow to make the poster, which does not hold up the clip and is not lost', async () => {
     let release
     renderer.ready = new Promise((resolve) => (release = resolve))
     const { world, phone, item } = await underWay()
@@ -246,6 +246,8 @@ describe('the camera', () => {
     await world.play(3)
     world.connect()
     await world.play(3)
+    await vi.waitFor(() => expect(item.state).toBe('complete'), 30_000)
+    expect(item.hasPoster).toBeFalsy()
     release()
     await world.finish()
     await expectWhole(world, 140)

@@ -1,6 +1,6 @@
 import { createMMKV } from 'react-native-mmkv'
 
-/** Outlives a sign-out: preferences and the gallery's index. */
+/** Outlives a sign-out: preferences and the captures under way. */
 export const storage = createMMKV({ id: 'homecam' })
 
 /** Copies of what the server holds, for use offline. Emptied at sign-out. */

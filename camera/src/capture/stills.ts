@@ -1,7 +1,7 @@
 import type { NewRecord } from '@homecam/protocol'
 import type { Logger } from 'pino'
 import type { Channel } from '../media/channel'
-import { renderJpeg } from '../media/still'
+import { renderJpeg, type Still, type StillOptions } from '../media/still'
 import type { Reel } from './reel'
 
 const POSTER_WIDTH = 320
@@ -14,9 +14,13 @@ interface StillRequest {
 }
 
 export function takeSnapshot(request: StillRequest) {
-  request.reel.appendLater(renderStill('picture', request))
-  request.reel.appendLater(renderStill('poster', request))
-  request.reel.finish('done')
+  const { reel } = request
+  const made = render(request, { posterWidth: POSTER_WIDTH })
+  reel.appendLater(made.then((still) => still && recordOf('picture', still)))
+  reel.appendLater(
+    made.then((still) => still?.poster && { kind: 'poster', at: still.at, data: still.poster })
+  )
+  reel.finish('done')
 }
 
 /**
@@ -26,7 +30,9 @@ export function takeSnapshot(request: StillRequest) {
 export function addPoster(request: StillRequest) {
   const { reel } = request
   let placed = false
-  const poster = renderStill('poster', request)
+  const poster = render(request, { maxWidth: POSTER_WIDTH }).then(
+    (still) => still && recordOf('poster', still)
+  )
   const place = () => {
     if (!placed) reel.appendLater(poster)
     placed = true
@@ -35,15 +41,13 @@ export function addPoster(request: StillRequest) {
   return place
 }
 
-async function renderStill(
-  kind: 'picture' | 'poster',
-  { channel, at, log }: StillRequest
-): Promise<NewRecord | undefined> {
-  try {
-    const still = await renderJpeg(channel, at, kind === 'poster' ? { maxWidth: POSTER_WIDTH } : {})
-    return { kind, at: still.at, shape: [still.width, still.height], data: still.jpeg }
-  } catch (err) {
-    log.warn({ err }, `A capture's ${kind} could not be made`)
+function render({ channel, at, log }: StillRequest, options: StillOptions) {
+  return renderJpeg(channel, at, options).catch((err) => {
+    log.warn({ err }, "A capture's picture could not be made")
     return undefined
-  }
+  })
+}
+
+function recordOf(kind: 'picture' | 'poster', { at, width, height, jpeg }: Still): NewRecord {
+  return { kind, at, shape: [width, height], data: jpeg }
 }

@@ -42,8 +42,8 @@ export class Timeline {
   }
 
   end(at: number) {
-    this.placePoster?.()
     if (this.clip) this.output.append({ kind: 'end', at })
+    this.placePoster?.()
   }
 
   private needsNextClip({ format }: VideoFrame) {

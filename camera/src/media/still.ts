@@ -8,19 +8,28 @@ import { toBt601, type Size } from './recipes'
 
 const TIMEOUT_MS = 30_000
 const EXACT_SCALING = 'bicubic+accurate_rnd+full_chroma_int'
+const JPEG =
+  '-fps_mode passthrough -frames:v 1 -c:v mjpeg -q:v 2 -threads 1 -bitexact -f image2pipe'
 const inTurn = pLimit(2)
 
 export interface Still extends Size {
   jpeg: Buffer
   /** The time of the frame that it shows. */
   at: number
+  /** A small copy, if one was asked for. */
+  poster?: Buffer
+}
+
+export interface StillOptions {
+  maxWidth?: number
+  posterWidth?: number
 }
 
 /** The frame that is on screen at `at`, or the nearest that the buffer has. Rejects if none. */
 export async function renderJpeg(
   channel: Pick<Channel, 'original'>,
   at: number,
-  { maxWidth = Infinity }: { maxWidth?: number } = {}
+  { maxWidth = Infinity, posterWidth }: StillOptions = {}
 ): Promise<Still> {
   const frames = channel.original.from(at)
   if (frames.length === 0) throw new Error('The source has given no picture yet')
@@ -30,10 +39,11 @@ export async function renderJpeg(
   const needed = frames.slice(0, frames.indexOf(shown) + 1)
   const width = Math.min(shown.format.width, Math.floor(maxWidth))
   const height = Math.round((shown.format.height * width) / shown.format.width)
-  return { jpeg: await inTurn(encodeLast, needed, { width, height }), at: shown.at, width, height }
+  const pictures = await inTurn(encodeLast, needed, { width, height }, posterWidth)
+  return { ...pictures, at: shown.at, width, height }
 }
 
-async function encodeLast(frames: VideoFrame[], { width, height }: Size) {
+async function encodeLast(frames: VideoFrame[], { width, height }: Size, posterWidth?: number) {
   const timeOf = (frame: VideoFrame) => Math.round(frame.at - frames[0]!.decodeAt)
   const filters = [
     `select=gte(pts\\,${timeOf(frames.at(-1)!)})`,
@@ -41,18 +51,21 @@ async function encodeLast(frames: VideoFrame[], { width, height }: Size) {
     `scale=${width}:${height}:flags=${EXACT_SCALING}:out_range=pc${toBt601(frames[0]!.format)}`,
     'setsar=1,format=yuvj420p',
   ]
+  const outputs = posterWidth
+    ? `,split[full][copy];[copy]scale=min(iw\\,${posterWidth}):-1:flags=area[poster]
+      -map [full] ${JPEG} pipe:1 -map [poster] ${JPEG} pipe:3`
+    : ` ${JPEG} pipe:1`
   const ffmpeg = runFfmpeg([
     ...ivfInput('h264'),
-    ...words(`-vf ${filters.join()} -fps_mode passthrough -frames:v 1 -c:v mjpeg -q:v 2
-      -threads 1 -bitexact -f image2pipe pipe:1`),
+    ...words(`-filter_complex_threads 1 -filter_complex ${filters.join()}${outputs}`),
   ])
   const timeout = setTimeout(() => void ffmpeg.stop(), TIMEOUT_MS)
   try {
     ffmpeg.pipe(0).write(ivfHeader('h264'))
     for (const frame of frames) ffmpeg.pipe(0).write(ivfFrame(frame, timeOf(frame)))
     ffmpeg.pipe(0).end()
-    const jpeg = await readAll(ffmpeg.pipe(1))
-    if (jpeg.length > 0) return jpeg
+    const [jpeg, poster] = await Promise.all([readAll(ffmpeg.pipe(1)), readAll(ffmpeg.pipe(3))])
+    if (jpeg.length > 0) return { jpeg, poster: poster.length > 0 ? poster : undefined }
     throw new Error(`The picture could not be decoded: ${lastLine(await ffmpeg.ended)}`)
   } finally {
     clearTimeout(timeout)

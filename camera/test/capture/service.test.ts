@@ -10,7 +10,13 @@ import { startCaptureService } from '../../src/capture/service'
 import { WarmBuffer } from '../../src/media/warm-buffer'
 
 vi.mock('../../src/media/still', () => ({
-  renderJpeg: async (_channel, at) => ({ jpeg: Buffer.alloc(50_000), at, width: 4, height: 3 }),
+  renderJpeg: async (_channel, at) => ({
+    jpeg: Buffer.alloc(50_000),
+    poster: Buffer.alloc(50_000),
+    at,
+    width: 4,
+    height: 3,
+  }),
 }))
 
 function makeFolder() {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Badge } from '@/components/ui/badge'
+import { Text } from '@/components/ui/text'
 import type { LocalMedia } from '@/lib/gallery/media'
 
 interface Props {
@@ -27,6 +28,11 @@ export function PageFrame({ media, footer, children }: Props) {
           />
         )}
       </View>
+      {media.stoppedBy && (
+        <Text variant="caption" className="px-4 pt-2 text-center text-video-muted">
+          {t(`captures.stoppedBy.${media.stoppedBy}`)}
+        </Text>
+      )}
       <View className="min-h-[60px] w-full max-w-3xl justify-center self-center px-3">
         {footer}
       </View>

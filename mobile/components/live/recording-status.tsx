@@ -2,25 +2,44 @@ import { RECORDING_CAP_MS } from '@homecam/protocol'
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { setWifiOnly, useRecording, useTransfer } from '@/lib/captures'
 import type { RecordingState } from '@/lib/captures/types'
-import { isFinished } from '@/lib/gallery/library'
+import { isFinished, updateMedia, type LocalMedia } from '@/lib/gallery/library'
 import { useOwnMedia } from '@/lib/gallery/use-own-media'
 import { formatPercent } from '@/lib/live-screen/facts'
 import { useLive } from '@/lib/live-screen/live-context'
 import { useNetwork } from '@/lib/network'
 
-/** The recording under way, or else this device's newest clip that is still to arrive. */
+/** The recording under way, or else why the last one stopped and the clip still to arrive. */
 export function RecordingStatus() {
   const deviceId = useLive().device.id
   const recording = useRecording(deviceId)
-  const arriving = useOwnMedia({ deviceId, kind: 'clip' }).find((clip) => !isFinished(clip))
+  const clips = useOwnMedia({ deviceId, kind: 'clip' })
   if (recording) return <Recording {...recording} />
-  return arriving && <Transfer mediaId={arriving.id} />
+  const arriving = clips.find((clip) => !isFinished(clip))
+  return (
+    <>
+      {clips[0] && <StopNotice {...clips[0]} />}
+      {arriving && <Transfer mediaId={arriving.id} />}
+    </>
+  )
+}
+
+function StopNotice({ id, stoppedBy, stopDismissed }: LocalMedia) {
+  const { t } = useTranslation()
+  if (!stoppedBy || stopDismissed) return null
+  const dismiss = () => updateMedia(id, { stopDismissed: true })
+  return (
+    <Banner
+      text={t(`captures.stoppedBy.${stoppedBy}`)}
+      action={{ label: t('live.controls.dismiss'), onPress: dismiss }}
+    />
+  )
 }
 
 function Recording({ mediaId, leadMs }: RecordingState) {

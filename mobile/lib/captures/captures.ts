@@ -119,7 +119,7 @@ export class Captures {
       const deleted = !library.findMedia(mediaIdOf(job))
       const stage = deleted ? 'releasing' : job.stage
       jobs.note(job, { runner: this.runner, touchedAt: now(), stage })
-      this.run(job).stop()
+      this.run(job).stop('app_closed')
     }
   }
 

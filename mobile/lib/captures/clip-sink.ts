@@ -83,11 +83,12 @@ export class ClipSink implements Sink {
     for (const file of this.openFiles.splice(0)) await file.close()
   }
 
-  /** After a very short recording, the poster can still be on its way. */
-  private passStop({ kind }: ReelRecord) {
+  /** The clip plays from here on, though after a very short recording its poster is yet to come. */
+  private async passStop({ kind }: ReelRecord) {
     const { env, job } = this
     this.endAt = job.stopAt!
-    this.satisfied = kind === 'end' || env.library.findMedia(mediaIdOf(job))?.hasPoster === true
+    await this.finish(true)
+    this.satisfied = kind === 'clip' || env.library.findMedia(mediaIdOf(job))?.hasPoster === true
   }
 
   private async startClip({ at, shape: [width, height], data }: ReelRecord, offset: number) {

@@ -1,4 +1,5 @@
 import type { CaptureStatus } from '@homecam/protocol'
+import type { StopReason } from '../gallery/media'
 import { CameraTalk, type TalkEvents } from './camera-talk'
 import { ClipSink } from './clip-sink'
 import { Download } from './download'
@@ -65,10 +66,10 @@ export class Transfer {
   }
 
   /** Ends the recording at this moment, however late the camera hears of it. */
-  stop(notice?: CaptureNotice) {
+  stop(reason?: StopReason) {
     const { job, env } = this
     if (job.stage !== 'recording') return
-    this.leaveRecording(job.at + Math.max(env.now() - job.tappedAt, 0), notice)
+    this.leaveRecording(job.at + Math.max(env.now() - job.tappedAt, 0), reason)
     this.ask()
   }
 
@@ -155,7 +156,7 @@ export class Transfer {
         const wait = env.limits.retryMs * 2 ** Math.min(this.failures++, MAX_RETRY_DOUBLINGS)
         this.retryAt = env.now() + wait
         this.tell('write_failed')
-        this.stop()
+        this.stop('write_failed')
         this.ask()
       },
     })
@@ -177,14 +178,14 @@ export class Transfer {
     this.changed()
   }
 
-  private leaveRecording(stopAt: number | null, notice: CaptureNotice | undefined) {
+  private leaveRecording(stopAt: number | null, stoppedBy: StopReason | undefined) {
     const { job, env } = this
     env.jobs.note(job, { stage: 'fetching', stopAt })
-    if (notice) this.tell(notice)
+    if (stoppedBy && stoppedBy !== 'app_closed') this.tell(stoppedBy)
     try {
       const id = mediaIdOf(job)
       const shownAsRecording = env.library.findMedia(id)?.state === 'recording'
-      if (shownAsRecording) env.library.updateMedia(id, { state: 'on_camera' })
+      env.library.updateMedia(id, { stoppedBy, ...(shownAsRecording && { state: 'on_camera' }) })
     } catch {
       this.tell('write_failed')
     }

@@ -1,7 +1,16 @@
+import { captureEndSchema } from '@homecam/protocol'
 import { z } from 'zod'
 import { readableName } from './readable-name'
 
 const count = z.number().nonnegative().catch(0)
+
+const stopReasonSchema = z.enum([
+  ...captureEndSchema.exclude(['done']).options,
+  'low_storage',
+  'write_failed',
+  'app_closed',
+])
+export type StopReason = z.infer<typeof stopReasonSchema>
 
 /** A field that the file can be shown without falls back, so that one bad value hides nothing. */
 export const localMediaSchema = z.object({
@@ -22,6 +31,9 @@ export const localMediaSchema = z.object({
   hasPoster: z.boolean().catch(false),
   /** `on_camera` is still to be fetched, in part or whole. `cut_short` plays, but lacks its end. */
   state: z.enum(['recording', 'on_camera', 'complete', 'cut_short']).catch('cut_short'),
+  /** Why a recording stopped by itself, and whether Live View's notice of that was dismissed. */
+  stoppedBy: stopReasonSchema.optional().catch(undefined),
+  stopDismissed: z.boolean().optional().catch(undefined),
 })
 export type LocalMedia = z.infer<typeof localMediaSchema>
 export type MediaKind = LocalMedia['kind']

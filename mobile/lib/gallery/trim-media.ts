@@ -35,7 +35,7 @@ export async function trimMedia(media: LocalMedia, { start, end }: Span) {
       withFile(files, fileName, (target) => writeTrim(clip, source, target, range))
     )
     if (media.hasPoster) await copyFile(posterName(media.id), posterName(copy.id))
-    return addMedia({ ...copy, state: 'complete' })
+    return addMedia({ ...copy, state: 'complete', stoppedBy: undefined })
   } finally {
     await removeUnfinishedTrim()
   }

@@ -13,4 +13,13 @@ export const captures = {
     'Nothing was captured, because {{device}} is out of space. Let the captures still on it finish, or delete them.',
   busy: '{{device}} is busy with other captures. Try again in a moment.',
   gone: '{{device}} no longer has a capture that had not fully arrived.',
+  stoppedBy: {
+    cap: 'The recording stopped at the 10-minute limit.',
+    abandoned: 'The recording stopped after a minute out of touch with the camera.',
+    store_full: 'The recording stopped because the camera ran out of space.',
+    interrupted: 'The recording stopped because the camera was interrupted.',
+    low_storage: 'The recording stopped because less than 200 MB was free here.',
+    write_failed: 'The recording stopped because it could not be written to storage here.',
+    app_closed: 'The recording stopped because the app was closed.',
+  },
 } as const
