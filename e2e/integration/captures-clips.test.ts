@@ -213,6 +213,9 @@ describe('a trim', () => {
     expectInStep(await beepsIn(trimmed.file), [0, 2, 4])
     const inFile = footage().video.filter(({ data }) => trimmed.bytes.includes(data))
     expect(inFile).toHaveLength(60)
+    const { samples, timescale } = clip.sound
+    const beforeCut = samples.findLast(({ time }) => time < 4 * timescale)
+    expect(trimmed.bytes.includes(await source.read(beforeCut.offset, beforeCut.size))).toBe(false)
 
     const seconds = fc.double({ min: -1, max: 17, noNaN: true })
     const staysWhole = fc.asyncProperty(seconds, seconds, async (startSec, endSec) => {

@@ -1,6 +1,13 @@
 import { joinBytes, viewOf } from './capture-bytes'
 
 export const AAC_FRAME_SAMPLES = 1024
+
+/** An AAC-LC frame whose one element, a single channel or a pair, has no spectral bands. */
+export function silentAacFrame(channels: number) {
+  return channels === 1
+    ? Uint8Array.of(0x00, 0xc8, 0x00, 0x07)
+    : Uint8Array.of(0x20, 0x64, 0x00, 0x01, 0x90, 0x00, 0x0e)
+}
 export const MAX_RECORD_BYTES = 32 * 1024 * 1024
 /** Past either of these the camera starts the next clip, so that a clip's index stays bounded. */
 export const MAX_CLIP_FRAMES = 66_000

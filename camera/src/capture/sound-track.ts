@@ -1,12 +1,8 @@
-import { AAC_FRAME_SAMPLES, type NewRecord } from '@homecam/protocol'
+import { AAC_FRAME_SAMPLES, silentAacFrame, type NewRecord } from '@homecam/protocol'
 import type { AudioFormat, AudioFrame } from '../media/frames'
 
 /** Smaller slips than this are the jitter of timestamps, and are left alone. */
 const MAX_SLIP_MS = 40
-
-/** AAC-LC frames whose one element, a single channel or a pair, has no spectral bands. */
-const SILENT_MONO = Uint8Array.of(0x00, 0xc8, 0x00, 0x07)
-const SILENT_STEREO = Uint8Array.of(0x20, 0x64, 0x00, 0x01, 0x90, 0x00, 0x0e)
 
 /**
  * Players run sound frames back to back, whatever their times say. So a gap is filled with
@@ -39,7 +35,7 @@ export class SoundTrack {
     const tolerance = this.started ? Math.max(MAX_SLIP_MS, this.frameMs / 2) : this.frameMs / 2
     if (slip < -tolerance) return
     const missing = slip > tolerance ? Math.round(slip / this.frameMs) : 0
-    const silence = this.format.channels === 1 ? SILENT_MONO : SILENT_STEREO
+    const silence = silentAacFrame(this.format.channels)
     for (let count = 0; count < missing; count++) this.write(silence)
     this.write(data)
   }

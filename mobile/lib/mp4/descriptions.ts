@@ -5,6 +5,8 @@ const DATA_REFERENCE = halfWords([0, 0, 0, 1])
 const DPI_72 = 72 << 16
 const MPEG4_AUDIO = 0x40
 const AUDIO_STREAM = 0x15
+/** The low byte of the channel count in an `mp4a` box. */
+const CHANNELS_OFFSET = 25
 
 export function describeVideo(width: number, height: number, avcC: Uint8Array) {
   const compressorName = new Uint8Array(32)
@@ -37,6 +39,10 @@ export function describeSound(sampleRate: number, channels: number, config: Uint
     halfWords([channels, 16, 0, 0, sampleRate > 0xffff ? 0 : sampleRate, 0]),
     box('esds', words([0]), stream)
   )
+}
+
+export function channelsOf(soundDescription: Uint8Array) {
+  return soundDescription[CHANNELS_OFFSET]!
 }
 
 function descriptor(tag: number, ...contents: Uint8Array[]) {

@@ -1,7 +1,8 @@
-import { AAC_FRAME_SAMPLES } from '@homecam/protocol'
+import { AAC_FRAME_SAMPLES, joinBytes, silentAacFrame } from '@homecam/protocol'
 import type { OpenFile } from '../files/types'
 import { shownAt, type Clip, type Sample, type Track } from './clip'
 import { copyBytes } from './copy'
+import { channelsOf } from './descriptions'
 import { chunksOf } from './sample-table'
 import { writeHead } from './write-head'
 
@@ -25,23 +26,32 @@ export function trimmedBytes(clip: Clip, range: TrimRange) {
 
 /** Copies only the samples in the range to `target`, which must be empty. */
 export async function writeTrim(clip: Clip, source: OpenFile, target: OpenFile, range: TrimRange) {
-  const { trimmed, ranges, headSize, fileSize } = planTrim(clip, range)
+  const { trimmed, silence, ranges, headSize, fileSize } = planTrim(clip, range)
   for (const sample of samplesOf(trimmed)) sample.offset += headSize
-  await target.write(0, writeHead(trimmed, fileSize))
-  await copyBytes(source, ranges, target, headSize)
+  await target.write(0, joinBytes([writeHead(trimmed, fileSize), silence]))
+  await copyBytes(source, ranges, target, headSize + silence.length)
 }
 
 function planTrim(clip: Clip, range: TrimRange) {
-  const trimmed = cut(clip, snap(clip, range))
+  const snapped = snap(clip, range)
+  const trimmed = cut(clip, snapped)
   const inFileOrder = samplesOf(trimmed).sort((a, b) => a.offset - b.offset)
+  let silence = new Uint8Array()
+  const firstSound = trimmed.sound?.samples[0]
+  // A frame of sound that begins before the cut holds some of what was trimmed away.
+  if (snapped.startSec > 0 && firstSound && firstSound.time < 0) {
+    silence = silentAacFrame(channelsOf(trimmed.sound!.description))
+    inFileOrder.splice(inFileOrder.indexOf(firstSound), 1)
+    Object.assign(firstSound, { offset: 0, size: silence.length })
+  }
   const ranges = chunksOf(inFileOrder)
-  let dataSize = 0
+  let dataSize = silence.length
   for (const sample of inFileOrder) {
     sample.offset = dataSize
     dataSize += sample.size
   }
   const headSize = writeHead(trimmed).length
-  return { trimmed, ranges, headSize, fileSize: headSize + dataSize }
+  return { trimmed, silence, ranges, headSize, fileSize: headSize + dataSize }
 }
 
 function snap(clip: Clip, range: TrimRange): TrimRange {
