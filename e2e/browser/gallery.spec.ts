@@ -113,8 +113,13 @@ test('a clip plays, seeks, and is trimmed to a copy of the chosen frames', async
   await expect.poll(secondsLeft).toBeLessThan(0.3)
 
   await button(page, 'Trim').click()
-  await page.getByRole('slider', { name: 'Start' }).press('ArrowRight')
-  await page.getByRole('slider', { name: 'End' }).press('ArrowLeft')
+  const [start, end] = ['Start', 'End'].map((name) => page.getByRole('slider', { name }))
+  const [from, to] = [(await start.boundingBox())!, (await end.boundingBox())!]
+  const perSecond = (to.x - from.x) / (await probe(original)).seconds
+  const middle = from.x + from.width / 2
+  await drag(page, from.y + from.height / 2, middle, middle + 1.3 * perSecond)
+  await expect(page.getByText(/^0?0:01 to .* · [\d.]+ [kKM]B$/)).toBeVisible()
+  await end.press('ArrowLeft')
   await button(page, 'Save as new clip').click()
   await expect(page.getByText('1 of 2')).toBeVisible()
   const trimmed = await shareAsDownload(page, rig.newFolder('trimmed'))
