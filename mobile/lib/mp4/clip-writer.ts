@@ -1,8 +1,9 @@
 import { AAC_FRAME_SAMPLES, joinBytes } from '@homecam/protocol'
 import type { OpenFile } from '../files/types'
-import { shownAt, VIDEO_TIMESCALE, type Clip } from './clip'
+import { shownAt, VIDEO_TIMESCALE, type Clip, type Sample } from './clip'
 import { describeSound, describeVideo } from './descriptions'
 import { SideLog, type Batch } from './side-log'
+import { spreadFrames } from './spread-frames'
 import { writeHead } from './write-head'
 
 /** Holds the index of `MAX_CLIP_FRAMES` frames, however uneven their times. */
@@ -115,18 +116,21 @@ export class ClipWriter {
   /** Makes the stored samples playable. Gives nothing while there are none. */
   async writeIndex(end?: { at?: number }): Promise<Clip | undefined> {
     if (!this.clip) return undefined
-    const clip = { ...this.clip, durationSec: this.durationTicks(end?.at) / VIDEO_TIMESCALE }
+    const video = { ...this.clip.video, samples: spreadFrames(this.clip.video.samples) }
+    const durationSec = this.durationTicks(video.samples, end?.at) / VIDEO_TIMESCALE
+    const clip = { ...this.clip, video, durationSec }
     const head = writeHead(clip, end && (await this.file.size()))
     if (head.length > INDEX_SPACE) throw new Error('The index has outgrown its space')
     await this.file.write(0, head)
     return clip
   }
 
-  private durationTicks(endAt: number | undefined) {
+  private durationTicks(samples: Sample[], endAt: number | undefined) {
+    const lastShown = samples.reduce((last, sample) => Math.max(last, shownAt(sample)), 0)
     const asked = endAt === undefined ? 0 : this.ticksAt(endAt)
-    if (asked > this.lastShown) return asked
-    const [first, second] = this.clip!.video.samples
-    return this.lastShown + (second ? second.time - first!.time : USUAL_FRAME_TICKS)
+    if (asked > lastShown) return asked
+    const [first, second] = samples
+    return lastShown + (second ? second.time - first!.time : USUAL_FRAME_TICKS)
   }
 
   private ticksAt(at: number) {

@@ -1,0 +1,33 @@
+import { expect, test } from 'vitest'
+import { shownAt } from '@/lib/mp4/clip'
+import { spreadFrames } from '@/lib/mp4/spread-frames'
+
+const steady = (from: number, count: number, stepMs = 100) =>
+  Array.from({ length: count }, (_, index) => from + index * stepMs)
+const sample = (ms: number, shiftMs = 0) => ({ time: ms * 90, shift: shiftMs * 90 })
+const spread = (times: number[]) =>
+  spreadFrames(times.map((ms) => sample(ms))).map((moved) => shownAt(moved) / 90)
+
+test('frames that bunched after a stall go back into it', () => {
+  const times = [...steady(0, 20), ...steady(2991, 10, 1), ...steady(3100, 20)]
+  expect(spread(times)).toEqual([...steady(0, 20), ...steady(2100, 30)])
+})
+
+test('a bunch at the start moves the rest on', () => {
+  expect(spread([0, 1, 2, ...steady(100, 20)])).toEqual(steady(0, 23))
+})
+
+test('a true gap, a change of rate and an unsteady camera are left alone', () => {
+  const changing = [...steady(0, 40), ...steady(9000, 20, 40)]
+  const unsteady = steady(0, 40).map((ms, index) => ms + ((index * index) % 17))
+  expect(spread(changing)).toEqual(changing)
+  expect(spread(unsteady)).toEqual(unsteady)
+})
+
+test('B-frames keep their order', () => {
+  const shifts = [200, 0]
+  const samples = steady(-100, 41).map((ms, index) =>
+    sample(ms, index ? shifts[1 - (index % 2)] : 100)
+  )
+  expect(spreadFrames(samples)).toEqual(samples)
+})
