@@ -21,7 +21,7 @@ export const TRANSFER_LIMITS = {
   /** How far the camera may send beyond what is stored. */
   windowBytes: 2 * 1024 * 1024,
   /** A clip up to this size is rewritten without the unused space of its index. */
-  tightenBelowBytes: 32_000_000,
+  tightenBelowBytes: 15_000_000,
   /** Before the first new try after a failed write, and before a stalled transfer is renewed. */
   retryMs: 5000,
   /** A capture that no app has touched for this long is not another browser tab's. */
