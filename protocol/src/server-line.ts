@@ -8,6 +8,7 @@ const SLOW_REDIAL_MS = 5000
 const SLOW_REDIAL_AFTER_MS = 120_000
 const DIAL_TIMEOUT_MS = 6000
 const PING_INTERVAL_MS = 15_000
+const RIVAL_DIAL_MS = 400
 const PONG_TIMEOUT_MS = 1500
 
 /** What the browser's, React Native's and ws's sockets have in common. */
@@ -65,22 +66,31 @@ export class ServerLine<Inbound extends { type: string }, Outbound> {
     if (!this.socket || this.awaitingPong) return
     this.awaitingPong = true
     this.socket.send('{"type":"ping"}')
-    this.after(PONG_TIMEOUT_MS, () => this.reconnect())
+    this.after(RIVAL_DIAL_MS, () => {
+      this.dial()
+      this.after(PONG_TIMEOUT_MS - RIVAL_DIAL_MS, () => this.reconnect())
+    })
   }
 
   reconnect() {
     this.hangUp()
     this.enter('connecting')
-    this.dial(Date.now())
+    this.keepDialling(Date.now())
   }
 
-  private dial(since: number) {
+  private keepDialling(since: number) {
+    this.dial()
+    const wait = Date.now() - since < SLOW_REDIAL_AFTER_MS ? REDIAL_MS : SLOW_REDIAL_MS
+    this.after(wait * (0.8 + 0.4 * Math.random()), () => this.keepDialling(since))
+  }
+
+  private dial() {
     const socket = this.options.dial()
     const fail = () => {
       if (socket === this.socket) return this.reconnect()
       if (!this.dials.has(socket)) return
       this.abandon(socket)
-      this.enter('down')
+      if (!this.socket) this.enter('down')
     }
     this.dials.set(socket, setTimeout(fail, DIAL_TIMEOUT_MS))
     socket.addEventListener('open', () => {
@@ -95,8 +105,6 @@ export class ServerLine<Inbound extends { type: string }, Outbound> {
       if (socket === this.socket) this.reconnect()
       this.unauthorized.emit()
     })
-    const wait = Date.now() - since < SLOW_REDIAL_AFTER_MS ? REDIAL_MS : SLOW_REDIAL_MS
-    this.after(wait * (0.8 + 0.4 * Math.random()), () => this.dial(since))
   }
 
   private receive(socket: LineSocket, text: string) {
@@ -105,10 +113,12 @@ export class ServerLine<Inbound extends { type: string }, Outbound> {
     if (message.type === 'ready' && this.dials.has(socket)) {
       clearTimeout(this.dials.get(socket))
       this.dials.delete(socket)
+      if (this.socket) this.enter('connecting')
       this.hangUp()
       this.socket = socket
     }
     if (socket !== this.socket) return
+    this.abandonDials()
     this.awaitingPong = false
     this.after(PING_INTERVAL_MS, () => this.check())
     this.messages.emit(message)
@@ -126,6 +136,10 @@ export class ServerLine<Inbound extends { type: string }, Outbound> {
     this.socket = undefined
     clearTimeout(this.timer)
     socket?.close()
+    this.abandonDials()
+  }
+
+  private abandonDials() {
     for (const dial of [...this.dials.keys()]) this.abandon(dial)
   }
 

@@ -68,3 +68,20 @@ it('reports a refused token, and dials no more once closed', () => {
   vi.advanceTimersByTime(60_000)
   expect(stillOpen()).toEqual([])
 })
+
+it.each([
+  ['the rival', 1, 'ready', ['connecting', 'ready']],
+  ['the doubted socket', 0, 'pong', []],
+])('dials a rival during a check, and keeps %s if it answers first', (_, winner, word, changes) => {
+  const { line, sockets, stillOpen } = openLine()
+  sockets[0].accept()
+  const states = []
+  line.changes.on((state) => states.push(state))
+  line.check()
+  vi.advanceTimersByTime(500)
+  expect(stillOpen()).toHaveLength(2)
+  sockets[winner].say(word)
+  vi.advanceTimersByTime(10_000)
+  expect(stillOpen()).toEqual([sockets[winner]])
+  expect(states).toEqual(changes)
+})

@@ -1,4 +1,5 @@
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises'
+import { mkdir, readFile, rename, rm, unlink, writeFile } from 'node:fs/promises'
+import { hostname } from 'node:os'
 import { join } from 'node:path'
 import { parseMessage, UserError } from '@homecam/protocol'
 import type { Logger } from 'pino'
@@ -13,10 +14,12 @@ const WAIT_MS = STALE_AFTER_MS + 1500
 /** Makes the folder and keeps other programs out. Resolves to the function that unlocks it. */
 export async function lockFolder(dir: string, log: Logger) {
   await mkdir(dir, { recursive: true, mode: 0o700 })
+  const [lockfilePath, holderFile] = [join(dir, 'lock'), join(dir, 'lock-holder')]
+  if (await isLeftByDeadHolder(holderFile)) await rm(lockfilePath, { recursive: true, force: true })
   let held = true
   try {
     const release = await lock(dir, {
-      lockfilePath: join(dir, 'lock'),
+      lockfilePath,
       stale: STALE_AFTER_MS,
       update: STALE_AFTER_MS / 3,
       retries: { retries: WAIT_MS / RETRY_MS, factor: 1, minTimeout: RETRY_MS },
@@ -25,12 +28,35 @@ export async function lockFolder(dir: string, log: Logger) {
         log.warn({ err }, `${dir} is no longer locked`)
       },
     })
-    return async () => (held ? release() : undefined)
+    await writeFile(holderFile, `${process.pid} ${hostname()}`, { mode: 0o600 })
+    return async () => {
+      if (!held) return
+      await rm(holderFile, { force: true })
+      await release()
+    }
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code !== 'ELOCKED') throw error
     throw new UserError(
       `${dir} is in use by another homecam. Stop that one, or choose another folder with --data.`
     )
+  }
+}
+
+/** Spares a restart the wait for a stale lock. Of several that ask at once, one is told yes. */
+async function isLeftByDeadHolder(holderFile: string) {
+  const [pid, host] = (await readFile(holderFile, 'utf8').catch(() => '')).split(' ')
+  if (host !== hostname() || isRunning(Number(pid))) return false
+  return unlink(holderFile).then(
+    () => true,
+    () => false
+  )
+}
+
+function isRunning(pid: number) {
+  try {
+    return process.kill(pid, 0)
+  } catch (error) {
+    return (error as NodeJS.ErrnoException).code !== 'ESRCH'
   }
 }
 

@@ -17,10 +17,10 @@ import { rtc } from './rtc'
 import type { Picture } from './rtc-types'
 
 /** Silence is counted in ticks, not by the clock, so that a pause of our own is not blamed on the path. */
-const TICK_MS = 500
-const UNANSWERED_TICKS = 4
-const PLAYING = { pingTicks: 1, deadTicks: 4 }
-const IDLE = { pingTicks: 4, deadTicks: 12 }
+const TICK_MS = 250
+const UNANSWERED_TICKS = 8
+const PLAYING = { pingTicks: 2, quietTicks: 4, deadTicks: 9 }
+const IDLE = { pingTicks: 8, quietTicks: 14, deadTicks: 25 }
 
 export interface ConnectionOptions {
   peerId: string
@@ -35,6 +35,8 @@ export interface ConnectionOptions {
 export class Connection {
   readonly opened = new Emitter()
   readonly closed = new Emitter()
+  /** Nothing has arrived for a while, though too short a while to give up. */
+  readonly quiet = new Emitter()
   readonly messages = new Emitter<CameraMessage>()
   readonly files = new Emitter<string | Uint8Array>()
   readonly pictures = new Emitter<Picture>()
@@ -80,6 +82,10 @@ export class Connection {
 
   get hasHadSound() {
     return this.negotiation.hasHadSound
+  }
+
+  get isHealthy() {
+    return this.state === 'open' && this.silentTicks < this.pace.quietTicks
   }
 
   receiveSignal(signal: Signal) {
@@ -136,6 +142,10 @@ export class Connection {
     this.peer.close()
   }
 
+  private get pace() {
+    return this.request ? PLAYING : IDLE
+  }
+
   private openChannel(
     { label, id }: { label: string; id: number },
     onData: (data: string | ArrayBuffer) => void
@@ -185,9 +195,10 @@ export class Connection {
       if (unanswered || this.ticks * TICK_MS >= this.options.patienceMs) this.close()
       return
     }
-    const { pingTicks, deadTicks } = this.request ? PLAYING : IDLE
-    if (++this.silentTicks > deadTicks) this.close()
-    else if (this.ticks % pingTicks === 0) this.ping()
+    const { pingTicks, quietTicks, deadTicks } = this.pace
+    if (++this.silentTicks > deadTicks) return this.close()
+    if (this.silentTicks === quietTicks) this.quiet.emit()
+    if (this.ticks % pingTicks === 0) this.ping()
   }
 
   private ping() {

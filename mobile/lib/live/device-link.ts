@@ -16,7 +16,7 @@ export interface Switchboard {
     iceServers: IceServer[]
     signal: (peerId: string, signal: Signal) => void
   } | null
-  /** A connection has failed, so the server's socket may be dead too. */
+  /** A connection has failed or gone quiet, so the server's socket may be dead too. */
   doubt(): void
 }
 
@@ -95,7 +95,7 @@ export class DeviceLink {
   /** The camera has a new line to the server. An offer sent before that is lost. */
   reachable() {
     this.unreachableSince = null
-    if (this.connection?.state !== 'open') this.replace()
+    if (!this.connection?.isHealthy) this.replace()
   }
 
   refused() {
@@ -131,6 +131,7 @@ export class DeviceLink {
       connection.closed.on(() => this.files.closed.emit())
       this.files.opened.emit()
     })
+    connection.quiet.on(() => this.switchboard.doubt())
     connection.closed.on(() => connection === this.connection && this.lost())
     this.dialled.emit(connection)
   }
