@@ -3,7 +3,6 @@ import { isIP, isIPv4 } from 'node:net'
 import { homedir } from 'node:os'
 import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
-import { isHomeNetworkHost } from '@homecam/protocol'
 import { InvalidArgumentError, Option, type Command } from 'commander'
 
 const DEFAULT_PORT = 8470
@@ -77,7 +76,7 @@ export function relayOptions() {
     option(
       '--public-address <host>',
       'where the internet reaches this server; starts the relay'
-    ).argParser(parsePublicHost),
+    ).argParser(parseHost),
     option('--relay-port <port>', "the relay's port (default: 3478)").argParser(parseFixedPort),
     option('--relay-host <host>', 'use the coturn at this name or address').argParser(parseHost),
     option('--relay-secret-file <file>', "the file with that coturn's static-auth-secret"),
@@ -106,12 +105,6 @@ function parseHost(text: string) {
   const host = URL.canParse(address) ? new URL(address).hostname : ''
   if (isIPv4(host) || /^[a-z\d][a-z\d.-]*$/.test(host)) return host
   throw new InvalidArgumentError('Give a name such as home.example.com, or an IPv4 address.')
-}
-
-function parsePublicHost(text: string) {
-  const host = parseHost(text)
-  if (!isHomeNetworkHost(host)) return host
-  throw new InvalidArgumentError('That is a home-network address. Give the one on the internet.')
 }
 
 function parseOrigin(text: string) {

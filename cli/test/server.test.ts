@@ -28,7 +28,6 @@ test('the server invites at its first start and on request', { timeout: 180_000 
 
 test.each([
   [['--port', '80a'], {}, /A port is a number/],
-  [['--public-address', '192.168.1.10'], {}, /home-network address/],
   [['--public-address', 'my home'], {}, /Give a name such as/],
   [['--relay-port', '0'], {}, /needs a fixed port/],
   [[], { HOMECAM_OPEN_SIGN_UP: 'maybe' }, /must be true or false/],

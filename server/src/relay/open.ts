@@ -1,4 +1,4 @@
-import { UserError } from '@homecam/protocol'
+import { isHomeNetworkHost, UserError } from '@homecam/protocol'
 import type { Logger } from 'pino'
 import { startOwnRelay } from './own-relay'
 import { noRelay, type Relay } from './relay'
@@ -28,5 +28,8 @@ export async function openRelay(options: RelayOptions, now: () => number): Promi
     return openRemoteRelay({ host: relayHost, secretFile: relaySecretFile, port, now })
   }
   if (!publicAddress || !dataDir) return noRelay
+  if (isHomeNetworkHost(publicAddress)) {
+    throw new UserError(`${publicAddress} is a home-network address. Give the one on the internet.`)
+  }
   return startOwnRelay({ publicAddress, dataDir, port, now, log })
 }

@@ -66,6 +66,9 @@ test('a relay that cannot work is refused with its cause', async () => {
   await expect(startStage({ relayHost, relaySecretFile: `${relaySecretFile}x` })).rejects.toThrow(
     'missing or empty'
   )
+  await expect(startStage({ publicAddress: '192.168.1.10', dataDir: newFolder() })).rejects.toThrow(
+    'home-network address'
+  )
   chmodSync(relaySecretFile, 0o644)
   await expect(startStage({ relayHost, relaySecretFile })).rejects.toThrow('chmod 600')
 
