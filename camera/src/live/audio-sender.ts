@@ -6,12 +6,15 @@ import { RtpStream } from './rtp/stream'
 const TICKS_PER_MS = 48
 const PACKET_TICKS = 20 * TICKS_PER_MS
 const GAP_TICKS = 60 * TICKS_PER_MS
+const LAG_PACKETS = 100
+const LAG_SHARE = 0.9
 
 /** Sends a channel's live sound to one viewer. */
 export class AudioSender {
   readonly stream = new RtpStream()
   private timestamp = 0
   private drift = 0
+  private lags: number[] = []
   private release?: () => void
 
   constructor(
@@ -19,9 +22,16 @@ export class AudioSender {
     private transmit: (packet: Buffer) => void
   ) {}
 
+  /** How old sound is when it leaves, at its usual worst. Cameras send it in bundles, and late. */
+  get lagMs() {
+    if (this.lags.length < LAG_PACKETS / 2) return 0
+    return this.lags.toSorted((a, b) => a - b)[Math.floor(this.lags.length * LAG_SHARE)]!
+  }
+
   play(channel: Channel | undefined) {
     this.release?.()
     this.release = undefined
+    this.lags = []
     if (!channel) return
     const lease = channel.opus()
     const unsubscribe = lease.buffer.arrivals.on((frame) => this.send(frame))
@@ -44,6 +54,7 @@ export class AudioSender {
     if (this.timestamp - exact > GAP_TICKS) return
     this.timestamp = afterGap ? exact : this.timestamp + PACKET_TICKS
     this.drift = this.timestamp - exact
+    if (this.lags.push(cameraNow() - frame.at) > LAG_PACKETS) this.lags.shift()
     const { payloadType, timestamp } = this
     const payload = { prefix: [], body: frame.data }
     this.transmit(this.stream.write({ payloadType, timestamp, marker: afterGap, payload }))

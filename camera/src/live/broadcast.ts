@@ -62,13 +62,13 @@ export class Broadcast {
   }
 
   /** The source cannot be asked for a keyframe, so the answer comes from the buffer. */
-  answerKeyframeRequest() {
+  answerKeyframeRequest(): StreamStart | undefined {
     if (this.sender.keyframeOnItsWay || this.sender.isLate) return
     if (this.feed.rendition === 'hd') {
       if (cameraNow() - this.restartedFromHdAt < REPEATED_REQUEST_MS) return
       this.restartedFromHdAt = cameraNow()
     }
-    this.start()
+    return this.start()
   }
 
   stop() {

@@ -1,14 +1,17 @@
-const WITH_SOUND_MS = 100
+/** What a viewer's own buffers add to the sound's delay. */
+const SOUND_BUFFER_MS = 80
 const LOSS_MEMORY_MS = 30_000
 const MAX_MS = 600
 const STEP_MS = 10
 
 /**
  * How long the viewer holds a frame before showing it. It is nothing on a clean link. After a loss
- * it covers two tries at sending a packet again, and with sound it leaves room to keep in step.
+ * it covers two tries at sending a packet again, and with sound it waits for the sound.
+ * A viewer would find that wait by itself, but only over half a minute.
  */
 export class PlayoutDelay {
   withSound = false
+  soundLagMs = 0
   private ms = 0
   private lossAt = -Infinity
 
@@ -24,7 +27,8 @@ export class PlayoutDelay {
   /** Moves one small step for each frame, since a jump would be a visible freeze. */
   step(now: number, roundTripMs: number) {
     const forLoss = now - this.lossAt < LOSS_MEMORY_MS ? 2 * roundTripMs + 70 : 0
-    const target = Math.min(Math.max(forLoss, this.withSound ? WITH_SOUND_MS : 0), MAX_MS)
+    const forSound = this.withSound ? this.soundLagMs + SOUND_BUFFER_MS : 0
+    const target = Math.min(Math.max(forLoss, forSound), MAX_MS)
     if (this.ms < target) this.ms += STEP_MS
     else if (this.ms >= target + STEP_MS) this.ms -= STEP_MS
   }

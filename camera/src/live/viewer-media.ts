@@ -87,6 +87,7 @@ export class ViewerMedia {
     this.videoBps = this.broadcast.bitsPerSecond
     this.video.report()
     this.audio?.report()
+    this.video.playout.soundLagMs = this.audio?.lagMs ?? 0
   }
 
   close() {
@@ -102,6 +103,7 @@ export class ViewerMedia {
     const feedback = readFeedback(packet)
     this.heard.emit()
     this.video.receive(feedback)
-    if (feedback.wantsKeyframe) this.broadcast?.answerKeyframeRequest()
+    const restart = feedback.wantsKeyframe && this.broadcast?.answerKeyframeRequest()
+    if (restart) this.started.emit(restart)
   }
 }
