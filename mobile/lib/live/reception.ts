@@ -22,6 +22,7 @@ export class Reception {
   private samples: Counters[] = []
   private framesBefore: number | null = null
   private replayed: number | null = null
+  private hasStarted = false
   private isPainted = false
   private undecodedSince: Counters | null = null
   private heldMs = 0
@@ -40,7 +41,13 @@ export class Reception {
     return (this.ageMs(now) ?? Infinity) < STALE_MS
   }
 
+  /** A later start answers a request for a keyframe. A long replay is then the past, not live. */
   started({ replayed }: StreamStart, now: number) {
+    if (this.hasStarted && replayed > SHORT_REPLAY_FRAMES) {
+      this.shownAt = null
+      this.framesBefore = this.samples.at(-1)?.framesDecoded ?? null
+    }
+    this.hasStarted = true
     this.replayed = replayed
     this.showShortReplay(now)
   }

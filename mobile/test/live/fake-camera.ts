@@ -21,6 +21,7 @@ export function fakeCamera() {
     get peer() {
       return RTCPeerConnection.all.at(-1)
     },
+    tell: (message) => tell(message),
     stop: () => clearInterval(timer),
   }
   const tell = (message) => {

@@ -91,6 +91,16 @@ describe('the start', () => {
     expect(state().phase).toBe('live')
   })
 
+  it('is not live while a long replay answers a request for a keyframe', async () => {
+    await watchLive()
+    camera.tell({ type: 'started', channel: 0, replayed: 250 })
+    await wait(500)
+    expect(state().phase).toBe('reconnecting')
+    camera.peer.video.framesDecoded += 250
+    await wait(300)
+    expect(state().phase).toBe('live')
+  })
+
   it('stops a stream whose screen never opened', async () => {
     startWatching(device)
     await wait(6000)
