@@ -1,7 +1,9 @@
+import type { Unsubscribe } from '@homecam/protocol'
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
 import { useFocusEffect } from 'expo-router'
 import { useCallback, useId } from 'react'
 import { AppState } from 'react-native'
+import { playWakeVideo } from './wake-video'
 
 /** A browser drops its wake lock whenever the page is hidden, and has none at plain HTTP. */
 export function useStayAwake() {
@@ -9,19 +11,18 @@ export function useStayAwake() {
 
   useFocusEffect(
     useCallback(() => {
-      const acquire = () =>
-        activateKeepAwakeAsync(tag).then(
-          () => true,
-          () => false
-        )
-      let held = acquire()
+      let held = hold(tag)
       const subscription = AppState.addEventListener('change', (state) => {
-        if (state === 'active') held = acquire()
+        if (state === 'active') held = held.then((release) => release()).then(() => hold(tag))
       })
       return () => {
         subscription.remove()
-        void held.then((isHeld) => (isHeld ? deactivateKeepAwake(tag) : undefined))
+        void held.then((release) => release())
       }
     }, [tag])
   )
+}
+
+function hold(tag: string): Promise<Unsubscribe> {
+  return activateKeepAwakeAsync(tag).then(() => () => deactivateKeepAwake(tag), playWakeVideo)
 }
