@@ -8,6 +8,8 @@ const UNREACHABLE_REDIAL_MS = 5000
 /** The first attempt gives up soon. Later ones wait longer, in case the path is only slow. */
 const PATIENCE_MS = [4000, 6000, 10_000]
 const DRAIN_MS = 700
+/** Silence this soon after a new line to the server means a restart, or a move to another network. */
+const NEW_LINE_MS = 1500
 
 export interface Switchboard {
   readonly inForeground: boolean
@@ -31,6 +33,7 @@ export class DeviceLink {
   private holds = { screen: 0, captures: 0 }
   private request?: PlayRequest
   private failures = 0
+  private reachableAt = -Infinity
   private redial?: ReturnType<typeof setTimeout>
 
   constructor(
@@ -94,6 +97,7 @@ export class DeviceLink {
 
   /** The camera has a new line to the server. An offer sent before that is lost. */
   reachable() {
+    this.reachableAt = Date.now()
     this.unreachableSince = null
     if (!this.connection?.isHealthy) this.replace()
   }
@@ -131,9 +135,14 @@ export class DeviceLink {
       connection.closed.on(() => this.files.closed.emit())
       this.files.opened.emit()
     })
-    connection.quiet.on(() => this.switchboard.doubt())
+    connection.quiet.on(() => this.wentQuiet())
     connection.closed.on(() => connection === this.connection && this.lost())
     this.dialled.emit(connection)
+  }
+
+  private wentQuiet() {
+    if (Date.now() - this.reachableAt < NEW_LINE_MS) this.replace()
+    else this.switchboard.doubt()
   }
 
   private lost() {
