@@ -13,12 +13,21 @@ test('frames that bunched after a stall go back into it', () => {
   expect(spread(times)).toEqual([...steady(0, 20), ...steady(2100, 30)])
 })
 
+test('a small correction of the clock does not pass for a faster rate', () => {
+  const times = [...steady(0, 40), ...steady(3999, 40)]
+  expect(spread(times)).toEqual(steady(0, 80))
+})
+
+test('the opening keeps to the beat', () => {
+  expect(spread([...steady(0, 5), ...steady(537, 30)])).toEqual(steady(0, 35))
+})
+
 test('a bunch at the start moves the rest on', () => {
   expect(spread([0, 1, 2, ...steady(100, 20)])).toEqual(steady(0, 23))
 })
 
 test('a true gap, a change of rate and an unsteady camera are left alone', () => {
-  const changing = [...steady(0, 40), ...steady(9000, 20, 40)]
+  const changing = [...steady(0, 40), ...steady(9000, 20, 50)]
   const unsteady = steady(0, 40).map((ms, index) => ms + ((index * index) % 17))
   expect(spread(changing)).toEqual(changing)
   expect(spread(unsteady)).toEqual(unsteady)

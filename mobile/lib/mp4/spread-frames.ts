@@ -3,6 +3,9 @@ import { shownAt, VIDEO_TIMESCALE, type Sample } from './clip'
 /** Whole milliseconds add up to the exact length of this many frames, at all the usual rates. */
 const STEADY_FRAMES = 12
 const STEADY_WITHIN_TICKS = VIDEO_TIMESCALE / 1000
+/** Tools guess a file's frame rate from its opening, and guess too low if that is off the beat. */
+const OPENING_FRAMES = 45
+const SAME_RATE_WITHIN = 1.005
 const SHORTEST_FRAME_TICKS = VIDEO_TIMESCALE / 120
 
 /**
@@ -13,10 +16,13 @@ export function spreadFrames(samples: Sample[]): Sample[] {
   const inShownOrder = [...samples].sort((a, b) => shownAt(a) - shownAt(b))
   const times = inShownOrder.map(shownAt)
   const frameTicks = shortestSteadyFrame(times)
-  if (frameTicks === Infinity) return samples
+  if (frameTicks === undefined) return samples
 
   for (let index = times.length - 2; index > 0; index--) {
     times[index] = Math.min(times[index]!, times[index + 1]! - frameTicks)
+  }
+  for (let index = 1; index < Math.min(times.length, OPENING_FRAMES); index++) {
+    times[index] = times[0]! + Math.round((times[index]! - times[0]!) / frameTicks) * frameTicks
   }
   // The first frame opens the clip, so a bunch with no stall before it moves the rest on.
   for (let index = 1; index < times.length; index++) {
@@ -26,17 +32,25 @@ export function spreadFrames(samples: Sample[]): Sample[] {
   return withShownTimes(samples, shown)
 }
 
+/** The very shortest run is one in which the camera's clock was corrected, so it takes a usual one. */
 function shortestSteadyFrame(times: number[]) {
-  let shortest = Infinity
-  for (let start = 0; start + STEADY_FRAMES < times.length; start++) {
-    const run = times.slice(start, start + STEADY_FRAMES + 1)
-    const mean = (run[STEADY_FRAMES]! - run[0]!) / STEADY_FRAMES
-    if (mean >= shortest || mean < SHORTEST_FRAME_TICKS) continue
+  const lengths = steadyFrameLengths(times).sort((a, b) => a - b)
+  const fastest = lengths.filter((length) => length < lengths[0]! * SAME_RATE_WITHIN)
+  const measured = fastest[Math.floor(fastest.length / 2)]
+  if (measured === undefined) return undefined
+  const atWholeRate = VIDEO_TIMESCALE / Math.max(Math.round(VIDEO_TIMESCALE / measured), 1)
+  const driftWouldShow = Math.abs(atWholeRate - measured) * times.length >= measured / 2
+  return driftWouldShow ? measured : atWholeRate
+}
+
+function steadyFrameLengths(times: number[]) {
+  return times.slice(STEADY_FRAMES).flatMap((end, start) => {
+    const run = times.slice(start, start + STEADY_FRAMES)
+    const mean = (end - run[0]!) / STEADY_FRAMES
     const onTime = (time: number, index: number) =>
       Math.abs(time - run[0]! - index * mean) <= STEADY_WITHIN_TICKS
-    if (run.every(onTime)) shortest = mean
-  }
-  return shortest
+    return mean >= SHORTEST_FRAME_TICKS && run.every(onTime) ? [mean] : []
+  })
 }
 
 /** Each frame is decoded as long before it is shown as it was, or else just before the next. */
