@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test'
 import { button } from './app'
 import { TAP_SLACK_MS } from './captures'
-import { ffmpeg, probe } from './ffmpeg'
+import { decodeWarnings, probe } from './ffmpeg'
 import { during, shareLastCapture } from './main-flow'
 import { listen } from './page-sound'
 import { readBeepPositions, readFrameTimes, readPictureTime } from './read-file-clock'
@@ -99,7 +99,7 @@ export async function expectTrueClip(
   expect(video).toMatchObject({ codec_name: 'h264', pix_fmt: 'yuv420p', width, height })
   expect(audio?.codec_name).toBe(sound ? 'aac' : undefined)
   if (sound) expect((await readBeepPositions(file)).length).toBeGreaterThan(1)
-  expect((await ffmpeg(['-v', 'warning', '-i', file, '-f', 'null', '-'])).stderr).toBe('')
+  expect(await decodeWarnings(file)).toBe('')
 
   const times = (await readFrameTimes(file)).map(({ time }) => time!)
   expect(times).toEqual([...new Set(times)].filter(Boolean).sort((a, b) => a - b))

@@ -20,7 +20,8 @@ import {
 
 /** Each has a height of its own, which shows that its channel is the one on screen. */
 const KINDS: Record<string, ClockOptions> = {
-  'AAC, and parameter sets only in the description': {},
+  // MediaMTX adds parameter sets to a stream whose packets it has to split.
+  'AAC, and parameter sets only in the description': { encoderArgs: ['-pkt_size', '1200'] },
   'G.711, and parameter sets in the stream': {
     height: 252,
     encoderArgs: ['-c:a', 'pcm_alaw', '-ar', '8000', '-bsf:v', 'dump_extra'],
