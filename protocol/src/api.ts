@@ -1,9 +1,16 @@
 import { z } from 'zod'
-import { DEVICE_NAME_MAX_LENGTH, PAIRING_TOKEN_LENGTH } from './constants'
-import { cardStateSchema, channelStatusesSchema, deviceSchema, deviceTypeSchema } from './device'
+import { DEVICE_NAME_MAX_LENGTH, MAIL_CODE_LENGTH, PAIRING_TOKEN_LENGTH } from './constants'
+import {
+  cardStateSchema,
+  channelStatusesSchema,
+  deviceSchema,
+  deviceTypeSchema,
+  orientationSchema,
+} from './device'
 
 export const PASSWORD_MIN_LENGTH = 8
 export const PASSWORD_MAX_LENGTH = 256
+export const DISPLAY_NAME_MAX_LENGTH = 60
 export const MAX_THUMBNAIL_BYTES = 1024 * 1024
 
 /** `message` is English. `code` is stable, so that the app can word it in the user's language. */
@@ -13,6 +20,9 @@ export const apiErrorSchema = z.object({
   code: z.string(),
 })
 export type ApiError = z.infer<typeof apiErrorSchema>
+
+export const localeSchema = z.enum(['en', 'es'])
+export type Locale = z.infer<typeof localeSchema>
 
 export const userSchema = z.object({
   id: z.uuid(),
@@ -37,16 +47,29 @@ const label = z
   .trim()
   .refine((text) => [...text].every((character) => character >= ' '), 'Use plain text on one line')
 
+const newPassword = z.string().min(PASSWORD_MIN_LENGTH).max(PASSWORD_MAX_LENGTH)
+const password = z.string().min(1).max(PASSWORD_MAX_LENGTH)
+const displayName = label.max(DISPLAY_NAME_MAX_LENGTH)
+const mailCode = codeSchema.length(MAIL_CODE_LENGTH, `A code has ${MAIL_CODE_LENGTH} digits`)
+const timeZone = z.string().trim().max(64).refine(isTimeZone, 'Unknown time zone')
+
 export const signUpSchema = z.object({
   email,
-  password: z.string().min(PASSWORD_MIN_LENGTH).max(PASSWORD_MAX_LENGTH),
-  displayName: label.max(60).optional(),
+  password: newPassword,
+  displayName: displayName.optional(),
+  locale: localeSchema.optional(),
   invitation: codeSchema.optional(),
 })
-export const signInSchema = z.object({
-  email,
-  password: z.string().min(1).max(PASSWORD_MAX_LENGTH),
+export const signInSchema = z.object({ email, password })
+/** One mailed code serves either to sign in or to reset the password. */
+export const codeRequestSchema = z.object({ email })
+export const codeVerifySchema = z.object({ email, code: mailCode })
+export const resetSchema = codeVerifySchema.extend({ password: newPassword })
+export const profileEditSchema = z.object({
+  displayName: displayName.min(1).optional(),
+  locale: localeSchema.optional(),
 })
+export const accountDeletionSchema = z.object({ password })
 export const refreshSchema = z.object({ refreshToken: z.string().min(1).max(200) })
 
 export const sessionSchema = z.object({
@@ -66,11 +89,13 @@ export const deviceListSchema = z.object({ items: z.array(deviceSchema) })
 export const deviceEditSchema = z.object({
   name: label.min(1).max(DEVICE_NAME_MAX_LENGTH).optional(),
   room: label.max(DEVICE_NAME_MAX_LENGTH).nullish(),
+  orientation: orientationSchema.optional(),
+  timeZone: timeZone.optional(),
 })
 
 export const pairingRequestSchema = z.object({
   deviceType: deviceTypeSchema,
-  timeZone: z.string().trim().max(64).refine(isTimeZone, 'Unknown time zone'),
+  timeZone,
 })
 export const pairingTokenSchema = z.object({
   token: z.string(),
@@ -88,6 +113,8 @@ export const claimSchema = z.object({
   ),
   serial,
   firmware,
+  /** Random, and kept private by the device. The same claim with it gets the same reply again. */
+  claimKey: z.string().min(32).max(128).optional(),
 })
 export const claimReplySchema = z.object({ deviceId: z.uuid(), secret: z.string() })
 

@@ -9,6 +9,9 @@ export const PAIRING_TOKEN_LENGTH = 32
 export const PAIRING_TOKEN_LIFETIME_MS = 10 * MINUTE
 export const DEVICE_NAME_MAX_LENGTH = 30
 export const MAX_CHANNELS = 16
+export const MAIL_CODE_LENGTH = 8
+export const MAIL_CODE_LIFETIME_MS = 10 * MINUTE
+export const REMOVED_DEVICE_ALERT_LIFETIME_MS = 7 * DAY
 
 export const SLOW_LINK_BPS = 1_000_000
 export const SLOW_LINK_AFTER_MS = 5 * SECOND

@@ -31,6 +31,14 @@ export type ChannelStatus = z.infer<typeof channelStatusSchema>
 
 export const channelStatusesSchema = z.array(channelStatusSchema).max(MAX_CHANNELS)
 
+/** The picture is mirrored left to right if `flipped`, and then turned clockwise. */
+export const orientationSchema = z.object({
+  rotation: z.literal([0, 90, 180, 270]),
+  flipped: z.boolean(),
+})
+export type Orientation = z.infer<typeof orientationSchema>
+export const UPRIGHT: Orientation = { rotation: 0, flipped: false }
+
 export const deviceSchema = z.object({
   id: z.uuid(),
   ownerId: z.uuid(),
@@ -52,5 +60,9 @@ export const deviceSchema = z.object({
   offlineCause: sourceFaultSchema.nullable(),
   /** When the picture at `GET /devices/:id/thumbnail` was taken. */
   thumbnailAt: z.iso.datetime().nullable(),
+  unreadAlerts: z.int().min(0),
+  /** The zone in which the schedule is read. */
+  timeZone: z.string(),
+  orientation: orientationSchema,
 })
 export type Device = z.infer<typeof deviceSchema>

@@ -1,6 +1,8 @@
 import { z } from 'zod'
-import { deviceSchema } from './device'
+import { alertSchema } from './alerts'
+import { deviceSchema, orientationSchema } from './device'
 import { playRequestSchema, sdpSchema, streamStartSchema } from './live'
+import { settingsSchema } from './settings'
 
 export const APP_SOCKET_PATH = '/socket'
 export const DEVICE_SOCKET_PATH = '/device/socket'
@@ -54,6 +56,7 @@ export const serverToAppSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('signal'), peerId, signal: signalSchema }),
   z.object({ type: z.literal('refused'), peerId, reason: z.enum(['forbidden', 'unreachable']) }),
   z.object({ type: z.literal('device'), device: deviceSchema }),
+  z.object({ type: z.literal('alert'), alert: alertSchema }),
   /** The device's socket has just connected, so an offer can reach it. */
   z.object({ type: z.literal('reachable'), deviceId: z.uuid() }),
 ])
@@ -65,6 +68,13 @@ export const deviceToServerSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('signal'), peerId, signal: signalSchema }),
 ])
 export type DeviceToServer = z.infer<typeof deviceToServerSchema>
+
+export const deviceConfigSchema = z.object({
+  settings: settingsSchema,
+  orientation: orientationSchema,
+  timeZone: z.string(),
+})
+export type DeviceConfig = z.infer<typeof deviceConfigSchema>
 
 export const serverToDeviceSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
@@ -79,6 +89,8 @@ export const serverToDeviceSchema = z.discriminatedUnion('type', [
     /** Comes with an offer. */
     iceServers: z.array(iceServerSchema).optional(),
   }),
+  /** Follows `ready`, and comes again at every change. */
+  deviceConfigSchema.extend({ type: z.literal('config') }),
   /** These sign-ins have ended: their live connections must close. */
   z.object({ type: z.literal('revoked'), sessionIds: z.array(z.string()) }),
 ])

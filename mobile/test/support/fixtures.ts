@@ -46,6 +46,9 @@ export function makeDevice(changes: Partial<Device> = {}): Device {
     channels: [{ fault: null, hasSound: true, size: { width: 1280, height: 720 } }],
     offlineCause: null,
     thumbnailAt: null,
+    unreadAlerts: 0,
+    timeZone: 'UTC',
+    orientation: { rotation: 0, flipped: false },
     ...changes,
   }
 }
