@@ -1,0 +1,1 @@
+export const getLocales = jest.fn(() => [{ languageCode: 'en', regionCode: 'US' }])
