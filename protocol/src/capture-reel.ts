@@ -17,7 +17,17 @@ export const MAX_CLIP_BYTES = 2_000_000_000
  * A capture is a reel: records that are only ever appended, and that are the same on the camera's
  * disk and on the wire. A record's first byte is its kind's place in this list, counted from 1.
  */
-const KINDS = ['picture', 'poster', 'clip', 'sound', 'keyframe', 'frame', 'audio', 'end'] as const
+const KINDS = [
+  'picture',
+  'poster',
+  'clip',
+  'sound',
+  'keyframe',
+  'frame',
+  'audio',
+  'end',
+  'rotation',
+] as const
 const HEADER_BYTES = 25
 
 export interface ReelRecord {
@@ -25,7 +35,10 @@ export interface ReelRecord {
   /** On the camera's clock. */
   at: number
   decodeAt: number
-  /** Width and height. For `sound`, the sample rate in hertz and the number of channels. */
+  /**
+   * Width and height. For `sound`, the sample rate in hertz and the number of channels. For
+   * `rotation`, which follows the `clip` that it turns, the degrees clockwise and 0.
+   */
   shape: [number, number]
   /** A JPEG, an avcC for `clip`, an AudioSpecificConfig for `sound`, or one encoded frame. */
   data: Uint8Array

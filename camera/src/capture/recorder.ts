@@ -1,6 +1,7 @@
 import type { CaptureEnd, Unsubscribe } from '@homecam/protocol'
 import type { Logger } from 'pino'
 import type { Channel } from '../media/channel'
+import { rotationOf } from '../media/rotation'
 import { Interleaver } from './interleaver'
 import type { CaptureLimits } from './limits'
 import type { Reel } from './reel'
@@ -42,6 +43,7 @@ export class Recorder {
 
     this.timeline = new Timeline({
       append: (record) => reel.append(record),
+      rotationOf: (format) => rotationOf(channel, format),
       addPoster: (clipAt) => addPoster({ reel, channel, at: Math.max(at, clipAt), log }),
     })
     this.interleaver = new Interleaver({

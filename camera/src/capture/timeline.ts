@@ -1,5 +1,5 @@
-import { MAX_CLIP_BYTES, MAX_CLIP_FRAMES, type NewRecord } from '@homecam/protocol'
-import type { AudioFrame, VideoFrame } from '../media/frames'
+import { MAX_CLIP_BYTES, MAX_CLIP_FRAMES, type NewRecord, type Rotation } from '@homecam/protocol'
+import type { AudioFrame, VideoFormat, VideoFrame } from '../media/frames'
 import { SoundTrack } from './sound-track'
 
 /** Enough of the sound from just before the first keyframe to cover its start. */
@@ -7,16 +7,23 @@ const RECENT_SOUND_FRAMES = 4
 
 export interface TimelineOutput {
   append(record: NewRecord): void
+  rotationOf(format: VideoFormat): Rotation
   /** Calling the result puts the poster ahead of all later records. */
   addPoster(at: number): () => void
 }
 
 /**
  * Turns frames into a reel's records. Many players cannot follow a change of format inside one
- * MP4, so each change starts the next clip.
+ * MP4, and a track has one rotation, so each change starts the next clip.
  */
 export class Timeline {
-  private clip?: { first: VideoFrame; frames: number; bytes: number; sound?: SoundTrack }
+  private clip?: {
+    first: VideoFrame
+    rotation: Rotation
+    frames: number
+    bytes: number
+    sound?: SoundTrack
+  }
   /** The frames since the last keyframe. */
   private group: VideoFrame[] = []
   private placePoster?: () => void
@@ -48,6 +55,7 @@ export class Timeline {
 
   private needsNextClip({ format }: VideoFrame) {
     if (!this.clip?.first.format.avcC.equals(format.avcC)) return true
+    if (this.clip.rotation !== this.output.rotationOf(format)) return true
     return this.clip.frames >= MAX_CLIP_FRAMES || this.clip.bytes >= MAX_CLIP_BYTES
   }
 
@@ -56,8 +64,10 @@ export class Timeline {
     this.end(changedAt)
     const first = this.group[0]!
     const { width, height, avcC } = first.format
-    this.clip = { first, frames: 0, bytes: 0 }
+    const rotation = this.output.rotationOf(first.format)
+    this.clip = { first, rotation, frames: 0, bytes: 0 }
     this.output.append({ kind: 'clip', at: first.at, shape: [width, height], data: avcC })
+    if (rotation) this.output.append({ kind: 'rotation', at: first.at, shape: [rotation, 0] })
     this.placePoster = this.output.addPoster(first.at)
     for (const frame of this.group) this.writeVideo(frame)
     for (const frame of this.recentSound.splice(0)) this.addAudio(frame)

@@ -15,14 +15,21 @@ export interface ThumbnailOptions {
   log: Logger
 }
 
-/** Pictures the first working channel. A keyframe is used, since it decodes by itself. */
+/**
+ * Pictures the first working channel, also as soon as it is turned or flipped. A keyframe is used,
+ * since it decodes by itself.
+ */
 export function startThumbnails({ channels, isConnected, send, log }: ThumbnailOptions) {
   let dueAt = 0
+  let sentAs = ''
 
   async function sendIfDue() {
-    if (cameraNow() < dueAt || !isConnected()) return
+    if (dueAt === Infinity || !isConnected()) return
     const channel = channels.find(({ status, original }) => !status.fault && original.latest)
     if (!channel) return
+    const shownAs = `${channel.rotation} ${channel.original.latest!.format.mirrored}`
+    if (cameraNow() < dueAt && shownAs === sentAs) return
+    sentAs = shownAs
     dueAt = Infinity
     const isSent = await sendFrom(channel)
     dueAt = cameraNow() + (isSent ? INTERVAL_MS : RETRY_MS)

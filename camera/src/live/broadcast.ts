@@ -22,6 +22,7 @@ export class Broadcast {
     private sender: VideoSender,
     private governor: QualityGovernor
   ) {
+    sender.channel = channel
     this.feed = new VideoFeed(channel, sender)
   }
 

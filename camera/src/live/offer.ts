@@ -3,6 +3,7 @@ import { type MediaDescription, parse } from 'sdp-transform'
 export const ARRIVAL_TIMES_URI =
   'http://www.ietf.org/id/draft-holmer-rmcat-transport-wide-cc-extensions-01'
 export const PLAYOUT_DELAY_URI = 'http://www.webrtc.org/experiments/rtp-hdrext/playout-delay'
+export const ROTATION_URI = 'urn:3gpp:video-orientation'
 
 /** Android offers this profile to every decoder, and decoders take higher ones under it. */
 const PREFERRED_PROFILE = '42e01f'
@@ -20,6 +21,7 @@ export interface VideoTerms {
   codecs: { h264?: CodecTerms; vp8?: CodecTerms }
   arrivalTimesId?: number
   playoutDelayId?: number
+  rotationId?: number
 }
 
 export interface AudioTerms {
@@ -48,6 +50,7 @@ function videoTerms(media: MediaDescription): VideoTerms | undefined {
     codecs: { h264, vp8 },
     arrivalTimesId: extensionId(ARRIVAL_TIMES_URI),
     playoutDelayId: extensionId(PLAYOUT_DELAY_URI),
+    rotationId: extensionId(ROTATION_URI),
   }
 }
 

@@ -1,6 +1,12 @@
 import { Emitter, type IceServer, type Signal } from '@homecam/protocol'
 import rtc, { type DataChannel, type PeerConnection, type Track } from 'node-datachannel'
-import { ARRIVAL_TIMES_URI, type AudioTerms, PLAYOUT_DELAY_URI, type VideoTerms } from './offer'
+import {
+  ARRIVAL_TIMES_URI,
+  type AudioTerms,
+  PLAYOUT_DELAY_URI,
+  ROTATION_URI,
+  type VideoTerms,
+} from './offer'
 
 /** Sound and picture share a name and a stream, which makes a viewer keep them in step. */
 const STREAM_NAME = 'camera'
@@ -45,9 +51,10 @@ export class Peer {
       media.parseSdpLine(`a=rtcp-fb:${payloadType} transport-cc`)
       if (repairType !== undefined) media.addRTXCodec(repairType, payloadType, 90000)
     }
-    const { arrivalTimesId, playoutDelayId } = terms
+    const { arrivalTimesId, playoutDelayId, rotationId } = terms
     if (arrivalTimesId) media.parseSdpLine(`a=extmap:${arrivalTimesId} ${ARRIVAL_TIMES_URI}`)
     if (playoutDelayId) media.parseSdpLine(`a=extmap:${playoutDelayId} ${PLAYOUT_DELAY_URI}`)
+    if (rotationId) media.parseSdpLine(`a=extmap:${rotationId} ${ROTATION_URI}`)
     media.parseSdpLine(`a=ssrc-group:FID ${ssrc} ${repairSsrc}`)
     for (const each of [ssrc, repairSsrc]) media.addSSRC(each, STREAM_NAME, STREAM_NAME, 'video')
     return this.keep(this.connection.addTrack(media))

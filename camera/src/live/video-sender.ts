@@ -1,5 +1,8 @@
+import type { Rotation } from '@homecam/protocol'
 import { cameraNow } from '../clock'
+import type { Channel } from '../media/channel'
 import type { VideoFrame } from '../media/frames'
+import { rotationOf } from '../media/rotation'
 import { FrameQueue, type QueuedFrame } from './frame-queue'
 import { LinkEstimate } from './link-estimate'
 import type { VideoTerms } from './offer'
@@ -27,6 +30,8 @@ const PACKET_OVERHEAD_BYTES = 62
 interface Outgoing extends RtpPacket {
   repairType?: number
   frameAt?: number
+  /** Set on a frame's last packet, where a viewer looks for it. */
+  rotation?: Rotation
 }
 
 /** Sends one viewer's frames no faster than its link carries them, and resends what it loses. */
@@ -35,6 +40,8 @@ export class VideoSender {
   readonly repair = new RtpStream()
   readonly link = new LinkEstimate()
   readonly playout = new PlayoutDelay()
+  /** Where the frames come from. */
+  channel: Pick<Channel, 'rotation'> = { rotation: 0 }
 
   private queue = new FrameQueue()
   private packets: Outgoing[] = []
@@ -155,12 +162,13 @@ export class VideoSender {
         marker,
         payload,
         frameAt: marker && !replayed ? frame.at : undefined,
+        rotation: marker ? rotationOf(this.channel, frame.format) : undefined,
       }
     })
   }
 
   private write(stream: RtpStream, packet: Outgoing, now: number) {
-    const { arrivalTimesId, playoutDelayId } = this.terms
+    const { arrivalTimesId, playoutDelayId, rotationId } = this.terms
     const bytes = packet.payload.body.length + PACKET_OVERHEAD_BYTES
     const extensions: HeaderExtension[] = []
     if (arrivalTimesId) {
@@ -168,6 +176,9 @@ export class VideoSender {
       extensions.push({ id: arrivalTimesId, bytes: [sequence >> 8, sequence & 0xff] })
     }
     if (playoutDelayId) extensions.push({ id: playoutDelayId, bytes: this.playout.bytes })
+    if (rotationId && packet.rotation !== undefined) {
+      extensions.push({ id: rotationId, bytes: [packet.rotation / 90] })
+    }
     this.bucket.spend(bytes)
     this.lastSentAt = now
     this.transmit(stream.write(packet, extensions))

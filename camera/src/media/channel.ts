@@ -1,4 +1,4 @@
-import type { ChannelStatus, Emitter, Rendition } from '@homecam/protocol'
+import type { ChannelStatus, Emitter, Orientation, Rendition, Rotation } from '@homecam/protocol'
 import type { AudioFrame, VideoFrame } from './frames'
 import type { WarmBuffer } from './warm-buffer'
 
@@ -16,6 +16,10 @@ export interface Channel {
   readonly original: WarmBuffer<VideoFrame>
   /** AAC for recordings. Empty when the source has no sound. */
   readonly aac: WarmBuffer<AudioFrame>
+  /** Frames are never turned. Whatever shows or stores one applies this, through `rotationOf`. */
+  readonly rotation: Rotation
+  /** Takes effect at once. Only a flip is re-encoded. */
+  orient(orientation: Orientation): void
   /** A stream for the live picture, never with B-frames. */
   video(rendition: Rendition): Lease<VideoFrame>
   /** 20 ms Opus packets for live sound. */

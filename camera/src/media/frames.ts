@@ -6,6 +6,8 @@ export interface VideoFormat {
   avcC: Buffer
   /** H.264 only: each SPS, then each PPS, without start codes. */
   parameterSets: Buffer[]
+  /** Left and right of the source's picture are swapped. */
+  mirrored?: boolean
 }
 
 export interface AudioFormat {
@@ -36,6 +38,7 @@ export type AudioFrame = Frame<AudioFormat>
 export interface CodedFormat {
   codec: VideoFormat['codec'] | 'hevc'
   parameterSets: Buffer[]
+  mirrored?: boolean
 }
 
 export type CodedFrame = Frame<CodedFormat>

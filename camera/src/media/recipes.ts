@@ -13,6 +13,7 @@ export interface Recipe {
   codec: VideoFormat['codec']
   filter: string
   encoder: string
+  mirrors?: boolean
 }
 
 /** H.264 at the source's size. The fastest preset, since a small computer may have to keep up. */
@@ -44,6 +45,10 @@ export function vp8Recipe(source: VideoFormat): Recipe {
     encoder: `-c:v libvpx -deadline realtime -cpu-used 8 -lag-in-frames 0 -threads 1
       -b:v 400k ${SD_RATE} ${keyframesEvery(1)}`,
   }
+}
+
+export function mirroring(recipe: Recipe): Recipe {
+  return { ...recipe, filter: `${recipe.filter},hflip`, mirrors: true }
 }
 
 /** Output options that keep every frame, and its time to the millisecond. */

@@ -1,15 +1,18 @@
 import { buffer as readAll } from 'node:stream/consumers'
+import { rotatedSize, type Rotation } from '@homecam/protocol'
 import pLimit from 'p-limit'
 import type { Channel } from './channel'
 import { lastLine, runFfmpeg, words } from './ffmpeg'
 import type { VideoFrame } from './frames'
 import { ivfFrame, ivfHeader, ivfInput } from './ivf'
 import { toBt601, type Size } from './recipes'
+import { rotationOf } from './rotation'
 
 const TIMEOUT_MS = 30_000
 const EXACT_SCALING = 'bicubic+accurate_rnd+full_chroma_int'
 const JPEG =
   '-fps_mode passthrough -frames:v 1 -c:v mjpeg -q:v 2 -threads 1 -bitexact -f image2pipe'
+const TURNS = { 90: 'transpose=clock', 180: 'hflip,vflip', 270: 'transpose=cclock' }
 const inTurn = pLimit(2)
 
 export interface Still extends Size {
@@ -25,9 +28,9 @@ export interface StillOptions {
   posterWidth?: number
 }
 
-/** The frame that is on screen at `at`, or the nearest that the buffer has. Rejects if none. */
+/** The frame on screen at `at`, or the nearest that the buffer has, upright. Rejects if none. */
 export async function renderJpeg(
-  channel: Pick<Channel, 'original'>,
+  channel: Pick<Channel, 'original' | 'rotation'>,
   at: number,
   { maxWidth = Infinity, posterWidth }: StillOptions = {}
 ): Promise<Still> {
@@ -37,16 +40,24 @@ export async function renderJpeg(
     frame.at <= at && frame.at > best.at ? frame : best
   )
   const needed = frames.slice(0, frames.indexOf(shown) + 1)
-  const width = Math.min(shown.format.width, Math.floor(maxWidth))
-  const height = Math.round((shown.format.height * width) / shown.format.width)
-  const pictures = await inTurn(encodeLast, needed, { width, height }, posterWidth)
+  const rotation = rotationOf(channel, shown.format)
+  const full = rotatedSize(shown.format, rotation)
+  const width = Math.min(full.width, Math.floor(maxWidth))
+  const height = Math.round((full.height * width) / full.width)
+  const pictures = await inTurn(encodeLast, needed, rotation, { width, height }, posterWidth)
   return { ...pictures, at: shown.at, width, height }
 }
 
-async function encodeLast(frames: VideoFrame[], { width, height }: Size, posterWidth?: number) {
+async function encodeLast(
+  frames: VideoFrame[],
+  rotation: Rotation,
+  { width, height }: Size,
+  posterWidth?: number
+) {
   const timeOf = (frame: VideoFrame) => Math.round(frame.at - frames[0]!.decodeAt)
   const filters = [
     `select=gte(pts\\,${timeOf(frames.at(-1)!)})`,
+    ...(rotation ? [TURNS[rotation]] : []),
     // A JPEG is always full-range BT.601, whatever the stream is.
     `scale=${width}:${height}:flags=${EXACT_SCALING}:out_range=pc${toBt601(frames[0]!.format)}`,
     'setsar=1,format=yuvj420p',

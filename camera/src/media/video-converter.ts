@@ -49,6 +49,7 @@ export class VideoConverter {
       read((picture, time) => {
         const shownAt = this.origin + time
         this.unfinished = this.unfinished.filter((other) => other > shownAt)
+        if (recipe.mirrors || format.mirrored) picture.format.mirrored = true
         onFrame({ ...picture, at: shownAt, decodeAt: shownAt })
       })
     )

@@ -1,7 +1,7 @@
 import type { Logger } from 'pino'
 import { lastLine } from './ffmpeg'
 import type { CodedFormat, CodedFrame, VideoFrame } from './frames'
-import type { Recipe } from './recipes'
+import { FULL_SIZE, type Recipe } from './recipes'
 import { VideoConverter } from './video-converter'
 import { WarmBuffer, type BufferBounds } from './warm-buffer'
 
@@ -25,6 +25,10 @@ export class VideoStream {
   private recentTimes: number[] = []
   private last?: VideoFrame
   private awaitingKey = true
+  /** Where the next converter takes over, when only the recipe has changed. */
+  private resumeAt?: number
+  /** No conversion is wanted any more, but the input can take over only at a keyframe. */
+  private bridging = false
 
   constructor(
     bounds: BufferBounds,
@@ -34,20 +38,24 @@ export class VideoStream {
   }
 
   /** `frame` is the newest of `input`. Without a recipe it must be usable as it is. */
-  take(frame: CodedFrame, input: Input, recipe?: Recipe) {
-    if (frame.format !== this.following?.format || recipe?.filter !== this.following.filter) {
-      void this.stop()
-      this.following = { format: frame.format, filter: recipe?.filter }
+  take(frame: CodedFrame, input: Input, wanted?: Recipe) {
+    if (frame.format !== this.following?.format) void this.stop()
+    this.bridging = !wanted && this.following?.filter !== undefined && !this.converterFailed
+    const recipe = this.bridging ? FULL_SIZE : wanted
+    if (this.following && recipe?.filter !== this.following.filter) {
+      void this.stopConverter()
+      this.resumeAt = this.last && this.last.decodeAt + 1
     }
+    this.following = { format: frame.format, filter: recipe?.filter }
     if (!recipe) return this.append(frame as VideoFrame)
     this.recentTimes = [...this.recentTimes.slice(1 - RATE_WINDOW_FRAMES), frame.at]
     if (frame.key && (this.converterFailed || this.rateHasChanged())) void this.stopConverter()
     if (this.converter) this.converter.write(frame)
-    else this.startConverter(frame, input.from(Infinity), recipe)
+    else this.startConverter(frame, input, recipe)
   }
 
   stop() {
-    this.following = undefined
+    this.following = this.resumeAt = undefined
     this.recentTimes = []
     return this.stopConverter()
   }
@@ -60,19 +68,23 @@ export class VideoStream {
     await converter?.ffmpeg.stop()
   }
 
-  private startConverter(frame: CodedFrame, backlog: CodedFrame[], recipe: Recipe) {
+  private startConverter(frame: CodedFrame, input: Input, recipe: Recipe) {
+    const backlog = input
+      .from(this.resumeAt ?? Infinity)
+      .filter(({ format }) => format === frame.format)
     const ownTimes = this.recentTimes.length >= MIN_RATE_FRAMES
     const times = ownTimes ? this.recentTimes : backlog.map(({ at }) => at)
-    if (times.length < MIN_RATE_FRAMES || backlog[0]?.format !== frame.format) return
+    if (times.length < MIN_RATE_FRAMES || !backlog[0]) return
     this.converterRate = frameRate(times)
     const newestShown = backlog.findLast(({ at }) => at <= frame.decodeAt) ?? backlog[0]
     const converter = new VideoConverter({
       recipe,
       backlog,
-      from: Math.max(newestShown.at, (this.last?.decodeAt ?? 0) + 1),
+      from: this.resumeAt ?? Math.max(newestShown.at, (this.last?.decodeAt ?? 0) + 1),
       framesPerSecond: this.converterRate,
-      onFrame: (converted) => this.append(converted),
+      onFrame: (converted) => this.takeConverted(converted, input),
     })
+    this.resumeAt = undefined
     this.converter = converter
     void converter.ffmpeg.ended.then((errors) => {
       if (converter !== this.converter) return
@@ -80,6 +92,15 @@ export class VideoStream {
       if (errors && !this.lastFailure) this.log.warn(`Converting video failed: ${lastLine(errors)}`)
       this.lastFailure = errors
     })
+  }
+
+  private takeConverted(frame: VideoFrame, input: Input) {
+    if (!this.converter) return
+    const unconverted = this.bridging ? input.from(frame.at) : []
+    if (unconverted[0]?.at !== frame.at) return this.append(frame)
+    void this.stop()
+    for (const each of unconverted) this.append(each as VideoFrame)
+    this.following = { format: unconverted.at(-1)!.format }
   }
 
   /** Cameras slow down at night, and the encoder's bits for each frame must follow. */

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { Emitter, type SourceFault } from '@homecam/protocol'
 import type { Logger } from 'pino'
 import type { AudioFrame, CodedFrame } from '../media/frames'
-import { FULL_SIZE } from '../media/recipes'
+import { FULL_SIZE, mirroring } from '../media/recipes'
 import { SoundConverter } from '../media/sound-converter'
 import { VideoStream } from '../media/video-stream'
 import { WarmBuffer, type BufferBounds } from '../media/warm-buffer'
@@ -12,6 +12,8 @@ import { Session, type SessionOutput } from './session'
 const TICK_MS = 250
 const SILENT_AFTER_MS = 3000
 const SLOW_START_MS = 20_000
+/** A new converter takes up the frames that the one before it had not finished. */
+const CONVERTER_LAG_MS = 1000
 const RETRY_MS = 400
 /** Cameras lock an account that fails too often, and a broken source need not be hammered. */
 const SLOW_RETRY_MS: Partial<Record<SourceFault, number>> = { wrong_password: 15_000, failed: 2000 }
@@ -26,6 +28,7 @@ export class Ingest {
   fault: SourceFault | null = null
   hasSound = false
   hasBFrames = false
+  flipped = false
 
   private coded: WarmBuffer<CodedFrame>
   private toAac = new SoundConverter('aac', (frame) => this.sounds.emit(frame))
@@ -43,7 +46,7 @@ export class Ingest {
     bounds: BufferBounds,
     private log: Logger
   ) {
-    this.coded = new WarmBuffer({ ...bounds, keepMs: 0 })
+    this.coded = new WarmBuffer({ ...bounds, keepMs: CONVERTER_LAG_MS })
     this.video = new VideoStream(bounds, log)
     this.video.buffer.arrivals.on(() => this.recover())
     this.running = this.stayConnected()
@@ -96,9 +99,10 @@ export class Ingest {
   private output(): SessionOutput {
     return {
       picture: (frame, { usable, hasBFrames }) => {
-        this.hasBFrames = usable && hasBFrames
+        this.hasBFrames = usable && hasBFrames && !this.flipped
         this.coded.push(frame)
-        this.video.take(frame, this.coded, usable ? undefined : FULL_SIZE)
+        const unflipped = usable ? undefined : FULL_SIZE
+        this.video.take(frame, this.coded, this.flipped ? mirroring(FULL_SIZE) : unflipped)
       },
       sound: (frame) => {
         this.patience.sound = SILENT_AFTER_MS

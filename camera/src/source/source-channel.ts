@@ -1,10 +1,17 @@
 import { isDeepStrictEqual } from 'node:util'
-import { Emitter, type ChannelStatus, type Rendition } from '@homecam/protocol'
+import {
+  Emitter,
+  rotatedSize,
+  type ChannelStatus,
+  type Orientation,
+  type Rendition,
+  type Rotation,
+} from '@homecam/protocol'
 import type { Logger } from 'pino'
 import { cameraNow } from '../clock'
 import type { Channel, Lease } from '../media/channel'
 import type { AudioFrame, VideoFrame } from '../media/frames'
-import { FULL_SIZE, sdRecipe, vp8Recipe, type Size } from '../media/recipes'
+import { FULL_SIZE, mirroring, sdRecipe, vp8Recipe, type Size } from '../media/recipes'
 import { SoundConverter } from '../media/sound-converter'
 import { VideoStream } from '../media/video-stream'
 import { WarmBuffer } from '../media/warm-buffer'
@@ -24,7 +31,9 @@ export class SourceChannel implements Channel {
   readonly statusChanges = new Emitter<ChannelStatus>()
   readonly original: WarmBuffer<VideoFrame>
   readonly aac = new WarmBuffer<AudioFrame>(RECORDED_SOUND)
+  rotation: Rotation = 0
 
+  private codedSize?: Size
   private main: Ingest
   private substream?: Ingest
   /** When the substream last gave a frame, while SD comes from it. */
@@ -53,6 +62,12 @@ export class SourceChannel implements Channel {
     this.streams.sd.buffer.arrivals.on((frame) => this.makeVp8(frame))
   }
 
+  orient({ rotation, flipped }: Orientation) {
+    this.rotation = rotation
+    this.main.flipped = flipped
+    this.updateStatus()
+  }
+
   video(rendition: Rendition): Lease<VideoFrame> {
     const stream = this.streams[rendition]
     if (rendition !== 'vp8') return { buffer: stream.buffer, release() {} }
@@ -79,8 +94,8 @@ export class SourceChannel implements Channel {
   }
 
   private onOriginal(frame: VideoFrame) {
-    const { width, height } = frame.format
-    if (frame.key) this.updateStatus({ width, height })
+    this.codedSize = frame.format
+    if (frame.key) this.updateStatus()
     this.streams.hd.take(frame, this.original, this.main.hasBFrames ? FULL_SIZE : undefined)
   }
 
@@ -93,10 +108,12 @@ export class SourceChannel implements Channel {
     if (!frame.key && !this.sdIsFromSubstream()) return
     this.substreamSeenAt = cameraNow()
     // Many cameras squeeze a 16:9 picture into a 4:3 substream without saying so.
-    const shape = this.status.size ?? frame.format
+    const shape = this.codedSize ?? frame.format
     const small = frame.format.width * frame.format.height <= MAX_SUBSTREAM_PIXELS
     const usable = small && !hasBFrames && sameShape(shape, frame.format)
-    this.streams.sd.take(frame, video.buffer, usable ? undefined : sdRecipe(shape))
+    const unflipped = usable ? undefined : sdRecipe(shape)
+    const recipe = this.main.flipped ? mirroring(sdRecipe(shape)) : unflipped
+    this.streams.sd.take(frame, video.buffer, recipe)
   }
 
   private sdIsFromSubstream() {
@@ -114,7 +131,8 @@ export class SourceChannel implements Channel {
     if (this.leases.opus.size > 0) this.toOpus.write(frame)
   }
 
-  private updateStatus(size = this.status.size) {
+  private updateStatus() {
+    const size = this.codedSize ? rotatedSize(this.codedSize, this.rotation) : null
     const status = { fault: this.main.fault, hasSound: this.main.hasSound, size }
     if (isDeepStrictEqual(status, this.status)) return
     this.status = status

@@ -1,4 +1,4 @@
-import type { ReelRecord } from '@homecam/protocol'
+import { rotatedSize, type ReelRecord, type Rotation } from '@homecam/protocol'
 import type { OpenFile } from '../files/types'
 import { ClipWriter, type Clip } from '../mp4'
 import { finishClosing, startClosing } from './closing'
@@ -48,6 +48,7 @@ export class ClipSink implements Sink {
     if (this.reachedStop) return this.passStop(record)
     if (kind === 'clip') return this.startClip(record, start)
     const writer = this.writer!
+    if (kind === 'rotation') writer.rotate(shape[0] as Rotation)
     if (kind === 'end') this.endAt = at
     if (kind === 'sound') {
       writer.startSound({ at, sampleRate: shape[0], channels: shape[1], config: data })
@@ -117,9 +118,9 @@ export class ClipSink implements Sink {
     const writer = this.writer
     const clip = await writer?.writeIndex(end)
     if (!writer || !clip) return undefined
-    const { durationSec, width, height } = clip
+    const { durationSec, rotation } = clip
     this.indexedSec = writer.storedSec
-    const changes = { durationSec, width, height, bytes: writer.size }
+    const changes = { durationSec, ...rotatedSize(clip, rotation), bytes: writer.size }
     this.env.library.updateMedia(mediaIdOf(this.job), changes)
     return clip
   }

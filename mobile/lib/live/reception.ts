@@ -1,4 +1,4 @@
-import type { StreamReport, StreamStart } from '@homecam/protocol'
+import { rotatedSize, type StreamReport, type StreamStart } from '@homecam/protocol'
 import type { Counters } from './counters'
 import type { LiveMeasures } from './types'
 
@@ -96,8 +96,7 @@ export class Reception {
     const seconds = (last.at - first.at) / 1000
     const loss = lossBetween(first, last)
     return {
-      width: last.width,
-      height: last.height,
+      ...this.upright(last),
       bitsPerSecond: ((last.bytes - first.bytes) * 8) / seconds,
       framesPerSecond: (last.framesDecoded - first.framesDecoded) / seconds,
       delayMs: this.delayMs,
@@ -106,6 +105,13 @@ export class Reception {
       signal: signalOf(loss, last.roundTripMs, this.report?.slowLink ?? false),
       relayed: last.relayed,
     }
+  }
+
+  /** The receiver counts a frame's size before turning it, and the camera reports it after. */
+  private upright(counted: Counters) {
+    const source = this.report?.source.size ?? counted
+    const turned = (counted.width - counted.height) * (source.width - source.height) < 0
+    return rotatedSize(counted, turned ? 90 : 0)
   }
 
   private showShortReplay(now: number) {

@@ -1,4 +1,4 @@
-import { AAC_FRAME_SAMPLES, joinBytes } from '@homecam/protocol'
+import { AAC_FRAME_SAMPLES, joinBytes, type Rotation } from '@homecam/protocol'
 import type { OpenFile } from '../files/types'
 import { shownAt, VIDEO_TIMESCALE, type Clip, type Sample } from './clip'
 import { describeSound, describeVideo } from './descriptions'
@@ -80,6 +80,11 @@ export class ClipWriter {
     this.pending.batch.start = { ...start, avcC: Array.from(start.avcC) }
   }
 
+  /** Follows `start`, before any sample. */
+  rotate(rotation: Rotation) {
+    this.pending.batch.rotation = rotation
+  }
+
   /** `at` is when the first frame of sound starts: at the clip's start or just before it. */
   startSound(sound: { at: number; sampleRate: number; channels: number; config: Uint8Array }) {
     const { at, sampleRate, channels, config } = sound
@@ -143,12 +148,12 @@ export class ClipWriter {
     this.pending.batch.mark = mark
   }
 
-  private apply({ mark, start, sound, video, audio }: Batch) {
+  private apply({ mark, start, rotation = 0, sound, video, audio }: Batch) {
     if (start) {
       const { at, capturedAt, width, height, avcC } = start
       const description = describeVideo(width, height, Uint8Array.from(avcC))
       const track = { timescale: VIDEO_TIMESCALE, description, samples: [] }
-      this.clip = { capturedAt, width, height, video: track }
+      this.clip = { capturedAt, width, height, rotation, video: track }
       this.startAt = at
     }
     const clip = this.clip!

@@ -1,3 +1,5 @@
+import type { Rotation } from '@homecam/protocol'
+
 export const VIDEO_TIMESCALE = 90_000
 
 export interface Sample {
@@ -22,8 +24,10 @@ export interface Clip {
   /** In milliseconds since 1970. */
   capturedAt: number
   durationSec: number
+  /** As coded, before the rotation. */
   width: number
   height: number
+  rotation: Rotation
   video: Track
   sound?: Track
 }

@@ -3,6 +3,7 @@ import type { OpenFile } from '../files/types'
 import { findBoxes, readWords, SECONDS_FROM_1904_TO_1970, WORD_RANGE } from './boxes'
 import type { Clip, Track } from './clip'
 import { INDEX_SPACE } from './clip-writer'
+import { readRotation } from './matrix'
 import { readSampleTable } from './sample-table'
 
 const DESCRIPTION_OFFSET = 8
@@ -19,6 +20,7 @@ export async function readClip(file: OpenFile): Promise<Clip> {
     durationSec: ticks / timescale,
     width: viewOf(video.description).getUint16(SIZE_IN_DESCRIPTION),
     height: viewOf(video.description).getUint16(SIZE_IN_DESCRIPTION + 2),
+    rotation: readRotation(descend(moov, 'trak', 'tkhd')),
     video,
     sound,
   }

@@ -1,4 +1,4 @@
-import { asciiBytes, asciiText } from '@homecam/protocol'
+import { asciiBytes, asciiText, type Rotation } from '@homecam/protocol'
 import type { OpenFile } from '../files/types'
 
 /** What one flush added to a clip: its pictures, and after them its sound. */
@@ -6,6 +6,7 @@ export interface Batch {
   /** Where the clip's source is to resume. */
   mark: number
   start?: { at: number; capturedAt: number; width: number; height: number; avcC: number[] }
+  rotation?: Rotation
   sound?: { time: number; sampleRate: number; channels: number; config: number[] }
   video: [size: number, time: number, shift: number, key: 0 | 1][]
   /** Each frame's size. */

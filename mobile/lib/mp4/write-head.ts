@@ -9,11 +9,10 @@ import {
   words,
 } from './boxes'
 import { VIDEO_TIMESCALE, type Clip, type Track } from './clip'
+import { IDENTITY_MATRIX, ONE, writeMatrix } from './matrix'
 import { writeSampleTable } from './sample-table'
 
-const ONE = 0x10000
 const FULL_VOLUME = 0x100
-const IDENTITY_MATRIX = words([ONE, 0, 0, 0, ONE, 0, 0, 0, 0x40000000])
 const VERSION_1 = 1 << 24
 const ENABLED_IN_MOVIE = 3
 const UNKNOWN_LANGUAGE = 0x55c4
@@ -70,7 +69,7 @@ function writeTrack(clip: Clip, kind: keyof typeof KINDS, track: Track) {
       'tkhd',
       words([ENABLED_IN_MOVIE, 0, 0, id, 0, played, 0, 0]),
       halfWords([0, 0, volume, 0]),
-      IDENTITY_MATRIX,
+      kind === 'video' ? writeMatrix(clip) : IDENTITY_MATRIX,
       words(size)
     ),
     box('edts', box('elst', words([0, 1, played, skipped, ONE]))),
