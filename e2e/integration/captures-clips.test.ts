@@ -147,6 +147,37 @@ describe('a recording', () => {
     ])
   })
 
+  it('goes on as a next clip at each rotation, which a trim keeps', async () => {
+    const world = await World.start(plain)
+    const rotations = [90, 180, 270]
+    world.record()
+    for (const rotation of rotations) {
+      await world.play(2)
+      world.channel.rotation = rotation
+    }
+    await world.play(3)
+    world.stop()
+    await world.finish()
+    const { files, items } = world.phone
+    expect(items.map(({ width, height }) => width > height)).toEqual([true, false, true, false])
+
+    const frames = []
+    for (const [index, rotation] of [0, ...rotations].entries()) {
+      const source = await files.open(items[index].fileName)
+      const clip = await readClip(source)
+      const whole = { startSec: 0, endSec: clip.durationSec }
+      await writeTrim(clip, source, await files.open(`trim${index}`), whole)
+      const { video } = await inspect(files.bytesOf(`trim${index}`))
+      const anticlockwise = video.side_data_list?.[0].rotation ?? 0
+      expect((360 - anticlockwise) % 360).toBe(rotation)
+      for (const { offset, size } of clip.video.samples) {
+        const bytes = await source.read(offset, size)
+        frames.push(plain.video.findIndex(({ data }) => data.equals(bytes)))
+      }
+    }
+    expect(frames).toEqual(range(40, 180))
+  })
+
   it('goes on as a second clip when the sound changes format', async () => {
     const world = await World.start(plain)
     world.record()

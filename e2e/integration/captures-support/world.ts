@@ -24,6 +24,7 @@ export class World {
   readonly phone: Phone
   readonly channel = {
     status: { hasSound: true },
+    rotation: 0,
     original: new WarmBuffer({ keepMs: 20_000, maxBytes: Infinity }),
     aac: new WarmBuffer({ keepMs: 35_000, maxBytes: Infinity }),
   }

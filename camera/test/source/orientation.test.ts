@@ -1,0 +1,74 @@
+import { expect, test } from 'vitest'
+import { words } from '../../src/media/ffmpeg'
+import { renderJpeg } from '../../src/media/still'
+import { CLIP_FPS, ffmpegOutput, makeClip } from '../support/clips'
+import { startMockCamera } from '../support/mock-rtsp'
+import { decodeBrightness, nextFrames, openSource } from '../support/watch-channel'
+
+const CORNERS = ['top left', 'top right', 'bottom left', 'bottom right']
+const LIT_TOP_LEFT = 'color=c=black,drawbox=w=iw/2:h=ih/2:c=white:t=fill'
+
+async function openCamera(options = '') {
+  const main = await startMockCamera(await makeClip({ picture: LIT_TOP_LEFT, options }))
+  const sub = await startMockCamera(await makeClip({ picture: LIT_TOP_LEFT, size: '160x90' }))
+  const { channel } = await openSource(main.url, sub.url)
+  await nextFrames(channel.original, 5)
+  return channel
+}
+
+async function litCorner(original, rotation) {
+  const { jpeg } = await renderJpeg({ original, rotation }, Infinity)
+  const output = '-vf scale=2:2:flags=area,format=gray -f rawvideo -'
+  const corners = [...(await ffmpegOutput(words(`-f mjpeg -i - ${output}`), jpeg))]
+  return CORNERS[corners.indexOf(Math.max(...corners))]
+}
+
+function untilMirrored(buffer, mirrored) {
+  return expect.poll(() => buffer.latest?.format.mirrored, { timeout: 30_000 }).toBe(mirrored)
+}
+
+test('a rotation converts nothing, and a flip mirrors the upright picture', async () => {
+  const channel = await openCamera()
+  const { original } = channel
+  const { format } = original.latest
+  const atEachTurn = () => Promise.all([0, 90, 180, 270].map((turn) => litCorner(original, turn)))
+
+  channel.orient({ rotation: 90, flipped: false })
+  expect(channel.status.size).toEqual({ width: 180, height: 320 })
+  expect(await renderJpeg(channel, 0, { maxWidth: 90 })).toMatchObject({ width: 90, height: 160 })
+  expect(await atEachTurn()).toEqual(['top left', 'top right', 'bottom right', 'bottom left'])
+  expect((await nextFrames(original, 2)).at(-1).format).toBe(format)
+
+  channel.orient({ rotation: 90, flipped: true })
+  const [hd, sd, vp8] = ['hd', 'sd', 'vp8'].map((rendition) => channel.video(rendition).buffer)
+  for (const buffer of [hd, sd, vp8]) await untilMirrored(buffer, true)
+  expect(await atEachTurn()).toEqual(['top right', 'top left', 'bottom left', 'bottom right'])
+  expect(await litCorner(sd, 0)).toBe('top right')
+})
+
+test.each(['', '-bf 2 -b_strategy 0'])('flipping and back loses no frame %s', async (options) => {
+  const channel = await openCamera(options)
+  const { original } = channel
+  const { format } = original.latest
+  const frames = original.from(Infinity)
+  const stop = original.arrivals.on((frame) => frames.push(frame))
+
+  channel.orient({ rotation: 0, flipped: true })
+  await untilMirrored(original, true)
+  channel.orient({ rotation: 0, flipped: false })
+  await expect.poll(() => original.latest.format === format, { timeout: 30_000 }).toBe(true)
+  await nextFrames(original, 3)
+  stop()
+
+  const times = frames.map(({ at }) => at).filter((at) => at <= original.latest.decodeAt)
+  const gaps = times
+    .sort((a, b) => a - b)
+    .slice(1)
+    .map((at, index) => at - times[index])
+  expect(Math.max(...gaps)).toBeLessThan(1500 / CLIP_FPS)
+  const flipped = frames.filter((frame) => frame.format.mirrored)
+  const restored = frames.slice(frames.findLastIndex((frame) => frame.format !== format) + 1)
+  for (const part of [flipped, restored]) {
+    expect(await decodeBrightness(part)).toHaveLength(part.length)
+  }
+})
