@@ -9,6 +9,14 @@ const VARIANTS = {
   production: { name: 'Home Camera', id: 'app.homecam', scheme: 'homecam' },
 }
 
+const SPANISH_PROMPTS = {
+  NSLocalNetworkUsageDescription: 'Home Camera se conecta a tu servidor y a tus cámaras en casa.',
+  NSPhotoLibraryAddUsageDescription: 'Home Camera guarda las fotos y los clips que elijas.',
+  NSCameraUsageDescription: 'Home Camera no usa la cámara de este teléfono.',
+  NSMicrophoneUsageDescription:
+    'Home Camera necesita el micrófono para abrir una conexión de audio.',
+}
+
 export default function appConfig(): ExpoConfig {
   const { name, id, scheme } = chooseVariant(process.env.APP_VARIANT ?? 'production')
   return {
@@ -19,6 +27,7 @@ export default function appConfig(): ExpoConfig {
     icon: './assets/icon.png',
     orientation: 'default',
     userInterfaceStyle: 'automatic',
+    locales: { es: { ios: SPANISH_PROMPTS } },
     ios: {
       bundleIdentifier: id,
       supportsTablet: true,
@@ -39,7 +48,10 @@ export default function appConfig(): ExpoConfig {
     },
     web: { bundler: 'metro', output: 'single', favicon: './assets/icon.png' },
     experiments: { typedRoutes: true, baseUrl: '/app' },
+    extra: { sentryDsn: process.env.SENTRY_DSN?.trim() || undefined },
     plugins: [
+      ['expo-localization', { supportedLocales: ['en', 'es'] }],
+      'expo-notifications',
       'expo-router',
       'expo-video',
       ['expo-secure-store', { faceIDPermission: false }],

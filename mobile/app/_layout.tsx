@@ -1,4 +1,5 @@
 import '@/global.css'
+import '@/lib/sentry'
 import '@/lib/i18n'
 // The router would evaluate Live View's modules only at the first tap, which must be quick too.
 import '@/components/live/live-screen'

@@ -1,4 +1,5 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
+import { es } from 'date-fns/locale/es'
 import { i18n } from '@/lib/i18n'
 
 const BYTE_UNITS = ['b', 'kb', 'mb', 'gb', 'tb'] as const
@@ -34,7 +35,8 @@ export function formatDuration(ms: number) {
 export function formatRelative(time: string | number | Date, now: number) {
   const then = new Date(time).getTime()
   if (now - then < JUST_NOW_MS) return i18n.t('common.justNow')
-  return formatDistanceStrict(then, now, { addSuffix: true, roundingMethod: 'floor' })
+  const locale = i18n.resolvedLanguage === 'es' ? es : undefined
+  return formatDistanceStrict(then, now, { locale, addSuffix: true, roundingMethod: 'floor' })
 }
 
 function twoDigits(value: number) {

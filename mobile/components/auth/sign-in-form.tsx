@@ -1,81 +1,95 @@
-import { PASSWORD_MIN_LENGTH } from '@homecam/protocol'
-import Eye from 'lucide-react-native/icons/eye'
-import EyeOff from 'lucide-react-native/icons/eye-off'
-import { useState } from 'react'
+import { MAIL_CODE_LIFETIME_MS } from '@homecam/protocol'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
+import { Form } from '@/components/ui/form'
 import { FormError } from '@/components/ui/form-error'
 import { FormField } from '@/components/ui/form-field'
-import { IconButton } from '@/components/ui/icon-button'
+import { Text } from '@/components/ui/text'
 import { builtInServer } from '@/lib/api/server-address'
+import type { WayIn } from '@/lib/auth/account'
 import { useSignInForm } from '@/lib/auth/use-sign-in-form'
+import { PasswordField } from './password-field'
 
-export function SignInForm({ signingUp }: { signingUp: boolean }) {
+const CODE_MINUTES = MAIL_CODE_LIFETIME_MS / 60_000
+const FIELDS = {
+  signIn: ['email', 'password'],
+  signUp: ['email', 'password'],
+  askForCode: ['email'],
+  code: ['email', 'code'],
+  reset: ['email', 'code', 'password'],
+} as const
+
+type FieldName = 'server' | 'email' | 'code' | 'password' | 'invitation'
+
+export function SignInForm({ way }: { way: WayIn }) {
   const { t } = useTranslation()
-  const { form, submit, finishAddress, needsInvitation } = useSignInForm(signingUp)
-  const [revealed, setRevealed] = useState(false)
+  const { form, step, submit, startOver, codeSentTo, finishAddress, needsInvitation } =
+    useSignInForm(way)
   const { errors, isSubmitting } = form.formState
-  const verbatim = { control: form.control, autoCapitalize: 'none', autoCorrect: false } as const
+
+  const shown: FieldName[] = [...FIELDS[step]]
+  if (!builtInServer() || errors.server) shown.unshift('server')
+  if (needsInvitation) shown.push('invitation')
+
+  function field(name: FieldName) {
+    const next = shown[shown.indexOf(name) + 1]
+    return {
+      name,
+      control: form.control,
+      label: t(`auth.${name}`),
+      autoCapitalize: 'none',
+      autoCorrect: false,
+      enterKeyHint: next ? 'next' : 'go',
+      onSubmitEditing: next ? () => form.setFocus(next) : submit,
+    } as const
+  }
+
   return (
-    <View className="gap-4">
-      {(!builtInServer() || errors.server) && (
+    <Form onSubmit={submit}>
+      {shown.includes('server') && (
         <FormField
-          {...verbatim}
-          name="server"
-          label={t('auth.server')}
+          {...field('server')}
           hint={t('auth.serverHint')}
           inputMode="url"
-          onEndEditing={finishAddress}
           autoComplete="off"
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus('email')}
+          onEndEditing={finishAddress}
         />
       )}
-      <FormField
-        {...verbatim}
-        name="email"
-        label={t('auth.email')}
-        inputMode="email"
-        autoComplete="username"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormField
-        {...verbatim}
-        name="password"
-        label={t('auth.password')}
-        hint={signingUp ? t('auth.passwordHint', { limit: PASSWORD_MIN_LENGTH }) : undefined}
-        secureTextEntry={!revealed}
-        autoComplete={signingUp ? 'new-password' : 'current-password'}
-        enterKeyHint={needsInvitation ? 'next' : 'go'}
-        onSubmitEditing={needsInvitation ? () => form.setFocus('invitation') : submit}
-        accessory={
-          <IconButton
-            icon={revealed ? EyeOff : Eye}
-            label={t(revealed ? 'auth.conceal' : 'auth.reveal')}
-            onPress={() => setRevealed(!revealed)}
+      <FormField {...field('email')} inputMode="email" autoComplete="username" />
+      {shown.includes('code') && (
+        <>
+          <Text role="status" className="text-sm">
+            {t('auth.codeSent', { email: codeSentTo, minutes: CODE_MINUTES })}
+          </Text>
+          <FormField
+            {...field('code')}
+            hint={t('auth.codeHint')}
+            inputMode="numeric"
+            autoComplete="one-time-code"
+            autoFocus
           />
-        }
-      />
-      {needsInvitation && (
-        <FormField
-          {...verbatim}
-          name="invitation"
-          label={t('auth.invitation')}
-          hint={t('auth.invitationHint')}
-          autoComplete="off"
-          enterKeyHint="go"
-          onSubmitEditing={submit}
+        </>
+      )}
+      {shown.includes('password') && (
+        <PasswordField
+          {...field('password')}
+          label={t(step === 'reset' ? 'auth.newPassword' : 'auth.password')}
+          isNew={step !== 'signIn'}
         />
+      )}
+      {needsInvitation && (
+        <FormField {...field('invitation')} hint={t('auth.invitationHint')} autoComplete="off" />
       )}
       <FormError error={errors.root} onRetry={submit} />
       <Button
-        label={t(signingUp ? 'auth.signUp' : 'auth.signIn')}
+        label={t(`auth.submit.${step}`)}
         busy={isSubmitting}
         className="mt-2"
         onPress={submit}
       />
-    </View>
+      {shown.includes('code') && (
+        <Button variant="secondary" label={t('auth.newCode')} onPress={startOver} />
+      )}
+    </Form>
   )
 }

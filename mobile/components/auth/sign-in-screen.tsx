@@ -8,12 +8,15 @@ import { Button } from '@/components/ui/button'
 import { FormColumn } from '@/components/ui/form-column'
 import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
+import type { WayIn } from '@/lib/auth/account'
 import { useSession } from '@/lib/auth/session'
 import { SignInForm } from './sign-in-form'
 
+const OTHER_WAYS = ['code', 'reset', 'signUp'] as const
+
 export function SignInScreen() {
   const { t } = useTranslation()
-  const [signingUp, setSigningUp] = useState(false)
+  const [way, setWay] = useState<WayIn>('signIn')
   const ended = useSession((session) => session.endedByServer)
   return (
     <Screen>
@@ -23,16 +26,21 @@ export function SignInScreen() {
           <Text variant="title" className="mt-3">
             {t('common.appName')}
           </Text>
-          <Text className="text-muted">{t(signingUp ? 'auth.signUpTagline' : 'auth.tagline')}</Text>
+          <Text className="text-muted">{t(`auth.taglines.${way}`)}</Text>
         </View>
         {ended && <Banner text={t('common.errors.signed_out')} />}
-        <SignInForm signingUp={signingUp} />
-        <Button
-          variant="link"
-          label={t(signingUp ? 'auth.toSignIn' : 'auth.toSignUp')}
-          onPress={() => setSigningUp(!signingUp)}
-        />
-        <LeftCaptures />
+        <SignInForm way={way} />
+        <View>
+          {(way === 'signIn' ? OTHER_WAYS : (['signIn'] as const)).map((other) => (
+            <Button
+              key={other}
+              variant="link"
+              label={t(`auth.ways.${other}`)}
+              onPress={() => setWay(other)}
+            />
+          ))}
+          <LeftCaptures />
+        </View>
       </FormColumn>
     </Screen>
   )

@@ -1,7 +1,9 @@
 import { DefaultTheme, Stack, ThemeProvider, type Theme } from 'expo-router'
 import { useMemo } from 'react'
+import { reportsEnabled } from '@/lib/sentry'
 import type { Palette } from '@/lib/theme/tokens'
 import { useColors } from '@/lib/theme/use-colors'
+import { NavigationTrail } from './navigation-trail'
 
 export function AppStack() {
   const colors = useColors()
@@ -12,6 +14,7 @@ export function AppStack() {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="live/[id]" options={{ animation: 'none' }} />
       </Stack>
+      {reportsEnabled && <NavigationTrail />}
     </ThemeProvider>
   )
 }

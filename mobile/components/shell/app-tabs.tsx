@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell'
 import CircleUser from 'lucide-react-native/icons/circle-user'
 import House from 'lucide-react-native/icons/house'
 import Images from 'lucide-react-native/icons/images'
+import { Fragment } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -19,12 +20,16 @@ const TABS = [
 ] as const
 
 export function AppTabs() {
-  const { t } = useTranslation()
+  const { t, i18n } = useTranslation()
   const colors = useColors()
   const { bottom } = useSafeAreaInsets()
   const rail = useWindowDimensions().width >= SIDE_RAIL_FROM
   return (
     <Tabs
+      // Lists keep their worded rows, so a new language starts them afresh.
+      screenLayout={({ route, children }) => (
+        <Fragment key={route.name === 'account' ? undefined : i18n.language}>{children}</Fragment>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.muted,

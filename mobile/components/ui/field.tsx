@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
 import { View } from 'react-native'
+import { keepOutOfReports } from '@/lib/sentry'
 import { Input, type InputProps } from './input'
 import { Text } from './text'
 
@@ -12,6 +13,7 @@ export interface FieldProps extends InputProps {
 }
 
 export function Field({ label, hint, error, accessory, ...props }: FieldProps) {
+  useEffect(() => keepOutOfReports(label, props.value ?? ''), [label, props.value])
   return (
     <View className="gap-1.5">
       <Text variant="label">{label}</Text>

@@ -1,21 +1,23 @@
 import { apiErrorSchema, parseMessage, REQUEST_TIMEOUT_MS } from '@homecam/protocol'
 import type { z } from 'zod'
+import { noteFailedCall } from '@/lib/sentry'
 import { RequestError } from './request-error'
 
 export interface Call<Reply> {
   path: string
-  method?: 'GET' | 'POST' | 'PATCH'
+  method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'
   body?: unknown
   read(response: Response): Promise<Reply>
 }
 
 /** One request. The timeout covers the reply's body too. */
 export async function send<Reply>(server: string, call: Call<Reply>, accessToken?: string) {
+  const method = call.method ?? 'GET'
   const abort = new AbortController()
   const timer = setTimeout(() => abort.abort(), REQUEST_TIMEOUT_MS)
   try {
     const response = await fetch(server + call.path, {
-      method: call.method ?? 'GET',
+      method,
       headers: {
         ...(call.body !== undefined && { 'Content-Type': 'application/json' }),
         ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
@@ -26,8 +28,10 @@ export async function send<Reply>(server: string, call: Call<Reply>, accessToken
     if (!response.ok) throw new RequestError(await json(apiErrorSchema)(response), response.status)
     return await call.read(response)
   } catch (error) {
-    if (error instanceof RequestError) throw error
-    throw RequestError.local(abort.signal.aborted ? 'timeout' : 'unreachable')
+    const cause = abort.signal.aborted ? 'timeout' : 'unreachable'
+    const failure = error instanceof RequestError ? error : RequestError.local(cause)
+    noteFailedCall(method, call.path, failure)
+    throw failure
   } finally {
     clearTimeout(timer)
   }
@@ -41,3 +45,5 @@ export function json<Reply>(schema: z.ZodType<Reply>) {
     throw RequestError.local(response.status >= 500 ? 'unreachable' : 'bad_reply')
   }
 }
+
+export async function ignoreReply() {}

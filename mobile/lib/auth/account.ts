@@ -1,22 +1,34 @@
-import { healthSchema, sessionSchema, type signUpSchema } from '@homecam/protocol'
-import type { z } from 'zod'
-import { json, send } from '@/lib/api/http'
+import { healthSchema, sessionSchema } from '@homecam/protocol'
+import { ignoreReply, json, send } from '@/lib/api/http'
 import { rememberServer } from '@/lib/api/server-address'
 import { endSession, saveSession, useSession } from './session'
 
-export async function enter(
-  server: string,
-  route: 'signin' | 'signup',
-  body: z.infer<typeof signUpSchema>
-) {
+const PATHS = {
+  signIn: '/auth/signin',
+  signUp: '/auth/signup',
+  code: '/auth/code/verify',
+  reset: '/auth/reset',
+}
+export type WayIn = keyof typeof PATHS
+
+export async function enter(server: string, way: WayIn, body: object) {
   const session = await send(server, {
     method: 'POST',
-    path: `/auth/${route}`,
+    path: PATHS[way],
     body,
     read: json(sessionSchema),
   })
   rememberServer(server)
   saveSession({ ...session, server })
+}
+
+export function requestCode(server: string, email: string) {
+  return send(server, {
+    method: 'POST',
+    path: '/auth/code/request',
+    body: { email },
+    read: ignoreReply,
+  })
 }
 
 export function fetchHealth(server: string) {
@@ -29,5 +41,5 @@ export function signOut() {
   endSession()
   if (!server) return
   const call = { method: 'POST', path: '/auth/signout', body: { refreshToken } } as const
-  send(server, { ...call, read: async () => {} }).catch(() => {})
+  send(server, { ...call, read: ignoreReply }).catch(() => {})
 }

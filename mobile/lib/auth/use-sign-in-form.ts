@@ -1,32 +1,36 @@
-import { parseServerAddress, signInSchema, signUpSchema } from '@homecam/protocol'
+import { parseServerAddress } from '@homecam/protocol'
 import { skipToken, useQuery } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import { useForm } from 'react-hook-form'
-import { z } from 'zod'
 import { RequestError } from '@/lib/api/request-error'
 import { suggestedServer } from '@/lib/api/server-address'
 import { checkedBy, showRefusal } from '@/lib/forms'
 import { i18n } from '@/lib/i18n'
-import { enter, fetchHealth } from './account'
+import { enter, fetchHealth, requestCode, type WayIn } from './account'
+import { SIGN_IN_SCHEMAS } from './sign-in-schemas'
 
-const server = z.string().transform((text, context) => {
-  const { url, problem } = parseServerAddress(text)
-  if (!problem) return url
-  context.addIssue({ code: 'custom', message: i18n.t(`auth.serverProblems.${problem}`) })
-  return z.NEVER
-})
-const SCHEMAS = { signin: signInSchema.extend({ server }), signup: signUpSchema.extend({ server }) }
+interface Values {
+  server: string
+  email: string
+  password?: string
+  code?: string
+  invitation?: string
+}
 
-type Values = z.input<typeof SCHEMAS.signup>
-
-export function useSignInForm(signingUp: boolean) {
-  const route = signingUp ? 'signup' : 'signin'
+export function useSignInForm(way: WayIn) {
+  const [codeSentTo, setCodeSentTo] = useState<string>()
+  const needsCode = way === 'code' || way === 'reset'
+  const step = needsCode && !codeSentTo ? ('askForCode' as const) : way
   const form = useForm<Values>({
-    resolver: checkedBy<Values, Values>(SCHEMAS[route]),
-    defaultValues: { server: suggestedServer(), email: '', password: '', invitation: '' },
+    resolver: checkedBy<Values, Values>(SIGN_IN_SCHEMAS[step]),
+    defaultValues: { server: suggestedServer(), email: '', password: '', code: '', invitation: '' },
   })
-  const { clearErrors } = form
-  useEffect(() => clearErrors(), [clearErrors, route])
+  const { clearErrors, setValue } = form
+  useEffect(() => {
+    clearErrors()
+    // A forgotten password must not become the new one unseen.
+    if (step === 'reset') setValue('password', '')
+  }, [clearErrors, setValue, step])
 
   // Only a finished address is asked: half of one may be somebody else's.
   const [finishedAddress, setFinishedAddress] = useState(suggestedServer)
@@ -34,19 +38,35 @@ export function useSignInForm(signingUp: boolean) {
   const { url } = parseServerAddress(finishedAddress)
   const { data: health } = useQuery({
     queryKey: ['health', url],
-    queryFn: signingUp && url ? () => fetchHealth(url) : skipToken,
+    queryFn: way === 'signUp' && url ? () => fetchHealth(url) : skipToken,
   })
   const [invitationRefused, setInvitationRefused] = useState(false)
 
-  const submit = form.handleSubmit(async ({ server, invitation, ...credentials }) => {
-    try {
-      await enter(server, route, { ...credentials, invitation: invitation || undefined })
-    } catch (error) {
-      if (error instanceof RequestError && error.field === 'invitation') setInvitationRefused(true)
-      showRefusal(form, error)
+  async function perform({ server, invitation, ...body }: Values) {
+    if (step === 'askForCode') {
+      await requestCode(server, body.email)
+      setCodeSentTo(body.email)
+      return
     }
-  })
+    const profile = { invitation: invitation || undefined, locale: i18n.resolvedLanguage }
+    await enter(server, step, step === 'signUp' ? { ...body, ...profile } : body)
+  }
 
-  const needsInvitation = signingUp && (health?.signUp === 'invitation' || invitationRefused)
-  return { form, submit, finishAddress, needsInvitation }
+  function refuse(error: unknown) {
+    if (error instanceof RequestError && error.field === 'invitation') setInvitationRefused(true)
+    showRefusal(form, error)
+  }
+
+  const { isSubmitting } = form.formState
+  function submit() {
+    if (!isSubmitting) void form.handleSubmit((values) => perform(values).catch(refuse))()
+  }
+
+  function startOver() {
+    setCodeSentTo(undefined)
+    setValue('code', '')
+  }
+
+  const needsInvitation = way === 'signUp' && (health?.signUp === 'invitation' || invitationRefused)
+  return { form, step, submit, startOver, codeSentTo, finishAddress, needsInvitation }
 }

@@ -53,8 +53,8 @@ export function summaryLabel(items: LocalMedia[]) {
 }
 
 function formatted(date: Date, style: keyof typeof STYLES) {
-  const key = `${style} ${date.getTimezoneOffset()}`
-  const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(undefined, STYLES[style])
+  const key = `${style} ${i18n.language} ${date.getTimezoneOffset()}`
+  const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(i18n.language, STYLES[style])
   formatters.set(key, formatter)
   return formatter.format(date)
 }

@@ -42,6 +42,11 @@ export function welcomeOwner({ user, server }: Pick<SignIn, 'user' | 'server'>) 
   galleryStorage.set(KEY_PREFIX + user.id, JSON.stringify({ email: user.email, server }))
 }
 
+/** For an account that its owner deleted. */
+export function forgetOwner(ownerId: string) {
+  galleryStorage.remove(KEY_PREFIX + ownerId)
+}
+
 export function leftCaptures(items: Iterable<LocalMedia>): LeftGroup[] {
   const byOwner = new Map<string, LocalMedia[]>()
   for (const media of items) {

@@ -111,3 +111,28 @@ test('a sign-in that the server ended returns to Sign-in, and says so', async ()
   await openApp()
   expect(await screen.findByText(/Your sign-in has ended/)).toBeOnTheScreen()
 })
+
+test.each([
+  ['Use a one-time code', 'POST /auth/code/verify', 'Sign in', {}],
+  ['Forgot password?', 'POST /auth/reset', 'Set password', { 'New password': 'a new password' }],
+])('"%s" takes a pasted code, and names a bad one', async (link, route, action, more) => {
+  server.routes['POST /auth/code/request'] = () => new Response(null, { status: 204 })
+  server.routes[route] = ({ body }) =>
+    body.code.replace(/\D/g, '') === '12345678'
+      ? makeSession()
+      : refusal(403, 'code_invalid', 'code')
+  await openApp()
+  await fill(TYPED)
+  await press(link)
+  await press('Send code')
+  expect(await screen.findByText(/^If home@example.com has an account/)).toBeOnTheScreen()
+  for (const [code, outcome] of [
+    ['123', 'A code has 8 digits.'],
+    ['00000000', 'This code is wrong, used or expired.'],
+    [' 1234 5678 ', 'No devices yet'],
+  ]) {
+    await fill({ Code: code, ...more })
+    await press(action)
+    expect(await screen.findByText(outcome)).toBeOnTheScreen()
+  }
+})

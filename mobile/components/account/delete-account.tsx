@@ -1,0 +1,76 @@
+import { accountDeletionSchema } from '@homecam/protocol'
+import { useState } from 'react'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { PasswordField } from '@/components/auth/password-field'
+import { PanelButton } from '@/components/gallery/action-button'
+import { SaveAction } from '@/components/gallery/save-action'
+import { Button } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
+import { Form } from '@/components/ui/form'
+import { FormError } from '@/components/ui/form-error'
+import { Text } from '@/components/ui/text'
+import { deleteAccount } from '@/lib/auth/delete-account'
+import { checkedBy, showRefusal } from '@/lib/forms'
+import { summaryLabel } from '@/lib/gallery/describe'
+import { useOwnMedia } from '@/lib/gallery/use-own-media'
+
+export function DeleteAccount({ disabled }: { disabled: boolean }) {
+  const { t } = useTranslation()
+  const [open, setOpen] = useState(false)
+  if (open) return <Confirmation disabled={disabled} onCancel={() => setOpen(false)} />
+  return (
+    <Button
+      variant="link"
+      label={t('auth.deletion.open')}
+      disabled={disabled}
+      onPress={() => setOpen(true)}
+    />
+  )
+}
+
+function Confirmation({ disabled, onCancel }: { disabled: boolean; onCancel(): void }) {
+  const { t } = useTranslation()
+  const captures = useOwnMedia()
+  const form = useForm({
+    resolver: checkedBy(accountDeletionSchema),
+    defaultValues: { password: '' },
+  })
+  const { errors, isSubmitting } = form.formState
+  const submit = form.handleSubmit(({ password }) =>
+    deleteAccount(password, captures).catch((error) => showRefusal(form, error))
+  )
+  return (
+    <Card className="gap-4 p-4">
+      <Text role="heading" variant="heading">
+        {t('auth.deletion.title')}
+      </Text>
+      <Text className="text-sm">{t('auth.deletion.message')}</Text>
+      {captures.length > 0 && (
+        <View className="gap-2">
+          <Text className="text-sm">{t('auth.deletion.captures')}</Text>
+          <Text variant="caption">{summaryLabel(captures)}</Text>
+          <SaveAction items={captures} as={PanelButton} />
+        </View>
+      )}
+      {/* A password manager may fill this in and submit it, so only the button deletes. */}
+      <Form onSubmit={() => {}}>
+        <PasswordField control={form.control} name="password" label={t('auth.password')} />
+        <FormError error={errors.root} onRetry={submit} />
+        <Button
+          label={t('auth.deletion.confirm')}
+          busy={isSubmitting}
+          disabled={disabled}
+          onPress={submit}
+        />
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          disabled={isSubmitting}
+          onPress={onCancel}
+        />
+      </Form>
+    </Card>
+  )
+}

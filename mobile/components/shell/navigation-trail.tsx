@@ -1,0 +1,9 @@
+import { useSegments } from 'expo-router'
+import { useEffect } from 'react'
+import { noteNavigation } from '@/lib/sentry'
+
+export function NavigationTrail() {
+  const route = `/${useSegments().join('/')}`
+  useEffect(() => noteNavigation(route), [route])
+  return null
+}

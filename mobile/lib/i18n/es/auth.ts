@@ -1,0 +1,81 @@
+import type { auth as english } from '../en/auth'
+import type { Texts } from '../texts'
+
+export const auth: Texts<typeof english> = {
+  taglines: {
+    signIn: 'Tus cámaras y timbres, en tu propio servidor.',
+    signUp: 'Una cuenta para toda la casa. Cada teléfono inicia sesión en ella.',
+    code: 'Inicia sesión con un código de un solo uso, enviado por correo.',
+    reset: 'Elige una contraseña nueva con un código enviado por correo.',
+  },
+  server: 'Dirección del servidor',
+  serverHint: 'La dirección que muestra tu servidor al arrancar.',
+  serverProblems: {
+    malformed: 'Escribe una dirección como 192.168.1.20:8080 o https://casa.example.com.',
+    insecure: 'Fuera de la red de tu casa, la dirección debe empezar por https://.',
+  },
+  email: 'Correo electrónico',
+  password: 'Contraseña',
+  passwordHint: 'Al menos {{limit}} caracteres.',
+  reveal: 'Mostrar caracteres',
+  conceal: 'Ocultar caracteres',
+  invitation: 'Código de invitación',
+  invitationHint: 'Tu servidor lo muestra la primera vez que arranca.',
+  newPassword: 'Contraseña nueva',
+  code: 'Código',
+  codeSent:
+    'Si {{email}} tiene una cuenta, recibirá un código. Es válido durante {{minutes}} minutos.',
+  codeHint: 'Si el servidor no puede enviar correo, lo guarda en su carpeta outbox.',
+  codeLength: 'El código tiene {{digits}} dígitos.',
+  newCode: 'Pedir otro código',
+  submit: {
+    signIn: 'Iniciar sesión',
+    signUp: 'Registrarse',
+    askForCode: 'Enviar código',
+    code: 'Iniciar sesión',
+    reset: 'Guardar contraseña',
+  },
+  ways: {
+    signIn: 'Volver al inicio de sesión',
+    signUp: 'Crear una cuenta',
+    code: 'Entrar con un código',
+    reset: '¿Olvidaste la contraseña?',
+  },
+  notifications: {
+    title: 'Notificaciones',
+    allowed: 'Permitidas',
+    askable: 'Aún sin permitir',
+    refused: 'Bloqueadas',
+    unavailable: 'No disponibles aquí',
+    ask: 'Permitir',
+    browserSettings: 'Permítelas en los ajustes del navegador para este sitio.',
+    needsHttps: 'El navegador debe admitirlas y conectarse a tu servidor por HTTPS.',
+  },
+  deletion: {
+    open: 'Eliminar cuenta',
+    title: '¿Eliminar esta cuenta?',
+    message:
+      'Sus dispositivos, ajustes y alertas se eliminan del servidor, y se cierra la sesión en todos los teléfonos. No se puede deshacer.',
+    captures:
+      'También se eliminan sus capturas de este teléfono. Guárdalas antes si quieres conservarlas.',
+    confirm: 'Eliminar para siempre',
+  },
+  account: {
+    signedInAs: 'Sesión iniciada como',
+    name: 'Nombre',
+    saveName: 'Guardar nombre',
+    nameSaved: 'Nombre guardado',
+    language: 'Idioma',
+    server: 'Servidor',
+    connected: 'Conectado',
+    unreachable: 'Sin conexión',
+    version: 'Home Camera {{version}}',
+    signOut: 'Cerrar sesión',
+    signOutAnyway: 'Salir de todos modos',
+    waitingTitle: 'Aún hay capturas en una cámara',
+    waiting_one:
+      '1 captura aún no ha llegado a este teléfono. No cierres la sesión hasta que llegue, o podría perderse.',
+    waiting_other:
+      '{{count}} capturas aún no han llegado a este teléfono. No cierres la sesión hasta que lleguen, o podrían perderse.',
+  },
+}

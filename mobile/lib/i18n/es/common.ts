@@ -1,0 +1,61 @@
+import type { common as english } from '../en/common'
+import type { Texts } from '../texts'
+
+export const common: Texts<typeof english> = {
+  appName: 'Home Camera',
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  retry: 'Reintentar',
+  loading: 'Cargando',
+  justNow: 'hace un momento',
+  offline: 'Sin conexión con tu servidor. Se muestran los últimos datos.',
+  tabs: { devices: 'Dispositivos', alerts: 'Alertas', gallery: 'Galería', account: 'Cuenta' },
+  bytes: {
+    b: '{{value}} B',
+    kb: '{{value}} kB',
+    mb: '{{value}} MB',
+    gb: '{{value}} GB',
+    tb: '{{value}} TB',
+  },
+  notFound: {
+    title: 'Aquí no hay nada',
+    message: 'Este enlace no lleva a ninguna pantalla de la app.',
+    action: 'Ir a Dispositivos',
+  },
+  alerts: {
+    title: 'No hay alertas',
+    message: 'Esta versión no genera alertas. Abre un dispositivo para ver qué pasa ahora.',
+  },
+  form: {
+    required: 'Completa este campo.',
+    tooShort: 'Usa al menos {{limit}} caracteres.',
+    tooLong: 'Usa como máximo {{limit}} caracteres.',
+    notEmail: 'Escribe una dirección como nombre@example.com.',
+    invalid: 'Contiene caracteres que no se pueden usar.',
+  },
+  errors: {
+    timeout: 'El servidor tarda demasiado en responder.',
+    unreachable: 'No se puede conectar con el servidor. Comprueba tu conexión.',
+    bad_reply:
+      'No se entendió la respuesta del servidor. Comprueba que es un servidor de Home Camera.',
+    signed_out: 'Tu sesión ha terminado. Vuelve a iniciarla.',
+    wrong_credentials: 'El correo o la contraseña no son correctos.',
+    email_taken: 'Esta dirección ya tiene una cuenta.',
+    invitation_required: 'Este servidor pide un código de invitación.',
+    invitation_invalid: 'Este código es incorrecto, ya se usó o ha caducado.',
+    rate_limited: 'Demasiados intentos. Espera un poco y vuelve a intentarlo.',
+    too_many_devices: 'Esta cuenta no admite más dispositivos.',
+    code_invalid: 'Este código es incorrecto, ya se usó o ha caducado.',
+    wrong_password: 'La contraseña no es correcta.',
+    bound_elsewhere: 'El dispositivo está vinculado a otra cuenta',
+    invalid_input: 'El servidor no lo aceptó. Revisa lo que has escrito.',
+    too_large: 'Es demasiado grande para el servidor.',
+    unauthorized: 'Tu sesión ha terminado. Vuelve a iniciarla.',
+    forbidden: 'Pertenece a otra cuenta.',
+    foreign_origin: 'El servidor no acepta peticiones desde esta dirección web.',
+    not_found: 'Ya no está en el servidor.',
+    server_error: 'El servidor tuvo un problema.',
+    unknown: 'Algo salió mal.',
+  },
+}

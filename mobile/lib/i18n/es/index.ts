@@ -1,0 +1,8 @@
+import { auth } from './auth'
+import { captures } from './captures'
+import { common } from './common'
+import { devices } from './devices'
+import { gallery } from './gallery'
+import { live } from './live'
+
+export const es = { auth, captures, common, devices, gallery, live }
