@@ -3,6 +3,7 @@ import { router } from 'expo-router'
 import BatteryFull from 'lucide-react-native/icons/battery-full'
 import BatteryLow from 'lucide-react-native/icons/battery-low'
 import BatteryMedium from 'lucide-react-native/icons/battery-medium'
+import Bell from 'lucide-react-native/icons/bell'
 import VideoOff from 'lucide-react-native/icons/video-off'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -13,17 +14,21 @@ import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { useCardTexts } from '@/lib/devices/use-card-texts'
 import { startWatching } from '@/lib/live'
+import { useNetwork } from '@/lib/network'
 import { DEVICE_ICONS } from './device-icons'
 import { DeviceThumbnail } from './device-thumbnail'
 
 export const DeviceCard = memo(function DeviceCard({ device }: { device: Device }) {
   const { t } = useTranslation()
   const { status, online, trouble, battery, pictureAge } = useCardTexts(device)
+  const phoneOffline = useNetwork((network) => network.offline)
+  const unread = device.unreadAlerts > 0 && t('devices.unread', { count: device.unreadAlerts })
   const place = device.room ?? t(`devices.types.${device.type}`)
   return (
     <Pressable
       role="button"
-      aria-label={[device.name, place, status, trouble, battery].filter(Boolean).join(', ')}
+      aria-label={[device.name, place, status, trouble, battery, unread].filter(Boolean).join(', ')}
+      disabled={phoneOffline}
       className="grow rounded-lg active:opacity-80"
       onPress={() => openLiveView(device)}>
       <Card className="grow web:hover:border-muted">
@@ -46,6 +51,14 @@ export const DeviceCard = memo(function DeviceCard({ device }: { device: Device 
               icon={batteryIcon(device.batteryPct)}
               label={t('devices.percent', { percent: device.batteryPct })}
               className="absolute right-2 top-2"
+            />
+          )}
+          {unread && (
+            <Badge
+              variant="accent"
+              icon={Bell}
+              label={unread}
+              className="absolute bottom-2 left-2"
             />
           )}
         </View>

@@ -7,15 +7,23 @@ import { EmptyState } from '@/components/ui/empty-state'
 import { Spinner } from '@/components/ui/spinner'
 import { describeError } from '@/lib/api/request-error'
 import { useDevices } from '@/lib/devices'
+import { useNetwork } from '@/lib/network'
 
 /** Why the list is empty: there are no devices, or they have not loaded. */
 export function NoDevices({ onAdd, onRetry }: { onAdd(): void; onRetry(): void }) {
   const { t } = useTranslation()
   const { data: devices, error } = useDevices()
+  const offline = useNetwork((network) => network.offline)
   if (devices) {
     return (
       <EmptyState icon={Cctv} title={t('devices.emptyTitle')} message={t('devices.emptyMessage')}>
-        <Button icon={Plus} label={t('devices.add')} className="px-8" onPress={onAdd} />
+        <Button
+          icon={Plus}
+          label={t('devices.add')}
+          disabled={offline}
+          className="px-8"
+          onPress={onAdd}
+        />
       </EmptyState>
     )
   }

@@ -1,10 +1,13 @@
+import { router } from 'expo-router'
 import Images from 'lucide-react-native/icons/images'
+import Settings from 'lucide-react-native/icons/settings'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { RecentCaptures } from '@/components/gallery/recent-captures'
 import { Banner } from '@/components/ui/banner'
+import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
@@ -45,6 +48,12 @@ export function Panel({ place, notices, onShutter }: Props) {
           {notices}
           <RecordingStatus />
           <Advice />
+          <Button
+            variant="secondary"
+            icon={Settings}
+            label={t('devices.settings.title')}
+            onPress={() => router.push(`/settings/${device.id}`, { dangerouslySingular: true })}
+          />
           <Captures />
           <FactList title={t('live.device')} facts={deviceFacts(device)} />
         </View>

@@ -1,30 +1,30 @@
+import { usePreventRemove } from 'expo-router/react-navigation'
 import { useTranslation } from 'react-i18next'
-import { Banner } from '@/components/ui/banner'
 import { FormColumn } from '@/components/ui/form-column'
 import { Screen } from '@/components/ui/screen'
-import { describeError } from '@/lib/api/request-error'
-import { usePairing } from '@/lib/pairing/use-pairing'
-import { CommandStep } from './command-step'
+import { usePairing, type Pairing } from '@/lib/pairing/use-pairing'
+import { CodeStep } from './code-step'
 import { NameStep } from './name-step'
 import { TypeStep } from './type-step'
+import { WifiStep } from './wifi-step'
 
 export function AddDeviceScreen() {
   const { t } = useTranslation()
-  const { offer, claimed, expired, error, pendingType, start } = usePairing()
+  const pairing = usePairing()
+  const { claimed, step } = pairing
   return (
     <Screen back title={t('devices.addDevice')}>
-      <FormColumn>
-        {!offer && <TypeStep pendingType={pendingType} onChoose={start} />}
-        {offer && !claimed && (
-          <CommandStep
-            command={offer.command}
-            expired={expired}
-            onRetry={() => start(offer.deviceType)}
-          />
-        )}
-        {claimed && <NameStep device={claimed} />}
-        {error && <Banner text={describeError(error)} />}
+      <FormColumn key={claimed ? 'name' : step.name}>
+        {claimed ? <NameStep device={claimed} /> : <StepBeforeClaim pairing={pairing} />}
       </FormColumn>
     </Screen>
   )
+}
+
+function StepBeforeClaim({ pairing }: { pairing: Pairing }) {
+  const { step } = pairing
+  usePreventRemove(step.name !== 'type', pairing.stepBack)
+  if (step.name === 'type') return <TypeStep onChoose={pairing.askForWifi} />
+  if (step.name === 'wifi') return <WifiStep pairing={pairing} deviceType={step.deviceType} />
+  return <CodeStep key={step.startedAt} pairing={pairing} attempt={step.attempt} />
 }

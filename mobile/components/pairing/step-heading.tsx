@@ -2,14 +2,22 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Text } from '@/components/ui/text'
 
-const STEPS = 3
+const STEPS = 5
 
-export function StepHeading({ step, title }: { step: number; title: string }) {
+interface Props {
+  step: number
+  title: string
+  minor?: boolean
+}
+
+export function StepHeading({ step, title, minor }: Props) {
   const { t } = useTranslation()
   return (
-    <View className="gap-1">
+    <View className="shrink gap-1">
       <Text variant="caption">{t('devices.pairing.step', { step, steps: STEPS })}</Text>
-      <Text variant="title">{title}</Text>
+      <Text role="heading" variant={minor ? 'heading' : 'title'}>
+        {title}
+      </Text>
     </View>
   )
 }

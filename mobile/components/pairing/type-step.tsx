@@ -5,18 +5,12 @@ import { Pressable, View } from 'react-native'
 import { DEVICE_ICONS } from '@/components/devices/device-icons'
 import { Card } from '@/components/ui/card'
 import { Icon } from '@/components/ui/icon'
-import { Spinner } from '@/components/ui/spinner'
 import { Text } from '@/components/ui/text'
 import { StepHeading } from './step-heading'
 
 const TYPES = Object.keys(DEVICE_ICONS) as DeviceType[]
 
-interface Props {
-  pendingType?: DeviceType
-  onChoose(type: DeviceType): void
-}
-
-export function TypeStep({ pendingType, onChoose }: Props) {
+export function TypeStep({ onChoose }: { onChoose(type: DeviceType): void }) {
   const { t } = useTranslation()
   return (
     <>
@@ -27,7 +21,6 @@ export function TypeStep({ pendingType, onChoose }: Props) {
             key={type}
             role="button"
             aria-label={t(`devices.types.${type}`)}
-            disabled={pendingType !== undefined}
             className="rounded-lg active:opacity-60"
             onPress={() => onChoose(type)}>
             <Card className="flex-row items-center gap-4 p-4 web:hover:border-muted">
@@ -36,7 +29,7 @@ export function TypeStep({ pendingType, onChoose }: Props) {
                 <Text className="font-semibold">{t(`devices.types.${type}`)}</Text>
                 <Text variant="caption">{t(`devices.pairing.typeHints.${type}`)}</Text>
               </View>
-              {type === pendingType ? <Spinner /> : <Icon as={ChevronRight} tone="muted" />}
+              <Icon as={ChevronRight} tone="muted" />
             </Card>
           </Pressable>
         ))}

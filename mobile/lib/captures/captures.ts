@@ -61,6 +61,13 @@ export class Captures {
     await (transfer ? transfer.discard() : removeItem(this.env, mediaId))
   }
 
+  /** For a removed device. What has reached the phone is kept. */
+  endForDevice(deviceId: string) {
+    for (const transfer of this.running()) {
+      if (transfer.job.deviceId === deviceId) transfer.cameraRemoved = true
+    }
+  }
+
   countOnCamera(deviceId?: string) {
     return this.ownJobs().filter((job) => {
       if (job.stage === 'releasing' || (deviceId && job.deviceId !== deviceId)) return false

@@ -1,4 +1,5 @@
 import { useSession } from '@/lib/auth/session'
+import { deviceRemovals } from '@/lib/devices/device-list'
 import { captures } from './instance'
 
 export type { RecordingState, TransferState } from './types'
@@ -16,5 +17,9 @@ export const countOnCamera = captures.countOnCamera.bind(captures)
 export function startCaptures() {
   const follow = () => void captures.setOwner(useSession.getState().user?.id ?? null)
   follow()
-  return useSession.subscribe(follow)
+  const stops = [
+    useSession.subscribe(follow),
+    deviceRemovals.on((deviceId) => captures.endForDevice(deviceId)),
+  ]
+  return () => stops.forEach((stop) => stop())
 }

@@ -20,6 +20,7 @@ const MAX_RETRY_DOUBLINGS = 6
 /** Sees one job through: asks for it on every connection, fetches it, then releases it. */
 export class Transfer {
   closed = false
+  cameraRemoved = false
   private talk: CameraTalk
   private pull: Pull
   private download?: Download
@@ -97,9 +98,11 @@ export class Transfer {
     const recordedMs = env.now() - (this.recording?.startedAt ?? Infinity)
     if (recordedMs > limits.capMs + CAP_GRACE_MS) this.stop('cap')
     if (freeBytes < limits.minFreeBytes) this.stop('low_storage')
+    if (this.cameraRemoved) this.stop()
     if (silent) this.stop('abandoned')
     if (silent && !wasSilent) download?.showPartial()
-    if (silent && env.now() - job.tappedAt > limits.capMs + limits.lifetimeMs) {
+    const expired = silent && env.now() - job.tappedAt > limits.capMs + limits.lifetimeMs
+    if (expired || this.cameraRemoved) {
       if (job.stage === 'releasing') return this.forget()
       this.giveUp('gone')
     }

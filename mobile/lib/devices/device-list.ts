@@ -1,12 +1,16 @@
-import { deviceListSchema, parseMessage, type Device } from '@homecam/protocol'
+import { deviceListSchema, Emitter, parseMessage, type Device } from '@homecam/protocol'
 import { queryOptions } from '@tanstack/react-query'
 import { request } from '@/lib/api/client'
 import { json } from '@/lib/api/http'
 import { queryClient } from '@/lib/api/query-client'
 import { serverLine } from '@/lib/api/server-line'
 import { cache } from '@/lib/storage'
+import { thumbnailKey } from './thumbnail-key'
 
 const CACHE_KEY = 'devices'
+
+/** The id of each device that its owner removes, on this phone or another. */
+export const deviceRemovals = new Emitter<string>()
 
 /** Never stale: the socket keeps it current, so opening a screen costs no request. */
 export const deviceListQuery = queryOptions({
@@ -34,6 +38,10 @@ export function followDevices() {
 }
 
 export function storeDevice(device: Device) {
+  if (device.status === 'removed') {
+    cache.remove(thumbnailKey(device.id))
+    deviceRemovals.emit(device.id)
+  }
   const devices = currentDevices()
   if (devices) queryClient.setQueryData(deviceListQuery.queryKey, remember(merge(devices, device)))
   // A list that is on its way may be older than this news.

@@ -5,15 +5,15 @@ import { useMMKVString } from 'react-native-mmkv'
 import { request } from '@/lib/api/client'
 import { useNetwork } from '@/lib/network'
 import { cache } from '@/lib/storage'
+import { thumbnailKey } from './thumbnail-key'
 
 /** A browser gives the whole app about 5 million characters, and the gallery's index comes first. */
 const MAX_CACHED_CHARACTERS = 2_000_000
-const PREFIX = 'thumbnail.'
 
 /** The newest picture at hand as a data address: the last one stays until the next has come. */
 export function useThumbnail({ id, thumbnailAt }: Device): string | undefined {
   const offline = useNetwork((network) => network.offline)
-  const [cached] = useMMKVString(PREFIX + id, cache)
+  const [cached] = useMMKVString(thumbnailKey(id), cache)
   const { data } = useQuery({
     queryKey: ['thumbnail', id, thumbnailAt],
     queryFn: () => fetchThumbnail(id),
@@ -31,7 +31,7 @@ async function fetchThumbnail(deviceId: string) {
     read: (response) => response.arrayBuffer(),
   })
   const uri = `data:image/jpeg;base64,${fromByteArray(new Uint8Array(jpeg))}`
-  const key = PREFIX + deviceId
+  const key = thumbnailKey(deviceId)
   if (charactersBeside(key) + uri.length <= MAX_CACHED_CHARACTERS) cache.set(key, uri)
   else cache.remove(key)
   return uri

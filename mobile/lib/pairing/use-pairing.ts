@@ -1,51 +1,60 @@
-import { deviceSchema, pairingTokenSchema, type DeviceType } from '@homecam/protocol'
-import { skipToken, useMutation, useQuery } from '@tanstack/react-query'
-import { request } from '@/lib/api/client'
-import { json } from '@/lib/api/http'
-import { RequestError } from '@/lib/api/request-error'
-import { useSession } from '@/lib/auth/session'
-import { pairingCommand } from './command'
+import type { DeviceType, WifiNetwork } from '@homecam/protocol'
+import { useMutation } from '@tanstack/react-query'
+import { useState } from 'react'
+import { useForm } from 'react-hook-form'
+import { useDevice } from '@/lib/devices'
+import { checkedBy } from '@/lib/forms'
+import { offerFor, type Offer } from './offer'
+import { wifiSchema } from './wifi'
 
-const POLL_INTERVAL_MS = 2000
+export interface Attempt {
+  offer: Offer
+  wifi?: WifiNetwork
+}
 
+type Step =
+  | { name: 'type' }
+  | { name: 'wifi'; deviceType: DeviceType }
+  | { name: 'code'; attempt: Attempt; startedAt: number }
+
+export type Pairing = ReturnType<typeof usePairing>
+
+/** Holds what was typed in every step, so that going back loses nothing. */
 export function usePairing() {
-  const offering = useMutation({ mutationFn: createOffer })
-  const offer = offering.data
-  const claim = useQuery({
-    queryKey: ['pairing', offer?.deviceId],
-    queryFn: offer ? () => fetchClaim(offer.deviceId) : skipToken,
-    refetchInterval: ({ state }) =>
-      state.data?.device || state.data?.expired ? false : POLL_INTERVAL_MS,
-    gcTime: 0,
+  const [step, setStep] = useState<Step>({ name: 'type' })
+  const [offer, setOffer] = useState<Offer>()
+  const wifiForm = useForm({
+    resolver: checkedBy(wifiSchema),
+    defaultValues: { name: '', password: '' },
   })
-  return {
-    offer,
-    claimed: claim.data?.device,
-    expired: claim.data?.expired ?? false,
-    error: offering.error ?? claim.error,
-    pendingType: offering.isPending ? offering.variables : undefined,
-    start: offering.mutate,
+  const offering = useMutation({
+    mutationFn: (deviceType: DeviceType) => offerFor(deviceType, offer),
+    onSuccess: setOffer,
+  })
+
+  function goTo(next: Step) {
+    offering.reset()
+    setStep(next)
   }
-}
 
-async function createOffer(deviceType: DeviceType) {
-  const { token, deviceId } = await request({
-    method: 'POST',
-    path: '/devices/pairing-token',
-    body: { deviceType, timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone },
-    read: json(pairingTokenSchema),
-  })
-  const command = pairingCommand(useSession.getState().server ?? '', deviceType, token)
-  return { deviceId, deviceType, command }
-}
+  function showCode(deviceType: DeviceType, wifi?: WifiNetwork) {
+    offering.mutate(deviceType, {
+      onSuccess: (made) =>
+        goTo({ name: 'code', attempt: { offer: made, wifi }, startedAt: Date.now() }),
+    })
+  }
 
-/** The server forgets the device when its token expires, so the phone's clock plays no part. */
-async function fetchClaim(deviceId: string) {
-  try {
-    const device = await request({ path: `/devices/${deviceId}`, read: json(deviceSchema) })
-    return { device: device.status === 'pairing' ? undefined : device, expired: false }
-  } catch (error) {
-    if (error instanceof RequestError && error.status === 404) return { expired: true }
-    throw error
+  const askForWifi = (deviceType: DeviceType) => goTo({ name: 'wifi', deviceType })
+
+  return {
+    step,
+    wifiForm,
+    claimed: useDevice(offer?.deviceId ?? ''),
+    busy: offering.isPending,
+    error: offering.error,
+    askForWifi,
+    showCode,
+    stepBack: () =>
+      step.name === 'code' ? askForWifi(step.attempt.offer.deviceType) : goTo({ name: 'type' }),
   }
 }

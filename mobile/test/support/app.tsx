@@ -8,6 +8,7 @@ import * as devices from '@/app/(tabs)/index'
 import * as notFound from '@/app/+not-found'
 import * as root from '@/app/_layout'
 import * as addDevice from '@/app/add-device'
+import * as settings from '@/app/settings/[id]'
 import { queryClient } from '@/lib/api/query-client'
 import { endSession } from '@/lib/auth/session'
 import { useNetwork } from '@/lib/network'
@@ -47,6 +48,7 @@ export async function openApp(initialUrl = '/') {
       '(tabs)/alerts': alerts,
       '(tabs)/account': account,
       '(tabs)/gallery': () => null,
+      'settings/[id]': settings,
       'live/[id]': LiveRoute,
     },
     { initialUrl }

@@ -1,0 +1,44 @@
+import { encodePairingCode } from '@homecam/protocol'
+import { useTranslation } from 'react-i18next'
+import { Banner } from '@/components/ui/banner'
+import { Text } from '@/components/ui/text'
+import { describeError } from '@/lib/api/request-error'
+import { isLoopback } from '@/lib/pairing/loopback'
+import { useClaimWait } from '@/lib/pairing/use-claim-wait'
+import type { Attempt, Pairing } from '@/lib/pairing/use-pairing'
+import { CommandBox } from './command-box'
+import { Countdown } from './countdown'
+import { DemoStandIn } from './demo-stand-in'
+import { QrCode } from './qr-code'
+import { StepHeading } from './step-heading'
+import { Troubleshooting } from './troubleshooting'
+
+/** Steps 3 and 4 share the screen, since the device must see the code during the wait. */
+export function CodeStep({ pairing, attempt }: { pairing: Pairing; attempt: Attempt }) {
+  const { t } = useTranslation()
+  const { offer, wifi } = attempt
+  const { server, token } = offer
+  const { timedOut, error } = useClaimWait(offer)
+  const loopback = isLoopback(server) && <Banner text={t('devices.pairing.loopback', { server })} />
+
+  if (timedOut) {
+    return (
+      <>
+        <Troubleshooting pairing={pairing} attempt={attempt} />
+        {loopback}
+      </>
+    )
+  }
+  return (
+    <>
+      <StepHeading step={3} title={t('devices.pairing.codeTitle')} />
+      <Text className="text-muted">{t('devices.pairing.codeMessage')}</Text>
+      <QrCode text={encodePairingCode({ server, token, wifi })} />
+      <Countdown />
+      <DemoStandIn offer={offer} />
+      {error && <Banner text={describeError(error)} />}
+      {!wifi && <CommandBox offer={offer} />}
+      {loopback}
+    </>
+  )
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Banner } from '@/components/ui/banner'
+import { Button } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
+import { CopyRow } from '@/components/ui/copy-row'
+import { Text } from '@/components/ui/text'
+import { describeError } from '@/lib/api/request-error'
+import type { Attempt, Pairing } from '@/lib/pairing/use-pairing'
+import { StepHeading } from './step-heading'
+
+const CHECKS = ['running', 'code', 'wifi', 'server', 'bound'] as const
+
+export function Troubleshooting({ pairing, attempt }: { pairing: Pairing; attempt: Attempt }) {
+  const { t } = useTranslation()
+  const { offer, wifi } = attempt
+  const checks = CHECKS.filter((check) => wifi || check !== 'wifi')
+  return (
+    <>
+      <StepHeading step={4} title={t('devices.pairing.timeout.title')} />
+      <Text role="alert" className="text-muted">
+        {t('devices.pairing.timeout.message')}
+      </Text>
+      <Card className="gap-3 p-4">
+        {checks.map((check, index) => (
+          <View key={check} className="flex-row gap-3">
+            <Text tabular variant="label" className="text-muted">
+              {index + 1}
+            </Text>
+            <Text className="flex-1 text-sm">
+              {t(`devices.pairing.timeout.checks.${check}`, { server: offer.server })}
+            </Text>
+          </View>
+        ))}
+      </Card>
+      {pairing.error && <Banner text={describeError(pairing.error)} />}
+      <Button
+        label={t('common.retry')}
+        busy={pairing.busy}
+        onPress={() => pairing.showCode(offer.deviceType, wifi)}
+      />
+      <CopyRow label={t('devices.pairing.token')} value={offer.token} />
+    </>
+  )
+}

@@ -1,0 +1,78 @@
+import type { Device } from '@homecam/protocol'
+import { useMutation, useQuery } from '@tanstack/react-query'
+import { router } from 'expo-router'
+import WifiOff from 'lucide-react-native/icons/wifi-off'
+import { useTranslation } from 'react-i18next'
+import { Banner } from '@/components/ui/banner'
+import { FormColumn } from '@/components/ui/form-column'
+import { LeaveGuard } from '@/components/ui/leave-guard'
+import { Screen } from '@/components/ui/screen'
+import { Spinner } from '@/components/ui/spinner'
+import { describeError } from '@/lib/api/request-error'
+import { removeDevice } from '@/lib/devices/remove-device'
+import { useNameForm } from '@/lib/devices/use-name-form'
+import { useNetwork } from '@/lib/network'
+import { settingsQuery } from '@/lib/settings/settings'
+import { useScheduleForm } from '@/lib/settings/use-schedule-form'
+import { showToast } from '@/lib/toast'
+import { AboutSection } from './about-section'
+import { AlertsSection } from './alerts-section'
+import { DetectionSection } from './detection-section'
+import { NameSection } from './name-section'
+import { PictureSection } from './picture-section'
+import { RemoveButton } from './remove-button'
+import { ScheduleSection } from './schedule-section'
+
+export function SettingsScreen({ device }: { device: Device }) {
+  const { t } = useTranslation()
+  const offline = useNetwork((network) => network.offline)
+  const query = useQuery({ ...settingsQuery(device.id), enabled: !offline })
+  const settings = query.data
+  const naming = useNameForm(device, () => showToast(t('devices.settings.saved')))
+  const scheduling = useScheduleForm(device.id, settings?.schedule)
+  const removal = useMutation({ mutationFn: removeDevice, onSuccess: () => router.dismissTo('/') })
+  const leaving = removal.isPending || removal.isSuccess
+  const disabled = offline || leaving
+
+  return (
+    <Screen back title={t('devices.settings.title')}>
+      {offline && (
+        <Banner icon={WifiOff} text={t('devices.settings.offline')} className="mx-4 mb-1" />
+      )}
+      <FormColumn className="gap-6 pt-2">
+        {!offline && device.status === 'offline' && (
+          <Banner text={t('devices.settings.deviceOffline')} />
+        )}
+        <NameSection naming={naming} disabled={disabled} />
+        {query.isLoading && <Spinner />}
+        {!offline && query.error && (
+          <Banner
+            text={describeError(query.error)}
+            action={{ label: t('common.retry'), onPress: () => query.refetch() }}
+          />
+        )}
+        {settings && (
+          <>
+            <AlertsSection settings={settings} disabled={disabled} />
+            <DetectionSection settings={settings} disabled={disabled} />
+            <ScheduleSection
+              scheduling={scheduling}
+              timeZone={device.timeZone}
+              disabled={disabled}
+            />
+          </>
+        )}
+        <PictureSection device={device} disabled={disabled} />
+        <AboutSection device={device} />
+        {removal.error && <Banner text={describeError(removal.error)} />}
+        <RemoveButton
+          device={device}
+          busy={leaving}
+          disabled={offline}
+          onConfirm={() => removal.mutate(device)}
+        />
+      </FormColumn>
+      <LeaveGuard unsaved={!leaving && (naming.unsaved || scheduling.unsaved)} />
+    </Screen>
+  )
+}

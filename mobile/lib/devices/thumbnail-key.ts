@@ -1,0 +1,3 @@
+export function thumbnailKey(deviceId: string) {
+  return `thumbnail.${deviceId}`
+}

@@ -1,0 +1,23 @@
+import { useQuery } from '@tanstack/react-query'
+import { useEffect, useState } from 'react'
+import { checkOffer, PAIRING_WAIT_MS, type Offer } from './offer'
+
+const POLL_INTERVAL_MS = 2000
+
+/** One wait, from the moment of mounting. */
+export function useClaimWait(offer: Offer) {
+  const [waited, setWaited] = useState(false)
+  useEffect(() => {
+    const timer = setTimeout(() => setWaited(true), PAIRING_WAIT_MS)
+    return () => clearTimeout(timer)
+  }, [])
+
+  const { data, error } = useQuery({
+    queryKey: ['pairing', offer.deviceId],
+    queryFn: () => checkOffer(offer),
+    enabled: ({ state }) => !waited && state.data !== 'gone',
+    refetchInterval: POLL_INTERVAL_MS,
+    gcTime: 0,
+  })
+  return { timedOut: waited || data === 'gone', error }
+}
