@@ -83,6 +83,15 @@ export function relayOptions() {
   ]
 }
 
+export function mailOptions() {
+  return [
+    option('--smtp-url <url>', 'send mail through smtp://HOST:PORT or smtps://HOST:PORT'),
+    option('--smtp-user <name>', 'the user name at that mail server'),
+    option('--smtp-password <password>', 'its password; best given as a variable'),
+    option('--mail-from <address>', 'the sender of mail (default: the SMTP user)'),
+  ]
+}
+
 export function parseIpAddress(text: string) {
   if (!isIP(text.trim())) throw new InvalidArgumentError('Give an IP address of this computer.')
   return text.trim()

@@ -5,6 +5,7 @@ import {
   dataOption,
   listOption,
   logLevelOption,
+  mailOptions,
   option,
   parseIpAddress,
   portOption,
@@ -48,7 +49,7 @@ export function createProgram() {
     .addOption(allowOriginOption())
     .addOption(logLevelOption().default('info'))
     .action(async (options) => (await import('./commands/server')).runServer(options))
-  for (const each of relayOptions()) server.addOption(each)
+  for (const each of [...relayOptions(), ...mailOptions()]) server.addOption(each)
 
   program
     .command('invite')
@@ -59,14 +60,15 @@ export function createProgram() {
   program
     .command('camera')
     .description('run one device')
-    .addOption(option('--server <url>', "the server's address").makeOptionMandatory())
+    .addOption(option('--server <url>', "the server's address, remembered once paired"))
     .addOption(listOption('--source <source>', 'a camera or file; repeat for a recorder'))
     .addOption(listOption('--substream <source>', "each source's smaller stream, for SD"))
     .addOption(
       option('--type <type>', 'camera, ptz_camera, doorbell or recorder').default('camera')
     )
     .addOption(dataOption('camera'))
-    .addOption(option('--pair <token>', 'a pairing token, needed at the first start'))
+    .addOption(option('--pair <token>', 'pair with this token, in place of a QR code'))
+    .addOption(option('--join-wifi', "join the QR code's Wi-Fi network, through NetworkManager"))
     .addOption(
       option('--bind-address <ip>', 'send video only from this address').argParser(parseIpAddress)
     )

@@ -28,6 +28,7 @@ export const userSchema = z.object({
   id: z.uuid(),
   email: z.string(),
   displayName: z.string(),
+  /** Empty until a language is chosen: the app then follows the phone. */
   locale: z.string(),
   createdAt: z.iso.datetime(),
 })
@@ -62,7 +63,11 @@ export const signUpSchema = z.object({
 })
 export const signInSchema = z.object({ email, password })
 /** One mailed code serves either to sign in or to reset the password. */
-export const codeRequestSchema = z.object({ email })
+export const codeRequestSchema = z.object({
+  email,
+  /** The language of the mail, for an account that has chosen none. */
+  locale: localeSchema.optional(),
+})
 export const codeVerifySchema = z.object({ email, code: mailCode })
 export const resetSchema = codeVerifySchema.extend({ password: newPassword })
 export const profileEditSchema = z.object({
@@ -82,6 +87,8 @@ export type Session = z.infer<typeof sessionSchema>
 export const healthSchema = z.object({
   status: z.literal('ok'),
   signUp: z.enum(['open', 'invitation']),
+  /** The server offers `POST /demo/stand-in`. */
+  demo: z.boolean().optional(),
 })
 
 export const deviceListSchema = z.object({ items: z.array(deviceSchema) })
@@ -116,7 +123,16 @@ export const claimSchema = z.object({
   /** Random, and kept private by the device. The same claim with it gets the same reply again. */
   claimKey: z.string().min(32).max(128).optional(),
 })
-export const claimReplySchema = z.object({ deviceId: z.uuid(), secret: z.string() })
+export const claimReplySchema = z.object({
+  deviceId: z.uuid(),
+  ownerId: z.uuid(),
+  secret: z.string(),
+})
+export const standInRequestSchema = z.object({
+  token: claimSchema.shape.token,
+  deviceType: deviceTypeSchema,
+})
+export type StandInRequest = z.infer<typeof standInRequestSchema>
 
 export const heartbeatSchema = z.object({
   serial,

@@ -1,8 +1,10 @@
+import type { StandInRequest } from '@homecam/protocol'
 import type { Logger } from 'pino'
 import type { BlobStore } from './blobs/blob-store'
 import type { Bus } from './bus/bus'
 import type { Database } from './database/tables'
 import type { Keys } from './keys'
+import type { Mailer } from './mail/mailer'
 import type { Relay } from './relay/relay'
 
 /** What every rule of the server works with. */
@@ -12,8 +14,11 @@ export interface Context {
   keys: Keys
   bus: Bus
   relay: Relay
+  mailer: Mailer
   now(): number
   openSignUp: boolean
+  /** Only in the demo: makes a spare stand-in device claim the token. */
+  pairStandIn?: (request: StandInRequest) => Promise<void>
   log: Logger
 }
 

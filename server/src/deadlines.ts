@@ -1,7 +1,11 @@
+import { expireCodes } from './accounts/mail-codes'
 import { expireSessions } from './accounts/sessions'
+import { forgetOldEvents } from './alerts/events'
 import { timestamp, type Context } from './context'
 import { expirePairingTokens } from './devices/pairing'
 import { markOverdueDevicesOffline } from './devices/presence'
+import { expireRemovedDevices } from './devices/removal'
+import { deleteDiscardedThumbnails } from './thumbnail-files'
 
 const CHECK_INTERVAL_MS = 1000
 
@@ -10,6 +14,10 @@ export async function applyDeadlines(context: Context) {
   await expirePairingTokens(context)
   await expireSessions(context)
   await context.db.deleteFrom('invitations').where('expiresAt', '<=', timestamp(context)).execute()
+  await expireCodes(context)
+  await forgetOldEvents(context)
+  await expireRemovedDevices(context)
+  await deleteDiscardedThumbnails(context)
 }
 
 /** Returns the function that stops it. */

@@ -1,1 +1,2 @@
 export { createInvitationIn, startServer, type Server, type ServerOptions } from './server'
+export type { Mail } from './mail/mailer'

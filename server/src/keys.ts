@@ -4,7 +4,10 @@ import { readFileIfPresent, writePrivateFile } from './private-file'
 
 const KEY_BYTES = 32
 
-export type Keys = Record<'accessTokens' | 'refreshTokens' | 'blobs', Buffer>
+export type Keys = Record<
+  'accessTokens' | 'refreshTokens' | 'blobs' | 'mailCodes' | 'claims',
+  Buffer
+>
 
 export function deriveKeys(master: Buffer = randomBytes(KEY_BYTES)): Keys {
   const derive = (purpose: string) =>
@@ -13,6 +16,8 @@ export function deriveKeys(master: Buffer = randomBytes(KEY_BYTES)): Keys {
     accessTokens: derive('access tokens'),
     refreshTokens: derive('refresh tokens'),
     blobs: derive('blobs'),
+    mailCodes: derive('mail codes'),
+    claims: derive('claims'),
   }
 }
 

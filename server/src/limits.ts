@@ -7,13 +7,22 @@ export const REFRESH_REPEAT_WINDOW_MS = MINUTE
 export const SESSION_IDLE_LIFETIME_MS = 180 * DAY
 export const ENDED_SESSION_MEMORY_MS = 30 * DAY
 export const INVITATION_LIFETIME_MS = 7 * DAY
+export const MAX_CODE_TRIES = 5
+
+export const EVENT_MEMORY_MS = 30 * DAY
+export const MAX_EVENT_LEAD_MS = DAY
+export const ALERT_PAGE_SIZE = 50
 
 export const MAX_JSON_BYTES = 16 * 1024
+export const MAX_EVENT_BYTES = 1.5 * 1024 * 1024
 export const MAX_DEVICES_PER_ACCOUNT = 200
 
 export const REQUEST_RATE = { limit: 3000, windowMs: MINUTE }
 export const GUESS_RATE_PER_ADDRESS = { limit: 30, windowMs: 10 * MINUTE }
 export const GUESS_RATE_PER_EMAIL = { limit: 100, windowMs: 60 * MINUTE }
+export const MAIL_RATE_PER_ADDRESS = { limit: 30, windowMs: 10 * MINUTE }
+export const MAIL_RATE_PER_EMAIL = { limit: 5, windowMs: 10 * MINUTE }
+export const EVENT_RATE = { limit: 600, windowMs: MINUTE }
 
 export const DIAL_RATE = { limit: 3000, windowMs: MINUTE }
 export const SOCKET_MESSAGE_RATE = { limit: 2000, windowMs: 10 * SECOND }

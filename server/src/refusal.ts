@@ -23,3 +23,7 @@ export function unauthorized() {
 export function notFound(what: string) {
   return new Refusal(404, 'not_found', `There is no such ${what}`)
 }
+
+export function forbidden(what: string) {
+  return new Refusal(403, 'forbidden', `This ${what} belongs to another account`)
+}

@@ -6,12 +6,14 @@ import { join } from 'node:path'
 import { UserError } from '@homecam/protocol'
 import type { Logger } from 'pino'
 import { createInvitation } from './accounts/invitations'
-import { hasUsers } from './accounts/users'
+import { startSession } from './accounts/sessions'
+import { findUser, hasUsers } from './accounts/users'
 import { localBus } from './bus/local-bus'
 import type { Context } from './context'
 import { applyDeadlines, watchDeadlines } from './deadlines'
 import { restartDeadlines } from './devices/presence'
 import { createApp, type AppOptions } from './http/app'
+import { openMailer, type MailOptions } from './mail/open'
 import { openRelay, type RelayOptions } from './relay/open'
 import { serveSockets } from './sockets/sockets'
 import { DATABASE_FILE, openStorage } from './storage'
@@ -19,12 +21,13 @@ import { DATABASE_FILE, openStorage } from './storage'
 const LOOPBACK = '127.0.0.1'
 const SHUTDOWN_GRACE_MS = 2000
 
-export interface ServerOptions extends AppOptions, RelayOptions {
+export interface ServerOptions extends AppOptions, MailOptions, RelayOptions {
   /** Without one, everything lives in memory: that is the stand-in server. */
   dataDir?: string
   port: number
   host?: string
   openSignUp?: boolean
+  pairStandIn?: Context['pairStandIn']
   now?: () => number
   log: Logger
 }
@@ -32,13 +35,23 @@ export interface ServerOptions extends AppOptions, RelayOptions {
 export type Server = Awaited<ReturnType<typeof startServer>>
 
 export async function startServer(options: ServerOptions) {
-  const { host = LOOPBACK, openSignUp = false, now = Date.now, log } = options
+  const { host = LOOPBACK, openSignUp = false, now = Date.now, pairStandIn, log } = options
+  const mailer = openMailer(options, options.dataDir, log)
   const storage = await openStorage(options.dataDir)
   const relay = await openRelay(options, now).catch(async (error: unknown) => {
     await storage.db.destroy()
     throw error
   })
-  const context: Context = { ...storage, bus: localBus(), relay, now, openSignUp, log }
+  const context: Context = {
+    ...storage,
+    bus: localBus(),
+    relay,
+    mailer,
+    now,
+    openSignUp,
+    pairStandIn,
+    log,
+  }
   const http = createServer(createApp(context, options))
   try {
     await restartDeadlines(context)
@@ -57,6 +70,11 @@ export async function startServer(options: ServerOptions) {
     port,
     hasUsers: () => hasUsers(context),
     invite: () => createInvitation(context),
+    /** For the program that runs the server. No route leads here. */
+    async signInAs(email: string) {
+      const user = await findUser(context, email)
+      return user && startSession(context, user.id)
+    },
     /** Runs by itself every second. Call it after moving an injected clock. */
     applyDeadlines: () => applyDeadlines(context),
     async close() {

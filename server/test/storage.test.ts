@@ -4,7 +4,7 @@ import { sql } from 'kysely'
 import { expect, test } from 'vitest'
 import { createInvitationIn } from '../src'
 import { openStorage } from '../src/storage'
-import { JPEG, newFolder, PASSWORD, startStage } from './support/stage'
+import { JPEG, newFolder, PASSWORD, startStage, WITH_PICTURE } from './support/stage'
 
 async function withThumbnail() {
   const dataDir = newFolder()
@@ -30,6 +30,7 @@ test('sign-ins, secrets and thumbnails survive a restart', async () => {
 test('no file shows a secret or a picture, and only their owner reads them', async () => {
   const { dataDir, stage, owner, device } = await withThumbnail()
   const { token } = await stage.pairingToken(owner)
+  await stage.event(device, WITH_PICTURE)
   const files = readdirSync(dataDir, { recursive: true })
     .map((name) => join(dataDir, String(name)))
     .filter((path) => statSync(path).isFile())

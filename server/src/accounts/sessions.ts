@@ -64,6 +64,11 @@ export async function signOut(context: Context, refreshToken: string) {
   await endSession(context, token.sessionId)
 }
 
+export async function endAllSessions(context: Context, userId: string) {
+  const open = await openSessions(context).where('userId', '=', userId).execute()
+  for (const { id } of open) await endSession(context, id)
+}
+
 /** For a device that may have been away when they ended. */
 export async function recentlyEndedSessionIds({ db }: Context, userId: string) {
   const sessions = await db

@@ -1,19 +1,24 @@
 import { randomUUID } from 'node:crypto'
-import type { signInSchema, signUpSchema } from '@homecam/protocol'
-import { hash, verify } from '@node-rs/argon2'
+import {
+  userSchema,
+  type profileEditSchema,
+  type signInSchema,
+  type signUpSchema,
+} from '@homecam/protocol'
 import type { z } from 'zod'
 import { timestamp, type Context } from '../context'
-import { Refusal } from '../refusal'
+import { Refusal, unauthorized } from '../refusal'
 import { spendInvitation } from './invitations'
+import { hashPassword, isPasswordOf } from './passwords'
 import { startSession } from './sessions'
 
 export async function signUp(context: Context, form: z.infer<typeof signUpSchema>) {
   const user = {
     id: randomUUID(),
     email: form.email,
-    passwordHash: await hash(canonical(form.password)),
+    passwordHash: await hashPassword(form.password),
     displayName: form.displayName || form.email.split('@')[0]!,
-    locale: 'en',
+    locale: form.locale ?? '',
     createdAt: timestamp(context),
   }
   await context.db.transaction().execute(async (db) => {
@@ -29,15 +34,14 @@ export async function signUp(context: Context, form: z.infer<typeof signUpSchema
 }
 
 export async function signIn(context: Context, form: z.infer<typeof signInSchema>) {
-  const password = canonical(form.password)
-  const user = await context.db
-    .selectFrom('users')
-    .selectAll()
-    .where('email', '=', form.email)
-    .executeTakeFirst()
-  if (user && (await verify(user.passwordHash, password))) return startSession(context, user.id)
+  const user = await findUser(context, form.email)
+  if (user && (await isPasswordOf(user, form.password))) {
+    // A reset may have come during the slow check.
+    const current = await findUser(context, form.email)
+    if (current?.passwordHash === user.passwordHash) return startSession(context, user.id)
+  }
   // An unknown address takes as long to refuse as a wrong password.
-  if (!user) await hash(password)
+  if (!user) await hashPassword(form.password)
   throw new Refusal(401, 'wrong_credentials', 'Wrong e-mail or password', 'password')
 }
 
@@ -45,9 +49,30 @@ export async function hasUsers({ db }: Context) {
   return (await db.selectFrom('users').select('id').limit(1).executeTakeFirst()) !== undefined
 }
 
-/** Keyboards differ in how they encode an accented letter. */
-function canonical(password: string) {
-  return password.normalize('NFKC')
+export async function editProfile(
+  { db }: Context,
+  id: string,
+  edit: z.infer<typeof profileEditSchema>
+) {
+  const user = await db
+    .updateTable('users')
+    .set({ ...edit, id })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow(unauthorized)
+  return userSchema.parse(user)
+}
+
+export function findUser({ db }: Context, email: string) {
+  return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst()
+}
+
+export function requireUser({ db }: Context, id: string) {
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(unauthorized)
 }
 
 function emailTaken() {

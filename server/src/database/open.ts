@@ -2,9 +2,13 @@ import { UserError } from '@homecam/protocol'
 import { Kysely, Migrator, SqliteAdapter, SqliteDialect } from 'kysely'
 import Sqlite from 'libsql'
 import * as accountsAndDevices from './migrations/001-accounts-and-devices'
+import * as codesSettingsAndAlerts from './migrations/002-codes-settings-and-alerts'
 import type { Database } from './tables'
 
-const MIGRATIONS = { '001-accounts-and-devices': accountsAndDevices }
+const MIGRATIONS = {
+  '001-accounts-and-devices': accountsAndDevices,
+  '002-codes-settings-and-alerts': codesSettingsAndAlerts,
+}
 
 export async function openDatabase(path: string): Promise<Database> {
   const db: Database = new Kysely({ dialect: new Dialect({ database: async () => connect(path) }) })
@@ -22,6 +26,7 @@ function connect(path: string) {
     pragma journal_mode = wal;
     pragma synchronous = full;
     pragma foreign_keys = on;
+    pragma secure_delete = on;
   `)
   return sqlite
 }

@@ -1,4 +1,4 @@
-import type { CardState, Device, DeviceType, SourceFault } from '@homecam/protocol'
+import type { AlertType, CardState, Device, DeviceType, SourceFault } from '@homecam/protocol'
 import type { Kysely } from 'kysely'
 
 export interface UserRow {
@@ -51,6 +51,12 @@ export interface DeviceRow {
   channels: string
   streamRoomId: string
   thumbnailAt: string | null
+  /** Settings as JSON. Null for the defaults. */
+  settings: string | null
+  /** Orientation as JSON. Null for upright. */
+  orientation: string | null
+  unreadAlerts: number
+  removedAt: string | null
   createdAt: string
 }
 
@@ -61,10 +67,42 @@ export interface PairingTokenRow {
   claimedBySerial: string | null
 }
 
+export interface MailCodeRow {
+  emailHash: string
+  codeHash: string
+  triesLeft: number
+  expiresAt: string
+}
+
+export interface AlertRow {
+  id: string
+  ownerId: string
+  deviceId: string
+  channel: number
+  type: AlertType
+  occurredAt: string
+  hasThumbnail: 0 | 1
+  read: 0 | 1
+}
+
+/** Apart from the alert, so that deleting it neither ends its cooldown nor admits a repeat. */
+export interface AlertedEventRow {
+  deviceId: string
+  eventId: string
+  channel: number
+  type: AlertType
+  occurredAt: string
+  receivedAt: string
+}
+
 export type Database = Kysely<{
   users: UserRow
   invitations: InvitationRow
   sessions: SessionRow
   devices: DeviceRow
   pairingTokens: PairingTokenRow
+  mailCodes: MailCodeRow
+  alerts: AlertRow
+  alertedEvents: AlertedEventRow
+  discardedThumbnails: { id: string }
 }>

@@ -1,7 +1,7 @@
-import type { ChannelStatus, Device } from '@homecam/protocol'
+import { UPRIGHT, type ChannelStatus, type Device, type Orientation } from '@homecam/protocol'
 import type { Context } from '../context'
 import type { DeviceRow } from '../database/tables'
-import { notFound, Refusal, unauthorized } from '../refusal'
+import { forbidden, notFound, Refusal, unauthorized } from '../refusal'
 import { digest } from '../secrets'
 
 export async function listDevices(context: Context, ownerId: string) {
@@ -18,7 +18,7 @@ export async function requireOwnDevice(context: Context, ownerId: string, id: st
   const row = await existingDevices(context).where('id', '=', id).executeTakeFirst()
   if (!row) throw notFound('device')
   if (row.ownerId === ownerId) return row
-  throw new Refusal(403, 'forbidden', 'This device belongs to another account')
+  throw forbidden('device')
 }
 
 export function findOwnDeviceByRoom(context: Context, ownerId: string, roomId: string) {
@@ -32,6 +32,11 @@ export function authenticateDevice(context: Context, secret: string) {
   return existingDevices(context)
     .where('secretHash', '=', digest(secret))
     .executeTakeFirstOrThrow(unauthorized)
+}
+
+export function requireSerial(device: DeviceRow, serial: string) {
+  if (serial === device.serial) return
+  throw new Refusal(403, 'forbidden', 'The secret belongs to another serial', 'serial')
 }
 
 /** Saves a change and tells the owner's apps. */
@@ -72,6 +77,9 @@ export function describeDevice(row: DeviceRow): Device {
     channels: JSON.parse(row.channels) as ChannelStatus[],
     offlineCause: row.offlineCause,
     thumbnailAt: row.thumbnailAt,
+    unreadAlerts: row.unreadAlerts,
+    timeZone: row.timeZone,
+    orientation: row.orientation === null ? UPRIGHT : (JSON.parse(row.orientation) as Orientation),
   }
 }
 

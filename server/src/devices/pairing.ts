@@ -6,12 +6,14 @@ import {
   type claimSchema,
   type DeviceType,
   type pairingRequestSchema,
+  type StandInRequest,
+  UserError,
 } from '@homecam/protocol'
 import type { z } from 'zod'
 import { timestamp, type Context } from '../context'
 import { MAX_DEVICES_PER_ACCOUNT } from '../limits'
-import { Refusal } from '../refusal'
-import { digest } from '../secrets'
+import { notFound, Refusal } from '../refusal'
+import { digest, keyedDigest } from '../secrets'
 import { announceDevice, existingDevices } from './devices'
 
 const DEFAULT_NAMES: Record<DeviceType, string> = {
@@ -48,6 +50,7 @@ export async function createPairingToken(
         firmware: '',
         cardState: 'none',
         channels: '[]',
+        unreadAlerts: 0,
         streamRoomId: randomUUID(),
         createdAt: timestamp(context),
       })
@@ -60,13 +63,25 @@ export async function createPairingToken(
   return { token, expiresAt, deviceId }
 }
 
-/** A refusal rolls everything back, so it does not spend the token. */
+/**
+ * A refusal rolls everything back, so it does not spend the token. The secret follows from the
+ * claim's key, so only the device that holds the key can ask for a lost reply again.
+ */
 export async function claimDevice(
   context: Context,
-  { token, serial, firmware }: z.infer<typeof claimSchema>
+  {
+    token,
+    serial,
+    firmware,
+    claimKey = randomBytes(32).toString('hex'),
+  }: z.infer<typeof claimSchema>
 ) {
-  const secret = randomBytes(32).toString('base64url')
+  const secret = keyedDigest(context.keys.claims, token, serial, claimKey)
   const device = await context.db.transaction().execute(async (db) => {
+    const claimedBefore = await existingDevices({ db })
+      .where('secretHash', '=', digest(secret))
+      .executeTakeFirst()
+    if (claimedBefore) return claimedBefore
     const { deviceId } = await db
       .updateTable('pairingTokens')
       .set({ claimedBySerial: serial })
@@ -95,7 +110,14 @@ export async function claimDevice(
       .executeTakeFirstOrThrow()
   })
   await announceDevice(context, device)
-  return { deviceId: device.id, secret }
+  return { deviceId: device.id, ownerId: device.ownerId, secret }
+}
+
+export async function claimWithStandIn({ pairStandIn }: Context, request: StandInRequest) {
+  if (!pairStandIn) throw notFound('route')
+  await pairStandIn(request).catch((error: unknown) => {
+    throw error instanceof UserError ? new Refusal(409, 'stand_in_failed', error.message) : error
+  })
 }
 
 export async function expirePairingTokens(context: Context) {

@@ -1,14 +1,12 @@
 import { OFFLINE_AFTER_MS, type ChannelStatus, type Heartbeat } from '@homecam/protocol'
+import { announceAlert, insertAlert } from '../alerts/raise'
 import { timestamp, type Context } from '../context'
 import type { DeviceRow } from '../database/tables'
-import { Refusal } from '../refusal'
-import { announceDevice, changeDevice, describeDevice } from './devices'
+import { announceDevice, changeDevice, describeDevice, requireSerial } from './devices'
 
 /** Only the server's clock counts: a device's own may be far off. */
 export async function recordHeartbeat(context: Context, device: DeviceRow, beat: Heartbeat) {
-  if (beat.serial !== device.serial) {
-    throw new Refusal(403, 'forbidden', 'The secret belongs to another serial', 'serial')
-  }
+  requireSerial(device, beat.serial)
   const now = timestamp(context)
   const dueAt = timestamp(context, OFFLINE_AFTER_MS)
   const channels = beat.channels ?? []
@@ -16,8 +14,9 @@ export async function recordHeartbeat(context: Context, device: DeviceRow, beat:
   const isOverdue = pictureDueAt !== null && pictureDueAt <= now
   const stillWithoutPicture = pictureDueAt !== null && device.pictureDueAt !== null
   await changeDevice(context, device.id, {
-    status: isOverdue ? 'offline' : 'online',
-    offlineCause: isOverdue ? causeOf(channels) : null,
+    // Only the deadline takes a device offline, since that raises the alert.
+    status: isOverdue ? undefined : 'online',
+    offlineCause: isOverdue && device.status === 'offline' ? causeOf(channels) : null,
     lastSeenAt: stillWithoutPicture ? device.lastSeenAt : now,
     heartbeatDueAt: dueAt,
     pictureDueAt,
@@ -30,23 +29,7 @@ export async function recordHeartbeat(context: Context, device: DeviceRow, beat:
 }
 
 export async function markOverdueDevicesOffline(context: Context) {
-  const now = timestamp(context)
-  const devices = context.db.updateTable('devices').returningAll()
-
-  const gone = await devices
-    .set({ status: 'offline', offlineCause: null, heartbeatDueAt: null })
-    .where('heartbeatDueAt', '<=', now)
-    .execute()
-  for (const row of gone) await announceDevice(context, row)
-
-  const blind = await devices
-    .set({ status: 'offline' })
-    .where('status', '=', 'online')
-    .where('pictureDueAt', '<=', now)
-    .execute()
-  for (const row of blind) {
-    await changeDevice(context, row.id, { offlineCause: causeOf(describeDevice(row).channels) })
-  }
+  for (const { id } of await overdueDevices(context).execute()) await markOffline(context, id)
 }
 
 /** The time that the server was away is not held against its devices. */
@@ -59,6 +42,47 @@ export async function restartDeadlines(context: Context) {
     .where('status', '=', 'online')
     .where('pictureDueAt', 'is not', null)
     .execute()
+}
+
+/** The change and its alert share one commit, so an outage gives exactly one. */
+async function markOffline(context: Context, id: string) {
+  const outcome = await context.db.transaction().execute(async (db) => {
+    const before = await overdueDevices({ ...context, db })
+      .where('id', '=', id)
+      .executeTakeFirst()
+    if (!before) return undefined
+    const now = timestamp(context)
+    const isSilent = before.heartbeatDueAt !== null && before.heartbeatDueAt <= now
+    const change = isSilent
+      ? { offlineCause: null, heartbeatDueAt: null }
+      : { offlineCause: causeOf(describeDevice(before).channels) }
+    const row = await db
+      .updateTable('devices')
+      .set({ ...change, status: 'offline' })
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirstOrThrow()
+    if (before.status !== 'online') return { row, alertId: null }
+    return {
+      row,
+      alertId: await insertAlert(db, row, { type: 'offline', channel: 0, occurredAt: now }),
+    }
+  })
+  if (outcome?.alertId) await announceAlert(context, outcome.alertId)
+  else if (outcome) await announceDevice(context, outcome.row)
+}
+
+function overdueDevices(context: Context) {
+  const now = timestamp(context)
+  return context.db
+    .selectFrom('devices')
+    .selectAll()
+    .where((row) =>
+      row.or([
+        row('heartbeatDueAt', '<=', now),
+        row('status', '=', 'online').and('pictureDueAt', '<=', now),
+      ])
+    )
 }
 
 function hasPicture(channels: ChannelStatus[]) {

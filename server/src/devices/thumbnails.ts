@@ -1,9 +1,10 @@
 import { timestamp, type Context } from '../context'
-import { notFound, Refusal } from '../refusal'
+import { Refusal } from '../refusal'
+import { deleteThumbnail, writeThumbnail } from '../thumbnail-files'
 import { changeDevice } from './devices'
 
 export async function saveThumbnail(context: Context, deviceId: string, jpeg: Buffer) {
-  await context.blobs.put(blobName(deviceId), jpeg)
+  await writeThumbnail(context, deviceId, jpeg)
   try {
     await changeDevice(context, deviceId, { thumbnailAt: timestamp(context) })
   } catch (error) {
@@ -11,18 +12,4 @@ export async function saveThumbnail(context: Context, deviceId: string, jpeg: Bu
     if (error instanceof Refusal) await deleteThumbnail(context, deviceId)
     throw error
   }
-}
-
-export async function readThumbnail({ blobs }: Context, deviceId: string) {
-  const jpeg = await blobs.get(blobName(deviceId))
-  if (!jpeg) throw notFound('thumbnail')
-  return jpeg
-}
-
-export function deleteThumbnail({ blobs }: Context, deviceId: string) {
-  return blobs.delete(blobName(deviceId))
-}
-
-function blobName(deviceId: string) {
-  return `thumbnail-${deviceId}`
 }

@@ -34,7 +34,7 @@ function securityHeaders() {
         imgSrc: local,
         mediaSrc: local,
         fontSrc: local,
-        connectSrc: local,
+        connectSrc: [...local, ...crashReportOrigins()],
         styleSrc: ["'self'", "'unsafe-inline'"],
         upgradeInsecureRequests: null,
       },
@@ -43,6 +43,12 @@ function securityHeaders() {
     crossOriginOpenerPolicy: false,
     originAgentCluster: false,
   })
+}
+
+/** A web build made with the same variable sends its crash reports there. */
+function crashReportOrigins() {
+  const dsn = process.env.SENTRY_DSN ?? ''
+  return URL.canParse(dsn) ? [new URL(dsn).origin] : []
 }
 
 function replyWithError({ log }: Context): ErrorRequestHandler {

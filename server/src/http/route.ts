@@ -1,6 +1,8 @@
 import type { z } from 'zod'
+import type { NamedAlert } from '../alerts/list'
 import type { Context } from '../context'
 import type { DeviceRow, SessionRow } from '../database/tables'
+import type { ThrottleName } from './throttles'
 
 /** Who may call a route, and what its handler learns about them. */
 export interface Callers {
@@ -8,23 +10,31 @@ export interface Callers {
   user: SessionRow
   /** The signed-in owner of the device that `:id` names. */
   owner: DeviceRow
+  /** The signed-in owner of the alert that `:id` names. */
+  alertOwner: NamedAlert
   /** A device, by its secret. */
   device: DeviceRow
 }
 
-export interface Route<Access extends keyof Callers = keyof Callers, Body = unknown> {
+export interface Route<
+  Access extends keyof Callers = keyof Callers,
+  Body = unknown,
+  Query = unknown,
+> {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete'
   path: string
   access: Access
   body?: z.ZodType<Body>
-  /** The body is a JPEG instead of JSON. */
-  upload?: true
-  /** The body holds a secret that could be guessed, so refusals are throttled. */
-  guessable?: true
+  query?: z.ZodType<Query>
+  /** Small JSON unless given. */
+  format?: 'jpeg' | 'jsonWithPicture'
+  throttle?: ThrottleName
   /** Replies with JSON, with a JPEG for a Buffer, or with 204 for nothing. */
-  handle(context: Context, call: { caller: Callers[Access]; body: Body }): unknown
+  handle(context: Context, call: { caller: Callers[Access]; body: Body; query: Query }): unknown
 }
 
-export function route<Access extends keyof Callers, Body>(definition: Route<Access, Body>): Route {
+export function route<Access extends keyof Callers, Body, Query>(
+  definition: Route<Access, Body, Query>
+): Route {
   return definition
 }

@@ -1,27 +1,43 @@
 import { signInSchema } from '@homecam/protocol'
-import type { Request } from 'express'
+import type { Request, Response } from 'express'
 import { rateLimit, type Options } from 'express-rate-limit'
-import { GUESS_RATE_PER_ADDRESS, GUESS_RATE_PER_EMAIL, REQUEST_RATE } from '../limits'
+import {
+  EVENT_RATE,
+  GUESS_RATE_PER_ADDRESS,
+  GUESS_RATE_PER_EMAIL,
+  MAIL_RATE_PER_ADDRESS,
+  MAIL_RATE_PER_EMAIL,
+  REQUEST_RATE,
+} from '../limits'
 import { Refusal } from '../refusal'
 
 export function requestThrottle() {
   return throttle(REQUEST_RATE)
 }
 
-/** One address cannot try many passwords, nor many addresses one account's. */
-export function guessThrottles() {
+export type ThrottleName = keyof ReturnType<typeof routeThrottles>
+
+export function routeThrottles() {
   const wrongGuesses: Partial<Options> = {
     skipSuccessfulRequests: true,
     requestWasSuccessful: (_, { statusCode }) => statusCode !== 401 && statusCode !== 403,
   }
-  return [
-    throttle({ ...GUESS_RATE_PER_ADDRESS, ...wrongGuesses }),
-    throttle({ ...GUESS_RATE_PER_EMAIL, ...wrongGuesses, keyGenerator: emailOf }),
-  ]
+  return {
+    /** One address cannot try many passwords or codes, nor many addresses one account's. */
+    guesses: [
+      throttle({ ...GUESS_RATE_PER_ADDRESS, ...wrongGuesses }),
+      throttle({ ...GUESS_RATE_PER_EMAIL, ...wrongGuesses, keyGenerator: accountOf }),
+    ],
+    mails: [
+      throttle(MAIL_RATE_PER_ADDRESS),
+      throttle({ ...MAIL_RATE_PER_EMAIL, keyGenerator: accountOf }),
+    ],
+    events: [throttle({ ...EVENT_RATE, keyGenerator: (_, { locals }) => locals.caller.id })],
+  }
 }
 
-function emailOf(request: Request) {
-  return signInSchema.shape.email.safeParse(request.body?.email).data ?? ''
+function accountOf(request: Request, { locals }: Response): string {
+  return locals.caller?.userId ?? signInSchema.shape.email.safeParse(request.body?.email).data ?? ''
 }
 
 function throttle(options: Partial<Options>) {

@@ -1,6 +1,7 @@
 import { deviceToServerSchema, type DeviceToServer, type ServerToDevice } from '@homecam/protocol'
 import { recentlyEndedSessionIds } from '../accounts/sessions'
 import type { DeviceRow } from '../database/tables'
+import { currentConfig } from '../devices/config'
 import { authenticateDevice } from '../devices/devices'
 import type { Role } from './connection'
 import { socketIdOf } from './peer-alias'
@@ -23,6 +24,8 @@ export const deviceRole: Role<DeviceRow, DeviceSignal, ServerToDevice> = {
     )
     device.hold(bus.subscribe('devices', ownerId, device.send))
 
+    const config = await currentConfig(context, deviceId)
+    if (config) device.send(config)
     const sessionIds = await recentlyEndedSessionIds(context, ownerId)
     if (sessionIds.length > 0) device.send({ type: 'revoked', sessionIds })
     await bus.publish('apps', ownerId, { type: 'reachable', deviceId })

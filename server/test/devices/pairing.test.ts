@@ -36,7 +36,23 @@ test('a token lasts ten minutes, and leaves nothing behind', async () => {
   await stage.pass(1)
   expect((await stage.claim(late.token)).body).toMatchObject({ code: 'token_invalid' })
   expect(await stage.device(owner, late.deviceId)).toMatchObject({ code: 'not_found' })
-  expect(await stage.devices(owner)).toHaveLength(1)
+  expect(await stage.devices(owner)).toMatchObject([{ name: 'Camera' }])
+})
+
+test('only the device that made a claim can repeat it, and only until its removal', async () => {
+  const stage = await startStage()
+  const owner = await stage.signUp()
+  const { token, deviceId } = await stage.pairingToken(owner)
+  const request = { token, serial: 'S1', firmware: '1.0', claimKey: 'a'.repeat(32) }
+  const claim = (changes = {}) => stage.post('/device/claim', { ...request, ...changes })
+  const { body } = await claim()
+  for (const changes of [{ claimKey: undefined }, { claimKey: 'b'.repeat(32) }, { serial: 'S2' }]) {
+    expect((await claim(changes)).status).toBe(403)
+  }
+  await stage.pass(PAIRING_TOKEN_LIFETIME_MS)
+  expect((await claim()).body).toEqual({ deviceId, ownerId: owner.user.id, secret: body.secret })
+  await stage.as(owner, 'DELETE', `/devices/${deviceId}`)
+  expect((await claim()).status).toBe(403)
 })
 
 test('a serial without its secret displaces nothing, and spends no token', async () => {

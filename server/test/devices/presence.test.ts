@@ -1,14 +1,12 @@
 import { HEARTBEAT_INTERVAL_MS, OFFLINE_AFTER_MS } from '@homecam/protocol'
 import { expect, test } from 'vitest'
 import { connectApp } from '../support/socket'
-import { newFolder, startStage, WORKING } from '../support/stage'
+import { newFolder, startHousehold, WORKING } from '../support/stage'
 
 const UNPLUGGED = { ...WORKING, fault: 'unreachable' }
 
 async function paired(options?) {
-  const stage = await startStage(options)
-  const owner = await stage.signUp()
-  const device = await stage.pair(owner)
+  const { stage, owner, device } = await startHousehold(options)
   async function beatFor90Seconds(channels) {
     for (let beat = 0; beat < 3; beat++) {
       await stage.heartbeat(device, { channels })
@@ -18,7 +16,7 @@ async function paired(options?) {
   return { stage, owner, device, beatFor90Seconds, current: () => stage.device(owner, device.id) }
 }
 
-test('90 s without a heartbeat is offline, and the app hears of each change once', async () => {
+test('90 s without a heartbeat is offline, and the app hears of it and its alert once', async () => {
   const { stage, owner, device } = await paired()
   const app = await connectApp(stage, owner)
   await stage.pass(OFFLINE_AFTER_MS - 1)
@@ -31,7 +29,8 @@ test('90 s without a heartbeat is offline, and the app hears of each change once
       type: 'device',
       device: { status: 'offline', offlineCause: null, lastSeenAt: device.lastSeenAt },
     },
-    { type: 'device', device: { status: 'online', batteryPct: 80 } },
+    { type: 'alert', alert: { type: 'offline', deviceId: device.id } },
+    { type: 'device', device: { status: 'online', batteryPct: 80, unreadAlerts: 1 } },
   ])
 })
 
@@ -53,7 +52,14 @@ test('the cause is dropped when the program falls silent too', async () => {
   const { stage, beatFor90Seconds, current } = await paired()
   await beatFor90Seconds([UNPLUGGED])
   await stage.pass(OFFLINE_AFTER_MS)
-  expect(await current()).toMatchObject({ status: 'offline', offlineCause: null })
+  expect(await current()).toMatchObject({ status: 'offline', offlineCause: null, unreadAlerts: 1 })
+})
+
+test('the alert switch silences the offline alert', async () => {
+  const { stage, owner, device, current } = await paired()
+  await stage.configure(owner, device, { alertsEnabled: false })
+  await stage.pass(OFFLINE_AFTER_MS)
+  expect(await current()).toMatchObject({ status: 'offline', unreadAlerts: 0 })
 })
 
 test('a recorder with one working channel stays online', async () => {
@@ -67,7 +73,9 @@ test("a server's own absence is not held against its devices", async () => {
   await stage.heartbeat(device, { channels: [UNPLUGGED] })
   await stage.restartAfter(3 * OFFLINE_AFTER_MS)
   await stage.pass(OFFLINE_AFTER_MS - 1)
-  expect(await current()).toMatchObject({ status: 'online' })
+  expect(await current()).toMatchObject({ status: 'online', unreadAlerts: 0 })
   await stage.pass(1)
-  expect(await current()).toMatchObject({ status: 'offline' })
+  await stage.restartAfter(0)
+  await stage.pass(OFFLINE_AFTER_MS)
+  expect(await current()).toMatchObject({ status: 'offline', unreadAlerts: 1 })
 })

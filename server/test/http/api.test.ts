@@ -1,22 +1,28 @@
 import { apiErrorSchema, MAX_THUMBNAIL_BYTES } from '@homecam/protocol'
 import { expect, test } from 'vitest'
 import { routes } from '../../src/http/routes'
-import { MAX_JSON_BYTES } from '../../src/limits'
-import { startStage } from '../support/stage'
+import { MAX_EVENT_BYTES, MAX_JSON_BYTES } from '../../src/limits'
+import { startHousehold, startStage } from '../support/stage'
 
 const guarded = routes.filter(({ access }) => access !== 'anyone')
 
+async function idFor(stage, device, access) {
+  return access === 'alertOwner' ? (await stage.event(device)).body.alertId : device.id
+}
+
 test('every route that names an id is for its owner', () => {
   const named = routes.filter(({ path }) => path.includes(':'))
-  expect(new Set(named.map(({ access }) => access))).toEqual(new Set(['owner']))
+  expect(new Set(named.map(({ access }) => access))).toEqual(new Set(['owner', 'alertOwner']))
 })
 
 test.each(guarded)('$method $path admits only the $access', async ({ method, path, access }) => {
   const stage = await startStage()
   const [owner, neighbour] = [await stage.signUp(), await stage.signUp()]
   const { secret, ...device } = await stage.pair(owner)
+  const id = await idFor(stage, { ...device, secret }, access)
+  const before = [await stage.devices(owner), await stage.alerts(owner)]
   const statusFor = async (token) =>
-    (await stage.call(method, path.replace(':id', device.id), { token })).status
+    (await stage.call(method, path.replace(':id', id), { token })).status
   const [right, otherKind] =
     access === 'device' ? [secret, owner.accessToken] : [owner.accessToken, secret]
 
@@ -29,20 +35,20 @@ test.each(guarded)('$method $path admits only the $access', async ({ method, pat
   ]) {
     expect(await statusFor(token)).toBe(401)
   }
-  if (access === 'owner') expect(await statusFor(neighbour.accessToken)).toBe(403)
+  if (path.includes(':')) expect(await statusFor(neighbour.accessToken)).toBe(403)
   expect(await stage.devices(neighbour)).toEqual([])
-  expect(await stage.devices(owner)).toEqual([device])
+  expect(await stage.alerts(neighbour)).toEqual([])
+  expect([await stage.devices(owner), await stage.alerts(owner)]).toEqual(before)
   expect([401, 403, 500]).not.toContain(await statusFor(right))
 })
 
 test('every route with a body refuses a malformed one, in the error format', async () => {
-  const stage = await startStage()
-  const owner = await stage.signUp()
-  const device = await stage.pair(owner)
+  const { stage, owner, device } = await startHousehold()
   for (const { method, path, access } of routes.filter(({ body }) => body)) {
     const token = access === 'device' ? device.secret : owner.accessToken
-    for (const body of ['{"password":hunter2', '[]', 'null', '{"name":7}']) {
-      const reply = await stage.call(method, path.replace(':id', device.id), { token, body })
+    const id = await idFor(stage, device, access)
+    for (const body of ['{"password":hunter2', '[]', 'null', '{"name":7,"type":7,"locale":7}']) {
+      const reply = await stage.call(method, path.replace(':id', id), { token, body })
       expect(reply.status, `${path} ${body}`).toBe(400)
       expect(apiErrorSchema.parse(reply.body).message).not.toContain('hunter2')
     }
@@ -62,12 +68,14 @@ test('errors name the field, the limit or the missing thing', async () => {
       token: secret,
       body: Buffer.alloc(MAX_THUMBNAIL_BYTES + 1),
     }),
+    await stage.post('/device/events', { serial: 'a'.repeat(MAX_EVENT_BYTES) }, secret),
     await stage.call('GET', '/nowhere'),
     await stage.call('GET', '/devices/%E0', { token }),
   ]
   expect(replies.map(({ status, body }) => [status, body.field])).toEqual([
     [400, 'password'],
     [400, 'timeZone'],
+    [413, null],
     [413, null],
     [413, null],
     [404, null],

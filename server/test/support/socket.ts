@@ -27,7 +27,13 @@ export async function dial(stage, path, options = {}) {
 }
 
 export const connectApp = (stage, session) => greet(stage, APP_SOCKET_PATH, session.accessToken)
-export const connectDevice = (stage, device) => greet(stage, DEVICE_SOCKET_PATH, device.secret)
+
+export async function connectDevice(stage, device) {
+  const client = await greet(stage, DEVICE_SOCKET_PATH, device.secret)
+  const { type, ...config } = await client.next()
+  expect(type).toBe('config')
+  return { ...client, config }
+}
 
 async function greet(stage, path, token) {
   const client = await dial(stage, path)

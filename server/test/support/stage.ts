@@ -2,12 +2,14 @@ import { randomUUID } from 'node:crypto'
 import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+import { DEFAULT_SETTINGS } from '@homecam/protocol'
 import { pino } from 'pino'
 import { onTestFinished } from 'vitest'
 import { startServer } from '../../src'
 
 export const PASSWORD = 'correct horse'
 export const JPEG = Buffer.concat([Buffer.from('ffd8ffe0', 'hex'), Buffer.from('the front door')])
+export const WITH_PICTURE = { thumbnailJpegBase64: JPEG.toString('base64') }
 export const WORKING = { fault: null, hasSound: true, size: { width: 1280, height: 720 } }
 
 export function newFolder() {
@@ -29,6 +31,8 @@ export async function startStage(options = {}) {
     })
   const stage = {
     server: await start(),
+
+    timeIn: (ms) => new Date(time + ms).toISOString(),
 
     async pass(ms) {
       time += ms
@@ -59,6 +63,23 @@ export async function startStage(options = {}) {
     },
 
     post: (path, body, token?) => stage.call('POST', path, { body, token }),
+
+    /** Calls a route as that user. */
+    as: ({ accessToken }, method, path, body?) =>
+      stage.call(method, path, { token: accessToken, body }),
+
+    configure: (owner, { id }, changes) =>
+      stage.as(owner, 'PUT', `/devices/${id}/settings`, { ...DEFAULT_SETTINGS, ...changes }),
+
+    event: ({ serial, secret }, fields = {}) =>
+      stage.post(
+        '/device/events',
+        { serial, type: 'motion', ts: stage.timeIn(0), ...fields },
+        secret
+      ),
+
+    alerts: async (owner, query = '') =>
+      (await stage.as(owner, 'GET', `/alerts?${query}`)).body.items,
 
     async signUp(email = `${randomUUID()}@example.com`) {
       return (await stage.post('/auth/signup', { email, password: PASSWORD })).body
@@ -103,4 +124,11 @@ export async function startStage(options = {}) {
   }
   onTestFinished(() => stage.server.close())
   return stage
+}
+
+/** A stage with one account and its one device, in Madrid. */
+export async function startHousehold(options?) {
+  const stage = await startStage(options)
+  const owner = await stage.signUp()
+  return { stage, owner, device: await stage.pair(owner) }
 }

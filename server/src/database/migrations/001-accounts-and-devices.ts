@@ -1,11 +1,5 @@
-import { sql, type ColumnDefinitionBuilder, type Kysely } from 'kysely'
-
-type Column = ColumnDefinitionBuilder
-const key = (column: Column) => column.primaryKey().notNull()
-const required = (column: Column) => column.notNull()
-const unique = (column: Column) => column.notNull().unique()
-const partOf = (parent: string) => (column: Column) =>
-  column.notNull().references(parent).onDelete('cascade')
+import { sql, type Kysely } from 'kysely'
+import { createIndexes, key, partOf, required, unique } from './columns'
 
 export async function up({ schema }: Kysely<unknown>) {
   await schema
@@ -75,18 +69,11 @@ export async function up({ schema }: Kysely<unknown>) {
     .where(sql.ref('status'), '!=', 'removed')
     .execute()
 
-  for (const [table, columns] of [
+  await createIndexes(schema, [
     ['sessions', ['userId']],
     ['sessions', ['endedAt', 'rotatedAt']],
     ['devices', ['ownerId']],
     ['devices', ['heartbeatDueAt']],
     ['devices', ['status', 'pictureDueAt']],
-  ] as const) {
-    const name = [table, ...columns].join('_')
-    await schema
-      .createIndex(name)
-      .on(table)
-      .columns([...columns])
-      .execute()
-  }
+  ])
 }

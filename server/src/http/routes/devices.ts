@@ -3,62 +3,25 @@ import {
   deviceEditSchema,
   heartbeatSchema,
   pairingRequestSchema,
-  refreshSchema,
-  signInSchema,
-  signUpSchema,
+  settingsSchema,
+  standInRequestSchema,
 } from '@homecam/protocol'
 import { z } from 'zod'
-import { refreshSession, signOut } from '../accounts/sessions'
-import { signIn, signUp } from '../accounts/users'
-import { changeDevice, describeDevice, listDevices } from '../devices/devices'
-import { claimDevice, createPairingToken } from '../devices/pairing'
-import { recordHeartbeat } from '../devices/presence'
-import { removeDevice } from '../devices/removal'
-import { readThumbnail, saveThumbnail } from '../devices/thumbnails'
-import { route } from './route'
+import { describeSettings, editDevice, saveSettings } from '../../devices/config'
+import { describeDevice, listDevices } from '../../devices/devices'
+import { claimDevice, claimWithStandIn, createPairingToken } from '../../devices/pairing'
+import { recordHeartbeat } from '../../devices/presence'
+import { removeDevice } from '../../devices/removal'
+import { saveThumbnail } from '../../devices/thumbnails'
+import { readThumbnail } from '../../thumbnail-files'
+import { route } from '../route'
 
 const jpegSchema = z.custom<Buffer>(
   (body) => Buffer.isBuffer(body) && body.toString('hex', 0, 3) === 'ffd8ff',
   'The body is not a JPEG'
 )
 
-export const routes = [
-  route({
-    method: 'get',
-    path: '/health',
-    access: 'anyone',
-    handle: ({ openSignUp }) => ({ status: 'ok', signUp: openSignUp ? 'open' : 'invitation' }),
-  }),
-  route({
-    method: 'post',
-    path: '/auth/signup',
-    access: 'anyone',
-    body: signUpSchema,
-    guessable: true,
-    handle: (context, { body }) => signUp(context, body),
-  }),
-  route({
-    method: 'post',
-    path: '/auth/signin',
-    access: 'anyone',
-    body: signInSchema,
-    guessable: true,
-    handle: (context, { body }) => signIn(context, body),
-  }),
-  route({
-    method: 'post',
-    path: '/auth/refresh',
-    access: 'anyone',
-    body: refreshSchema,
-    handle: (context, { body }) => refreshSession(context, body.refreshToken),
-  }),
-  route({
-    method: 'post',
-    path: '/auth/signout',
-    access: 'anyone',
-    body: refreshSchema,
-    handle: (context, { body }) => signOut(context, body.refreshToken),
-  }),
+export const deviceRoutes = [
   route({
     method: 'get',
     path: '/devices',
@@ -83,7 +46,7 @@ export const routes = [
     path: '/devices/:id',
     access: 'owner',
     body: deviceEditSchema,
-    handle: (context, { caller, body }) => changeDevice(context, caller.id, body),
+    handle: (context, { caller, body }) => editDevice(context, caller.id, body),
   }),
   route({
     method: 'delete',
@@ -96,6 +59,26 @@ export const routes = [
     path: '/devices/:id/thumbnail',
     access: 'owner',
     handle: (context, { caller }) => readThumbnail(context, caller.id),
+  }),
+  route({
+    method: 'get',
+    path: '/devices/:id/settings',
+    access: 'owner',
+    handle: (_, { caller }) => describeSettings(caller),
+  }),
+  route({
+    method: 'put',
+    path: '/devices/:id/settings',
+    access: 'owner',
+    body: settingsSchema,
+    handle: (context, { caller, body }) => saveSettings(context, caller.id, body),
+  }),
+  route({
+    method: 'post',
+    path: '/demo/stand-in',
+    access: 'user',
+    body: standInRequestSchema,
+    handle: (context, { body }) => claimWithStandIn(context, body),
   }),
   route({
     method: 'post',
@@ -116,7 +99,7 @@ export const routes = [
     path: '/device/thumbnail',
     access: 'device',
     body: jpegSchema,
-    upload: true,
+    format: 'jpeg',
     handle: (context, { caller, body }) => saveThumbnail(context, caller.id, body),
   }),
 ]

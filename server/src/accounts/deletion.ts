@@ -1,0 +1,30 @@
+import type { Context } from '../context'
+import { eraseDevices } from '../devices/removal'
+import { Refusal } from '../refusal'
+import { deleteDiscardedThumbnails } from '../thumbnail-files'
+import { forgetCode } from './mail-codes'
+import { isPasswordOf } from './passwords'
+import { endAllSessions } from './sessions'
+import { requireUser } from './users'
+
+export async function deleteAccount(context: Context, userId: string, password: string) {
+  const user = await requireUser(context, userId)
+  if (!(await isPasswordOf(user, password))) {
+    throw new Refusal(403, 'wrong_password', 'Wrong password', 'password')
+  }
+  await endAllSessions(context, userId)
+  await forgetCode(context, user.email)
+  await context.mailer.forget(user.email)
+  const devices = await context.db.transaction().execute(async (db) => {
+    const owned = await db
+      .selectFrom('devices')
+      .select('id')
+      .where('ownerId', '=', userId)
+      .execute()
+    await eraseDevices(db, owned)
+    await db.deleteFrom('users').where('id', '=', userId).execute()
+    return owned
+  })
+  for (const { id } of devices) await context.bus.publish('dismissed', id, null)
+  await deleteDiscardedThumbnails(context)
+}

@@ -1,0 +1,101 @@
+import { randomInt } from 'node:crypto'
+import {
+  MAIL_CODE_LENGTH,
+  MAIL_CODE_LIFETIME_MS,
+  type codeRequestSchema,
+  type codeVerifySchema,
+  type resetSchema,
+} from '@homecam/protocol'
+import type { z } from 'zod'
+import { timestamp, type Context } from '../context'
+import { MAX_CODE_TRIES } from '../limits'
+import { codeMail } from '../mail/code-mail'
+import { Refusal } from '../refusal'
+import { keyedDigest } from '../secrets'
+import { hashPassword } from './passwords'
+import { endAllSessions, startSession } from './sessions'
+import { findUser } from './users'
+
+type CodeForm = z.infer<typeof codeVerifySchema>
+
+/**
+ * An address without an account gets a code too, which is never sent, and no reply waits for a
+ * mail. So neither this nor a later try takes a time that tells the two apart.
+ */
+export async function requestCode(
+  context: Context,
+  { email, locale }: z.infer<typeof codeRequestSchema>
+) {
+  const code = String(randomInt(10 ** MAIL_CODE_LENGTH)).padStart(MAIL_CODE_LENGTH, '0')
+  const fresh = {
+    codeHash: codeHash(context, { email, code }),
+    triesLeft: MAX_CODE_TRIES,
+    expiresAt: timestamp(context, MAIL_CODE_LIFETIME_MS),
+  }
+  await context.db
+    .insertInto('mailCodes')
+    .values({ emailHash: emailHash(context, email), ...fresh })
+    .onConflict((conflict) => conflict.column('emailHash').doUpdateSet(fresh))
+    .execute()
+  const user = await findUser(context, email)
+  if (!user) return
+  setImmediate(() => {
+    context.mailer
+      .send(codeMail(user, code, locale))
+      .catch((error: Error) => context.log.error(`Could not send a mail: ${error.message}`))
+  })
+}
+
+export async function signInWithCode(context: Context, form: CodeForm) {
+  return startSession(context, (await spendCode(context, form)).id)
+}
+
+export async function resetPassword(context: Context, form: z.infer<typeof resetSchema>) {
+  const { id } = await spendCode(context, form)
+  const passwordHash = await hashPassword(form.password)
+  await context.db.updateTable('users').set({ passwordHash }).where('id', '=', id).execute()
+  await endAllSessions(context, id)
+  return startSession(context, id)
+}
+
+export async function forgetCode(context: Context, email: string) {
+  await context.db
+    .deleteFrom('mailCodes')
+    .where('emailHash', '=', emailHash(context, email))
+    .execute()
+}
+
+export async function expireCodes(context: Context) {
+  await context.db.deleteFrom('mailCodes').where('expiresAt', '<=', timestamp(context)).execute()
+}
+
+/** One statement counts the try and spends a right code, so racing requests gain nothing. */
+async function spendCode(context: Context, form: CodeForm) {
+  const given = codeHash(context, form)
+  const tried = await context.db
+    .updateTable('mailCodes')
+    .set((row) => ({
+      triesLeft: row
+        .case()
+        .when('codeHash', '=', given)
+        .then(0)
+        .else(row('triesLeft', '-', 1))
+        .end(),
+    }))
+    .where('emailHash', '=', emailHash(context, form.email))
+    .where('triesLeft', '>', 0)
+    .where('expiresAt', '>', timestamp(context))
+    .returning('codeHash')
+    .executeTakeFirst()
+  const user = tried?.codeHash === given && (await findUser(context, form.email))
+  if (user) return user
+  throw new Refusal(403, 'code_invalid', 'This code is wrong, used or expired', 'code')
+}
+
+function emailHash({ keys }: Context, email: string) {
+  return keyedDigest(keys.mailCodes, email)
+}
+
+function codeHash({ keys }: Context, { email, code }: CodeForm) {
+  return keyedDigest(keys.mailCodes, email, code)
+}

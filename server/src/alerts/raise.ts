@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto'
+import type { Context } from '../context'
+import type { AlertRow, Database, DeviceRow } from '../database/tables'
+import { settingsOf } from '../devices/config'
+import { deleteThumbnail, writeThumbnail } from '../thumbnail-files'
+import { describeAlert, namedAlerts } from './list'
+import { announceUnread, shiftUnread } from './unread'
+
+export type Occurrence = Pick<AlertRow, 'type' | 'channel' | 'occurredAt'>
+
+/** Resolves to the alert's id, or to null if the alert switch is off. Announce it after the commit. */
+export async function insertAlert(transaction: Database, device: DeviceRow, what: Occurrence) {
+  if (!settingsOf(device).alertsEnabled) return null
+  const id = randomUUID()
+  await transaction
+    .insertInto('alerts')
+    .values({ ...what, id, ownerId: device.ownerId, deviceId: device.id, hasThumbnail: 0, read: 0 })
+    .execute()
+  await shiftUnread(transaction, device.id, 1)
+  return id
+}
+
+export async function attachThumbnail(context: Context, id: string, jpeg: Buffer) {
+  await writeThumbnail(context, id, jpeg)
+  const { numUpdatedRows } = await context.db
+    .updateTable('alerts')
+    .set({ hasThumbnail: 1 })
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow()
+  const wasDeletedMeanwhile = numUpdatedRows === 0n
+  if (wasDeletedMeanwhile) await deleteThumbnail(context, id)
+}
+
+/** Sends the alert, and its device with the new unread count, to the owner's apps. */
+export async function announceAlert(context: Context, id: string) {
+  const row = await namedAlerts(context).where('alerts.id', '=', id).executeTakeFirst()
+  if (!row) return
+  await announceUnread(context, row.deviceId)
+  await context.bus.publish('apps', row.ownerId, { type: 'alert', alert: describeAlert(row) })
+}

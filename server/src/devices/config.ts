@@ -1,0 +1,52 @@
+import {
+  DEFAULT_SETTINGS,
+  type DetectionSettings,
+  type deviceEditSchema,
+  type ServerToDevice,
+  type Settings,
+} from '@homecam/protocol'
+import type { z } from 'zod'
+import type { Context } from '../context'
+import type { DeviceRow } from '../database/tables'
+import { changeDevice, describeDevice, existingDevices } from './devices'
+
+export function settingsOf(row: DeviceRow): Settings {
+  return row.settings === null ? DEFAULT_SETTINGS : (JSON.parse(row.settings) as Settings)
+}
+
+export function describeSettings(row: DeviceRow): DetectionSettings {
+  return { deviceId: row.id, ...settingsOf(row) }
+}
+
+export async function saveSettings(context: Context, deviceId: string, settings: Settings) {
+  await changeDevice(context, deviceId, { settings: JSON.stringify(settings) })
+  await pushConfig(context, deviceId)
+  return { deviceId, ...settings }
+}
+
+export async function editDevice(
+  context: Context,
+  id: string,
+  { orientation, ...edit }: z.infer<typeof deviceEditSchema>
+) {
+  const change = { ...edit, orientation: orientation && JSON.stringify(orientation) }
+  const device = await changeDevice(context, id, change)
+  if (orientation || edit.timeZone) await pushConfig(context, id)
+  return device
+}
+
+/** Read afresh, so that the last message holds the last change. */
+export async function currentConfig(
+  context: Context,
+  id: string
+): Promise<ServerToDevice | undefined> {
+  const row = await existingDevices(context).where('id', '=', id).executeTakeFirst()
+  if (!row) return undefined
+  const { orientation, timeZone } = describeDevice(row)
+  return { type: 'config', settings: settingsOf(row), orientation, timeZone }
+}
+
+async function pushConfig(context: Context, id: string) {
+  const config = await currentConfig(context, id)
+  if (config) await context.bus.publish('device', id, config)
+}

@@ -1,0 +1,105 @@
+import {
+  accountDeletionSchema,
+  codeRequestSchema,
+  codeVerifySchema,
+  profileEditSchema,
+  refreshSchema,
+  resetSchema,
+  signInSchema,
+  signUpSchema,
+  userSchema,
+} from '@homecam/protocol'
+import { deleteAccount } from '../../accounts/deletion'
+import { requestCode, resetPassword, signInWithCode } from '../../accounts/mail-codes'
+import { refreshSession, signOut } from '../../accounts/sessions'
+import { editProfile, requireUser, signIn, signUp } from '../../accounts/users'
+import { route } from '../route'
+
+export const accountRoutes = [
+  route({
+    method: 'get',
+    path: '/health',
+    access: 'anyone',
+    handle: ({ openSignUp, pairStandIn }) => ({
+      status: 'ok',
+      signUp: openSignUp ? 'open' : 'invitation',
+      demo: pairStandIn && true,
+    }),
+  }),
+  route({
+    method: 'post',
+    path: '/auth/signup',
+    access: 'anyone',
+    body: signUpSchema,
+    throttle: 'guesses',
+    handle: (context, { body }) => signUp(context, body),
+  }),
+  route({
+    method: 'post',
+    path: '/auth/signin',
+    access: 'anyone',
+    body: signInSchema,
+    throttle: 'guesses',
+    handle: (context, { body }) => signIn(context, body),
+  }),
+  route({
+    method: 'post',
+    path: '/auth/refresh',
+    access: 'anyone',
+    body: refreshSchema,
+    handle: (context, { body }) => refreshSession(context, body.refreshToken),
+  }),
+  route({
+    method: 'post',
+    path: '/auth/signout',
+    access: 'anyone',
+    body: refreshSchema,
+    handle: (context, { body }) => signOut(context, body.refreshToken),
+  }),
+  route({
+    method: 'post',
+    path: '/auth/code/request',
+    access: 'anyone',
+    body: codeRequestSchema,
+    throttle: 'mails',
+    handle: (context, { body }) => requestCode(context, body),
+  }),
+  route({
+    method: 'post',
+    path: '/auth/code/verify',
+    access: 'anyone',
+    body: codeVerifySchema,
+    throttle: 'guesses',
+    handle: (context, { body }) => signInWithCode(context, body),
+  }),
+  route({
+    method: 'post',
+    path: '/auth/reset',
+    access: 'anyone',
+    body: resetSchema,
+    throttle: 'guesses',
+    handle: (context, { body }) => resetPassword(context, body),
+  }),
+  route({
+    method: 'get',
+    path: '/account',
+    access: 'user',
+    handle: async (context, { caller }) =>
+      userSchema.parse(await requireUser(context, caller.userId)),
+  }),
+  route({
+    method: 'patch',
+    path: '/account',
+    access: 'user',
+    body: profileEditSchema,
+    handle: (context, { caller, body }) => editProfile(context, caller.userId, body),
+  }),
+  route({
+    method: 'delete',
+    path: '/account',
+    access: 'user',
+    body: accountDeletionSchema,
+    throttle: 'guesses',
+    handle: (context, { caller, body }) => deleteAccount(context, caller.userId, body.password),
+  }),
+]

@@ -1,0 +1,23 @@
+import { join } from 'node:path'
+import type { Logger } from 'pino'
+import type { Mail, Mailer } from './mailer'
+import { outbox } from './outbox'
+import { smtpMailer, type SmtpOptions } from './smtp'
+
+export interface MailOptions extends SmtpOptions {
+  /** Sees every mail, besides its delivery. */
+  onMail?: (mail: Mail) => void
+}
+
+export function openMailer(options: MailOptions, dataDir: string | undefined, log: Logger): Mailer {
+  const box = dataDir === undefined ? undefined : outbox(join(dataDir, 'outbox'), log)
+  const carrier = options.smtpUrl ? smtpMailer(options.smtpUrl, options) : box
+  return {
+    async send(mail) {
+      await carrier?.send(mail)
+      options.onMail?.(mail)
+    },
+    // The outbox may hold mail from before SMTP was set.
+    forget: async (address) => box?.forget(address),
+  }
+}

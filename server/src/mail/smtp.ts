@@ -1,0 +1,47 @@
+import { UserError } from '@homecam/protocol'
+import { createTransport } from 'nodemailer'
+import type { Mailer } from './mailer'
+
+const THIS_COMPUTER = ['localhost', '127.0.0.1', '::1']
+
+export interface SmtpOptions {
+  smtpUrl?: string
+  smtpUser?: string
+  smtpPassword?: string
+  mailFrom?: string
+}
+
+export function smtpMailer(smtpUrl: string, options: SmtpOptions): Mailer {
+  const user = options.smtpUser?.trim()
+  const from = options.mailFrom ?? user
+  const endpoint = parseEndpoint(smtpUrl.trim())
+  if (!from?.includes('@')) throw new UserError("Give the sender's address with --mail-from.")
+  if (!user !== !options.smtpPassword) {
+    throw new UserError('Give both --smtp-user and --smtp-password, or neither.')
+  }
+  const transport = createTransport({
+    ...endpoint,
+    requireTLS: !THIS_COMPUTER.includes(endpoint.host),
+    auth: user ? { user, pass: options.smtpPassword } : undefined,
+  })
+  return {
+    send: async (mail) => void (await transport.sendMail({ ...mail, from })),
+    forget: async () => {},
+  }
+}
+
+function parseEndpoint(text: string) {
+  if (text.includes('@')) {
+    throw new UserError('Give the login with --smtp-user and --smtp-password, not in --smtp-url.')
+  }
+  if (!/^smtps?:\/\/[^/]/i.test(text) || !URL.canParse(text)) {
+    throw new UserError('Give --smtp-url as smtp://HOST:587 or smtps://HOST:465.')
+  }
+  const url = new URL(text)
+  const port = Number(url.port) || (url.protocol === 'smtps:' ? 465 : 587)
+  return {
+    host: url.hostname.toLowerCase().replace(/^\[|\]$/g, ''),
+    port,
+    secure: url.protocol === 'smtps:' || port === 465,
+  }
+}

@@ -1,0 +1,35 @@
+import type { Context } from './context'
+import { notFound } from './refusal'
+
+const BATCH_SIZE = 200
+
+/** `id` is that of a device or of an alert. */
+export function writeThumbnail({ blobs }: Context, id: string, jpeg: Buffer) {
+  return blobs.put(blobName(id), jpeg)
+}
+
+export async function readThumbnail({ blobs }: Context, id: string) {
+  const jpeg = await blobs.get(blobName(id))
+  if (!jpeg) throw notFound('thumbnail')
+  return jpeg
+}
+
+export function deleteThumbnail({ blobs }: Context, id: string) {
+  return blobs.delete(blobName(id))
+}
+
+/** A deletion lists its pictures in the same commit, so none outlives it after a crash. */
+export async function deleteDiscardedThumbnails(context: Context) {
+  const { db } = context
+  for (;;) {
+    const batch = await db.selectFrom('discardedThumbnails').selectAll().limit(BATCH_SIZE).execute()
+    if (batch.length === 0) return
+    const ids = batch.map(({ id }) => id)
+    await Promise.all(ids.map((id) => deleteThumbnail(context, id)))
+    await db.deleteFrom('discardedThumbnails').where('id', 'in', ids).execute()
+  }
+}
+
+function blobName(id: string) {
+  return `thumbnail-${id}`
+}

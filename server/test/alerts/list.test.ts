@@ -1,0 +1,49 @@
+import { expect, test } from 'vitest'
+import { ALERT_PAGE_SIZE } from '../../src/limits'
+import { startHousehold } from '../support/stage'
+
+test('paging gives each alert once, through equal times, new alerts and deletions', async () => {
+  const { stage, owner, device } = await startHousehold()
+  const ids: string[] = []
+  for (let i = 0; i < ALERT_PAGE_SIZE + 3; i++) {
+    ids.push((await stage.event(device, { type: 'doorbell_ring', id: `${i}` })).body.alertId)
+  }
+  const first = (await stage.as(owner, 'GET', '/alerts?deviceId=&type=&unread=&cursor=')).body
+  await stage.event(device, { ts: stage.timeIn(1) })
+  await stage.as(owner, 'DELETE', `/alerts/${first.items.at(-1).id}`)
+  const last = (await stage.as(owner, 'GET', `/alerts?cursor=${first.nextCursor}`)).body
+
+  expect([...first.items, ...last.items].map(({ id }) => id).sort()).toEqual(ids.sort())
+  expect(last.nextCursor).toBeUndefined()
+  expect((await stage.as(owner, 'GET', '/alerts?cursor=x')).body.field).toBe('cursor')
+})
+
+test('filters and unread counts follow every change, and stay within the account', async () => {
+  const { stage, owner, device } = await startHousehold()
+  const [second, neighbour] = [await stage.pair(owner), await stage.signUp()]
+  const path = `/alerts/${(await stage.event(device)).body.alertId}`
+  await stage.event(device, { type: 'human' })
+  await stage.event(second)
+  const count = async (query) => (await stage.alerts(owner, query)).length
+  async function expectUnreadAfter(method, route, body, counts) {
+    await Promise.all([1, 2].map(() => stage.as(owner, method, route, body)))
+    for (const [index, { id }] of [device, second].entries()) {
+      expect((await stage.device(owner, id)).unreadAlerts).toBe(counts[index])
+      expect(await count(`deviceId=${id}&unread=true`)).toBe(counts[index])
+    }
+  }
+
+  expect([await count('type=motion'), await count(`type=motion&deviceId=${second.id}`)]).toEqual([
+    2, 1,
+  ])
+  expect((await stage.as(neighbour, 'GET', `/alerts?deviceId=${device.id}`)).status).toBe(403)
+  expect((await stage.as(neighbour, 'POST', '/alerts/read', { deviceId: device.id })).status).toBe(
+    403
+  )
+  await stage.as(neighbour, 'POST', '/alerts/read')
+  await expectUnreadAfter('PATCH', path, { read: true }, [1, 1])
+  await expectUnreadAfter('PATCH', path, { read: false }, [2, 1])
+  await expectUnreadAfter('POST', '/alerts/read', { type: 'human' }, [1, 1])
+  await expectUnreadAfter('DELETE', path, undefined, [0, 1])
+  await expectUnreadAfter('POST', '/alerts/read', {}, [0, 0])
+})

@@ -1,0 +1,59 @@
+import { once } from 'node:events'
+import { readdirSync, readFileSync, statSync } from 'node:fs'
+import { join } from 'node:path'
+import { text } from 'node:stream/consumers'
+import { pino } from 'pino'
+import { SMTPServer } from 'smtp-server'
+import { expect, onTestFinished, test } from 'vitest'
+import { openMailer } from '../../src/mail/open'
+import { newFolder, startHousehold } from '../support/stage'
+
+const log = pino({ level: 'silent' })
+
+test('a code goes out by SMTP, and the reply does not wait for it', async () => {
+  const login = { smtpUser: 'home@example.com', smtpPassword: 'p@ss#/%1@' }
+  const smtp = new SMTPServer({
+    disabledCommands: ['STARTTLS'],
+    allowInsecureAuth: true,
+    disableReverseLookup: true,
+    onAuth: ({ username, password }, _, done) => done(null, { user: [username, password] }),
+    onData: async (stream, session, accept) =>
+      smtp.emit('mail', await text(stream), session, accept),
+  })
+  await once(smtp.listen(0, '127.0.0.1'), 'listening')
+  onTestFinished(() => new Promise((resolve) => smtp.close(resolve)))
+  const smtpUrl = `smtp://127.0.0.1:${smtp.server.address().port}`
+  const { stage, owner } = await startHousehold({ smtpUrl, ...login })
+  const { email } = owner.user
+
+  const [[message, session, accept]] = await Promise.all([
+    once(smtp, 'mail'),
+    stage.post('/auth/code/request', { email }),
+  ])
+  expect(session).toMatchObject({
+    user: Object.values(login),
+    envelope: { rcptTo: [{ address: email }] },
+  })
+  accept()
+  const code = /Your code is (\d+)/.exec(message)![1]
+  expect((await stage.post('/auth/code/verify', { email, code })).status).toBe(200)
+})
+
+test('without SMTP, mail goes to a file that only the operator reads', async () => {
+  const dir = newFolder()
+  await openMailer({}, dir, log).send({ to: '../a@example.com', subject: 'Hola', text: 'código' })
+  const paths = readdirSync(dir, { recursive: true })
+    .map((name) => join(dir, String(name)))
+    .sort()
+  expect(paths.map((path) => statSync(path).mode & 0o777)).toEqual([0o700, 0o700, 0o600])
+  expect(readFileSync(paths[2]!, 'utf8')).toBe('To: ../a@example.com\nSubject: Hola\n\ncódigo\n')
+})
+
+test.each([
+  [{ smtpUrl: 'localhost' }, 'smtp://HOST'],
+  [{ smtpUrl: 'smtp://me:secret@localhost' }, '--smtp-password'],
+  [{ smtpUrl: 'smtp://localhost' }, '--mail-from'],
+  [{ smtpUrl: 'smtp://localhost', smtpUser: 'a@example.com' }, '--smtp-password'],
+])('%o is refused with its cause', (options, cause) => {
+  expect(() => openMailer(options, undefined, log)).toThrow(cause)
+})
