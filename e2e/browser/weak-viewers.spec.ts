@@ -3,7 +3,7 @@ import { deviceCard, expectMovingVideo, openSignedIn } from '../support/app'
 import { writeClockFile } from '../support/clock-source'
 import { test as base, expect } from '../support/fixtures'
 import { startCamera } from '../support/homecam'
-import { inboundStats, trackConnections } from '../support/page-connections'
+import { inboundStats, offerNoH264, trackConnections } from '../support/page-connections'
 import { SMALL } from '../support/stream-checks'
 
 const SOURCE = { ...SMALL, width: 832, height: 468, sound: false, seconds: 4 }
@@ -20,15 +20,7 @@ const test = base.extend<{ watch(): Promise<void> }>({
 })
 
 test('a viewer that offers no H.264 gets VP8', async ({ page, watch }) => {
-  await page.addInitScript(() => {
-    const { addTransceiver } = RTCPeerConnection.prototype
-    RTCPeerConnection.prototype.addTransceiver = function (kind, options) {
-      const transceiver = addTransceiver.call(this, kind, options)
-      const { codecs } = RTCRtpReceiver.getCapabilities(kind as string)!
-      transceiver.setCodecPreferences(codecs.filter(({ mimeType }) => mimeType !== 'video/H264'))
-      return transceiver
-    }
-  })
+  await offerNoH264(page)
   await watch()
   await expectSteppedDownTo(page, 'VP8')
 })

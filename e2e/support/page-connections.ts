@@ -43,3 +43,16 @@ export function inboundStats(page: Page, kind: 'video' | 'audio') {
     return streams
   }, kind)
 }
+
+/** From the next page load on. */
+export async function offerNoH264(page: Page) {
+  await page.addInitScript(() => {
+    const { addTransceiver } = RTCPeerConnection.prototype
+    RTCPeerConnection.prototype.addTransceiver = function (kind, options) {
+      const transceiver = addTransceiver.call(this, kind, options)
+      const { codecs } = RTCRtpReceiver.getCapabilities(kind as string)!
+      transceiver.setCodecPreferences(codecs.filter(({ mimeType }) => mimeType !== 'video/H264'))
+      return transceiver
+    }
+  })
+}
