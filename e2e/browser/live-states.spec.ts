@@ -1,41 +1,11 @@
-import path from 'node:path'
 import { OFFLINE_AFTER_MS } from '@homecam/protocol'
-import pino from 'pino'
-import { DIST } from '../../scripts/paths'
-import { startServer } from '../../server/src'
-import { Account } from '../support/account'
 import { button, deviceCard, expectMovingVideo, openSignedIn } from '../support/app'
 import { writeClockFile } from '../support/clock-source'
-import { test as base, expect } from '../support/fixtures'
+import { expect } from '../support/fixtures'
 import { startCamera } from '../support/homecam'
+import { test } from '../support/hurried-server'
 import { LOOPBACK, freePort } from '../support/ports'
 import { SMALL, expectLastFrameMarked } from '../support/stream-checks'
-
-/** A server in this process, whose clock can skip the wait before a device counts as offline. */
-async function startHurriedServer() {
-  let skippedMs = 0
-  const server = await startServer({
-    port: 0,
-    openSignUp: true,
-    webRoot: path.join(DIST, 'web'),
-    now: () => Date.now() + skippedMs,
-    log: pino({ enabled: false }),
-  })
-  const skip = async (ms: number) => {
-    skippedMs += ms
-    await server.applyDeadlines()
-  }
-  return { ...server, skip }
-}
-
-const test = base.extend<{ hurried: Awaited<ReturnType<typeof startHurriedServer>> }>({
-  async hurried({}, use) {
-    const server = await startHurriedServer()
-    await use(server)
-    await server.close()
-  },
-  account: async ({ hurried }, use) => use(await Account.signUp(hurried.url)),
-})
 
 test('a lost camera and a lost network each say so, over the last frame', async ({
   page,

@@ -69,6 +69,16 @@ describe('the link', () => {
     expect(phone.app.countOnCamera()).toBe(0)
   })
 
+  it('ends with the removal of the device, and what has arrived is kept', async () => {
+    const { world, phone } = await underWay()
+    phone.line.drop()
+    phone.app.endForDevice(DEVICE.id)
+    await world.until(() => Object.keys(phone.state.transfers).length === 0)
+    expect(phone.app.countOnCamera()).toBe(0)
+    expect(phone.notices).toEqual(['gone'])
+    await expectPlaysFromStart(world, 8)
+  })
+
   it('is down from the tap until after Stop', async () => {
     const world = await World.start(footage)
     world.phone.line.drop()

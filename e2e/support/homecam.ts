@@ -79,7 +79,7 @@ export async function startDemo(rig: Rig, launch: Launch = {}) {
   return Object.assign(program, JSON.parse(program.stdout) as Credentials)
 }
 
-function homecam(args: string[], launch: Launch) {
+export function homecam(args: string[], launch: Launch) {
   return {
     name: `homecam ${args[0]}`,
     command: [...(launch.prefix ?? []), process.execPath, HOMECAM, ...args, ...(launch.args ?? [])],

@@ -2,6 +2,7 @@ import type { Device } from '@homecam/protocol'
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { router } from 'expo-router'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui/banner'
 import { FormColumn } from '@/components/ui/form-column'
@@ -30,9 +31,19 @@ export function SettingsScreen({ device }: { device: Device }) {
   const settings = query.data
   const naming = useNameForm(device, () => showToast(t('devices.settings.saved')))
   const scheduling = useScheduleForm(device.id, settings?.schedule)
-  const removal = useMutation({ mutationFn: removeDevice, onSuccess: () => router.dismissTo('/') })
-  const leaving = removal.isPending || removal.isSuccess
+  // The mutation's own state renders a moment late, and the guard must be off by then.
+  const [leaving, setLeaving] = useState(false)
+  const removal = useMutation({
+    mutationFn: removeDevice,
+    onError: () => setLeaving(false),
+    onSuccess: () => router.dismissTo('/'),
+  })
   const disabled = offline || leaving
+
+  function remove() {
+    setLeaving(true)
+    removal.mutate(device)
+  }
 
   return (
     <Screen back title={t('devices.settings.title')}>
@@ -65,12 +76,7 @@ export function SettingsScreen({ device }: { device: Device }) {
         <PictureSection device={device} disabled={disabled} />
         <AboutSection device={device} />
         {removal.error && <Banner text={describeError(removal.error)} />}
-        <RemoveButton
-          device={device}
-          busy={leaving}
-          disabled={offline}
-          onConfirm={() => removal.mutate(device)}
-        />
+        <RemoveButton device={device} busy={leaving} disabled={offline} onConfirm={remove} />
       </FormColumn>
       <LeaveGuard unsaved={!leaving && (naming.unsaved || scheduling.unsaved)} />
     </Screen>

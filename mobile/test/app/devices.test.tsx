@@ -2,6 +2,7 @@ import { openApp, pass, press } from '@/test/support/app'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { queryClient } from '@/lib/api/query-client'
 import { startWatching, usePreconnect } from '@/lib/live'
+import { cache } from '@/lib/storage'
 import { away, fakeServer, neverAnswers } from '@/test/support/fake-server'
 import { makeDevice, signInAs, uuid } from '@/test/support/fixtures'
 
@@ -9,6 +10,7 @@ const porch = makeDevice({
   name: '../Front <b>door</b>: 1/2',
   room: 'Hall',
   batteryPct: 80,
+  unreadAlerts: 2,
   thumbnailAt: '2026-03-01T12:00:00.000Z',
 })
 const garden = makeDevice({ id: uuid(101), name: 'Garden' })
@@ -35,9 +37,11 @@ async function openList() {
   await card(/^Garden/)
 }
 
-test('a card tells the name as typed, the room, the status and the battery', async () => {
+test('a card tells the name as typed, the room, the status, the battery and unread alerts', async () => {
   await openList()
-  expect(await card('../Front <b>door</b>: 1/2, Hall, Online, Battery 80%')).toBeOnTheScreen()
+  expect(
+    await card('../Front <b>door</b>: 1/2, Hall, Online, Battery 80%, 2 unread alerts')
+  ).toBeOnTheScreen()
 })
 
 test('a tap asks for the picture and opens Live View, with no request on the way', async () => {
@@ -109,9 +113,16 @@ test('a start without the server shows cached cards under a banner, and none as 
   await openApp()
   act(() => server.socket().drop())
   expect(await screen.findByText(/Can't reach your server/)).toBeOnTheScreen()
-  expect(await card('Garden, Camera, Was online')).toBeOnTheScreen()
+  expect(await card('Garden, Camera, Was online')).toBeDisabled()
   expect(picture()).toBe(dataUri('first'))
   expect(await card('Add device')).toBeDisabled()
+})
+
+test('a cache of an older shape gives way to the server', async () => {
+  cache.set('devices', JSON.stringify({ items: [{ id: garden.id, name: 'Old' }] }))
+  await openApp()
+  expect(await card(/^Garden/)).toBeOnTheScreen()
+  expect(screen.queryByText('Old')).toBeNull()
 })
 
 test('a list that did not load is not called empty', async () => {
