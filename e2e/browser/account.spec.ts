@@ -55,9 +55,8 @@ test('a code signs in and resets, and the account is deleted in Spanish', async 
 
 function mailedCodes(data: string) {
   return readdirSync(data, { recursive: true, encoding: 'utf8' })
-    .filter((file) => path.dirname(file) === 'outbox')
+    .filter((file) => file.startsWith('outbox') && file.endsWith('.txt'))
     .flatMap(
-      (file) =>
-        /^Subject:.*?(\d{4} ?\d{4})/m.exec(readFileSync(path.join(data, file), 'utf8'))?.[1] ?? []
+      (file) => /^Subject: (\d+)/m.exec(readFileSync(path.join(data, file), 'utf8'))?.[1] ?? []
     )
 }

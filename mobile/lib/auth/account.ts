@@ -1,6 +1,7 @@
 import { healthSchema, sessionSchema } from '@homecam/protocol'
 import { ignoreReply, json, send } from '@/lib/api/http'
 import { rememberServer } from '@/lib/api/server-address'
+import { i18n } from '@/lib/i18n'
 import { endSession, saveSession, useSession } from './session'
 
 const PATHS = {
@@ -26,7 +27,7 @@ export function requestCode(server: string, email: string) {
   return send(server, {
     method: 'POST',
     path: '/auth/code/request',
-    body: { email },
+    body: { email, locale: i18n.resolvedLanguage },
     read: ignoreReply,
   })
 }

@@ -5,7 +5,6 @@ import { useForm } from 'react-hook-form'
 import { RequestError } from '@/lib/api/request-error'
 import { suggestedServer } from '@/lib/api/server-address'
 import { checkedBy, showRefusal } from '@/lib/forms'
-import { i18n } from '@/lib/i18n'
 import { enter, fetchHealth, requestCode, type WayIn } from './account'
 import { SIGN_IN_SCHEMAS } from './sign-in-schemas'
 
@@ -48,8 +47,7 @@ export function useSignInForm(way: WayIn) {
       setCodeSentTo(body.email)
       return
     }
-    const profile = { invitation: invitation || undefined, locale: i18n.resolvedLanguage }
-    await enter(server, step, step === 'signUp' ? { ...body, ...profile } : body)
+    await enter(server, step, { ...body, invitation: invitation || undefined })
   }
 
   function refuse(error: unknown) {

@@ -1,4 +1,4 @@
-import { fill, openApp, press } from '@/test/support/app'
+import { fill, openApp, pass, press } from '@/test/support/app'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications'
 import { endSession } from '@/lib/auth/session'
@@ -18,6 +18,7 @@ beforeEach(async () => {
   await openApp()
   await screen.findByText('Porch')
   fireEvent.press(screen.getByLabelText('Account'))
+  await pass(0)
 })
 
 test('it names the account and the server', async () => {
