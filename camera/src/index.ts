@@ -8,4 +8,4 @@ export {
 } from '@homecam/protocol'
 export { startCamera, type Camera, type CameraOptions } from './device/camera'
 export { lockFolder, readJsonFile, writeJsonFile } from './device/data-folder'
-export { callServer, type Call } from './device/server-call'
+export { callServer, ServerRefusal, type Call } from './device/server-call'

@@ -36,7 +36,7 @@ test("a camera's life: paired, killed, left alone, removed", { timeout: 300_000 
 
   await first.kill()
   await server.close()
-  const second = homecam(args, env)
+  const second = homecam(args, { ...env, HOMECAM_SERVER: '' })
   await second.printed(/Still trying/)
   const returnedAt = new Date().toISOString()
   server = await startServer({ ...options, port: server.port })
@@ -44,8 +44,8 @@ test("a camera's life: paired, killed, left alone, removed", { timeout: 300_000 
   expect(await account.devices()).toMatchObject([{ id: device.id, serial: device.serial }])
 
   await account.remove(device.id)
-  expect(await second.exitCode).toBe(1)
-  expect(second.stderr).toMatch(/Pair it again with --pair\.\n$/)
+  await second.printed(/was removed\.\n.*waiting for a pairing code/)
+  await second.interrupt()
 })
 
 test.each([

@@ -76,6 +76,7 @@ export async function openAccount(url: string, path: string, form: object) {
   })
   const call = (request): any => callServer(url, { ...request, token })
   return {
+    call,
     devices: async () =>
       (await call({ method: 'GET', path: '/devices', reply: deviceListSchema })).items,
     remove: (id) => call({ method: 'DELETE', path: `/devices/${id}` }),

@@ -1,20 +1,20 @@
+import { rm } from 'node:fs/promises'
 import { join } from 'node:path'
-import { parseServerAddress, UserError, type DeviceType } from '@homecam/protocol'
+import { UserError, type DeviceConfig, type DeviceType } from '@homecam/protocol'
 import { startCaptureService } from '../capture/service'
 import { startLiveService } from '../live/service'
+import { pair, type PairingOptions } from '../pairing/pair'
 import { openChannels } from '../source'
+import { CONFIG_FILE, ConfigStore } from './config-store'
 import { lockFolder } from './data-folder'
-import { loadIdentity, type IdentityOptions } from './identity'
+import { Identity } from './identity'
+import { serverOrigin } from './server-origin'
 import { standInBatteryPct } from './stand-in-battery'
 import { startUplink } from './uplink'
 
-const ADDRESS_PROBLEMS = {
-  malformed:
-    'The server address should look like https://cameras.example.com or http://192.168.1.10:8470',
-  insecure: 'Plain HTTP is only for a server on the home network. Use its https:// address.',
-}
+const CAPTURES_FOLDER = 'captures'
 
-export interface CameraOptions extends IdentityOptions {
+export interface CameraOptions extends PairingOptions {
   type: DeviceType
   sources: string[]
   substreams?: string[]
@@ -33,8 +33,7 @@ export interface Camera {
 
 export async function startCamera(options: CameraOptions): Promise<Camera> {
   const { type, sources, substreams, dataDir, bindAddress, log } = options
-  const { url: server, problem } = parseServerAddress(options.server)
-  if (problem) throw new UserError(ADDRESS_PROBLEMS[problem])
+  const givenServer = options.server === undefined ? undefined : serverOrigin(options.server)
   checkSourceCount(options)
 
   const teardown: (() => unknown)[] = []
@@ -46,14 +45,38 @@ export async function startCamera(options: CameraOptions): Promise<Camera> {
     // Sources come before pairing, so that a mistyped one does not spend the token.
     const channels = await openChannels({ sources, substreams, log })
     teardown.push(() => Promise.all(channels.map((channel) => channel.close())))
-    const identity = await loadIdentity({ ...options, server })
-    const captures = await startCaptureService({ channels, dir: join(dataDir, 'captures'), log })
+    const identity = await Identity.open({ dataDir, onNewOwner: () => forgetOwner(dataDir) })
+    const pairing = await pair(identity, channels, { ...options, server: givenServer })
+    const { serial } = identity
+    const { deviceId, secret } = pairing
+
+    const config = await ConfigStore.open(dataDir, log)
+    teardown.push(() => config.close())
+    const orient = ({ orientation }: DeviceConfig) => {
+      for (const channel of channels) channel.orient(orientation)
+    }
+    orient(config.current)
+    config.changes.on(orient)
+    const captures = await startCaptureService({
+      channels,
+      dir: join(dataDir, CAPTURES_FOLDER),
+      log,
+    })
     teardown.push(() => captures.close())
 
     const hasBattery = type === 'doorbell' && /^\s*stand-in:/i.test(sources[0]!)
     const batteryPct = () => (hasBattery ? standInBatteryPct(Date.now()) : null)
-    const uplink = startUplink({ server, identity, channels, batteryPct, log })
+    const uplink = startUplink({
+      server: givenServer ?? pairing.server,
+      identity: { serial, secret },
+      channels,
+      batteryPct,
+      log,
+    })
     teardown.push(() => uplink.stop())
+    uplink.line.messages.on((message) => {
+      if (message.type === 'config') config.set(message)
+    })
     const live = startLiveService({
       channels,
       line: uplink.line,
@@ -64,11 +87,16 @@ export async function startCamera(options: CameraOptions): Promise<Camera> {
     teardown.push(() => live.close())
 
     const unpaired = new Promise<void>((resolve) => uplink.disowned.on(resolve)).then(close)
-    const { deviceId, serial } = identity
     return { deviceId, serial, hasReported: uplink.hasReported, unpaired, close }
   } catch (error) {
     await close()
     throw error
+  }
+}
+
+async function forgetOwner(dataDir: string) {
+  for (const name of [CAPTURES_FOLDER, CONFIG_FILE]) {
+    await rm(join(dataDir, name), { recursive: true, force: true })
   }
 }
 

@@ -1,60 +1,85 @@
 import { randomBytes } from 'node:crypto'
 import { join } from 'node:path'
-import { claimReplySchema, UserError } from '@homecam/protocol'
-import type { Logger } from 'pino'
+import { claimReplySchema } from '@homecam/protocol'
 import { z } from 'zod'
 import { readJsonFile, writeJsonFile } from './data-folder'
 import { FIRMWARE } from './firmware'
-import { callServer } from './server-call'
+import { callServer, ServerRefusal } from './server-call'
 
-const identitySchema = z.object({ serial: z.string(), pairing: claimReplySchema.optional() })
+const offerSchema = z.object({ server: z.string(), token: z.string() })
+const pairingSchema = claimReplySchema.extend(offerSchema.shape)
+const recordSchema = z.object({
+  serial: z.string(),
+  pairing: pairingSchema.optional(),
+  openClaim: offerSchema.extend({ claimKey: z.string() }).optional(),
+})
 
-export interface Identity {
-  serial: string
-  deviceId: string
-  secret: string
-}
+export type Offer = z.infer<typeof offerSchema>
+export type Pairing = z.infer<typeof pairingSchema>
 
 export interface IdentityOptions {
-  server: string
   dataDir: string
-  pairingToken?: string
-  log: Logger
+  /** Runs before a pairing with another account is saved, so a crash cannot skip it. */
+  onNewOwner(): Promise<unknown>
 }
 
-/**
- * Reads the device's identity from its folder, pairing first when given a token. A paired device
- * survives a token that fails, because a service's command line keeps its used token for good.
- */
-export async function loadIdentity(options: IdentityOptions): Promise<Identity> {
-  const { server, dataDir, pairingToken: token, log } = options
-  const path = join(dataDir, 'identity.json')
-  const { serial, pairing } =
-    (await readJsonFile(path, identitySchema)) ?? (await createIdentity(path))
+/** The device's serial and its latest pairing, which only a new pairing replaces. */
+export class Identity {
+  private constructor(
+    private path: string,
+    private record: z.infer<typeof recordSchema>,
+    private onNewOwner: IdentityOptions['onNewOwner']
+  ) {}
 
-  if (token === undefined) {
-    if (pairing) return { serial, ...pairing }
-    throw new UserError('This device is not paired yet. Give it a pairing token with --pair.')
+  static async open({ dataDir, onNewOwner }: IdentityOptions) {
+    const path = join(dataDir, 'identity.json')
+    const record = await readJsonFile(path, recordSchema)
+    const serial = `HC-${randomBytes(8).toString('hex').toUpperCase()}`
+    const identity = new Identity(path, record ?? { serial }, onNewOwner)
+    if (!record) await identity.save({})
+    return identity
   }
-  try {
-    const claimed = await callServer(server, {
+
+  get serial() {
+    return this.record.serial
+  }
+
+  get pairing() {
+    return this.record.pairing
+  }
+
+  /** A claim that got no answer. The server may have accepted it. */
+  get openClaim(): Offer | undefined {
+    return this.record.openClaim
+  }
+
+  /** The claim is saved first: with the same key, the server repeats a reply that was lost. */
+  async claim({ server, token }: Offer, signal?: AbortSignal): Promise<Pairing> {
+    const { serial, openClaim } = this.record
+    const isRepeat = openClaim?.token === token
+    const claimKey = isRepeat ? openClaim.claimKey : randomBytes(32).toString('base64url')
+    if (!isRepeat || openClaim.server !== server) {
+      await this.save({ openClaim: { server, token, claimKey } })
+    }
+    const reply = await callServer(server, {
       method: 'POST',
       path: '/device/claim',
-      body: { token, serial, firmware: FIRMWARE },
+      body: { token, serial, firmware: FIRMWARE, claimKey },
       reply: claimReplySchema,
+      signal,
+    }).catch(async (error: unknown) => {
+      if (error instanceof ServerRefusal && error.isFinal) await this.save({ openClaim: undefined })
+      throw error
     })
-    await writeJsonFile(path, { serial, pairing: claimed })
-    return { serial, ...claimed }
-  } catch (error) {
-    if (!pairing || !(error instanceof UserError)) throw error
-    log.info({ err: error }, 'Keeping the earlier pairing')
-    return { serial, ...pairing }
+    if (reply.ownerId !== this.pairing?.ownerId) await this.onNewOwner()
+    const pairing = { ...reply, server, token }
+    await this.save({ pairing, openClaim: undefined })
+    return pairing
   }
-}
 
-/** Saved before any claim, so that a folder which cannot be written does not spend a token. */
-async function createIdentity(path: string): Promise<z.infer<typeof identitySchema>> {
-  const identity = { serial: `HC-${randomBytes(8).toString('hex').toUpperCase()}` }
-  await writeJsonFile(path, identity)
-  return identity
+  private async save(changes: Partial<z.infer<typeof recordSchema>>) {
+    const record = { ...this.record, ...changes }
+    await writeJsonFile(this.path, record)
+    this.record = record
+  }
 }

@@ -9,7 +9,9 @@ import type { z } from 'zod'
 export class ServerRefusal extends UserError {
   constructor(
     readonly code: string,
-    message: string
+    message: string,
+    /** False when the server is only busy or failing, and may agree later. */
+    readonly isFinal: boolean
   ) {
     super(message)
   }
@@ -26,12 +28,14 @@ export interface Call<Reply> {
 }
 
 export async function callServer<Reply = void>(server: string, call: Call<Reply>): Promise<Reply> {
-  const { ok, text } = await exchange(server, call)
+  const { status, text } = await exchange(server, call)
+  const ok = status < 300
   if (ok && !call.reply) return undefined as Reply
   const reply = ok && call.reply ? parseMessage(call.reply, text).data : undefined
   if (reply) return reply
   const refusal = parseMessage(apiErrorSchema, text).data
-  if (refusal) throw new ServerRefusal(refusal.code, refusal.message)
+  if (refusal)
+    throw new ServerRefusal(refusal.code, refusal.message, status < 500 && status !== 429)
   throw new UserError(`${server} does not answer like a Home Camera server`)
 }
 
@@ -52,7 +56,7 @@ async function exchange(server: string, { method, path, token, body, signal }: C
   request.on('error', () => {}).end(isJpeg ? body : JSON.stringify(body))
   try {
     const [response] = (await once(request, 'response')) as [IncomingMessage]
-    return { ok: response.statusCode! < 300, text: await readText(response) }
+    return { status: response.statusCode!, text: await readText(response) }
   } catch (error) {
     const { code, message } = error as NodeJS.ErrnoException
     throw new UserError(`Cannot reach the server at ${server} (${code ?? message})`)

@@ -11,13 +11,12 @@ import type { Logger } from 'pino'
 import { WebSocket } from 'ws'
 import type { Channel } from '../media/channel'
 import { startHeartbeats } from './heartbeats'
-import type { Identity } from './identity'
 import { callServer, ServerRefusal, type Call } from './server-call'
 import { startThumbnails } from './thumbnails'
 
 export interface UplinkOptions {
   server: string
-  identity: Identity
+  identity: { serial: string; secret: string }
   channels: Channel[]
   batteryPct(): number | null
   log: Logger

@@ -1,48 +1,72 @@
 import { randomUUID } from 'node:crypto'
 import { readFileSync, statSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
-import { expect, test } from 'vitest'
-import { loadIdentity } from '../../src/device/identity'
-import { log, newFolder, serve } from './support'
+import { json } from 'node:stream/consumers'
+import { expect, test, vi } from 'vitest'
+import { Identity } from '../../src/device/identity'
+import { pair } from '../../src/pairing/pair'
+import { acceptClaim, log, newFolder, refuseClaim, serve } from './support'
 
-const accepting = () =>
-  serve((_, response) =>
-    response.end(JSON.stringify({ deviceId: randomUUID(), secret: randomUUID() }))
-  )
-const refusing = () =>
-  serve((_, response) =>
-    response.writeHead(403).end('{"field":null,"message":"Used","code":"token_invalid"}')
-  )
+const accepting = (ownerId?) => serve((_, response) => acceptClaim(response, ownerId))
+const refusing = () => serve((_, response) => refuseClaim(response, 'token_invalid', 'Used'))
 const hangingUp = () => serve((request) => request.destroy())
 
+async function start(options) {
+  const identity = await Identity.open({ onNewOwner() {}, ...options })
+  return { ...(await pair(identity, [], { ...options, log })), serial: identity.serial }
+}
+
 test('the secret is kept, privately, whatever becomes of the token and the server', async () => {
-  const options = { dataDir: newFolder(), pairingToken: 'token', log }
-  const identity = await loadIdentity({ ...options, server: await accepting() })
-  expect(statSync(join(options.dataDir, 'identity.json')).mode & 0o777).toBe(0o600)
-  for (const server of [await refusing(), await hangingUp()]) {
-    expect(await loadIdentity({ ...options, server })).toEqual(identity)
-    expect(await loadIdentity({ ...options, server, pairingToken: undefined })).toEqual(identity)
+  const dataDir = newFolder()
+  const paired = await start({ dataDir, pairingToken: 'first', server: await accepting() })
+  expect(statSync(join(dataDir, 'identity.json')).mode & 0o777).toBe(0o600)
+  for (const server of [await refusing(), await hangingUp(), undefined]) {
+    expect(await start({ dataDir, server, pairingToken: 'first' })).toEqual(paired)
+    expect(await start({ dataDir, server })).toEqual(paired)
+    if (server) expect(await start({ dataDir, server, pairingToken: 'bad' })).toEqual(paired)
   }
-  const repaired = await loadIdentity({ ...options, server: await accepting() })
-  expect(repaired.serial).toBe(identity.serial)
-  expect(repaired.secret).not.toBe(identity.secret)
+})
+
+test('only a pairing with another account makes it forget its owner', async () => {
+  const options = { dataDir: newFolder(), onNewOwner: vi.fn() }
+  const first = await start({
+    ...options,
+    pairingToken: 'a',
+    server: await accepting(randomUUID()),
+  })
+  options.onNewOwner.mockClear()
+  const again = await start({ ...options, pairingToken: 'b' })
+  expect(again.serial).toBe(first.serial)
+  expect(again.secret).not.toBe(first.secret)
+  expect(options.onNewOwner).not.toHaveBeenCalled()
+  await start({ ...options, pairingToken: 'c', server: await accepting() })
+  expect(options.onNewOwner).toHaveBeenCalledOnce()
+})
+
+test('a claim whose reply was lost is repeated unchanged, also after a restart', async () => {
+  const claims = []
+  const server = await serve(async (request, response) => {
+    if (claims.push(await json(request)) > 3) acceptClaim(response)
+    else request.socket.destroy()
+  })
+  const dataDir = newFolder()
+  await expect(start({ dataDir, server, pairingToken: 'a' })).rejects.toThrow('Cannot reach')
+  expect(await start({ dataDir })).toMatchObject({ server, secret: expect.any(String) })
+  expect(claims).toEqual(Array(4).fill({ ...claims[0], claimKey: claims[0].claimKey.trim() }))
 })
 
 test('each way in which a first pairing fails has its own message', async () => {
-  const pair = (server, pairingToken?) =>
-    loadIdentity({ server, pairingToken, dataDir: newFolder(), log })
-  await expect(pair(await accepting())).rejects.toThrow('--pair')
-  await expect(pair(await refusing(), 'token')).rejects.toThrow('Used')
-  await expect(pair(await hangingUp(), 'token')).rejects.toThrow('Cannot reach the server')
+  const first = (server, pairingToken?) => start({ server, pairingToken, dataDir: newFolder() })
+  await expect(first(undefined, 'token')).rejects.toThrow('--server')
+  await expect(first(await refusing(), 'token')).rejects.toThrow('Used')
   const other = await serve((_, response) => response.end('<html>'))
-  await expect(pair(other, 'token')).rejects.toThrow('does not answer like a Home Camera server')
+  await expect(first(other, 'token')).rejects.toThrow('does not answer like a Home Camera server')
 })
 
 test('a damaged identity is named and not overwritten', async () => {
   const dataDir = newFolder()
   const path = join(dataDir, 'identity.json')
   writeFileSync(path, '{"serial":')
-  const loading = loadIdentity({ server: await accepting(), dataDir, pairingToken: 'token', log })
-  await expect(loading).rejects.toThrow(`${path} is damaged`)
+  await expect(start({ dataDir })).rejects.toThrow(`${path} is damaged`)
   expect(readFileSync(path, 'utf8')).toBe('{"serial":')
 })

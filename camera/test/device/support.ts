@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import { mkdtempSync, rmSync } from 'node:fs'
 import { createServer } from 'node:http'
@@ -29,4 +30,12 @@ export function fakeChannel(): any {
     statusChanges: new Emitter(),
     original: new WarmBuffer({ keepMs: 10_000, maxBytes: 1000 }),
   }
+}
+
+export function acceptClaim(response, ownerId = randomUUID()) {
+  response.end(JSON.stringify({ deviceId: randomUUID(), secret: randomUUID(), ownerId }))
+}
+
+export function refuseClaim(response, code, message) {
+  response.writeHead(403).end(JSON.stringify({ field: null, message, code }))
 }

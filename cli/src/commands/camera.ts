@@ -1,18 +1,19 @@
 import { createSocket } from 'node:dgram'
 import { once } from 'node:events'
 import { isIPv6 } from 'node:net'
-import { deviceTypeSchema, startCamera } from '@homecam/camera'
+import { deviceTypeSchema, startCamera, type CameraOptions } from '@homecam/camera'
 import { UserError } from '@homecam/camera/user-error'
 import { watchInterruption } from '../interruption'
 import { createLog } from '../log'
 
 interface CameraCommandOptions {
-  server: string
+  server?: string
   source?: string[]
   substream?: string[]
   type: string
   data: string
   pair?: string
+  joinWifi?: boolean
   bindAddress?: string
   logLevel: string
 }
@@ -20,22 +21,33 @@ interface CameraCommandOptions {
 export async function runCamera(options: CameraCommandOptions) {
   const { signal, interrupted } = watchInterruption()
   if (options.bindAddress) await checkBindable(options.bindAddress)
-  const camera = await startCamera({
+  const cameraOptions: CameraOptions = {
     server: options.server,
     type: parseType(options.type),
     sources: options.source ?? [],
     substreams: options.substream,
     dataDir: options.data,
     pairingToken: options.pair,
+    byCode: { joinsWifi: options.joinWifi ?? false, onWaiting: askForCode, signal },
     bindAddress: options.bindAddress,
     log: createLog(options.logLevel),
-  })
-  console.log(`Device ${camera.serial} is running`)
-  await Promise.race([interrupted, camera.unpaired])
-  await camera.close()
-  if (signal.aborted) return
-  throw new UserError(
-    'The server does not know this device, or it was removed. Pair it again with --pair.'
+  }
+  for (let wasRemoved = false; !signal.aborted; wasRemoved = true) {
+    if (wasRemoved) console.log('The server does not know this device, or it was removed.')
+    const camera = await startCamera({ ...cameraOptions, wasRemoved }).catch((error: unknown) => {
+      if (!signal.aborted) throw error
+    })
+    if (!camera) return
+    console.log(`Device ${camera.serial} is running`)
+    await Promise.race([interrupted, camera.unpaired])
+    await camera.close()
+  }
+}
+
+function askForCode(serial: string) {
+  console.log(`Device ${serial} is waiting for a pairing code.`)
+  console.log(
+    'Choose Add in the app and show its QR code to the camera, or start again with --pair.'
   )
 }
 

@@ -1,0 +1,52 @@
+import { join } from 'node:path'
+import { isDeepStrictEqual } from 'node:util'
+import {
+  DEFAULT_SETTINGS,
+  deviceConfigSchema,
+  Emitter,
+  UPRIGHT,
+  type DeviceConfig,
+} from '@homecam/protocol'
+import type { Logger } from 'pino'
+import { readJsonFile, writeJsonFile } from './data-folder'
+
+export const CONFIG_FILE = 'config.json'
+const DEFAULT_CONFIG = { settings: DEFAULT_SETTINGS, orientation: UPRIGHT, timeZone: 'UTC' }
+
+/** The owner's choices as the server last sent them, so that they hold while it is away. */
+export class ConfigStore {
+  readonly changes = new Emitter<DeviceConfig>()
+  private saving = Promise.resolve()
+
+  private constructor(
+    private path: string,
+    private config: DeviceConfig,
+    private log: Logger
+  ) {}
+
+  static async open(dataDir: string, log: Logger) {
+    const path = join(dataDir, CONFIG_FILE)
+    const kept = await readJsonFile(path, deviceConfigSchema).catch(() => {
+      log.warn(`${path} cannot be read. The server will send the settings again.`)
+    })
+    return new ConfigStore(path, kept ?? DEFAULT_CONFIG, log)
+  }
+
+  get current() {
+    return this.config
+  }
+
+  set({ settings, orientation, timeZone }: DeviceConfig) {
+    const config = { settings, orientation, timeZone }
+    if (isDeepStrictEqual(config, this.config)) return
+    this.config = config
+    this.saving = this.saving
+      .then(() => writeJsonFile(this.path, config))
+      .catch((err: unknown) => this.log.warn({ err }, 'Could not save the settings'))
+    this.changes.emit(config)
+  }
+
+  close() {
+    return this.saving
+  }
+}
