@@ -1,7 +1,7 @@
 import type { Context } from './context'
 import { notFound } from './refusal'
 
-const BATCH_SIZE = 200
+const BATCH_SIZE = 1000
 
 /** `id` is that of a device or of an alert. */
 export function writeThumbnail({ blobs }: Context, id: string, jpeg: Buffer) {
@@ -18,16 +18,17 @@ export function deleteThumbnail({ blobs }: Context, id: string) {
   return blobs.delete(blobName(id))
 }
 
-/** A deletion lists its pictures in the same commit, so none outlives it after a crash. */
+/**
+ * A deletion lists its pictures in the same commit, so none outlives it after a crash. A call takes
+ * one batch and the deadlines take the rest, so a large account holds up neither them nor a reply.
+ */
 export async function deleteDiscardedThumbnails(context: Context) {
   const { db } = context
-  for (;;) {
-    const batch = await db.selectFrom('discardedThumbnails').selectAll().limit(BATCH_SIZE).execute()
-    if (batch.length === 0) return
-    const ids = batch.map(({ id }) => id)
-    await Promise.all(ids.map((id) => deleteThumbnail(context, id)))
-    await db.deleteFrom('discardedThumbnails').where('id', 'in', ids).execute()
-  }
+  const batch = await db.selectFrom('discardedThumbnails').selectAll().limit(BATCH_SIZE).execute()
+  if (batch.length === 0) return
+  const ids = batch.map(({ id }) => id)
+  await Promise.all(ids.map((id) => deleteThumbnail(context, id)))
+  await db.deleteFrom('discardedThumbnails').where('id', 'in', ids).execute()
 }
 
 function blobName(id: string) {

@@ -2,7 +2,7 @@ import type { alertFilterSchema } from '@homecam/protocol'
 import type { z } from 'zod'
 import type { Context } from '../context'
 import type { AlertRow } from '../database/tables'
-import { deleteDiscardedThumbnails } from '../thumbnail-files'
+import { deleteThumbnail } from '../thumbnail-files'
 import { describeAlert, refuseForeignDevice, type NamedAlert } from './list'
 import { announceUnread, shiftUnread } from './unread'
 
@@ -41,7 +41,7 @@ export async function deleteAlert(context: Context, { id, deviceId }: AlertRow) 
     if (!row.read) await shiftUnread(db, deviceId, -1)
   })
   await announceUnread(context, deviceId)
-  await deleteDiscardedThumbnails(context)
+  await deleteThumbnail(context, id)
 }
 
 async function setRead(context: Context, deviceId: string, which: Partial<AlertRow>, read: 0 | 1) {
