@@ -69,20 +69,21 @@ export class DecodeOrder {
   private waiting: number[] = []
   private last = -Infinity
 
-  /** `depth` is how many frames are sent ahead of their turn. It stays 0 until one is seen to be. */
+  /** `depth` is how many frames are sent ahead of their turn. */
   constructor(public depth = 0) {}
 
+  /** A stream that declares B-frames is believed, since its first one may come much later. */
   static learnedFrom(frames: Reorderable[]) {
-    const trial = new DecodeOrder()
+    const trial = new DecodeOrder(frames.at(-1)?.sps?.reorderDepth)
     for (const frame of frames) trial.next(frame)
     return new DecodeOrder(trial.depth)
   }
 
-  next({ time, mayBeReordered, sps }: Reorderable) {
+  next({ time, mayBeReordered }: Reorderable) {
     if (time < this.last && !(mayBeReordered && this.last - time < MAX_REORDER_MS)) {
       this.waiting = []
     } else if (time < this.last) {
-      this.depth = Math.min(Math.max(this.depth + 1, sps?.reorderDepth ?? 0), MAX_REORDER_DEPTH)
+      this.depth = Math.min(this.depth + 1, MAX_REORDER_DEPTH)
     }
     this.waiting.push(time)
     this.waiting.sort((a, b) => a - b)

@@ -63,6 +63,18 @@ test('decoding times rise, and are never after the showing', () => {
   expect(times.filter((time, index) => time > frames[index].time)).toEqual([])
 })
 
+test('B-frames that are declared but come late are never decoded after their time', () => {
+  const frames = [0, 1, 2, 3, 4, 8, 6, 5, 7].map((n, index) => ({
+    time: n * FRAME_MS,
+    mayBeReordered: index > 5,
+    sps: { reorderDepth: 2 },
+  }))
+  const order = DecodeOrder.learnedFrom(frames.slice(0, 4))
+  const times = frames.map((frame) => order.next(frame))
+  expect(times).toEqual(times.toSorted((a, b) => a - b))
+  expect(times.filter((time, index) => time > frames[index].time)).toEqual([])
+})
+
 test('a step back in the timestamps is not taken for B-frames', () => {
   const frames = [0, 40, 80, 60, 100].map((time) => ({ time, mayBeReordered: false }))
   expect(DecodeOrder.learnedFrom(frames).depth).toBe(0)
