@@ -73,7 +73,7 @@ describe('the link', () => {
     const { world, phone } = await underWay()
     phone.line.drop()
     phone.app.endForDevice(DEVICE.id)
-    await world.until(() => Object.keys(phone.state.transfers).length === 0)
+    await world.playUntil(() => phone.isIdle)
     expect(phone.app.countOnCamera()).toBe(0)
     expect(phone.notices).toEqual(['gone'])
     await expectPlaysFromStart(world, 8)

@@ -1,6 +1,5 @@
 import { usePreventRemove } from 'expo-router/react-navigation'
 import { useTranslation } from 'react-i18next'
-import { FormColumn } from '@/components/ui/form-column'
 import { Screen } from '@/components/ui/screen'
 import { usePairing, type Pairing } from '@/lib/pairing/use-pairing'
 import { CodeStep } from './code-step'
@@ -11,12 +10,10 @@ import { WifiStep } from './wifi-step'
 export function AddDeviceScreen() {
   const { t } = useTranslation()
   const pairing = usePairing()
-  const { claimed, step } = pairing
+  const { claimed } = pairing
   return (
     <Screen back title={t('devices.addDevice')}>
-      <FormColumn key={claimed ? 'name' : step.name}>
-        {claimed ? <NameStep device={claimed} /> : <StepBeforeClaim pairing={pairing} />}
-      </FormColumn>
+      {claimed ? <NameStep device={claimed} /> : <StepBeforeClaim pairing={pairing} />}
     </Screen>
   )
 }

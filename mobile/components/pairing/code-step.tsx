@@ -1,6 +1,7 @@
 import { encodePairingCode } from '@homecam/protocol'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui/banner'
+import { FormColumn } from '@/components/ui/form-column'
 import { Text } from '@/components/ui/text'
 import { describeError } from '@/lib/api/request-error'
 import { isLoopback } from '@/lib/pairing/loopback'
@@ -23,22 +24,22 @@ export function CodeStep({ pairing, attempt }: { pairing: Pairing; attempt: Atte
 
   if (timedOut) {
     return (
-      <>
+      <FormColumn key="scrolled-to-top">
         <Troubleshooting pairing={pairing} attempt={attempt} />
         {loopback}
-      </>
+      </FormColumn>
     )
   }
   return (
-    <>
+    <FormColumn>
       <StepHeading step={3} title={t('devices.pairing.codeTitle')} />
       <Text className="text-muted">{t('devices.pairing.codeMessage')}</Text>
       <QrCode text={encodePairingCode({ server, token, wifi })} />
       <Countdown />
       <DemoStandIn offer={offer} />
       {error && <Banner text={describeError(error)} />}
-      {!wifi && <CommandBox offer={offer} />}
       {loopback}
-    </>
+      {!wifi && <CommandBox offer={offer} />}
+    </FormColumn>
   )
 }

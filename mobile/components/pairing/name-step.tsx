@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { NameFields } from '@/components/devices/name-fields'
 import { Button } from '@/components/ui/button'
 import { CopyRow } from '@/components/ui/copy-row'
+import { FormColumn } from '@/components/ui/form-column'
 import { LeaveGuard } from '@/components/ui/leave-guard'
 import { useNameForm } from '@/lib/devices/use-name-form'
 import { goBack } from '@/lib/go-back'
@@ -13,13 +14,13 @@ export function NameStep({ device }: { device: Device }) {
   const { t } = useTranslation()
   const naming = useNameForm(device, finish)
   return (
-    <>
+    <FormColumn>
       <StepHeading step={5} title={t('devices.pairing.nameTitle')} />
       <NameFields naming={naming} />
       <Button label={t('devices.save')} busy={naming.saving} onPress={naming.save} />
       <CopyRow label={t('devices.serial')} value={device.serial} />
       <LeaveGuard unsaved={naming.unsaved && !naming.saving} />
-    </>
+    </FormColumn>
   )
 }
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
 import QRCode from 'react-native-qrcode-svg'
+import { useStayAwake } from '@/lib/live-screen/use-stay-awake'
 
 const MAX_SIZE = 388
 const MARGINS = 32
@@ -11,6 +12,7 @@ const QUIET_SHARE = 4 / 33
 /** Black on white in both themes, because not every reader takes an inverted code. */
 export function QrCode({ text }: { text: string }) {
   const { t } = useTranslation()
+  useStayAwake()
   const { width, height } = useWindowDimensions()
   const size = Math.min(MAX_SIZE, width - MARGINS, height - BARS)
   return (

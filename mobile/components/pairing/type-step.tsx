@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import { DEVICE_ICONS } from '@/components/devices/device-icons'
 import { Card } from '@/components/ui/card'
+import { FormColumn } from '@/components/ui/form-column'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { StepHeading } from './step-heading'
@@ -13,7 +14,7 @@ const TYPES = Object.keys(DEVICE_ICONS) as DeviceType[]
 export function TypeStep({ onChoose }: { onChoose(type: DeviceType): void }) {
   const { t } = useTranslation()
   return (
-    <>
+    <FormColumn>
       <StepHeading step={1} title={t('devices.pairing.typeTitle')} />
       <View className="gap-3">
         {TYPES.map((type) => (
@@ -34,6 +35,6 @@ export function TypeStep({ onChoose }: { onChoose(type: DeviceType): void }) {
           </Pressable>
         ))}
       </View>
-    </>
+    </FormColumn>
   )
 }

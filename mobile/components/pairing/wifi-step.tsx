@@ -3,6 +3,7 @@ import Wifi from 'lucide-react-native/icons/wifi'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
+import { FormColumn } from '@/components/ui/form-column'
 import { FormField } from '@/components/ui/form-field'
 import { Text } from '@/components/ui/text'
 import { describeError } from '@/lib/api/request-error'
@@ -20,7 +21,7 @@ export function WifiStep({ pairing, deviceType }: { pairing: Pairing; deviceType
     autoCorrect: false,
   } as const
   return (
-    <>
+    <FormColumn>
       <StepHeading step={2} title={t('devices.pairing.wifi.title')} />
       <Banner icon={Wifi} text={t('devices.pairing.wifi.band')} />
       <FormField
@@ -51,6 +52,6 @@ export function WifiStep({ pairing, deviceType }: { pairing: Pairing; deviceType
       <Text variant="caption" className="text-center">
         {t('devices.pairing.wifi.skipHint')}
       </Text>
-    </>
+    </FormColumn>
   )
 }

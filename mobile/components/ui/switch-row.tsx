@@ -13,7 +13,7 @@ interface Props {
 
 /** The words are a target too, since a switch alone is smaller than a thumb. */
 export function SwitchRow({ label, hint, value, disabled, onChange }: Props) {
-  const { accent, muted, panel } = useColors()
+  const { accent, muted, 'on-video': thumb } = useColors()
   return (
     <View className="flex-row items-center gap-3">
       <Pressable
@@ -29,9 +29,9 @@ export function SwitchRow({ label, hint, value, disabled, onChange }: Props) {
         aria-label={label}
         value={value}
         disabled={disabled}
-        trackColor={{ true: accent, false: muted }}
-        thumbColor={panel}
-        {...Platform.select({ web: { activeThumbColor: panel, style: { height: 26 } } })}
+        trackColor={{ true: accent, false: `${muted}99` }}
+        thumbColor={thumb}
+        {...Platform.select({ web: { activeThumbColor: thumb, style: { height: 26 } } })}
         onValueChange={onChange}
       />
     </View>

@@ -41,7 +41,7 @@ export const devices = {
   unsaved: {
     title: 'Leave without saving?',
     message: 'What you typed here has not been saved.',
-    discard: 'Discard changes',
+    discard: 'Discard',
   },
   pairing: {
     step: 'Step {{step}} of {{steps}}',

@@ -44,7 +44,7 @@ export const devices: Texts<typeof english> = {
   unsaved: {
     title: '¿Salir sin guardar?',
     message: 'Lo que escribiste aquí no se ha guardado.',
-    discard: 'Descartar cambios',
+    discard: 'Descartar',
   },
   pairing: {
     step: 'Paso {{step}} de {{steps}}',
