@@ -12,6 +12,7 @@ import { useColors } from '@/lib/theme/use-colors'
 
 const BAR_HEIGHT = 60
 const SIDE_RAIL_FROM = 1000
+const SMALL_LABELS_BELOW = 360
 const TABS = [
   { route: 'index', name: 'devices', icon: House },
   { route: 'alerts', name: 'alerts', icon: Bell },
@@ -23,7 +24,9 @@ export function AppTabs() {
   const { t, i18n } = useTranslation()
   const colors = useColors()
   const { bottom } = useSafeAreaInsets()
-  const rail = useWindowDimensions().width >= SIDE_RAIL_FROM
+  const { width } = useWindowDimensions()
+  const rail = width >= SIDE_RAIL_FROM
+  const fontSize = width < SMALL_LABELS_BELOW ? 11 : 12
   return (
     <Tabs
       // Lists keep their worded rows, so a new language starts them afresh.
@@ -38,7 +41,7 @@ export function AppTabs() {
         tabBarLabelPosition: 'below-icon',
         tabBarActiveBackgroundColor: rail ? colors.page : undefined,
         tabBarStyle: rail ? undefined : { height: BAR_HEIGHT + bottom, paddingTop: 2 },
-        tabBarLabelStyle: { fontFamily: 'System', fontSize: 12, lineHeight: 16, fontWeight: '600' },
+        tabBarLabelStyle: { fontFamily: 'System', fontSize, lineHeight: 16, fontWeight: '600' },
       }}>
       {TABS.map(({ route, name, icon }) => (
         <Tabs.Screen
