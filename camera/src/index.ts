@@ -1,6 +1,7 @@
 export {
   deviceListSchema,
   deviceTypeSchema,
+  encodePairingCode,
   isHomeNetworkHost,
   pairingTokenSchema,
   sessionSchema,

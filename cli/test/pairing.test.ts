@@ -1,11 +1,11 @@
 import { execFileSync } from 'node:child_process'
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
+import { encodePairingCode } from '@homecam/camera'
 import { startServer } from '@homecam/server'
 import { pino } from 'pino'
 import QRCode from 'qrcode'
 import { expect, onTestFinished, test } from 'vitest'
-import { encodePairingCode } from '../../protocol/src/pairing-code'
 import { standInNmcli } from './stand-in-nmcli'
 import { homecam, newFolder, openAccount } from './support'
 

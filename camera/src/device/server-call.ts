@@ -42,10 +42,13 @@ export async function callServer<Reply = void>(server: string, call: Call<Reply>
 /** Not `fetch`, which adds about 15 MB to a camera's memory. */
 async function exchange(server: string, { method, path, token, body, signal }: Call<unknown>) {
   const isJpeg = Buffer.isBuffer(body)
+  const payload = isJpeg ? body : (JSON.stringify(body) ?? '')
   const request = (server.startsWith('https:') ? httpsRequest : httpRequest)(server + path, {
     method,
     headers: {
       'Content-Type': isJpeg ? 'image/jpeg' : 'application/json',
+      // Node leaves it out of a DELETE, whose body the server then cannot read.
+      'Content-Length': Buffer.byteLength(payload),
       ...(token && { Authorization: `Bearer ${token}` }),
     },
     agent: false,
@@ -53,7 +56,7 @@ async function exchange(server: string, { method, path, token, body, signal }: C
   })
   const timeout = setTimeout(() => request.destroy(new Error('no answer')), REQUEST_TIMEOUT_MS)
   // Once the reply has begun, reading it reports the same error.
-  request.on('error', () => {}).end(isJpeg ? body : JSON.stringify(body))
+  request.on('error', () => {}).end(payload)
   try {
     const [response] = (await once(request, 'response')) as [IncomingMessage]
     return { status: response.statusCode!, text: await readText(response) }
