@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text'
 import { typedTimeSchema } from '@/lib/settings/typed-time'
 import type { ScheduleForm } from '@/lib/settings/use-schedule-form'
 
+const DAY_NAMES = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const
 const MONDAY_TO_SUNDAY = [1, 2, 3, 4, 5, 6, 0] as const
 const EDGES = ['start', 'end'] as const
 
@@ -48,7 +49,7 @@ export function WindowEditor({ scheduling, index, disabled, onRemove }: Props) {
         {MONDAY_TO_SUNDAY.map((day) => (
           <Chip
             key={day}
-            label={t(`devices.schedule.days.${day}`)}
+            label={t(`devices.schedule.days.${DAY_NAMES[day]}`)}
             selected={days.value.includes(day)}
             disabled={disabled}
             className="px-0"

@@ -118,7 +118,7 @@ export const devices = {
     add: 'Add window',
     remove: 'Remove window {{number}}',
     save: 'Save schedule',
-    days: { 0: 'Sun', 1: 'Mon', 2: 'Tue', 3: 'Wed', 4: 'Thu', 5: 'Fri', 6: 'Sat' },
+    days: { sun: 'Sun', mon: 'Mon', tue: 'Tue', wed: 'Wed', thu: 'Thu', fri: 'Fri', sat: 'Sat' },
     start: 'From',
     end: 'Until',
     sameDay: 'From {{start}} until {{end}} on each chosen day.',

@@ -121,7 +121,7 @@ export const devices: Texts<typeof english> = {
     add: 'Añadir franja',
     remove: 'Quitar la franja {{number}}',
     save: 'Guardar horario',
-    days: { 0: 'dom', 1: 'lun', 2: 'mar', 3: 'mié', 4: 'jue', 5: 'vie', 6: 'sáb' },
+    days: { sun: 'dom', mon: 'lun', tue: 'mar', wed: 'mié', thu: 'jue', fri: 'vie', sat: 'sáb' },
     start: 'Desde',
     end: 'Hasta',
     sameDay: 'De {{start}} a {{end}} cada día elegido.',
