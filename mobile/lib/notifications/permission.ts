@@ -17,7 +17,7 @@ export async function askForNotifications() {
 export function useNotificationStatus() {
   useEffect(() => {
     void readStatus()
-    const returns = AppState.addEventListener('change', readStatus)
+    const returns = AppState.addEventListener('change', () => void readStatus())
     return () => returns.remove()
   }, [])
   return usePermission((permission) => permission.status)
