@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { channelIndexSchema, channelStatusSchema } from './device'
+import { ptzCommandSchema, ptzFaultSchema } from './ptz'
 
 /** Both sides create these data channels by id, which saves a round trip. */
 export const CONTROL_CHANNEL = { label: 'control', id: 0 } as const
@@ -24,6 +25,8 @@ export type PlayRequest = z.infer<typeof playRequestSchema>
 export const viewerMessageSchema = z.discriminatedUnion('type', [
   playRequestSchema.extend({ type: z.literal('play') }),
   z.object({ type: z.literal('pause') }),
+  /** The one message that has no `type`. */
+  ptzCommandSchema.extend({ type: z.undefined().optional() }),
   z.object({ type: z.literal('ping'), sentAt: z.number() }),
   /** Turns sound on or off, by the direction of its audio section. */
   z.object({ type: z.literal('offer'), sdp: sdpSchema }),
@@ -56,6 +59,7 @@ export const cameraMessageSchema = z.discriminatedUnion('type', [
   /** Asks a quiet viewer for a ping. A phone's timers stop in the background, its events do not. */
   z.object({ type: z.literal('probe') }),
   streamReportSchema.extend({ type: z.literal('report') }),
+  z.object({ type: z.literal('ptz_refused'), fault: ptzFaultSchema }),
   z.object({ type: z.literal('refused'), message: z.string() }),
 ])
 export type CameraMessage = z.infer<typeof cameraMessageSchema>

@@ -43,7 +43,12 @@ export async function startCamera(options: CameraOptions): Promise<Camera> {
   try {
     teardown.push(await lockFolder(dataDir, log))
     // Sources come before pairing, so that a mistyped one does not spend the token.
-    const channels = await openChannels({ sources, substreams, log })
+    const channels = await openChannels({
+      sources,
+      substreams,
+      isDoorbell: type === 'doorbell',
+      log,
+    })
     teardown.push(() => Promise.all(channels.map((channel) => channel.close())))
     const identity = await Identity.open({ dataDir, onNewOwner: () => forgetOwner(dataDir) })
     const pairing = await pair(identity, channels, { ...options, server: givenServer })

@@ -38,6 +38,11 @@ export class ViewerMedia {
     this.track.onMessage((packet) => this.receive(packet))
   }
 
+  /** The one that is playing. */
+  get channel() {
+    return this.broadcast?.channel
+  }
+
   get report() {
     return this.broadcast?.report
   }

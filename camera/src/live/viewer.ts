@@ -13,6 +13,7 @@ import {
 import type { DataChannel } from 'node-datachannel'
 import { cameraNow } from '../clock'
 import type { Channel } from '../media/channel'
+import { Steering } from '../ptz/steering'
 import type { FileLink } from './file-link'
 import { readOffer } from './offer'
 import { PacedFileLink } from './paced-file-link'
@@ -40,6 +41,7 @@ export class Viewer {
   private peer: Peer
   private media?: ViewerMedia
   private control: DataChannel
+  private steering = new Steering((fault) => this.send({ type: 'ptz_refused', fault }))
   private silentTicks = 0
   private messagesThisTick = 0
 
@@ -52,6 +54,7 @@ export class Viewer {
     const timer = setInterval(() => this.tick(), TICK_MS)
     this.peer.closed.on(() => {
       clearInterval(timer)
+      this.steering.letGo()
       this.media?.close()
       this.closed.emit()
     })
@@ -122,10 +125,12 @@ export class Viewer {
   }
 
   private obey(message: ViewerMessage) {
+    if ('cmd' in message) return this.steering.obey(message, this.media?.channel)
     switch (message.type) {
       case 'play':
         return this.media?.play(message)
       case 'pause':
+        this.steering.letGo()
         return this.media?.pause()
       case 'ping':
         return this.send({ type: 'pong', sentAt: message.sentAt, now: cameraNow() })

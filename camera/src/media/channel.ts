@@ -1,4 +1,6 @@
 import type { ChannelStatus, Emitter, Orientation, Rendition, Rotation } from '@homecam/protocol'
+import type { PanTilt } from '../ptz/pan-tilt'
+import type { Address } from '../source/address'
 import type { AudioFrame, VideoFrame } from './frames'
 import type { WarmBuffer } from './warm-buffer'
 
@@ -18,6 +20,11 @@ export interface Channel {
   readonly aac: WarmBuffer<AudioFrame>
   /** Frames are never turned. Whatever shows or stores one applies this, through `rotationOf`. */
   readonly rotation: Rotation
+  readonly panTilt: PanTilt
+  /** Fires once for each press that the source reports. Only an ONVIF doorbell does. */
+  readonly doorbellPresses: Emitter
+  /** The main stream, with its login. An ONVIF source has none until it has answered. */
+  readonly rtspAddress: Address | undefined
   /** Takes effect at once. Only a flip is re-encoded. */
   orient(orientation: Orientation): void
   /** A stream for the live picture, never with B-frames. */

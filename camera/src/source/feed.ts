@@ -1,6 +1,9 @@
 import type { SourceFault } from '@homecam/protocol'
+import type { Logger } from 'pino'
 import type { NalCodec } from '../media/access-units'
 import type { SoundFormat } from '../media/sound-converter'
+import type { Motor } from '../ptz/motor'
+import type { Address } from './address'
 
 /** Times are milliseconds on the source's own clock. */
 export interface PicturePacket {
@@ -35,6 +38,10 @@ export interface Source {
   /** Names it in the log, so it holds no password, and no path of an address, which may. */
   label: string
   feed: Feed
+  motor?: Motor
+  rtspAddress?(): Address | undefined
+  /** Reports presses of the button until `signal` aborts. */
+  watchDoorbell?(onPress: () => void, signal: AbortSignal, log: Logger): Promise<void>
 }
 
 const CAUSES: Record<SourceFault, string> = {

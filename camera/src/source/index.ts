@@ -15,6 +15,8 @@ export interface ChannelOptions {
   sources: string[]
   /** The SD stream of the source at the same place. An empty text stands for none. */
   substreams?: string[]
+  /** Listens for presses of the source's button. */
+  isDoorbell?: boolean
   log: Logger
 }
 
@@ -22,6 +24,7 @@ export interface ChannelOptions {
 export async function openChannels({
   sources,
   substreams = [],
+  isDoorbell,
   log,
 }: ChannelOptions): Promise<Channel[]> {
   if (sources.length > MAX_CHANNELS) {
@@ -42,13 +45,19 @@ export async function openChannels({
       substreams.map(async (text, index) => (text.trim() ? open(text, index) : undefined))
     ),
   ])
-  return mains.map((main, index) => new SourceChannel(main, subs[index], log))
+  const channels = mains.map((main, index) => new SourceChannel(main, subs[index], log))
+  if (isDoorbell) channels[0]?.watchDoorbell()
+  return channels
 }
 
 async function sourceFor(text: string): Promise<Source> {
   if (/^rtsps?:\/\//i.test(text)) {
     const address = parseAddress(text)
-    return { label: labelOf(address), feed: (sink, signal) => readRtsp(address, sink, signal) }
+    return {
+      label: labelOf(address),
+      feed: (sink, signal) => readRtsp(address, sink, signal),
+      rtspAddress: () => address,
+    }
   }
   if (/^(onvif:\/\/|https?:\/\/.*\/onvif)/i.test(text)) {
     // Loaded only here, since it costs memory that most cameras need not spend.

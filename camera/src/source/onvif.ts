@@ -34,6 +34,7 @@ export function onvifSource(address: Address): Source {
   }
   return {
     label,
+    rtspAddress: () => streams?.main,
     async feed(sink, signal) {
       sink.allow(DISCOVERY_MS)
       const aborted = new Promise<void>((resolve) => (signal.onabort = () => resolve()))

@@ -15,6 +15,7 @@ import { FULL_SIZE, mirroring, sdRecipe, vp8Recipe, type Size } from '../media/r
 import { SoundConverter } from '../media/sound-converter'
 import { VideoStream } from '../media/video-stream'
 import { WarmBuffer } from '../media/warm-buffer'
+import { PanTilt } from '../ptz/pan-tilt'
 import type { Source } from './feed'
 import { Ingest } from './ingest'
 
@@ -31,8 +32,12 @@ export class SourceChannel implements Channel {
   readonly statusChanges = new Emitter<ChannelStatus>()
   readonly original: WarmBuffer<VideoFrame>
   readonly aac = new WarmBuffer<AudioFrame>(RECORDED_SOUND)
+  readonly panTilt: PanTilt
+  readonly doorbellPresses = new Emitter()
   rotation: Rotation = 0
 
+  private closing = new AbortController()
+  private watchingDoorbell?: Promise<void>
   private codedSize?: Size
   private main: Ingest
   private substream?: Ingest
@@ -44,13 +49,14 @@ export class SourceChannel implements Channel {
   private leases = { vp8: new Set<object>(), opus: new Set<object>() }
 
   constructor(
-    main: Source,
+    private source: Source,
     substream: Source | undefined,
     private log: Logger
   ) {
     const stream = () => new VideoStream(LIVE, log)
     this.streams = { hd: stream(), sd: stream(), vp8: stream() }
-    this.main = new Ingest(main, RECORDED, log)
+    this.main = new Ingest(source, RECORDED, log)
+    this.panTilt = new PanTilt(source.motor, log)
     this.original = this.main.video.buffer
     if (substream) this.openSubstream(substream)
 
@@ -62,9 +68,19 @@ export class SourceChannel implements Channel {
     this.streams.sd.buffer.arrivals.on((frame) => this.makeVp8(frame))
   }
 
+  get rtspAddress() {
+    return this.source.rtspAddress?.()
+  }
+
+  watchDoorbell() {
+    const onPress = () => this.doorbellPresses.emit()
+    this.watchingDoorbell ??= this.source.watchDoorbell?.(onPress, this.closing.signal, this.log)
+  }
+
   orient({ rotation, flipped }: Orientation) {
     this.rotation = rotation
     this.main.flipped = flipped
+    this.panTilt.orientation = { rotation, flipped }
     this.updateStatus()
   }
 
@@ -82,7 +98,13 @@ export class SourceChannel implements Channel {
   }
 
   async close() {
-    await Promise.all([this.main.close(), this.substream?.close()])
+    this.closing.abort()
+    await Promise.all([
+      this.main.close(),
+      this.substream?.close(),
+      this.panTilt.close(),
+      this.watchingDoorbell,
+    ])
     await Promise.all([...Object.values(this.streams), this.toOpus].map((each) => each.stop()))
   }
 

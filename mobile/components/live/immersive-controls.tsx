@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { LastCapture } from '@/components/gallery/last-capture'
+import { PanTiltControl } from '@/components/ptz/pan-tilt-control'
 import { IconButton } from '@/components/ui/icon-button'
 import { goBack } from '@/lib/go-back'
 import { useLive } from '@/lib/live-screen/live-context'
@@ -81,6 +82,11 @@ export function ImmersiveControls({
             </Fading>
           )}
         </View>
+        {device.hasPtz && (
+          <Fading controls={controls}>
+            <PanTiltControl overPicture onUse={wake} />
+          </Fading>
+        )}
         <Fading controls={controls} className="flex-row items-center gap-3">
           <SoundControl overPicture />
           <QualityControl overPicture />

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { RecentCaptures } from '@/components/gallery/recent-captures'
+import { PanTiltControl } from '@/components/ptz/pan-tilt-control'
 import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
@@ -44,6 +45,7 @@ export function Panel({ place, notices, onShutter }: Props) {
             <CaptureControls onShutter={onShutter} />
             <QualityControl />
           </View>
+          <PanTiltControl />
           <ChannelChips />
           {notices}
           <RecordingStatus />

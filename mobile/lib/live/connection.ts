@@ -205,7 +205,7 @@ export class Connection {
     this.send({ type: 'ping', sentAt: performance.now() })
   }
 
-  private send(message: ViewerMessage) {
+  send(message: ViewerMessage) {
     sendOn(this.control, JSON.stringify(message))
   }
 }

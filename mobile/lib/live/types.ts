@@ -1,4 +1,11 @@
-import type { ChannelStatus, Emitter, Quality, Rendition } from '@homecam/protocol'
+import type {
+  ChannelStatus,
+  Emitter,
+  PtzCommand,
+  PtzFault,
+  Quality,
+  Rendition,
+} from '@homecam/protocol'
 import type { StoreApi } from 'zustand'
 import type { Picture } from './rtc-types'
 
@@ -62,6 +69,9 @@ export interface LiveView {
   setChannel: (channel: number) => void
   setMuted: (muted: boolean) => void
   retry: () => void
+  /** Dropped when no connection is open. */
+  steer: (command: PtzCommand) => void
+  readonly steeringFaults: Emitter<PtzFault>
   /** Null when the picture is not live. */
   moment: () => Moment | null
 }

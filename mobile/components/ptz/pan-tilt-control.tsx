@@ -1,0 +1,3 @@
+export function PanTiltControl(_: { overPicture?: boolean; onUse?(): void }) {
+  return null
+}
