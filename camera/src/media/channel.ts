@@ -1,7 +1,7 @@
 import type { ChannelStatus, Emitter, Orientation, Rendition, Rotation } from '@homecam/protocol'
 import type { PanTilt } from '../ptz/pan-tilt'
-import type { Address } from '../source/address'
 import type { AudioFrame, VideoFrame } from './frames'
+import type { Damper } from './live-sound'
 import type { WarmBuffer } from './warm-buffer'
 
 /** Keeps a stream running. One that is made only on demand stops after its last release. */
@@ -23,13 +23,13 @@ export interface Channel {
   readonly panTilt: PanTilt
   /** Fires once for each press that the source reports. Only an ONVIF doorbell does. */
   readonly doorbellPresses: Emitter
-  /** The main stream, with its login. An ONVIF source has none until it has answered. */
-  readonly rtspAddress: Address | undefined
   /** Takes effect at once. Only a flip is re-encoded. */
   orient(orientation: Orientation): void
   /** A stream for the live picture, never with B-frames. */
   video(rendition: Rendition): Lease<VideoFrame>
   /** 20 ms Opus packets for live sound. */
   opus(): Lease<AudioFrame>
+  /** For one talk at a time. Recordings keep their level. */
+  damper(): Damper
   close(): Promise<void>
 }

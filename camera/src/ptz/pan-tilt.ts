@@ -11,6 +11,7 @@ const SETTLING_MS = 2000
 /** A camera does not say when it has arrived. */
 const HOMING_MS = 8000
 const STOP_TRIES = 3
+const STOP: PtzCommand = { cmd: 'ptz', dir: 'stop', speed: 1 }
 
 /** One viewer. */
 export interface Driver {
@@ -60,7 +61,7 @@ export class PanTilt {
   release(driver: Driver) {
     if (driver !== this.holder) return
     this.holder = undefined
-    this.give({ command: { cmd: 'ptz', dir: 'stop', speed: 1 }, driver })
+    this.give({ command: STOP, driver })
   }
 
   async close() {
@@ -90,9 +91,12 @@ export class PanTilt {
       await this.drive(this.motor!, order.command)
       this.hasWarned = false
     } catch (error) {
+      // It may have taken the place of a stop.
+      if (order.command.dir === 'home') this.waiting ??= { command: STOP, driver: order.driver }
       if (error instanceof Unsupported) {
         this.stillFrom = stillFrom
-        return order.driver.refused(error.fault)
+        if (order.command.dir !== 'stop') order.driver.refused(error.fault)
+        return
       }
       this.fail(order)
     }

@@ -3,7 +3,6 @@ import type { Logger } from 'pino'
 import type { NalCodec } from '../media/access-units'
 import type { SoundFormat } from '../media/sound-converter'
 import type { Motor } from '../ptz/motor'
-import type { Address } from './address'
 
 /** Times are milliseconds on the source's own clock. */
 export interface PicturePacket {
@@ -34,14 +33,20 @@ export interface FeedSink {
  */
 export type Feed = (sink: FeedSink, signal: AbortSignal) => Promise<void>
 
+export interface DoorbellWatch {
+  onPress(): void
+  signal: AbortSignal
+  log: Logger
+}
+
 export interface Source {
   /** Names it in the log, so it holds no password, and no path of an address, which may. */
   label: string
   feed: Feed
   motor?: Motor
   rtspAddress?(): Address | undefined
-  /** Reports presses of the button until `signal` aborts. */
-  watchDoorbell?(onPress: () => void, signal: AbortSignal, log: Logger): Promise<void>
+  /** Settles once the watch's signal has aborted. */
+  watchDoorbell?(watch: DoorbellWatch): Promise<void>
 }
 
 const CAUSES: Record<SourceFault, string> = {

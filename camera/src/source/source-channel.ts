@@ -11,8 +11,8 @@ import type { Logger } from 'pino'
 import { cameraNow } from '../clock'
 import type { Channel, Lease } from '../media/channel'
 import type { AudioFrame, VideoFrame } from '../media/frames'
+import { LiveSound } from '../media/live-sound'
 import { FULL_SIZE, mirroring, sdRecipe, vp8Recipe, type Size } from '../media/recipes'
-import { SoundConverter } from '../media/sound-converter'
 import { VideoStream } from '../media/video-stream'
 import { WarmBuffer } from '../media/warm-buffer'
 import { PanTilt } from '../ptz/pan-tilt'
@@ -45,7 +45,7 @@ export class SourceChannel implements Channel {
   private substreamSeenAt = -Infinity
   private streams: Record<Rendition, VideoStream>
   private opusBuffer = new WarmBuffer<AudioFrame>(LIVE)
-  private toOpus = new SoundConverter('opus', (frame) => this.opusBuffer.push(frame))
+  private toOpus = new LiveSound(this.opusBuffer)
   private leases = { vp8: new Set<object>(), opus: new Set<object>() }
 
   constructor(
@@ -68,13 +68,16 @@ export class SourceChannel implements Channel {
     this.streams.sd.buffer.arrivals.on((frame) => this.makeVp8(frame))
   }
 
-  get rtspAddress() {
+  rtspAddress() {
     return this.source.rtspAddress?.()
   }
 
   watchDoorbell() {
-    const onPress = () => this.doorbellPresses.emit()
-    this.watchingDoorbell ??= this.source.watchDoorbell?.(onPress, this.closing.signal, this.log)
+    this.watchingDoorbell ??= this.source.watchDoorbell?.({
+      onPress: () => this.doorbellPresses.emit(),
+      signal: this.closing.signal,
+      log: this.log,
+    })
   }
 
   orient({ rotation, flipped }: Orientation) {
@@ -95,6 +98,10 @@ export class SourceChannel implements Channel {
 
   opus() {
     return leaseOn(this.opusBuffer, this.leases.opus, this.toOpus)
+  }
+
+  damper() {
+    return this.toOpus.damper()
   }
 
   async close() {

@@ -1,7 +1,7 @@
 import { CONTROL_CHANNEL, Emitter, FILES_CHANNEL } from '@homecam/protocol'
 import rtc from 'node-datachannel'
 import pino from 'pino'
-import { describe, expect, it, onTestFinished } from 'vitest'
+import { describe, expect, it, onTestFinished, vi } from 'vitest'
 import { startLiveService } from '../../src/live/service'
 import { makeChannel, makeFrame } from './fakes'
 
@@ -94,6 +94,7 @@ describe('the live service', () => {
   it.each([
     ['{', 'The message is not JSON'],
     [JSON.stringify({ ...PLAY, rendition: '4k' }), 'rendition: '],
+    [JSON.stringify({ cmd: 'ptz', dir: 'left', speed: 9 }), 'speed: '],
     [JSON.stringify({ ...PLAY, channel: 3 }), 'This device has no channel 4'],
     [JSON.stringify({ type: 'offer', sdp: 'nonsense' }), 'neither H.264 nor VP8'],
   ])('refuses %s and plays on', async (text, cause) => {
@@ -103,6 +104,28 @@ describe('the live service', () => {
     await expect.poll(() => viewer.last('refused')?.message).toContain(cause)
     const before = viewer.packets.length
     await expect.poll(() => viewer.packets.length).toBeGreaterThan(before)
+  })
+
+  it('lets go of the pan-tilt on stop, on pause and on leaving', async () => {
+    const { channel, open } = serve()
+    const panTilt = (channel.panTilt = { steer: vi.fn(), release: vi.fn() })
+    const viewer = await open()
+    const left = { cmd: 'ptz', dir: 'left', speed: 2 }
+    const endings = [
+      () => viewer.send({ ...left, dir: 'stop' }),
+      () => viewer.send({ type: 'pause' }),
+      () => viewer.signal({ kind: 'bye' }),
+    ]
+    for (const end of endings) {
+      viewer.send(PLAY)
+      await expect.poll(() => channel.leases).toBeGreaterThan(0)
+      vi.clearAllMocks()
+      viewer.send(left)
+      await expect.poll(() => panTilt.steer.mock.lastCall?.[0]).toEqual(left)
+      expect(panTilt.release).not.toHaveBeenCalled()
+      end()
+      await expect.poll(() => panTilt.release).toHaveBeenCalled()
+    }
   })
 
   it('refuses a flood of commands', async () => {

@@ -1,3 +1,4 @@
+import { Emitter } from '@homecam/protocol'
 import { useEffect } from 'react'
 import { create, createStore } from 'zustand'
 import type { LiveView } from '@/lib/live'
@@ -26,6 +27,8 @@ export const view: LiveView = {
   setChannel: (channel) => store.setState({ channel }),
   setMuted: (muted) => store.setState({ muted }),
   retry: jest.fn(),
+  steer: jest.fn(),
+  steeringFaults: new Emitter(),
   moment: () => (store.getState().phase === 'live' ? MOMENT : null),
 }
 

@@ -4,5 +4,7 @@ import { common } from './common'
 import { devices } from './devices'
 import { gallery } from './gallery'
 import { live } from './live'
+import { ptz } from './ptz'
+import { ring } from './ring'
 
-export const en = { auth, captures, common, devices, gallery, live }
+export const en = { auth, captures, common, devices, gallery, live, ptz, ring }

@@ -1,16 +1,15 @@
 import { Cam } from 'onvif/promises/index.js'
 import { z } from 'zod'
-import { hostnameOf, labelOf, type Address, type Login } from './address'
-import { SourceError, type Source } from './feed'
-import { readRtsp } from './rtsp/feed'
+import { hostnameOf, type Address, type Login } from '../address'
+import { SourceError } from '../feed'
 
 const REQUEST_TIMEOUT_MS = 4000
-const DISCOVERY_MS = 20_000
 const SD_HEIGHT = 360
-const REFUSAL = /not\s*authorized|FailedAuthentication|Digest authentication/i
+export const REFUSAL = /not\s*authorized|FailedAuthentication|Digest authentication/i
 
 const profileSchema = z.object({
   $: z.object({ token: z.coerce.string() }),
+  PTZConfiguration: z.unknown().optional(),
   videoSourceConfiguration: z.object({ sourceToken: z.coerce.string() }),
   videoEncoderConfiguration: z.object({
     encoding: z.string(),
@@ -19,36 +18,21 @@ const profileSchema = z.object({
 })
 type Profile = z.infer<typeof profileSchema>
 
-interface Streams {
+/** The library's types lose its properties, and the argument of these methods. */
+export type Client = Cam & { hostname: string } & Record<
+    'getStreamUri' | 'stop' | 'renew' | 'pullMessages',
+    <Reply>(options: object) => Promise<Reply>
+  >
+
+export interface OnvifCamera {
+  client: Client
   main: Address
   substream?: Address
+  /** The profile that turns this video source, if any does. */
+  ptzProfile?: string
 }
 
-/** Asks the camera for its streams at every connection, since their addresses may change. */
-export function onvifSource(address: Address): Source {
-  const label = labelOf(address)
-  let streams: Streams
-  const substream: Source = {
-    label,
-    feed: (sink, signal) => readRtsp(streams.substream ?? streams.main, sink, signal),
-  }
-  return {
-    label,
-    rtspAddress: () => streams?.main,
-    async feed(sink, signal) {
-      sink.allow(DISCOVERY_MS)
-      const aborted = new Promise<void>((resolve) => (signal.onabort = () => resolve()))
-      const found = await Promise.race([findStreams(address), aborted])
-      if (!found) return
-      streams = found
-      if (streams.substream) sink.offerSubstream(substream)
-      sink.allow()
-      await readRtsp(streams.main, sink, signal)
-    },
-  }
-}
-
-async function findStreams({ url, logins }: Address) {
+export async function findCamera({ url, logins }: Address) {
   const [first, second] = logins
   return askCamera(url, first).catch((error: SourceError) => {
     if (error.fault === 'wrong_password' && second) return askCamera(url, second)
@@ -56,7 +40,7 @@ async function findStreams({ url, logins }: Address) {
   })
 }
 
-async function askCamera(url: URL, login?: Login): Promise<Streams> {
+async function askCamera(url: URL, login?: Login): Promise<OnvifCamera> {
   const camera = new Cam({
     hostname: hostnameOf(url),
     port: Number(url.port) || undefined,
@@ -66,14 +50,15 @@ async function askCamera(url: URL, login?: Login): Promise<Streams> {
     username: login?.user,
     password: login?.password,
     timeout: REQUEST_TIMEOUT_MS,
-  })
+  }) as Client
   let reply = { xml: '', status: 0 }
   camera.on('rawResponse', (xml: string, status: number) => (reply = { xml, status }))
 
-  // The library's types lose this method's argument.
-  const streamUri = camera.getStreamUri as (options: object) => Promise<{ uri: string }>
   const addressOf = async ({ $ }: Profile): Promise<Address> => {
-    const { uri } = await streamUri({ protocol: 'RTSP', profileToken: $.token })
+    const { uri } = await camera.getStreamUri<{ uri: string }>({
+      protocol: 'RTSP',
+      profileToken: $.token,
+    })
     const stream = new URL(uri)
     if (!/^rtsps?:$/.test(stream.protocol)) throw new SourceError('not_video')
     // A camera often names an address that it no longer has, and the password is for this host.
@@ -86,28 +71,37 @@ async function askCamera(url: URL, login?: Login): Promise<Streams> {
     await camera.getSystemDateAndTime()
     await camera.getServices().catch(() => camera.getCapabilities())
     const channel = Number(url.searchParams.get('channel') ?? 1)
-    const [main, substream] = chooseProfiles(await camera.getProfiles(), channel)
-    return { main: await addressOf(main), substream: substream && (await addressOf(substream)) }
+    const profiles = profilesOf(await camera.getProfiles(), channel)
+    const [main, substream] = chooseStreams(profiles)
+    return {
+      client: camera,
+      main: await addressOf(main),
+      substream: substream && (await addressOf(substream)),
+      ptzProfile: profiles.find((profile) => profile.PTZConfiguration)?.$.token,
+    }
   } catch (error) {
     throw explain(error as NodeJS.ErrnoException, reply)
   }
 }
 
-/** The largest picture of one video source, and its smaller one that suits SD best. */
-function chooseProfiles(listed: unknown[], channel: number): [Profile, Profile?] {
+function profilesOf(listed: unknown[], channel: number) {
   const profiles = listed.flatMap((profile) => profileSchema.safeParse(profile).data ?? [])
   if (profiles.length === 0) throw new SourceError('not_video')
   const sourceOf = (profile: Profile) => profile.videoSourceConfiguration.sourceToken
   const source = [...new Set(profiles.map(sourceOf))][channel - 1]
   if (source === undefined) throw new SourceError('wrong_path', 'it has no such channel')
+  return profiles.filter((profile) => sourceOf(profile) === source)
+}
 
+/** The largest picture, and the smaller one that suits SD best. */
+function chooseStreams(profiles: Profile[]): [Profile, Profile?] {
   const height = (profile: Profile) => profile.videoEncoderConfiguration.resolution.height
   const needsConverting = (profile: Profile) =>
     Number(profile.videoEncoderConfiguration.encoding !== 'H264')
   const offSd = (profile: Profile) => Math.abs(height(profile) - SD_HEIGHT)
-  const [main, ...others] = profiles
-    .filter((profile) => sourceOf(profile) === source)
-    .sort((a, b) => height(b) - height(a) || needsConverting(a) - needsConverting(b))
+  const [main, ...others] = [...profiles].sort(
+    (a, b) => height(b) - height(a) || needsConverting(a) - needsConverting(b)
+  )
   const [substream] = others
     .filter((profile) => height(profile) < height(main!))
     .sort((a, b) => needsConverting(a) - needsConverting(b) || offSd(a) - offSd(b))
