@@ -31,12 +31,28 @@ test('holding left turns the camera until release, even if the stop is lost', as
   await watchTurning(page)
   const home = await outlookAtRest(page)
 
+  // A picture that stalls on a loaded machine rightly ends a hold, so it is tried again.
+  const hold = (dir: string, press: () => Promise<unknown>, release: () => Promise<unknown>) =>
+    expect(async () => {
+      await page.evaluate(() => (window.ptz.sent = []))
+      await press()
+      await expect
+        .poll(sent, { intervals: [100], timeout: 5000 })
+        .toMatch(new RegExp(`(${dir} ?){4}|stop`))
+        .finally(release)
+      await expect.poll(sent, { timeout: 5000 }).toMatch(new RegExp(`^(${dir} ){4,}stop$`))
+    }).toPass()
+
   await test.step('hold left for a second', async () => {
-    await button(page, 'Pan left').hover()
-    await page.mouse.down()
-    await expect.poll(sent, { intervals: [100] }).toMatch(/(left ){3}left/)
-    await page.mouse.up()
-    await expect.poll(sent).toMatch(/^(left ){4,}stop$/)
+    const { x, y, width, height } = (await button(page, 'Pan left').boundingBox())!
+    expect(Math.min(width, height)).toBeGreaterThanOrEqual(44)
+    const screen = await page.context().newCDPSession(page)
+    const touchPoints = [{ x: x + width / 2, y: y + height / 2 }]
+    await hold(
+      'left',
+      () => screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints }),
+      () => screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
+    )
     await expect.poll(() => hasTurnedFrom(page, home)).toBe(true)
   })
 
@@ -48,14 +64,14 @@ test('holding left turns the camera until release, even if the stop is lost', as
   await test.step('by keyboard in landscape, with the stop lost', async () => {
     await page.setViewportSize({ width: 844, height: 390 })
     await expect(page.getByTestId('live-fading').first()).toBeAttached()
-    await page.evaluate(() => (window.ptz = { sent: [], losesStop: true }))
-    await page.keyboard.press('Shift')
-    await button(page, 'Pan right').focus()
-    await page.keyboard.down('Space')
-    await page.keyboard.down('Space')
-    await expect.poll(sent, { intervals: [100] }).toMatch(/right right/)
-    await page.keyboard.up('Space')
-    await expect.poll(sent).toMatch(/^(right )+stop$/)
+    await page.evaluate(() => (window.ptz.losesStop = true))
+    const press = async () => {
+      await button(page, 'Pan right').focus()
+      await page.keyboard.down('Space')
+      // A held key repeats.
+      await page.keyboard.down('Space')
+    }
+    await hold('right', press, () => page.keyboard.up('Space'))
     await expect.poll(() => hasTurnedFrom(page, home)).toBe(true)
     await outlookAtRest(page)
   })

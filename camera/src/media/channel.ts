@@ -1,5 +1,6 @@
 import type { ChannelStatus, Emitter, Orientation, Rendition, Rotation } from '@homecam/protocol'
 import type { PanTilt } from '../ptz/pan-tilt'
+import type { Address } from '../source/address'
 import type { AudioFrame, VideoFrame } from './frames'
 import type { Damper } from './live-sound'
 import type { WarmBuffer } from './warm-buffer'
@@ -31,5 +32,7 @@ export interface Channel {
   opus(): Lease<AudioFrame>
   /** For one talk at a time. Recordings keep their level. */
   damper(): Damper
+  /** The main stream, with its login. An ONVIF source has none until it has answered. */
+  rtspAddress(): Address | undefined
   close(): Promise<void>
 }

@@ -3,6 +3,7 @@ import type { Logger } from 'pino'
 import type { NalCodec } from '../media/access-units'
 import type { SoundFormat } from '../media/sound-converter'
 import type { Motor } from '../ptz/motor'
+import type { Address } from './address'
 
 /** Times are milliseconds on the source's own clock. */
 export interface PicturePacket {

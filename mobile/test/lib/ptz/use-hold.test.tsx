@@ -1,5 +1,6 @@
-import { act, renderHook } from '@testing-library/react-native'
+import { act, render, renderHook, screen } from '@testing-library/react-native'
 import { AppState } from 'react-native'
+import { PanTiltControl } from '@/components/ptz/pan-tilt-control'
 import { LiveContext } from '@/lib/live-screen/live-context'
 import { useHold } from '@/lib/ptz/use-hold'
 import { view } from '../../live-screen/stand-ins'
@@ -44,4 +45,18 @@ test("a screen reader's click turns by one step", async () => {
   expect(sent()).toEqual(['up'])
   jest.advanceTimersByTime(1000)
   expect(sent()).toEqual(['up', 'stop'])
+})
+
+test.each([
+  [true, 'live', 5],
+  [true, 'connecting', 0],
+  [false, 'live', 0],
+])('with hasPtz %s, a %s picture has %i buttons to press', async (hasPtz, phase, count) => {
+  view.store.setState({ phase })
+  await render(
+    <LiveContext value={{ view, device: { hasPtz } }}>
+      <PanTiltControl />
+    </LiveContext>
+  )
+  expect(screen.queryAllByRole('button', { disabled: false })).toHaveLength(count)
 })
