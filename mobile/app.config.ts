@@ -14,7 +14,7 @@ const SPANISH_PROMPTS = {
   NSPhotoLibraryAddUsageDescription: 'Home Camera guarda las fotos y los clips que elijas.',
   NSCameraUsageDescription: 'Home Camera no usa la cámara de este teléfono.',
   NSMicrophoneUsageDescription:
-    'Home Camera necesita el micrófono para abrir una conexión de audio.',
+    'Home Camera usa el micrófono cuando hablas por una cámara y para abrir su sonido.',
 }
 
 export default function appConfig(): ExpoConfig {
@@ -78,7 +78,8 @@ export default function appConfig(): ExpoConfig {
         '@config-plugins/react-native-webrtc',
         {
           cameraPermission: "Home Camera does not use this phone's camera.",
-          microphonePermission: 'Home Camera needs the microphone to open a sound connection.',
+          microphonePermission:
+            'Home Camera uses the microphone when you talk through a camera, and to open its sound.',
         },
       ],
     ],

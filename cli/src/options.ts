@@ -43,6 +43,13 @@ export function dataOption(folder: string) {
     .default(join(homedir(), '.homecam', folder), `~/.homecam/${folder}`)
 }
 
+export function speakerOption() {
+  return option(
+    '--speaker <output>',
+    'where a voice plays: auto, none, muted, alsa:DEVICE, file:PATH'
+  )
+}
+
 export function logLevelOption() {
   return option('--log-level <level>', 'how much to log').choices([
     'error',

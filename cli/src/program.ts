@@ -11,6 +11,7 @@ import {
   portOption,
   readSwitchVariables,
   relayOptions,
+  speakerOption,
   webRootOption,
 } from './options'
 
@@ -29,6 +30,7 @@ export function createProgram() {
     .addOption(dataOption('demo'))
     .addOption(option('--source <source>', 'pair this camera or file in place of the stand-ins'))
     .addOption(option('--substream <source>', "that camera's smaller stream, for SD"))
+    .addOption(speakerOption().default('muted'))
     .addOption(option('--json', 'print one line of JSON once the devices are online'))
     .addOption(option('--lan', 'let phones on the home network in, and close sign-up'))
     .addOption(webRootOption())
@@ -57,7 +59,7 @@ export function createProgram() {
     .addOption(dataOption('server'))
     .action(async (options) => (await import('./commands/invite')).runInvite(options))
 
-  program
+  const camera = program
     .command('camera')
     .description('run one device')
     .addOption(option('--server <url>', "the server's address, remembered once paired"))
@@ -66,6 +68,7 @@ export function createProgram() {
     .addOption(
       option('--type <type>', 'camera, ptz_camera, doorbell or recorder').default('camera')
     )
+    .addOption(speakerOption().default('auto'))
     .addOption(dataOption('camera'))
     .addOption(option('--pair <token>', 'pair with this token, in place of a QR code'))
     .addOption(option('--join-wifi', "join the QR code's Wi-Fi network, through NetworkManager"))
@@ -74,6 +77,13 @@ export function createProgram() {
     )
     .addOption(logLevelOption().default('info'))
     .action(async (options) => (await import('./commands/camera')).runCamera(options))
+
+  camera
+    .command('ring')
+    .description('press the button of the doorbell that runs on this computer')
+    .addOption(dataOption('camera'))
+    // Commander gives --data to `camera`, wherever it stands.
+    .action(async () => (await import('./commands/ring')).runRing(camera.opts()))
 
   return program
 }

@@ -83,6 +83,6 @@ export function homecam(args: string[], launch: Launch) {
   return {
     name: `homecam ${args[0]}`,
     command: [...(launch.prefix ?? []), process.execPath, HOMECAM, ...args, ...(launch.args ?? [])],
-    env: { HOMECAM_BIND_ADDRESS: LOOPBACK, ...launch.env },
+    env: { HOMECAM_BIND_ADDRESS: LOOPBACK, HOMECAM_SPEAKER: 'muted', ...launch.env },
   }
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { channelIndexSchema, channelStatusSchema } from './device'
 import { ptzCommandSchema, ptzFaultSchema } from './ptz'
+import { hangUpSchema, talkRequestSchema, talkStatusSchema } from './talk'
 
 /** Both sides create these data channels by id, which saves a round trip. */
 export const CONTROL_CHANNEL = { label: 'control', id: 0 } as const
@@ -28,8 +29,10 @@ export const viewerMessageSchema = z.discriminatedUnion('type', [
   /** The one message that has no `type`. */
   ptzCommandSchema.extend({ type: z.undefined().optional() }),
   z.object({ type: z.literal('ping'), sentAt: z.number() }),
-  /** Turns sound on or off, by the direction of its audio section. */
+  /** Turns sound and voice on or off, by the direction of its audio section. */
   z.object({ type: z.literal('offer'), sdp: sdpSchema }),
+  talkRequestSchema,
+  hangUpSchema,
 ])
 export type ViewerMessage = z.infer<typeof viewerMessageSchema>
 
@@ -60,6 +63,7 @@ export const cameraMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('probe') }),
   streamReportSchema.extend({ type: z.literal('report') }),
   z.object({ type: z.literal('ptz_refused'), fault: ptzFaultSchema }),
+  talkStatusSchema,
   z.object({ type: z.literal('refused'), message: z.string() }),
 ])
 export type CameraMessage = z.infer<typeof cameraMessageSchema>

@@ -2,9 +2,12 @@ import { rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import { UserError, type DeviceConfig, type DeviceType } from '@homecam/protocol'
 import { startCaptureService } from '../capture/service'
+import { startDoorbell } from '../events/doorbell'
+import { Outbox } from '../events/outbox'
 import { startLiveService } from '../live/service'
 import { pair, type PairingOptions } from '../pairing/pair'
 import { openChannels } from '../source'
+import { parseSpeaker } from '../talk/speaker'
 import { CONFIG_FILE, ConfigStore } from './config-store'
 import { lockFolder } from './data-folder'
 import { Identity } from './identity'
@@ -13,11 +16,14 @@ import { standInBatteryPct } from './stand-in-battery'
 import { startUplink } from './uplink'
 
 const CAPTURES_FOLDER = 'captures'
+const EVENTS_FOLDER = 'events'
 
 export interface CameraOptions extends PairingOptions {
   type: DeviceType
   sources: string[]
   substreams?: string[]
+  /** As `--speaker` takes it. */
+  speaker?: string
   bindAddress?: string
 }
 
@@ -35,6 +41,7 @@ export async function startCamera(options: CameraOptions): Promise<Camera> {
   const { type, sources, substreams, dataDir, bindAddress, log } = options
   const givenServer = options.server === undefined ? undefined : serverOrigin(options.server)
   checkSourceCount(options)
+  const speaker = parseSpeaker(options.speaker)
 
   const teardown: (() => unknown)[] = []
   let closing: Promise<void> | undefined
@@ -69,12 +76,16 @@ export async function startCamera(options: CameraOptions): Promise<Camera> {
     })
     teardown.push(() => captures.close())
 
+    const outbox = await Outbox.open({ dir: join(dataDir, EVENTS_FOLDER), log })
+    teardown.push(() => outbox.close())
+
     const hasBattery = type === 'doorbell' && /^\s*stand-in:/i.test(sources[0]!)
     const batteryPct = () => (hasBattery ? standInBatteryPct(Date.now()) : null)
     const uplink = startUplink({
       server: givenServer ?? pairing.server,
       identity: { serial, secret },
       channels,
+      outbox,
       batteryPct,
       log,
     })
@@ -84,6 +95,7 @@ export async function startCamera(options: CameraOptions): Promise<Camera> {
     })
     const live = startLiveService({
       channels,
+      speaker,
       line: uplink.line,
       onFileLink: (link) => captures.attach(link),
       bindAddress,
@@ -91,7 +103,11 @@ export async function startCamera(options: CameraOptions): Promise<Camera> {
     })
     teardown.push(() => live.close())
 
-    const unpaired = new Promise<void>((resolve) => uplink.disowned.on(resolve)).then(close)
+    const disowned = new Promise<void>((resolve) => uplink.disowned.on(resolve))
+    const doorbell = type === 'doorbell' ? channels[0] : undefined
+    teardown.push(await startDoorbell({ doorbell, events: uplink.events, dataDir, log }))
+
+    const unpaired = disowned.then(close)
     return { deviceId, serial, hasReported: uplink.hasReported, unpaired, close }
   } catch (error) {
     await close()
@@ -100,7 +116,7 @@ export async function startCamera(options: CameraOptions): Promise<Camera> {
 }
 
 async function forgetOwner(dataDir: string) {
-  for (const name of [CAPTURES_FOLDER, CONFIG_FILE]) {
+  for (const name of [CAPTURES_FOLDER, EVENTS_FOLDER, CONFIG_FILE]) {
     await rm(join(dataDir, name), { recursive: true, force: true })
   }
 }

@@ -27,7 +27,11 @@ export interface VideoTerms {
 export interface AudioTerms {
   mid: string
   payloadType: number
+  /** The viewer listens. */
   wanted: boolean
+  talks: boolean
+  /** The payload type for the viewer's voice. */
+  voiceType?: number
 }
 
 /** What a viewer's offer lets the camera send. */
@@ -56,8 +60,15 @@ function videoTerms(media: MediaDescription): VideoTerms | undefined {
 
 function audioTerms(media: MediaDescription): AudioTerms | undefined {
   const [opus] = codecs(media, 'opus')
-  const wanted = media.direction !== 'inactive'
-  return opus && { mid: String(media.mid), payloadType: opus.payloadType, wanted }
+  if (!opus) return undefined
+  const { direction = 'sendrecv' } = media
+  return {
+    mid: String(media.mid),
+    payloadType: opus.payloadType,
+    wanted: direction === 'sendrecv' || direction === 'recvonly',
+    talks: direction === 'sendrecv' || direction === 'sendonly',
+    voiceType: codecs(media, 'pcmu')[0]?.payloadType,
+  }
 }
 
 function codecs(media: MediaDescription, name: string): CodecTerms[] {

@@ -61,7 +61,9 @@ export class Peer {
   }
 
   addAudio(terms: AudioTerms, ssrc: number) {
-    const media = new rtc.Audio(terms.mid, 'SendOnly')
+    const media = new rtc.Audio(terms.mid, 'SendRecv')
+    // A viewer sends in the first codec of the answer, and takes any of them.
+    if (terms.voiceType !== undefined) media.addAudioCodec(terms.voiceType, 'PCMU')
     media.addOpusCodec(terms.payloadType)
     media.addSSRC(ssrc, STREAM_NAME, STREAM_NAME, 'audio')
     return this.keep(this.connection.addTrack(media))
@@ -71,12 +73,12 @@ export class Peer {
     return this.keep(this.connection.createDataChannel(label, { negotiated: true, id }))
   }
 
-  answer(offer: string, { soundOff = false } = {}) {
+  answer(offer: string, audio?: AudioTerms) {
     this.connection.setRemoteDescription(offer, 'offer')
     this.connection.setLocalDescription('answer')
     const { sdp } = this.connection.localDescription()!
     // node-datachannel cannot change the direction of a track that exists.
-    return soundOff ? sdp.replace(/(m=audio[^]*?a=)sendonly/, '$1inactive') : sdp
+    return audio ? sdp.replace(/(m=audio[^]*?a=)sendrecv/, `$1${directionFor(audio)}`) : sdp
   }
 
   addCandidate(candidate: string, mid: string) {
@@ -109,6 +111,11 @@ export function sendOn(part: Track | DataChannel, message: string | Uint8Array) 
   } catch {
     return false
   }
+}
+
+function directionFor({ wanted, talks }: AudioTerms) {
+  if (wanted) return talks ? 'sendrecv' : 'sendonly'
+  return talks ? 'recvonly' : 'inactive'
 }
 
 /** The camera's ICE library relays over UDP only. */

@@ -1,6 +1,8 @@
 import type { DeviceToServer, ServerLine, ServerToDevice, Signal } from '@homecam/protocol'
 import type { Logger } from 'pino'
 import type { Channel } from '../media/channel'
+import { TalkService } from '../talk/service'
+import type { Speaker } from '../talk/speaker'
 import type { FileLink } from './file-link'
 import { Viewer } from './viewer'
 
@@ -8,6 +10,7 @@ export const MAX_VIEWERS = 32
 
 export interface LiveServiceOptions {
   channels: Channel[]
+  speaker: Speaker
   line: Pick<ServerLine<ServerToDevice, DeviceToServer>, 'messages' | 'send' | 'check'>
   onFileLink: (link: FileLink) => void
   bindAddress?: string
@@ -17,8 +20,9 @@ export interface LiveServiceOptions {
 type SignalMessage = Extract<ServerToDevice, { type: 'signal' }>
 
 /** Answers the offers that the server passes on. A connection then needs the server no more. */
-export function startLiveService({ line, log, ...shared }: LiveServiceOptions) {
+export function startLiveService({ line, log, speaker, ...shared }: LiveServiceOptions) {
   const viewers = new Map<string, Viewer>()
+  const talk = new TalkService({ channels: shared.channels, speaker, log })
 
   const unsubscribe = line.messages.on((message) => {
     if (message.type === 'signal') pass(message)
@@ -48,7 +52,7 @@ export function startLiveService({ line, log, ...shared }: LiveServiceOptions) {
     if (viewers.size >= MAX_VIEWERS) [...viewers.values()].find((each) => !each.isOpen)?.close()
     if (viewers.size >= MAX_VIEWERS) throw new Error(`${MAX_VIEWERS} are connected already`)
     const signal = (outgoing: Signal) => reply(peerId, outgoing)
-    const viewer = new Viewer({ ...shared, sessionId, iceServers, signal })
+    const viewer = new Viewer({ ...shared, talk, sessionId, iceServers, signal })
     viewers.set(peerId, viewer)
     viewer.closed.on(() => viewers.delete(peerId))
     viewer.quiet.on(() => line.check())
@@ -62,6 +66,7 @@ export function startLiveService({ line, log, ...shared }: LiveServiceOptions) {
   return {
     close() {
       unsubscribe()
+      talk.close()
       for (const viewer of viewers.values()) viewer.close()
     },
   }

@@ -18,6 +18,7 @@ const BUSY_QUEUE_MS = 60
 export class ViewerMedia {
   readonly started = new Emitter<StreamStart>()
   readonly heard = new Emitter()
+  readonly voice = new Emitter<Buffer>()
 
   private track: Track
   private video: VideoSender
@@ -81,6 +82,9 @@ export class ViewerMedia {
     if (!this.audio) {
       this.audio = new AudioSender(terms.payloadType, (packet) => sendOn(track, packet))
       const track = this.peer.addAudio(terms, this.audio.stream.ssrc)
+      track.onMessage((packet) => {
+        if ((packet[1]! & 0x7f) === terms.voiceType) this.voice.emit(packet)
+      })
     }
     this.video.playout.withSound = terms.wanted
     this.routeSound()

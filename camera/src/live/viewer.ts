@@ -6,6 +6,7 @@ import {
   parseMessage,
   type Signal,
   type StreamStart,
+  type TalkStatus,
   UserError,
   type ViewerMessage,
   viewerMessageSchema,
@@ -14,6 +15,8 @@ import type { DataChannel } from 'node-datachannel'
 import { cameraNow } from '../clock'
 import type { Channel } from '../media/channel'
 import { Steering } from '../ptz/steering'
+import type { TalkService } from '../talk/service'
+import type { Caller } from '../talk/talk'
 import type { FileLink } from './file-link'
 import { readOffer } from './offer'
 import { PacedFileLink } from './paced-file-link'
@@ -28,14 +31,17 @@ const MAX_MESSAGES_PER_TICK = 25
 export interface ViewerOptions extends PeerOptions {
   sessionId: string
   channels: Channel[]
+  talk: TalkService
   onFileLink(link: FileLink): void
 }
 
 /** One phone's connection: its commands, its picture and its captures. */
-export class Viewer {
+export class Viewer implements Caller {
   readonly closed = new Emitter()
   /** The phone has stopped answering, perhaps because the camera's own network is down. */
   readonly quiet = new Emitter()
+  readonly heard = new Emitter()
+  readonly voice = new Emitter<Buffer>()
   readonly sessionId: string
 
   private peer: Peer
@@ -51,6 +57,7 @@ export class Viewer {
     this.control = this.peer.addChannel(CONTROL_CHANNEL)
     this.control.onMessage((message) => this.receive(message))
     this.serveFiles()
+    this.heard.on(() => (this.silentTicks = 0))
     const timer = setInterval(() => this.tick(), TICK_MS)
     this.peer.closed.on(() => {
       clearInterval(timer)
@@ -72,6 +79,10 @@ export class Viewer {
     if (signal.play) this.refusing(() => this.media?.play(signal.play!))
   }
 
+  tell(id: string, status: TalkStatus) {
+    this.send({ type: 'talk_status', id, status })
+  }
+
   close() {
     this.peer.close()
   }
@@ -82,10 +93,11 @@ export class Viewer {
     if (!this.media) {
       this.media = new ViewerMedia(this.peer, video, this.options.channels)
       this.media.started.on((start) => this.announce(start))
-      this.media.heard.on(() => (this.silentTicks = 0))
+      this.media.heard.on(() => this.heard.emit())
+      this.media.voice.on((packet) => this.voice.emit(packet))
     }
     if (audio) this.media.setSound(audio)
-    return this.peer.answer(offer, { soundOff: audio?.wanted === false })
+    return this.peer.answer(offer, audio)
   }
 
   private announce(start: StreamStart) {
@@ -106,14 +118,14 @@ export class Viewer {
     channel.onOpen(attach)
     channel.onMessage((message) => {
       attach()
-      this.silentTicks = 0
+      this.heard.emit()
       if (typeof message === 'string') link.messages.emit(message)
     })
     this.peer.closed.on(() => link.closed.emit())
   }
 
   private receive(text: unknown) {
-    this.silentTicks = 0
+    this.heard.emit()
     if (++this.messagesThisTick > MAX_MESSAGES_PER_TICK) {
       if (this.messagesThisTick === MAX_MESSAGES_PER_TICK + 1) this.refuse('Too many commands')
       return
@@ -134,6 +146,10 @@ export class Viewer {
         return this.media?.pause()
       case 'ping':
         return this.send({ type: 'pong', sentAt: message.sentAt, now: cameraNow() })
+      case 'talk':
+        return this.options.talk.request(this, message)
+      case 'hang_up':
+        return this.options.talk.hangUp(this, message.id)
       case 'offer':
         return this.send({ type: 'answer', sdp: this.answer(message.sdp) })
     }

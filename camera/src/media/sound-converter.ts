@@ -34,9 +34,14 @@ const TARGETS = {
     delaySamples: AAC_FRAME_SAMPLES,
     reader: aacReader,
   },
-  opus: {
+  opus: opusTarget(FOLLOW_TIMESTAMPS),
+  loweredOpus: opusTarget(`${FOLLOW_TIMESTAMPS},volume=-15dB`),
+}
+
+function opusTarget(filter: string) {
+  return {
     // At a constant rate every packet has one size, so the pipe needs no container.
-    options: words(`-map 0:a -af ${FOLLOW_TIMESTAMPS} -ac 1 -c:a libopus -b:a 48k -vbr off
+    options: words(`-map 0:a -af ${filter} -ac 1 -c:a libopus -b:a 48k -vbr off
       -frame_duration 20 -compression_level 3 -f data -flush_packets 1 pipe:1`),
     packetSamples: 960,
     delaySamples: 312,
@@ -45,7 +50,7 @@ const TARGETS = {
         () => OPUS_PACKET_BYTES,
         (packet) => onPacket(Buffer.from(packet), OPUS)
       ),
-  },
+  }
 }
 
 /** Re-encodes AAC or G.711. It starts with its first frame, and again after a change or a gap. */

@@ -11,6 +11,7 @@ interface CameraCommandOptions {
   source?: string[]
   substream?: string[]
   type: string
+  speaker: string
   data: string
   pair?: string
   joinWifi?: boolean
@@ -26,6 +27,7 @@ export async function runCamera(options: CameraCommandOptions) {
     type: parseType(options.type),
     sources: options.source ?? [],
     substreams: options.substream,
+    speaker: options.speaker,
     dataDir: options.data,
     pairingToken: options.pair,
     byCode: { joinsWifi: options.joinWifi ?? false, onWaiting: askForCode, signal },

@@ -7,11 +7,14 @@ import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { LastCapture } from '@/components/gallery/last-capture'
 import { PanTiltControl } from '@/components/ptz/pan-tilt-control'
+import { RoundTalkControls } from '@/components/talk/talk-controls'
+import { TalkProblem } from '@/components/talk/talk-problem'
 import { IconButton } from '@/components/ui/icon-button'
 import { goBack } from '@/lib/go-back'
 import { useLive } from '@/lib/live-screen/live-context'
 import type { FadingControls } from '@/lib/live-screen/use-fading-controls'
 import { useLiveState } from '@/lib/live-screen/use-live-state'
+import { useTalkState } from '@/lib/talk/use-talk-state'
 import { CaptureControls } from './capture-controls'
 import { NextChannelControl } from './channel-controls'
 import { Fading } from './fading'
@@ -43,6 +46,9 @@ export function ImmersiveControls({
   const focused = useIsFocused()
   const isLive = useLiveState((state) => state.phase === 'live')
   const { wake } = controls
+  // An open microphone is never out of sight.
+  const talking = useTalkState(({ mode }) => mode !== null)
+  const talkControls = { ...controls, visible: controls.visible || talking }
 
   useEffect(
     () =>
@@ -81,14 +87,16 @@ export function ImmersiveControls({
               <RecordingStatus />
             </Fading>
           )}
+          <TalkProblem className="mt-2 w-96 max-w-full" />
         </View>
         {device.hasPtz && (
           <Fading controls={controls}>
             <PanTiltControl overPicture onUse={wake} />
           </Fading>
         )}
-        <Fading controls={controls} className="flex-row items-center gap-3">
+        <Fading controls={talkControls} className="flex-row flex-wrap items-center gap-3">
           <SoundControl overPicture />
+          <RoundTalkControls />
           <QualityControl overPicture />
           <NextChannelControl />
           <LastCapture deviceId={device.id} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
+import { TalkProvider } from '@/components/talk/talk-provider'
 import { Zoomable } from '@/components/ui/zoomable'
 import { stopRecording } from '@/lib/captures'
 import { cn } from '@/lib/cn'
@@ -64,7 +65,11 @@ export function LiveScreen({ device }: { device: Device }) {
           </Zoomable>
           <Cover />
         </View>
-        {ready && <Surroundings layout={layout} fullScreen={fullScreen} controls={controls} />}
+        {ready && (
+          <TalkProvider>
+            <Surroundings layout={layout} fullScreen={fullScreen} controls={controls} />
+          </TalkProvider>
+        )}
       </View>
     </LiveContext>
   )

@@ -7,6 +7,8 @@ import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { RecentCaptures } from '@/components/gallery/recent-captures'
 import { PanTiltControl } from '@/components/ptz/pan-tilt-control'
+import { TalkButtons } from '@/components/talk/talk-controls'
+import { TalkProblem } from '@/components/talk/talk-problem'
 import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
@@ -45,6 +47,8 @@ export function Panel({ place, notices, onShutter }: Props) {
             <CaptureControls onShutter={onShutter} />
             <QualityControl />
           </View>
+          <TalkButtons />
+          <TalkProblem />
           <PanTiltControl />
           <ChannelChips />
           {notices}

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native'
-import { Pressable, View } from 'react-native'
+import { Pressable, View, type PressableProps } from 'react-native'
 import { buttonContent, buttonSurface, type ButtonVariant } from '@/components/ui/button-variants'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
@@ -7,7 +7,7 @@ import { cn } from '@/lib/cn'
 import { MAX_FIXED_TEXT_SCALE } from './overlay-text'
 import { touches } from './touches'
 
-interface Props {
+interface Props extends Pick<PressableProps, 'onLongPress' | 'onPressOut' | 'delayLongPress'> {
   /** An icon, or two or three characters. */
   face: LucideIcon | string
   /** The accessible name, which is also shown unless there is a `caption`. */
@@ -35,6 +35,9 @@ export function RoundControl(props: Props) {
         'items-center gap-1.5 active:opacity-60',
         overPicture ? 'rounded-full' : 'min-w-[64px] rounded-lg'
       )}
+      delayLongPress={props.delayLongPress}
+      onLongPress={props.onLongPress}
+      onPressOut={props.onPressOut}
       onPress={onPress}>
       <View
         className={cn(

@@ -108,6 +108,11 @@ export class Connection {
     if (this.state === 'open') this.negotiation.setSound(on)
   }
 
+  /** For an open connection. Resolves with whether it worked. */
+  setMicrophone(track: MediaStreamTrack | null) {
+    return this.negotiation.setMicrophone(track)
+  }
+
   sendFile(text: string) {
     return sendOn(this.fileChannel, text)
   }

@@ -7,7 +7,9 @@ export class Negotiation {
   private early: RTCIceCandidateInit[] = []
   private audio?: RTCRtpTransceiver
   private awaitingAnswer = false
-  private sound = { wanted: false, offered: false }
+  private listening = false
+  private talking = false
+  private offered: RTCRtpTransceiverDirection = 'inactive'
 
   constructor(
     private peer: RTCPeerConnection,
@@ -36,7 +38,7 @@ export class Negotiation {
       await this.peer.setRemoteDescription({ type: 'answer', sdp })
       for (const candidate of this.early.splice(0)) this.addCandidate(candidate)
       this.awaitingAnswer = false
-      this.setSound(this.sound.wanted)
+      this.offerSound()
     })
   }
 
@@ -48,11 +50,33 @@ export class Negotiation {
 
   /** Sound is offered only on demand, because iOS asks for the microphone even to receive it. */
   setSound(on: boolean) {
-    this.sound.wanted = on
-    if (this.awaitingAnswer || on === this.sound.offered) return
-    this.sound.offered = on
-    if (this.audio) this.audio.direction = on ? 'recvonly' : 'inactive'
-    else this.audio = this.peer.addTransceiver('audio', { direction: 'recvonly' })
+    this.listening = on
+    this.offerSound()
+  }
+
+  /** Resolves with whether it worked: react-native-webrtc swallows a failure. */
+  async setMicrophone(track: MediaStreamTrack | null) {
+    this.talking = track !== null
+    const { sender } = this.addAudio()
+    this.offerSound()
+    await sender.replaceTrack(track).catch(() => {})
+    return sender.track === track
+  }
+
+  private get direction() {
+    if (this.talking) return this.listening ? 'sendrecv' : 'sendonly'
+    return this.listening ? 'recvonly' : 'inactive'
+  }
+
+  private addAudio() {
+    return (this.audio ??= this.peer.addTransceiver('audio', { direction: 'recvonly' }))
+  }
+
+  private offerSound() {
+    if (this.awaitingAnswer || this.direction === this.offered) return
+    const audio = this.addAudio()
+    // Read late, so that sound and voice that start together take one offer.
+    this.enqueue(() => void (audio.direction = this.offered = this.direction))
     this.offer((sdp) => this.ways.renegotiate(sdp))
   }
 

@@ -15,6 +15,7 @@ export function fakeCamera() {
     replayed: 5,
     fault: null,
     slowLink: false,
+    talkStatus: 'on',
     offers: [],
     commands: [],
     request: undefined,
@@ -35,6 +36,9 @@ export function fakeCamera() {
     }
     camera.commands.push(message)
     if (message.type === 'offer') return tell({ type: 'answer', sdp: '' })
+    if (message.type === 'hang_up') return
+    if (message.type === 'talk')
+      return tell({ type: 'talk_status', id: message.id, status: camera.talkStatus })
     const { channel } = message
     const isNew = channel !== undefined && channel !== camera.request?.channel
     camera.request = message.type === 'play' ? message : undefined

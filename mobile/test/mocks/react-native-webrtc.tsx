@@ -60,7 +60,12 @@ export class RTCPeerConnection
   }
 
   addTransceiver(kind: 'audio' | 'video', { direction }: { direction: string }) {
-    this.transceivers.push({ kind, direction })
+    const sender = {
+      track: null,
+      replaceTrack: (track: null) => Promise.resolve(void (sender.track = track)),
+    }
+    // Not enumerable, so that tests compare only the kind and the direction.
+    this.transceivers.push(Object.defineProperty({ kind, direction }, 'sender', { value: sender }))
     return this.transceivers.at(-1)
   }
 
@@ -101,6 +106,10 @@ export class RTCPeerConnection
   close() {
     this.connectionState = 'closed'
   }
+}
+
+export const mediaDevices: Pick<typeof Real.mediaDevices, 'getUserMedia'> = {
+  getUserMedia: jest.fn(),
 }
 
 export function RTCView(props: Real.RTCVideoViewProps) {

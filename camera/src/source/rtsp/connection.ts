@@ -22,6 +22,7 @@ export class RtspConnection {
   /** The login that the server took, if it asked for one. */
   login?: Login
   session?: string
+  sessionSeconds = Infinity
   onPacket?: (channel: number, packet: Buffer) => void
 
   private socket: Socket
@@ -31,7 +32,10 @@ export class RtspConnection {
   private authorize?: Authorize
   private pending?: { resolve(reply: Reply): void; reject(error: SourceError): void }
 
-  constructor(private address: Address) {
+  constructor(
+    private address: Address,
+    private standingHeaders: string[] = []
+  ) {
     const { url } = address
     const host = hostnameOf(url)
     this.socket =
@@ -39,6 +43,7 @@ export class RtspConnection {
         ? // A camera's certificate is one that it signed itself, so there is nothing to check.
           connectTls({ host, port: Number(url.port || 322), rejectUnauthorized: false })
         : connectTcp({ host, port: Number(url.port || 554) })
+    this.socket.setNoDelay()
     const read = recordReader(messageSize, (message) => this.receive(message))
     this.socket.on('connect', () => (this.connected = true))
     this.socket.on('data', (chunk: Buffer) => {
@@ -62,6 +67,10 @@ export class RtspConnection {
     })
   }
 
+  get queuedBytes() {
+    return this.socket.writableLength
+  }
+
   /** Sends a request, and again with each login for as long as the server refuses it. */
   async request(method: string, uri: string, headers: string[] = []) {
     let reply = await this.exchange(method, uri, headers)
@@ -72,6 +81,11 @@ export class RtspConnection {
       if (reply.status !== UNAUTHORIZED) this.login = login
     }
     return reply
+  }
+
+  sendPacket(channel: number, packet: Buffer) {
+    const head = Buffer.of(INTERLEAVED, channel, packet.length >> 8, packet.length & 0xff)
+    this.socket.write(Buffer.concat([head, packet]))
   }
 
   close() {
@@ -95,6 +109,7 @@ export class RtspConnection {
       'User-Agent: homecam',
       this.session && `Session: ${this.session}`,
       this.authorize && `Authorization: ${this.authorize(method, uri)}`,
+      ...this.standingHeaders,
       ...headers,
     ]
     this.socket.write(`${lines.filter(Boolean).join('\r\n')}\r\n\r\n`)

@@ -1,4 +1,4 @@
-import { parse as parseSdp } from 'sdp-transform'
+import { parse as parseSdp, type MediaDescription } from 'sdp-transform'
 import { aacFormat } from '../../media/aac'
 import { splitAtStartCodes } from '../../media/nal'
 import type { FeedSink } from '../feed'
@@ -20,12 +20,9 @@ export function describeTracks(sdp: string, base: string, sink: FeedSink) {
   const track = (type: string): Track | undefined => {
     const media = description.media.find((each) => each.type === type)
     if (!media) return undefined
-    const payload = parseInt(String(media.payloads))
-    const rtp = media.rtp.find((each) => each.payload === payload)
-    const codec = String(rtp?.codec ?? STATIC_PAYLOADS[payload]).toUpperCase()
-    const rate = Number(rtp?.rate) || (type === 'video' ? 90_000 : 8000)
-    const options = parseOptions(media.fmtp.find((each) => each.payload === payload)?.config)
-    const narrowband = rate === 8000 && Number(rtp?.encoding ?? 1) === 1
+    const { payloadType, codec, rate, channels } = formatsOf(media)[0]!
+    const options = parseOptions(media.fmtp.find((each) => each.payload === payloadType)?.config)
+    const narrowband = rate === 8000 && channels === 1
     const depacketizer = depacketizerFor(codec, options, narrowband, sink)
     const read = depacketizer && rtpReader(rate, depacketizer)
     return { codec, uri: resolveControl(base, media.control), read }
@@ -35,6 +32,23 @@ export function describeTracks(sdp: string, base: string, sink: FeedSink) {
     sound: track('audio'),
     uri: resolveControl(base, description.control),
   }
+}
+
+/** A track's formats, the camera's favourite first. */
+export function formatsOf(media: MediaDescription) {
+  return String(media.payloads)
+    .trim()
+    .split(/\s+/)
+    .map((text) => {
+      const payloadType = parseInt(text)
+      const rtp = media.rtp.find((each) => each.payload === payloadType)
+      return {
+        payloadType,
+        codec: String(rtp?.codec ?? STATIC_PAYLOADS[payloadType]).toUpperCase(),
+        rate: Number(rtp?.rate) || (media.type === 'video' ? 90_000 : 8000),
+        channels: Number(rtp?.encoding ?? 1),
+      }
+    })
 }
 
 function depacketizerFor(
@@ -62,7 +76,7 @@ function parseOptions(text = '') {
 }
 
 /** Cameras expect the parts to be joined, even after a query, and not resolved as a URL would be. */
-function resolveControl(base: string, control: string | number = '*') {
+export function resolveControl(base: string, control: string | number = '*') {
   if (control === '*') return base
   if (/^rtsps?:\/\//i.test(String(control))) return String(control)
   return `${base.replace(/\/$/, '')}/${control}`

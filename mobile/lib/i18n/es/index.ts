@@ -6,5 +6,6 @@ import { gallery } from './gallery'
 import { live } from './live'
 import { ptz } from './ptz'
 import { ring } from './ring'
+import { talk } from './talk'
 
-export const es = { auth, captures, common, devices, gallery, live, ptz, ring }
+export const es = { auth, captures, common, devices, gallery, live, ptz, ring, talk }

@@ -1,0 +1,130 @@
+import type { Page } from '@playwright/test'
+import { Account } from '../support/account'
+import { button, deviceCard, expectMovingVideo, openSignedIn } from '../support/app'
+import { chromiumOptions, PHONE } from '../support/chromium'
+import { ffmpeg } from '../support/ffmpeg'
+import { expect, test } from '../support/fixtures'
+import { startCamera } from '../support/homecam'
+import { trackConnections } from '../support/page-connections'
+import { listen } from '../support/page-sound'
+import type { Rig } from '../support/rig'
+import { lastSamples, levelAt, speakTone } from '../support/voice'
+
+const DEVICE_HZ = 440
+const FIRST_HZ = 700
+const SECOND_HZ = 1200
+
+test.use({
+  launchOptions: chromiumOptions([
+    '--use-fake-device-for-media-stream',
+    '--deny-permission-prompts',
+  ]),
+})
+
+test('11: a denied microphone is explained, and so is a device with no speaker', async ({
+  page,
+  context,
+  rig,
+  account,
+}) => {
+  await startCamera(rig, account, { source: await toneFile(rig), args: ['--speaker', 'none'] })
+  await watch(page, account)
+  await expect(button(page, 'Call')).toBeHidden()
+  await button(page, 'Talk').click()
+  await expect(page.getByText(/Talk needs the microphone.*settings/)).toBeVisible()
+
+  await context.grantPermissions(['microphone'])
+  await button(page, 'Talk').click()
+  await expect(page.getByText(/Talk is off.*speaker/)).toBeVisible()
+})
+
+test('a call goes both ways, for one phone at a time, until that phone vanishes', async ({
+  page,
+  browser,
+  rig,
+  account,
+}) => {
+  const speaker = rig.file('speaker.pcm')
+  const { deviceId } = await startCamera(rig, account, {
+    type: 'doorbell',
+    source: await toneFile(rig),
+    args: ['--speaker', `file:${speaker}`],
+  })
+  const expectVoice = (hertz: number) =>
+    expect.poll(() => levelAt(lastSamples(speaker, 100), hertz)).toBeGreaterThan(0.2)
+  const first = await (await browser.newContext(PHONE)).newPage()
+
+  await test.step('an answered doorbell is a call in both directions', async () => {
+    await giveMicrophone(first, FIRST_HZ)
+    await trackConnections(first)
+    await openSignedIn(first, await Account.signIn(account))
+    await first.goto(new URL(`live/${deviceId}?talk=1`, `${account.url}/app/`).href)
+    await expect(button(first, 'End call')).toBeVisible()
+    await expect(first).not.toHaveURL(/talk=1/)
+    await expectVoice(FIRST_HZ)
+    await expect
+      .poll(async () => Math.abs(((await listen(first, 400)).pitch ?? 0) - DEVICE_HZ))
+      .toBeLessThan(20)
+  })
+
+  await test.step('the call goes on over a new connection', async () => {
+    await first.evaluate(() => window.connections.at(-1)!.close())
+    await expect
+      .poll(() => levelAt(lastSamples(speaker, 100), FIRST_HZ), { intervals: [20] })
+      .toBeLessThan(0.2)
+    await expectVoice(FIRST_HZ)
+  })
+
+  await test.step('a second phone is turned away, and lets go of its microphone', async () => {
+    await giveMicrophone(page, SECOND_HZ)
+    await watch(page, account)
+    await button(page, 'Call').click()
+    await expect(page.getByText('Device is in a call')).toBeVisible()
+    expect(await openMicrophones(page)).toBe(0)
+    await expectVoice(FIRST_HZ)
+  })
+
+  await test.step('the device is free once the first phone has vanished', async () => {
+    await first.context().close()
+    await expect(async () => {
+      if (await button(page, 'Talk').isVisible()) await button(page, 'Talk').click()
+      await expect(button(page, 'Stop talking')).toBeVisible({ timeout: 500 })
+    }).toPass()
+    await expectVoice(SECOND_HZ)
+    await button(page, 'Stop talking').click()
+  })
+
+  await test.step('holding talks until the release', async () => {
+    await button(page, 'Talk').hover()
+    await page.mouse.down()
+    await expect(button(page, 'Talking')).toBeVisible()
+    await page.mouse.up()
+    await expect(button(page, 'Talk')).toBeVisible()
+    expect(await openMicrophones(page)).toBe(0)
+  })
+})
+
+async function toneFile(rig: Rig) {
+  const file = rig.file('tone.mp4')
+  const inputs = `-f lavfi -i testsrc2=s=320x180:r=10 -f lavfi -i sine=${DEVICE_HZ}:r=48000`
+  const output = '-t 20 -pix_fmt yuv420p -preset ultrafast -g 10'
+  await ffmpeg([...`${inputs} ${output}`.split(' '), file])
+  return file
+}
+
+async function giveMicrophone(page: Page, hertz: number) {
+  await page.context().grantPermissions(['microphone'])
+  await speakTone(page, hertz)
+}
+
+async function watch(page: Page, account: Account) {
+  await openSignedIn(page, account)
+  await deviceCard(page, 'Camera').click()
+  await expectMovingVideo(page)
+}
+
+function openMicrophones(page: Page) {
+  return page.evaluate(
+    () => window.microphones.filter((track) => track.readyState === 'live').length
+  )
+}

@@ -1,0 +1,31 @@
+import MicOff from 'lucide-react-native/icons/mic-off'
+import { useTranslation } from 'react-i18next'
+import { Banner } from '@/components/ui/banner'
+import { microphone } from '@/lib/talk/microphone'
+import { useTalk } from '@/lib/talk/talk-context'
+import { useTalkState } from '@/lib/talk/use-talk-state'
+
+export function TalkProblem({ className }: { className?: string }) {
+  const { t } = useTranslation()
+  const talk = useTalk()
+  const problem = useTalkState((state) => state.problem)
+  if (!problem) return null
+
+  const openSettings = problem === 'denied' ? microphone.openSettings : undefined
+  const reason = problem === 'denied' && !openSettings ? 'deniedInBrowser' : problem
+  const action = {
+    label: t(openSettings ? 'talk.openSettings' : 'live.controls.dismiss'),
+    onPress() {
+      talk.stop()
+      return openSettings?.()
+    },
+  }
+  return (
+    <Banner
+      icon={MicOff}
+      text={t(`talk.problems.${reason}`)}
+      action={action}
+      className={className}
+    />
+  )
+}

@@ -1,0 +1,47 @@
+import Mic from 'lucide-react-native/icons/mic'
+import Phone from 'lucide-react-native/icons/phone'
+import PhoneOff from 'lucide-react-native/icons/phone-off'
+import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
+import { useLive } from '@/lib/live-screen/live-context'
+import { useTalk } from './talk-context'
+
+const HOLD_MS = 250
+
+/** The Talk button, and a doorbell's Call button. A call shows only the button that ends it. */
+export function useTalkActions() {
+  const { t } = useTranslation()
+  const { device, view } = useLive()
+  const talk = useTalk()
+  const { mode, accepted } = useStore(talk.store)
+  const activeLabel = mode && t(accepted ? `talk.active.${mode}` : 'talk.connecting')
+
+  if (mode === 'call') {
+    const onPress = () => {
+      talk.stop()
+      view.setMuted(true)
+    }
+    return [{ name: 'call', icon: PhoneOff, label: activeLabel!, active: true, onPress }]
+  }
+
+  const speak = {
+    name: 'talk',
+    icon: Mic,
+    label: activeLabel ?? t('talk.talk'),
+    active: mode !== null,
+    delayLongPress: HOLD_MS,
+    onPress: () => (mode ? talk.stop() : void talk.start('toggle')),
+    onLongPress: () => void talk.start('hold'),
+    onPressOut: () => {
+      if (talk.store.getState().mode === 'hold') talk.stop()
+    },
+  }
+  const call = {
+    name: 'call',
+    icon: Phone,
+    label: t('talk.call'),
+    active: false,
+    onPress: () => void talk.start('call'),
+  }
+  return device.type === 'doorbell' ? [speak, call] : [speak]
+}
