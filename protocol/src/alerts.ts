@@ -52,7 +52,7 @@ export const deviceEventSchema = z.object({
   serial: z.string().trim().max(64),
   type: eventTypeSchema,
   ts: deviceTime,
-  /** The same in every attempt to send one event, so that it counts once. */
+  /** The same in every attempt to send one event, so that it counts once. A repeat may add the picture. */
   id: z
     .string()
     .regex(/^[\w-]{1,64}$/)

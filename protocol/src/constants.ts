@@ -11,6 +11,7 @@ export const DEVICE_NAME_MAX_LENGTH = 30
 export const MAX_CHANNELS = 16
 export const MAIL_CODE_LENGTH = 8
 export const MAIL_CODE_LIFETIME_MS = 10 * MINUTE
+export const RING_DURATION_MS = 30 * SECOND
 export const REMOVED_DEVICE_ALERT_LIFETIME_MS = 7 * DAY
 
 export const SLOW_LINK_BPS = 1_000_000

@@ -1,7 +1,7 @@
 import { z } from 'zod'
-import { alertSchema } from './alerts'
 import { deviceSchema, orientationSchema } from './device'
 import { playRequestSchema, sdpSchema, streamStartSchema } from './live'
+import { pushSchema } from './push'
 import { settingsSchema } from './settings'
 
 export const APP_SOCKET_PATH = '/socket'
@@ -56,7 +56,7 @@ export const serverToAppSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('signal'), peerId, signal: signalSchema }),
   z.object({ type: z.literal('refused'), peerId, reason: z.enum(['forbidden', 'unreachable']) }),
   z.object({ type: z.literal('device'), device: deviceSchema }),
-  z.object({ type: z.literal('alert'), alert: alertSchema }),
+  ...pushSchema.options,
   /** The device's socket has just connected, so an offer can reach it. */
   z.object({ type: z.literal('reachable'), deviceId: z.uuid() }),
 ])

@@ -1,15 +1,17 @@
 import { expireCodes } from './accounts/mail-codes'
 import { expireSessions } from './accounts/sessions'
-import { forgetOldEvents } from './alerts/events'
+import { forgetOldEvents } from './alerts/event-memory'
 import { timestamp, type Context } from './context'
 import { expirePairingTokens } from './devices/pairing'
 import { markOverdueDevicesOffline } from './devices/presence'
 import { expireRemovedDevices } from './devices/removal'
+import { expireRings } from './rings/ending'
 import { deleteDiscardedThumbnails } from './thumbnail-files'
 
 const CHECK_INTERVAL_MS = 1000
 
 export async function applyDeadlines(context: Context) {
+  await expireRings(context)
   await markOverdueDevicesOffline(context)
   await expirePairingTokens(context)
   await expireSessions(context)

@@ -8,8 +8,12 @@ export function writeThumbnail({ blobs }: Context, id: string, jpeg: Buffer) {
   return blobs.put(blobName(id), jpeg)
 }
 
-export async function readThumbnail({ blobs }: Context, id: string) {
-  const jpeg = await blobs.get(blobName(id))
+export function findThumbnail({ blobs }: Context, id: string) {
+  return blobs.get(blobName(id))
+}
+
+export async function readThumbnail(context: Context, id: string) {
+  const jpeg = await findThumbnail(context, id)
   if (!jpeg) throw notFound('thumbnail')
   return jpeg
 }

@@ -8,6 +8,7 @@ import {
   REFRESH_REPEAT_WINDOW_MS,
   SESSION_IDLE_LIFETIME_MS,
 } from '../limits'
+import { forgetPushToken } from '../push/tokens'
 import { unauthorized } from '../refusal'
 import { readAccessToken, readRefreshToken, signAccessToken, signRefreshToken } from './tokens'
 
@@ -94,6 +95,7 @@ export async function expireSessions(context: Context) {
 }
 
 async function endSession(context: Context, id: string) {
+  await forgetPushToken(context, id)
   const ended = await context.db
     .updateTable('sessions')
     .set({ endedAt: timestamp(context) })

@@ -1,13 +1,21 @@
-import { isWithinSchedule, REQUEST_TIMEOUT_MS, type DeviceEvent } from '@homecam/protocol'
+import {
+  detectionTypeSchema,
+  isWithinSchedule,
+  REQUEST_TIMEOUT_MS,
+  type DeviceEvent,
+} from '@homecam/protocol'
 import { timestamp, type Context } from '../context'
-import type { Database, DeviceRow } from '../database/tables'
+import type { DeviceRow } from '../database/tables'
 import { settingsOf } from '../devices/config'
 import { existingDevices, requireSerial } from '../devices/devices'
-import { EVENT_MEMORY_MS, MAX_EVENT_LEAD_MS } from '../limits'
+import { MAX_EVENT_LEAD_MS } from '../limits'
+import { push } from '../push/push'
 import { Refusal, unauthorized } from '../refusal'
+import { ringNews } from '../rings/news'
+import { admitPress } from '../rings/press'
+import { findEvent, hasEventNear } from './event-memory'
+import { namedAlerts } from './list'
 import { announceAlert, attachThumbnail, insertAlert, type Occurrence } from './raise'
-
-type Happening = Occurrence & Pick<DeviceEvent, 'type'>
 
 /** The decision and its record share one transaction, so racing events cannot both pass. */
 export async function receiveEvent(context: Context, sender: DeviceRow, event: DeviceEvent) {
@@ -19,33 +27,42 @@ export async function receiveEvent(context: Context, sender: DeviceRow, event: D
   }
   const eventId = event.id ?? `${what.type} ${what.channel} ${Date.parse(event.ts)}`
 
-  const alertId = await context.db.transaction().execute(async (db) => {
+  const alert = await context.db.transaction().execute(async (db) => {
     const device = await existingDevices({ db })
       .where('id', '=', sender.id)
       .executeTakeFirstOrThrow(unauthorized)
-    const repeat = await alertedEvents(db, device).where('eventId', '=', eventId).executeTakeFirst()
-    if (repeat || !(await isWanted(db, device, what))) return null
-    const id = await insertAlert(db, device, what)
+    const repeat = await findEvent(db, device, eventId)
+    if (repeat) return repeat.alertId ? { id: repeat.alertId, isNew: false } : null
+    const admit = what.type === 'doorbell_ring' ? admitPress : admitDetection
+    const admitted = await admit({ ...context, db }, device, what)
+    if (!admitted) return null
     const record = { ...what, deviceId: device.id, eventId, receivedAt: timestamp(context) }
-    if (id) await db.insertInto('alertedEvents').values(record).execute()
-    return id
+    await db
+      .insertInto('alertedEvents')
+      .values({ ...record, alertId: admitted.id })
+      .execute()
+    return admitted
   })
-  if (!alertId) return { alertId }
+  if (!alert) return { alertId: null }
 
-  if (event.thumbnailJpegBase64) {
-    await attachThumbnail(context, alertId, Buffer.from(event.thumbnailJpegBase64, 'base64')).catch(
-      (err: unknown) => context.log.error({ err }, "Could not store an alert's thumbnail")
-    )
+  const gotPicture = await offerPicture(context, alert.id, event)
+  const [ring] = await ringNews(context, sender.ownerId, alert.id)
+  if (!alert.isNew) {
+    if (ring && gotPicture) await context.bus.publish('apps', sender.ownerId, ring)
+    return { alertId: null }
   }
-  await announceAlert(context, alertId)
-  return { alertId }
+  if (ring) await push(context, sender.ownerId, ring)
+  await announceAlert(context, alert.id)
+  return { alertId: alert.id }
 }
 
-export async function forgetOldEvents(context: Context) {
-  await context.db
-    .deleteFrom('alertedEvents')
-    .where('receivedAt', '<=', timestamp(context, -EVENT_MEMORY_MS))
-    .execute()
+/** An alert keeps its first picture. Resolves to whether this is it. */
+async function offerPicture(context: Context, id: string, { thumbnailJpegBase64 }: DeviceEvent) {
+  if (!thumbnailJpegBase64) return false
+  const alert = await namedAlerts(context).where('alerts.id', '=', id).executeTakeFirst()
+  if (!alert || alert.hasThumbnail) return false
+  await attachThumbnail(context, id, Buffer.from(thumbnailJpegBase64, 'base64'))
+  return true
 }
 
 function trueTime({ now }: Context, { ts, sentAt }: DeviceEvent) {
@@ -57,23 +74,12 @@ function trueTime({ now }: Context, { ts, sentAt }: DeviceEvent) {
   throw new Refusal(400, 'invalid_input', message, 'ts')
 }
 
-async function isWanted(db: Database, device: DeviceRow, { type, channel, occurredAt }: Happening) {
-  if (type === 'doorbell_ring') return true
+async function admitDetection({ db }: Context, device: DeviceRow, what: Occurrence) {
   const settings = settingsOf(device)
-  const time = Date.parse(occurredAt)
-  if (!settings[type] || !isWithinSchedule(settings.schedule, device.timeZone, time)) return false
-
-  // Both sides count, because an event may arrive after a later one.
-  const cooldownMs = settings.cooldownSec * 1000
-  const neighbour = await alertedEvents(db, device)
-    .where('channel', '=', channel)
-    .where('type', '=', type)
-    .where('occurredAt', '>', new Date(time - cooldownMs).toISOString())
-    .where('occurredAt', '<', new Date(time + cooldownMs).toISOString())
-    .executeTakeFirst()
-  return !neighbour
-}
-
-function alertedEvents(db: Database, device: DeviceRow) {
-  return db.selectFrom('alertedEvents').select('eventId').where('deviceId', '=', device.id).limit(1)
+  const isWanted =
+    settings[detectionTypeSchema.parse(what.type)] &&
+    isWithinSchedule(settings.schedule, device.timeZone, Date.parse(what.occurredAt))
+  if (!isWanted || (await hasEventNear(db, device, what, settings.cooldownSec * 1000))) return null
+  const id = await insertAlert(db, device, what)
+  return id ? { id, isNew: true } : null
 }

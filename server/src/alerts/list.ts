@@ -69,10 +69,14 @@ export function describeAlert(row: NamedAlert): Alert {
     channel: row.channel,
     type: row.type,
     occurredAt: row.occurredAt,
-    thumbnailPath: row.hasThumbnail ? `/alerts/${row.id}/thumbnail` : null,
+    thumbnailPath: row.hasThumbnail ? thumbnailPathOf(row.id) : null,
     clipId: null,
     read: row.read === 1,
   }
+}
+
+export function thumbnailPathOf(alertId: string) {
+  return `/alerts/${alertId}/thumbnail`
 }
 
 function cursorAfter({ occurredAt, id }: Alert) {

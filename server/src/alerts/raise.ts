@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import type { Context } from '../context'
 import type { AlertRow, Database, DeviceRow } from '../database/tables'
 import { settingsOf } from '../devices/config'
+import { push } from '../push/push'
 import { deleteThumbnail, writeThumbnail } from '../thumbnail-files'
 import { describeAlert, namedAlerts } from './list'
 import { announceUnread, shiftUnread } from './unread'
@@ -20,8 +21,13 @@ export async function insertAlert(transaction: Database, device: DeviceRow, what
   return id
 }
 
+/** A picture that cannot be stored does not hold up its alert. */
 export async function attachThumbnail(context: Context, id: string, jpeg: Buffer) {
-  await writeThumbnail(context, id, jpeg)
+  try {
+    await writeThumbnail(context, id, jpeg)
+  } catch (err) {
+    return context.log.error({ err }, "Could not store an alert's thumbnail")
+  }
   const { numUpdatedRows } = await context.db
     .updateTable('alerts')
     .set({ hasThumbnail: 1 })
@@ -36,5 +42,5 @@ export async function announceAlert(context: Context, id: string) {
   const row = await namedAlerts(context).where('alerts.id', '=', id).executeTakeFirst()
   if (!row) return
   await announceUnread(context, row.deviceId)
-  await context.bus.publish('apps', row.ownerId, { type: 'alert', alert: describeAlert(row) })
+  await push(context, row.ownerId, { type: 'alert', alert: describeAlert(row) })
 }

@@ -3,11 +3,13 @@ import { Kysely, Migrator, SqliteAdapter, SqliteDialect } from 'kysely'
 import Sqlite from 'libsql'
 import * as accountsAndDevices from './migrations/001-accounts-and-devices'
 import * as codesSettingsAndAlerts from './migrations/002-codes-settings-and-alerts'
+import * as ringsAndPushTokens from './migrations/003-rings-and-push-tokens'
 import type { Database } from './tables'
 
 const MIGRATIONS = {
   '001-accounts-and-devices': accountsAndDevices,
   '002-codes-settings-and-alerts': codesSettingsAndAlerts,
+  '003-rings-and-push-tokens': ringsAndPushTokens,
 }
 
 export async function openDatabase(path: string): Promise<Database> {

@@ -93,6 +93,27 @@ export interface AlertedEventRow {
   type: AlertType
   occurredAt: string
   receivedAt: string
+  /** Takes the picture of a repeat. */
+  alertId: string | null
+}
+
+/** Kept until `endsAt` even when answered, so that a late phone learns who did. */
+export interface RingRow {
+  /** That of its `doorbell_ring` alert. */
+  id: string
+  deviceId: string
+  channel: number
+  occurredAt: string
+  endsAt: string
+  answeredBy: string | null
+}
+
+export interface PushTokenRow {
+  sessionId: string
+  userId: string
+  token: string
+  platform: string
+  updatedAt: string
 }
 
 export type Database = Kysely<{
@@ -104,5 +125,7 @@ export type Database = Kysely<{
   mailCodes: MailCodeRow
   alerts: AlertRow
   alertedEvents: AlertedEventRow
+  rings: RingRow
+  pushTokens: PushTokenRow
   discardedThumbnails: { id: string }
 }>

@@ -4,6 +4,7 @@ import { authenticateUser } from '../accounts/sessions'
 import type { SessionRow } from '../database/tables'
 import { findOwnDeviceByRoom } from '../devices/devices'
 import { MAX_PEERS_PER_SOCKET, RELAY_LOGIN_RENEWAL_MS } from '../limits'
+import { ringNews } from '../rings/news'
 import type { Role } from './connection'
 import { peerAlias } from './peer-alias'
 
@@ -27,6 +28,7 @@ export const appRole: Role<SessionRow, Extract<AppToServer, { type: 'signal' }>,
         if (peer?.deviceId === deviceId) app.send({ type: 'signal', peerId: peer.peerId, signal })
       })
     )
+    for (const news of await ringNews(context, session.userId)) app.send(news)
 
     return async ({ roomId, peerId, signal }) => {
       const alias = peerAlias(socketId, roomId, peerId)

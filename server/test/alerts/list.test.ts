@@ -4,9 +4,10 @@ import { startHousehold } from '../support/stage'
 
 test('paging gives each alert once, through equal times, new alerts and deletions', async () => {
   const { stage, owner, device } = await startHousehold()
+  await stage.configure(owner, device, { cooldownSec: 0 })
   const ids: string[] = []
   for (let i = 0; i < ALERT_PAGE_SIZE + 3; i++) {
-    ids.push((await stage.event(device, { type: 'doorbell_ring', id: `${i}` })).body.alertId)
+    ids.push((await stage.event(device, { id: `${i}` })).body.alertId)
   }
   const first = (await stage.as(owner, 'GET', '/alerts?deviceId=&type=&unread=&cursor=')).body
   await stage.event(device, { ts: stage.timeIn(1) })

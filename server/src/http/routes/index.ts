@@ -1,5 +1,6 @@
 import { accountRoutes } from './accounts'
 import { alertRoutes } from './alerts'
 import { deviceRoutes } from './devices'
+import { ringRoutes } from './rings'
 
-export const routes = [...accountRoutes, ...deviceRoutes, ...alertRoutes]
+export const routes = [...accountRoutes, ...deviceRoutes, ...alertRoutes, ...ringRoutes]

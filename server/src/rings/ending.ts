@@ -1,0 +1,58 @@
+import type { RingAnswer } from '@homecam/protocol'
+import { announceAlert, attachThumbnail, insertAlert } from '../alerts/raise'
+import { timestamp, type Context } from '../context'
+import type { DeviceRow } from '../database/tables'
+import { existingDevices } from '../devices/devices'
+import { push } from '../push/push'
+import { Refusal } from '../refusal'
+import { findThumbnail } from '../thumbnail-files'
+
+/** One statement picks the winner, so racing phones cannot both pass. */
+export async function answerRing(context: Context, device: DeviceRow, answer: RingAnswer) {
+  const { ringId, phoneId } = answer
+  const ring = await context.db
+    .updateTable('rings')
+    .set(({ fn, val }) => ({ answeredBy: fn.coalesce('answeredBy', val(phoneId)) }))
+    .where('id', '=', ringId)
+    .where('deviceId', '=', device.id)
+    .where('endsAt', '>', timestamp(context))
+    .returning('answeredBy')
+    .executeTakeFirst()
+  if (!ring) throw new Refusal(409, 'ring_over', 'The doorbell is no longer ringing')
+  if (ring.answeredBy !== phoneId) {
+    throw new Refusal(409, 'ring_answered', 'Another phone has answered')
+  }
+  await push(context, device.ownerId, { type: 'ring_ended', ringId, answeredBy: phoneId })
+}
+
+export async function expireRings(context: Context) {
+  const due = await context.db
+    .selectFrom('rings')
+    .select('id')
+    .where('endsAt', '<=', timestamp(context))
+    .execute()
+  for (const { id } of due) await expireRing(context, id)
+}
+
+/** The ring's end and its missed call share one commit, so there is exactly one. */
+async function expireRing(context: Context, ringId: string) {
+  const missed = await context.db.transaction().execute(async (db) => {
+    const ring = await db
+      .deleteFrom('rings')
+      .where('id', '=', ringId)
+      .returningAll()
+      .executeTakeFirst()
+    if (!ring || ring.answeredBy) return undefined
+    const { deviceId, channel, occurredAt } = ring
+    const device = await existingDevices({ db }).where('id', '=', deviceId).executeTakeFirst()
+    if (!device) return undefined
+    const alertId = await insertAlert(db, device, { type: 'missed_call', channel, occurredAt })
+    return { ownerId: device.ownerId, alertId }
+  })
+  if (!missed) return
+  await push(context, missed.ownerId, { type: 'ring_ended', ringId, answeredBy: null })
+  if (!missed.alertId) return
+  const snapshot = await findThumbnail(context, ringId)
+  if (snapshot) await attachThumbnail(context, missed.alertId, snapshot)
+  await announceAlert(context, missed.alertId)
+}

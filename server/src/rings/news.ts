@@ -1,0 +1,27 @@
+import type { Push } from '@homecam/protocol'
+import { thumbnailPathOf } from '../alerts/list'
+import { timestamp, type Context } from '../context'
+
+/** The state of each ring that is within its 30 s, for a phone that may have missed some of it. */
+export async function ringNews(context: Context, ownerId: string, ringId?: string) {
+  const rows = await context.db
+    .selectFrom('rings')
+    .innerJoin('devices', 'devices.id', 'rings.deviceId')
+    .leftJoin('alerts', 'alerts.id', 'rings.id')
+    .selectAll('rings')
+    .select(['devices.name as deviceName', 'alerts.hasThumbnail'])
+    .where('devices.ownerId', '=', ownerId)
+    .where('devices.removedAt', 'is', null)
+    .where('endsAt', '>', timestamp(context))
+    .$if(ringId !== undefined, (query) => query.where('rings.id', '=', ringId!))
+    .orderBy('endsAt')
+    .execute()
+
+  return rows.map(({ id, deviceId, deviceName, hasThumbnail, endsAt, answeredBy }): Push => {
+    if (answeredBy) return { type: 'ring_ended', ringId: id, answeredBy }
+    const thumbnailPath = hasThumbnail ? thumbnailPathOf(id) : null
+    const remainingMs = Math.max(0, Date.parse(endsAt) - context.now())
+    const ring = { id, deviceId, deviceName, thumbnailPath, remainingMs }
+    return { type: 'ring', priority: 'high', ring }
+  })
+}

@@ -1,0 +1,125 @@
+import { join } from 'node:path'
+import { RING_DURATION_MS } from '@homecam/protocol'
+import { expect, onTestFinished, test } from 'vitest'
+import { openDatabase } from '../src/database/open'
+import { connectApp } from './support/socket'
+import { JPEG, newFolder, startHousehold, WITH_PICTURE } from './support/stage'
+
+async function atTheDoor(options?) {
+  const { stage, owner, device } = await startHousehold(options)
+  return {
+    stage,
+    owner,
+    device,
+    press: async (id, fields?) =>
+      (await stage.event(device, { type: 'doorbell_ring', id, ...fields })).body.alertId,
+    answer: (ringId, phoneId) =>
+      stage.as(owner, 'POST', `/devices/${device.id}/answer`, { ringId, phoneId }),
+    alertTypes: async () => (await stage.alerts(owner)).map(({ type }) => type).sort(),
+  }
+}
+
+test('a ring goes first to every phone of its owner, its snapshot follows, and presses join it', async () => {
+  const { stage, owner, device, press, alertTypes } = await atTheDoor()
+  const app = await connectApp(stage, owner)
+  const id = await press('a')
+  const ring = { id, deviceId: device.id, deviceName: device.name, thumbnailPath: null }
+  expect(await app.drain()).toMatchObject([
+    { type: 'ring', priority: 'high', ring: { ...ring, remainingMs: 30_000 } },
+    { type: 'device' },
+    { type: 'alert', alert: { id, type: 'doorbell_ring' } },
+  ])
+
+  await stage.pass(10_000)
+  expect([await press('a', WITH_PICTURE), await press('b', WITH_PICTURE)]).toEqual([null, null])
+  const pictured = await app.drain()
+  expect(pictured).toMatchObject([{ ring: { id, remainingMs: 20_000 } }])
+  expect((await stage.as(owner, 'GET', pictured[0].ring.thumbnailPath)).body).toEqual(JPEG)
+  expect(await (await connectApp(stage, await stage.signIn(owner))).drain()).toEqual(pictured)
+  expect(await (await connectApp(stage, await stage.signUp())).drain()).toEqual([])
+
+  await stage.pass(20_000)
+  expect(await app.next()).toEqual({ type: 'ring_ended', ringId: id, answeredBy: null })
+  expect(await press('b')).toBeNull()
+  expect(await alertTypes()).toEqual(['doorbell_ring', 'missed_call'])
+})
+
+test('one of racing phones wins, the others are told, and the door can ring again', async () => {
+  const { stage, owner, press, answer, alertTypes } = await atTheDoor()
+  const ringId = await press('a')
+  const phones = ['phone-one', 'phone-two', 'phone-three']
+  const replies = await Promise.all(phones.map((phone) => answer(ringId, phone)))
+  const outcomes = replies.map(({ status, body }) => body.code ?? status)
+  expect([...outcomes].sort()).toEqual([204, 'ring_answered', 'ring_answered'])
+  const answeredBy = phones[outcomes.indexOf(204)]
+  expect((await answer(ringId, answeredBy)).status).toBe(204)
+  const late = await connectApp(stage, owner)
+  expect(await late.drain()).toEqual([{ type: 'ring_ended', ringId, answeredBy }])
+
+  await stage.pass(1000)
+  const second = await press('b')
+  const neighbour = await stage.signUp()
+  const theirs = `/devices/${(await stage.pair(neighbour)).id}/answer`
+  const foreign = await stage.as(neighbour, 'POST', theirs, { ringId: second, phoneId: phones[0] })
+  expect(foreign.body.code).toBe('ring_over')
+  expect((await answer(second, phones[1])).status).toBe(204)
+  await stage.pass(RING_DURATION_MS)
+  expect(await alertTypes()).toEqual(['doorbell_ring', 'doorbell_ring'])
+})
+
+test('an unanswered ring is one missed call with its picture, across restarts', async () => {
+  const { stage, owner, press, answer, alertTypes } = await atTheDoor({ dataDir: newFolder() })
+  const ringId = await press('a', WITH_PICTURE)
+  await stage.restartAfter(RING_DURATION_MS - 1)
+  await stage.pass(0)
+  expect(await alertTypes()).toEqual(['doorbell_ring'])
+  await stage.restartAfter(1)
+  expect((await answer(ringId, 'too-late')).body.code).toBe('ring_over')
+  await Promise.all([stage.pass(0), stage.pass(0)])
+  await stage.restartAfter(1000)
+  await stage.pass(0)
+  const missed = await stage.alerts(owner, 'type=missed_call')
+  expect(missed).toHaveLength(1)
+  expect((await stage.as(owner, 'GET', missed[0].thumbnailPath)).body).toEqual(JPEG)
+})
+
+test('late presses are one missed call at their true time, and do not ring', async () => {
+  const { stage, owner, press } = await atTheDoor()
+  const app = await connectApp(stage, owner)
+  await press('a', { ts: stage.timeIn(-40_000) })
+  await press('b', { ts: stage.timeIn(-30_001) })
+  expect(await app.drain()).toMatchObject([
+    { type: 'device' },
+    { alert: { type: 'missed_call', occurredAt: stage.timeIn(-40_000) } },
+  ])
+})
+
+test('the switch silences a ring, the schedule does not, and removal ends it', async () => {
+  const { stage, owner, device, press, alertTypes } = await atTheDoor()
+  await stage.configure(owner, device, { alertsEnabled: false })
+  expect([await press('a'), await press('b', { ts: stage.timeIn(-60_000) })]).toEqual([null, null])
+  await stage.configure(owner, device, { schedule: [{ days: [3], start: '01:00', end: '02:00' }] })
+  await press('c')
+  await stage.as(owner, 'DELETE', `/devices/${device.id}`)
+  expect(await (await connectApp(stage, owner)).drain()).toEqual([])
+  await stage.pass(RING_DURATION_MS)
+  expect(await alertTypes()).toEqual(['doorbell_ring'])
+})
+
+test('a sign-in has one push token, which ends with it', async () => {
+  const dataDir = newFolder()
+  const { stage, owner } = await atTheDoor({ dataDir })
+  const other = await stage.signIn(owner)
+  await stage.as(owner, 'POST', '/push-tokens', { token: 'old', platform: 'ios' })
+  await stage.as(owner, 'POST', '/push-tokens', { token: ' new\n', platform: 'iOS' })
+  expect(
+    (await stage.as(other, 'POST', '/push-tokens', { token: 'b', platform: 'web' })).status
+  ).toBe(204)
+  await stage.post('/auth/signout', { refreshToken: other.refreshToken })
+
+  const db = await openDatabase(join(dataDir, 'homecam.db'))
+  onTestFinished(() => db.destroy())
+  expect(await db.selectFrom('pushTokens').selectAll().execute()).toMatchObject([
+    { userId: owner.user.id, token: 'new', platform: 'ios' },
+  ])
+})
