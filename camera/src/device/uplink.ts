@@ -9,6 +9,8 @@ import {
 } from '@homecam/protocol'
 import type { Logger } from 'pino'
 import { WebSocket } from 'ws'
+import type { Outbox } from '../events/outbox'
+import { EventSender } from '../events/sender'
 import type { Channel } from '../media/channel'
 import { startHeartbeats } from './heartbeats'
 import { callServer, ServerRefusal, type Call } from './server-call'
@@ -18,12 +20,14 @@ export interface UplinkOptions {
   server: string
   identity: { serial: string; secret: string }
   channels: Channel[]
+  outbox: Outbox
   batteryPct(): number | null
   log: Logger
 }
 
 /** All that a paired device says to its server. It outlasts any outage. */
-export function startUplink({ server, identity, channels, batteryPct, log }: UplinkOptions) {
+export function startUplink(options: UplinkOptions) {
+  const { server, identity, channels, outbox, batteryPct, log } = options
   const stopped = new AbortController()
   const disowned = new Emitter()
   const line = new ServerLine<ServerToDevice, DeviceToServer>({
@@ -33,9 +37,13 @@ export function startUplink({ server, identity, channels, batteryPct, log }: Upl
     token: () => identity.secret,
   })
 
+  function callAsDevice(call: Call<void>) {
+    return callServer(server, { ...call, token: identity.secret, signal: stopped.signal })
+  }
+
   async function send(call: Call<void>) {
     try {
-      await callServer(server, { ...call, token: identity.secret, signal: stopped.signal })
+      await callAsDevice(call)
       return true
     } catch (err) {
       if (!(err instanceof ServerRefusal)) return false
@@ -60,22 +68,31 @@ export function startUplink({ server, identity, channels, batteryPct, log }: Upl
     send: (body) => send({ method: 'PUT', path: '/device/thumbnail', body }),
     log,
   })
+  const events = new EventSender({
+    serial: identity.serial,
+    outbox,
+    post: (body) => callAsDevice({ method: 'POST', path: '/device/events', body }),
+    log,
+  })
 
   line.unauthorized.on(() => disowned.emit())
   line.changes.on((state) => {
     if (state === 'down') log.warn(`Cannot reach the server at ${server}. Still trying.`)
     if (state !== 'ready') return
     log.info(`Connected to ${server}`)
+    void events.flush()
     heartbeats.beat()
   })
   line.open()
 
   return {
     line,
+    events,
     hasReported: () => hasReported,
     /** The server no longer knows this device's secret. */
     disowned,
     stop() {
+      events.stop()
       heartbeats.stop()
       thumbnails.stop()
       line.close()

@@ -1,1 +1,1 @@
-export { UserError } from '@homecam/protocol'
+export { UserError } from '@homecam/protocol/user-error'
