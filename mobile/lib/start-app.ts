@@ -6,6 +6,8 @@ import { followDevices } from '@/lib/devices/device-list'
 import { startGallery } from '@/lib/gallery/start'
 import { runLinks } from '@/lib/live'
 import { watchNetwork } from '@/lib/network'
+import { startPush } from '@/lib/push/start'
+import { followRings } from '@/lib/ring/rings'
 import { cache } from '@/lib/storage'
 
 /** Starts what runs behind every screen, and returns the function that stops it. */
@@ -16,6 +18,8 @@ export function startApp() {
     followDevices(),
     startGallery(),
     startCaptures(),
+    startPush(),
+    followRings(),
     keepConnected(),
     runLinks(),
   ]

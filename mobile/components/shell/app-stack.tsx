@@ -1,5 +1,8 @@
 import { DefaultTheme, Stack, ThemeProvider, type Theme } from 'expo-router'
-import { useMemo } from 'react'
+import { useEffect, useMemo } from 'react'
+import { IncomingCall } from '@/components/ring/incoming-call'
+import { openSubject } from '@/lib/push/open-subject'
+import { pushService } from '@/lib/push/service'
 import { reportsEnabled } from '@/lib/sentry'
 import type { Palette } from '@/lib/theme/tokens'
 import { useColors } from '@/lib/theme/use-colors'
@@ -8,12 +11,14 @@ import { NavigationTrail } from './navigation-trail'
 export function AppStack() {
   const colors = useColors()
   const theme = useMemo(() => navigationTheme(colors), [colors])
+  useEffect(() => pushService.onOpen(openSubject), [])
   return (
     <ThemeProvider value={theme}>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="live/[id]" options={{ animation: 'none' }} />
       </Stack>
+      <IncomingCall />
       {reportsEnabled && <NavigationTrail />}
     </ThemeProvider>
   )

@@ -1,7 +1,8 @@
 import * as Dialog from '@rn-primitives/dialog'
-import type { ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
 import { Platform, View } from 'react-native'
 import { cn } from '@/lib/cn'
+import { dialogDismissals } from '@/lib/dialog-dismissals'
 
 export interface ModalProps {
   open: boolean
@@ -11,6 +12,7 @@ export interface ModalProps {
 
 /** What sheets and dialogs share: the scrim, the focus trap, Escape and Android's back button. */
 export function Modal({ open, onClose, children, placement }: ModalProps & { placement: string }) {
+  useEffect(() => (open ? dialogDismissals.on(onClose) : undefined), [open, onClose])
   if (!open) return null
   return (
     <Dialog.Root open onOpenChange={onClose} className="absolute">

@@ -1,4 +1,4 @@
-import { AppState } from 'react-native'
+import { AppState, type AppStateStatus } from 'react-native'
 import { onAccountChange, useSession } from '@/lib/auth/session'
 import { networkChanges, useNetwork } from '@/lib/network'
 import { renewTokens } from './client'
@@ -6,7 +6,7 @@ import { presentedToken, serverLine } from './server-line'
 
 /** Runs the server's socket, and from its state says whether the phone is offline. */
 export function keepConnected() {
-  const appState = AppState.addEventListener('change', openOrClose)
+  const appState = AppState.addEventListener('change', checkOnReturn)
   const stops = [
     () => appState.remove(),
     onAccountChange(() => {
@@ -27,10 +27,17 @@ export function keepConnected() {
   return () => stops.forEach((stop) => stop())
 }
 
-/** iOS is "inactive" under a share sheet or a permission prompt, which must not hang up. */
+/** It stays open in the background for as long as the system allows, since pushes come on it. */
 function openOrClose() {
-  if (useSession.getState().user && AppState.currentState !== 'background') serverLine.open()
+  if (useSession.getState().user) serverLine.open()
   else serverLine.close()
+}
+
+/** The system may have cut the socket, unnoticed, while the app was suspended. */
+function checkOnReturn(state: AppStateStatus) {
+  if (state !== 'active') return
+  if (serverLine.state === 'down') serverLine.reconnect()
+  else serverLine.check()
 }
 
 function renew() {

@@ -9,7 +9,7 @@ import { useSession } from '@/lib/auth/session'
 
 let presented = ''
 
-/** Open while signed in and in the foreground: see `keepConnected`. */
+/** Open while signed in: see `keepConnected`. */
 export const serverLine = new ServerLine<ServerToApp, AppToServer>({
   schema: serverToAppSchema,
   dial: () => new WebSocket(useSession.getState().server?.replace(/^http/, 'ws') + APP_SOCKET_PATH),

@@ -1,8 +1,7 @@
 import type { Device } from '@homecam/protocol'
 import { useQuery } from '@tanstack/react-query'
-import { fromByteArray } from 'base64-js'
 import { useMMKVString } from 'react-native-mmkv'
-import { request } from '@/lib/api/client'
+import { fetchJpeg } from '@/lib/api/fetch-jpeg'
 import { useNetwork } from '@/lib/network'
 import { cache } from '@/lib/storage'
 import { thumbnailKey } from './thumbnail-key'
@@ -26,11 +25,7 @@ export function useThumbnail({ id, thumbnailAt }: Device): string | undefined {
 }
 
 async function fetchThumbnail(deviceId: string) {
-  const jpeg = await request({
-    path: `/devices/${deviceId}/thumbnail`,
-    read: (response) => response.arrayBuffer(),
-  })
-  const uri = `data:image/jpeg;base64,${fromByteArray(new Uint8Array(jpeg))}`
+  const uri = await fetchJpeg(`/devices/${deviceId}/thumbnail`)
   const key = thumbnailKey(deviceId)
   if (charactersBeside(key) + uri.length <= MAX_CACHED_CHARACTERS) cache.set(key, uri)
   else cache.remove(key)

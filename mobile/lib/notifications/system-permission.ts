@@ -1,11 +1,6 @@
-import {
-  AndroidImportance,
-  getPermissionsAsync,
-  requestPermissionsAsync,
-  setNotificationChannelAsync,
-} from 'expo-notifications'
+import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications'
 import { Linking } from 'react-native'
-import { i18n } from '@/lib/i18n'
+import { prepareChannel } from './channels'
 import type { SystemPermission } from './types'
 
 export const systemPermission: SystemPermission = {
@@ -17,10 +12,7 @@ export const systemPermission: SystemPermission = {
 
   async ask() {
     // Android shows its prompt only to an app that has a channel.
-    await setNotificationChannelAsync('alerts', {
-      name: i18n.t('common.tabs.alerts'),
-      importance: AndroidImportance.HIGH,
-    })
+    await prepareChannel('alerts')
     await requestPermissionsAsync()
   },
 

@@ -1,4 +1,11 @@
-export const AndroidImportance = { HIGH: 6 }
+export const AndroidImportance = { HIGH: 6, MAX: 7 }
 export const getPermissionsAsync = jest.fn(async () => ({ granted: false, canAskAgain: true }))
 export const requestPermissionsAsync = jest.fn(async () => ({ granted: true, canAskAgain: true }))
 export const setNotificationChannelAsync = jest.fn(async () => null)
+export const setNotificationHandler = jest.fn()
+export const scheduleNotificationAsync = jest.fn(async ({ identifier }) => identifier)
+export const dismissNotificationAsync = jest.fn(async () => {})
+export const dismissAllNotificationsAsync = jest.fn(async () => {})
+export const getLastNotificationResponse = jest.fn(() => null)
+export const clearLastNotificationResponse = jest.fn()
+export const addNotificationResponseReceivedListener = jest.fn(() => ({ remove: jest.fn() }))

@@ -48,14 +48,11 @@ test('the socket opens at sign-in, with the token in no address, and closes at s
   expect(server.openSockets()).toEqual([])
 })
 
-test('it closes in the background, but not under a system sheet', () => {
-  enterAppState('inactive')
-  expect(serverLine.state).toBe('ready')
+test('it stays open in the background, and is checked on return', () => {
   enterAppState('background')
-  reportNetwork({ type: 'cellular', isConnected: true, details: {} })
-  expect(server.openSockets()).toEqual([])
+  expect(serverLine.state).toBe('ready')
   enterAppState('active')
-  expect(server.openSockets()).toHaveLength(1)
+  expect(server.socket().sent.at(-1)).toEqual({ type: 'ping' })
 })
 
 test('a refused token is renewed for the next dial', async () => {

@@ -1,0 +1,67 @@
+import type { Ring } from '@homecam/protocol'
+import * as Dialog from '@rn-primitives/dialog'
+import { useMutation } from '@tanstack/react-query'
+import { Image } from 'expo-image'
+import { StatusBar } from 'expo-status-bar'
+import BellRing from 'lucide-react-native/icons/bell-ring'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { MAX_FIXED_TEXT_SCALE, OverlayText } from '@/components/live/overlay-text'
+import { Icon } from '@/components/ui/icon'
+import { describeError } from '@/lib/api/request-error'
+import { answer, decline } from '@/lib/ring/rings'
+import { useSnapshot } from '@/lib/ring/use-snapshot'
+import { CallButton } from './call-button'
+
+export function CallScreen({ ring }: { ring: Ring }) {
+  const { t } = useTranslation()
+  const { top, bottom } = useSafeAreaInsets()
+  const snapshot = useSnapshot(ring)
+  const answering = useMutation({ mutationFn: answer, networkMode: 'always' })
+
+  return (
+    <View className="flex-1 gap-4" style={{ paddingTop: top + 32, paddingBottom: bottom + 32 }}>
+      <StatusBar style="light" />
+      <View className="items-center gap-1 px-4">
+        <Dialog.Title
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+          className="text-center text-[28px] font-semibold leading-[34px] text-on-video">
+          {ring.deviceName}
+        </Dialog.Title>
+        <OverlayText variant="body" className="text-video-muted">
+          {t('ring.alerts.doorbell_ring')}
+        </OverlayText>
+      </View>
+
+      <View className="flex-1 items-center justify-center">
+        {snapshot ? (
+          <Image
+            accessibilityLabel={t('ring.snapshot')}
+            source={{ uri: snapshot }}
+            contentFit="contain"
+            cachePolicy="none"
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          <Icon as={BellRing} tone="video-muted" size={56} />
+        )}
+      </View>
+
+      {answering.error && (
+        <OverlayText role="alert" variant="body" className="px-4 text-center text-video-warn">
+          {describeError(answering.error)}
+        </OverlayText>
+      )}
+      <View className="w-full max-w-form flex-row justify-around self-center px-4">
+        <CallButton kind="decline" onPress={() => decline(ring)} />
+        <CallButton
+          kind="answer"
+          busy={answering.isPending}
+          onPress={() => answering.mutate(ring)}
+        />
+      </View>
+    </View>
+  )
+}

@@ -1,0 +1,41 @@
+import type { Ring } from '@homecam/protocol'
+import * as Dialog from '@rn-primitives/dialog'
+import { useEffect } from 'react'
+import { Keyboard } from 'react-native'
+import { useDevice } from '@/lib/devices'
+import { usePreconnect } from '@/lib/live'
+import { decline, useRings } from '@/lib/ring/rings'
+import { useRinger } from '@/lib/ring/use-ringer'
+import { CallScreen } from './call-screen'
+
+/** A dialog and no route, so that the screen below it carries on untouched. */
+export function IncomingCall() {
+  const ring = useRings(({ rings }) => rings[0])
+  return ring ? <Call key={ring.id} ring={ring} /> : null
+}
+
+function Call({ ring }: { ring: Ring }) {
+  const device = useDevice(ring.deviceId)
+  usePreconnect(device ? [device] : [])
+  useRinger()
+  useEffect(() => Keyboard.dismiss(), [])
+
+  return (
+    <Dialog.Root open onOpenChange={() => decline(ring)} className="absolute">
+      <Dialog.Portal>
+        <Dialog.Content
+          onOpenAutoFocus={focusNoButton}
+          className="absolute inset-0 z-50 bg-video web:fixed">
+          <CallScreen ring={ring} />
+        </Dialog.Content>
+      </Dialog.Portal>
+    </Dialog.Root>
+  )
+}
+
+/** Someone who is typing would otherwise decline with their next space. */
+function focusNoButton(event: Event) {
+  event.preventDefault()
+  const dialog = event.target as HTMLElement
+  dialog.focus()
+}

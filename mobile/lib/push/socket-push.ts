@@ -1,0 +1,60 @@
+import { Emitter, pushSchema, type Push, type ServerToApp } from '@homecam/protocol'
+import { newId } from '@/lib/gallery/new-id'
+import { i18n } from '@/lib/i18n'
+import { notifier } from '@/lib/notifications/notifier'
+import type { Notice } from '@/lib/notifications/types'
+import { storage } from '@/lib/storage'
+import type { PushService } from './types'
+
+const TOKEN_KEY = 'push.token'
+
+/** Pushes come on the server's socket, and are raised as local notifications. */
+export class SocketPush implements PushService {
+  private received = new Emitter<Push>()
+  /** By device. A ring comes again with its snapshot, and at each reconnection. */
+  private lastRingIds = new Map<string, string>()
+
+  constructor(messages: Emitter<ServerToApp>) {
+    messages.on((message) => {
+      if (isPush(message)) this.receive(message)
+    })
+  }
+
+  async register() {
+    const token = storage.getString(TOKEN_KEY) ?? newId()
+    storage.set(TOKEN_KEY, token)
+    return token
+  }
+
+  onReceive = this.received.on
+
+  onOpen(handler: (push: Push) => void) {
+    return notifier.onOpen((data) => {
+      const { data: push } = pushSchema.safeParse(data)
+      if (push) handler(push)
+    })
+  }
+
+  private receive(push: Push) {
+    const notice = this.noticeOf(push)
+    if (notice) notifier.show({ ...notice, data: push }).catch(console.warn)
+    this.received.emit(push)
+  }
+
+  private noticeOf(push: Push): Omit<Notice, 'data'> | undefined {
+    if (push.type === 'alert') {
+      const { id, type, deviceName } = push.alert
+      if (type === 'doorbell_ring') return undefined
+      return { id, channel: 'alerts', title: deviceName, body: i18n.t(`ring.alerts.${type}`) }
+    }
+    if (push.type !== 'ring') return undefined
+    const { id, deviceId, deviceName } = push.ring
+    if (this.lastRingIds.get(deviceId) === id) return undefined
+    this.lastRingIds.set(deviceId, id)
+    return { id, channel: 'rings', title: deviceName, body: i18n.t('ring.alerts.doorbell_ring') }
+  }
+}
+
+function isPush(message: ServerToApp): message is Push {
+  return pushSchema.options.some(({ shape }) => shape.type.value === message.type)
+}
