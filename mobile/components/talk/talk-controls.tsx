@@ -11,7 +11,7 @@ export function TalkButtons() {
         <Button
           key={name}
           variant={active ? 'primary' : 'secondary'}
-          className="flex-1 rounded-full web:select-none"
+          className="flex-1 gap-1.5 rounded-full px-2 web:select-none"
           {...action}
         />
       ))}
