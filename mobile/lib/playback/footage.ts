@@ -1,0 +1,40 @@
+/** Times are wall-clock milliseconds since 1970. `start` is inside a span, and `end` is not. */
+export interface Span {
+  start: number
+  end: number
+}
+
+/** A part of a recording that plays alone: a cloud clip, or some seconds of the card. */
+export interface Piece {
+  /** The wall-clock time of the reel's first `clip` record. Later records count on from it. */
+  start: number
+  /** Where the next piece is asked for. */
+  end: number
+  /** A reel, cut up in any way, that starts with a `clip` record. It may throw a FootageError. */
+  reel: AsyncIterable<Uint8Array>
+}
+
+/** One device's recordings in one place: the cloud, or its memory card. */
+export interface Footage {
+  /** What is recorded that overlaps `range`, in any order. */
+  spans(channel: number, range: Span, signal: AbortSignal): Promise<Span[]>
+  /** The piece that covers `at`, or else the first one after it. */
+  piece(channel: number, at: number, signal: AbortSignal): Promise<Piece>
+}
+
+export type FootageProblem =
+  | 'no_plan'
+  | 'no_card'
+  | 'card_error'
+  | 'device_offline'
+  /** The server or the device did not answer, or stopped half way. */
+  | 'unreachable'
+  /** Nothing is recorded at that time, or it has been deleted since it was listed. */
+  | 'gone'
+  | 'damaged'
+
+export class FootageError extends Error {
+  constructor(readonly problem: FootageProblem) {
+    super(problem)
+  }
+}
