@@ -6,6 +6,8 @@ import { fileURLToPath } from 'node:url'
 import { InvalidArgumentError, Option, type Command } from 'commander'
 
 const DEFAULT_PORT = 8470
+const MIN_CARD_BYTES = 10e6
+const UNIT_BYTES: Record<string, number> = { m: 1e6, g: 1e9, t: 1e12 }
 const YES = /^(1|true|yes|on)$/i
 const NO = /^(0|false|no|off)$/i
 
@@ -39,8 +41,22 @@ export function readSwitchVariables(command: Command) {
 
 export function dataOption(folder: string) {
   return option('--data <dir>', 'the folder for all that is kept')
-    .argParser((dir) => dir.replace(/^~(?=$|[/\\])/, () => homedir()))
+    .argParser(expandHome)
     .default(join(homedir(), '.homecam', folder), `~/.homecam/${folder}`)
+}
+
+export function cardOption() {
+  return option(
+    '--card <dir>',
+    'the folder that records all the time, or none (default: card, inside --data)'
+  ).argParser(parseCard)
+}
+
+export function cardSizeOption() {
+  return option(
+    '--card-size <size>',
+    'such as 500MB or 64GB (default: a tenth of the free space, at most 32GB)'
+  ).argParser(parseCardSize)
 }
 
 export function speakerOption() {
@@ -102,6 +118,22 @@ export function mailOptions() {
 export function parseIpAddress(text: string) {
   if (!isIP(text.trim())) throw new InvalidArgumentError('Give an IP address of this computer.')
   return text.trim()
+}
+
+function expandHome(dir: string) {
+  return dir.replace(/^~(?=$|[/\\])/, () => homedir())
+}
+
+function parseCard(text: string) {
+  if (text.trim() === '') throw new InvalidArgumentError('Give a folder, or none.')
+  return /^\s*none\s*$/i.test(text) ? false : expandHome(text)
+}
+
+function parseCardSize(text: string) {
+  const [, amount, unit] = /^\s*(\d+(?:\.\d+)?)\s*([mgt])b?\s*$/i.exec(text) ?? []
+  const bytes = Math.round(Number(amount) * (UNIT_BYTES[unit?.toLowerCase() ?? ''] ?? NaN))
+  if (bytes >= MIN_CARD_BYTES) return bytes
+  throw new InvalidArgumentError('Give a size of 10MB or more, in MB, GB or TB.')
 }
 
 function parsePort(text: string) {

@@ -2,6 +2,8 @@ import { Command } from 'commander'
 import manifest from '../package.json' with { type: 'json' }
 import {
   allowOriginOption,
+  cardOption,
+  cardSizeOption,
   dataOption,
   listOption,
   logLevelOption,
@@ -70,6 +72,8 @@ export function createProgram() {
     )
     .addOption(speakerOption().default('auto'))
     .addOption(dataOption('camera'))
+    .addOption(cardOption())
+    .addOption(cardSizeOption())
     .addOption(option('--pair <token>', 'pair with this token, in place of a QR code'))
     .addOption(option('--join-wifi', "join the QR code's Wi-Fi network, through NetworkManager"))
     .addOption(

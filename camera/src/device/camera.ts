@@ -24,6 +24,9 @@ export interface CameraOptions extends PairingOptions {
   substreams?: string[]
   /** As `--speaker` takes it. */
   speaker?: string
+  /** The card's folder, or false for no card. By default it is inside the data folder. */
+  card?: string | false
+  cardBytes?: number
   bindAddress?: string
 }
 

@@ -13,6 +13,8 @@ interface CameraCommandOptions {
   type: string
   speaker: string
   data: string
+  card?: string | false
+  cardSize?: number
   pair?: string
   joinWifi?: boolean
   bindAddress?: string
@@ -29,6 +31,8 @@ export async function runCamera(options: CameraCommandOptions) {
     substreams: options.substream,
     speaker: options.speaker,
     dataDir: options.data,
+    card: options.card,
+    cardBytes: options.cardSize,
     pairingToken: options.pair,
     byCode: { joinsWifi: options.joinWifi ?? false, onWaiting: askForCode, signal },
     bindAddress: options.bindAddress,
