@@ -31,11 +31,28 @@ export const alertFilterSchema = z.object({
   deviceId: z.uuid().optional(),
   type: alertTypeSchema.optional(),
 })
+
+const queryTime = z.iso.datetime({ offset: true }).transform((time) => new Date(time).toISOString())
+
 export const alertQuerySchema = alertFilterSchema.extend({
+  from: queryTime.optional(),
+  /** Not included. */
+  to: queryTime.optional(),
   unread: z.stringbool().optional(),
   cursor: z.string().max(200).optional(),
 })
 export const alertEditSchema = z.object({ read: z.boolean() })
+
+/** How alerts reach an owner whose app is closed. */
+export const deliveryEditSchema = z.object({ email: z.boolean(), ntfy: z.boolean() }).partial()
+export const deliverySchema = deliveryEditSchema.required().extend({
+  /** False while the server only keeps its mail in a folder. */
+  sendsMail: z.boolean(),
+  /** Null unless the server's operator has set one. */
+  ntfyServer: z.url().nullable(),
+  ntfyTopic: z.string().nullable(),
+})
+export type Delivery = z.infer<typeof deliverySchema>
 
 const deviceTime = z.iso.datetime({ offset: true })
 

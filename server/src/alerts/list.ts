@@ -13,7 +13,7 @@ const cursorSchema = z.tuple([z.iso.datetime(), z.uuid()])
 export async function listAlerts(
   context: Context,
   ownerId: string,
-  { deviceId, type, unread, cursor }: z.infer<typeof alertQuerySchema>
+  { deviceId, type, unread, from, to, cursor }: z.infer<typeof alertQuerySchema>
 ) {
   if (deviceId) await refuseForeignDevice(context, ownerId, deviceId)
   let query = deviceId
@@ -21,6 +21,8 @@ export async function listAlerts(
     : namedAlerts(context).where('alerts.ownerId', '=', ownerId)
   if (type) query = query.where('alerts.type', '=', type)
   if (unread) query = query.where('read', '=', 0)
+  if (from) query = query.where('occurredAt', '>=', from)
+  if (to) query = query.where('occurredAt', '<', to)
   if (cursor) {
     query = query.where(({ eb, refTuple, tuple }) =>
       eb(refTuple('occurredAt', 'alerts.id'), '<', tuple(...readCursor(cursor)))

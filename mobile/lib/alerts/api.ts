@@ -1,0 +1,15 @@
+import { alertListSchema, type AlertType } from '@homecam/protocol'
+import { request } from '@/lib/api/client'
+import { json } from '@/lib/api/http'
+
+export interface AlertFilter {
+  deviceId?: string
+  type?: AlertType
+  unread?: true
+}
+
+export function fetchAlerts(query: AlertFilter & { from?: string; to?: string; cursor?: string }) {
+  const given = Object.entries(query).filter(([, value]) => value !== undefined)
+  const search = new URLSearchParams(given.map(([name, value]) => [name, String(value)]))
+  return request({ path: `/alerts?${search}`, read: json(alertListSchema) })
+}
