@@ -1,7 +1,8 @@
 import { rm } from 'node:fs/promises'
 import { join } from 'node:path'
-import { UserError, type DeviceConfig, type DeviceType } from '@homecam/protocol'
+import { Emitter, UserError, type DeviceConfig, type DeviceType } from '@homecam/protocol'
 import { startCaptureService } from '../capture/service'
+import type { Activity } from '../detection/activity'
 import { startDoorbell } from '../events/doorbell'
 import { Outbox } from '../events/outbox'
 import { startLiveService } from '../live/service'
@@ -72,6 +73,7 @@ export async function startCamera(options: CameraOptions): Promise<Camera> {
     }
     orient(config.current)
     config.changes.on(orient)
+    const activity = new Emitter<Activity>()
     const captures = await startCaptureService({
       channels,
       dir: join(dataDir, CAPTURES_FOLDER),
