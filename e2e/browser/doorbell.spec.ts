@@ -69,6 +69,7 @@ test('a press rings two phones over their screens, and one of them gets the call
     const winner = loser === page ? other : page
     await expect(winner).toHaveURL(new RegExp(`/live/${door.deviceId}`))
     await expect(winner.getByRole('dialog')).toHaveCount(0)
+    await expect(button(winner, 'End call')).toBeVisible()
     await expect(button(loser, 'Answer')).toBeHidden()
     expect(loser.url()).not.toContain(door.deviceId)
   })

@@ -67,12 +67,9 @@ export class DeviceLink {
 
   play(request: PlayRequest | undefined) {
     this.request = request
-    const { connection } = this
-    connection?.play(this.playing)
-    if (request) return this.refresh()
-    // On iOS a connection that has carried sound keeps hold of the audio session.
-    if (connection?.hasHadSound) this.replace()
-    else setTimeout(() => connection?.prepareNextPicture(), DRAIN_MS)
+    this.connection?.play(this.playing)
+    if (request) this.refresh()
+    else this.drain()
   }
 
   /** Dials or hangs up at once, as the present need says. */
@@ -106,6 +103,19 @@ export class DeviceLink {
     this.unreachableSince ??= Date.now()
     this.hangUp()
     this.redialIn(UNREACHABLE_REDIAL_MS)
+  }
+
+  /** Closing at once would drop the last commands, such as a hang-up or a pan-tilt stop. */
+  private drain() {
+    if (!this.connection) return
+    const release = this.hold('screen')
+    setTimeout(() => {
+      release()
+      if (this.request) return
+      // On iOS a connection that has carried sound keeps hold of the audio session.
+      if (this.connection?.hasHadSound) this.replace()
+      else this.connection?.prepareNextPicture()
+    }, DRAIN_MS)
   }
 
   private get isWanted() {

@@ -60,10 +60,10 @@ export class LiveSession implements LiveView {
 
   stop() {
     clearTimeout(this.timer)
-    for (const stop of [...this.stops.splice(0), ...this.detach.splice(0)]) stop()
     if (!this.store.getState().muted) rtc.routeToLoudspeaker(false)
     this.link.connection?.setSound(false)
     this.link.play(undefined)
+    for (const stop of [...this.stops.splice(0), ...this.detach.splice(0)]) stop()
     this.pictures.clear()
     this.reception = new Reception()
     this.decodable = 'hd'

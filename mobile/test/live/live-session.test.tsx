@@ -42,6 +42,7 @@ beforeEach(() => {
 
 afterEach(() => {
   for (const stop of stops) stop()
+  jest.advanceTimersByTime(1000)
   queryClient.clear()
   jest.useRealTimers()
 })
@@ -255,6 +256,8 @@ describe('choices', () => {
     const { peer } = camera
     stops.pop()()
     expect(InCallManager.stop).toHaveBeenCalledTimes(2)
+    expect(peer.connectionState).toBe('new')
+    await wait(1000)
     expect(peer.connectionState).toBe('closed')
   })
 })

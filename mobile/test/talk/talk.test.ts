@@ -41,6 +41,7 @@ beforeEach(async () => {
 
 afterEach(() => {
   for (const stop of stops) stop()
+  jest.advanceTimersByTime(1000)
   queryClient.clear()
   jest.useRealTimers()
 })
