@@ -9,7 +9,9 @@ export interface TimelineOutput {
   append(record: NewRecord): void
   rotationOf(format: VideoFormat): Rotation
   /** Calling the result puts the poster ahead of all later records. */
-  addPoster(at: number): () => void
+  addPoster?(at: number): () => void
+  /** A clip of this length ends at its next keyframe. */
+  clipMs?: number
 }
 
 /**
@@ -53,9 +55,10 @@ export class Timeline {
     this.placePoster?.()
   }
 
-  private needsNextClip({ format }: VideoFrame) {
+  private needsNextClip({ at, format }: VideoFrame) {
     if (!this.clip?.first.format.avcC.equals(format.avcC)) return true
     if (this.clip.rotation !== this.output.rotationOf(format)) return true
+    if (at - this.clip.first.at >= (this.output.clipMs ?? Infinity)) return true
     return this.clip.frames >= MAX_CLIP_FRAMES || this.clip.bytes >= MAX_CLIP_BYTES
   }
 
@@ -68,7 +71,7 @@ export class Timeline {
     this.clip = { first, rotation, frames: 0, bytes: 0 }
     this.output.append({ kind: 'clip', at: first.at, shape: [width, height], data: avcC })
     if (rotation) this.output.append({ kind: 'rotation', at: first.at, shape: [rotation, 0] })
-    this.placePoster = this.output.addPoster(first.at)
+    this.placePoster = this.output.addPoster?.(first.at)
     for (const frame of this.group) this.writeVideo(frame)
     for (const frame of this.recentSound.splice(0)) this.addAudio(frame)
   }
