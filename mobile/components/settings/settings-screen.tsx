@@ -18,6 +18,8 @@ import { useScheduleForm } from '@/lib/settings/use-schedule-form'
 import { showToast } from '@/lib/toast'
 import { AboutSection } from './about-section'
 import { AlertsSection } from './alerts-section'
+import { CardSection } from './card-section'
+import { CloudSection } from './cloud-section'
 import { DetectionSection } from './detection-section'
 import { NameSection } from './name-section'
 import { PictureSection } from './picture-section'
@@ -73,6 +75,8 @@ export function SettingsScreen({ device }: { device: Device }) {
             />
           </>
         )}
+        <CloudSection deviceId={device.id} disabled={disabled} />
+        <CardSection device={device} disabled={disabled} />
         <PictureSection device={device} disabled={disabled} />
         <AboutSection device={device} />
         {removal.error && <Banner text={describeError(removal.error)} />}

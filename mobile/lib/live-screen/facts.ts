@@ -41,7 +41,7 @@ export function formatPercent(percent: number) {
   return i18n.t('live.units.percent', { value: formatNumber(percent, 1) })
 }
 
-function describeCard({ cardState, cardFreeMb }: Device) {
+export function describeCard({ cardState, cardFreeMb }: Device) {
   if (cardState !== 'ok' || cardFreeMb === null) return i18n.t(`live.card.${cardState}`)
   return i18n.t('live.card.free', { size: formatBytes(cardFreeMb * BYTES_PER_MB) })
 }

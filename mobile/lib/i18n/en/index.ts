@@ -1,5 +1,8 @@
+import { alerts } from './alerts'
 import { auth } from './auth'
 import { captures } from './captures'
+import { card } from './card'
+import { cloud } from './cloud'
 import { common } from './common'
 import { devices } from './devices'
 import { gallery } from './gallery'
@@ -8,4 +11,17 @@ import { ptz } from './ptz'
 import { ring } from './ring'
 import { talk } from './talk'
 
-export const en = { auth, captures, common, devices, gallery, live, ptz, ring, talk }
+export const en = {
+  alerts,
+  auth,
+  captures,
+  card,
+  cloud,
+  common,
+  devices,
+  gallery,
+  live,
+  ptz,
+  ring,
+  talk,
+}

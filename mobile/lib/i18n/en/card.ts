@@ -1,0 +1,17 @@
+export const card = {
+  hints: {
+    none: 'Start the device with a card to record all the time.',
+    ok: 'Records all the time. When it is full, the oldest recordings make room.',
+    full: 'Still recording. The oldest recordings make room for new ones.',
+    error: 'Not recording. Check that the card is in place, can be written to and has space.',
+  },
+  offline: 'The card can be played or formatted once the device is online.',
+  format: 'Format card',
+  question: 'Format the card of {{name}}?',
+  warning:
+    'All recordings on the card are deleted for good. Other files on it, cloud clips and your gallery stay.',
+  confirm: 'Delete recordings',
+  formatted: 'Card formatted',
+  unanswered: "The device didn't answer, so recordings may remain. Try again.",
+  notFormatted: "The card couldn't be formatted. Check that it is in place and can be written to.",
+}

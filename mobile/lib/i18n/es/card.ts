@@ -1,0 +1,21 @@
+import type { card as english } from '../en/card'
+import type { Texts } from '../texts'
+
+export const card: Texts<typeof english> = {
+  hints: {
+    none: 'Inicia el dispositivo con una tarjeta para grabar todo el tiempo.',
+    ok: 'Graba todo el tiempo. Cuando se llena, se borran las grabaciones más antiguas.',
+    full: 'Sigue grabando. Las grabaciones más antiguas dejan sitio a las nuevas.',
+    error:
+      'No está grabando. Comprueba que la tarjeta esté puesta, admita escritura y tenga espacio.',
+  },
+  offline: 'Podrás reproducir o formatear la tarjeta cuando el dispositivo esté conectado.',
+  format: 'Formatear tarjeta',
+  question: '¿Formatear la tarjeta de {{name}}?',
+  warning:
+    'Todas las grabaciones de la tarjeta se borran para siempre. Sus otros archivos, los clips de la nube y tu galería se conservan.',
+  confirm: 'Borrar grabaciones',
+  formatted: 'Tarjeta formateada',
+  unanswered: 'El dispositivo no respondió, así que pueden quedar grabaciones. Inténtalo de nuevo.',
+  notFormatted: 'No se pudo formatear la tarjeta. Comprueba que esté puesta y admita escritura.',
+}
