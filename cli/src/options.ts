@@ -3,6 +3,7 @@ import { isIP, isIPv4 } from 'node:net'
 import { homedir } from 'node:os'
 import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
+import { UserError } from '@homecam/protocol'
 import { InvalidArgumentError, Option, type Command } from 'commander'
 
 const DEFAULT_PORT = 8470
@@ -66,6 +67,10 @@ export function speakerOption() {
   )
 }
 
+export function modelsOption() {
+  return option('--models <dir>', 'a folder with yamnet.tflite, in place of its download')
+}
+
 export function logLevelOption() {
   return option('--log-level <level>', 'how much to log').choices([
     'error',
@@ -94,6 +99,10 @@ export function allowOriginOption() {
   return listOption('--allow-origin <url>', 'another site that may call the server', parseOrigin)
 }
 
+export function cloudQuotaOption() {
+  return option('--cloud-quota <GB>', "room for each account's cloud clips").argParser(parseQuota)
+}
+
 export function relayOptions() {
   return [
     option(
@@ -112,6 +121,14 @@ export function mailOptions() {
     option('--smtp-user <name>', 'the user name at that mail server'),
     option('--smtp-password <password>', 'its password; best given as a variable'),
     option('--mail-from <address>', 'the sender of mail (default: the SMTP user)'),
+  ]
+}
+
+export function alertOptions() {
+  return [
+    option('--public-url <url>', 'where links in alerts lead').argParser(parseServiceUrl),
+    option('--ntfy-url <url>', 'your own ntfy server, for alerts').argParser(parseServiceUrl),
+    option('--ntfy-token <token>', 'its access token; best given as a variable'),
   ]
 }
 
@@ -141,6 +158,12 @@ function parsePort(text: string) {
   throw new InvalidArgumentError('A port is a number from 0 to 65535.')
 }
 
+function parseQuota(text: string) {
+  const gigabytes = Number(/^\s*(\d+(\.\d+)?)\s*(gb?)?\s*$/i.exec(text)?.[1])
+  if (gigabytes >= 0.1) return gigabytes
+  throw new InvalidArgumentError('Give a number of gigabytes, such as 50 or 0.5, and at least 0.1.')
+}
+
 function parseFixedPort(text: string) {
   const port = parsePort(text)
   if (port === 0) throw new InvalidArgumentError('The relay needs a fixed port.')
@@ -158,4 +181,11 @@ function parseHost(text: string) {
 function parseOrigin(text: string) {
   if (/^https?:/i.test(text) && URL.canParse(text)) return new URL(text).origin
   throw new InvalidArgumentError('Give an address such as http://localhost:8081.')
+}
+
+/** Commander would repeat a refused value, and with it a password. */
+function parseServiceUrl(text: string) {
+  const url = /^\s*https?:\/\//i.test(text) && URL.canParse(text) ? new URL(text) : undefined
+  if (url && !url.username && !url.password) return url.origin
+  throw new UserError('Give --public-url and --ntfy-url as https://HOST, with no login.')
 }

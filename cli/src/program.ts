@@ -1,12 +1,15 @@
 import { Command } from 'commander'
 import manifest from '../package.json' with { type: 'json' }
 import {
+  alertOptions,
   allowOriginOption,
   cardOption,
   cardSizeOption,
+  cloudQuotaOption,
   dataOption,
   listOption,
   logLevelOption,
+  modelsOption,
   mailOptions,
   option,
   parseIpAddress,
@@ -33,6 +36,7 @@ export function createProgram() {
     .addOption(option('--source <source>', 'pair this camera or file in place of the stand-ins'))
     .addOption(option('--substream <source>', "that camera's smaller stream, for SD"))
     .addOption(speakerOption().default('muted'))
+    .addOption(modelsOption())
     .addOption(option('--json', 'print one line of JSON once the devices are online'))
     .addOption(option('--lan', 'let phones on the home network in, and close sign-up'))
     .addOption(webRootOption())
@@ -48,12 +52,14 @@ export function createProgram() {
       option('--host <address>', 'where to listen; 0.0.0.0 for every network').default('127.0.0.1')
     )
     .addOption(dataOption('server'))
+    .addOption(cloudQuotaOption())
     .addOption(option('--open-sign-up', 'let anyone sign up, without an invitation code'))
     .addOption(webRootOption())
     .addOption(allowOriginOption())
     .addOption(logLevelOption().default('info'))
     .action(async (options) => (await import('./commands/server')).runServer(options))
-  for (const each of [...relayOptions(), ...mailOptions()]) server.addOption(each)
+  for (const each of [...relayOptions(), ...mailOptions(), ...alertOptions()])
+    server.addOption(each)
 
   program
     .command('invite')
@@ -71,6 +77,7 @@ export function createProgram() {
       option('--type <type>', 'camera, ptz_camera, doorbell or recorder').default('camera')
     )
     .addOption(speakerOption().default('auto'))
+    .addOption(modelsOption())
     .addOption(dataOption('camera'))
     .addOption(cardOption())
     .addOption(cardSizeOption())

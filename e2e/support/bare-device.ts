@@ -21,6 +21,6 @@ export async function pairBareDevice(account: Account, now: () => number) {
   return {
     deviceId,
     heartbeat: () => post('/device/heartbeat', { status: 'online', cardState: 'none' }),
-    event: (type: string) => post('/device/events', { type }),
+    event: (type: string, fields = {}) => post('/device/events', { type, ...fields }),
   }
 }

@@ -1,3 +1,4 @@
+import { followAlerts } from '@/lib/alerts/follow'
 import { keepConnected } from '@/lib/api/keep-connected'
 import { queryClient } from '@/lib/api/query-client'
 import { onAccountChange } from '@/lib/auth/session'
@@ -6,6 +7,7 @@ import { followDevices } from '@/lib/devices/device-list'
 import { startGallery } from '@/lib/gallery/start'
 import { runLinks } from '@/lib/live'
 import { watchNetwork } from '@/lib/network'
+import { sweepPlaybackFiles } from '@/lib/playback/temporary'
 import { startPush } from '@/lib/push/start'
 import { followRings } from '@/lib/ring/rings'
 import { cache } from '@/lib/storage'
@@ -18,8 +20,10 @@ export function startApp() {
     followDevices(),
     startGallery(),
     startCaptures(),
+    sweepPlaybackFiles(),
     startPush(),
     followRings(),
+    followAlerts(),
     keepConnected(),
     runLinks(),
   ]

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { planChoiceSchema } from './clips'
 import { deviceSchema, orientationSchema } from './device'
 import { playRequestSchema, sdpSchema, streamStartSchema } from './live'
 import { pushSchema } from './push'
@@ -57,6 +58,8 @@ export const serverToAppSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('refused'), peerId, reason: z.enum(['forbidden', 'unreachable']) }),
   z.object({ type: z.literal('device'), device: deviceSchema }),
   ...pushSchema.options,
+  /** An alert that came without its picture now has one. */
+  z.object({ type: z.literal('alert_picture'), alertId: z.uuid(), thumbnailPath: z.string() }),
   /** The device's socket has just connected, so an offer can reach it. */
   z.object({ type: z.literal('reachable'), deviceId: z.uuid() }),
 ])
@@ -73,6 +76,7 @@ export const deviceConfigSchema = z.object({
   settings: settingsSchema,
   orientation: orientationSchema,
   timeZone: z.string(),
+  plan: planChoiceSchema,
 })
 export type DeviceConfig = z.infer<typeof deviceConfigSchema>
 

@@ -2,19 +2,25 @@ import type { StandInRequest } from '@homecam/protocol'
 import type { Logger } from 'pino'
 import type { BlobStore } from './blobs/blob-store'
 import type { Bus } from './bus/bus'
+import type { ClipFiles } from './clips/files'
 import type { Database } from './database/tables'
 import type { Keys } from './keys'
 import type { Mailer } from './mail/mailer'
+import type { Forwarder } from './push/forwarder'
 import type { Relay } from './relay/relay'
 
 /** What every rule of the server works with. */
 export interface Context {
   db: Database
   blobs: BlobStore
+  clipFiles: ClipFiles
+  /** For each account. */
+  cloudQuotaBytes: number
   keys: Keys
   bus: Bus
   relay: Relay
   mailer: Mailer
+  forwarder: Forwarder
   now(): number
   openSignUp: boolean
   /** Only in the demo: makes a spare stand-in device claim the token. */

@@ -12,6 +12,17 @@ export const MAX_CODE_TRIES = 5
 export const EVENT_MEMORY_MS = 30 * DAY
 export const MAX_EVENT_LEAD_MS = DAY
 export const ALERT_PAGE_SIZE = 50
+export const FORWARD_RATES = {
+  email: { limit: 60, windowMs: 60 * MINUTE },
+  ntfy: { limit: 240, windowMs: 60 * MINUTE },
+}
+export const FORWARD_RETRIES = { retries: 5, minTimeout: 2 * SECOND, factor: 3 }
+
+export const DEFAULT_CLOUD_QUOTA_GB = 20
+export const MAX_CLIP_MS = 10 * MINUTE
+export const CLIP_LINK_LIFETIME_MS = 5 * MINUTE
+/** Well past the five minutes that Node gives a request. */
+export const UNFINISHED_UPLOAD_LIFETIME_MS = 60 * MINUTE
 
 export const MAX_JSON_BYTES = 16 * 1024
 export const MAX_EVENT_BYTES = 1.5 * 1024 * 1024

@@ -13,7 +13,9 @@ import type { Context } from './context'
 import { applyDeadlines, watchDeadlines } from './deadlines'
 import { restartDeadlines } from './devices/presence'
 import { createApp, type AppOptions } from './http/app'
+import { DEFAULT_CLOUD_QUOTA_GB } from './limits'
 import { openMailer, type MailOptions } from './mail/open'
+import { Forwarder, type ForwardingOptions } from './push/forwarder'
 import { openRelay, type RelayOptions } from './relay/open'
 import { serveSockets } from './sockets/sockets'
 import { DATABASE_FILE, openStorage } from './storage'
@@ -21,12 +23,14 @@ import { DATABASE_FILE, openStorage } from './storage'
 const LOOPBACK = '127.0.0.1'
 const SHUTDOWN_GRACE_MS = 2000
 
-export interface ServerOptions extends AppOptions, MailOptions, RelayOptions {
+export interface ServerOptions extends AppOptions, ForwardingOptions, MailOptions, RelayOptions {
   /** Without one, everything lives in memory: that is the stand-in server. */
   dataDir?: string
   port: number
   host?: string
   openSignUp?: boolean
+  /** Gigabytes of clips for each account. */
+  cloudQuota?: number
   pairStandIn?: Context['pairStandIn']
   now?: () => number
   log: Logger
@@ -37,6 +41,7 @@ export type Server = Awaited<ReturnType<typeof startServer>>
 export async function startServer(options: ServerOptions) {
   const { host = LOOPBACK, openSignUp = false, now = Date.now, pairStandIn, log } = options
   const mailer = openMailer(options, options.dataDir, log)
+  const forwarder: Forwarder = new Forwarder(options, () => urlOf(http))
   const storage = await openStorage(options.dataDir)
   const relay = await openRelay(options, now).catch(async (error: unknown) => {
     await storage.db.destroy()
@@ -44,9 +49,11 @@ export async function startServer(options: ServerOptions) {
   })
   const context: Context = {
     ...storage,
+    cloudQuotaBytes: Math.round((options.cloudQuota ?? DEFAULT_CLOUD_QUOTA_GB) * 1e9),
     bus: localBus(),
     relay,
     mailer,
+    forwarder,
     now,
     openSignUp,
     pairStandIn,
@@ -62,12 +69,11 @@ export async function startServer(options: ServerOptions) {
   }
   const closeSockets = serveSockets(context, http, options.allowedOrigins)
   const stopDeadlines = watchDeadlines(context)
-  const { address, port } = http.address() as AddressInfo
 
   return {
     /** Where this computer reaches it. */
-    url: `http://${localName(address)}:${port}`,
-    port,
+    url: urlOf(http),
+    port: (http.address() as AddressInfo).port,
     hasUsers: () => hasUsers(context),
     invite: () => createInvitation(context),
     /** For the program that runs the server. No route leads here. */
@@ -79,6 +85,7 @@ export async function startServer(options: ServerOptions) {
     applyDeadlines: () => applyDeadlines(context),
     async close() {
       closeSockets()
+      forwarder.close()
       await Promise.all([drain(http), stopDeadlines(), relay.close()])
       await context.db.destroy()
     },
@@ -114,6 +121,11 @@ async function drain(http: HttpServer) {
   const deadline = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE_MS)
   await once(http.close(), 'close')
   clearTimeout(deadline)
+}
+
+function urlOf(http: HttpServer) {
+  const { address, port } = http.address() as AddressInfo
+  return `http://${localName(address)}:${port}`
 }
 
 function localName(address: string) {

@@ -14,6 +14,7 @@ import { refreshProfile } from '@/lib/auth/profile'
 import { useSession } from '@/lib/auth/session'
 import { useNetwork } from '@/lib/network'
 import { DeleteAccount } from './delete-account'
+import { DeliveryCard } from './delivery-card'
 import { DetailRow, RowDivider } from './detail-row'
 import { LanguageRow } from './language-row'
 import { NameForm } from './name-form'
@@ -49,6 +50,7 @@ export function AccountScreen() {
           <RowDivider />
           <LanguageRow disabled={offline} />
         </Card>
+        <DeliveryCard />
         <SignOutButton />
         <DeleteAccount disabled={offline} />
         <Text variant="caption" className="text-center">

@@ -1,10 +1,12 @@
 import type { Device } from '@homecam/protocol'
 import { useTranslation } from 'react-i18next'
+import { DeliveryCard } from '@/components/account/delivery-card'
 import { NameFields } from '@/components/devices/name-fields'
 import { Button } from '@/components/ui/button'
 import { CopyRow } from '@/components/ui/copy-row'
 import { FormColumn } from '@/components/ui/form-column'
 import { LeaveGuard } from '@/components/ui/leave-guard'
+import { useDevices } from '@/lib/devices'
 import { useNameForm } from '@/lib/devices/use-name-form'
 import { goBack } from '@/lib/go-back'
 import { askForNotifications } from '@/lib/notifications/permission'
@@ -13,10 +15,12 @@ import { StepHeading } from './step-heading'
 export function NameStep({ device }: { device: Device }) {
   const { t } = useTranslation()
   const naming = useNameForm(device, finish)
+  const isFirst = useDevices().data?.every(({ id }) => id === device.id)
   return (
     <FormColumn>
       <StepHeading step={5} title={t('devices.pairing.nameTitle')} />
       <NameFields naming={naming} />
+      {isFirst && <DeliveryCard />}
       <Button label={t('devices.save')} busy={naming.saving} onPress={naming.save} />
       <CopyRow label={t('devices.serial')} value={device.serial} />
       <LeaveGuard unsaved={naming.unsaved && !naming.saving} />

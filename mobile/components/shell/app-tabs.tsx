@@ -8,11 +8,13 @@ import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '@/components/ui/icon'
+import { useUnreadCount } from '@/lib/alerts/use-unread-count'
 import { useColors } from '@/lib/theme/use-colors'
 
 const BAR_HEIGHT = 60
 const SIDE_RAIL_FROM = 1000
 const SMALL_LABELS_BELOW = 360
+const MAX_BADGE = 99
 const TABS = [
   { route: 'index', name: 'devices', icon: House },
   { route: 'alerts', name: 'alerts', icon: Bell },
@@ -27,6 +29,8 @@ export function AppTabs() {
   const { width } = useWindowDimensions()
   const rail = width >= SIDE_RAIL_FROM
   const fontSize = width < SMALL_LABELS_BELOW ? 11 : 12
+  const unread = useUnreadCount()
+  const badge = unread > MAX_BADGE ? `${MAX_BADGE}+` : unread || undefined
   return (
     <Tabs
       // Lists keep their worded rows, so a new language starts them afresh.
@@ -41,6 +45,7 @@ export function AppTabs() {
         tabBarLabelPosition: 'below-icon',
         tabBarActiveBackgroundColor: rail ? colors.page : undefined,
         tabBarStyle: rail ? undefined : { height: BAR_HEIGHT + bottom, paddingTop: 2 },
+        tabBarBadgeStyle: { fontFamily: 'System', fontSize: 11, color: colors['on-accent'] },
         tabBarLabelStyle: { fontFamily: 'System', fontSize, lineHeight: 16, fontWeight: '600' },
       }}>
       {TABS.map(({ route, name, icon }) => (
@@ -50,6 +55,7 @@ export function AppTabs() {
           options={{
             title: t(`common.tabs.${name}`),
             tabBarAccessibilityLabel: t(`common.tabs.${name}`),
+            tabBarBadge: name === 'alerts' ? badge : undefined,
             tabBarIcon: ({ focused }) => (
               <Icon as={icon} size={24} tone={focused ? 'accent' : 'muted'} />
             ),

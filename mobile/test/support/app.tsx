@@ -8,6 +8,7 @@ import * as devices from '@/app/(tabs)/index'
 import * as notFound from '@/app/+not-found'
 import * as root from '@/app/_layout'
 import * as addDevice from '@/app/add-device'
+import * as alertLink from '@/app/alerts/[id]'
 import * as settings from '@/app/settings/[id]'
 import { queryClient } from '@/lib/api/query-client'
 import { endSession } from '@/lib/auth/session'
@@ -50,6 +51,8 @@ export async function openApp(initialUrl = '/') {
       '(tabs)/gallery': () => null,
       'settings/[id]': settings,
       'live/[id]': LiveRoute,
+      'alerts/[id]': alertLink,
+      'playback/[id]': () => null,
     },
     { initialUrl }
   )

@@ -15,7 +15,13 @@ import { ringNews } from '../rings/news'
 import { admitPress } from '../rings/press'
 import { findEvent, hasEventNear } from './event-memory'
 import { namedAlerts } from './list'
-import { announceAlert, attachThumbnail, insertAlert, type Occurrence } from './raise'
+import {
+  announceAlert,
+  announcePicture,
+  attachThumbnail,
+  insertAlert,
+  type Occurrence,
+} from './raise'
 
 /** The decision and its record share one transaction, so racing events cannot both pass. */
 export async function receiveEvent(context: Context, sender: DeviceRow, event: DeviceEvent) {
@@ -49,6 +55,7 @@ export async function receiveEvent(context: Context, sender: DeviceRow, event: D
   const [ring] = await ringNews(context, sender.ownerId, alert.id)
   if (!alert.isNew) {
     if (ring && gotPicture) await context.bus.publish('apps', sender.ownerId, ring)
+    if (gotPicture) await announcePicture(context, sender.ownerId, alert.id)
     return { alertId: null }
   }
   if (ring) await push(context, sender.ownerId, ring)
@@ -65,7 +72,10 @@ async function offerPicture(context: Context, id: string, { thumbnailJpegBase64 
   return true
 }
 
-function trueTime({ now }: Context, { ts, sentAt }: DeviceEvent) {
+export function trueTime(
+  { now }: Pick<Context, 'now'>,
+  { ts, sentAt }: Pick<DeviceEvent, 'ts' | 'sentAt'>
+) {
   const clockError = sentAt ? Date.parse(sentAt) - now() : 0
   // A smaller difference may be only the time that the request took.
   const time = Date.parse(ts) - (Math.abs(clockError) > REQUEST_TIMEOUT_MS ? clockError : 0)

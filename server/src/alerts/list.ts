@@ -1,11 +1,12 @@
 import type { Alert, alertQuerySchema } from '@homecam/protocol'
 import { z } from 'zod'
+import { coveringClipId } from '../clips/list'
 import type { Context } from '../context'
 import type { AlertRow } from '../database/tables'
 import { ALERT_PAGE_SIZE } from '../limits'
 import { forbidden, notFound, Refusal } from '../refusal'
 
-export type NamedAlert = AlertRow & { deviceName: string }
+export type NamedAlert = AlertRow & { deviceName: string; clipId: string | null }
 
 const cursorSchema = z.tuple([z.iso.datetime(), z.uuid()])
 
@@ -61,6 +62,7 @@ export function namedAlerts({ db }: Context) {
     .innerJoin('devices', 'devices.id', 'alerts.deviceId')
     .selectAll('alerts')
     .select('devices.name as deviceName')
+    .select(coveringClipId)
 }
 
 export function describeAlert(row: NamedAlert): Alert {
@@ -72,7 +74,7 @@ export function describeAlert(row: NamedAlert): Alert {
     type: row.type,
     occurredAt: row.occurredAt,
     thumbnailPath: row.hasThumbnail ? thumbnailPathOf(row.id) : null,
-    clipId: null,
+    clipId: row.clipId,
     read: row.read === 1,
   }
 }

@@ -4,7 +4,7 @@ import type { AlertRow, Database, DeviceRow } from '../database/tables'
 import { settingsOf } from '../devices/config'
 import { push } from '../push/push'
 import { deleteThumbnail, writeThumbnail } from '../thumbnail-files'
-import { describeAlert, namedAlerts } from './list'
+import { describeAlert, namedAlerts, thumbnailPathOf } from './list'
 import { announceUnread, shiftUnread } from './unread'
 
 export type Occurrence = Pick<AlertRow, 'type' | 'channel' | 'occurredAt'>
@@ -43,4 +43,10 @@ export async function announceAlert(context: Context, id: string) {
   if (!row) return
   await announceUnread(context, row.deviceId)
   await push(context, row.ownerId, { type: 'alert', alert: describeAlert(row) })
+}
+
+/** For a picture that came after its alert. */
+export async function announcePicture({ bus }: Context, ownerId: string, alertId: string) {
+  const thumbnailPath = thumbnailPathOf(alertId)
+  await bus.publish('apps', ownerId, { type: 'alert_picture', alertId, thumbnailPath })
 }

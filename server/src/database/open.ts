@@ -4,12 +4,16 @@ import Sqlite from 'libsql'
 import * as accountsAndDevices from './migrations/001-accounts-and-devices'
 import * as codesSettingsAndAlerts from './migrations/002-codes-settings-and-alerts'
 import * as ringsAndPushTokens from './migrations/003-rings-and-push-tokens'
+import * as clips from './migrations/004-clips'
+import * as alertDelivery from './migrations/005-alert-delivery'
 import type { Database } from './tables'
 
 const MIGRATIONS = {
   '001-accounts-and-devices': accountsAndDevices,
   '002-codes-settings-and-alerts': codesSettingsAndAlerts,
   '003-rings-and-push-tokens': ringsAndPushTokens,
+  '004-clips': clips,
+  '005-alert-delivery': alertDelivery,
 }
 
 export async function openDatabase(path: string): Promise<Database> {

@@ -1,4 +1,12 @@
-import type { AlertType, CardState, Device, DeviceType, SourceFault } from '@homecam/protocol'
+import type {
+  AlertType,
+  CardState,
+  CloudClip,
+  Device,
+  DeviceType,
+  PlanChoice,
+  SourceFault,
+} from '@homecam/protocol'
 import type { Kysely } from 'kysely'
 
 export interface UserRow {
@@ -116,7 +124,33 @@ export interface PushTokenRow {
   updatedAt: string
 }
 
-export type Database = Kysely<{
+/** A device without one has the default plan, and no clips. */
+export interface CloudPlanRow {
+  deviceId: string
+  active: number
+  retentionDays: PlanChoice['retentionDays']
+  purgeDueAt: string
+  /** The end of the last clip that a full quota dropped. */
+  droppedUntil: string | null
+}
+
+export interface ClipRow extends Omit<CloudClip, 'durationSec'> {
+  ownerId: string
+  /** The device's own id for it. */
+  uploadId: string
+  bytes: number
+  wrappedKey: string
+}
+
+export interface AlertDeliveryRow {
+  userId: string
+  byEmail: 0 | 1
+  ntfyTopic: string | null
+}
+
+export type Database = Kysely<Tables>
+
+export interface Tables {
   users: UserRow
   invitations: InvitationRow
   sessions: SessionRow
@@ -125,7 +159,11 @@ export type Database = Kysely<{
   mailCodes: MailCodeRow
   alerts: AlertRow
   alertedEvents: AlertedEventRow
+  alertDeliveries: AlertDeliveryRow
   rings: RingRow
   pushTokens: PushTokenRow
   discardedThumbnails: { id: string }
-}>
+  cloudPlans: CloudPlanRow
+  clips: ClipRow
+  discardedClips: { id: string; dueAt: string }
+}

@@ -8,6 +8,7 @@ import {
   SOCKET_MESSAGE_RATE,
   SOCKET_PROBE_INTERVAL_MS,
 } from '../limits'
+import { rateMeter } from '../rate-meter'
 import { Refusal } from '../refusal'
 import type { Roster } from './roster'
 
@@ -50,7 +51,7 @@ export function serveConnection<
   role: Role<Caller, Signal, Outbound>
 ) {
   const peer = peerOf<Outbound | Reply>(socket, address)
-  const withinRate = messageMeter(context)
+  const messagesLeft = rateMeter(context.now, SOCKET_MESSAGE_RATE)
   const helloTimer = setTimeout(() => socket.terminate(), HELLO_TIMEOUT_MS)
   peer.hold(() => clearTimeout(helloTimer))
   peer.hold(dropWhenDead(socket))
@@ -60,7 +61,7 @@ export function serveConnection<
 
   socket.on('error', (err) => context.log.debug({ err }, 'A socket failed'))
   socket.on('message', (data) => {
-    if (!withinRate()) return socket.close(POLICY_VIOLATION, 'Too many messages')
+    if (messagesLeft() < 0) return socket.close(POLICY_VIOLATION, 'Too many messages')
     queue = queue.then(() => receive(String(data))).catch(fail)
   })
 
@@ -106,18 +107,6 @@ function peerOf<Outbound>(socket: WebSocket, address: string): Peer<Outbound> {
       if (socket.readyState === socket.CLOSED) unsubscribe()
       else socket.once('close', unsubscribe)
     },
-  }
-}
-
-function messageMeter({ now }: Context) {
-  let windowStart = now()
-  let count = 0
-  return () => {
-    if (Math.abs(now() - windowStart) >= SOCKET_MESSAGE_RATE.windowMs) {
-      windowStart = now()
-      count = 0
-    }
-    return ++count <= SOCKET_MESSAGE_RATE.limit
   }
 }
 

@@ -48,3 +48,17 @@ test('filters and unread counts follow every change, and stay within the account
   await expectUnreadAfter('DELETE', path, undefined, [0, 1])
   await expectUnreadAfter('POST', '/alerts/read', {}, [0, 0])
 })
+
+test('a range includes its start and not its end, however its times are written', async () => {
+  const { stage, owner, device } = await startHousehold()
+  for (const hour of ['09', '10', '11'])
+    await stage.event(device, { ts: `2026-03-01T${hour}:00:00Z` })
+  const range = new URLSearchParams({
+    from: '2026-03-01T10:00:00Z',
+    to: '2026-03-01T12:00:00+01:00',
+  })
+  expect(await stage.alerts(owner, range)).toMatchObject([
+    { occurredAt: '2026-03-01T10:00:00.000Z' },
+  ])
+  expect((await stage.as(owner, 'GET', '/alerts?from=monday')).body.field).toBe('from')
+})

@@ -20,10 +20,6 @@ export const common = {
     message: 'This link leads to no screen of the app.',
     action: 'Go to Devices',
   },
-  alerts: {
-    title: 'No alerts',
-    message: 'This version does not raise alerts. Open a device to see what is happening now.',
-  },
   form: {
     required: 'Fill this in.',
     tooShort: 'Use at least {{limit}} characters.',

@@ -23,10 +23,6 @@ export const common: Texts<typeof english> = {
     message: 'Este enlace no lleva a ninguna pantalla de la app.',
     action: 'Ir a Dispositivos',
   },
-  alerts: {
-    title: 'No hay alertas',
-    message: 'Esta versión no genera alertas. Abre un dispositivo para ver qué pasa ahora.',
-  },
   form: {
     required: 'Completa este campo.',
     tooShort: 'Usa al menos {{limit}} caracteres.',

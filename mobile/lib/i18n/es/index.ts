@@ -7,6 +7,7 @@ import { common } from './common'
 import { devices } from './devices'
 import { gallery } from './gallery'
 import { live } from './live'
+import { playback } from './playback'
 import { ptz } from './ptz'
 import { ring } from './ring'
 import { talk } from './talk'
@@ -21,6 +22,7 @@ export const es = {
   devices,
   gallery,
   live,
+  playback,
   ptz,
   ring,
   talk,

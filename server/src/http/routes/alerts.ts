@@ -2,11 +2,13 @@ import {
   alertEditSchema,
   alertFilterSchema,
   alertQuerySchema,
+  deliveryEditSchema,
   deviceEventSchema,
 } from '@homecam/protocol'
 import { deleteAlert, markAlert, markAllRead } from '../../alerts/changes'
 import { receiveEvent } from '../../alerts/events'
 import { describeAlert, listAlerts } from '../../alerts/list'
+import { describeDelivery, editDelivery } from '../../push/delivery'
 import { readThumbnail } from '../../thumbnail-files'
 import { route } from '../route'
 
@@ -58,5 +60,18 @@ export const alertRoutes = [
     path: '/alerts/:id/thumbnail',
     access: 'alertOwner',
     handle: (context, { caller }) => readThumbnail(context, caller.id),
+  }),
+  route({
+    method: 'get',
+    path: '/account/delivery',
+    access: 'user',
+    handle: (context, { caller }) => describeDelivery(context, caller.userId),
+  }),
+  route({
+    method: 'patch',
+    path: '/account/delivery',
+    access: 'user',
+    body: deliveryEditSchema,
+    handle: (context, { caller, body }) => editDelivery(context, caller.userId, body),
   }),
 ]

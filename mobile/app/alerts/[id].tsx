@@ -1,0 +1,1 @@
+export { AlertLink as default } from '@/components/alerts/alert-link'

@@ -1,0 +1,46 @@
+import { alertSchema } from '@homecam/protocol'
+import { useQuery } from '@tanstack/react-query'
+import { router, useLocalSearchParams } from 'expo-router'
+import BellOff from 'lucide-react-native/icons/bell-off'
+import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '@/components/ui/button'
+import { EmptyState } from '@/components/ui/empty-state'
+import { Screen } from '@/components/ui/screen'
+import { Spinner } from '@/components/ui/spinner'
+import { openAlert } from '@/lib/alerts/open-alert'
+import { request } from '@/lib/api/client'
+import { json } from '@/lib/api/http'
+import { describeError } from '@/lib/api/request-error'
+
+/** Where the link in a mail or an ntfy message lands, on its way to what the alert opens. */
+export function AlertLink() {
+  const { t } = useTranslation()
+  const { id } = useLocalSearchParams<{ id: string }>()
+  const {
+    data: alert,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: ['linked-alert', id],
+    queryFn: () => request({ path: `/alerts/${encodeURIComponent(id)}`, read: json(alertSchema) }),
+    gcTime: 0,
+  })
+  useEffect(() => {
+    if (!alert) return
+    router.dismissTo('/alerts')
+    void openAlert(alert)
+  }, [alert])
+
+  return (
+    <Screen back title={t('common.tabs.alerts')}>
+      {error ? (
+        <EmptyState icon={BellOff} title={t('alerts.notOpened')} message={describeError(error)}>
+          <Button label={t('common.retry')} onPress={() => refetch()} />
+        </EmptyState>
+      ) : (
+        <Spinner size="large" className="grow" />
+      )}
+    </Screen>
+  )
+}

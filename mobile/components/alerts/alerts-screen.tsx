@@ -1,0 +1,66 @@
+import { useFocusEffect } from 'expo-router'
+import CheckCheck from 'lucide-react-native/icons/check-check'
+import WifiOff from 'lucide-react-native/icons/wifi-off'
+import { useTranslation } from 'react-i18next'
+import { Banner } from '@/components/ui/banner'
+import { Button } from '@/components/ui/button'
+import { Screen } from '@/components/ui/screen'
+import { markAllRead } from '@/lib/alerts/edits'
+import { reloadAlerts } from '@/lib/alerts/lists'
+import { useAlertFilter } from '@/lib/alerts/use-alert-filter'
+import { useAlertList } from '@/lib/alerts/use-alert-list'
+import { useUnreadCount } from '@/lib/alerts/use-unread-count'
+import { describeError } from '@/lib/api/request-error'
+import { useNetwork } from '@/lib/network'
+import { AlertChips } from './alert-chips'
+import { AlertList } from './alert-list'
+import { NoAlerts } from './no-alerts'
+
+export function AlertsScreen() {
+  const { t } = useTranslation()
+  const [filter, setFilter] = useAlertFilter()
+  const list = useAlertList(filter)
+  const { alerts, error, isComplete } = list
+  const offline = useNetwork((network) => network.offline)
+  const unreadCount = useUnreadCount()
+  const mayHaveUnread = alerts.some(({ read }) => !read) || (!isComplete && unreadCount > 0)
+  // Another phone may have read or deleted some.
+  useFocusEffect(refresh)
+
+  const actions = mayHaveUnread && (
+    <Button
+      variant="link"
+      icon={CheckCheck}
+      label={t('alerts.markAllRead')}
+      disabled={offline}
+      className="-my-1 -mr-2 shrink px-2"
+      onPress={() => markAllRead(filter)}
+    />
+  )
+  const empty = (
+    <NoAlerts
+      isComplete={isComplete}
+      hasFailed={offline || !!error}
+      onShowAll={Object.values(filter).some(Boolean) ? () => setFilter({}) : undefined}
+    />
+  )
+
+  return (
+    <Screen title={t('common.tabs.alerts')} actions={actions}>
+      {offline && <Banner icon={WifiOff} text={t('common.offline')} className="mx-4 mb-1" />}
+      {!offline && error && (
+        <Banner
+          text={describeError(error)}
+          action={{ label: t('common.retry'), onPress: refresh }}
+          className="mx-4 mb-1"
+        />
+      )}
+      <AlertChips filter={filter} onChange={setFilter} />
+      <AlertList key={JSON.stringify(filter)} list={list} readOnly={offline} empty={empty} />
+    </Screen>
+  )
+}
+
+function refresh() {
+  void reloadAlerts()
+}

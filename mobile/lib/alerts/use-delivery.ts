@@ -1,0 +1,25 @@
+import { deliverySchema, type Delivery } from '@homecam/protocol'
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query'
+import { request } from '@/lib/api/client'
+import { json } from '@/lib/api/http'
+import { queryClient } from '@/lib/api/query-client'
+import { describeError } from '@/lib/api/request-error'
+import { i18n } from '@/lib/i18n'
+import { useNetwork } from '@/lib/network'
+import { showToast } from '@/lib/toast'
+
+const CALL = { path: '/account/delivery', read: json(deliverySchema) }
+const deliveryQuery = queryOptions({ queryKey: ['delivery'], queryFn: () => request(CALL) })
+
+export function useDelivery() {
+  const offline = useNetwork((network) => network.offline)
+  const { data, error, refetch } = useQuery({ ...deliveryQuery, enabled: !offline })
+  const { mutate, isPending, variables } = useMutation({
+    mutationFn: (body: Partial<Pick<Delivery, 'email' | 'ntfy'>>) =>
+      request({ ...CALL, method: 'PATCH', body }),
+    onSuccess: (saved) => queryClient.setQueryData(deliveryQuery.queryKey, saved),
+    onError: (error) => showToast(i18n.t('alerts.notSaved', { cause: describeError(error) })),
+  })
+  const delivery = data && { ...data, ...(isPending && variables) }
+  return { delivery, error, refetch, change: mutate, isLocked: offline || isPending }
+}

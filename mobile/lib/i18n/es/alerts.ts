@@ -1,0 +1,53 @@
+import type { alerts as english } from '../en/alerts'
+import type { Texts } from '../texts'
+
+export const alerts: Texts<typeof english> = {
+  types: {
+    motion: 'Movimiento',
+    human: 'Persona',
+    face: 'Cara',
+    crying: 'Llanto',
+    doorbell_ring: 'Timbre',
+    missed_call: 'Llamada perdida',
+    offline: 'Sin conexión',
+  },
+  channel: 'Canal {{number}}',
+  unread: 'Sin leer',
+  unreadMark: 'sin leer',
+  markAllRead: 'Marcar leídas',
+  showAll: 'Ver todas las alertas',
+  delete: 'Eliminar',
+  deleteNamed: 'Eliminar: {{name}}',
+  notMarked: 'No se marcó como leída. {{cause}}',
+  notDeleted: 'La alerta no se eliminó. {{cause}}',
+  notSaved: 'El cambio no se guardó. {{cause}}',
+  notOpened: 'No se pudo abrir esta alerta',
+  deviceGone:
+    '{{deviceName}} ya no está entre tus dispositivos, así que no hay nada que reproducir.',
+  empty: {
+    none: {
+      title: 'No hay alertas',
+      message: 'Aquí aparece lo que notan tus dispositivos. Elige qué detectar en sus ajustes.',
+    },
+    filtered: { title: 'Ninguna alerta coincide', message: 'Prueba con otro filtro.' },
+    failed: {
+      title: 'Tus alertas no se cargaron',
+      message: 'Aparecerán cuando tu servidor responda.',
+    },
+  },
+  delivery: {
+    title: 'Con la app cerrada',
+    unset: 'Las alertas solo llegan mientras la app está abierta.',
+    set: 'Las alertas y las llamadas también llegan con la app cerrada.',
+    unknown: 'Este ajuste no se cargó.',
+    reload: 'Cargarlo de nuevo',
+    email: 'Enviar alertas por correo',
+    noMailServer:
+      'Tu servidor no tiene servidor de correo: los mensajes se quedan en su bandeja de salida.',
+    ntfy: 'Enviar alertas a ntfy',
+    subscribe:
+      'En la app ntfy, añade una suscripción con este servidor y este tema. No compartas el tema. Al desactivar y activar se crea otro.',
+    server: 'Servidor ntfy',
+    topic: 'Tema',
+  },
+}

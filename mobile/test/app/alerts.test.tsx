@@ -1,0 +1,101 @@
+import { openApp, pass, press } from '@/test/support/app'
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { queryClient } from '@/lib/api/query-client'
+import { away, fakeServer } from '@/test/support/fake-server'
+import { makeDevice, signInAs, uuid } from '@/test/support/fixtures'
+import { alertPush } from '@/test/support/pushes'
+
+const motion = alertPush().alert
+const person = { ...motion, id: uuid(301), type: 'human', occurredAt: '2026-03-01T12:05:00.000Z' }
+const row = (name) => screen.queryByRole('button', { name })
+
+async function openWith(items, url = '/alerts') {
+  const server = fakeServer({
+    'GET /devices': () => ({ items: [makeDevice()] }),
+    'GET /alerts': () => ({ items }),
+    [`GET /alerts/${motion.id}`]: () => motion,
+    [`PATCH /alerts/${motion.id}`]: () => ({}),
+  })
+  signInAs()
+  await openApp(url)
+  act(() => server.socket().accept())
+  await pass(100)
+  return server
+}
+
+test('a new alert shows at once, a missed one after reconnecting, and both offline', async () => {
+  const server = await openWith([])
+  await screen.findByText('No alerts')
+  act(() => server.socket().push(alertPush()))
+  await screen.findByText('Motion detected')
+
+  act(() => server.socket().drop())
+  server.routes['GET /alerts'] = () => ({ items: [person, motion] })
+  await pass(2000)
+  act(() => server.socket().accept())
+  await screen.findByText('Person detected')
+
+  screen.unmount()
+  queryClient.clear()
+  server.routes['GET /alerts'] = away
+  await openApp('/alerts?type=human')
+  act(() => server.socket().drop())
+  await screen.findByText(/Showing what was last seen/)
+  expect([!!row(/^Person detected/), !!row(/^Motion detected/)]).toEqual([true, false])
+  expect(row('Mark all read')).toBeDisabled()
+})
+
+test('an edit that fails is undone with a message, and one that succeeds stays', async () => {
+  const { routes } = await openWith([person, motion])
+  const remove = async () => {
+    fireEvent(row(/^Motion detected/), 'accessibilityAction')
+    expect(row(/^Motion detected/)).toBeNull()
+    await pass(100)
+  }
+  routes['POST /alerts/read'] = routes[`DELETE /alerts/${motion.id}`] = away
+  await press('Mark all read')
+  await screen.findByText(/^Not marked as read/)
+  await remove()
+  await screen.findByText(/^The alert was not deleted/)
+  expect(row(/^Motion detected.*unread$/)).toBeOnTheScreen()
+
+  routes[`DELETE /alerts/${motion.id}`] = () => ({})
+  await remove()
+  expect(row(/^Motion detected/)).toBeNull()
+})
+
+test('a link marks its alert read and opens Playback at the event', async () => {
+  const server = await openWith([motion], `/alerts/${motion.id}`)
+  expect(screen).toHavePathname(`/playback/${motion.deviceId}`)
+  expect(screen).toHaveSearchParams({ id: motion.deviceId, at: motion.occurredAt, channel: '0' })
+  expect(server.calls(`PATCH /alerts/${motion.id}`)).toMatchObject([{ body: { read: true } }])
+})
+
+test("a removed device's alert says so, and an offline alert opens Live View", async () => {
+  await openWith([
+    { ...person, deviceId: uuid(101) },
+    { ...motion, type: 'offline' },
+  ])
+  await press(/^Person detected/)
+  await screen.findByText(/no longer among your devices/)
+  await press(/^Went offline/)
+  expect(screen).toHavePathname(`/live/${motion.deviceId}`)
+})
+
+test('Account says that alerts need an open app until ntfy is on, then shows the topic', async () => {
+  const unset = {
+    email: true,
+    sendsMail: false,
+    ntfy: false,
+    ntfyTopic: null,
+    ntfyServer: 'http://127.0.0.1:2586',
+  }
+  const { routes } = await openWith([])
+  routes['GET /account/delivery'] = () => unset
+  routes['PATCH /account/delivery'] = ({ body }) => ({ ...unset, ...body, ntfyTopic: 'homecam-1' })
+  fireEvent.press(screen.getByLabelText('Account'))
+  await screen.findByText('Alerts arrive only while the app is open.')
+  fireEvent(screen.getByLabelText('Send alerts to ntfy'), 'valueChange', true)
+  await screen.findByText('homecam-1')
+  expect(screen.queryByText(/only while the app is open/)).toBeNull()
+})
