@@ -7,7 +7,7 @@ import type { Reel } from './reel'
 import { addPoster } from './stills'
 
 /** How long frames from before the end may take to arrive, before the source counts as silent. */
-const LATE_FRAMES_MS = 1500
+export const LATE_FRAMES_MS = 1500
 
 export interface RecorderOptions {
   reel: Reel

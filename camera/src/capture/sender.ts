@@ -33,6 +33,10 @@ export class Sender {
     private log: Logger
   ) {}
 
+  get isSendingSnapshot() {
+    return this.pick()?.reel.kind === 'snapshot'
+  }
+
   say(message: CameraCaptureMessage) {
     this.link.send(JSON.stringify(message))
   }

@@ -1,4 +1,5 @@
 import {
+  isAboutCard,
   parseMessage,
   phoneCaptureMessageSchema,
   type CaptureRequest,
@@ -26,7 +27,7 @@ export interface CaptureServiceOptions {
 }
 
 export interface CaptureService {
-  attach(link: FileLink): void
+  attach(link: FileLink): { readonly isSendingSnapshot: boolean }
   close(): Promise<void>
 }
 
@@ -48,11 +49,12 @@ export async function startCaptureService(options: CaptureServiceOptions): Promi
       sender.close()
     })
     link.messages.on((text) => {
-      if (closed) return
+      if (closed || isAboutCard(text)) return
       const { data: message, problem } = parseMessage(phoneCaptureMessageSchema, text)
       if (message) receive(sender, message)
       else sender.say({ type: 'error', message: problem })
     })
+    return sender
   }
 
   function receive(sender: Sender, message: PhoneCaptureMessage) {

@@ -2,10 +2,15 @@ import { rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import { Emitter, UserError, type DeviceConfig, type DeviceType } from '@homecam/protocol'
 import { startCaptureService } from '../capture/service'
+import { Card } from '../card/card'
+import { serveCard } from '../card/service'
+import { startCloud } from '../cloud/service'
 import type { Activity } from '../detection/activity'
+import { startDetection } from '../detection/service'
 import { startDoorbell } from '../events/doorbell'
 import { Outbox } from '../events/outbox'
 import { startLiveService } from '../live/service'
+import type { Channel } from '../media/channel'
 import { pair, type PairingOptions } from '../pairing/pair'
 import { openChannels } from '../source'
 import { parseSpeaker } from '../talk/speaker'
@@ -17,6 +22,8 @@ import { standInBatteryPct } from './stand-in-battery'
 import { startUplink } from './uplink'
 
 const CAPTURES_FOLDER = 'captures'
+const CARD_FOLDER = 'card'
+const CLOUD_FOLDER = 'cloud'
 const EVENTS_FOLDER = 'events'
 
 export interface CameraOptions extends PairingOptions {
@@ -28,6 +35,8 @@ export interface CameraOptions extends PairingOptions {
   /** The card's folder, or false for no card. By default it is inside the data folder. */
   card?: string | false
   cardBytes?: number
+  /** A folder that holds the crying model, which is otherwise downloaded. */
+  modelsDir?: string
   bindAddress?: string
 }
 
@@ -80,6 +89,8 @@ export async function startCamera(options: CameraOptions): Promise<Camera> {
       log,
     })
     teardown.push(() => captures.close())
+    const card = await openCard(options, pairing.ownerId, channels)
+    teardown.push(() => card?.close())
 
     const outbox = await Outbox.open({ dir: join(dataDir, EVENTS_FOLDER), log })
     teardown.push(() => outbox.close())
@@ -90,6 +101,7 @@ export async function startCamera(options: CameraOptions): Promise<Camera> {
       server: givenServer ?? pairing.server,
       identity: { serial, secret },
       channels,
+      card,
       outbox,
       batteryPct,
       log,
@@ -102,15 +114,35 @@ export async function startCamera(options: CameraOptions): Promise<Camera> {
       channels,
       speaker,
       line: uplink.line,
-      onFileLink: (link) => captures.attach(link),
+      onFileLink(link) {
+        const sender = captures.attach(link)
+        serveCard({ card, link, mustGiveWay: () => sender.isSendingSnapshot, log })
+      },
       bindAddress,
       log,
     })
     teardown.push(() => live.close())
 
     const disowned = new Promise<void>((resolve) => uplink.disowned.on(resolve))
+    const cloud = await startCloud({
+      channels,
+      dir: join(dataDir, CLOUD_FOLDER),
+      isPlanOn: () => config.current.plan.active,
+      call: uplink.call,
+      log,
+    })
+    teardown.push(() => cloud.close())
+    activity.on(cloud.film)
+    uplink.line.changes.on((state) => state === 'ready' && cloud.flush())
+
     const doorbell = type === 'doorbell' ? channels[0] : undefined
-    teardown.push(await startDoorbell({ doorbell, events: uplink.events, dataDir, log }))
+    teardown.push(
+      await startDoorbell({ doorbell, events: uplink.events, onRing: cloud.film, dataDir, log })
+    )
+
+    const { events } = uplink
+    const { modelsDir } = options
+    teardown.push(startDetection({ channels, config, activity, events, dataDir, modelsDir, log }))
 
     const unpaired = disowned.then(close)
     return { deviceId, serial, hasReported: uplink.hasReported, unpaired, close }
@@ -120,8 +152,13 @@ export async function startCamera(options: CameraOptions): Promise<Camera> {
   }
 }
 
+function openCard(options: CameraOptions, ownerId: string, channels: Channel[]) {
+  const { dataDir, card: dir = join(dataDir, CARD_FOLDER), cardBytes: sizeBytes, log } = options
+  return dir === false ? undefined : Card.open({ dir, sizeBytes, ownerId, channels, log })
+}
+
 async function forgetOwner(dataDir: string) {
-  for (const name of [CAPTURES_FOLDER, EVENTS_FOLDER, CONFIG_FILE]) {
+  for (const name of [CAPTURES_FOLDER, CLOUD_FOLDER, CARD_FOLDER, EVENTS_FOLDER, CONFIG_FILE]) {
     await rm(join(dataDir, name), { recursive: true, force: true })
   }
 }

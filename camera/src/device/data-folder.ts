@@ -11,8 +11,15 @@ const RETRY_MS = 250
 /** Longer than a killed program's lock lasts, whose first time stamp may be a second ahead. */
 const WAIT_MS = STALE_AFTER_MS + 1500
 
+interface LockOptions {
+  /** The command's option that chooses this folder. */
+  option?: string
+  onLost?(error: Error): void
+}
+
 /** Makes the folder and keeps other programs out. Resolves to the function that unlocks it. */
-export async function lockFolder(dir: string, log: Logger) {
+export async function lockFolder(dir: string, log: Logger, options: LockOptions = {}) {
+  const { option = '--data', onLost } = options
   await mkdir(dir, { recursive: true, mode: 0o700 })
   const [lockfilePath, holderFile] = [join(dir, 'lock'), join(dir, 'lock-holder')]
   if (await isLeftByDeadHolder(holderFile)) await rm(lockfilePath, { recursive: true, force: true })
@@ -26,18 +33,23 @@ export async function lockFolder(dir: string, log: Logger) {
       onCompromised(err) {
         held = false
         log.warn({ err }, `${dir} is no longer locked`)
+        onLost?.(err)
       },
     })
-    await writeFile(holderFile, `${process.pid} ${hostname()}`, { mode: 0o600 })
+    await writeFile(holderFile, `${process.pid} ${hostname()}`, { mode: 0o600 }).catch(
+      async (error: unknown) => {
+        await release()
+        throw error
+      }
+    )
     return async () => {
       if (!held) return
-      await rm(holderFile, { force: true })
-      await release()
+      await rm(holderFile, { force: true }).finally(release)
     }
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code !== 'ELOCKED') throw error
     throw new UserError(
-      `${dir} is in use by another homecam. Stop that one, or choose another folder with --data.`
+      `${dir} is in use by another homecam. Stop that one, or choose another folder with ${option}.`
     )
   }
 }

@@ -1,17 +1,19 @@
 import { HEARTBEAT_INTERVAL_MS, type Heartbeat } from '@homecam/protocol'
+import type { Card } from '../card/card'
 import type { Channel } from '../media/channel'
 import { FIRMWARE } from './firmware'
 
 export interface HeartbeatOptions {
   serial: string
   channels: Channel[]
+  card?: Pick<Card, 'status' | 'changes'>
   batteryPct(): number | null
   /** Never rejects. */
   send(heartbeat: Heartbeat): Promise<unknown>
 }
 
 /** One heartbeat is under way at a time, so an older status cannot overtake a newer one. */
-export function startHeartbeats({ serial, channels, batteryPct, send }: HeartbeatOptions) {
+export function startHeartbeats({ serial, channels, card, batteryPct, send }: HeartbeatOptions) {
   let isSending = false
   let isOwed = false
 
@@ -29,8 +31,7 @@ export function startHeartbeats({ serial, channels, batteryPct, send }: Heartbea
         ts: new Date().toISOString(),
         status: 'online',
         batteryPct: batteryPct(),
-        cardState: 'none',
-        cardFreeMb: null,
+        ...(card?.status ?? { cardState: 'none', cardFreeMb: null }),
         firmware: FIRMWARE,
         channels: channels.map(({ status }) => status),
       })
@@ -40,6 +41,7 @@ export function startHeartbeats({ serial, channels, batteryPct, send }: Heartbea
 
   const timer = setInterval(beat, HEARTBEAT_INTERVAL_MS)
   const subscriptions = channels.map((channel) => channel.statusChanges.on(beat))
+  if (card) subscriptions.push(card.changes.on(beat))
   return {
     beat,
     stop() {

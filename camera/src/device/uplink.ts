@@ -9,6 +9,7 @@ import {
 } from '@homecam/protocol'
 import type { Logger } from 'pino'
 import { WebSocket } from 'ws'
+import type { Card } from '../card/card'
 import type { Outbox } from '../events/outbox'
 import { EventSender } from '../events/sender'
 import type { Channel } from '../media/channel'
@@ -20,6 +21,7 @@ export interface UplinkOptions {
   server: string
   identity: { serial: string; secret: string }
   channels: Channel[]
+  card: Card | undefined
   outbox: Outbox
   batteryPct(): number | null
   log: Logger
@@ -27,7 +29,7 @@ export interface UplinkOptions {
 
 /** All that a paired device says to its server. It outlasts any outage. */
 export function startUplink(options: UplinkOptions) {
-  const { server, identity, channels, outbox, batteryPct, log } = options
+  const { server, identity, channels, card, outbox, batteryPct, log } = options
   const stopped = new AbortController()
   const disowned = new Emitter()
   const line = new ServerLine<ServerToDevice, DeviceToServer>({
@@ -57,9 +59,12 @@ export function startUplink(options: UplinkOptions) {
   const heartbeats = startHeartbeats({
     serial: identity.serial,
     channels,
+    card,
     batteryPct,
     async send(body) {
-      if (await send({ method: 'POST', path: '/device/heartbeat', body })) hasReported = true
+      const onServerTime = (now: number) => void card?.setTrueTime(now)
+      if (await send({ method: 'POST', path: '/device/heartbeat', body, onServerTime }))
+        hasReported = true
     },
   })
   const thumbnails = startThumbnails({
@@ -88,6 +93,7 @@ export function startUplink(options: UplinkOptions) {
   return {
     line,
     events,
+    call: callAsDevice,
     hasReported: () => hasReported,
     /** The server no longer knows this device's secret. */
     disowned,

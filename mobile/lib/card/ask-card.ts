@@ -8,9 +8,9 @@ import {
 import type { FileLine } from '../live/types'
 import { FootageError } from '../playback/footage'
 
-export const PATIENCE_MS = 15_000
+const PATIENCE_MS = 15_000
 /** Keeps the connection between one piece and the next. */
-export const LINGER_MS = 20_000
+const LINGER_MS = 20_000
 
 type Question = Exclude<CardRequest, { type: 'card_cancel' }>
 type Answer<Asked extends Question> = Extract<CardReply, { type: Asked['type'] }> & {

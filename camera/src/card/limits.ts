@@ -1,0 +1,19 @@
+export const CARD_LIMITS = {
+  /** A segment, and a piece of one, ends at the first keyframe after this long. */
+  segmentMs: 12_000,
+  pieceMs: 4000,
+  /** A source that sends no further keyframe would otherwise grow one segment without end. */
+  segmentBytes: 100_000_000,
+  /** A source that is silent for longer leaves a gap. */
+  gapMs: 3000,
+  /** How often frames are written. With a frame's wait for its sound, a kill loses under 2 s. */
+  tickMs: 400,
+  retryMs: 2000,
+  defaultBytes: 32_000_000_000,
+  minFreeBytes: 1_000_000_000,
+  /** A disk that falls this far behind counts as failed. */
+  unwrittenBytes: 256_000_000,
+  /** How long a piece at the very end of the recording waits for its last frames. */
+  liveEdgeMs: 10_000,
+}
+export type CardLimits = typeof CARD_LIMITS
