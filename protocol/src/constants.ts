@@ -22,3 +22,7 @@ export const RECORDING_CAP_MS = 10 * MINUTE
 export const RECORDING_ABANDONED_AFTER_MS = 60 * SECOND
 export const UNCONFIRMED_CAPTURE_LIFETIME_MS = 7 * DAY
 export const MIN_FREE_PHONE_BYTES = 200_000_000
+
+/** An event's footage runs from this long before it, until this long after its last activity. */
+export const CLIP_LEAD_MS = 5000
+export const CLIP_TAIL_MS = 10_000

@@ -5,10 +5,18 @@ import { useOwnMedia } from '@/lib/gallery/use-own-media'
 import { Poster } from './poster'
 import { TransferBar } from './transfer-bar'
 
+interface Props {
+  deviceId: string
+  /** In place of the newest. A capture from Playback is dated from its recording. */
+  id?: string
+}
+
 /** A recording under way does not count: it cannot be shared yet, and a snapshot beside it can. */
-export function LastCapture({ deviceId }: { deviceId: string }) {
+export function LastCapture({ deviceId, id }: Props) {
   const { t } = useTranslation()
-  const media = useOwnMedia({ deviceId }).find(({ state }) => state !== 'recording')
+  const media = useOwnMedia({ deviceId }).find((item) =>
+    id ? item.id === id : item.state !== 'recording'
+  )
   if (!media) return null
   return (
     <Pressable

@@ -3,16 +3,10 @@ import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { cn } from '@/lib/cn'
 import { clockLabel } from '@/lib/gallery/describe'
-import { adjustable } from './adjustable'
+import { adjustable, steppedByKeys } from './adjustable'
 
 /** Room at each end for a handle to be grabbed. */
 const INSET = 12
-const KEY_STEPS: Record<string, number> = {
-  ArrowLeft: -1,
-  ArrowDown: -1,
-  ArrowRight: 1,
-  ArrowUp: 1,
-}
 
 const Duration = createContext(0)
 
@@ -77,14 +71,6 @@ interface HandleProps {
 
 export function TrackHandle({ label, at, onStep, className }: HandleProps) {
   const duration = use(Duration)
-  const keyboard = {
-    onKeyDown(event: KeyboardEvent) {
-      const by = KEY_STEPS[event.key]
-      if (!by) return
-      event.preventDefault()
-      onStep(by)
-    },
-  }
   return (
     <View
       {...adjustable(onStep)}
@@ -96,7 +82,7 @@ export function TrackHandle({ label, at, onStep, className }: HandleProps) {
       aria-valuetext={clockLabel(at)}
       className="absolute -ml-[22px] h-11 w-11 items-center justify-center"
       style={{ left: percent(at, duration) }}
-      {...keyboard}>
+      {...steppedByKeys(onStep)}>
       <View className={className} />
     </View>
   )

@@ -1,4 +1,6 @@
 import { router } from 'expo-router'
+import Bell from 'lucide-react-native/icons/bell'
+import Film from 'lucide-react-native/icons/film'
 import Images from 'lucide-react-native/icons/images'
 import Settings from 'lucide-react-native/icons/settings'
 import type { ReactNode } from 'react'
@@ -36,8 +38,14 @@ interface Props {
 /** The controls come first, so that nothing that appears can move them from under a thumb. */
 export function Panel({ place, notices, onShutter }: Props) {
   const { t } = useTranslation()
-  const { device } = useLive()
+  const { device, view } = useLive()
   const { bottom } = useSafeAreaInsets()
+
+  function openPlayback() {
+    const { channel } = view.store.getState()
+    router.push(`/playback/${device.id}?channel=${channel}`, { dangerouslySingular: true })
+  }
+
   return (
     <View className="absolute" style={place}>
       <ScrollView contentContainerStyle={{ paddingBottom: bottom }}>
@@ -54,6 +62,22 @@ export function Panel({ place, notices, onShutter }: Props) {
           {notices}
           <RecordingStatus />
           <Advice />
+          <View className="flex-row gap-2">
+            <Button
+              variant="secondary"
+              icon={Film}
+              label={t('playback.title')}
+              className="flex-1"
+              onPress={openPlayback}
+            />
+            <Button
+              variant="secondary"
+              icon={Bell}
+              label={t('common.tabs.alerts')}
+              className="flex-1"
+              onPress={() => router.dismissTo(`/alerts?deviceId=${device.id}`)}
+            />
+          </View>
           <Button
             variant="secondary"
             icon={Settings}

@@ -7,6 +7,9 @@ import type { LocalMedia } from './media'
 const STYLES = {
   minute: { hour: 'numeric', minute: '2-digit' },
   second: { hour: 'numeric', minute: '2-digit', second: '2-digit' },
+  zonedSecond: { hour: 'numeric', minute: '2-digit', second: '2-digit', timeZoneName: 'short' },
+  weekday: { weekday: 'short' },
+  month: { year: 'numeric', month: 'long' },
   day: { weekday: 'short', month: 'long', day: 'numeric' },
   dayOfYear: { year: 'numeric', month: 'long', day: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>
@@ -52,7 +55,7 @@ export function summaryLabel(items: LocalMedia[]) {
   return i18n.t('gallery.summary', { count: items.length, size: formatBytes(totalBytes(items)) })
 }
 
-function formatted(date: Date, style: keyof typeof STYLES) {
+export function formatted(date: Date, style: keyof typeof STYLES) {
   const key = `${style} ${i18n.language} ${date.getTimezoneOffset()}`
   const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(i18n.language, STYLES[style])
   formatters.set(key, formatter)

@@ -5,7 +5,7 @@ import { formatBytes } from '@/lib/format'
 import { i18n } from '@/lib/i18n'
 import { readClip, trimmedBytes, writeTrim } from '@/lib/mp4'
 import { galleryStorage } from './gallery-storage'
-import { addMedia, findMedia } from './library'
+import { addMedia, findMedia, type NewMedia } from './library'
 import { mediaFileName, posterName, type LocalMedia } from './media'
 import { newId } from './new-id'
 import type { Span } from './use-clip-player'
@@ -28,14 +28,21 @@ export async function trimMedia(media: LocalMedia, { start, end }: Span) {
 
   const createdAt = new Date(Date.parse(media.createdAt) + start * 1000).toISOString()
   const copy = { ...media, id: newId(), createdAt, bytes, durationSec: end - start }
-  const fileName = mediaFileName(copy)
-  galleryStorage.set(PENDING_KEY, fileName)
-  try {
+  return addOnceWritten({ ...copy, state: 'complete', stoppedBy: undefined }, async (fileName) => {
     await withFile(files, media.fileName, (source) =>
       withFile(files, fileName, (target) => writeTrim(clip, source, target, range))
     )
     if (media.hasPoster) await copyFile(posterName(media.id), posterName(copy.id))
-    return addMedia({ ...copy, state: 'complete', stoppedBy: undefined })
+  })
+}
+
+/** The item appears with its files whole, or nothing of it stays. */
+export async function addOnceWritten(media: NewMedia, write: (fileName: string) => Promise<void>) {
+  const fileName = mediaFileName(media)
+  galleryStorage.set(PENDING_KEY, fileName)
+  try {
+    await write(fileName)
+    return addMedia(media)
   } finally {
     await removeUnfinishedTrim()
   }

@@ -35,6 +35,21 @@ export function watch(deviceId: string) {
   }
 }
 
+/** Stops the streams of the screens underneath, until the returned function is called. */
+export function suspendWatching() {
+  const watched = [...sessions.values()].filter(({ screens }) => screens > 0)
+  const resumptions = watched.map((entry) => {
+    const { channel } = entry.session.store.getState()
+    entry.session.stop()
+    return () => {
+      if (entry.screens === 0) return
+      entry.session.store.setState({ channel })
+      entry.session.start()
+    }
+  })
+  return () => resumptions.forEach((resume) => resume())
+}
+
 function entryFor(deviceId: string) {
   const entry = sessions.get(deviceId) ?? { session: new LiveSession(deviceId), screens: 0 }
   sessions.set(deviceId, entry)

@@ -1,0 +1,105 @@
+import Camera from 'lucide-react-native/icons/camera'
+import Pause from 'lucide-react-native/icons/pause'
+import Play from 'lucide-react-native/icons/play'
+import Scissors from 'lucide-react-native/icons/scissors'
+import SkipBack from 'lucide-react-native/icons/skip-back'
+import SkipForward from 'lucide-react-native/icons/skip-forward'
+import Volume from 'lucide-react-native/icons/volume-2'
+import VolumeOff from 'lucide-react-native/icons/volume-x'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useStore } from 'zustand'
+import { Button } from '@/components/ui/button'
+import { Chip } from '@/components/ui/chip'
+import { IconButton } from '@/components/ui/icon-button'
+import { eventAfter, eventBefore } from '@/lib/playback/events'
+import type { Playback } from '@/lib/playback/use-playback'
+import type { Saving } from '@/lib/playback/use-saving'
+import { ExportSheet } from './export-sheet'
+
+const SPEEDS = [1, 2, 4]
+
+export function Controls({ playback, saving }: { playback: Playback; saving: Saving }) {
+  const { t } = useTranslation()
+  const { playhead, events, spans, problem } = playback
+  const { store } = playhead
+  const { at, phase, playing, speed, muted, cue } = useStore(store)
+  const [exporting, setExporting] = useState(false)
+  const moving = playing && (phase === 'shown' || phase === 'loading')
+  const [previous, next] = [eventBefore(events, at), eventAfter(events, at)]
+
+  function chooseExport() {
+    store.setState({ playing: false })
+    setExporting(true)
+  }
+
+  return (
+    <>
+      <View className="flex-row flex-wrap items-center justify-between gap-y-2">
+        <View className="flex-row">
+          <IconButton
+            icon={SkipBack}
+            label={t('playback.previousEvent')}
+            disabled={previous === undefined || problem !== undefined}
+            onPress={() => playhead.seekEvent(previous!)}
+          />
+          <IconButton
+            variant="primary"
+            icon={moving ? Pause : Play}
+            label={t(moving ? 'gallery.viewer.pause' : 'gallery.viewer.play')}
+            disabled={spans.length === 0}
+            onPress={playhead.togglePlay}
+          />
+          <IconButton
+            icon={SkipForward}
+            label={t('playback.nextEvent')}
+            disabled={next === undefined || problem !== undefined}
+            onPress={() => playhead.seekEvent(next!)}
+          />
+        </View>
+        <View className="flex-row gap-1">
+          {SPEEDS.map((option) => (
+            <Chip
+              key={option}
+              label={`${option}×`}
+              selected={option === speed}
+              className="px-0"
+              onPress={() => store.setState({ speed: option })}
+            />
+          ))}
+        </View>
+        <IconButton
+          icon={muted ? VolumeOff : Volume}
+          label={t(muted ? 'gallery.viewer.unmute' : 'gallery.viewer.mute')}
+          onPress={() => store.setState({ muted: !muted })}
+        />
+      </View>
+      <View className="flex-row gap-2">
+        <Button
+          variant="secondary"
+          icon={Camera}
+          label={t('live.controls.snapshot')}
+          disabled={!cue}
+          className="flex-1"
+          onPress={saving.snapshot}
+        />
+        <Button
+          variant="secondary"
+          icon={Scissors}
+          label={t('playback.export')}
+          disabled={!cue}
+          className="flex-1"
+          onPress={chooseExport}
+        />
+      </View>
+      <ExportSheet
+        open={exporting}
+        at={at}
+        recorded={playback.recorded ?? []}
+        saving={saving}
+        onClose={() => setExporting(false)}
+      />
+    </>
+  )
+}

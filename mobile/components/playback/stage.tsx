@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useStore } from 'zustand'
+import { Flash } from '@/components/live/flash'
+import { Button } from '@/components/ui/button'
+import { Spinner } from '@/components/ui/spinner'
+import { Text } from '@/components/ui/text'
+import { footageMayFollow } from '@/lib/playback/events'
+import type { PlayheadState } from '@/lib/playback/playhead'
+import type { Playback } from '@/lib/playback/use-playback'
+import type { Saving } from '@/lib/playback/use-saving'
+import { useNow } from '@/lib/use-now'
+import { PartPlayer } from './part-player'
+
+const RETRIABLE = new Set(['unreachable', 'gone', 'damaged', 'failed'])
+
+/** The picture, or in its place the reason why there is none. */
+export function Stage({ playback, saving }: { playback: Playback; saving: Saving }) {
+  const { t } = useTranslation()
+  const { playhead } = playback
+  const state = useStore(playhead.store)
+  const notice = noticeOf(playback, state, useNow(5000))
+  const parts = new Set([state.upcoming, state.cue?.part])
+
+  function retry() {
+    void playback.refetch()
+    playhead.retry()
+  }
+
+  return (
+    <View testID="playback-picture" className="overflow-hidden bg-video">
+      <View className="aspect-video w-full" />
+      {[...parts].map(
+        (part) =>
+          part && (
+            <PartPlayer key={part.id} part={part} playhead={playhead} frameRef={saving.frameRef} />
+          )
+      )}
+      <Flash shots={saving.shots} />
+      {notice === 'loading' && (
+        <Spinner size="large" tone="on-video" className="absolute inset-0" />
+      )}
+      {notice && notice !== 'loading' && (
+        <View className="absolute inset-0 items-center justify-center gap-1 bg-video/80 px-6">
+          <Text role="alert" variant="heading" className="text-center text-on-video">
+            {t(`playback.states.${notice}.title`)}
+          </Text>
+          <Text className="text-center text-sm text-video-muted">
+            {t(`playback.states.${notice}.message`)}
+          </Text>
+          {RETRIABLE.has(notice) && (
+            <Button
+              variant="secondary"
+              label={t('common.retry')}
+              className="mt-2"
+              onPress={retry}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  )
+}
+
+function noticeOf(playback: Playback, { phase, problem, event }: PlayheadState, now: number) {
+  if (playback.problem) return playback.problem
+  if (!playback.recorded || phase === 'loading') return 'loading'
+  if (phase === 'shown') return undefined
+  if (phase === 'failed') return problem
+  if (phase === 'ended') return 'ended'
+  if (playback.filter && playback.spans.length === 0 && playback.recorded.length > 0) {
+    return 'no_events'
+  }
+  if (event !== undefined && footageMayFollow(event, playback.source, now)) {
+    return playback.source === 'cloud' ? 'being_made' : 'loading'
+  }
+  return playback.recorded.length === 0 ? 'no_recordings' : 'not_recorded'
+}

@@ -1,0 +1,73 @@
+import type { playback as english } from '../en/playback'
+import type { Texts } from '../texts'
+
+export const playback: Texts<typeof english> = {
+  title: 'Grabaciones',
+  titleFor: 'Grabaciones · {{name}}',
+  offline: 'No se llega a tu servidor, así que no se pueden ver las grabaciones.',
+  sources: { cloud: 'Nube', card: 'Tarjeta de memoria' },
+  everything: 'Todo',
+  chooseDay: 'Elegir un día',
+  chooseDayNow: '{{day}}, elegir un día',
+  previousDay: 'Día anterior',
+  nextDay: 'Día siguiente',
+  previousMonth: 'Mes anterior',
+  nextMonth: 'Mes siguiente',
+  timeline: 'Línea de tiempo',
+  zoomIn: 'Ampliar la línea de tiempo',
+  zoomOut: 'Reducir la línea de tiempo',
+  previousEvent: 'Evento anterior',
+  nextEvent: 'Evento siguiente',
+  export: 'Exportar clip',
+  exportHint: 'El clip va a la galería, donde puedes recortarlo y compartirlo.',
+  ranges: { whole: 'Grabación completa ({{length}})', from: '{{length}} desde {{time}}' },
+  exported: 'El clip está en la galería.',
+  notSaved: 'No se ha guardado. {{cause}}',
+  noPicture: 'Aún no hay imagen que guardar.',
+  states: {
+    no_plan: {
+      title: 'No hay un plan de nube activo',
+      message: 'Activa el plan en los ajustes del dispositivo.',
+    },
+    no_card: {
+      title: 'No hay tarjeta insertada',
+      message: 'Ponle una tarjeta al dispositivo para grabar todo el día.',
+    },
+    no_recordings: {
+      title: 'No hay grabaciones este día',
+      message: 'Prueba otro día, o la otra fuente.',
+    },
+    no_events: { title: 'No hay eventos así este día', message: 'Elige otro tipo, o Todo.' },
+    not_recorded: {
+      title: 'No hay nada grabado a esta hora',
+      message: 'Pulsa Reproducir para ver la grabación más cercana, o prueba la otra fuente.',
+    },
+    being_made: {
+      title: 'Este clip aún se está creando',
+      message: 'Se verá aquí cuando termine el evento y llegue el clip.',
+    },
+    ended: { title: 'Fin de las grabaciones', message: 'Elige otra hora en la línea de tiempo.' },
+    card_error: {
+      title: 'No se puede leer la tarjeta',
+      message: 'Revisa la tarjeta en los ajustes del dispositivo.',
+    },
+    device_offline: {
+      title: 'El dispositivo está desconectado',
+      message: 'Su tarjeta solo se ve mientras está conectado. Los clips de la nube sí se ven.',
+    },
+    phone_offline: {
+      title: 'Sin conexión',
+      message: 'La reproducción sigue cuando se vuelva a llegar al servidor.',
+    },
+    unreachable: { title: 'La grabación no ha llegado', message: 'Comprueba tu conexión.' },
+    gone: { title: 'Esta grabación ya no está', message: 'La grabación se ha eliminado.' },
+    damaged: {
+      title: 'Esta grabación está dañada',
+      message: 'El archivo se ha alterado o cortado, y no se puede reproducir.',
+    },
+    failed: {
+      title: 'No se puede abrir esta grabación',
+      message: 'Comprueba que aquí queda espacio libre.',
+    },
+  },
+}

@@ -1,0 +1,15 @@
+import type { VideoPlayer, VideoView } from 'expo-video'
+
+export interface Still {
+  jpeg: Uint8Array
+  width: number
+  height: number
+}
+
+export const STILL_QUALITY = 0.92
+
+/** Reads the frame that is shown, at its full size unless that is wider than `maxWidth`. */
+export type GrabStill = (
+  shown: { player: VideoPlayer; view: VideoView },
+  maxWidth?: number
+) => Promise<Still>
