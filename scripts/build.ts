@@ -1,9 +1,15 @@
 import { existsSync } from 'node:fs'
-import { mkdir, readFile, readdir, rename, rm, writeFile } from 'node:fs/promises'
+import { copyFile, mkdir, readFile, readdir, rename, rm, writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import { UserError } from '@homecam/protocol'
 import esbuild from 'esbuild'
 import { lock } from 'proper-lockfile'
+import {
+  packagedWeights,
+  VISION_MODELS,
+  WEIGHTS_FOLDER,
+  WORKER_NAME,
+} from '../camera/src/detection/models/files'
 import manifest from '../package.json'
 import { EXPO_ENV, announce, prepare } from './commands'
 import { contentHash } from './content-hash'
@@ -74,7 +80,10 @@ async function bundleProgram() {
   await esbuild
     .build({
       absWorkingDir: ROOT,
-      entryPoints: { homecam: 'cli/src/main.ts' },
+      entryPoints: {
+        homecam: 'cli/src/main.ts',
+        [WORKER_NAME]: 'camera/src/detection/models/worker.ts',
+      },
       outdir: STAGING,
       chunkNames: `${CHUNK_PREFIX}[hash]`,
       bundle: true,
@@ -88,14 +97,26 @@ async function bundleProgram() {
       throw new UserError('The homecam command did not build.')
     })
   await esbuild.stop()
+  await copyWeights()
 
   // A chunk is named by its content, so the entry, moved last, switches to the new set at once.
   const chunks = await chunksIn(STAGING)
-  for (const name of [...chunks, path.basename(HOMECAM)]) {
+  for (const name of [...chunks, `${WORKER_NAME}.js`, path.basename(HOMECAM)]) {
     await rename(path.join(STAGING, name), path.join(DIST, name))
   }
   for (const name of await chunksIn(DIST)) {
     if (!chunks.includes(name)) await remove(path.join(DIST, name))
+  }
+}
+
+async function copyWeights() {
+  const folder = path.join(DIST, WEIGHTS_FOLDER)
+  await mkdir(folder, { recursive: true })
+  for (const name of Object.values(VISION_MODELS).flatMap((model) => [
+    `${model}.json`,
+    `${model}.bin`,
+  ])) {
+    await copyFile(path.join(packagedWeights(), name), path.join(folder, name))
   }
 }
 

@@ -44,3 +44,10 @@ export async function decodeWarnings(file: string) {
   const output = ['-fps_mode', 'passthrough', '-enc_time_base:v', '1/90000', '-f', 'null', '-']
   return (await ffmpeg(['-v', 'warning', '-i', file, ...output])).stderr
 }
+
+/** Cuts raw video or sound into pieces of that many bytes. A shorter rest is left out. */
+export function rawPieces(bytes: Buffer, size: number) {
+  return Array.from({ length: Math.floor(bytes.length / size) }, (_, index) =>
+    bytes.subarray(index * size, (index + 1) * size)
+  )
+}

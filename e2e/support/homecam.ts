@@ -1,8 +1,11 @@
-import type { DeviceType } from '@homecam/protocol'
+import { DEFAULT_SETTINGS, type DeviceType, type Settings } from '@homecam/protocol'
 import { HOMECAM } from '../../scripts/paths'
 import type { Account, Credentials } from './account'
 import { LOOPBACK, freePort } from './ports'
 import type { Rig } from './rig'
+import { SHARED_MODELS } from './shared-media'
+
+const NO_DETECTION = { motion: false, human: false }
 
 export interface Launch {
   args?: string[]
@@ -21,6 +24,10 @@ export interface CameraLaunch extends Launch {
   serverUrl?: string
   /** Set to false for a source that is meant to fail. */
   waitForPicture?: boolean
+  /** Off unless asked for: true for the default settings, or changes to them. */
+  detection?: boolean | Partial<Settings>
+  /** True for the default card. Without this or a `--card` in `args`, there is none. */
+  card?: boolean
 }
 
 export type TestServer = Awaited<ReturnType<typeof startServer>>
@@ -39,8 +46,12 @@ export async function startServer(rig: Rig, launch: Launch = {}) {
 
 /** `homecam camera`, paired to the account and online. It keeps its data across a restart. */
 export async function startCamera(rig: Rig, account: Account, launch: CameraLaunch = {}) {
-  const { name = 'Camera', serverUrl = account.url } = launch
+  const { name = 'Camera', serverUrl = account.url, detection } = launch
   const { token, deviceId } = await account.pairingToken(launch.type)
+  if (detection !== true) {
+    const settings = { ...DEFAULT_SETTINGS, ...(detection || NO_DETECTION) }
+    await account.call('PUT', `/devices/${deviceId}/settings`, settings)
+  }
   const program = await claimWithCamera(rig, serverUrl, token, launch)
   await program.waitUntil('its first heartbeat', async () => {
     const device = await account.device(deviceId)
@@ -65,6 +76,7 @@ export async function claimWithCamera(
     ...['camera', '--server', serverUrl, '--type', type, '--data', data, '--pair', token],
     ...[source].flat().flatMap((text) => ['--source', text]),
     ...(launch.substream ? ['--substream', launch.substream] : []),
+    ...(launch.card ? [] : ['--card', 'none']),
   ]
   return Object.assign(await rig.start(homecam(args, launch)), { data })
 }
@@ -83,6 +95,11 @@ export function homecam(args: string[], launch: Launch) {
   return {
     name: `homecam ${args[0]}`,
     command: [...(launch.prefix ?? []), process.execPath, HOMECAM, ...args, ...(launch.args ?? [])],
-    env: { HOMECAM_BIND_ADDRESS: LOOPBACK, HOMECAM_SPEAKER: 'muted', ...launch.env },
+    env: {
+      HOMECAM_BIND_ADDRESS: LOOPBACK,
+      HOMECAM_SPEAKER: 'muted',
+      HOMECAM_MODELS: SHARED_MODELS,
+      ...launch.env,
+    },
   }
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { MAX_CHANNELS } from './constants'
+import { detectionTypeSchema } from './settings'
 
 export const deviceTypeSchema = z.enum(['ptz_camera', 'camera', 'recorder', 'doorbell'])
 export type DeviceType = z.infer<typeof deviceTypeSchema>
@@ -26,6 +27,8 @@ export const channelStatusSchema = z.object({
   hasSound: z.boolean(),
   /** The source's full picture. Null until its first frame. */
   size: z.object({ width: z.int().positive(), height: z.int().positive() }).nullable(),
+  /** Those that are switched on, but whose model cannot be had. */
+  failedDetections: z.array(detectionTypeSchema).max(detectionTypeSchema.options.length).optional(),
 })
 export type ChannelStatus = z.infer<typeof channelStatusSchema>
 

@@ -12,8 +12,8 @@ export interface Happening {
   channel: number
   /** On the camera's clock. */
   at: number
-  /** The event does not wait for it: it is sent again with its picture. */
-  picture?: Promise<Buffer | undefined>
+  /** The event does not wait for a promised picture: it is sent again with it. */
+  picture?: Buffer | Promise<Buffer | undefined>
 }
 
 export interface EventSenderOptions {
@@ -33,11 +33,12 @@ export class EventSender {
 
   send({ type, channel, at, picture }: Happening) {
     const event = { id: randomUUID(), type, channel, ts: new Date(at).toISOString() }
+    const enqueueWith = (jpeg: Buffer) =>
+      this.enqueue({ ...event, thumbnailJpegBase64: jpeg.toString('base64') })
+    if (Buffer.isBuffer(picture)) return enqueueWith(picture)
     this.enqueue(event)
     picture
-      ?.then((jpeg) => {
-        if (jpeg) this.enqueue({ ...event, thumbnailJpegBase64: jpeg.toString('base64') })
-      })
+      ?.then((jpeg) => jpeg && enqueueWith(jpeg))
       .catch((err: unknown) => this.options.log.warn({ err }, 'Could not picture an event'))
   }
 

@@ -1,4 +1,11 @@
-import type { ChannelStatus, Emitter, Orientation, Rendition, Rotation } from '@homecam/protocol'
+import type {
+  ChannelStatus,
+  DetectionType,
+  Emitter,
+  Orientation,
+  Rendition,
+  Rotation,
+} from '@homecam/protocol'
 import type { PanTilt } from '../ptz/pan-tilt'
 import type { Address } from '../source/address'
 import type { AudioFrame, VideoFrame } from './frames'
@@ -26,6 +33,8 @@ export interface Channel {
   readonly doorbellPresses: Emitter
   /** Takes effect at once. Only a flip is re-encoded. */
   orient(orientation: Orientation): void
+  /** Puts them in the status, from where they reach Device Settings. */
+  reportFailedDetections(types: DetectionType[]): void
   /** A stream for the live picture, never with B-frames. */
   video(rendition: Rendition): Lease<VideoFrame>
   /** 20 ms Opus packets for live sound. */

@@ -11,7 +11,7 @@ export interface VideoFormat {
 }
 
 export interface AudioFormat {
-  codec: 'aac' | 'opus'
+  codec: 'aac' | 'opus' | 'float'
   sampleRate: number
   channels: number
   /** AAC only: the AudioSpecificConfig. */

@@ -15,6 +15,9 @@ const OPUS: AudioFormat = {
   channels: 1,
   config: Buffer.alloc(0),
 }
+const SAMPLES: AudioFormat = { ...OPUS, codec: 'float', sampleRate: 16_000 }
+/** Half of what the crying model hears at once. */
+const SAMPLES_IN_PACKET = 7800
 
 /** Stretches, pads or trims the sound to fit its timestamps, so counting samples tells the time. */
 const FOLLOW_TIMESTAMPS = `aresample=${SAMPLE_RATE}:async=500:min_hard_comp=0.05`
@@ -36,6 +39,13 @@ const TARGETS = {
   },
   opus: opusTarget(FOLLOW_TIMESTAMPS),
   loweredOpus: opusTarget(`${FOLLOW_TIMESTAMPS},volume=-15dB`),
+  samples: {
+    options: words(`-af ${FOLLOW_TIMESTAMPS} -ac 1 -ar ${SAMPLES.sampleRate}
+      -f f32le -flush_packets 1 pipe:1`),
+    packetSamples: (SAMPLES_IN_PACKET * SAMPLE_RATE) / SAMPLES.sampleRate,
+    delaySamples: 0,
+    reader: evenPackets(SAMPLES_IN_PACKET * Float32Array.BYTES_PER_ELEMENT, SAMPLES),
+  },
 }
 
 function opusTarget(filter: string) {
@@ -45,12 +55,16 @@ function opusTarget(filter: string) {
       -frame_duration 20 -compression_level 3 -f data -flush_packets 1 pipe:1`),
     packetSamples: 960,
     delaySamples: 312,
-    reader: (onPacket: OnPacket) =>
-      recordReader(
-        () => OPUS_PACKET_BYTES,
-        (packet) => onPacket(Buffer.from(packet), OPUS)
-      ),
+    reader: evenPackets(OPUS_PACKET_BYTES, OPUS),
   }
+}
+
+function evenPackets(bytes: number, format: AudioFormat) {
+  return (onPacket: OnPacket) =>
+    recordReader(
+      () => bytes,
+      (packet) => onPacket(Buffer.from(packet), format)
+    )
 }
 
 /** Re-encodes AAC or G.711. It starts with its first frame, and again after a change or a gap. */
@@ -70,7 +84,7 @@ export class SoundConverter {
     this.run ??= { ffmpeg: this.start(format, at), format, origin: at }
     const input = this.run.ffmpeg.pipe(0)
     if (input.destroyed || input.writableLength > MAX_QUEUED_BYTES) return void this.stop()
-    const codec = format.codec as Exclude<SoundFormat['codec'], 'opus'>
+    const codec = format.codec as Exclude<SoundFormat['codec'], 'opus' | 'float'>
     input.write(flvSoundTag(codec, Math.round(at - this.run.origin), data))
   }
 

@@ -6,13 +6,12 @@ import { lastLine, runFfmpeg, words } from './ffmpeg'
 import type { VideoFrame } from './frames'
 import { ivfFrame, ivfHeader, ivfInput } from './ivf'
 import { toBt601, type Size } from './recipes'
-import { rotationOf } from './rotation'
+import { rotationOf, turnFilters } from './rotation'
 
 const TIMEOUT_MS = 30_000
 const EXACT_SCALING = 'bicubic+accurate_rnd+full_chroma_int'
 const JPEG =
   '-fps_mode passthrough -frames:v 1 -c:v mjpeg -q:v 2 -threads 1 -bitexact -f image2pipe'
-const TURNS = { 90: 'transpose=clock', 180: 'hflip,vflip', 270: 'transpose=cclock' }
 const inTurn = pLimit(2)
 
 export interface Still extends Size {
@@ -57,7 +56,7 @@ async function encodeLast(
   const timeOf = (frame: VideoFrame) => Math.round(frame.at - frames[0]!.decodeAt)
   const filters = [
     `select=gte(pts\\,${timeOf(frames.at(-1)!)})`,
-    ...(rotation ? [TURNS[rotation]] : []),
+    ...turnFilters(rotation),
     // A JPEG is always full-range BT.601, whatever the stream is.
     `scale=${width}:${height}:flags=${EXACT_SCALING}:out_range=pc${toBt601(frames[0]!.format)}`,
     'setsar=1,format=yuvj420p',

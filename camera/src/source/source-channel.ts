@@ -3,6 +3,7 @@ import {
   Emitter,
   rotatedSize,
   type ChannelStatus,
+  type DetectionType,
   type Orientation,
   type Rendition,
   type Rotation,
@@ -39,6 +40,7 @@ export class SourceChannel implements Channel {
   private closing = new AbortController()
   private watchingDoorbell?: Promise<void>
   private codedSize?: Size
+  private failedDetections: DetectionType[] = []
   private main: Ingest
   private substream?: Ingest
   /** When the substream last gave a frame, while SD comes from it. */
@@ -84,6 +86,11 @@ export class SourceChannel implements Channel {
     this.rotation = rotation
     this.main.flipped = flipped
     this.panTilt.orientation = { rotation, flipped }
+    this.updateStatus()
+  }
+
+  reportFailedDetections(types: DetectionType[]) {
+    this.failedDetections = types
     this.updateStatus()
   }
 
@@ -162,7 +169,8 @@ export class SourceChannel implements Channel {
 
   private updateStatus() {
     const size = this.codedSize ? rotatedSize(this.codedSize, this.rotation) : null
-    const status = { fault: this.main.fault, hasSound: this.main.hasSound, size }
+    const status: ChannelStatus = { fault: this.main.fault, hasSound: this.main.hasSound, size }
+    if (this.failedDetections.length > 0) status.failedDetections = this.failedDetections
     if (isDeepStrictEqual(status, this.status)) return
     this.status = status
     this.statusChanges.emit(status)

@@ -12,6 +12,7 @@ interface CameraCommandOptions {
   substream?: string[]
   type: string
   speaker: string
+  models?: string
   data: string
   card?: string | false
   cardSize?: number
@@ -30,6 +31,7 @@ export async function runCamera(options: CameraCommandOptions) {
     sources: options.source ?? [],
     substreams: options.substream,
     speaker: options.speaker,
+    modelsDir: options.models,
     dataDir: options.data,
     card: options.card,
     cardBytes: options.cardSize,

@@ -2,7 +2,9 @@ import {
   detectionTypeSchema,
   MAX_SENSITIVITY,
   MIN_SENSITIVITY,
+  type ChannelStatus,
   type DetectionSettings,
+  type DetectionType,
 } from '@homecam/protocol'
 import { useTranslation } from 'react-i18next'
 import { SliderRow } from '@/components/ui/slider-row'
@@ -13,14 +15,25 @@ import { SettingsSection } from './settings-section'
 
 interface Props {
   settings: DetectionSettings
+  channels: ChannelStatus[]
   disabled: boolean
 }
 
-export function DetectionSection({ settings, disabled }: Props) {
+export function DetectionSection({ settings, channels, disabled }: Props) {
   const { t } = useTranslation()
   const { values, change, failure } = useInstantSave(settings, (changes) =>
     saveSettings(settings.deviceId, changes)
   )
+
+  function problemWith(type: DetectionType) {
+    if (channels.some(({ failedDetections }) => failedDetections?.includes(type))) {
+      return t(`devices.settings.${type === 'crying' ? 'noCryingModel' : 'modelFailed'}`)
+    }
+    const isSilent =
+      channels.length > 0 && channels.every(({ size, hasSound }) => size && !hasSound)
+    return type === 'crying' && isSilent ? t('devices.settings.noSound') : undefined
+  }
+
   return (
     <SettingsSection
       title={t('devices.settings.detection')}
@@ -30,6 +43,7 @@ export function DetectionSection({ settings, disabled }: Props) {
         <SwitchRow
           key={type}
           label={t(`devices.settings.detections.${type}`)}
+          hint={values[type] ? problemWith(type) : undefined}
           value={values[type]}
           disabled={disabled}
           onChange={(on) => change({ [type]: on })}

@@ -67,7 +67,7 @@ export function SettingsScreen({ device }: { device: Device }) {
         {settings && (
           <>
             <AlertsSection settings={settings} disabled={disabled} />
-            <DetectionSection settings={settings} disabled={disabled} />
+            <DetectionSection settings={settings} channels={device.channels} disabled={disabled} />
             <ScheduleSection
               scheduling={scheduling}
               timeZone={device.timeZone}

@@ -1,5 +1,5 @@
 import { fill, openApp, pass, press } from '@/test/support/app'
-import { DEFAULT_SETTINGS } from '@homecam/protocol'
+import { DEFAULT_PLAN, DEFAULT_SETTINGS } from '@homecam/protocol'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { Switch } from 'react-native'
 import { countOnCamera } from '@/lib/captures'
@@ -14,11 +14,15 @@ const switchOf = (label) =>
   screen.UNSAFE_getAllByType(Switch).find(({ props }) => props['aria-label'] === label).props
 const isOn = (label) => switchOf(label).value
 
-let server, device, settings
+let server, device, settings, plan
 beforeEach(async () => {
   device = makeDevice()
   settings = { ...DEFAULT_SETTINGS, deviceId: device.id }
+  const usage = { usedBytes: 19e9, quotaBytes: 20e9, quotaFull: true }
+  plan = { ...DEFAULT_PLAN, ...usage, deviceId: device.id, expiresAt: null }
   server = fakeServer({
+    [`GET ${PATH}/cloud-plan`]: () => plan,
+    [`PATCH ${PATH}/cloud-plan`]: ({ body }) => (plan = { ...plan, ...body }),
     'GET /devices': () => ({ items: [device] }),
     [`PATCH ${PATH}`]: ({ body }) => (device = { ...device, ...body }),
     [`GET ${PATH}/settings`]: () => settings,
@@ -46,6 +50,14 @@ test("quick changes are all saved, and another phone's change stays", async () =
     alertsEnabled: false,
     sensitivity: 4,
   })
+})
+
+test('the cloud plan shows a full quota, and can be lengthened or switched off', async () => {
+  await screen.findByText(/oldest clips were deleted early/)
+  await press('30 days')
+  flick('Save clips to the cloud', false)
+  await waitFor(() => expect(plan).toMatchObject({ active: false, retentionDays: 30 }))
+  await screen.findByText(/^No new clips are saved/)
 })
 
 test('a switch that was not saved springs back and offers a retry', async () => {
@@ -108,4 +120,16 @@ test('offline, nothing can be edited', async () => {
     expect(screen.getByRole('button', { name })).toBeDisabled()
   }
   expect(switchOf('Motion').disabled).toBe(true)
+})
+
+test('crying says so while the device cannot get its model', async () => {
+  const report = (channel) => {
+    device = { ...device, channels: [{ ...device.channels[0], hasSound: true, ...channel }] }
+    act(() => server.socket().push({ type: 'device', device }))
+  }
+  flick('Crying', true)
+  report({ failedDetections: ['crying'] })
+  await screen.findByText(/could not get the crying model/)
+  report({ failedDetections: undefined })
+  await waitFor(() => expect(screen.queryByText(/Not working/)).toBeNull())
 })

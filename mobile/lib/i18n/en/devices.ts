@@ -102,6 +102,11 @@ export const devices = {
     alertsHint: 'Off also silences a doorbell.',
     detection: 'Detection',
     detections: { motion: 'Motion', human: 'People', face: 'Faces', crying: 'Crying' },
+    noCryingModel:
+      'Not working: the device could not get the crying model, and keeps trying. Connect it to the internet, or check its HOMECAM_MODELS folder.',
+    modelFailed:
+      'Not working: the device could not run this model, and keeps trying. Its log says why.',
+    noSound: 'Not working: this device gives no sound.',
     sensitivity: 'Sensitivity',
     sensitivityHint: 'Higher notices more, and is wrong more often.',
     picture: 'Picture',
@@ -130,7 +135,7 @@ export const devices = {
     action: 'Remove device',
     title: 'Remove {{name}}?',
     message:
-      'Its settings are deleted, and its alerts stay for 7 days. Captures on this phone are kept. You can pair it again.',
+      'Its settings and cloud clips are deleted, and its alerts stay for 7 days. Captures on this phone are kept. You can pair it again.',
     onCamera_one: '1 capture is still on this device. What has not reached the phone will be lost.',
     onCamera_other:
       '{{count}} captures are still on this device. What has not reached the phone will be lost.',

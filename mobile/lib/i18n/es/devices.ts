@@ -105,6 +105,11 @@ export const devices: Texts<typeof english> = {
     alertsHint: 'Si se desactiva, tampoco suena el timbre.',
     detection: 'Detección',
     detections: { motion: 'Movimiento', human: 'Personas', face: 'Caras', crying: 'Llanto' },
+    noCryingModel:
+      'No funciona: el dispositivo no pudo obtener el modelo de llanto y sigue intentándolo. Conéctalo a internet o revisa su carpeta HOMECAM_MODELS.',
+    modelFailed:
+      'No funciona: el dispositivo no pudo ejecutar este modelo y sigue intentándolo. Su registro indica el motivo.',
+    noSound: 'No funciona: este dispositivo no da sonido.',
     sensitivity: 'Sensibilidad',
     sensitivityHint: 'Cuanto más alta, más detecta y más se equivoca.',
     picture: 'Imagen',
@@ -134,7 +139,7 @@ export const devices: Texts<typeof english> = {
     action: 'Quitar dispositivo',
     title: '¿Quitar {{name}}?',
     message:
-      'Se borran sus ajustes, y sus alertas se conservan 7 días. Las capturas de este teléfono se conservan. Puedes volver a vincularlo.',
+      'Se borran sus ajustes y sus clips en la nube, y sus alertas se conservan 7 días. Las capturas de este teléfono se conservan. Puedes volver a vincularlo.',
     onCamera_one:
       'Queda 1 captura en este dispositivo. Se perderá lo que no haya llegado al teléfono.',
     onCamera_other:
