@@ -1,6 +1,7 @@
 import { expireCodes } from './accounts/mail-codes'
 import { expireSessions } from './accounts/sessions'
 import { forgetOldEvents } from './alerts/event-memory'
+import { deleteDiscardedClips, purgeOldClips } from './clips/deletion'
 import { timestamp, type Context } from './context'
 import { expirePairingTokens } from './devices/pairing'
 import { markOverdueDevicesOffline } from './devices/presence'
@@ -20,6 +21,8 @@ export async function applyDeadlines(context: Context) {
   await forgetOldEvents(context)
   await expireRemovedDevices(context)
   await deleteDiscardedThumbnails(context)
+  await purgeOldClips(context)
+  await deleteDiscardedClips(context)
 }
 
 /** Returns the function that stops it. */

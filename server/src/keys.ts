@@ -5,7 +5,7 @@ import { readFileIfPresent, writePrivateFile } from './private-file'
 const KEY_BYTES = 32
 
 export type Keys = Record<
-  'accessTokens' | 'refreshTokens' | 'blobs' | 'mailCodes' | 'claims',
+  'accessTokens' | 'refreshTokens' | 'blobs' | 'mailCodes' | 'claims' | 'clipKeys' | 'clipLinks',
   Buffer
 >
 
@@ -18,6 +18,8 @@ export function deriveKeys(master: Buffer = randomBytes(KEY_BYTES)): Keys {
     blobs: derive('blobs'),
     mailCodes: derive('mail codes'),
     claims: derive('claims'),
+    clipKeys: derive('clip keys'),
+    clipLinks: derive('clip links'),
   }
 }
 
@@ -28,7 +30,9 @@ export async function loadKeys(path: string) {
     await writePrivateFile(path, master)
   }
   if (master.length !== KEY_BYTES) {
-    throw new UserError(`${path} is damaged. Restore it, or delete it to sign everyone out.`)
+    throw new UserError(
+      `${path} is damaged. Restore it, or delete it to sign everyone out and lose all cloud clips.`
+    )
   }
   return deriveKeys(master)
 }

@@ -12,6 +12,7 @@ export const MAX_CODE_TRIES = 5
 export const EVENT_MEMORY_MS = 30 * DAY
 export const MAX_EVENT_LEAD_MS = DAY
 export const ALERT_PAGE_SIZE = 50
+export const MARK_BATCH_SIZE = 1000
 export const FORWARD_RATES = {
   email: { limit: 60, windowMs: 60 * MINUTE },
   ntfy: { limit: 240, windowMs: 60 * MINUTE },

@@ -3,6 +3,7 @@ import { join } from 'node:path'
 import { REMOVED_DEVICE_ALERT_LIFETIME_MS, SOCKET_UNAUTHORIZED } from '@homecam/protocol'
 import { expect, test, vi } from 'vitest'
 import { openStorage } from '../src/storage'
+import { addClip } from './support/clips'
 import { connectDevice } from './support/socket'
 import { JPEG, newFolder, PASSWORD, startHousehold, WITH_PICTURE } from './support/stage'
 
@@ -39,6 +40,7 @@ test('deleting an account takes its password, and leaves no row or file', async 
   const onMail = vi.fn()
   const { stage, owner, device, dataDir, filesIn } = await withAlert({ onMail })
   await stage.call('PUT', '/device/thumbnail', { token: device.secret, body: JPEG })
+  await addClip(stage, device)
   await stage.post('/auth/code/request', { email: owner.user.email })
   await expect.poll(() => onMail, { timeout: 10_000 }).toHaveBeenCalled()
   const camera = await connectDevice(stage, device)
@@ -46,9 +48,10 @@ test('deleting an account takes its password, and leaves no row or file', async 
 
   expect((await remove('other')).body.code).toBe('wrong_password')
   expect([filesIn('blobs').length, filesIn('outbox').length]).toEqual([2, 1])
+  expect(filesIn('clips')).toHaveLength(1)
   expect((await remove(PASSWORD)).status).toBe(204)
   expect(await camera.closeCode).toBe(SOCKET_UNAUTHORIZED)
-  expect([filesIn('blobs'), filesIn('outbox')]).toEqual([[], []])
+  expect([filesIn('blobs'), filesIn('outbox'), filesIn('clips')]).toEqual([[], [], []])
   const { db } = await openStorage(dataDir)
   for (const { name } of await db.introspection.getTables()) {
     expect(

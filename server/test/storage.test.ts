@@ -4,6 +4,7 @@ import { sql } from 'kysely'
 import { expect, test } from 'vitest'
 import { createInvitationIn } from '../src'
 import { openStorage } from '../src/storage'
+import { addClip } from './support/clips'
 import { JPEG, newFolder, PASSWORD, startStage, WITH_PICTURE } from './support/stage'
 
 async function withThumbnail() {
@@ -31,6 +32,7 @@ test('no file shows a secret or a picture, and only their owner reads them', asy
   const { dataDir, stage, owner, device } = await withThumbnail()
   const { token } = await stage.pairingToken(owner)
   await stage.event(device, WITH_PICTURE)
+  await addClip(stage, device)
   const files = readdirSync(dataDir, { recursive: true })
     .map((name) => join(dataDir, String(name)))
     .filter((path) => statSync(path).isFile())

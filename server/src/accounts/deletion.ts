@@ -1,3 +1,4 @@
+import { deleteDiscardedClips } from '../clips/deletion'
 import type { Context } from '../context'
 import { eraseDevices } from '../devices/removal'
 import { Refusal } from '../refusal'
@@ -27,4 +28,5 @@ export async function deleteAccount(context: Context, userId: string, password: 
   })
   for (const { id } of devices) await context.bus.publish('dismissed', id, null)
   await deleteDiscardedThumbnails(context)
+  await deleteDiscardedClips(context)
 }

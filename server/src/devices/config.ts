@@ -2,10 +2,12 @@ import {
   DEFAULT_SETTINGS,
   type DetectionSettings,
   type deviceEditSchema,
+  type PlanChoice,
   type ServerToDevice,
   type Settings,
 } from '@homecam/protocol'
 import type { z } from 'zod'
+import { describePlan, planOf, savePlan } from '../clips/plan'
 import type { Context } from '../context'
 import type { DeviceRow } from '../database/tables'
 import { changeDevice, describeDevice, existingDevices } from './devices'
@@ -35,6 +37,12 @@ export async function editDevice(
   return device
 }
 
+export async function editPlan(context: Context, device: DeviceRow, edit: Partial<PlanChoice>) {
+  await context.db.transaction().execute((db) => savePlan({ ...context, db }, device, edit))
+  await pushConfig(context, device.id)
+  return describePlan(context, device)
+}
+
 /** Read afresh, so that the last message holds the last change. */
 export async function currentConfig(
   context: Context,
@@ -43,7 +51,8 @@ export async function currentConfig(
   const row = await existingDevices(context).where('id', '=', id).executeTakeFirst()
   if (!row) return undefined
   const { orientation, timeZone } = describeDevice(row)
-  return { type: 'config', settings: settingsOf(row), orientation, timeZone }
+  const plan = await planOf(context, id)
+  return { type: 'config', settings: settingsOf(row), orientation, timeZone, plan }
 }
 
 async function pushConfig(context: Context, id: string) {

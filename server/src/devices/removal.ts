@@ -1,4 +1,5 @@
 import { REMOVED_DEVICE_ALERT_LIFETIME_MS } from '@homecam/protocol'
+import { deleteDiscardedClips, discardClipsOf } from '../clips/deletion'
 import { timestamp, type Context } from '../context'
 import type { Database } from '../database/tables'
 import { deleteThumbnail } from '../thumbnail-files'
@@ -18,6 +19,8 @@ export async function removeDevice(context: Context, id: string) {
   })
   await context.bus.publish('dismissed', id, null)
   await deleteThumbnail(context, id)
+  await context.db.transaction().execute((db) => discardClipsOf(db, id))
+  await deleteDiscardedClips(context)
 }
 
 export async function expireRemovedDevices(context: Context) {
@@ -29,7 +32,7 @@ export async function expireRemovedDevices(context: Context) {
   if (expired.length > 0) await context.db.transaction().execute((db) => eraseDevices(db, expired))
 }
 
-/** Deletes them with their alerts, and discards the pictures of both. */
+/** Deletes them with their alerts and clips, and discards the files of all three. */
 export async function eraseDevices(transaction: Database, devices: { id: string }[]) {
   const discard = transaction.insertInto('discardedThumbnails')
   for (const { id } of devices) {
@@ -38,6 +41,7 @@ export async function eraseDevices(transaction: Database, devices: { id: string 
       .expression(transaction.selectFrom('alerts').select('id').where('deviceId', '=', id))
       .execute()
     await discard.values({ id }).execute()
+    await discardClipsOf(transaction, id)
     await transaction.deleteFrom('devices').where('id', '=', id).execute()
   }
 }

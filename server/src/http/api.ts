@@ -1,8 +1,11 @@
+import { Readable } from 'node:stream'
+import { pipeline } from 'node:stream/promises'
 import { MAX_THUMBNAIL_BYTES } from '@homecam/protocol'
 import express, { Router, type Request, type RequestHandler } from 'express'
 import type { z } from 'zod'
 import { authenticateUser } from '../accounts/sessions'
 import { requireOwnAlert } from '../alerts/list'
+import { requireOwnClip } from '../clips/download'
 import type { Context } from '../context'
 import { authenticateDevice, requireOwnDevice } from '../devices/devices'
 import { MAX_EVENT_BYTES, MAX_JSON_BYTES } from '../limits'
@@ -16,6 +19,12 @@ const readers = {
   json: express.json({ limit: MAX_JSON_BYTES, type: anyType }),
   jsonWithPicture: express.json({ limit: MAX_EVENT_BYTES, type: anyType }),
   jpeg: express.raw({ limit: MAX_THUMBNAIL_BYTES, type: anyType }),
+  stream: [],
+}
+const ownerChecks = {
+  owner: requireOwnDevice,
+  alertOwner: requireOwnAlert,
+  clipOwner: requireOwnClip,
 }
 
 /** Mounts the route table. A caller is checked before any of the body is read. */
@@ -48,8 +57,7 @@ async function identify(context: Context, { access }: Route, request: Request) {
   if (access === 'device') return authenticateDevice(context, token)
   const session = await authenticateUser(context, token)
   if (access === 'user') return session
-  const requireOwn = access === 'owner' ? requireOwnDevice : requireOwnAlert
-  return requireOwn(context, session.userId, String(request.params.id))
+  return ownerChecks[access](context, session.userId, String(request.params.id))
 }
 
 function answer(context: Context, route: Route): RequestHandler {
@@ -57,11 +65,18 @@ function answer(context: Context, route: Route): RequestHandler {
     const body = check(route.body, request.body ?? {})
     const filled = Object.entries(request.query).filter(([, value]) => value !== '')
     const query = check(route.query, Object.fromEntries(filled))
-    const reply = await route.handle(context, { caller: response.locals.caller, body, query })
+    const { caller } = response.locals
+    const reply = await route.handle(context, { caller, body, query, request })
     if (reply === undefined) response.status(204).end()
     else if (Buffer.isBuffer(reply)) response.type('jpeg').send(reply)
+    else if (reply instanceof Readable)
+      await pipeline(reply, response.type('bin')).catch(ignoreHangUp)
     else response.json(reply)
   }
+}
+
+function ignoreHangUp(error: NodeJS.ErrnoException) {
+  if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error
 }
 
 function check(schema: z.ZodType | undefined, input: unknown) {

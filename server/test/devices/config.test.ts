@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS, UPRIGHT } from '@homecam/protocol'
+import { DEFAULT_PLAN, DEFAULT_SETTINGS, UPRIGHT } from '@homecam/protocol'
 import { expect, test } from 'vitest'
 import { connectDevice } from '../support/socket'
 import { startHousehold } from '../support/stage'
@@ -7,8 +7,8 @@ test('changes reach the device at once and when it returns, and a bad one change
   const { stage, owner, device } = await startHousehold()
   const path = `/devices/${device.id}`
   const camera = await connectDevice(stage, device)
-  const timeZone = 'Europe/Madrid'
-  expect(camera.config).toEqual({ settings: DEFAULT_SETTINGS, orientation: UPRIGHT, timeZone })
+  const rest = { timeZone: 'Europe/Madrid', plan: DEFAULT_PLAN }
+  expect(camera.config).toEqual({ settings: DEFAULT_SETTINGS, orientation: UPRIGHT, ...rest })
 
   const schedule = [{ days: [1, 5], start: '09:00', end: '17:30' }]
   const settings = { ...DEFAULT_SETTINGS, face: true, schedule }
@@ -23,7 +23,7 @@ test('changes reach the device at once and when it returns, and a bad one change
 
   expect(refused.body.field).toBe('schedule.0.end')
   expect(await camera.drain()).toMatchObject([{ settings, orientation: UPRIGHT }, { orientation }])
-  expect((await connectDevice(stage, device)).config).toEqual({ settings, orientation, timeZone })
+  expect((await connectDevice(stage, device)).config).toEqual({ settings, orientation, ...rest })
   expect((await stage.as(owner, 'GET', `${path}/settings`)).body).toEqual({
     deviceId: device.id,
     ...settings,

@@ -2,17 +2,21 @@ import { apiErrorSchema, MAX_THUMBNAIL_BYTES } from '@homecam/protocol'
 import { expect, test } from 'vitest'
 import { routes } from '../../src/http/routes'
 import { MAX_EVENT_BYTES, MAX_JSON_BYTES } from '../../src/limits'
+import { addClip } from '../support/clips'
 import { startHousehold, startStage } from '../support/stage'
 
 const guarded = routes.filter(({ access }) => access !== 'anyone')
 
 async function idFor(stage, device, access) {
+  if (access === 'clipOwner') return addClip(stage, device)
   return access === 'alertOwner' ? (await stage.event(device)).body.alertId : device.id
 }
 
 test('every route that names an id is for its owner', () => {
   const named = routes.filter(({ path }) => path.includes(':'))
-  expect(new Set(named.map(({ access }) => access))).toEqual(new Set(['owner', 'alertOwner']))
+  expect(new Set(named.map(({ access }) => access))).toEqual(
+    new Set(['owner', 'alertOwner', 'clipOwner'])
+  )
 })
 
 test.each(guarded)('$method $path admits only the $access', async ({ method, path, access }) => {

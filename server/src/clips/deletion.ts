@@ -1,0 +1,88 @@
+import type { ExpressionBuilder, Expression, SqlBool } from 'kysely'
+import { timestamp, type Context } from '../context'
+import type { Database, Tables } from '../database/tables'
+import { keptSince, nextNight, usedBytes } from './plan'
+
+const BATCH_SIZE = 1000
+const AT_ONCE = new Date(0).toISOString()
+
+type ClipFilter = (eb: ExpressionBuilder<Tables, 'clips'>) => Expression<SqlBool>
+
+export function discardClipsOf(transaction: Database, deviceId: string) {
+  return discardClips(transaction, (eb) => eb('deviceId', '=', deviceId))
+}
+
+/** A deadline that passed while the server was off is met at its next start. */
+export async function purgeOldClips(context: Context) {
+  const due = await context.db
+    .selectFrom('cloudPlans')
+    .innerJoin('devices', 'devices.id', 'cloudPlans.deviceId')
+    .select(['deviceId', 'retentionDays', 'timeZone'])
+    .where('purgeDueAt', '<=', timestamp(context))
+    .execute()
+  for (const plan of due) {
+    await context.db.transaction().execute(async (db) => {
+      await discardClips(db, (eb) =>
+        eb('deviceId', '=', plan.deviceId).and('endAt', '<', keptSince(context, plan))
+      )
+      await db
+        .updateTable('cloudPlans')
+        .set({ purgeDueAt: nextNight(context, plan.timeZone) })
+        .where('deviceId', '=', plan.deviceId)
+        .execute()
+    })
+  }
+}
+
+/** Drops the account's oldest clips until the rest fit. `context.db` is a transaction. */
+export async function enforceQuota(context: Context, ownerId: string) {
+  const { db } = context
+  let excess = (await usedBytes(context, ownerId)) - context.cloudQuotaBytes
+  while (excess > 0) {
+    const oldest = await db
+      .selectFrom('clips')
+      .select(['id', 'deviceId', 'endAt', 'bytes'])
+      .where('ownerId', '=', ownerId)
+      .orderBy('endAt')
+      .limit(1)
+      .executeTakeFirstOrThrow()
+    await discardClips(db, (eb) => eb('id', '=', oldest.id))
+    await db
+      .updateTable('cloudPlans')
+      .set({ droppedUntil: oldest.endAt })
+      .where('deviceId', '=', oldest.deviceId)
+      .execute()
+    excess -= oldest.bytes
+  }
+}
+
+/** Takes one batch, and leaves the rest to the deadlines. */
+export async function deleteDiscardedClips(context: Context) {
+  const batch = await context.db
+    .selectFrom('discardedClips')
+    .select('id')
+    .where('dueAt', '<=', timestamp(context))
+    .limit(BATCH_SIZE)
+    .execute()
+  const ids = batch.map(({ id }) => id)
+  if (ids.length > 0) await deleteClipFiles(context, ids)
+}
+
+export async function deleteClipFiles({ db, clipFiles }: Context, ids: string[]) {
+  await Promise.all(ids.map((id) => clipFiles.delete(id)))
+  await db.deleteFrom('discardedClips').where('id', 'in', ids).execute()
+}
+
+/** The commit that deletes the rows and keys lists the files, so none outlives it after a crash. */
+async function discardClips(transaction: Database, filter: ClipFilter) {
+  const files = transaction
+    .selectFrom('clips')
+    .select(({ val }) => ['id', val(AT_ONCE).as('dueAt')])
+    .where(filter)
+  await transaction
+    .insertInto('discardedClips')
+    .columns(['id', 'dueAt'])
+    .expression(files)
+    .execute()
+  await transaction.deleteFrom('clips').where(filter).execute()
+}

@@ -1,0 +1,48 @@
+import { jwtVerify, SignJWT } from 'jose'
+import { unseal } from '../blobs/sealing'
+import type { Context } from '../context'
+import type { ClipRow } from '../database/tables'
+import { CLIP_LINK_LIFETIME_MS } from '../limits'
+import { forbidden, notFound, Refusal } from '../refusal'
+
+export const CLIP_FILE_PATH = '/clip-file'
+
+export async function requireOwnClip(context: Context, ownerId: string, id: string) {
+  const clip = await requireClip(context, id)
+  if (clip.ownerId !== ownerId) throw forbidden('clip')
+  return clip
+}
+
+export async function grantDownload({ keys, now }: Context, clip: ClipRow, origin: string) {
+  const expiresAtSec = Math.floor((now() + CLIP_LINK_LIFETIME_MS) / 1000)
+  const ticket = await new SignJWT({ sub: clip.id, exp: expiresAtSec })
+    .setProtectedHeader({ alg: 'HS256' })
+    .sign(keys.clipLinks)
+  const key = unseal(keys.clipKeys, Buffer.from(clip.wrappedKey, 'base64'), clip.id)
+  return {
+    url: `${origin}${CLIP_FILE_PATH}?ticket=${ticket}`,
+    expiresAt: new Date(expiresAtSec * 1000).toISOString(),
+    keyMaterial: key.toString('base64'),
+  }
+}
+
+export async function readClipFile(context: Context, ticket: string) {
+  const { payload } = await jwtVerify(ticket, context.keys.clipLinks, {
+    algorithms: ['HS256'],
+    currentDate: new Date(context.now()),
+  }).catch(() => {
+    throw new Refusal(403, 'link_expired', 'The link is wrong or has expired')
+  })
+  const { id } = await requireClip(context, payload.sub!)
+  const file = await context.clipFiles.read(id)
+  if (!file) throw notFound('clip')
+  return file
+}
+
+function requireClip({ db }: Context, id: string) {
+  return db
+    .selectFrom('clips')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('clip'))
+}

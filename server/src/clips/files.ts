@@ -1,0 +1,56 @@
+import { once } from 'node:events'
+import { createReadStream, createWriteStream } from 'node:fs'
+import { open, rm } from 'node:fs/promises'
+import { join } from 'node:path'
+import { Readable } from 'node:stream'
+import { pipeline } from 'node:stream/promises'
+
+/** Sealed clips, as the devices sent them. Ids are made by the server. */
+export interface ClipFiles {
+  /** Resolves once the file would survive a power cut. */
+  write(id: string, bytes: AsyncIterable<Uint8Array>): Promise<void>
+  read(id: string): Promise<Readable | undefined>
+  delete(id: string): Promise<void>
+}
+
+export function clipFolder(dir: string): ClipFiles {
+  return {
+    async write(id, bytes) {
+      const file = createWriteStream(join(dir, id), { mode: 0o600, flush: true })
+      await once(file, 'open')
+      await pipeline(bytes, file)
+      await syncFolder(dir)
+    },
+    async read(id) {
+      const file = createReadStream(join(dir, id))
+      try {
+        await once(file, 'open')
+        return file
+      } catch (error) {
+        if ((error as NodeJS.ErrnoException).code === 'ENOENT') return undefined
+        throw error
+      }
+    },
+    delete: (id) => rm(join(dir, id), { force: true }),
+  }
+}
+
+export function clipMemory(): ClipFiles {
+  const files = new Map<string, Uint8Array[]>()
+  return {
+    async write(id, bytes) {
+      const pieces: Uint8Array[] = []
+      for await (const piece of bytes) pieces.push(piece)
+      files.set(id, pieces)
+    },
+    read: async (id) => (files.has(id) ? Readable.from(files.get(id)!) : undefined),
+    delete: async (id) => void files.delete(id),
+  }
+}
+
+/** A new file's name is the folder's data. Windows cannot sync a folder, and need not. */
+async function syncFolder(dir: string) {
+  if (process.platform === 'win32') return
+  const folder = await open(dir)
+  await folder.sync().finally(() => folder.close())
+}

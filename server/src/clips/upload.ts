@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto'
+import type { IncomingMessage } from 'node:http'
+import { CLIP_KEY_HEADER, clipKeySchema, type ClipUpload } from '@homecam/protocol'
+import { trueTime } from '../alerts/events'
+import { seal } from '../blobs/sealing'
+import { timestamp, type Context } from '../context'
+import type { ClipRow, DeviceRow } from '../database/tables'
+import { existingDevices } from '../devices/devices'
+import { UNFINISHED_UPLOAD_LIFETIME_MS } from '../limits'
+import { Refusal, unauthorized } from '../refusal'
+import { deleteClipFiles, enforceQuota } from './deletion'
+import { Inspection } from './inspection'
+import { planOf, savePlan } from './plan'
+
+/** Replies only once the file and then its row are on the disk. */
+export async function receiveClip(
+  context: Context,
+  device: DeviceRow,
+  upload: ClipUpload,
+  request: IncomingMessage
+) {
+  const arrivedAt = context.now()
+  const key = readKey(request)
+  const inspection = new Inspection(key, context.cloudQuotaBytes)
+  inspection.checkSize(Number(request.headers['content-length'] ?? 0))
+  const repeat = await admit(context, device.id, upload.id)
+  if (repeat) return repeat
+
+  const id = randomUUID()
+  // Until the clip's own commit takes this back, a crash leaves no file behind.
+  const dueAt = timestamp(context, UNFINISHED_UPLOAD_LIFETIME_MS)
+  await context.db.insertInto('discardedClips').values({ id, dueAt }).execute()
+  let stored: { clipId: string } | undefined
+  try {
+    await context.clipFiles.write(id, inspection.pass(request.iterator({ destroyOnReturn: false })))
+    const ts = new Date(inspection.start).toJSON()
+    const startAt = trueTime({ now: () => arrivedAt }, { ts, sentAt: upload.sentAt })
+    stored = await commit(context, device, {
+      id,
+      ownerId: device.ownerId,
+      deviceId: device.id,
+      uploadId: upload.id,
+      channel: upload.channel,
+      eventType: upload.eventType ?? null,
+      startAt,
+      endAt: new Date(Date.parse(startAt) + inspection.end - inspection.start).toISOString(),
+      bytes: inspection.bytes,
+      wrappedKey: seal(context.keys.clipKeys, key, id).toString('base64'),
+    })
+    return stored
+  } catch (error) {
+    throw request.errored ? new Refusal(400, 'invalid_input', 'The upload broke off') : error
+  } finally {
+    // A sender that is still writing may not read its refusal.
+    request.resume()
+    if (stored?.clipId !== id) await deleteClipFiles(context, [id])
+  }
+}
+
+function readKey({ headers }: IncomingMessage) {
+  const { data } = clipKeySchema.safeParse(headers[CLIP_KEY_HEADER])
+  if (data) return Buffer.from(data, 'base64')
+  throw new Refusal(400, 'invalid_input', 'The key is not 32 bytes in base64', CLIP_KEY_HEADER)
+}
+
+/** Resolves to the earlier reply if the clip is here already. */
+async function admit(context: Context, deviceId: string, uploadId: string) {
+  await existingDevices(context).where('id', '=', deviceId).executeTakeFirstOrThrow(unauthorized)
+  const { active } = await planOf(context, deviceId)
+  if (!active) throw new Refusal(409, 'plan_off', "The device's cloud plan is off")
+  return context.db
+    .selectFrom('clips')
+    .select('id as clipId')
+    .where('deviceId', '=', deviceId)
+    .where('uploadId', '=', uploadId)
+    .executeTakeFirst()
+}
+
+/** Admits it again, since the upload took a while. */
+function commit(context: Context, device: DeviceRow, clip: ClipRow) {
+  return context.db.transaction().execute(async (db) => {
+    const within = { ...context, db }
+    const repeat = await admit(within, device.id, clip.uploadId)
+    if (repeat) return repeat
+    await savePlan(within, device, {})
+    await db.deleteFrom('discardedClips').where('id', '=', clip.id).execute()
+    await db.insertInto('clips').values(clip).execute()
+    await enforceQuota(within, clip.ownerId)
+    return { clipId: clip.id }
+  })
+}
