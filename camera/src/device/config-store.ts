@@ -1,6 +1,7 @@
 import { join } from 'node:path'
 import { isDeepStrictEqual } from 'node:util'
 import {
+  DEFAULT_PLAN,
   DEFAULT_SETTINGS,
   deviceConfigSchema,
   Emitter,
@@ -11,7 +12,12 @@ import type { Logger } from 'pino'
 import { readJsonFile, writeJsonFile } from './data-folder'
 
 export const CONFIG_FILE = 'config.json'
-const DEFAULT_CONFIG = { settings: DEFAULT_SETTINGS, orientation: UPRIGHT, timeZone: 'UTC' }
+const DEFAULT_CONFIG = {
+  settings: DEFAULT_SETTINGS,
+  orientation: UPRIGHT,
+  timeZone: 'UTC',
+  plan: DEFAULT_PLAN,
+}
 
 /** The owner's choices as the server last sent them, so that they hold while it is away. */
 export class ConfigStore {
@@ -36,8 +42,8 @@ export class ConfigStore {
     return this.config
   }
 
-  set({ settings, orientation, timeZone }: DeviceConfig) {
-    const config = { settings, orientation, timeZone }
+  set({ settings, orientation, timeZone, plan }: DeviceConfig) {
+    const config = { settings, orientation, timeZone, plan }
     if (isDeepStrictEqual(config, this.config)) return
     this.config = config
     this.saving = this.saving

@@ -3,7 +3,7 @@ import { cameraNow } from '../clock'
 import type { Channel } from '../media/channel'
 import { renderJpeg } from '../media/still'
 import { listenForButton } from './button-socket'
-import type { EventSender } from './sender'
+import type { EventSender, Happening } from './sender'
 
 const SNAPSHOT_WIDTH = 960
 
@@ -11,12 +11,14 @@ export interface DoorbellOptions {
   /** Undefined for any other type of device, which tells the command so. */
   doorbell: Channel | undefined
   events: EventSender
+  onRing(ring: Happening): void
   dataDir: string
   log: Logger
 }
 
 /** Rings at each press, of the camera's own button or of the command. Resolves to its stop. */
-export async function startDoorbell({ doorbell, events, dataDir, log }: DoorbellOptions) {
+export async function startDoorbell(options: DoorbellOptions) {
+  const { doorbell, events, onRing, dataDir, log } = options
   let picture: Promise<Buffer> | undefined
 
   function press() {
@@ -28,7 +30,9 @@ export async function startDoorbell({ doorbell, events, dataDir, log }: Doorbell
         .then(({ jpeg }) => jpeg)
         .finally(() => (picture = undefined))
     }
-    events.send({ type: 'doorbell_ring', channel: 0, at, picture })
+    const ring: Happening = { type: 'doorbell_ring', channel: 0, at, picture }
+    events.send(ring)
+    onRing(ring)
     return true
   }
 

@@ -1,0 +1,17 @@
+import { CAPTURE_LIMITS } from '../capture/limits'
+
+export const CLOUD_LIMITS = {
+  leadMs: 5000,
+  tailMs: 10_000,
+  /** A longer event is split, since a clip plays only once it is uploaded and downloaded whole. */
+  clipMs: 30_000,
+  spoolBytes: 1_000_000_000,
+  spooledClips: 2000,
+  minFreeBytes: CAPTURE_LIMITS.minFreeBytes,
+  /** Doubles at each failure in a row. */
+  firstRetryMs: 2000,
+  longestRetryMs: 60_000,
+  /** How often clips under way are synced, and a silent source is noticed. */
+  tickMs: 1000,
+}
+export type CloudLimits = typeof CLOUD_LIMITS
