@@ -1,0 +1,128 @@
+import { cpSync, readdirSync, statSync, truncateSync } from 'node:fs'
+import { join } from 'node:path'
+import { ReelReader } from '@homecam/protocol'
+import { expect, onTestFinished, test, vi } from 'vitest'
+import { saveSession } from '@/lib/auth/session'
+import { cloudFootage } from '@/lib/cloud'
+import { startCloud } from '../../camera/src/cloud/service'
+import { callServer } from '../../camera/src/device/server-call'
+import { log } from '../../camera/test/device/support'
+import { makeClip } from '../../camera/test/support/clips'
+import { nextFrames, openSource } from '../../camera/test/support/watch-channel'
+import { newFolder, startHousehold } from '../../server/test/support/stage'
+
+vi.mock('@/lib/auth/vault', () => ({ vault: { read: () => '', write() {}, onOutsideChange() {} } }))
+vi.mock('@/lib/api/query-client', () => ({}))
+vi.mock('@/lib/i18n', () => ({}))
+vi.mock('@/lib/sentry', () => ({ noteFailedCall() {} }))
+vi.mock('@/lib/cloud/system-cipher', () => ({}))
+vi.mock('@/lib/cloud/cipher', () => import('@/lib/cloud/cipher.web'))
+vi.stubGlobal('isSecureContext', false)
+
+/** With no ticks, a source that a busy machine holds up does not count as silent. */
+const LIMITS = {
+  leadMs: 500,
+  tailMs: 1000,
+  clipMs: 900,
+  firstRetryMs: 20,
+  minFreeBytes: 0,
+  tickMs: 600_000,
+}
+/** Noise does not compress, so a clip spans several chunks. */
+const NOISE = { options: '-vf noise=alls=100:allf=t -qp 1 -preset ultrafast', size: '480x270' }
+const { signal } = new AbortController()
+
+async function startWorld(clip = {}) {
+  const dataDir = newFolder()
+  const { stage, owner, device } = await startHousehold({ dataDir, now: Date.now })
+  const { channel } = await openSource(await makeClip(clip))
+  await nextFrames(channel.original, 12)
+  saveSession({ ...owner, server: stage.server.url })
+  const send = (call) => callServer(stage.server.url, { ...call, token: device.secret })
+  async function start(options) {
+    const defaults = { channels: [channel], isPlanOn: () => true, call: send, limits: LIMITS, log }
+    const cloud = await startCloud({ ...defaults, ...options })
+    onTestFinished(cloud.close)
+    return cloud
+  }
+  const footage = cloudFootage(device)
+  const spans = () => footage.spans(0, { start: 0, end: Date.now() + 60_000 }, signal)
+  return { dataDir, stage, owner, device, channel, send, start, footage, spans }
+}
+
+async function framesOf(piece) {
+  const reader = new ReelReader(0)
+  const records = []
+  for await (const bytes of piece.reel) {
+    reader.push(bytes)
+    for (let record = reader.next(); record; record = reader.next()) records.push(record)
+  }
+  return records.filter(({ kind }) => kind.endsWith('frame'))
+}
+
+const detect = (cloud, at) => cloud.film({ channel: 0, type: 'human', at })
+const away = () => Promise.reject(new Error('The server is away'))
+const fingerprint = ({ decodeAt, data }) => [decodeAt, Buffer.from(data).toString('base64')]
+
+test("an event's frames reach the app whole and once, though a reply was lost", async () => {
+  const { dataDir, channel, send, start, footage, spans } = await startWorld(NOISE)
+  const dir = newFolder()
+  const call = vi.fn(send).mockImplementationOnce((first) => send(first).then(away))
+  const cloud = await start({ dir, call })
+  const { at } = channel.original.latest
+  const filmed = channel.original.from(at - LIMITS.leadMs)
+  const stop = channel.original.arrivals.on((frame) => filmed.push(frame))
+  detect(cloud, at)
+  detect(cloud, at + 500)
+  const endsAt = at + 500 + LIMITS.tailMs
+  await expect.poll(() => channel.original.latest.at).toBeGreaterThan(endsAt)
+  stop()
+  await expect.poll(() => readdirSync(dir)).toEqual([])
+
+  const clips = await spans()
+  expect(clips.length).toBeGreaterThan(1)
+  expect(call).toHaveBeenCalledTimes(clips.length + 1)
+  const pieces = await Promise.all(clips.map(({ start }) => footage.piece(0, start, signal)))
+  const played = (await Promise.all(pieces.map(framesOf))).flat()
+  expect(pieces[0].start).toBe(Math.floor(filmed[0].at))
+  const wanted = filmed.filter(({ decodeAt }) => decodeAt < endsAt)
+  expect(played.map(fingerprint)).toEqual(wanted.map(fingerprint))
+
+  for (const name of readdirSync(join(dataDir, 'clips'))) {
+    const path = join(dataDir, 'clips', name)
+    truncateSync(path, statSync(path).size - 1)
+  }
+  await expect(framesOf(await footage.piece(0, 0, signal))).rejects.toThrow('damaged')
+})
+
+test('a clip outlasts a kill, the spool is bounded, and a plan that is off makes none', async () => {
+  const { stage, owner, device, channel, start, footage, spans } = await startWorld()
+  const { at } = channel.original.latest
+  const [dir, killed, small] = [newFolder(), newFolder(), newFolder()]
+  const setPlan = (active) =>
+    stage.as(owner, 'PATCH', `/devices/${device.id}/cloud-plan`, { active })
+
+  const idle = await start({ dir, call: away, isPlanOn: () => false })
+  detect(idle, at)
+  await idle.close()
+  expect(readdirSync(dir)).toEqual([])
+
+  const limits = { ...LIMITS, leadMs: 5000, spoolBytes: 1 }
+  const bounded = await start({ dir: small, call: away, limits })
+  detect(bounded, at)
+  await bounded.close()
+  expect(readdirSync(small).filter((name) => name.endsWith('.recording'))).toHaveLength(1)
+
+  await setPlan(false)
+  await start({ dir: small })
+  await expect.poll(() => readdirSync(small)).toEqual([])
+  await expect(spans()).rejects.toThrow('no_plan')
+  await setPlan(true)
+
+  detect(await start({ dir, call: away, limits: { tailMs: 60_000, minFreeBytes: 0 } }), at)
+  await expect.poll(() => statSync(join(dir, readdirSync(dir)[0])).size).toBeGreaterThan(10_000)
+  cpSync(dir, killed, { recursive: true })
+  await start({ dir: killed })
+  await expect.poll(spans).toHaveLength(1)
+  expect((await framesOf(await footage.piece(0, 0, signal))).length).toBeGreaterThan(0)
+})

@@ -1,0 +1,65 @@
+import { planChoiceSchema, type CloudPlan } from '@homecam/protocol'
+import { useQuery } from '@tanstack/react-query'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Banner } from '@/components/ui/banner'
+import { Chip } from '@/components/ui/chip'
+import { SwitchRow } from '@/components/ui/switch-row'
+import { Text } from '@/components/ui/text'
+import { describeError } from '@/lib/api/request-error'
+import { planQuery, savePlan } from '@/lib/cloud/plan'
+import { formatBytes } from '@/lib/format'
+import { useInstantSave } from '@/lib/settings/use-instant-save'
+import { SettingsSection } from './settings-section'
+
+const RETENTIONS = [...planChoiceSchema.shape.retentionDays.values]
+
+export function CloudSection({ deviceId, disabled }: { deviceId: string; disabled: boolean }) {
+  const { t } = useTranslation()
+  const { data, error, refetch } = useQuery({ ...planQuery(deviceId), enabled: !disabled })
+  if (data) return <PlanControls plan={data} disabled={disabled} />
+  if (!error || disabled) return null
+  return (
+    <Banner
+      text={t('cloud.notLoaded', { cause: describeError(error) })}
+      action={{ label: t('common.retry'), onPress: () => refetch() }}
+    />
+  )
+}
+
+function PlanControls({ plan, disabled }: { plan: CloudPlan; disabled: boolean }) {
+  const { t } = useTranslation()
+  const { values, change, failure } = useInstantSave(plan, (changes) =>
+    savePlan(plan.deviceId, changes)
+  )
+  const sizes = { used: formatBytes(plan.usedBytes), quota: formatBytes(plan.quotaBytes) }
+  return (
+    <SettingsSection title={t('cloud.title')} failure={failure}>
+      <SwitchRow
+        label={t('cloud.active')}
+        hint={t(values.active ? 'cloud.onHint' : 'cloud.offHint')}
+        value={values.active}
+        disabled={disabled}
+        onChange={(active) => change({ active })}
+      />
+      <View>
+        <Text>{t('cloud.keep')}</Text>
+        <Text variant="caption">{t('cloud.keepHint')}</Text>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        {RETENTIONS.map((retentionDays) => (
+          <Chip
+            key={retentionDays}
+            label={t('cloud.days', { days: retentionDays })}
+            selected={values.retentionDays === retentionDays}
+            disabled={disabled}
+            className="grow px-2"
+            onPress={() => change({ retentionDays })}
+          />
+        ))}
+      </View>
+      <Text variant="caption">{t('cloud.usage', sizes)}</Text>
+      {plan.quotaFull && <Banner text={t('cloud.full')} />}
+    </SettingsSection>
+  )
+}

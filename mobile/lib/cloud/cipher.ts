@@ -1,0 +1,1 @@
+export { systemDecrypter as decrypterFor } from './system-cipher'

@@ -1,0 +1,1 @@
+export { cloudFootage } from './footage'
