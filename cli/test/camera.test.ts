@@ -23,6 +23,7 @@ test("a camera's life: paired, killed, left alone, removed", { timeout: 300_000 
   const env = {
     HOMECAM_SERVER: server.url,
     HOMECAM_SOURCE: `${makeClip()}\r\n`,
+    HOMECAM_CARD_SIZE: ' 0.05 gb ',
     HOMECAM_PAIR: await account.pairingToken('doorbell'),
   }
   await expectOneLine([...args, '--source', 'gone.mp4'], /gone\.mp4/, env)
@@ -32,16 +33,19 @@ test("a camera's life: paired, killed, left alone, removed", { timeout: 300_000 
   const pictured = { thumbnailAt: expect.any(String), channels: [{ size: { width: 320 } }] }
   await expect.poll(account.devices).toMatchObject([{ ...pictured, batteryPct: null }])
   const [device] = await account.devices()
+  expect(device).toMatchObject({ cardState: 'ok', cardFreeMb: expect.closeTo(48, -1) })
   await expectOneLine(args, /is in use by another homecam/, env)
 
   await first.kill()
   await server.close()
-  const second = homecam(args, { ...env, HOMECAM_SERVER: '' })
+  const second = homecam(args, { ...env, HOMECAM_SERVER: '', HOMECAM_CARD: 'None' })
   await second.printed(/Still trying/)
   const returnedAt = new Date().toISOString()
   server = await startServer({ ...options, port: server.port })
   await expect.poll(async () => (await account.devices())[0].lastSeenAt > returnedAt).toBe(true)
-  expect(await account.devices()).toMatchObject([{ id: device.id, serial: device.serial }])
+  expect(await account.devices()).toMatchObject([
+    { id: device.id, serial: device.serial, cardState: 'none' },
+  ])
 
   await account.remove(device.id)
   await second.printed(/was removed\.\n.*waiting for a pairing code/)
@@ -51,6 +55,7 @@ test("a camera's life: paired, killed, left alone, removed", { timeout: 300_000 
 test.each([
   [['--server', 'http://example.com'], /Plain HTTP is only for/],
   [['--source', 'a.mp4', '--source', 'b.mp4'], /--type recorder/],
+  [['--card-size', '500'], /in MB, GB or TB/],
   [['--type', 'toaster'], /--type is one of/],
   [['--video=rtsp://admin:p@ss@camera/1'], /^(?!.*p@ss).*unknown option/],
 ])('camera %j gets one line', async (args, cause) => {

@@ -49,6 +49,11 @@ test("a channel's frames reach the app from the card, across a new connection", 
   expect(records.some(({ kind }) => kind === 'audio')).toBe(true)
   expect(line.connections).toBe(2)
 
+  const seek = new AbortController()
+  const abandoned = remote.piece(0, start, seek.signal)
+  seek.abort()
+  await expect(abandoned).rejects.toThrow('Cancelled')
+
   await remote.format()
   expect(await remote.spans(0, { start: 0, end: at }, signal)).toEqual([])
   await expect(remote.piece(1, start, signal)).rejects.toMatchObject({ problem: 'gone' })

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto'
 import { mkdir } from 'node:fs/promises'
+import { buffer } from 'node:stream/consumers'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { Emitter, REQUEST_TIMEOUT_MS, UserError, type CardSpan } from '@homecam/protocol'
 import pLimit from 'p-limit'
@@ -13,6 +14,7 @@ import { mergeSpans, segmentAt } from './segment'
 import { Space, type CardStatus } from './space'
 import { Tape } from './tape'
 
+const READ_BYTES = 1024 * 1024
 const FAILED: CardStatus = { cardState: 'error', cardFreeMb: null }
 
 export interface CardOptions {
@@ -86,7 +88,7 @@ export class Card {
       const found = await this.inTurn(() => this.openSegment(channel, from))
       if (!found) return undefined
       const { segment, file } = found
-      const bytes = await file?.readFile().finally(() => file.close())
+      const bytes = file && (await buffer(file.createReadStream({ highWaterMark: READ_BYTES })))
       const piece = bytes && cutPiece(segment, bytes, from, this.limits.pieceMs)
       if (piece) return piece
       from = segment.end

@@ -1,0 +1,47 @@
+import { openApp, press } from '@/test/support/app'
+import { DEFAULT_SETTINGS, Emitter } from '@homecam/protocol'
+import { screen } from '@testing-library/react-native'
+import { cardFootage } from '@/lib/card'
+import { RemoteCard } from '@/lib/card/remote-card'
+import { newId } from '@/lib/gallery/new-id'
+import { fakeServer } from '@/test/support/fake-server'
+import { makeDevice, signInAs } from '@/test/support/fixtures'
+
+jest.mock('@/lib/card', () => ({ cardFootage: jest.fn() }))
+
+async function openSettings(fields) {
+  const device = { ...makeDevice(), cardState: 'ok', cardFreeMb: 150, ...fields }
+  fakeServer({
+    'GET /devices': () => ({ items: [device] }),
+    [`GET /devices/${device.id}/settings`]: () => ({ ...DEFAULT_SETTINGS, deviceId: device.id }),
+    [`GET /devices/${device.id}/cloud-plan`]: () => ({ active: false, retentionDays: 7 }),
+  })
+  signInAs()
+  await openApp(`/settings/${device.id}`)
+  await screen.findByText(/^150 MB free/)
+  return device
+}
+
+test('a format is confirmed first, and its outcome is shown', async () => {
+  const device = await openSettings({ status: 'online' })
+  const replies = [{ type: 'card_refused', reason: 'card_error' }, { type: 'card_format' }]
+  const send = jest.fn((text) => {
+    const { type, id } = JSON.parse(text)
+    if (type === 'card_format') line.messages.emit(JSON.stringify({ ...replies.shift(), id }))
+    return true
+  })
+  const line = { send, opened: new Emitter(), messages: new Emitter(), hold: () => () => {} }
+  cardFootage.mockReturnValue(new RemoteCard(device, line, newId))
+  await press('Format card')
+  expect(send).not.toHaveBeenCalled()
+  await press('Delete recordings')
+  await screen.findByText(/^The card couldn't be formatted/)
+  await press('Format card')
+  await press('Delete recordings')
+  await screen.findByText('Card formatted')
+})
+
+test("an offline device's card cannot be formatted", async () => {
+  await openSettings({ status: 'offline' })
+  expect(screen.getByRole('button', { name: 'Format card' })).toBeDisabled()
+})
