@@ -3,7 +3,7 @@ import { isIP, isIPv4 } from 'node:net'
 import { homedir } from 'node:os'
 import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
-import { UserError } from '@homecam/protocol'
+import { UserError } from '@homecam/camera/user-error'
 import { InvalidArgumentError, Option, type Command } from 'commander'
 
 const DEFAULT_PORT = 8470

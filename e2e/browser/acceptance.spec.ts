@@ -53,6 +53,7 @@ test('a device that claims the token appears online with the chosen name', async
 
   await claimWithCamera(rig, account.url, token, { type: 'doorbell' })
   await page.getByRole('textbox', { name: 'Name', exact: true }).fill(name)
+  await expect(page.getByRole('switch', { name: 'Send alerts by e-mail' })).toBeVisible()
   await button(page, 'Save').click()
 
   await expect(deviceCard(page, name)).toContainText('Online')

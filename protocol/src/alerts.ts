@@ -44,8 +44,9 @@ export const alertQuerySchema = alertFilterSchema.extend({
 export const alertEditSchema = z.object({ read: z.boolean() })
 
 /** How alerts reach an owner whose app is closed. */
-export const deliveryEditSchema = z.object({ email: z.boolean(), ntfy: z.boolean() }).partial()
-export const deliverySchema = deliveryEditSchema.required().extend({
+export const deliverySchema = z.object({
+  email: z.boolean(),
+  ntfy: z.boolean(),
   /** False while the server only keeps its mail in a folder. */
   sendsMail: z.boolean(),
   /** Null unless the server's operator has set one. */
@@ -53,6 +54,10 @@ export const deliverySchema = deliveryEditSchema.required().extend({
   ntfyTopic: z.string().nullable(),
 })
 export type Delivery = z.infer<typeof deliverySchema>
+export const deliveryEditSchema = deliverySchema
+  .pick({ email: true, ntfy: true })
+  .partial()
+  .strict()
 
 const deviceTime = z.iso.datetime({ offset: true })
 

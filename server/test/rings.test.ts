@@ -33,9 +33,12 @@ test('a ring goes first to every phone of its owner, its snapshot follows, and p
   await stage.pass(10_000)
   expect([await press('a', WITH_PICTURE), await press('b', WITH_PICTURE)]).toEqual([null, null])
   const pictured = await app.drain()
-  expect(pictured).toMatchObject([{ ring: { id, remainingMs: 20_000 } }])
+  expect(pictured).toMatchObject([
+    { ring: { id, remainingMs: 20_000 } },
+    { type: 'alert_picture', alertId: id },
+  ])
   expect((await stage.as(owner, 'GET', pictured[0].ring.thumbnailPath)).body).toEqual(JPEG)
-  expect(await (await connectApp(stage, await stage.signIn(owner))).drain()).toEqual(pictured)
+  expect(await (await connectApp(stage, await stage.signIn(owner))).drain()).toEqual([pictured[0]])
   expect(await (await connectApp(stage, await stage.signUp())).drain()).toEqual([])
 
   await stage.pass(20_000)

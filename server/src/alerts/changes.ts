@@ -1,7 +1,9 @@
+import { setImmediate } from 'node:timers/promises'
 import type { alertFilterSchema } from '@homecam/protocol'
 import type { z } from 'zod'
 import type { Context } from '../context'
-import type { AlertRow } from '../database/tables'
+import type { AlertRow, Database } from '../database/tables'
+import { MARK_BATCH_SIZE } from '../limits'
 import { deleteThumbnail } from '../thumbnail-files'
 import { describeAlert, refuseForeignDevice, type NamedAlert } from './list'
 import { announceUnread, shiftUnread } from './unread'
@@ -44,14 +46,23 @@ export async function deleteAlert(context: Context, { id, deviceId }: AlertRow) 
   await deleteThumbnail(context, id)
 }
 
+/** In batches, since the database holds up every other request while it writes. */
 async function setRead(context: Context, deviceId: string, which: Partial<AlertRow>, read: 0 | 1) {
-  await context.db.transaction().execute(async (db) => {
+  const batch = context.db
+    .selectFrom('alerts')
+    .select('id')
+    .where(({ and }) => and({ ...which, deviceId, read: read ? 0 : 1 }))
+    .limit(MARK_BATCH_SIZE)
+  const markBatch = async (db: Database) => {
     const { numUpdatedRows } = await db
       .updateTable('alerts')
       .set({ read })
-      .where(({ and }) => and({ ...which, deviceId, read: read ? 0 : 1 }))
+      .where('id', 'in', batch)
       .executeTakeFirstOrThrow()
     await shiftUnread(db, deviceId, Number(read ? -numUpdatedRows : numUpdatedRows))
-  })
+    return Number(numUpdatedRows)
+  }
+  while ((await context.db.transaction().execute(markBatch)) === MARK_BATCH_SIZE)
+    await setImmediate()
   await announceUnread(context, deviceId)
 }

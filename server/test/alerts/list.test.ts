@@ -1,6 +1,8 @@
-import { expect, test } from 'vitest'
+import { expect, test, vi } from 'vitest'
 import { ALERT_PAGE_SIZE } from '../../src/limits'
 import { startHousehold } from '../support/stage'
+
+vi.mock('../../src/limits', async (actual) => ({ ...(await actual()), MARK_BATCH_SIZE: 2 }))
 
 test('paging gives each alert once, through equal times, new alerts and deletions', async () => {
   const { stage, owner, device } = await startHousehold()
@@ -16,6 +18,9 @@ test('paging gives each alert once, through equal times, new alerts and deletion
 
   expect([...first.items, ...last.items].map(({ id }) => id).sort()).toEqual(ids.sort())
   expect(last.nextCursor).toBeUndefined()
+  await stage.as(owner, 'POST', '/alerts/read')
+  expect(await stage.alerts(owner, 'unread=true')).toEqual([])
+  expect((await stage.device(owner, device.id)).unreadAlerts).toBe(0)
   expect((await stage.as(owner, 'GET', '/alerts?cursor=x')).body.field).toBe('cursor')
 })
 
