@@ -1,8 +1,9 @@
+import { CLIP_LEAD_MS, CLIP_TAIL_MS } from '@homecam/protocol'
 import { CAPTURE_LIMITS } from '../capture/limits'
 
 export const CLOUD_LIMITS = {
-  leadMs: 5000,
-  tailMs: 10_000,
+  leadMs: CLIP_LEAD_MS,
+  tailMs: CLIP_TAIL_MS,
   /** A longer event is split, since a clip plays only once it is uploaded and downloaded whole. */
   clipMs: 30_000,
   spoolBytes: 1_000_000_000,
