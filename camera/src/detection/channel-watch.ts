@@ -6,10 +6,11 @@ import { SoundConverter } from '../media/sound-converter'
 import { renderJpeg } from '../media/still'
 import { Hearing } from './hearing'
 import type { Models } from './models/models'
-import { encodeJpeg, PICTURE_SIDE } from './picture'
+import { PICTURE_SIDE } from './picture'
 import { PictureDecoder } from './picture-decoder'
 import type { Reporter } from './reporter'
 import { Sight } from './sight'
+import { encodeJpeg } from './thumbnail'
 
 export interface WatchOptions {
   settings(): Settings

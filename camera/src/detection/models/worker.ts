@@ -16,13 +16,15 @@ const inTurn = pLimit(1)
 setPriority(constants.priority.PRIORITY_BELOW_NORMAL)
 // Ctrl-C reaches this process too. The program ends it once the models are no longer in use.
 process.on('SIGINT', () => {})
-process.on('message', async ({ id, ...job }: Request) => {
+process.on('message', (request: Request) => void answer(request))
+
+async function answer({ id, ...job }: Request) {
   const reply: Reply = await inTurn(run, job).then(
     (score) => ({ id, score }),
     (error: unknown) => ({ id, error: String(error) })
   )
   process.send!(reply)
-})
+}
 
 async function run({ type, file, input }: Job) {
   const scorer = (scorers[type] ??= await LOADERS[type](file))
