@@ -1,6 +1,7 @@
 import { joinBytes, MAX_CARD_SPANS, type Device } from '@homecam/protocol'
 import type { FileLine } from '../live/types'
 import { FootageError, type Footage, type Span } from '../playback/footage'
+import { cardProblem } from '../playback/problem'
 import { askCard } from './ask-card'
 
 /** A device's memory card, at the far end of its live channel. */
@@ -31,10 +32,8 @@ export class RemoteCard implements Footage {
   }
 
   private requirePlayable() {
-    const { status, cardState } = this.device
-    if (cardState === 'none') throw new FootageError('no_card')
-    if (status !== 'online') throw new FootageError('device_offline')
-    if (cardState === 'error') throw new FootageError('card_error')
+    const problem = cardProblem(this.device)
+    if (problem) throw new FootageError(problem)
   }
 }
 
