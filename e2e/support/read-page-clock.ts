@@ -9,9 +9,11 @@ export interface ShownFrame {
   time: number | null
   width: number
   height: number
+  /** False for a live picture. */
+  recorded: boolean
 }
 
-/** Notes every frame that any <video> presents from now on, until the page is reloaded. */
+/** Notes every frame that any visible <video> presents from now on, until the page is reloaded. */
 export async function watchFrames(page: Page) {
   const watcher = await page.evaluateHandle(watchInPage, { samples: SAMPLES, row: ROW_HEIGHT })
   const seen: ShownFrame[] = []
@@ -56,7 +58,14 @@ function watchInPage({ samples, row }: { samples: number; row: number }) {
         canvas.drawImage(video, 0, (height * row) / 4, width, (height * row) / 2, 0, 0, samples, 1)
         const { data } = canvas.getImageData(0, 0, samples, 1)
         const green = data.filter((_value, index) => index % 4 === 1)
-        state.frames.push({ shownAt, width, height, grey: Array.from(green) })
+        const frame = {
+          shownAt,
+          width,
+          height,
+          recorded: !video.srcObject,
+          grey: Array.from(green),
+        }
+        if (video.style.opacity !== '0') state.frames.push(frame)
         awaited.delete(video)
         page.follow(video)
       })
