@@ -6,6 +6,8 @@ import { newTemporaryId } from './temporary'
 
 /** Pieces with no more than this between them are joined. */
 const JOIN_MS = 1000
+/** Nothing here has to survive a kill, and few large writes make a seek quicker. */
+const WRITE_BYTES = 4 * 1024 * 1024
 
 /** A temporary MP4 file. */
 export interface Part extends Span {
@@ -60,6 +62,7 @@ class PartWriter {
   private lastDecodeAt = -Infinity
   private endAt?: number
   private joined = false
+  private heldBytes = 0
   private sound?: { record: ReelRecord; nextAt: number; fits: boolean }
 
   constructor(private head: Head) {}
@@ -83,7 +86,10 @@ class PartWriter {
       writer.addVideo({ at, decodeAt, key: kind === 'keyframe', data }, 0)
       this.lastDecodeAt = decodeAt
     }
-    if (writer.wantsFlush) await writer.flush()
+    this.heldBytes += data.length
+    if (this.heldBytes < WRITE_BYTES) return
+    this.heldBytes = 0
+    await writer.flush()
   }
 
   async finish(): Promise<Part> {
