@@ -16,7 +16,7 @@ import { AlertChips } from './alert-chips'
 import { AlertList } from './alert-list'
 import { NoAlerts } from './no-alerts'
 
-export function AlertsScreen() {
+export function AlertsScreen({ back }: { back?: boolean }) {
   const { t } = useTranslation()
   const [filter, setFilter] = useAlertFilter()
   const list = useAlertList(filter)
@@ -46,7 +46,7 @@ export function AlertsScreen() {
   )
 
   return (
-    <Screen title={t('common.tabs.alerts')} actions={actions}>
+    <Screen title={t('common.tabs.alerts')} back={back} actions={actions}>
       {offline && <Banner icon={WifiOff} text={t('common.offline')} className="mx-4 mb-1" />}
       {!offline && error && (
         <Banner

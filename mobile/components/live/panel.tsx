@@ -75,7 +75,7 @@ export function Panel({ place, notices, onShutter }: Props) {
               icon={Bell}
               label={t('common.tabs.alerts')}
               className="flex-1"
-              onPress={() => router.dismissTo(`/alerts?deviceId=${device.id}`)}
+              onPress={() => router.push(`/device-alerts?deviceId=${device.id}`)}
             />
           </View>
           <Button
