@@ -107,7 +107,12 @@ test('a clip plays, seeks, and is trimmed to a copy of the chosen frames', async
   const clip = page.locator('video[src^="blob:"]')
   await clip.evaluate((video: HTMLVideoElement) => video.pause())
   const scrubber = (await page.getByRole('slider', { name: 'Position' }).boundingBox())!
-  await drag(page, scrubber.y + scrubber.height / 2, 150, 385)
+  await page.mouse.move(150, scrubber.y + scrubber.height / 2)
+  await page.mouse.down()
+  await page.mouse.move(385, scrubber.y + scrubber.height / 2, { steps: 10 })
+  await page.waitForTimeout(200)
+  expect((await clip.boundingBox())!.x, 'scrubbing leaves the page in place').toBe(0)
+  await page.mouse.up()
   const secondsLeft = () =>
     clip.evaluate((video: HTMLVideoElement) => video.duration - video.currentTime)
   await expect.poll(secondsLeft).toBeLessThan(0.3)

@@ -1,6 +1,6 @@
-import { useEffect, useState, type ReactNode } from 'react'
+import { createContext, useEffect, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Gesture, GestureDetector } from 'react-native-gesture-handler'
+import { Gesture, GestureDetector, type GestureType } from 'react-native-gesture-handler'
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -15,6 +15,9 @@ const SWIPE_SLOP = 12
 const [THROW_SEC, TURN_SHARE] = [0.2, 0.35]
 const RESISTANCE_AT_END = 0.25
 const SLIDE = { duration: 220 }
+
+/** A drag inside a page has to block this, or a quick one would turn the page as well. */
+export const PagerSwipes = createContext<GestureType[]>([])
 
 interface Props<Item> {
   /** The previous, the current and the next item. No others are mounted. */
@@ -64,7 +67,7 @@ export function Pager<Item extends { id: string }>(props: Props<Item>) {
                 {...{ position, stride }}
                 slot={slot + place - 1}
                 hidden={place !== 1}>
-                {renderPage(item, place === 1)}
+                <PagerSwipes value={[swipe]}>{renderPage(item, place === 1)}</PagerSwipes>
               </Page>
             )
         )}

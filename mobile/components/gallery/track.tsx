@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { cn } from '@/lib/cn'
 import { clockLabel } from '@/lib/gallery/describe'
 import { adjustable, steppedByKeys } from './adjustable'
+import { PagerSwipes } from './pager'
 
 /** Room at each end for a handle to be grabbed. */
 const INSET = 12
@@ -26,6 +27,7 @@ export function Track({ duration, onGrab, onDrag, children }: TrackProps) {
     .withTestId('track-drag')
     .runOnJS(true)
     .minDistance(0)
+    .blocksExternalGesture(...use(PagerSwipes))
     .onBegin(({ x }) => {
       onGrab?.(timeAt(x))
       onDrag(timeAt(x))
