@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os'
 import { fileURLToPath } from 'node:url'
 import { defineConfig } from 'vitest/config'
 
@@ -14,6 +15,8 @@ export default defineConfig({
     testTimeout: 60_000,
     hookTimeout: 60_000,
     retry,
+    // The default is one worker on two cores, though the tests mostly wait.
+    maxWorkers: Math.max(2, availableParallelism() - 1),
     expect: { poll: { timeout: 20_000 } },
     projects: [
       ...['protocol', 'server', 'camera', 'cli', 'scripts'].map((name) =>
