@@ -2,7 +2,7 @@ import path from 'node:path'
 import { UserError } from '@homecam/protocol'
 import { build } from './build'
 import { EXPO_ENV, Interrupted, announce, run } from './commands'
-import { installMediaMtx, installPackages, type PackageName } from './install'
+import { installFromConda, installPackages, type PackageName } from './install'
 import { CACHE, HOMECAM, IN_NAMESPACE, MOBILE, ROOT, USER_FOLDER, tool } from './paths'
 import { EVERYDAY_SUITES, SYSTEM_SUITES, runSuites, totalOfAllSuites } from './suites'
 
@@ -108,7 +108,7 @@ try {
 }
 
 async function prepareSystemTests() {
-  await installPackages([...TEST_PACKAGES, 'coturn', 'iproute2', 'nftables', 'socat'])
-  await installMediaMtx()
+  await installPackages([...TEST_PACKAGES, 'coturn', 'iproute2', 'nftables', 'socat', 'caddy'])
+  for (const name of ['mediamtx', 'postgresql', 'seaweedfs'] as const) await installFromConda(name)
   await build()
 }

@@ -2,7 +2,9 @@ import { accessSync, constants, statSync } from 'node:fs'
 import path from 'node:path'
 import { CACHE } from './paths'
 
-export const MEDIAMTX_PREFIX = path.join(CACHE, 'mediamtx')
+/** Each conda-forge package that the system tests need, and a program of it. */
+export const CONDA_PROGRAMS = { mediamtx: 'mediamtx', postgresql: 'initdb', seaweedfs: 'weed' }
+export type CondaPackage = keyof typeof CONDA_PROGRAMS
 
 const CHROMIUM_NAMES = [
   'chromium',
@@ -16,8 +18,9 @@ export function findChromium() {
   return setting ? findProgram(setting) : findProgram(...CHROMIUM_NAMES)
 }
 
-export function findMediaMtx() {
-  return findProgram('mediamtx', path.join(MEDIAMTX_PREFIX, 'bin', 'mediamtx'))
+export function findCondaProgram(name: CondaPackage) {
+  const program = CONDA_PROGRAMS[name]
+  return findProgram(program, path.join(CACHE, name, 'bin', program))
 }
 
 /** The first of these names or absolute paths that can be run. */

@@ -18,7 +18,10 @@ export const EVERYDAY_SUITES: Record<string, Suite> = {
 
 export const SYSTEM_SUITES: Record<string, Suite> = {
   system: inNamespace(vitest('vitest.system.config.ts')),
+  'storage-elsewhere': inNamespace(vitest('server/vitest.elsewhere.config.ts')),
   'system-browser': inNamespace(playwright('e2e/playwright.system.config.ts')),
+  // Outside the namespace, because npm needs its registry.
+  install: vitest('e2e/vitest.install.config.ts'),
 }
 
 /** Runs every suite, also after a failure, and resolves with the exit code. */

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto'
 import { writeFileSync } from 'node:fs'
 import path from 'node:path'
-import { findMediaMtx } from '../../scripts/programs'
+import { findCondaProgram } from '../../scripts/programs'
 import { LOOPBACK, freePort, freeUdpPort } from './ports'
 import type { Program } from './program'
 import type { Rig } from './rig'
@@ -19,7 +19,7 @@ export type MediaMtx = Awaited<ReturnType<typeof startMediaMtx>>
 
 /** An RTSP server over TCP, on loopback alone. */
 export async function startMediaMtx(rig: Rig, { password, whepAt }: MediaMtxOptions = {}) {
-  const executable = findMediaMtx()
+  const executable = findCondaProgram('mediamtx')
   if (!executable) throw new Error('MediaMTX is missing. `npm run test:system` installs it.')
   const rtspAddress = `${LOOPBACK}:${await freePort()}`
   const webrtcHost = whepAt ?? LOOPBACK

@@ -1,2 +1,3 @@
-export { createInvitationIn, startServer, type Server, type ServerOptions } from './server'
+export { startServer, type Server, type ServerOptions } from './server'
 export type { Mail } from './mail/mailer'
+export { createInvitationIn } from './operator'

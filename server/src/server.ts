@@ -1,8 +1,6 @@
 import { once } from 'node:events'
-import { existsSync } from 'node:fs'
 import { createServer, type Server as HttpServer } from 'node:http'
 import { isIPv6, type AddressInfo } from 'node:net'
-import { join } from 'node:path'
 import { UserError } from '@homecam/protocol'
 import type { Logger } from 'pino'
 import { createInvitation } from './accounts/invitations'
@@ -18,14 +16,13 @@ import { openMailer, type MailOptions } from './mail/open'
 import { Forwarder, type ForwardingOptions } from './push/forwarder'
 import { openRelay, type RelayOptions } from './relay/open'
 import { serveSockets } from './sockets/sockets'
-import { DATABASE_FILE, openStorage } from './storage'
+import { openStorage, type StorageOptions } from './storage'
 
 const LOOPBACK = '127.0.0.1'
 const SHUTDOWN_GRACE_MS = 2000
 
-export interface ServerOptions extends AppOptions, ForwardingOptions, MailOptions, RelayOptions {
-  /** Without one, everything lives in memory: that is the stand-in server. */
-  dataDir?: string
+export interface ServerOptions
+  extends AppOptions, ForwardingOptions, MailOptions, RelayOptions, StorageOptions {
   port: number
   host?: string
   openSignUp?: boolean
@@ -42,9 +39,9 @@ export async function startServer(options: ServerOptions) {
   const { host = LOOPBACK, openSignUp = false, now = Date.now, pairStandIn, log } = options
   const mailer = openMailer(options, options.dataDir, log)
   const forwarder: Forwarder = new Forwarder(options, () => urlOf(http))
-  const storage = await openStorage(options.dataDir)
+  const { close: closeStorage, ...storage } = await openStorage(options)
   const relay = await openRelay(options, now).catch(async (error: unknown) => {
-    await storage.db.destroy()
+    await closeStorage()
     throw error
   })
   const context: Context = {
@@ -64,7 +61,7 @@ export async function startServer(options: ServerOptions) {
     await restartDeadlines(context)
     await listen(http, options.port, host)
   } catch (error) {
-    await Promise.all([relay.close(), context.db.destroy()])
+    await Promise.all([relay.close(), closeStorage()])
     throw error
   }
   const closeSockets = serveSockets(context, http, options.allowedOrigins)
@@ -87,18 +84,9 @@ export async function startServer(options: ServerOptions) {
       closeSockets()
       forwarder.close()
       await Promise.all([drain(http), stopDeadlines(), relay.close()])
-      await context.db.destroy()
+      await closeStorage()
     },
   }
-}
-
-/** Works whether or not a server is running on that folder. */
-export async function createInvitationIn(dataDir: string) {
-  if (!existsSync(join(dataDir, DATABASE_FILE))) {
-    throw new UserError(`${dataDir} holds no server. Name the server's folder with --data.`)
-  }
-  const { db } = await openStorage(dataDir)
-  return createInvitation({ db, now: Date.now }).finally(() => db.destroy())
 }
 
 async function listen(http: HttpServer, port: number, host: string) {

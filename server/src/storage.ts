@@ -10,8 +10,17 @@ import { deriveKeys, loadKeys } from './keys'
 
 export const DATABASE_FILE = 'homecam.db'
 
-/** Without a folder, everything lives in memory. */
-export async function openStorage(
+export interface StorageOptions {
+  /** Without one, everything lives in memory: that is the stand-in server. */
+  dataDir?: string
+}
+
+export async function openStorage({ dataDir }: StorageOptions) {
+  const stores = await openStores(dataDir)
+  return { ...stores, close: () => stores.db.destroy() }
+}
+
+async function openStores(
   dir?: string
 ): Promise<Pick<Context, 'db' | 'blobs' | 'clipFiles' | 'keys'>> {
   if (dir === undefined) {

@@ -52,7 +52,7 @@ test('deleting an account takes its password, and leaves no row or file', async 
   expect((await remove(PASSWORD)).status).toBe(204)
   expect(await camera.closeCode).toBe(SOCKET_UNAUTHORIZED)
   expect([filesIn('blobs'), filesIn('outbox'), filesIn('clips')]).toEqual([[], [], []])
-  const { db } = await openStorage(dataDir)
+  const { db } = await openStorage({ dataDir })
   for (const { name } of await db.introspection.getTables()) {
     expect(
       await db

@@ -52,7 +52,7 @@ test('a thumbnail goes with its device', async () => {
 })
 
 test('every commit is synced to the disk', async () => {
-  const { db } = await openStorage(newFolder())
+  const { db } = await openStorage({ dataDir: newFolder() })
   expect((await sql`pragma synchronous`.execute(db)).rows).toEqual([{ synchronous: 2 }])
   await db.destroy()
 })
@@ -72,6 +72,6 @@ test('an invitation can be made beside a running server', async () => {
 test.each(['master.key', 'homecam.db'])('a damaged %s is named and left as it is', async (name) => {
   const dataDir = newFolder()
   writeFileSync(join(dataDir, name), 'damaged beyond all repair')
-  await expect(openStorage(dataDir)).rejects.toThrow(name)
+  await expect(openStorage({ dataDir })).rejects.toThrow(name)
   expect(readFileSync(join(dataDir, name), 'utf8')).toBe('damaged beyond all repair')
 })

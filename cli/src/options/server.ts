@@ -1,84 +1,11 @@
 import { existsSync } from 'node:fs'
-import { isIP, isIPv4 } from 'node:net'
-import { homedir } from 'node:os'
-import { join } from 'node:path'
+import { isIPv4 } from 'node:net'
 import { fileURLToPath } from 'node:url'
 import { UserError } from '@homecam/camera/user-error'
-import { InvalidArgumentError, Option, type Command } from 'commander'
+import { InvalidArgumentError } from 'commander'
+import { listOption, option } from './option'
 
 const DEFAULT_PORT = 8470
-const MIN_CARD_BYTES = 10e6
-const UNIT_BYTES: Record<string, number> = { m: 1e6, g: 1e9, t: 1e12 }
-const YES = /^(1|true|yes|on)$/i
-const NO = /^(0|false|no|off)$/i
-
-/** `--bind-address` is also HOMECAM_BIND_ADDRESS. An empty variable counts as not set. */
-export function option(flags: string, description: string) {
-  const made = new Option(flags, description)
-  const variable = `HOMECAM_${made.name().toUpperCase().replaceAll('-', '_')}`
-  if (process.env[variable]?.trim() === '') delete process.env[variable]
-  return made.env(variable)
-}
-
-/** Repeatable on the command line, and one to a line in its variable. */
-export function listOption(flags: string, description: string, parse = (text: string) => text) {
-  return option(flags, description).argParser((text, earlier: string[] = []) => {
-    const lines = text.trimEnd().split('\n')
-    return [...earlier, ...lines.map((line) => parse(line.trim()))]
-  })
-}
-
-/** Commander turns a switch on for any value of its variable, even "false". */
-export function readSwitchVariables(command: Command) {
-  for (const each of command.options) {
-    const name = each.attributeName()
-    if (!each.isBoolean() || command.getOptionValueSource(name) !== 'env') continue
-    const value = process.env[each.envVar!]!.trim()
-    if (!YES.test(value) && !NO.test(value))
-      command.error(`error: ${each.envVar} must be true or false`)
-    command.setOptionValue(name, YES.test(value))
-  }
-}
-
-export function dataOption(folder: string) {
-  return option('--data <dir>', 'the folder for all that is kept')
-    .argParser(expandHome)
-    .default(join(homedir(), '.homecam', folder), `~/.homecam/${folder}`)
-}
-
-export function cardOption() {
-  return option(
-    '--card <dir>',
-    'the folder that records all the time, or none (default: card, inside --data)'
-  ).argParser(parseCard)
-}
-
-export function cardSizeOption() {
-  return option(
-    '--card-size <size>',
-    'such as 500MB or 64GB (default: a tenth of the free space, at most 32GB)'
-  ).argParser(parseCardSize)
-}
-
-export function speakerOption() {
-  return option(
-    '--speaker <output>',
-    'where a voice plays: auto, none, muted, alsa:DEVICE, file:PATH'
-  )
-}
-
-export function modelsOption() {
-  return option('--models <dir>', 'a folder with yamnet.tflite, in place of its download')
-}
-
-export function logLevelOption() {
-  return option('--log-level <level>', 'how much to log').choices([
-    'error',
-    'warn',
-    'info',
-    'debug',
-  ])
-}
 
 export function portOption() {
   return option('--port <port>', 'the port to listen on, or 0 for any free one')
@@ -88,7 +15,7 @@ export function portOption() {
 
 export function webRootOption() {
   const bundled = fileURLToPath(new URL('./web', import.meta.url))
-  const fromSource = fileURLToPath(new URL('../../dist/web', import.meta.url))
+  const fromSource = fileURLToPath(new URL('../../../dist/web', import.meta.url))
   return option('--web-root <dir>', 'the folder of the web build').default(
     existsSync(bundled) ? bundled : fromSource,
     'dist/web'
@@ -130,27 +57,6 @@ export function alertOptions() {
     option('--ntfy-url <url>', 'your own ntfy server, for alerts').argParser(parseServiceUrl),
     option('--ntfy-token <token>', 'its access token; best given as a variable'),
   ]
-}
-
-export function parseIpAddress(text: string) {
-  if (!isIP(text.trim())) throw new InvalidArgumentError('Give an IP address of this computer.')
-  return text.trim()
-}
-
-function expandHome(dir: string) {
-  return dir.replace(/^~(?=$|[/\\])/, () => homedir())
-}
-
-function parseCard(text: string) {
-  if (text.trim() === '') throw new InvalidArgumentError('Give a folder, or none.')
-  return /^\s*none\s*$/i.test(text) ? false : expandHome(text)
-}
-
-function parseCardSize(text: string) {
-  const [, amount, unit] = /^\s*(\d+(?:\.\d+)?)\s*([mgt])b?\s*$/i.exec(text) ?? []
-  const bytes = Math.round(Number(amount) * (UNIT_BYTES[unit?.toLowerCase() ?? ''] ?? NaN))
-  if (bytes >= MIN_CARD_BYTES) return bytes
-  throw new InvalidArgumentError('Give a size of 10MB or more, in MB, GB or TB.')
 }
 
 function parsePort(text: string) {

@@ -1,0 +1,5 @@
+import type { Command } from 'commander'
+
+export function defineBackup(program: Command) {
+  void program
+}

@@ -1,0 +1,5 @@
+import type { Command } from 'commander'
+
+export function defineDoctor(program: Command) {
+  void program
+}
