@@ -13,10 +13,17 @@ import {
 import manifest from '../package.json'
 import { EXPO_ENV, announce, prepare } from './commands'
 import { contentHash } from './content-hash'
+import { writeModelLicences, writeWebLicences } from './licences'
 import { DIST, HOMECAM, MOBILE, ROOT, tool } from './paths'
 
 const STAGING = path.join(DIST, '.staging')
-const COMMON_INPUTS = ['package.json', 'package-lock.json', 'scripts/build.ts', 'protocol']
+const COMMON_INPUTS = [
+  'package.json',
+  'package-lock.json',
+  'scripts/build.ts',
+  'scripts/licences.ts',
+  'protocol',
+]
 const CHUNK_PREFIX = 'homecam-'
 
 interface Part {
@@ -118,15 +125,26 @@ async function copyWeights() {
   ])) {
     await copyFile(path.join(packagedWeights(), name), path.join(folder, name))
   }
+  await writeModelLicences(folder)
 }
 
 async function exportWebApp(this: Part) {
   const fresh = path.join(STAGING, 'web')
   await prepare(
     'Building the web app. The first time takes about a minute.',
-    [tool('expo'), 'export', '--platform', 'web', '--output-dir', fresh],
+    [
+      tool('expo'),
+      'export',
+      '--platform',
+      'web',
+      '--source-maps',
+      'external',
+      '--output-dir',
+      fresh,
+    ],
     { cwd: MOBILE, env: EXPO_ENV }
   )
+  await writeWebLicences(fresh)
   if (existsSync(this.output)) await rename(this.output, path.join(STAGING, 'replaced'))
   await rename(fresh, this.output)
 }

@@ -24,6 +24,8 @@ const TASKS: Record<string, (args: string[]) => Promise<number>> = {
     return 0
   },
 
+  prepare: () => build().then(() => 0),
+
   async test() {
     await installPackages(TEST_PACKAGES)
     await build()
