@@ -8,6 +8,9 @@ export const SESSION_IDLE_LIFETIME_MS = 180 * DAY
 export const ENDED_SESSION_MEMORY_MS = 30 * DAY
 export const INVITATION_LIFETIME_MS = 7 * DAY
 export const MAX_CODE_TRIES = 5
+export const MAX_SESSIONS_PER_ACCOUNT = 100
+/** Node has four threads for such work, and reading and writing files needs them too. */
+export const MAX_PASSWORD_CHECKS_AT_ONCE = 2
 
 export const EVENT_MEMORY_MS = 30 * DAY
 export const MAX_EVENT_LEAD_MS = DAY
@@ -22,23 +25,44 @@ export const FORWARD_RETRIES = { retries: 5, minTimeout: 2 * SECOND, factor: 3 }
 export const DEFAULT_CLOUD_QUOTA_GB = 20
 export const MAX_CLIP_MS = 10 * MINUTE
 export const CLIP_LINK_LIFETIME_MS = 5 * MINUTE
-/** Well past the five minutes that Node gives a request. */
+/** Well past `UPLOAD_TIMEOUT_MS`. */
 export const UNFINISHED_UPLOAD_LIFETIME_MS = 60 * MINUTE
+
+/**
+ * A caller behind a proxy that is not trusted gets one of this many shares of the proxy's limits.
+ * With two, the end of one window and the start of the next would add up to the whole.
+ */
+export const UNTRUSTED_PROXY_SHARES = 3
+
+export const MAX_CONNECTIONS_PER_ADDRESS = 4000
+export const MAX_HEADER_BYTES = 16 * 1024
+export const HEADERS_TIMEOUT_MS = 10 * SECOND
+export const BODY_TIMEOUT_MS = 30 * SECOND
+export const UPLOAD_TIMEOUT_MS = 5 * MINUTE
+export const SILENCE_TIMEOUT_MS = MINUTE
+export const MAX_UPLOADS_PER_DEVICE = 4
 
 export const MAX_JSON_BYTES = 16 * 1024
 export const MAX_EVENT_BYTES = 1.5 * 1024 * 1024
 export const MAX_DEVICES_PER_ACCOUNT = 200
 
 export const REQUEST_RATE = { limit: 3000, windowMs: MINUTE }
+export const PASSWORD_RATE = { limit: 120, windowMs: MINUTE }
+export const SIGN_UP_RATE = { limit: 60, windowMs: 60 * MINUTE }
 export const GUESS_RATE_PER_ADDRESS = { limit: 30, windowMs: 10 * MINUTE }
+/** Under half of the next, so that one address cannot lock an account, even across two windows. */
+export const GUESS_RATE_PER_ADDRESS_AND_EMAIL = { limit: 40, windowMs: 60 * MINUTE }
 export const GUESS_RATE_PER_EMAIL = { limit: 100, windowMs: 60 * MINUTE }
 export const MAIL_RATE_PER_ADDRESS = { limit: 30, windowMs: 10 * MINUTE }
 export const MAIL_RATE_PER_EMAIL = { limit: 5, windowMs: 10 * MINUTE }
 export const EVENT_RATE = { limit: 600, windowMs: MINUTE }
+export const ALERT_PICTURE_BYTE_RATE = { limit: 256 * 1024 * 1024, windowMs: DAY }
 
 export const DIAL_RATE = { limit: 3000, windowMs: MINUTE }
 export const SOCKET_MESSAGE_RATE = { limit: 2000, windowMs: 10 * SECOND }
 export const HELLO_TIMEOUT_MS = 10 * SECOND
+export const MAX_MESSAGES_BEFORE_HELLO = 10
+export const MAX_UNGREETED_SOCKETS_PER_ADDRESS = 256
 export const SOCKET_PROBE_INTERVAL_MS = 30 * SECOND
 export const MAX_SOCKET_BACKLOG_BYTES = 2 * 1024 * 1024
 export const MAX_SOCKETS_PER_CALLER = 32

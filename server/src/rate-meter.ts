@@ -3,15 +3,16 @@ interface Rate {
   windowMs: number
 }
 
-/** Each call counts one, and gives how many are left in the window: below zero past the limit. */
+/** Each call counts an amount, and gives what is left in the window: below zero past the limit. */
 export function rateMeter(now: () => number, { limit, windowMs }: Rate) {
   let windowStart = now()
   let count = 0
-  return () => {
+  return (amount = 1) => {
     if (Math.abs(now() - windowStart) >= windowMs) {
       windowStart = now()
       count = 0
     }
-    return limit - ++count
+    count += amount
+    return limit - count
   }
 }

@@ -10,8 +10,10 @@ import type { Context } from '../context'
 import { authenticateDevice, requireOwnDevice } from '../devices/devices'
 import { MAX_EVENT_BYTES, MAX_JSON_BYTES } from '../limits'
 import { Refusal } from '../refusal'
+import { liftBodyDeadline } from './body-deadline'
 import type { Route } from './route'
 import { routes } from './routes'
+import type { Senders } from './senders'
 import { routeThrottles } from './throttles'
 
 const anyType = () => true
@@ -19,7 +21,7 @@ const readers = {
   json: express.json({ limit: MAX_JSON_BYTES, type: anyType }),
   jsonWithPicture: express.json({ limit: MAX_EVENT_BYTES, type: anyType }),
   jpeg: express.raw({ limit: MAX_THUMBNAIL_BYTES, type: anyType }),
-  stream: [],
+  stream: liftBodyDeadline,
 }
 const ownerChecks = {
   owner: requireOwnDevice,
@@ -28,9 +30,9 @@ const ownerChecks = {
 }
 
 /** Mounts the route table. A caller is checked before any of the body is read. */
-export function api(context: Context) {
+export function api(context: Context, senders: Senders) {
   const router = Router()
-  const throttles = routeThrottles()
+  const throttles = routeThrottles(context, senders)
   for (const route of routes) {
     router[route.method](
       route.path,

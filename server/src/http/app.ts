@@ -1,54 +1,33 @@
 import express, { type ErrorRequestHandler } from 'express'
-import helmet from 'helmet'
 import type { Context } from '../context'
+import { REQUEST_RATE } from '../limits'
 import { notFound, Refusal } from '../refusal'
 import { api } from './api'
+import { bodyDeadline } from './body-deadline'
 import { originGuard } from './origins'
-import { requestThrottle } from './throttles'
+import { securityHeaders } from './security-headers'
+import type { Senders } from './senders'
+import { senderThrottle } from './throttles'
 import { webApp } from './web-app'
 
-export interface AppOptions {
-  /** The folder of the web build, served under /app. */
-  webRoot?: string
-  /** Sites besides the server's own whose pages may call it. */
-  allowedOrigins?: string[]
+/** What requests and socket dials are both judged by. */
+export interface Gate {
+  senders: Senders
+  /** Sites whose pages may call the server, whatever `Host` says. */
+  origins: string[]
 }
 
-export function createApp(context: Context, { webRoot, allowedOrigins = [] }: AppOptions) {
-  const app = express().use(securityHeaders(), originGuard(allowedOrigins), requestThrottle())
+export function createApp(context: Context, { senders, origins }: Gate, webRoot?: string) {
+  const app = express()
+    .use(bodyDeadline, securityHeaders(), originGuard(origins))
+    .use(senderThrottle(senders, REQUEST_RATE))
   if (webRoot) {
     app.get('/', (_, response) => response.redirect('/app/')).use('/app', webApp(webRoot))
   }
   return app
-    .use(api(context))
+    .use(api(context, senders))
     .use((_request, _response, next) => next(notFound('route')))
     .use(replyWithError(context))
-}
-
-/** Leaves out what breaks a page at a plain-HTTP home address, or is ignored there. */
-function securityHeaders() {
-  const local = ["'self'", 'blob:', 'data:']
-  return helmet({
-    contentSecurityPolicy: {
-      directives: {
-        imgSrc: local,
-        mediaSrc: local,
-        fontSrc: local,
-        connectSrc: [...local, ...crashReportOrigins()],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        upgradeInsecureRequests: null,
-      },
-    },
-    strictTransportSecurity: false,
-    crossOriginOpenerPolicy: false,
-    originAgentCluster: false,
-  })
-}
-
-/** A web build made with the same variable sends its crash reports there. */
-function crashReportOrigins() {
-  const dsn = process.env.SENTRY_DSN ?? ''
-  return URL.canParse(dsn) ? [new URL(dsn).origin] : []
 }
 
 function replyWithError({ log }: Context): ErrorRequestHandler {

@@ -1,38 +1,103 @@
+import { finished } from 'node:stream'
 import { signInSchema } from '@homecam/protocol'
-import type { Request, Response } from 'express'
+import type { Request, RequestHandler, Response } from 'express'
 import { rateLimit, type Options } from 'express-rate-limit'
+import type { Context } from '../context'
 import {
+  ALERT_PICTURE_BYTE_RATE,
   EVENT_RATE,
   GUESS_RATE_PER_ADDRESS,
+  GUESS_RATE_PER_ADDRESS_AND_EMAIL,
   GUESS_RATE_PER_EMAIL,
   MAIL_RATE_PER_ADDRESS,
   MAIL_RATE_PER_EMAIL,
-  REQUEST_RATE,
+  MAX_UPLOADS_PER_DEVICE,
+  PASSWORD_RATE,
+  SIGN_UP_RATE,
 } from '../limits'
+import { rateMeter } from '../rate-meter'
 import { Refusal } from '../refusal'
+import { Occupancy } from './occupancy'
+import type { Senders } from './senders'
 
-export function requestThrottle() {
-  return throttle(REQUEST_RATE)
-}
+type Throttle = Partial<Options> & { limit: number }
+
+const WRONG_GUESSES = {
+  skipSuccessfulRequests: true,
+  requestWasSuccessful: (_, { statusCode }) => statusCode !== 401 && statusCode !== 403,
+} satisfies Partial<Options>
 
 export type ThrottleName = keyof ReturnType<typeof routeThrottles>
 
-export function routeThrottles() {
-  const wrongGuesses: Partial<Options> = {
-    skipSuccessfulRequests: true,
-    requestWasSuccessful: (_, { statusCode }) => statusCode !== 401 && statusCode !== 403,
-  }
+/** The narrowest count comes first, so that what it refuses uses up no wider one. */
+export function routeThrottles(context: Context, senders: Senders) {
+  /** One address cannot try many passwords or codes, nor many addresses one account's. */
+  const guesses = [
+    ...senderThrottle(senders, PASSWORD_RATE),
+    ...senderThrottle(
+      senders,
+      { ...GUESS_RATE_PER_ADDRESS_AND_EMAIL, ...WRONG_GUESSES },
+      accountOf
+    ),
+    ...senderThrottle(senders, { ...GUESS_RATE_PER_ADDRESS, ...WRONG_GUESSES }),
+    throttle({ ...GUESS_RATE_PER_EMAIL, ...WRONG_GUESSES, keyGenerator: accountOf }),
+  ]
   return {
-    /** One address cannot try many passwords or codes, nor many addresses one account's. */
-    guesses: [
-      throttle({ ...GUESS_RATE_PER_ADDRESS, ...wrongGuesses }),
-      throttle({ ...GUESS_RATE_PER_EMAIL, ...wrongGuesses, keyGenerator: accountOf }),
-    ],
+    guesses,
+    signUps: [...senderThrottle(senders, SIGN_UP_RATE), ...guesses],
     mails: [
-      throttle(MAIL_RATE_PER_ADDRESS),
+      ...senderThrottle(senders, MAIL_RATE_PER_ADDRESS),
       throttle({ ...MAIL_RATE_PER_EMAIL, keyGenerator: accountOf }),
     ],
-    events: [throttle({ ...EVENT_RATE, keyGenerator: (_, { locals }) => locals.caller.id })],
+    events: [
+      throttle({ ...EVENT_RATE, keyGenerator: (_, { locals }) => locals.caller.id }),
+      pictureBudget(context),
+    ],
+    uploads: [uploadsAtOnce()],
+  }
+}
+
+/** With `subjectOf`, a sender has a count of its own for each subject. */
+export function senderThrottle(senders: Senders, options: Throttle, subjectOf?: typeof accountOf) {
+  return (['share', 'whole'] as const).map((part) => {
+    const quotaOf = (request: Request) => senders.quotasOf(request, options.limit)[part]
+    return throttle({
+      ...options,
+      skip: (request) => !quotaOf(request),
+      keyGenerator: (request, response) =>
+        [quotaOf(request)!.key, subjectOf?.(request, response)].join(' '),
+      limit: (request) => quotaOf(request)!.limit,
+    })
+  })
+}
+
+function uploadsAtOnce(): RequestHandler {
+  const uploads = new Occupancy()
+  return (_request, response, next) => {
+    const leave = uploads.enter({ key: response.locals.caller.id, limit: MAX_UPLOADS_PER_DEVICE })
+    if (!leave) {
+      response.set('Retry-After', '10')
+      const message = `A device sends at most ${MAX_UPLOADS_PER_DEVICE} clips at once`
+      throw new Refusal(429, 'rate_limited', message)
+    }
+    finished(response, leave)
+    next()
+  }
+}
+
+/** Past its budget a device still raises alerts, but they take no room for a picture. */
+function pictureBudget({ now, log }: Context): RequestHandler {
+  const meters = new Map<string, ReturnType<typeof rateMeter>>()
+  return ({ body }, { locals: { caller } }, next) => {
+    if (typeof body?.thumbnailJpegBase64 !== 'string') return next()
+    const meter = meters.get(caller.id) ?? rateMeter(now, ALERT_PICTURE_BYTE_RATE)
+    meters.set(caller.id, meter)
+    const bytes = Buffer.byteLength(body.thumbnailJpegBase64, 'base64')
+    const left = meter(bytes)
+    if (left >= 0) return next()
+    if (left + bytes >= 0) log.warn(`Device ${caller.id} has sent all of a day's alert pictures`)
+    delete body.thumbnailJpegBase64
+    next()
   }
 }
 
@@ -45,7 +110,7 @@ function throttle(options: Partial<Options>) {
     ...options,
     standardHeaders: true,
     legacyHeaders: false,
-    validate: { xForwardedForHeader: false, forwardedHeader: false, singleCount: false },
+    validate: { singleCount: false },
     handler: (_request, _response, next) =>
       next(new Refusal(429, 'rate_limited', 'Too many tries. Wait a few minutes.')),
   })

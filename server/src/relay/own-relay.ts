@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto'
+import { isIPv6 } from 'node:net'
 import { join } from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { isHomeNetworkHost } from '@homecam/protocol'
@@ -69,10 +70,11 @@ export async function startOwnRelay(options: OwnRelayOptions): Promise<Relay> {
     forApp: (sessionId) => access.app(sessionId, publicAddress),
     forDevice(deviceId, address) {
       if (!addresses) return []
-      // Behind the same router, only the inside address is sure to work. A reverse proxy makes
-      // a far device look just as near, so the outside one is given too.
+      // Behind the same router, only the inside address is sure to work. A device there may show
+      // the home's own public address, or an IPv6 one. A far one may look near, so it gets both.
       const { inside, outside } = addresses
-      return access.device(deviceId, outside, isHomeNetworkHost(address) ? inside : outside)
+      const mayBeNear = isHomeNetworkHost(address) || address === outside || isIPv6(address)
+      return access.device(deviceId, outside, mayBeNear ? inside : outside)
     },
     close() {
       closing.abort()

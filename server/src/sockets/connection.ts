@@ -4,6 +4,7 @@ import type { z } from 'zod'
 import type { Context } from '../context'
 import {
   HELLO_TIMEOUT_MS,
+  MAX_MESSAGES_BEFORE_HELLO,
   MAX_SOCKET_BACKLOG_BYTES,
   SOCKET_MESSAGE_RATE,
   SOCKET_PROBE_INTERVAL_MS,
@@ -18,8 +19,14 @@ const SERVER_ERROR = 1011
 type Greeting = { type: 'hello'; token: string } | { type: 'ping' }
 type Reply = { type: 'pong' } | { type: 'error'; message: string }
 
-export interface Peer<Outbound> {
+export interface Arrival {
+  socket: WebSocket
   /** The IP address that the socket comes from. */
+  address: string
+  onGreeted(): void
+}
+
+export interface Peer<Outbound> {
   address: string
   send(message: Outbound): void
   /** Ends a subscription when the socket closes. */
@@ -46,8 +53,7 @@ export function serveConnection<
 >(
   context: Context,
   roster: Roster,
-  socket: WebSocket,
-  address: string,
+  { socket, address, onGreeted }: Arrival,
   role: Role<Caller, Signal, Outbound>
 ) {
   const peer = peerOf<Outbound | Reply>(socket, address)
@@ -58,15 +64,21 @@ export function serveConnection<
 
   let onSignal: ((message: Signal) => Promise<unknown>) | undefined
   let queue: Promise<unknown> = Promise.resolve()
+  let messagesBeforeHello = 0
 
   socket.on('error', (err) => context.log.debug({ err }, 'A socket failed'))
   socket.on('message', (data) => {
-    if (messagesLeft() < 0) return socket.close(POLICY_VIOLATION, 'Too many messages')
+    if (messagesLeft() < 0) return refuseFlood()
     queue = queue.then(() => receive(String(data))).catch(fail)
   })
 
+  function refuseFlood() {
+    socket.close(POLICY_VIOLATION, 'Too many messages')
+  }
+
   async function receive(text: string) {
     if (socket.readyState !== socket.OPEN) return
+    if (!onSignal && messagesBeforeHello++ >= MAX_MESSAGES_BEFORE_HELLO) return refuseFlood()
     const { data: message, problem } = parseMessage(role.schema, text)
     if (problem !== undefined) return peer.send({ type: 'error', message: problem })
     if (message.type === 'ping') return peer.send({ type: 'pong' })
@@ -81,6 +93,7 @@ export function serveConnection<
     // A sign-out just before that subscription would otherwise go unheard.
     const caller = await role.authenticate(context, token)
     clearTimeout(helloTimer)
+    onGreeted()
     peer.hold(roster.add(id, socket))
     onSignal = await role.welcome(context, caller, peer)
   }

@@ -1,26 +1,29 @@
 import { STATUS_CODES, type IncomingMessage, type Server } from 'node:http'
 import type { Duplex } from 'node:stream'
 import { APP_SOCKET_PATH, DEVICE_SOCKET_PATH, MAX_SOCKET_MESSAGE_BYTES } from '@homecam/protocol'
-import { ipKeyGenerator, MemoryStore, type Options } from 'express-rate-limit'
-import { WebSocketServer, type WebSocket } from 'ws'
+import { MemoryStore, type Options } from 'express-rate-limit'
+import { WebSocketServer } from 'ws'
 import type { Context } from '../context'
-import { isForeign } from '../http/origins'
-import { DIAL_RATE } from '../limits'
+import type { Gate } from '../http/app'
+import { Occupancy } from '../http/occupancy'
+import { originRefusal } from '../http/origins'
+import { DIAL_RATE, MAX_UNGREETED_SOCKETS_PER_ADDRESS } from '../limits'
 import { appRole } from './app-role'
-import { serveConnection } from './connection'
+import { serveConnection, type Arrival } from './connection'
 import { deviceRole } from './device-role'
 import { Roster } from './roster'
 
 /** Serves the app's and the device's socket. Returns the function that ends them all. */
-export function serveSockets(context: Context, server: Server, allowedOrigins: string[] = []) {
+export function serveSockets(context: Context, server: Server, { senders, origins }: Gate) {
   const sockets = new WebSocketServer({ noServer: true, maxPayload: MAX_SOCKET_MESSAGE_BYTES })
   const roster = new Roster()
+  const ungreeted = new Occupancy()
   const dials = new MemoryStore()
   dials.init(DIAL_RATE as Options)
 
-  const handlers = new Map<string | undefined, (socket: WebSocket, address: string) => void>([
-    [APP_SOCKET_PATH, (...caller) => serveConnection(context, roster, ...caller, appRole)],
-    [DEVICE_SOCKET_PATH, (...caller) => serveConnection(context, roster, ...caller, deviceRole)],
+  const handlers = new Map<string | undefined, (arrival: Arrival) => void>([
+    [APP_SOCKET_PATH, (arrival) => serveConnection(context, roster, arrival, appRole)],
+    [DEVICE_SOCKET_PATH, (arrival) => serveConnection(context, roster, arrival, deviceRole)],
   ])
 
   server.on('upgrade', (request, stream, head) => void upgrade(request, stream, head))
@@ -33,15 +36,27 @@ export function serveSockets(context: Context, server: Server, allowedOrigins: s
     }
     const handler = handlers.get(request.url)
     if (!handler) return refuse(404)
-    if (isForeign(request, allowedOrigins)) return refuse(403)
-    const address = request.socket.remoteAddress ?? ''
-    if (await dialsTooOften(address)) return refuse(429)
-    sockets.handleUpgrade(request, stream, head, (socket) => handler(socket, address))
+    if (originRefusal(request, origins)) return refuse(403)
+    if (await dialsTooOften(request)) return refuse(429)
+    const onGreeted = ungreeted.enter(...quotasOf(request, MAX_UNGREETED_SOCKETS_PER_ADDRESS))
+    if (!onGreeted) return refuse(429)
+    stream.once('close', onGreeted)
+    const address = senders.addressOf(request)
+    sockets.handleUpgrade(request, stream, head, (socket) =>
+      handler({ socket, address, onGreeted })
+    )
   }
 
-  async function dialsTooOften(address: string) {
-    const { totalHits } = await dials.increment(ipKeyGenerator(address))
-    return totalHits > DIAL_RATE.limit
+  async function dialsTooOften(request: IncomingMessage) {
+    for (const { key, limit } of quotasOf(request, DIAL_RATE.limit)) {
+      if ((await dials.increment(key)).totalHits > limit) return true
+    }
+    return false
+  }
+
+  function quotasOf(request: IncomingMessage, limit: number) {
+    const { share, whole } = senders.quotasOf(request, limit)
+    return share ? [share, whole] : [whole]
   }
 
   return () => {

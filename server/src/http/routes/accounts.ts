@@ -31,7 +31,7 @@ export const accountRoutes = [
     path: '/auth/signup',
     access: 'anyone',
     body: signUpSchema,
-    throttle: 'guesses',
+    throttle: 'signUps',
     handle: (context, { body }) => signUp(context, body),
   }),
   route({

@@ -32,6 +32,7 @@ export const clipRoutes = [
     access: 'device',
     query: clipUploadSchema,
     format: 'stream',
+    throttle: 'uploads',
     handle: (context, { caller, query, request }) => receiveClip(context, caller, query, request),
   }),
   route({
@@ -56,7 +57,8 @@ export const clipRoutes = [
   }),
 ]
 
-/** The address as the caller used it, which only the caller is told. */
+/** The address as the caller used it. Only the caller is told, so a forged header misleads nobody. */
 function originOf(request: Request) {
-  return `${request.get('X-Forwarded-Proto') === 'https' ? 'https' : 'http'}://${request.host}`
+  const isSecure = request.secure || /^https\b/i.test(request.get('X-Forwarded-Proto') ?? '')
+  return `${isSecure ? 'https' : 'http'}://${request.host}`
 }

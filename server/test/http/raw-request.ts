@@ -1,0 +1,13 @@
+import { once } from 'node:events'
+import http from 'node:http'
+import https from 'node:https'
+import { text } from 'node:stream/consumers'
+
+/** For what `fetch` cannot do: set `Host`, or trust an authority. */
+export async function rawRequest(url: string, options: https.RequestOptions = {}) {
+  const client = url.startsWith('https:') ? https : http
+  const [response] = await once(client.request(url, { agent: false, ...options }).end(), 'response')
+  const certificate = response.socket.getPeerCertificate?.()
+  const { statusCode: status, headers } = response
+  return { status, headers, certificate, body: await text(response) }
+}
