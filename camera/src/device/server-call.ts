@@ -5,6 +5,7 @@ import { pipeline, Readable } from 'node:stream'
 import { text as readText } from 'node:stream/consumers'
 import { apiErrorSchema, parseMessage, REQUEST_TIMEOUT_MS, UserError } from '@homecam/protocol'
 import type { z } from 'zod'
+import { whyUnreachable } from './unreachable'
 
 const STALLED_UPLOAD_MS = 60_000
 
@@ -65,8 +66,7 @@ async function exchange(server: string, call: Call<unknown>) {
     const date = Date.parse(response.headers.date ?? '')
     return { date, status: response.statusCode!, text: await readText(response) }
   } catch (error) {
-    const { code, message } = error as NodeJS.ErrnoException
-    throw new UserError(`Cannot reach the server at ${server} (${code ?? message})`)
+    throw new UserError(whyUnreachable(server, error as Error))
   } finally {
     clearTimeout(timeout)
     request.destroy()

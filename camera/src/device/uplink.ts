@@ -16,6 +16,7 @@ import type { Channel } from '../media/channel'
 import { startHeartbeats } from './heartbeats'
 import { callServer, ServerRefusal, type Call } from './server-call'
 import { startThumbnails } from './thumbnails'
+import { whyUnreachable } from './unreachable'
 
 export interface UplinkOptions {
   server: string
@@ -32,10 +33,14 @@ export function startUplink(options: UplinkOptions) {
   const { server, identity, channels, card, outbox, batteryPct, log } = options
   const stopped = new AbortController()
   const disowned = new Emitter()
+  let dialError: Error | undefined
   const line = new ServerLine<ServerToDevice, DeviceToServer>({
     schema: serverToDeviceSchema,
     dial: () =>
-      new WebSocket(server + DEVICE_SOCKET_PATH, { maxPayload: MAX_SOCKET_MESSAGE_BYTES }),
+      new WebSocket(server + DEVICE_SOCKET_PATH, { maxPayload: MAX_SOCKET_MESSAGE_BYTES }).on(
+        'error',
+        (error) => (dialError = error)
+      ),
     token: () => identity.secret,
   })
 
@@ -82,8 +87,9 @@ export function startUplink(options: UplinkOptions) {
 
   line.unauthorized.on(() => disowned.emit())
   line.changes.on((state) => {
-    if (state === 'down') log.warn(`Cannot reach the server at ${server}. Still trying.`)
+    if (state === 'down') log.warn(`${whyUnreachable(server, dialError)} Still trying.`)
     if (state !== 'ready') return
+    dialError = undefined
     log.info(`Connected to ${server}`)
     void events.flush()
     heartbeats.beat()

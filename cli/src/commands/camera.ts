@@ -5,6 +5,7 @@ import { deviceTypeSchema, startCamera, type CameraOptions } from '@homecam/came
 import { UserError } from '@homecam/camera/user-error'
 import { watchInterruption } from '../interruption'
 import { createLog } from '../log'
+import { keepPrivate } from '../private-folder'
 
 interface CameraCommandOptions {
   server?: string
@@ -25,6 +26,8 @@ interface CameraCommandOptions {
 export async function runCamera(options: CameraCommandOptions) {
   const { signal, interrupted } = watchInterruption()
   if (options.bindAddress) await checkBindable(options.bindAddress)
+  const log = createLog(options.logLevel)
+  await keepPrivate(options.data, log)
   const cameraOptions: CameraOptions = {
     server: options.server,
     type: parseType(options.type),
@@ -38,7 +41,7 @@ export async function runCamera(options: CameraCommandOptions) {
     pairingToken: options.pair,
     byCode: { joinsWifi: options.joinWifi ?? false, onWaiting: askForCode, signal },
     bindAddress: options.bindAddress,
-    log: createLog(options.logLevel),
+    log,
   }
   for (let wasRemoved = false; !signal.aborted; wasRemoved = true) {
     if (wasRemoved) console.log('The server does not know this device, or it was removed.')

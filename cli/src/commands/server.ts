@@ -1,6 +1,7 @@
 import { startServer, type ServerOptions } from '@homecam/server'
 import { watchInterruption } from '../interruption'
 import { createLog } from '../log'
+import { keepPrivate } from '../private-folder'
 
 export interface ServingOptions {
   port: number
@@ -12,11 +13,13 @@ export interface ServingOptions {
 
 export async function runServer(options: ServingOptions & Omit<ServerOptions, 'log'>) {
   const { interrupted } = watchInterruption()
+  const log = createLog(options.logLevel)
+  await keepPrivate(options.data, log)
   const server = await startServer({
     ...options,
     dataDir: options.data,
     allowedOrigins: options.allowOrigin,
-    log: createLog(options.logLevel),
+    log,
   })
   try {
     console.log(`The server is at ${server.url}`)
