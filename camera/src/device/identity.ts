@@ -6,6 +6,8 @@ import { readJsonFile, writeJsonFile } from './data-folder'
 import { FIRMWARE } from './firmware'
 import { callServer, ServerRefusal } from './server-call'
 
+const IDENTITY_FILE = 'identity.json'
+
 const offerSchema = z.object({ server: z.string(), token: z.string() })
 const pairingSchema = claimReplySchema.extend(offerSchema.shape)
 const recordSchema = z.object({
@@ -32,7 +34,7 @@ export class Identity {
   ) {}
 
   static async open({ dataDir, onNewOwner }: IdentityOptions) {
-    const path = join(dataDir, 'identity.json')
+    const path = join(dataDir, IDENTITY_FILE)
     const record = await readJsonFile(path, recordSchema)
     const serial = `HC-${randomBytes(8).toString('hex').toUpperCase()}`
     const identity = new Identity(path, record ?? { serial }, onNewOwner)
@@ -82,4 +84,9 @@ export class Identity {
     await writeJsonFile(this.path, record)
     this.record = record
   }
+}
+
+/** Only reads, so it may be asked while the device runs. */
+export async function pairedServer(dataDir: string) {
+  return (await readJsonFile(join(dataDir, IDENTITY_FILE), recordSchema))?.pairing?.server
 }

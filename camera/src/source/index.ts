@@ -50,7 +50,7 @@ export async function openChannels({
   return channels
 }
 
-async function sourceFor(text: string): Promise<Source> {
+export async function sourceFor(text: string): Promise<Source> {
   if (/^rtsps?:\/\//i.test(text)) {
     const address = parseAddress(text)
     return {

@@ -5,7 +5,11 @@ import { option } from './option'
 export function dataOption(folder: string) {
   return option('--data <dir>', 'the folder for all that is kept')
     .argParser(expandHome)
-    .default(join(homedir(), '.homecam', folder), `~/.homecam/${folder}`)
+    .default(defaultDataDir(folder), `~/.homecam/${folder}`)
+}
+
+export function defaultDataDir(folder: string) {
+  return join(homedir(), '.homecam', folder)
 }
 
 export function logLevelOption() {

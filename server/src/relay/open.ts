@@ -4,7 +4,7 @@ import { startOwnRelay } from './own-relay'
 import { noRelay, type Relay } from './relay'
 import { openRemoteRelay } from './remote-relay'
 
-const DEFAULT_RELAY_PORT = 3478
+export const DEFAULT_RELAY_PORT = 3478
 
 export interface RelayOptions {
   dataDir?: string
