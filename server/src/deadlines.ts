@@ -1,17 +1,36 @@
 import { expireCodes } from './accounts/mail-codes'
 import { expireSessions } from './accounts/sessions'
 import { forgetOldEvents } from './alerts/event-memory'
-import { deleteDiscardedClips, purgeOldClips } from './clips/deletion'
+import { deleteDiscardedFiles } from './blobs/discarded'
+import { purgeOldClips } from './clips/deletion'
 import { timestamp, type Context } from './context'
 import { expirePairingTokens } from './devices/pairing'
-import { markOverdueDevicesOffline } from './devices/presence'
+import { markOverdueDevicesOffline, restartDeadlines } from './devices/presence'
 import { expireRemovedDevices } from './devices/removal'
+import { StorageOutage } from './outage'
 import { expireRings } from './rings/ending'
-import { deleteDiscardedThumbnails } from './thumbnail-files'
 
 const CHECK_INTERVAL_MS = 1000
 
 export async function applyDeadlines(context: Context) {
+  await expireRows(context)
+  await deleteDiscardedFiles(context)
+}
+
+/** Returns the function that stops it. Files go apart, so that a silent store delays no alert. */
+export function watchDeadlines(context: Context) {
+  const stops = [
+    repeat(context, 'apply the deadlines', async (lastFailure) => {
+      // No heartbeat could be noted while the database was away.
+      if (lastFailure instanceof StorageOutage) await restartDeadlines(context)
+      await expireRows(context)
+    }),
+    repeat(context, 'delete discarded files', () => deleteDiscardedFiles(context)),
+  ]
+  return () => Promise.all(stops.map((stop) => stop()))
+}
+
+async function expireRows(context: Context) {
   await expireRings(context)
   await markOverdueDevicesOffline(context)
   await expirePairingTokens(context)
@@ -20,18 +39,25 @@ export async function applyDeadlines(context: Context) {
   await expireCodes(context)
   await forgetOldEvents(context)
   await expireRemovedDevices(context)
-  await deleteDiscardedThumbnails(context)
   await purgeOldClips(context)
-  await deleteDiscardedClips(context)
 }
 
-/** Returns the function that stops it. */
-export function watchDeadlines(context: Context) {
+/** Logs a failure when it begins and when it ends, not every second. */
+function repeat({ log }: Context, what: string, work: (lastFailure?: Error) => Promise<void>) {
   let running: Promise<void> | undefined
+  let failure: Error | undefined
+  async function run() {
+    try {
+      await work(failure)
+      if (failure) log.info(`Can ${what} again`)
+      failure = undefined
+    } catch (err) {
+      if (failure?.message !== (err as Error).message) log.error({ err }, `Could not ${what}`)
+      failure = err as Error
+    }
+  }
   const timer = setInterval(() => {
-    running ??= applyDeadlines(context)
-      .catch((err: unknown) => context.log.error({ err }, 'Could not apply the deadlines'))
-      .finally(() => (running = undefined))
+    running ??= run().finally(() => (running = undefined))
   }, CHECK_INTERVAL_MS)
   return async () => {
     clearInterval(timer)

@@ -1,38 +1,49 @@
 import { hkdfSync, randomBytes } from 'node:crypto'
+import { dirname } from 'node:path'
 import { UserError } from '@homecam/protocol'
-import { readFileIfPresent, writePrivateFile } from './private-file'
+import { readFileIfPresent, syncFolder, writePrivateFile } from './private-file'
 
-const KEY_BYTES = 32
+export const KEY_BYTES = 32
 
 export type Keys = Record<
   'accessTokens' | 'refreshTokens' | 'blobs' | 'mailCodes' | 'claims' | 'clipKeys' | 'clipLinks',
   Buffer
 >
 
-export function deriveKeys(master: Buffer = randomBytes(KEY_BYTES)): Keys {
-  const derive = (purpose: string) =>
-    Buffer.from(hkdfSync('sha256', master, '', purpose, KEY_BYTES))
+export function deriveKeys(master: Buffer): Keys {
   return {
-    accessTokens: derive('access tokens'),
-    refreshTokens: derive('refresh tokens'),
-    blobs: derive('blobs'),
-    mailCodes: derive('mail codes'),
-    claims: derive('claims'),
-    clipKeys: derive('clip keys'),
-    clipLinks: derive('clip links'),
+    accessTokens: derive(master, 'access tokens'),
+    refreshTokens: derive(master, 'refresh tokens'),
+    blobs: derive(master, 'blobs'),
+    mailCodes: derive(master, 'mail codes'),
+    claims: derive(master, 'claims'),
+    clipKeys: derive(master, 'clip keys'),
+    clipLinks: derive(master, 'clip links'),
   }
 }
 
-export async function loadKeys(path: string) {
-  let master: Buffer | undefined = await readFileIfPresent(path)
-  if (!master) {
-    master = randomBytes(KEY_BYTES)
-    await writePrivateFile(path, master)
-  }
-  if (master.length !== KEY_BYTES) {
-    throw new UserError(
-      `${path} is damaged. Restore it, or delete it to sign everyone out and lose all cloud clips.`
-    )
-  }
-  return deriveKeys(master)
+export function newMasterKey() {
+  return randomBytes(KEY_BYTES)
+}
+
+/** Tells one key from another, and is no help in finding it. */
+export function fingerprintOf(master: Buffer) {
+  return derive(master, 'fingerprint').toString('hex')
+}
+
+export async function readMasterKey(path: string) {
+  const master = await readFileIfPresent(path)
+  if (!master || master.length === KEY_BYTES) return master
+  throw new UserError(
+    `${path} is damaged. Put your copy of it there, or delete it if there is none.`
+  )
+}
+
+export async function writeMasterKey(path: string, master: Buffer) {
+  await writePrivateFile(path, master)
+  await syncFolder(dirname(path))
+}
+
+function derive(master: Buffer, purpose: string) {
+  return Buffer.from(hkdfSync('sha256', master, '', purpose, KEY_BYTES))
 }

@@ -1,14 +1,27 @@
 import { existsSync } from 'node:fs'
-import { join } from 'node:path'
 import { UserError } from '@homecam/protocol'
 import { createInvitation } from './accounts/invitations'
-import { DATABASE_FILE, openStorage } from './storage'
+import { openInstallation } from './installation'
+import { connectStores, type StoreOptions, type Stores } from './stores'
 
-/** Works whether or not a server is running on that folder. */
-export async function createInvitationIn(dataDir: string) {
-  if (!existsSync(join(dataDir, DATABASE_FILE))) {
-    throw new UserError(`${dataDir} holds no server. Name the server's folder with --data.`)
+export function createInvitationIn(options: StoreOptions) {
+  return besideServer(options, ({ db }) => createInvitation({ db, now: Date.now }))
+}
+
+/** Works on a server's data, whether or not that server is running. */
+export async function besideServer<Result>(
+  options: StoreOptions,
+  work: (stores: Stores, masterKey: Buffer) => Promise<Result>
+) {
+  const stores = await connectStores(options)
+  try {
+    if (!existsSync(stores.keyFile)) {
+      throw new UserError(
+        `${options.dataDir} holds no server, or no master.key. Name the server's folder with --data.`
+      )
+    }
+    return await work(stores, await openInstallation(stores))
+  } finally {
+    await stores.close()
   }
-  const { db, close } = await openStorage({ dataDir })
-  return createInvitation({ db, now: Date.now }).finally(close)
 }

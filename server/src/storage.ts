@@ -1,48 +1,40 @@
-import { appendFile, mkdir } from 'node:fs/promises'
-import { join } from 'node:path'
 import { encryptedStore } from './blobs/encrypted-store'
-import { folderStore } from './blobs/folder-store'
 import { memoryStore } from './blobs/memory-store'
-import { clipFolder, clipMemory } from './clips/files'
+import { clipMemory } from './clips/files'
 import type { Context } from './context'
 import { openDatabase } from './database/open'
-import { deriveKeys, loadKeys } from './keys'
+import { IN_MEMORY } from './database/sqlite'
+import { openInstallation, type InstallationOptions } from './installation'
+import { deriveKeys, newMasterKey } from './keys'
+import { connectStores, type StoreOptions } from './stores'
 
-export const DATABASE_FILE = 'homecam.db'
+export { DATABASE_FILE } from './stores'
 
-export interface StorageOptions {
+export interface StorageOptions
+  extends Omit<StoreOptions, 'dataDir'>, Omit<InstallationOptions, 'log'> {
   /** Without one, everything lives in memory: that is the stand-in server. */
   dataDir?: string
 }
 
-export async function openStorage({ dataDir }: StorageOptions) {
-  const stores = await openStores(dataDir)
-  return { ...stores, close: () => stores.db.destroy() }
+type Storage = Pick<Context, 'db' | 'blobs' | 'clipFiles' | 'keys'> & { close(): Promise<void> }
+
+export async function openStorage(options: StorageOptions & InstallationOptions): Promise<Storage> {
+  const { dataDir } = options
+  if (dataDir === undefined) return openInMemory()
+  const stores = await connectStores({ ...options, dataDir })
+  const { db, files, close } = stores
+  try {
+    const keys = deriveKeys(await openInstallation(stores, options))
+    const blobs = encryptedStore(files.blobs, keys.blobs)
+    return { db, blobs, clipFiles: files.clipFiles, keys, close }
+  } catch (error) {
+    await close()
+    throw error
+  }
 }
 
-async function openStores(
-  dir?: string
-): Promise<Pick<Context, 'db' | 'blobs' | 'clipFiles' | 'keys'>> {
-  if (dir === undefined) {
-    return {
-      db: await openDatabase(':memory:'),
-      blobs: memoryStore(),
-      clipFiles: clipMemory(),
-      keys: deriveKeys(),
-    }
-  }
-  const blobDir = join(dir, 'blobs')
-  await mkdir(blobDir, { recursive: true, mode: 0o700 })
-  const clipDir = join(dir, 'clips')
-  await mkdir(clipDir, { recursive: true, mode: 0o700 })
-  const keys = await loadKeys(join(dir, 'master.key'))
-  const databasePath = join(dir, DATABASE_FILE)
-  // SQLite would make it readable by all. Its journal files copy this mode.
-  await appendFile(databasePath, '', { mode: 0o600 })
-  return {
-    db: await openDatabase(databasePath),
-    blobs: encryptedStore(folderStore(blobDir), keys.blobs),
-    clipFiles: clipFolder(clipDir),
-    keys,
-  }
+async function openInMemory(): Promise<Storage> {
+  const db = await openDatabase(IN_MEMORY)
+  const keys = deriveKeys(newMasterKey())
+  return { db, blobs: memoryStore(), clipFiles: clipMemory(), keys, close: () => db.destroy() }
 }

@@ -1,4 +1,7 @@
+import type { Expression } from 'kysely'
+import { severalAtOnce } from './blobs/several-at-once'
 import type { Context } from './context'
+import type { Database } from './database/tables'
 import { notFound } from './refusal'
 
 const BATCH_SIZE = 1000
@@ -22,6 +25,27 @@ export function deleteThumbnail({ blobs }: Context, id: string) {
   return blobs.delete(blobName(id))
 }
 
+/** `ids` selects the devices or alerts whose pictures are to go. */
+export async function discardThumbnails(transaction: Database, ids: Expression<{ id: string }>) {
+  await transaction
+    .insertInto('discardedThumbnails')
+    .columns(['id'])
+    .expression(ids)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute()
+}
+
+export async function discardAllThumbnails(transaction: Database) {
+  const alerts = transaction.selectFrom('alerts').select('id').where('hasThumbnail', '=', 1)
+  const devices = transaction
+    .selectFrom('devices')
+    .select('id')
+    .where('thumbnailAt', 'is not', null)
+  for (const pictured of [alerts, devices]) await discardThumbnails(transaction, pictured)
+  await transaction.updateTable('alerts').set({ hasThumbnail: 0 }).execute()
+  await transaction.updateTable('devices').set({ thumbnailAt: null }).execute()
+}
+
 /**
  * A deletion lists its pictures in the same commit, so none outlives it after a crash. A call takes
  * one batch and the deadlines take the rest, so a large account holds up neither them nor a reply.
@@ -31,10 +55,10 @@ export async function deleteDiscardedThumbnails(context: Context) {
   const batch = await db.selectFrom('discardedThumbnails').selectAll().limit(BATCH_SIZE).execute()
   if (batch.length === 0) return
   const ids = batch.map(({ id }) => id)
-  await Promise.all(ids.map((id) => deleteThumbnail(context, id)))
+  await severalAtOnce(ids, (id) => deleteThumbnail(context, id))
   await db.deleteFrom('discardedThumbnails').where('id', 'in', ids).execute()
 }
 
-function blobName(id: string) {
+export function blobName(id: string) {
   return `thumbnail-${id}`
 }

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto'
-import { readdirSync, readFileSync } from 'node:fs'
-import { join } from 'node:path'
 import { cloudPlanSchema } from '@homecam/protocol'
 import { expect, test } from 'vitest'
 import { CLIP_LINK_LIFETIME_MS } from '../src/limits'
 import { addClip, makeClip, sealRecords, upload } from './support/clips'
 import { connectDevice } from './support/socket'
 import { newFolder, startHousehold } from './support/stage'
+import { everythingStoredIn, filesIn } from './support/storage'
 
 const HOUR = 3_600_000
 const DAY = 24 * HOUR
@@ -18,7 +17,7 @@ async function startCloud(options = {}) {
     (await stage.as(await stage.signIn(owner), method, `/devices/${device.id}${path}`, body)).body
   const clips = async (query = '') => (await call('GET', `/clips?${query}`)).items
   const ids = async (query?) => (await clips(query)).map(({ id }) => id)
-  const files = () => readdirSync(join(dataDir, 'clips'))
+  const files = () => filesIn(dataDir, 'clips')
   return { stage, owner, device, dataDir, call, clips, ids, files }
 }
 
@@ -33,14 +32,12 @@ test('a clip counts once, at its true time, and its link opens it only for a whi
   expect(replies.map(({ body }) => body)).toEqual([{ clipId }, { clipId }, { clipId }])
 
   await stage.restartAfter(0)
-  expect(files()).toEqual([clipId])
+  expect(await files()).toEqual([clipId])
   expect(await clips()).toMatchObject([
     { id: clipId, startAt: stage.timeIn(-HOUR), durationSec: 15, eventType: 'human' },
   ])
-  for (const name of readdirSync(dataDir).filter((each) => each.startsWith('homecam.db'))) {
-    const stored = readFileSync(join(dataDir, name))
-    expect(stored.includes(clip.key) || stored.includes(clip.key, 'base64')).toBe(false)
-  }
+  const stored = await everythingStoredIn(dataDir)
+  expect(stored.includes(clip.key) || stored.includes(clip.key, 'base64')).toBe(false)
 
   const grant = (await stage.as(owner, 'GET', `/clips/${clipId}/download`)).body
   const path = grant.url.replace(stage.server.url, '')
@@ -69,7 +66,7 @@ test('a bad upload is refused with its cause, and leaves nothing', async () => {
     const body = { message: expect.stringContaining(cause) }
     expect(await upload(stage, device, clip)).toMatchObject({ status, body })
   }
-  expect([await clips(), files()]).toEqual([[], []])
+  expect([await clips(), await files()]).toEqual([[], []])
 })
 
 test('an alert names the clip that covers it, whichever came first', async () => {
@@ -111,12 +108,12 @@ test('old clips go at night, or after a missed one, and all go with their device
 
   await stage.restartAfter(2.5 * DAY)
   await stage.pass(0)
-  expect([await ids(), files()]).toEqual([[kept], [kept]])
+  expect([await ids(), await files()]).toEqual([[kept], [kept]])
   await call('PATCH', '/cloud-plan', { retentionDays: 30 })
   await stage.pass(20 * DAY)
   expect(await ids()).toEqual([kept])
   await call('DELETE', '')
-  expect(files()).toEqual([])
+  expect(await files()).toEqual([])
 })
 
 test('a full quota drops the oldest and says so, and a plan that is off takes nothing', async () => {
@@ -128,7 +125,7 @@ test('a full quota drops the oldest and says so, and a plan that is off takes no
   expect(await plan()).toMatchObject({ active: true, retentionDays: 7, quotaFull: false })
   const newest = await add(0)
   await stage.pass(0)
-  expect([await ids(), files().length]).toEqual([[newer, newest], 2])
+  expect([await ids(), (await files()).length]).toEqual([[newer, newest], 2])
   expect(await plan()).toMatchObject({ quotaFull: true, quotaBytes: 10_000 })
 
   const camera = await connectDevice(stage, device)

@@ -1,9 +1,8 @@
-import { join } from 'node:path'
 import { RING_DURATION_MS } from '@homecam/protocol'
-import { expect, onTestFinished, test } from 'vitest'
-import { openDatabase } from '../src/database/open'
+import { expect, test } from 'vitest'
 import { connectApp } from './support/socket'
 import { JPEG, newFolder, startHousehold, WITH_PICTURE } from './support/stage'
+import { databaseIn } from './support/storage'
 
 async function atTheDoor(options?) {
   const { stage, owner, device } = await startHousehold(options)
@@ -120,8 +119,7 @@ test('a sign-in has one push token, which ends with it', async () => {
   ).toBe(204)
   await stage.post('/auth/signout', { refreshToken: other.refreshToken })
 
-  const db = await openDatabase(join(dataDir, 'homecam.db'))
-  onTestFinished(() => db.destroy())
+  const db = await databaseIn(dataDir)
   expect(await db.selectFrom('pushTokens').selectAll().execute()).toMatchObject([
     { userId: owner.user.id, token: 'new', platform: 'ios' },
   ])

@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs'
+import { readFileSync, statSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { sql } from 'kysely'
 import { expect, test } from 'vitest'
@@ -6,6 +6,7 @@ import { createInvitationIn } from '../src'
 import { openStorage } from '../src/storage'
 import { addClip } from './support/clips'
 import { JPEG, newFolder, PASSWORD, startStage, WITH_PICTURE } from './support/stage'
+import { everythingStoredIn, filesIn, pathsUnder, storageIn } from './support/storage'
 
 async function withThumbnail() {
   const dataDir = newFolder()
@@ -33,22 +34,18 @@ test('no file shows a secret or a picture, and only their owner reads them', asy
   const { token } = await stage.pairingToken(owner)
   await stage.event(device, WITH_PICTURE)
   await addClip(stage, device)
-  const files = readdirSync(dataDir, { recursive: true })
-    .map((name) => join(dataDir, String(name)))
-    .filter((path) => statSync(path).isFile())
-  expect(files.length).toBeGreaterThanOrEqual(3)
-  for (const path of files) {
-    expect(statSync(path).mode & 0o777, path).toBe(0o600)
-    for (const secret of [PASSWORD, owner.refreshToken, device.secret, token, JPEG]) {
-      expect(readFileSync(path).includes(secret), path).toBe(false)
-    }
+  for (const path of pathsUnder(dataDir)) expect(statSync(path).mode & 0o777, path).toBe(0o600)
+  expect(await filesIn(dataDir, 'blobs')).toHaveLength(2)
+  const stored = await everythingStoredIn(dataDir)
+  for (const secret of [PASSWORD, owner.refreshToken, device.secret, token, JPEG]) {
+    expect(stored.includes(secret)).toBe(false)
   }
 })
 
 test('a thumbnail goes with its device', async () => {
   const { dataDir, stage, owner, device } = await withThumbnail()
   await stage.call('DELETE', `/devices/${device.id}`, { token: owner.accessToken })
-  expect(readdirSync(join(dataDir, 'blobs'))).toEqual([])
+  expect(await filesIn(dataDir, 'blobs')).toEqual([])
 })
 
 test('every commit is synced to the disk', async () => {
@@ -59,12 +56,12 @@ test('every commit is synced to the disk', async () => {
 
 test('an invitation can be made beside a running server', async () => {
   const dataDir = newFolder()
-  await expect(createInvitationIn(dataDir)).rejects.toThrow('holds no server')
+  await expect(createInvitationIn(await storageIn(dataDir))).rejects.toThrow('holds no server')
   const stage = await startStage({ dataDir, openSignUp: false })
   const form = {
     email: 'a@example.com',
     password: PASSWORD,
-    invitation: await createInvitationIn(dataDir),
+    invitation: await createInvitationIn(await storageIn(dataDir)),
   }
   expect((await stage.post('/auth/signup', form)).status).toBe(200)
 })

@@ -1,5 +1,5 @@
-import { createInvitationIn } from '@homecam/server'
+import { createInvitationIn, type StoreOptions } from '@homecam/server'
 
-export async function runInvite({ data }: { data: string }) {
-  console.log(await createInvitationIn(data))
+export async function runInvite(options: StoreOptions & { data: string }) {
+  console.log(await createInvitationIn({ ...options, dataDir: options.data }))
 }

@@ -1,8 +1,8 @@
-import { deleteDiscardedClips } from '../clips/deletion'
+import { tidyUp } from '../blobs/discarded'
 import type { Context } from '../context'
+import { inAccount } from '../database/in-account'
 import { eraseDevices } from '../devices/removal'
 import { Refusal } from '../refusal'
-import { deleteDiscardedThumbnails } from '../thumbnail-files'
 import { forgetCode } from './mail-codes'
 import { isPasswordOf } from './passwords'
 import { endAllSessions } from './sessions'
@@ -16,7 +16,7 @@ export async function deleteAccount(context: Context, userId: string, password: 
   await endAllSessions(context, userId)
   await forgetCode(context, user.email)
   await context.mailer.forget(user.email)
-  const devices = await context.db.transaction().execute(async (db) => {
+  const devices = await inAccount(context, userId, async ({ db }) => {
     const owned = await db
       .selectFrom('devices')
       .select('id')
@@ -27,6 +27,5 @@ export async function deleteAccount(context: Context, userId: string, password: 
     return owned
   })
   for (const { id } of devices) await context.bus.publish('dismissed', id, null)
-  await deleteDiscardedThumbnails(context)
-  await deleteDiscardedClips(context)
+  await tidyUp(context)
 }

@@ -5,6 +5,7 @@ import type { SessionRow } from '../database/tables'
 import {
   ENDED_SESSION_MEMORY_MS,
   MAX_REVOKED_PER_MESSAGE,
+  MAX_SESSIONS_PER_ACCOUNT,
   REFRESH_REPEAT_WINDOW_MS,
   SESSION_IDLE_LIFETIME_MS,
 } from '../limits'
@@ -12,12 +13,19 @@ import { forgetPushToken } from '../push/tokens'
 import { unauthorized } from '../refusal'
 import { readAccessToken, readRefreshToken, signAccessToken, signRefreshToken } from './tokens'
 
+/** Past the limit, the sign-in that was used longest ago ends. */
 export async function startSession(context: Context, userId: string) {
   const session = await context.db
     .insertInto('sessions')
     .values({ id: randomUUID(), userId, generation: 0, rotatedAt: timestamp(context) })
     .returningAll()
     .executeTakeFirstOrThrow()
+  const others = await openSessions(context)
+    .where('userId', '=', userId)
+    .where('id', '!=', session.id)
+    .orderBy('rotatedAt', 'desc')
+    .execute()
+  for (const { id } of others.slice(MAX_SESSIONS_PER_ACCOUNT - 1)) await endSession(context, id)
   return grant(context, session)
 }
 
@@ -95,14 +103,17 @@ export async function expireSessions(context: Context) {
 }
 
 async function endSession(context: Context, id: string) {
-  await forgetPushToken(context, id)
-  const ended = await context.db
-    .updateTable('sessions')
-    .set({ endedAt: timestamp(context) })
-    .where('id', '=', id)
-    .where('endedAt', 'is', null)
-    .returning('userId')
-    .executeTakeFirst()
+  const ended = await context.db.transaction().execute(async (db) => {
+    const session = await db
+      .updateTable('sessions')
+      .set({ endedAt: timestamp(context) })
+      .where('id', '=', id)
+      .where('endedAt', 'is', null)
+      .returning('userId')
+      .executeTakeFirst()
+    await forgetPushToken(db, id)
+    return session
+  })
   if (!ended) return
   await context.bus.publish('dismissed', id, null)
   await context.bus.publish('devices', ended.userId, { type: 'revoked', sessionIds: [id] })

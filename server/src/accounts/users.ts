@@ -10,7 +10,7 @@ import { timestamp, type Context } from '../context'
 import { Refusal, unauthorized } from '../refusal'
 import { spendInvitation } from './invitations'
 import { hashPassword, isPasswordOf } from './passwords'
-import { startSession } from './sessions'
+import { signOut, startSession } from './sessions'
 
 export async function signUp(context: Context, form: z.infer<typeof signUpSchema>) {
   const user = {
@@ -35,17 +35,20 @@ export async function signUp(context: Context, form: z.infer<typeof signUpSchema
 
 export async function signIn(context: Context, form: z.infer<typeof signInSchema>) {
   const user = await findUser(context, form.email)
-  if (user && (await isPasswordOf(user, form.password))) {
-    // A reset may have come during the slow check.
-    const current = await findUser(context, form.email)
-    if (current?.passwordHash === user.passwordHash) return startSession(context, user.id)
+  const isCurrent = async () =>
+    (await findUser(context, form.email))?.passwordHash === user?.passwordHash
+  if (user && (await isPasswordOf(user, form.password)) && (await isCurrent())) {
+    const session = await startSession(context, user.id)
+    // A reset that came in between has missed this sign-in.
+    if (await isCurrent()) return session
+    await signOut(context, session.refreshToken)
   }
   // An unknown address takes as long to refuse as a wrong password.
   if (!user) await hashPassword(form.password)
   throw new Refusal(401, 'wrong_credentials', 'Wrong e-mail or password', 'password')
 }
 
-export async function hasUsers({ db }: Context) {
+export async function hasUsers({ db }: Pick<Context, 'db'>) {
   return (await db.selectFrom('users').select('id').limit(1).executeTakeFirst()) !== undefined
 }
 

@@ -5,6 +5,7 @@ import {
   type DeviceEvent,
 } from '@homecam/protocol'
 import { timestamp, type Context } from '../context'
+import { inAccount } from '../database/in-account'
 import type { DeviceRow } from '../database/tables'
 import { settingsOf } from '../devices/config'
 import { existingDevices, requireSerial } from '../devices/devices'
@@ -18,6 +19,7 @@ import { namedAlerts } from './list'
 import {
   announceAlert,
   announcePicture,
+  arrivesInTime,
   attachThumbnail,
   insertAlert,
   type Occurrence,
@@ -33,14 +35,15 @@ export async function receiveEvent(context: Context, sender: DeviceRow, event: D
   }
   const eventId = event.id ?? `${what.type} ${what.channel} ${Date.parse(event.ts)}`
 
-  const alert = await context.db.transaction().execute(async (db) => {
+  const alert = await inAccount(context, sender.ownerId, async (within) => {
+    const { db } = within
     const device = await existingDevices({ db })
       .where('id', '=', sender.id)
       .executeTakeFirstOrThrow(unauthorized)
     const repeat = await findEvent(db, device, eventId)
     if (repeat) return repeat.alertId ? { id: repeat.alertId, isNew: false } : null
     const admit = what.type === 'doorbell_ring' ? admitPress : admitDetection
-    const admitted = await admit({ ...context, db }, device, what)
+    const admitted = await admit(within, device, what)
     if (!admitted) return null
     const record = { ...what, deviceId: device.id, eventId, receivedAt: timestamp(context) }
     await db
@@ -51,16 +54,19 @@ export async function receiveEvent(context: Context, sender: DeviceRow, event: D
   })
   if (!alert) return { alertId: null }
 
-  const gotPicture = await offerPicture(context, alert.id, event)
-  const [ring] = await ringNews(context, sender.ownerId, alert.id)
-  if (!alert.isNew) {
-    if (ring && gotPicture) await context.bus.publish('apps', sender.ownerId, ring)
-    if (gotPicture) await announcePicture(context, sender.ownerId, alert.id)
-    return { alertId: null }
+  const picture = offerPicture(context, alert.id, event)
+  const goesWithAlert = alert.isNew && (await arrivesInTime(picture))
+  if (alert.isNew) {
+    const [ring] = await ringNews(context, sender.ownerId, alert.id)
+    if (ring) await push(context, sender.ownerId, ring)
+    await announceAlert(context, alert.id)
   }
-  if (ring) await push(context, sender.ownerId, ring)
-  await announceAlert(context, alert.id)
-  return { alertId: alert.id }
+  if (!goesWithAlert && (await picture)) {
+    const [ring] = await ringNews(context, sender.ownerId, alert.id)
+    if (ring) await context.bus.publish('apps', sender.ownerId, ring)
+    await announcePicture(context, sender.ownerId, alert.id)
+  }
+  return { alertId: alert.isNew ? alert.id : null }
 }
 
 /** An alert keeps its first picture. Resolves to whether this is it. */
@@ -68,8 +74,7 @@ async function offerPicture(context: Context, id: string, { thumbnailJpegBase64 
   if (!thumbnailJpegBase64) return false
   const alert = await namedAlerts(context).where('alerts.id', '=', id).executeTakeFirst()
   if (!alert || alert.hasThumbnail) return false
-  await attachThumbnail(context, id, Buffer.from(thumbnailJpegBase64, 'base64'))
-  return true
+  return attachThumbnail(context, id, async () => Buffer.from(thumbnailJpegBase64, 'base64'))
 }
 
 export function trueTime(

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { setTimeout as sleep } from 'node:timers/promises'
 import type { Context } from '../context'
 import type { AlertRow, Database, DeviceRow } from '../database/tables'
 import { settingsOf } from '../devices/config'
@@ -6,6 +7,8 @@ import { push } from '../push/push'
 import { deleteThumbnail, writeThumbnail } from '../thumbnail-files'
 import { describeAlert, namedAlerts, thumbnailPathOf } from './list'
 import { announceUnread, shiftUnread } from './unread'
+
+const PICTURE_WAIT_MS = 3000
 
 export type Occurrence = Pick<AlertRow, 'type' | 'channel' | 'occurredAt'>
 
@@ -21,20 +24,33 @@ export async function insertAlert(transaction: Database, device: DeviceRow, what
   return id
 }
 
-/** A picture that cannot be stored does not hold up its alert. */
-export async function attachThumbnail(context: Context, id: string, jpeg: Buffer) {
+/** Resolves to whether the alert got it. A picture that cannot be stored does not fail its alert. */
+export async function attachThumbnail(
+  context: Context,
+  id: string,
+  getJpeg: () => Promise<Buffer | undefined>
+) {
   try {
+    const jpeg = await getJpeg()
+    if (!jpeg) return false
     await writeThumbnail(context, id, jpeg)
+    const { numUpdatedRows } = await context.db
+      .updateTable('alerts')
+      .set({ hasThumbnail: 1 })
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow()
+    const wasDeletedMeanwhile = numUpdatedRows === 0n
+    if (wasDeletedMeanwhile) await deleteThumbnail(context, id)
+    return !wasDeletedMeanwhile
   } catch (err) {
-    return context.log.error({ err }, "Could not store an alert's thumbnail")
+    context.log.error({ err }, "Could not store an alert's thumbnail")
+    return false
   }
-  const { numUpdatedRows } = await context.db
-    .updateTable('alerts')
-    .set({ hasThumbnail: 1 })
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow()
-  const wasDeletedMeanwhile = numUpdatedRows === 0n
-  if (wasDeletedMeanwhile) await deleteThumbnail(context, id)
+}
+
+/** A store that is slow or silent holds up an alert only this long. */
+export function arrivesInTime(picture: Promise<unknown>) {
+  return Promise.race([picture.then(() => true), sleep(PICTURE_WAIT_MS, false, { ref: false })])
 }
 
 /** Sends the alert, and its device with the new unread count, to the owner's apps. */

@@ -1,5 +1,7 @@
 import type { ExpressionBuilder, Expression, SqlBool } from 'kysely'
+import { severalAtOnce } from '../blobs/several-at-once'
 import { timestamp, type Context } from '../context'
+import { inAccount } from '../database/in-account'
 import type { Database, Tables } from '../database/tables'
 import { keptSince, nextNight, usedBytes } from './plan'
 
@@ -12,16 +14,20 @@ export function discardClipsOf(transaction: Database, deviceId: string) {
   return discardClips(transaction, (eb) => eb('deviceId', '=', deviceId))
 }
 
+export function discardAllClips(transaction: Database) {
+  return discardClips(transaction, (eb) => eb.lit(true))
+}
+
 /** A deadline that passed while the server was off is met at its next start. */
 export async function purgeOldClips(context: Context) {
   const due = await context.db
     .selectFrom('cloudPlans')
     .innerJoin('devices', 'devices.id', 'cloudPlans.deviceId')
-    .select(['deviceId', 'retentionDays', 'timeZone'])
+    .select(['deviceId', 'ownerId', 'retentionDays', 'timeZone'])
     .where('purgeDueAt', '<=', timestamp(context))
     .execute()
   for (const plan of due) {
-    await context.db.transaction().execute(async (db) => {
+    await inAccount(context, plan.ownerId, async ({ db }) => {
       await discardClips(db, (eb) =>
         eb('deviceId', '=', plan.deviceId).and('endAt', '<', keptSince(context, plan))
       )
@@ -34,7 +40,7 @@ export async function purgeOldClips(context: Context) {
   }
 }
 
-/** Drops the account's oldest clips until the rest fit. `context.db` is a transaction. */
+/** Drops the account's oldest clips until the rest fit. Call it within `inAccount`. */
 export async function enforceQuota(context: Context, ownerId: string) {
   const { db } = context
   let excess = (await usedBytes(context, ownerId)) - context.cloudQuotaBytes
@@ -69,7 +75,7 @@ export async function deleteDiscardedClips(context: Context) {
 }
 
 export async function deleteClipFiles({ db, clipFiles }: Context, ids: string[]) {
-  await Promise.all(ids.map((id) => clipFiles.delete(id)))
+  await severalAtOnce(ids, (id) => clipFiles.delete(id))
   await db.deleteFrom('discardedClips').where('id', 'in', ids).execute()
 }
 

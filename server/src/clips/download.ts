@@ -2,6 +2,7 @@ import { jwtVerify, SignJWT } from 'jose'
 import { unseal } from '../blobs/sealing'
 import type { Context } from '../context'
 import type { ClipRow } from '../database/tables'
+import type { Keys } from '../keys'
 import { CLIP_LINK_LIFETIME_MS } from '../limits'
 import { forbidden, notFound, Refusal } from '../refusal'
 
@@ -18,12 +19,15 @@ export async function grantDownload({ keys, now }: Context, clip: ClipRow, origi
   const ticket = await new SignJWT({ sub: clip.id, exp: expiresAtSec })
     .setProtectedHeader({ alg: 'HS256' })
     .sign(keys.clipLinks)
-  const key = unseal(keys.clipKeys, Buffer.from(clip.wrappedKey, 'base64'), clip.id)
   return {
     url: `${origin}${CLIP_FILE_PATH}?ticket=${ticket}`,
     expiresAt: new Date(expiresAtSec * 1000).toISOString(),
-    keyMaterial: key.toString('base64'),
+    keyMaterial: unwrapKey(keys, clip).toString('base64'),
   }
+}
+
+export function unwrapKey(keys: Keys, clip: ClipRow) {
+  return unseal(keys.clipKeys, Buffer.from(clip.wrappedKey, 'base64'), clip.id)
 }
 
 export async function readClipFile(context: Context, ticket: string) {

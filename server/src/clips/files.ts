@@ -1,9 +1,10 @@
 import { once } from 'node:events'
 import { createReadStream, createWriteStream } from 'node:fs'
-import { open, rm } from 'node:fs/promises'
+import { rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import { Readable } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
+import { syncFolder } from '../private-file'
 
 /** Sealed clips, as the devices sent them. Ids are made by the server. */
 export interface ClipFiles {
@@ -46,11 +47,4 @@ export function clipMemory(): ClipFiles {
     read: async (id) => (files.has(id) ? Readable.from(files.get(id)!) : undefined),
     delete: async (id) => void files.delete(id),
   }
-}
-
-/** A new file's name is the folder's data. Windows cannot sync a folder, and need not. */
-async function syncFolder(dir: string) {
-  if (process.platform === 'win32') return
-  const folder = await open(dir)
-  await folder.sync().finally(() => folder.close())
 }

@@ -4,15 +4,17 @@ import { CLIP_KEY_HEADER, clipKeySchema, type ClipUpload } from '@homecam/protoc
 import { trueTime } from '../alerts/events'
 import { seal } from '../blobs/sealing'
 import { timestamp, type Context } from '../context'
+import { inAccount } from '../database/in-account'
 import type { ClipRow, DeviceRow } from '../database/tables'
 import { existingDevices } from '../devices/devices'
 import { UNFINISHED_UPLOAD_LIFETIME_MS } from '../limits'
+import { StorageOutage } from '../outage'
 import { Refusal, unauthorized } from '../refusal'
 import { deleteClipFiles, enforceQuota } from './deletion'
 import { Inspection } from './inspection'
 import { planOf, savePlan } from './plan'
 
-/** Replies only once the file and then its row are on the disk. */
+/** Replies only once the file and then its row are stored. */
 export async function receiveClip(
   context: Context,
   device: DeviceRow,
@@ -30,12 +32,11 @@ export async function receiveClip(
   // Until the clip's own commit takes this back, a crash leaves no file behind.
   const dueAt = timestamp(context, UNFINISHED_UPLOAD_LIFETIME_MS)
   await context.db.insertInto('discardedClips').values({ id, dueAt }).execute()
-  let stored: { clipId: string } | undefined
   try {
     await context.clipFiles.write(id, inspection.pass(request.iterator({ destroyOnReturn: false })))
     const ts = new Date(inspection.start).toJSON()
     const startAt = trueTime({ now: () => arrivedAt }, { ts, sentAt: upload.sentAt })
-    stored = await commit(context, device, {
+    const stored = await commit(context, device, {
       id,
       ownerId: device.ownerId,
       deviceId: device.id,
@@ -47,13 +48,15 @@ export async function receiveClip(
       bytes: inspection.bytes,
       wrappedKey: seal(context.keys.clipKeys, key, id).toString('base64'),
     })
+    if (stored.clipId !== id) await deleteClipFiles(context, [id])
     return stored
   } catch (error) {
+    // A commit whose reply was lost may have been made. If not, the file's deadline takes it.
+    if (!(error instanceof StorageOutage)) await deleteClipFiles(context, [id])
     throw request.errored ? new Refusal(400, 'invalid_input', 'The upload broke off') : error
   } finally {
     // A sender that is still writing may not read its refusal.
     request.resume()
-    if (stored?.clipId !== id) await deleteClipFiles(context, [id])
   }
 }
 
@@ -78,8 +81,8 @@ async function admit(context: Context, deviceId: string, uploadId: string) {
 
 /** Admits it again, since the upload took a while. */
 function commit(context: Context, device: DeviceRow, clip: ClipRow) {
-  return context.db.transaction().execute(async (db) => {
-    const within = { ...context, db }
+  return inAccount(context, device.ownerId, async (within) => {
+    const { db } = within
     const repeat = await admit(within, device.id, clip.uploadId)
     if (repeat) return repeat
     await savePlan(within, device, {})

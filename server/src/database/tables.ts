@@ -148,9 +148,16 @@ export interface AlertDeliveryRow {
   ntfyTopic: string | null
 }
 
+/** The one row that says which key and which files go with this database. */
+export interface InstallationRow {
+  keyFingerprint: string
+  fileStore: 'folder' | 's3'
+}
+
 export type Database = Kysely<Tables>
 
 export interface Tables {
+  installation: InstallationRow
   users: UserRow
   invitations: InvitationRow
   sessions: SessionRow

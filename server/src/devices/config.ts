@@ -9,6 +9,7 @@ import {
 import type { z } from 'zod'
 import { describePlan, planOf, savePlan } from '../clips/plan'
 import type { Context } from '../context'
+import { inAccount } from '../database/in-account'
 import type { DeviceRow } from '../database/tables'
 import { changeDevice, describeDevice, existingDevices } from './devices'
 
@@ -21,8 +22,8 @@ export function describeSettings(row: DeviceRow): DetectionSettings {
 }
 
 export async function saveSettings(context: Context, deviceId: string, settings: Settings) {
-  await changeDevice(context, deviceId, { settings: JSON.stringify(settings) })
-  await pushConfig(context, deviceId)
+  const device = await changeDevice(context, deviceId, { settings: JSON.stringify(settings) })
+  await pushConfig(context, device)
   return { deviceId, ...settings }
 }
 
@@ -33,13 +34,13 @@ export async function editDevice(
 ) {
   const change = { ...edit, orientation: orientation && JSON.stringify(orientation) }
   const device = await changeDevice(context, id, change)
-  if (orientation || edit.timeZone) await pushConfig(context, id)
+  if (orientation || edit.timeZone) await pushConfig(context, device)
   return device
 }
 
 export async function editPlan(context: Context, device: DeviceRow, edit: Partial<PlanChoice>) {
-  await context.db.transaction().execute((db) => savePlan({ ...context, db }, device, edit))
-  await pushConfig(context, device.id)
+  await inAccount(context, device.ownerId, (within) => savePlan(within, device, edit))
+  await pushConfig(context, device)
   return describePlan(context, device)
 }
 
@@ -55,7 +56,10 @@ export async function currentConfig(
   return { type: 'config', settings: settingsOf(row), orientation, timeZone, plan }
 }
 
-async function pushConfig(context: Context, id: string) {
-  const config = await currentConfig(context, id)
-  if (config) await context.bus.publish('device', id, config)
+/** One at a time, so that an earlier reading cannot overtake a later one. */
+function pushConfig(context: Context, { id, ownerId }: Pick<DeviceRow, 'id' | 'ownerId'>) {
+  return inAccount(context, ownerId, async (within) => {
+    const config = await currentConfig(within, id)
+    if (config) await context.bus.publish('device', id, config)
+  })
 }

@@ -1,6 +1,6 @@
 import { UPRIGHT, type ChannelStatus, type Device, type Orientation } from '@homecam/protocol'
 import type { Context } from '../context'
-import type { DeviceRow } from '../database/tables'
+import type { Database, DeviceRow } from '../database/tables'
 import { forbidden, notFound, Refusal, unauthorized } from '../refusal'
 import { digest } from '../secrets'
 
@@ -41,14 +41,17 @@ export function requireSerial(device: DeviceRow, serial: string) {
 
 /** Saves a change and tells the owner's apps. */
 export async function changeDevice(context: Context, id: string, change: Partial<DeviceRow>) {
-  const row = await context.db
+  return announceDevice(context, await updateDevice(context.db, id, change))
+}
+
+export function updateDevice(db: Database, id: string, change: Partial<DeviceRow>) {
+  return db
     .updateTable('devices')
     .set({ ...change, id })
     .where('id', '=', id)
     .where('status', '!=', 'removed')
     .returningAll()
     .executeTakeFirstOrThrow(() => notFound('device'))
-  return announceDevice(context, row)
 }
 
 export async function announceDevice({ bus }: Context, row: DeviceRow) {

@@ -11,10 +11,14 @@ import {
 } from '@homecam/protocol'
 import type { z } from 'zod'
 import { timestamp, type Context } from '../context'
+import { inAccount } from '../database/in-account'
+import type { Database } from '../database/tables'
 import { MAX_DEVICES_PER_ACCOUNT } from '../limits'
 import { notFound, Refusal } from '../refusal'
 import { digest, keyedDigest } from '../secrets'
 import { announceDevice, existingDevices } from './devices'
+
+const UNIQUE_VIOLATION = '23505'
 
 const DEFAULT_NAMES: Record<DeviceType, string> = {
   ptz_camera: 'Pan-tilt camera',
@@ -28,15 +32,15 @@ export async function createPairingToken(
   ownerId: string,
   { deviceType, timeZone }: z.infer<typeof pairingRequestSchema>
 ) {
-  const owned = await existingDevices(context).where('ownerId', '=', ownerId).execute()
-  if (owned.length >= MAX_DEVICES_PER_ACCOUNT) {
-    const message = `An account holds at most ${MAX_DEVICES_PER_ACCOUNT} devices and open pairing tokens`
-    throw new Refusal(409, 'too_many_devices', message)
-  }
   const token = randomBytes(PAIRING_TOKEN_LENGTH / 2).toString('hex')
   const deviceId = randomUUID()
   const expiresAt = timestamp(context, PAIRING_TOKEN_LIFETIME_MS)
-  await context.db.transaction().execute(async (db) => {
+  await inAccount(context, ownerId, async ({ db }) => {
+    const owned = await existingDevices({ db }).where('ownerId', '=', ownerId).execute()
+    if (owned.length >= MAX_DEVICES_PER_ACCOUNT) {
+      const message = `An account holds at most ${MAX_DEVICES_PER_ACCOUNT} devices and open pairing tokens`
+      throw new Refusal(409, 'too_many_devices', message)
+    }
     await db
       .insertInto('devices')
       .values({
@@ -77,7 +81,13 @@ export async function claimDevice(
   }: z.infer<typeof claimSchema>
 ) {
   const secret = keyedDigest(context.keys.claims, token, serial, claimKey)
-  const device = await context.db.transaction().execute(async (db) => {
+  const claim = async (db: Database) => {
+    const offered = db
+      .selectFrom('pairingTokens')
+      .select('deviceId')
+      .where('tokenHash', '=', digest(token))
+    // Claims of one token wait here for each other.
+    await existingDevices({ db }).where('id', 'in', offered).forNoKeyUpdate().execute()
     const claimedBefore = await existingDevices({ db })
       .where('secretHash', '=', digest(secret))
       .executeTakeFirst()
@@ -108,6 +118,12 @@ export async function claimDevice(
       .where('id', '=', deviceId)
       .returningAll()
       .executeTakeFirstOrThrow()
+  }
+  const attempt = () => context.db.transaction().execute(claim)
+  // Of two tokens claimed for one serial at once, the loser learns on its second try who has it.
+  const device = await attempt().catch((error: { code?: string }) => {
+    if (error.code !== UNIQUE_VIOLATION) throw error
+    return attempt()
   })
   await announceDevice(context, device)
   return { deviceId: device.id, ownerId: device.ownerId, secret }
@@ -127,7 +143,12 @@ export async function expirePairingTokens(context: Context) {
     .select('deviceId')
     .where('expiresAt', '<=', now)
     .where('claimedBySerial', 'is', null)
-  await context.db.deleteFrom('devices').where('id', 'in', unclaimed).execute()
+  // The serial spares a device whose claim commits while this waits for its row.
+  await context.db
+    .deleteFrom('devices')
+    .where('id', 'in', unclaimed)
+    .where('serial', 'is', null)
+    .execute()
   await context.db.deleteFrom('pairingTokens').where('expiresAt', '<=', now).execute()
 }
 

@@ -1,6 +1,7 @@
 import { OFFLINE_AFTER_MS, type ChannelStatus, type Heartbeat } from '@homecam/protocol'
 import { announceAlert, insertAlert } from '../alerts/raise'
 import { timestamp, type Context } from '../context'
+import { inAccount } from '../database/in-account'
 import type { DeviceRow } from '../database/tables'
 import { announceDevice, changeDevice, describeDevice, requireSerial } from './devices'
 
@@ -29,7 +30,7 @@ export async function recordHeartbeat(context: Context, device: DeviceRow, beat:
 }
 
 export async function markOverdueDevicesOffline(context: Context) {
-  for (const { id } of await overdueDevices(context).execute()) await markOffline(context, id)
+  for (const device of await overdueDevices(context).execute()) await markOffline(context, device)
 }
 
 /** The time that the server was away is not held against its devices. */
@@ -45,10 +46,11 @@ export async function restartDeadlines(context: Context) {
 }
 
 /** The change and its alert share one commit, so an outage gives exactly one. */
-async function markOffline(context: Context, id: string) {
-  const outcome = await context.db.transaction().execute(async (db) => {
+async function markOffline(context: Context, { id, ownerId }: DeviceRow) {
+  const outcome = await inAccount(context, ownerId, async ({ db }) => {
     const before = await overdueDevices({ ...context, db })
       .where('id', '=', id)
+      .forNoKeyUpdate()
       .executeTakeFirst()
     if (!before) return undefined
     const now = timestamp(context)

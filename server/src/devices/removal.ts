@@ -1,47 +1,59 @@
 import { REMOVED_DEVICE_ALERT_LIFETIME_MS } from '@homecam/protocol'
-import { deleteDiscardedClips, discardClipsOf } from '../clips/deletion'
+import { tidyUp } from '../blobs/discarded'
+import { discardClipsOf } from '../clips/deletion'
 import { timestamp, type Context } from '../context'
+import { inAccount } from '../database/in-account'
 import type { Database } from '../database/tables'
-import { deleteThumbnail } from '../thumbnail-files'
-import { changeDevice } from './devices'
+import { notFound } from '../refusal'
+import { discardThumbnails } from '../thumbnail-files'
+import { announceDevice, existingDevices, updateDevice } from './devices'
 
 /** The row stays for as long as its alerts do. */
 export async function removeDevice(context: Context, id: string) {
-  await changeDevice(context, id, {
-    status: 'removed',
-    removedAt: timestamp(context),
-    secretHash: null,
-    settings: null,
-    orientation: null,
-    heartbeatDueAt: null,
-    pictureDueAt: null,
-    thumbnailAt: null,
+  const { ownerId } = await existingDevices(context)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('device'))
+  const removed = await inAccount(context, ownerId, async ({ db }) => {
+    await discardFilesOf(db, id)
+    return updateDevice(db, id, {
+      status: 'removed',
+      removedAt: timestamp(context),
+      secretHash: null,
+      settings: null,
+      orientation: null,
+      heartbeatDueAt: null,
+      pictureDueAt: null,
+      thumbnailAt: null,
+    })
   })
+  await announceDevice(context, removed)
   await context.bus.publish('dismissed', id, null)
-  await deleteThumbnail(context, id)
-  await context.db.transaction().execute((db) => discardClipsOf(db, id))
-  await deleteDiscardedClips(context)
+  await tidyUp(context)
 }
 
 export async function expireRemovedDevices(context: Context) {
   const expired = await context.db
     .selectFrom('devices')
-    .select('id')
+    .select(['id', 'ownerId'])
     .where('removedAt', '<=', timestamp(context, -REMOVED_DEVICE_ALERT_LIFETIME_MS))
     .execute()
-  if (expired.length > 0) await context.db.transaction().execute((db) => eraseDevices(db, expired))
+  for (const device of expired) {
+    await inAccount(context, device.ownerId, ({ db }) => eraseDevices(db, [device]))
+  }
 }
 
 /** Deletes them with their alerts and clips, and discards the files of all three. */
 export async function eraseDevices(transaction: Database, devices: { id: string }[]) {
-  const discard = transaction.insertInto('discardedThumbnails')
   for (const { id } of devices) {
-    await discard
-      .columns(['id'])
-      .expression(transaction.selectFrom('alerts').select('id').where('deviceId', '=', id))
-      .execute()
-    await discard.values({ id }).execute()
-    await discardClipsOf(transaction, id)
+    const alerts = transaction.selectFrom('alerts').select('id').where('deviceId', '=', id)
+    await discardThumbnails(transaction, alerts)
+    await discardFilesOf(transaction, id)
     await transaction.deleteFrom('devices').where('id', '=', id).execute()
   }
+}
+
+async function discardFilesOf(transaction: Database, id: string) {
+  const device = transaction.selectFrom('devices').select('id').where('id', '=', id)
+  await discardThumbnails(transaction, device)
+  await discardClipsOf(transaction, id)
 }

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto'
 import type { Delivery, deliveryEditSchema } from '@homecam/protocol'
+import type { InferResult } from 'kysely'
 import type { z } from 'zod'
 import type { Context } from '../context'
 import { unauthorized, Refusal } from '../refusal'
@@ -29,7 +30,9 @@ export async function editDelivery(
       conflict.column('userId').doUpdateSet(({ fn, val }) => ({
         userId,
         ...(email !== undefined && { byEmail }),
-        ...(ntfy === true && { ntfyTopic: fn.coalesce('ntfyTopic', val(ntfyTopic)) }),
+        ...(ntfy === true && {
+          ntfyTopic: fn.coalesce('alertDeliveries.ntfyTopic', val(ntfyTopic)),
+        }),
         ...(ntfy === false && { ntfyTopic }),
       }))
     )
@@ -37,10 +40,12 @@ export async function editDelivery(
   return describeDelivery(context, userId)
 }
 
+export type Recipient = InferResult<ReturnType<typeof recipients>>[number]
+
 export function recipients({ db }: Context, userId: string) {
   return db
     .selectFrom('users')
     .leftJoin('alertDeliveries', 'alertDeliveries.userId', 'users.id')
-    .select(['email', 'locale', 'byEmail', 'ntfyTopic'])
+    .select(['users.id', 'email', 'locale', 'byEmail', 'ntfyTopic'])
     .where('users.id', '=', userId)
 }

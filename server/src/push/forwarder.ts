@@ -3,7 +3,7 @@ import pRetry from 'p-retry'
 import type { Context } from '../context'
 import { FORWARD_RATES, FORWARD_RETRIES } from '../limits'
 import { rateMeter } from '../rate-meter'
-import { recipients } from './delivery'
+import { recipients, type Recipient } from './delivery'
 import { noticeOf, type Notice } from './notice'
 import { openNtfy, type NtfyOptions } from './ntfy'
 
@@ -33,10 +33,13 @@ export class Forwarder {
     this.publish = openNtfy(options)
   }
 
-  /** Returns at once. */
-  forward(context: Context, ownerId: string, alert: Alert) {
+  /** Resolves once it knows the owner's choice, without waiting for any delivery. */
+  async forward(context: Context, ownerId: string, alert: Alert) {
+    const owner = await recipients(context, ownerId).executeTakeFirst()
+    if (!owner) return
     for (const carrier of ['email', 'ntfy'] as const) {
-      this.deliver(context, ownerId, alert, carrier).catch((err: unknown) => {
+      if (!this.senderFor(context, owner, carrier)) continue
+      this.deliver(context, owner, alert, carrier).catch((err: unknown) => {
         if (!this.stop.signal.aborted) context.log.error({ err, carrier }, 'An alert was not sent')
       })
     }
@@ -46,10 +49,8 @@ export class Forwarder {
     this.stop.abort()
   }
 
-  private async deliver(context: Context, ownerId: string, alert: Alert, carrier: Carrier) {
-    const owner = await this.reach(context, ownerId, carrier)
-    if (!owner) return
-    const left = this.count(context, ownerId, alert, carrier)
+  private async deliver(context: Context, owner: Recipient, alert: Alert, carrier: Carrier) {
+    const left = this.count(context, owner.id, alert, carrier)
     if (left < 0) return
     const { timeZone } = await context.db
       .selectFrom('devices')
@@ -64,28 +65,28 @@ export class Forwarder {
       isLast: left === 0,
     })
     // Between attempts the owner may switch it off, or delete the account.
-    await pRetry(async () => (await this.reach(context, ownerId, carrier))?.send(notice), {
+    const attempt = async () => {
+      const current = await recipients(context, owner.id).executeTakeFirst()
+      if (current) await this.senderFor(context, current, carrier)?.(notice)
+    }
+    await pRetry(attempt, {
       ...(this.options.forwardRetries ?? FORWARD_RETRIES),
       signal: AbortSignal.any([this.stop.signal]),
     })
   }
 
-  private async reach(context: Context, ownerId: string, carrier: Carrier) {
-    const owner = await recipients(context, ownerId).executeTakeFirst()
-    if (!owner) return undefined
-    const { email, locale, byEmail, ntfyTopic } = owner
+  private senderFor(
+    { mailer }: Context,
+    { email, byEmail, ntfyTopic }: Recipient,
+    carrier: Carrier
+  ) {
     const { publish, stop } = this
     if (carrier === 'email' && byEmail) {
-      const send = ({ title, lines, link }: Notice) =>
-        context.mailer.send({
-          to: email,
-          subject: title,
-          text: [title, ...lines, link].join('\n\n'),
-        })
-      return { locale, send }
+      return ({ title, lines, link }: Notice) =>
+        mailer.send({ to: email, subject: title, text: [title, ...lines, link].join('\n\n') })
     }
     if (carrier !== 'ntfy' || !ntfyTopic || !publish) return undefined
-    return { locale, send: (notice: Notice) => publish(ntfyTopic, notice, stop.signal) }
+    return (notice: Notice) => publish(ntfyTopic, notice, stop.signal)
   }
 
   /** Calls are counted apart, so that a busy street cannot silence the doorbell. */

@@ -4,5 +4,5 @@ import type { Context } from '../context'
 /** The one way by which news reaches an owner: once for each alert, ring and end of a ring. */
 export async function push(context: Context, ownerId: string, news: Push) {
   await context.bus.publish('apps', ownerId, news)
-  if (news.type === 'alert') context.forwarder.forward(context, ownerId, news.alert)
+  if (news.type === 'alert') await context.forwarder.forward(context, ownerId, news.alert)
 }

@@ -1,6 +1,7 @@
 import type { RingAnswer } from '@homecam/protocol'
-import { announceAlert, attachThumbnail, insertAlert } from '../alerts/raise'
+import { announceAlert, arrivesInTime, attachThumbnail, insertAlert } from '../alerts/raise'
 import { timestamp, type Context } from '../context'
+import { inAccount } from '../database/in-account'
 import type { DeviceRow } from '../database/tables'
 import { existingDevices } from '../devices/devices'
 import { push } from '../push/push'
@@ -28,15 +29,16 @@ export async function answerRing(context: Context, device: DeviceRow, answer: Ri
 export async function expireRings(context: Context) {
   const due = await context.db
     .selectFrom('rings')
-    .select('id')
+    .innerJoin('devices', 'devices.id', 'rings.deviceId')
+    .select(['rings.id', 'ownerId'])
     .where('endsAt', '<=', timestamp(context))
     .execute()
-  for (const { id } of due) await expireRing(context, id)
+  for (const { id, ownerId } of due) await expireRing(context, ownerId, id)
 }
 
 /** The ring's end and its missed call share one commit, so there is exactly one. */
-async function expireRing(context: Context, ringId: string) {
-  const missed = await context.db.transaction().execute(async (db) => {
+async function expireRing(context: Context, ownerId: string, ringId: string) {
+  const missed = await inAccount(context, ownerId, async ({ db }) => {
     const ring = await db
       .deleteFrom('rings')
       .where('id', '=', ringId)
@@ -47,12 +49,12 @@ async function expireRing(context: Context, ringId: string) {
     const device = await existingDevices({ db }).where('id', '=', deviceId).executeTakeFirst()
     if (!device) return undefined
     const alertId = await insertAlert(db, device, { type: 'missed_call', channel, occurredAt })
-    return { ownerId: device.ownerId, alertId }
+    return { alertId }
   })
   if (!missed) return
-  await push(context, missed.ownerId, { type: 'ring_ended', ringId, answeredBy: null })
+  await push(context, ownerId, { type: 'ring_ended', ringId, answeredBy: null })
   if (!missed.alertId) return
-  const snapshot = await findThumbnail(context, ringId)
-  if (snapshot) await attachThumbnail(context, missed.alertId, snapshot)
+  const snapshot = () => findThumbnail(context, ringId)
+  await arrivesInTime(attachThumbnail(context, missed.alertId, snapshot))
   await announceAlert(context, missed.alertId)
 }

@@ -1,11 +1,10 @@
 import { EventEmitter, once } from 'node:events'
-import { readFileSync } from 'node:fs'
-import { join } from 'node:path'
 import { MAIL_CODE_LIFETIME_MS } from '@homecam/protocol'
 import { expect, test } from 'vitest'
 import { MAIL_RATE_PER_EMAIL, MAX_CODE_TRIES } from '../../src/limits'
 import { connectDevice } from '../support/socket'
 import { newFolder, startHousehold } from '../support/stage'
+import { rowsIn } from '../support/storage'
 
 async function withInbox(options = {}) {
   const inbox = new EventEmitter()
@@ -28,7 +27,7 @@ test('a code works once, as pasted, and is not stored', async () => {
   const dataDir = newFolder()
   const { owner, request, verify } = await withInbox({ dataDir })
   const { code } = await request()
-  expect(readFileSync(join(dataDir, 'homecam.db-wal')).includes(code)).toBe(false)
+  expect(JSON.stringify((await rowsIn(dataDir)).mailCodes)).not.toMatch(new RegExp(`\\b${code}\\b`))
   const replies = await Promise.all([1, 2, 3].map(() => verify(` ${[...code].join(' ')}\n`)))
   expect(replies.flatMap(({ body }) => body.user ?? [])).toEqual([owner.user])
 })

@@ -29,3 +29,10 @@ export function upload(stage, { secret }, { key, body }, fields = {}) {
 export async function addClip(stage, device, startAt = stage.timeIn(-5000), options = {}) {
   return (await upload(stage, device, await makeClip(startAt, options))).body.clipId
 }
+
+/** Resolves to the sealed clip and its key, in the form that `makeClip` gives them. */
+export async function download(stage, owner, clipId) {
+  const grant = (await stage.as(owner, 'GET', `/clips/${clipId}/download`)).body
+  const { body } = await stage.call('GET', grant.url.replace(stage.server.url, ''))
+  return { key: grant.keyMaterial, body }
+}

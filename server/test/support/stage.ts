@@ -6,6 +6,7 @@ import { DEFAULT_SETTINGS } from '@homecam/protocol'
 import { pino } from 'pino'
 import { onTestFinished } from 'vitest'
 import { startServer } from '../../src'
+import { elsewhere, storageIn } from './storage'
 
 export const PASSWORD = 'correct horse'
 export const JPEG = Buffer.concat([Buffer.from('ffd8ffe0', 'hex'), Buffer.from('the front door')])
@@ -19,7 +20,8 @@ export function newFolder() {
 }
 
 /** A real server on a clock that only the test moves. */
-export async function startStage(options = {}) {
+export async function startStage(options: any = {}) {
+  const storage = elsewhere && (await storageIn(options.dataDir ?? newFolder()))
   let time = Date.parse('2026-03-01T12:00:00Z')
   const start = () =>
     startServer({
@@ -27,6 +29,7 @@ export async function startStage(options = {}) {
       openSignUp: true,
       now: () => time,
       log: pino({ level: 'error' }),
+      ...storage,
       ...options,
     })
   const stage = {

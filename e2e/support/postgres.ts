@@ -1,0 +1,47 @@
+import { execFileSync } from 'node:child_process'
+import { randomUUID } from 'node:crypto'
+import { realpathSync, writeFileSync } from 'node:fs'
+import path from 'node:path'
+import pg from 'pg'
+import { findCondaProgram } from '../../scripts/programs'
+import { LOOPBACK, freePort } from './ports'
+import type { Rig } from './rig'
+
+/** PostgreSQL will not run as root. In a user namespace, root's files are an ordinary user's. */
+const NOT_AS_ROOT =
+  process.getuid?.() === 0 ? ['unshare', '--user', '--map-user=1000', '--map-group=1000'] : []
+
+/** Resolves to the address of its first database. Text sorts as in English, not by its bytes. */
+export async function startPostgres(rig: Rig, settings: Record<string, string> = {}) {
+  const initdb = findCondaProgram('postgresql')
+  if (!initdb) throw new Error('PostgreSQL is missing. `npm run test:system` installs it.')
+  const [data, passwordFile, password] = [rig.newFolder('postgres'), rig.file('pw'), randomUUID()]
+  writeFileSync(passwordFile, password)
+  const [command, ...args] = [
+    ...[...NOT_AS_ROOT, initdb, '--pgdata', data, '--no-sync', '--encoding=UTF8'],
+    ...['--locale=C', '--locale-provider=icu', '--icu-locale=en-US'],
+    ...['--username=homecam', '--auth=scram-sha-256', `--pwfile=${passwordFile}`],
+  ]
+  execFileSync(command!, args, { cwd: rig.root })
+
+  const port = await freePort()
+  const all = { port, listen_addresses: LOOPBACK, unix_socket_directories: '', ...settings }
+  await rig.start({
+    name: 'PostgreSQL',
+    command: [
+      ...[...NOT_AS_ROOT, path.join(path.dirname(realpathSync(initdb)), 'postgres'), '-D', data],
+      ...Object.entries(all).map(([name, value]) => `--${name}=${value}`),
+    ],
+    onStart: (started) => started.waitUntil('its start', () => /ready to accept/.test(started.log)),
+  })
+  return `postgres://homecam:${password}@${LOOPBACK}:${port}/postgres`
+}
+
+/** Makes an empty database beside that one, and resolves to its address. */
+export async function newDatabase(address: string) {
+  const name = `homecam_${randomUUID().replaceAll('-', '')}`
+  const client = new pg.Client(address)
+  await client.connect()
+  await client.query(`create database ${name}`).finally(() => client.end())
+  return new URL(name, address).href
+}

@@ -1,0 +1,130 @@
+import { open, rm } from 'node:fs/promises'
+import { UserError } from '@homecam/protocol'
+import { severalAtOnce } from '../blobs/several-at-once'
+import { LATEST_SCHEMA, migrate } from '../database/migrate'
+import type { Database, Tables } from '../database/tables'
+import { bindToKey, BUCKET_LABEL, readBucketLabel } from '../installation'
+import { readMasterKey, writeMasterKey } from '../keys'
+import { StorageOutage } from '../outage'
+import { connectStores, type Stores } from '../stores'
+import { blobName } from '../thumbnail-files'
+import { ArchiveReader } from './archive'
+import type { BackupOptions } from './backup'
+import { readContents, type Contents } from './contents'
+
+/** Into empty places only. The caller keeps a server from starting there meanwhile. */
+export async function restore(path: string, options: BackupOptions) {
+  const file = await open(path)
+  let stores: Stores | undefined
+  try {
+    if (!(await file.stat()).isFile()) throw new UserError(`${path} is not a file.`)
+    stores = await connectStores(options)
+    await refuseOccupied(stores)
+    const archive = new ArchiveReader(file)
+    const contents = await readContents(archive, path)
+    return await new Restoration(stores, archive, contents, options.signal).run()
+  } finally {
+    await Promise.all([file.close(), stores?.close()])
+  }
+}
+
+async function refuseOccupied(stores: Stores) {
+  if (await stores.hasDatabase()) throw occupied(stores.databaseName, 'folder or database')
+  if (await readBucketLabel(stores)) throw occupied('the store of --s3-url', 'bucket or prefix')
+}
+
+function occupied(place: string, kind: string) {
+  return new UserError(
+    `There is a server's data in ${place}, and a restore overwrites nothing. Choose a new ${kind}.`
+  )
+}
+
+/** Files go first. One commit then makes the schema and the rows, so a kill leaves no server. */
+class Restoration {
+  /** The steps that take back what has been written. */
+  private undo: (() => Promise<unknown>)[] = []
+
+  constructor(
+    private stores: Stores,
+    private archive: ArchiveReader,
+    private contents: Contents,
+    private signal?: AbortSignal
+  ) {}
+
+  async run() {
+    const { clips, thumbnails, leftOut } = this.contents
+    const keyIsThere = await this.checkKeyFile()
+    const skipped = new Set(leftOut.clips)
+    const wholeClips = clips.filter(({ id }) => !skipped.has(id))
+    try {
+      await this.stores.makeFolders()
+      await this.writeFiles(wholeClips)
+      await this.writeDatabase(keyIsThere)
+    } catch (error) {
+      // A commit whose reply was lost may have been made, and then needs its files.
+      if (!(error instanceof StorageOutage)) await severalAtOnce(this.undo, (step) => step())
+      throw error
+    }
+    return { clips: wholeClips.length, pictures: thumbnails.length }
+  }
+
+  private async checkKeyFile() {
+    const key = await readMasterKey(this.stores.keyFile)
+    if (key && !key.equals(this.contents.key)) throw occupied(this.stores.keyFile, 'folder')
+    return key !== undefined
+  }
+
+  private async writeFiles(clips: Contents['clips']) {
+    const { clipFiles, blobs } = this.stores.files
+    await severalAtOnce(clips, async (clip) => {
+      this.signal?.throwIfAborted()
+      this.undo.push(() => clipFiles.delete(clip.id))
+      await clipFiles.write(clip.id, this.archive.stream(clip))
+    })
+    await severalAtOnce(this.contents.thumbnails, async (thumbnail) => {
+      this.signal?.throwIfAborted()
+      this.undo.push(() => blobs.delete(blobName(thumbnail.id)))
+      await blobs.put(blobName(thumbnail.id), await this.archive.read(thumbnail))
+    })
+  }
+
+  /** The rows go into the schema that they came from, and later migrations then carry them on. */
+  private async writeDatabase(keyIsThere: boolean) {
+    const { stores, contents, undo } = this
+    undo.push(stores.dropDatabaseFile)
+    await migrate(stores.db, async (schema, transaction) => {
+      if (schema === contents.schema) await this.insertRows(transaction)
+      if (schema !== LATEST_SCHEMA) return
+      await forgetLeftOut(transaction, contents)
+      undo.push(async () => stores.files.root?.delete(BUCKET_LABEL))
+      if (!keyIsThere) undo.push(() => rm(stores.keyFile, { force: true }))
+      await writeMasterKey(stores.keyFile, contents.key)
+      await bindToKey(stores, transaction, contents.key)
+    })
+  }
+
+  private async insertRows(transaction: Database) {
+    for (const page of this.contents.pages) {
+      this.signal?.throwIfAborted()
+      const rows = await this.contents.readRows(page)
+      await transaction
+        .insertInto(page.table as keyof Tables)
+        .values(rows as never)
+        .execute()
+        .catch(explainRefusedRows)
+    }
+  }
+}
+
+function explainRefusedRows(error: Error): never {
+  if (error instanceof UserError) throw error
+  throw new UserError(`The backup does not fit into the database: ${error.message}`)
+}
+
+async function forgetLeftOut(db: Database, { leftOut }: Contents) {
+  for (const id of leftOut.clips) await db.deleteFrom('clips').where('id', '=', id).execute()
+  for (const id of leftOut.thumbnails) {
+    await db.updateTable('alerts').set({ hasThumbnail: 0 }).where('id', '=', id).execute()
+    await db.updateTable('devices').set({ thumbnailAt: null }).where('id', '=', id).execute()
+  }
+}

@@ -1,0 +1,16 @@
+import type { Context } from '../context'
+
+/**
+ * Runs `work` in a transaction, after every earlier one of that account. Whatever reads and then
+ * writes belongs in one, since PostgreSQL runs transactions side by side.
+ */
+export function inAccount<Result>(
+  context: Context,
+  userId: string,
+  work: (within: Context) => Promise<Result>
+) {
+  return context.db.transaction().execute(async (db) => {
+    await db.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute()
+    return work({ ...context, db })
+  })
+}

@@ -1,0 +1,96 @@
+import { existsSync } from 'node:fs'
+import { mkdir, rm } from 'node:fs/promises'
+import { join } from 'node:path'
+import { UserError } from '@homecam/protocol'
+import type { BlobStore } from './blobs/blob-store'
+import type { BucketOptions } from './blobs/bucket'
+import { folderStore } from './blobs/folder-store'
+import { clipFolder, type ClipFiles } from './clips/files'
+import { hasSchema, migrate } from './database/migrate'
+import { connectSqlite } from './database/sqlite'
+
+export const DATABASE_FILE = 'homecam.db'
+export const HOW_TO_MOVE =
+  'To move the data, run "homecam backup" with the earlier settings, then "homecam restore" with the new ones and a new --data folder.'
+
+export interface StoreOptions extends BucketOptions {
+  dataDir: string
+  /** PostgreSQL, in place of SQLite in the folder. */
+  databaseUrl?: string
+}
+
+export type Stores = Awaited<ReturnType<typeof connectStores>>
+
+interface FileStore {
+  kind: 'folder' | 's3'
+  clipFiles: ClipFiles
+  /** Sealed. */
+  blobs: BlobStore
+  /** What lies beside those two in a bucket. */
+  root?: BlobStore
+  /** Call it before the first write. */
+  prepare?(): Promise<void>
+  close?(): void
+}
+
+/** The places that the settings name, as they are: nothing is written, and nothing decrypted. */
+export async function connectStores(options: StoreOptions) {
+  const { dataDir, databaseUrl } = options
+  const databaseFile = join(dataDir, DATABASE_FILE)
+  if (databaseUrl && existsSync(databaseFile)) {
+    throw new UserError(`--database-url would leave ${databaseFile} unused. ${HOW_TO_MOVE}`)
+  }
+  const files = await connectFiles(options)
+  const db = databaseUrl
+    ? (await import('./database/postgres')).connectPostgres(databaseUrl)
+    : connectSqlite(databaseFile)
+  const databaseName = databaseUrl ? 'the database of --database-url' : databaseFile
+
+  function explain(error: Error): never {
+    if (error instanceof UserError) throw error
+    const isNewer = error.message.includes('previously executed migration')
+    const cause = isNewer ? 'a later release of homecam wrote it' : error.message
+    throw new UserError(`Cannot open ${databaseName}: ${cause}`)
+  }
+
+  return {
+    db,
+    files,
+    databaseName,
+    keyFile: join(dataDir, 'master.key'),
+    hasDatabase: async () =>
+      (!!databaseUrl || existsSync(databaseFile)) && hasSchema(db).catch(explain),
+    migrate: () => migrate(db).catch(explain),
+    async makeFolders() {
+      await mkdir(dataDir, { recursive: true, mode: 0o700 })
+      await files.prepare?.()
+    },
+    /** For an SQLite database that never got its schema. */
+    async dropDatabaseFile() {
+      for (const suffix of ['', '-wal', '-shm']) await rm(databaseFile + suffix, { force: true })
+    },
+    async close() {
+      files.close?.()
+      // Rejects only if the database never opened, which has been reported.
+      await db.destroy().catch(() => {})
+    },
+  }
+}
+
+async function connectFiles(options: StoreOptions): Promise<FileStore> {
+  if (options.s3Url) {
+    return { kind: 's3', ...(await import('./blobs/bucket')).connectBucket(options) }
+  }
+  if (options.s3AccessKey || options.s3SecretKey) {
+    throw new UserError('--s3-access-key and --s3-secret-key need --s3-url.')
+  }
+  const [blobDir, clipDir] = [join(options.dataDir, 'blobs'), join(options.dataDir, 'clips')]
+  return {
+    kind: 'folder',
+    blobs: folderStore(blobDir),
+    clipFiles: clipFolder(clipDir),
+    async prepare() {
+      for (const dir of [blobDir, clipDir]) await mkdir(dir, { recursive: true, mode: 0o700 })
+    },
+  }
+}
