@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url'
 import { defineConfig } from 'vitest/config'
 
 const appFolder = fileURLToPath(new URL('./mobile/', import.meta.url))
+const properties = fileURLToPath(new URL('./scripts/test/properties.ts', import.meta.url))
 
 export const appAlias = [{ find: /^@\//, replacement: appFolder }]
 
@@ -10,7 +11,7 @@ export const appAlias = [{ find: /^@\//, replacement: appFolder }]
 export const retry = process.env.CI ? 1 : 0
 
 export default defineConfig({
-  resolve: { alias: appAlias },
+  resolve: { alias: [...appAlias, { find: '@test/properties', replacement: properties }] },
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,

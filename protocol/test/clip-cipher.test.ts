@@ -1,10 +1,10 @@
 import { gcm } from '@noble/ciphers/aes'
+import { holds } from '@test/properties'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { CLIP_TAG_BYTES, DamagedClip, joinBytes, openClip, sealClip } from '../src'
 
 const CHUNK = 24
-const RUNS = { seed: 7, numRuns: 150 }
 const keys = fc.uint8Array({ minLength: 32, maxLength: 32 })
 const clips = fc.uint8Array({ maxLength: 5 * CHUNK, size: 'max' })
 
@@ -31,7 +31,7 @@ test('a clip opens to the same bytes, however it is cut up on the way', async ()
     expect(sealed).toHaveLength(clip.length + chunks * CLIP_TAG_BYTES)
     expect(await open(key, split(sealed))).toEqual(clip)
   })
-  await fc.assert(property, RUNS)
+  await holds(property)
 })
 
 test('a changed, shortened, lengthened or reordered clip is refused', async () => {
@@ -49,5 +49,5 @@ test('a changed, shortened, lengthened or reordered clip is refused', async () =
     ]
     for (const pieces of spoiled) await expect(open(key, pieces)).rejects.toThrow(DamagedClip)
   })
-  await fc.assert(property, RUNS)
+  await holds(property)
 })

@@ -1,3 +1,4 @@
+import { garbled, holds } from '@test/properties'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { encodePairingCode, parsePairingCode } from '../src/pairing-code'
@@ -24,7 +25,18 @@ test('any code is printable ASCII, and reads back the same', () => {
     expect(encodePairingCode(code)).toMatch(/^[!-~]+$/)
     expect(parsePairingCode(encodePairingCode(code))).toEqual({ code })
   })
-  fc.assert(property, { seed: 5, numRuns: 500 })
+  holds(property, 500)
+})
+
+test('a garbled code names its problem, or is a whole code', () => {
+  const wifi = { name: 'Café', password: 'a|b' }
+  const property = fc.property(garbled(encodePairingCode({ server, token, wifi })), (text) => {
+    const { code, problem } = parsePairingCode(text)
+    if (!code) return void expect(['foreign', 'version', 'damaged']).toContain(problem)
+    expect(code.token).toHaveLength(token.length)
+    expect(parsePairingCode(encodePairingCode(code))).toHaveProperty('code.server')
+  })
+  holds(property)
 })
 
 test('the format is fixed, and half an emoji does not break it', () => {
