@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { MAX_THUMBNAIL_BYTES } from './api'
 import { channelIndexSchema } from './device'
+import { queryTimeSchema } from './query-time'
 import { detectionTypeSchema } from './settings'
 
 export const eventTypeSchema = z.enum([...detectionTypeSchema.options, 'doorbell_ring'])
@@ -32,12 +33,10 @@ export const alertFilterSchema = z.object({
   type: alertTypeSchema.optional(),
 })
 
-const queryTime = z.iso.datetime({ offset: true }).transform((time) => new Date(time).toISOString())
-
 export const alertQuerySchema = alertFilterSchema.extend({
-  from: queryTime.optional(),
+  from: queryTimeSchema.optional(),
   /** Not included. */
-  to: queryTime.optional(),
+  to: queryTimeSchema.optional(),
   unread: z.stringbool().optional(),
   cursor: z.string().max(200).optional(),
 })

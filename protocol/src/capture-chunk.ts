@@ -22,9 +22,11 @@ export function encodeChunk({ id, offset, data }: Chunk) {
 
 export function decodeChunk(message: Uint8Array): Chunk | undefined {
   if (message.length <= HEADER_BYTES || message.length > CHUNK_BYTES) return undefined
+  const offset = viewOf(message).getFloat64(ID_BYTES)
+  if (!Number.isSafeInteger(offset) || offset < 0) return undefined
   return {
     id: asciiText(message.subarray(0, ID_BYTES)),
-    offset: viewOf(message).getFloat64(ID_BYTES),
+    offset,
     data: message.subarray(HEADER_BYTES),
   }
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { eventTypeSchema } from './alerts'
 import { channelIndexSchema } from './device'
+import { queryTimeSchema } from './query-time'
 
 export const MAX_UPLOAD_BYTES = 128 * 1024 * 1024
 /** More than a day of unbroken activity on every channel of a recorder. */
@@ -36,14 +37,13 @@ export const cloudClipSchema = z.object({
 export type CloudClip = z.infer<typeof cloudClipSchema>
 export const clipListSchema = z.object({ items: z.array(cloudClipSchema) })
 
-const time = z.iso.datetime({ offset: true })
 const channelInQuery = z.coerce.number().pipe(channelIndexSchema)
 
 export const clipQuerySchema = z
   .object({
     date: z.iso.date().optional(),
-    from: time.optional(),
-    to: time.optional(),
+    from: queryTimeSchema.optional(),
+    to: queryTimeSchema.optional(),
     channel: channelInQuery.optional(),
     limit: z.coerce.number().int().min(1).max(MAX_LISTED_CLIPS).default(MAX_LISTED_CLIPS),
   })
@@ -57,7 +57,7 @@ export const clipUploadSchema = z.object({
   channel: channelInQuery.default(0),
   eventType: eventTypeSchema.optional(),
   /** The device's clock at this attempt. With it, a wrong clock does not move the clip. */
-  sentAt: time.optional(),
+  sentAt: z.iso.datetime({ offset: true }).optional(),
 })
 export type ClipUpload = z.infer<typeof clipUploadSchema>
 

@@ -14,5 +14,7 @@ export function parseMessage<Message>(schema: z.ZodType<Message>, text: string):
   const result = schema.safeParse(json)
   if (result.success) return { data: result.data }
   const { path, message } = result.error.issues[0]!
-  return { problem: path.length > 0 ? `${path.join('.')}: ${message}` : message }
+  const problem = path.length > 0 ? `${path.join('.')}: ${message}` : message
+  // It may quote a key of the message.
+  return { problem: problem.replace(/\s+/g, ' ') }
 }

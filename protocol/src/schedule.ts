@@ -8,7 +8,7 @@ const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat']
 export const timeOfDaySchema = z
   .string()
   .trim()
-  .overwrite((text) => text.replace(/^(\d{1,2})[:.]?(\d\d)$/, '$1:$2').padStart(5, '0'))
+  .overwrite((text) => text.replace(/^(\d{1,2})[:.]?(\d\d)$/, '$1:$2').replace(/^\d:/, '0$&'))
   .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Give a time from 00:00 to 23:59')
 
 /** Day 0 is Sunday. A window belongs to the day on which it starts. Equal times span 24 hours. */

@@ -2,6 +2,9 @@ import ipaddr from 'ipaddr.js'
 
 const HOME_RANGES = ['loopback', 'private', 'linkLocal', 'uniqueLocal']
 const HOME_NAME = /^[^.]+$|\.(localhost|local|lan|internal|home\.arpa)$/
+const STARTS_WITH_IPV4 = /^(\w+:\/\/)?\d+(\.\d+){3}(?![\w.-])/
+/** As in `http:/nas` or `https//nas`, where the scheme would pass for a host. */
+const MISTYPED_SCHEME = /^https?:?[/\\]/i
 
 export type ServerAddressProblem = 'malformed' | 'insecure'
 export type ServerAddress =
@@ -12,8 +15,9 @@ export type ServerAddress =
  * assumed when no scheme is given, only on a home network.
  */
 export function parseServerAddress(text: string): ServerAddress {
-  const typed = text.trim()
+  const typed = withoutLeadingZeros(text.trim())
   const hasScheme = typed.includes('://')
+  if (!hasScheme && MISTYPED_SCHEME.test(typed)) return { problem: 'malformed' }
   const url = parseUrl(hasScheme ? typed : `https://${typed}`)
   if (!url || !/^https?:$/.test(url.protocol) || url.username || url.password) {
     return { problem: 'malformed' }
@@ -28,6 +32,11 @@ export function isHomeNetworkHost(hostname: string) {
   const host = hostname.toLowerCase().replace(/^\[|\]$|\.$/g, '')
   if (ipaddr.isValid(host)) return HOME_RANGES.includes(ipaddr.process(host).range())
   return HOME_NAME.test(host)
+}
+
+/** Devices show addresses such as 192.168.001.010, whose parts URLs and resolvers read as octal. */
+export function withoutLeadingZeros(address: string) {
+  return address.replace(STARTS_WITH_IPV4, (start) => start.replace(/\b0+(?=\d)/g, ''))
 }
 
 function parseUrl(text: string) {

@@ -1,3 +1,4 @@
+import { buffers, cutters, damaged, holds } from '@test/properties'
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 import {
@@ -13,10 +14,14 @@ import {
 
 const ID = '0a1b2c3d-0000-4000-8000-123456789abc'
 
-function readAll(reader: ReelReader) {
+function readPieces(pieces: Uint8Array[]) {
+  const reader = new ReelReader(0)
   const records = []
-  for (let record = reader.next(); record; record = reader.next()) records.push(record)
-  return records
+  for (const piece of pieces) {
+    reader.push(piece)
+    for (let record = reader.next(); record; record = reader.next()) records.push(record)
+  }
+  return { records, offset: reader.offset, damaged: reader.damaged }
 }
 
 describe('a capture id', () => {
@@ -30,6 +35,23 @@ describe('a chunk', () => {
     const chunk = { id: ID, offset: 2 ** 33 + 1, data: new Uint8Array(CHUNK_DATA_BYTES).fill(7) }
     expect(encodeChunk(chunk)).toHaveLength(16 * 1024)
     expect(decodeChunk(encodeChunk(chunk))).toEqual(chunk)
+  })
+
+  it('reads back, and has a whole offset or is refused once damaged', () => {
+    const chunks = fc.record({
+      id: fc.uuid(),
+      offset: fc.maxSafeNat(),
+      data: fc.uint8Array({ minLength: 1 }),
+    })
+    const property = fc.property(chunks, damaged(chunks.map(encodeChunk)), (chunk, bytes) => {
+      expect(decodeChunk(encodeChunk(chunk))).toEqual(chunk)
+      expect(String(decodeChunk(bytes)?.offset ?? 0)).toMatch(/^\d{1,16}$/)
+    })
+    holds(property)
+  })
+
+  it.each([-1, 0.5, NaN])('at offset %d is refused', (offset) => {
+    expect(decodeChunk(encodeChunk({ id: ID, offset, data: Uint8Array.of(1) }))).toBeUndefined()
   })
 
   it.each([0, 44, CHUNK_BYTES + 1])('of %i bytes is refused', (length) => {
@@ -55,30 +77,31 @@ describe('a reel', () => {
         data: fc.uint8Array({ maxLength: 200 }),
       })
       .map(({ shift, ...fields }) => ({ ...fields, at: fields.decodeAt + shift }))
-    const sizes = fc.array(fc.integer({ min: 1, max: 120 }), { minLength: 1 })
-    const property = fc.property(fc.array(record), sizes, (records, cuts) => {
+    const property = fc.property(fc.array(record), cutters, (records, cut) => {
       const bytes = joinBytes(records.map(encodeRecord))
-      const reader = new ReelReader(0)
-      const read = []
-      for (let offset = 0, turn = 0; offset < bytes.length; turn++) {
-        const size = cuts[turn % cuts.length]
-        reader.push(bytes.subarray(offset, offset + size))
-        read.push(...readAll(reader))
-        offset += size
-      }
-      expect(read).toEqual(records)
-      expect(reader.offset).toBe(bytes.length)
+      expect(readPieces(cut(bytes))).toEqual({ records, offset: bytes.length, damaged: false })
     })
-    fc.assert(property, { seed: 3, numRuns: 200 })
+    holds(property)
+  })
+
+  it('stops at the same place in a damaged reel, however it is cut up', () => {
+    const reels = fc
+      .array(buffers(20))
+      .map((frames) =>
+        joinBytes(frames.map((data) => encodeRecord({ kind: 'frame', at: 1, data })))
+      )
+    const property = fc.property(damaged(reels), cutters, (buffer, cut) => {
+      const bytes = new Uint8Array(buffer)
+      expect(readPieces(cut(bytes))).toEqual(readPieces([bytes]))
+    })
+    holds(property)
   })
 
   it.each([
     ['zeros', new Uint8Array(64)],
     ['a record of 4 GB', joinBytes([Uint8Array.of(1, 255, 255, 255, 255), new Uint8Array(64)])],
   ])('stops at %s, and keeps what came before', (_, tail) => {
-    const reader = new ReelReader(0)
-    reader.push(joinBytes([encodeRecord({ kind: 'end', at: 1 }), tail]))
-    expect(readAll(reader)).toMatchObject([{ kind: 'end' }])
-    expect(reader.damaged).toBe(true)
+    const reel = joinBytes([encodeRecord({ kind: 'end', at: 1 }), tail])
+    expect(readPieces([reel])).toMatchObject({ records: [{ kind: 'end' }], damaged: true })
   })
 })

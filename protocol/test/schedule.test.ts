@@ -1,6 +1,7 @@
+import { holds, typists } from '@test/properties'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { isWithinSchedule } from '../src'
+import { isWithinSchedule, timeOfDaySchema } from '../src'
 
 const DAY = 24 * 60
 const WEEK = 7 * DAY
@@ -31,7 +32,7 @@ test('a moment is inside when it lies within the length of a window from its sta
       windows.length === 0 || windows.some(isInside)
     )
   })
-  fc.assert(property, { seed: 5, numRuns: 500 })
+  holds(property, 500)
 })
 
 test.each([
@@ -44,4 +45,15 @@ test.each([
 ])('Sunday 01:30 to 02:30 follows the wall clock as it changes: %s', (time, isInside) => {
   const schedule = [{ days: [0], start: '01:30', end: '02:30' }]
   expect(isWithinSchedule(schedule, 'America/Chicago', Date.parse(time))).toBe(isInside)
+})
+
+test('a time of day is the same with a colon, a dot or neither, and needs its hour', () => {
+  const marks = fc.constantFrom(':', '.', '')
+  const property = fc.property(fc.nat(DAY - 1), marks, typists, (minute, mark, type) => {
+    for (const text of [clock(minute), clock(minute).replace(/^0/, '')]) {
+      expect(timeOfDaySchema.parse(type(text.replace(':', mark)))).toBe(clock(minute))
+    }
+    expect(timeOfDaySchema.safeParse(clock(minute).slice(2)).success).toBe(false)
+  })
+  holds(property)
 })

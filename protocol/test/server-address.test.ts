@@ -1,3 +1,5 @@
+import { garbled, holds, paddedAddresses, typists } from '@test/properties'
+import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { parseServerAddress } from '../src'
 
@@ -5,6 +7,7 @@ test.each([
   [' HTTP://192.168.1.10:8470/app/ \r\n', 'http://192.168.1.10:8470'],
   ['192.168.1.10:8470', 'http://192.168.1.10:8470'],
   ['10.0.0.2:443', 'http://10.0.0.2:443'],
+  ['192.168.001.010:8470', 'http://192.168.1.10:8470'],
   ['localhost:8470', 'http://localhost:8470'],
   ['http://NAS.local', 'http://nas.local'],
   ['http://pi.home.arpa', 'http://pi.home.arpa'],
@@ -29,7 +32,41 @@ test.each([
   expect(parseServerAddress(typed)).toEqual({ problem: 'insecure' })
 })
 
-test.each(['', 'my server', 'ftp://nas', 'http://', 'http://192.168.1.1@example.com', 'nas:99999'])(
-  '%j is no address',
-  (typed) => expect(parseServerAddress(typed)).toEqual({ problem: 'malformed' })
+test.each([
+  '',
+  'my server',
+  'ftp://nas',
+  'http://',
+  'http://192.168.1.1@example.com',
+  'nas:99999',
+  'http:/nas',
+  'https//example.com',
+])('%j is no address', (typed) =>
+  expect(parseServerAddress(typed)).toEqual({ problem: 'malformed' })
 )
+
+test('an IP address means the same however it is typed, and is plain HTTP only at home', () => {
+  const property = fc.property(paddedAddresses, typists, ({ plain, padded }, type) => {
+    const isAtHome = /^(10|127|192\.168|169\.254|172\.(1[6-9]|2\d|3[01]))\./.test(plain)
+    const url = `${isAtHome ? 'http' : 'https'}://${plain}:8470`
+    for (const host of [plain, padded]) {
+      expect(parseServerAddress(type(`${host}:8470/app`))).toEqual({ url })
+    }
+  })
+  holds(property)
+})
+
+test('a garbled address names its problem, or gives an origin that means itself', () => {
+  const texts = garbled(
+    'http://192.168.1.10:8470',
+    'cameras.example.com',
+    'http://[fd00::5]',
+    'nas'
+  )
+  const property = fc.property(texts, (text) => {
+    const { url, problem } = parseServerAddress(text)
+    if (url) expect(parseServerAddress(url)).toEqual({ url: new URL(url).origin })
+    else expect(['malformed', 'insecure']).toContain(problem)
+  })
+  holds(property)
+})
