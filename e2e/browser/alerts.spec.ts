@@ -7,6 +7,7 @@ import { ffmpeg } from '../support/ffmpeg'
 import { expect, test as withProgram } from '../support/fixtures'
 import { startCamera } from '../support/homecam'
 import { test } from '../support/hurried-server'
+import { shownNotifications } from '../support/page-notifications'
 
 const rows = (page: Page, what: string) =>
   page.getByRole('button', { name: new RegExp(`^${what},`) })
@@ -19,15 +20,6 @@ test('motion gives an alert and a notification, and a second event within 60 s n
   hurried,
 }) => {
   await context.grantPermissions(['notifications'])
-  await page.addInitScript(() => {
-    window.raised = []
-    window.Notification = class extends Notification {
-      constructor(title, options) {
-        super(title, options)
-        window.raised.push(`${title}: ${options.body}`)
-      }
-    }
-  })
   const device = await pairBareDevice(account, hurried.now)
   await account.rename(device.deviceId, 'Porch')
   await ffmpeg(['-f', 'lavfi', '-i', 'testsrc2=s=320x180', '-frames:v', '1', rig.file('a.jpg')])
@@ -53,7 +45,7 @@ test('motion gives an alert and a notification, and a second event within 60 s n
   await expect(motion).toHaveCount(1)
   await expect(tab(page, 'Alerts')).toContainText('2')
   await expect
-    .poll(() => page.evaluate(() => window.raised))
+    .poll(() => shownNotifications(page))
     .toEqual(['Porch: Motion detected', 'Porch: Person detected'])
 
   const { x, y, width } = await motion.boundingBox()

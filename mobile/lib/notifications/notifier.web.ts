@@ -1,33 +1,35 @@
-import { Emitter } from '@homecam/protocol'
+import { serviceWorker } from './service-worker'
 import { systemPermission } from './system-permission'
 import type { Notifier } from './types'
 
-const MAX_SHOWN = 50
+const PICTURES = { icon: '/app/icon-192.png', badge: '/app/badge.png' }
 
-const shown = new Map<string, Notification>()
-const opened = new Emitter<unknown>()
-
+/** A phone's browser raises notifications only through a service worker. */
 export const notifier: Notifier = {
   async show({ id, channel, title, body, data }) {
     if ((await systemPermission.read()) !== 'allowed') return
+    const worker = await serviceWorker
     // With one tag, several tabs raise one notification.
-    const options = { body, tag: id, requireInteraction: channel === 'rings' }
-    const notification = new Notification(title, options)
-    notification.addEventListener('click', () => {
-      window.focus()
-      close(id)
-      opened.emit(data)
-    })
-    shown.set(id, notification)
-    if (shown.size > MAX_SHOWN) close(shown.keys().next().value!)
+    const options = { ...PICTURES, body, data, tag: id, requireInteraction: channel === 'rings' }
+    await worker?.showNotification(title, options)
   },
 
-  dismiss: async (id) => close(id),
-  dismissAll: async () => [...shown.keys()].forEach(close),
-  onOpen: opened.on,
+  dismiss: (id) => close({ tag: id }),
+  dismissAll: () => close({}),
+
+  onOpen(listener) {
+    const workers: ServiceWorkerContainer | undefined = navigator.serviceWorker
+    const open = ({ data }: MessageEvent) => listener(data)
+    workers?.addEventListener('message', open)
+    workers?.startMessages()
+    // The worker answers if a notification has opened this window.
+    void serviceWorker.then((worker) => worker?.active?.postMessage('listening'))
+    return () => workers?.removeEventListener('message', open)
+  },
 }
 
-function close(id: string) {
-  shown.get(id)?.close()
-  shown.delete(id)
+async function close(filter: GetNotificationOptions) {
+  if ((await systemPermission.read()) !== 'allowed') return
+  const worker = await serviceWorker
+  for (const notification of (await worker?.getNotifications(filter)) ?? []) notification.close()
 }

@@ -1,10 +1,11 @@
+import { serviceWorker } from './service-worker'
 import type { SystemPermission } from './types'
 
 const STATUSES = { granted: 'allowed', default: 'askable', denied: 'refused' } as const
 
 export const systemPermission: SystemPermission = {
   async read() {
-    if (!window.isSecureContext || !('Notification' in window)) return 'unavailable'
+    if (!('Notification' in window) || !(await serviceWorker)) return 'unavailable'
     return STATUSES[Notification.permission]
   },
 
