@@ -1,8 +1,10 @@
-import { UserError } from '@homecam/protocol'
+import { UserError, withoutLeadingZeros } from '@homecam/protocol'
 
 const HOST = String.raw`(\[[\da-f:.]+\]|[\w.-]+)`
 const HOST_AND_PATH = new RegExp(String.raw`^${HOST}(:\d+)?([/?]|$)`, 'i')
 const SURELY_A_HOST = new RegExp(String.raw`^(${HOST}(:\d+|/)|[\w-]+(\.[\w-]+)+([?]|$))`, 'i')
+/** No password looks like this, so a later `@` belongs to the path. */
+const HOST_BEYOND_DOUBT = /^(\d+(\.\d+){3}(:\d+)?\/|[\w-]+(\.[\w-]+)+(:\d+)?\/[\w/.-]*\?\w+=)/
 
 export interface Login {
   user: string
@@ -20,7 +22,7 @@ export interface Address {
 export function parseAddress(text: string): Address {
   const [, scheme, rest = ''] = /^([a-z]+):\/\/(.*)$/is.exec(text) ?? []
   const hostStart = findHost(rest)
-  const address = `${scheme}://${rest.slice(hostStart).replaceAll('#', '%23')}`
+  const address = `${scheme}://${withoutLeadingZeros(rest.slice(hostStart)).replaceAll('#', '%23')}`
   if (hostStart === undefined || !URL.canParse(address)) {
     throw new UserError(`A camera's address must look like ${scheme}://user:password@host/path`)
   }
@@ -39,7 +41,8 @@ export function hostnameOf(url: URL) {
 function findHost(rest: string) {
   const starts = [0, ...[...rest.matchAll(/@/g)].map(({ index }) => index + 1)]
   const possible = starts.filter((start) => HOST_AND_PATH.test(rest.slice(start)))
-  return possible.findLast((start) => SURELY_A_HOST.test(rest.slice(start))) ?? possible.at(-1)
+  const matching = (pattern: RegExp) => possible.filter((start) => pattern.test(rest.slice(start)))
+  return matching(HOST_BEYOND_DOUBT)[0] ?? matching(SURELY_A_HOST).at(-1) ?? possible.at(-1)
 }
 
 function loginsIn(text: string): Login[] {

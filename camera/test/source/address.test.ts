@@ -1,7 +1,8 @@
+import { UserError } from '@homecam/protocol'
+import { garbled, holds, outcomeOf, paddedAddresses } from '@test/properties'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { labelOf, parseAddress } from '../../src/source/address'
-import { authorizer } from '../../src/source/rtsp/authorization'
 
 test('any password is read back, typed as it is or percent-encoded', () => {
   const hosts = fc.constantFrom('192.168.1.9', 'cam.local:8554', '[fd00::1]:554', 'porch')
@@ -15,7 +16,7 @@ test('any password is read back, typed as it is or percent-encoded', () => {
       expect(labelOf(address)).toBe(`rtsp://${host}`)
     }
   })
-  fc.assert(property, { seed: 1, numRuns: 500 })
+  holds(property, 500)
 })
 
 test('an address needs no login, and may be typed in capitals', () => {
@@ -23,11 +24,32 @@ test('an address needs no login, and may be typed in capitals', () => {
   expect([url.href, logins]).toEqual(['rtsp://10.0.0.2:554/Live', []])
 })
 
-test('Basic is used only when Digest is not offered', () => {
-  const login = { user: 'a', password: 'b' }
-  const basic = 'Basic realm="cam"'
-  expect(authorizer([basic], login)('PLAY', '/')).toBe('Basic YTpi')
-  expect(
-    authorizer([basic, 'Digest realm="cam", nonce="1", qop="auth"'], login)('PLAY', '/')
-  ).toMatch(/^Digest .*qop=auth, nc=00000001/)
+test('leading zeros in an IP address do not make it octal', () => {
+  holds(
+    fc.property(paddedAddresses, fc.constantFrom('rtsp', 'http'), ({ plain, padded }, scheme) => {
+      const { url, logins } = parseAddress(`${scheme}://admin:007@${padded}:8554/01.02.03.04`)
+      expect(url.href).toBe(`${scheme}://${plain}:8554/01.02.03.04`)
+      expect(logins).toEqual([{ user: 'admin', password: '007' }])
+    })
+  )
+})
+
+test.each([
+  ['rtsp://admin:secret@192.168.1.9/live?user=ana@example.com', '192.168.1.9'],
+  ['rtsp://admin:secret@cam.local:554/live?user=ana@example.com', 'cam.local'],
+  ['rtsp://192.168.1.9:554/user=admin&password=p@ss.word', '192.168.1.9'],
+  ['rtsp://ana@example.com:p@ss.word/1@192.168.1.9/live', '192.168.1.9'],
+])('the host of %s is %s', (text, host) => {
+  expect(parseAddress(text).url.hostname).toBe(host)
+})
+
+test('a garbled address has no login left in its URL, or gets a message without the password', () => {
+  holds(
+    fc.property(garbled('admin:secret@192.168.1.9:554/live', 'a:secret@[fd00::1]'), (rest) => {
+      const { value, error } = outcomeOf(() => parseAddress(`rtsp://${rest}`))
+      if (!error) return void expect(value.url.username + value.url.password).toBe('')
+      expect(error).toBeInstanceOf(UserError)
+      expect(error.message).not.toContain('secret')
+    })
+  )
 })

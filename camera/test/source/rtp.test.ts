@@ -1,25 +1,26 @@
+import { buffers, holds } from '@test/properties'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { aacFormat } from '../../src/media/aac'
 import { toAnnexB } from '../../src/media/nal'
 import { aacDepacketizer, rtpReader, videoDepacketizer } from '../../src/source/rtsp/rtp'
 import { packetize, rtpPacket } from '../support/mock-rtsp'
+import { nalUnits } from '../support/nal-units'
 
 const slice = (...bytes: number[]) => Buffer.from([0x41, ...bytes])
 const AAC = aacFormat(Buffer.from('1408', 'hex'))!
 
-function receiver() {
+function receiver(codec = 'h264') {
   const pictures = []
   const read = rtpReader(
     90_000,
-    videoDepacketizer('h264', [], (each) => pictures.push(each))
+    videoDepacketizer(codec, [], (each) => pictures.push(each))
   )
   return { pictures, read }
 }
 
 test('a frame is whole with its last packet, also as the counters wrap', () => {
-  const nal = fc.array(fc.integer({ min: 1, max: 255 }), { maxLength: 60 }).map((b) => slice(...b))
-  const frames = fc.array(fc.array(nal, { minLength: 1, maxLength: 3 }))
+  const frames = fc.array(fc.array(nalUnits([0x41]), { minLength: 1, maxLength: 3 }))
   const property = fc.property(frames, fc.integer({ min: 3, max: 40 }), (sent, size) => {
     const { pictures, read } = receiver()
     let sequence = 65_530
@@ -30,7 +31,86 @@ test('a frame is whole with its last packet, also as the counters wrap', () => {
       expect(pictures[index]).toEqual({ codec: 'h264', nals, time: index * 100 })
     }
   })
-  fc.assert(property, { seed: 1 })
+  holds(property)
+})
+
+test('H.265 units come whole alone, in fragments or several to a packet', () => {
+  const ways = {
+    alone: (nals) => nals,
+    together: (nals) => [Buffer.from([96, 1, ...nals.flatMap((nal) => [0, nal.length, ...nal])])],
+    inFragments: (nals) =>
+      nals.flatMap((nal) => [
+        Buffer.from([98, 1, 0x80 | 19, ...nal.subarray(2, 9)]),
+        Buffer.from([98, 1, 19, ...nal.subarray(9, 30)]),
+        Buffer.from([98, 1, 0x40 | 19, ...nal.subarray(30)]),
+      ]),
+  }
+  const units = fc.array(nalUnits([19 << 1, 1]), { minLength: 1, maxLength: 4 })
+  const property = fc.property(units, fc.constantFrom(...Object.keys(ways)), (nals, way) => {
+    const { pictures, read } = receiver('hevc')
+    ways[way](nals).forEach((payload, at, all) => {
+      read(rtpPacket(payload, at, 0, at === all.length - 1))
+    })
+    expect(pictures).toEqual([{ codec: 'hevc', nals, time: 0 }])
+  })
+  holds(property)
+})
+
+test('sources, an extension and padding are no part of a payload', () => {
+  const extras = fc.record({ sources: fc.nat(15), words: fc.option(fc.nat(5)), pad: fc.nat(9) })
+  const property = fc.property(buffers(40, 1), extras, (payload, { sources, words, pad }) => {
+    const filler = (length: number, value = 0xee) => Array(length).fill(value)
+    const extension = words === null ? [] : [0xbe, 0xde, 0, words, ...filler(4 * words)]
+    const body = [...filler(4 * sources), ...extension, ...payload, ...filler(pad, pad)]
+    const packet = rtpPacket(Buffer.from(body), 0, 0, false)
+    packet[0] |= sources | (words === null ? 0 : 0x10) | (pad ? 0x20 : 0)
+    const payloads = []
+    rtpReader(8000, (each) => payloads.push(each.payload))(packet)
+    expect(payloads).toEqual([payload])
+  })
+  holds(property)
+})
+
+test('AAC frames keep their bytes and times, in shared packets or in fragments', () => {
+  const groups = fc.array(fc.array(nalUnits([0x21]), { minLength: 1, maxLength: 3 }))
+  const property = fc.property(groups, fc.integer({ min: 9, max: 70 }), (sent, most) => {
+    const sounds = []
+    const depacketize = aacDepacketizer(AAC, ({ data, time }) => sounds.push({ data, time }))
+    for (const frames of sent) {
+      const time = sounds.length * 64
+      const sizes = frames.flatMap(({ length }) => [length >> 5, (length << 3) & 0xff])
+      const data = Buffer.concat(frames)
+      const step = frames.length === 1 ? most : data.length
+      for (let at = 0; at < data.length; at += step) {
+        const payload = Buffer.from([
+          0,
+          8 * sizes.length,
+          ...sizes,
+          ...data.subarray(at, at + step),
+        ])
+        depacketize({ payload, time })
+      }
+    }
+    expect(sounds).toEqual(sent.flat().map((data, index) => ({ data, time: index * 64 })))
+  })
+  holds(property)
+})
+
+test('a frame of countless units is dropped, and the next one is read', () => {
+  const { pictures, read } = receiver()
+  const countless = Buffer.concat([slice(1), Buffer.alloc(800_000, Buffer.of(0, 0, 1, 0x41))])
+  const payloads = packetize([countless], 60_000)
+  payloads.forEach((payload, at) => read(rtpPacket(payload, at, 0, at === payloads.length - 1)))
+  read(rtpPacket(slice(2), payloads.length, 9000, true))
+  expect(pictures.map(({ nals }) => nals)).toEqual([[slice(2)]])
+})
+
+test('units that never make a picture do not pile up', () => {
+  const { pictures, read } = receiver()
+  const sei = rtpPacket(Buffer.of(6, 1), 0, 0, true)
+  for (let count = 0; count < 200_000; count++) read(sei)
+  read(rtpPacket(slice(1), 1, 0, true))
+  expect(pictures[0].nals.length).toBeLessThan(40_000)
 })
 
 test('malformed packets throw nothing', () => {
@@ -50,7 +130,7 @@ test('malformed packets throw nothing', () => {
       }
     }
   )
-  fc.assert(property, { seed: 1 })
+  holds(property)
 })
 
 test.for([

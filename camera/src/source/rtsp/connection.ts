@@ -1,19 +1,11 @@
 import { connect as connectTcp, type Socket } from 'node:net'
 import { connect as connectTls } from 'node:tls'
-import { recordReader } from '../../media/records'
 import { hostnameOf, type Address, type Login } from '../address'
 import { SourceError } from '../feed'
 import { authorizer, type Authorize } from './authorization'
+import { messageReader, packetMessage, type Reply } from './messages'
 
-const INTERLEAVED = 0x24
-const MAX_MESSAGE_BYTES = 64_000
 const UNAUTHORIZED = 401
-
-export interface Reply {
-  status: number
-  headers(name: string): string[]
-  body: string
-}
 
 /** RTSP requests, and the RTP packets between their replies, on one socket (RFC 2326). */
 export class RtspConnection {
@@ -44,7 +36,10 @@ export class RtspConnection {
           connectTls({ host, port: Number(url.port || 322), rejectUnauthorized: false })
         : connectTcp({ host, port: Number(url.port || 554) })
     this.socket.setNoDelay()
-    const read = recordReader(messageSize, (message) => this.receive(message))
+    const read = messageReader({
+      packet: (channel, packet) => this.onPacket?.(channel, packet),
+      reply: (reply) => this.pending?.resolve(reply),
+    })
     this.socket.on('connect', () => (this.connected = true))
     this.socket.on('data', (chunk: Buffer) => {
       try {
@@ -84,8 +79,7 @@ export class RtspConnection {
   }
 
   sendPacket(channel: number, packet: Buffer) {
-    const head = Buffer.of(INTERLEAVED, channel, packet.length >> 8, packet.length & 0xff)
-    this.socket.write(Buffer.concat([head, packet]))
+    this.socket.write(packetMessage(channel, packet))
   }
 
   close() {
@@ -114,33 +108,4 @@ export class RtspConnection {
     ]
     this.socket.write(`${lines.filter(Boolean).join('\r\n')}\r\n\r\n`)
   }
-
-  private receive(message: Buffer) {
-    if (message[0] === INTERLEAVED) return this.onPacket?.(message[1]!, message.subarray(4))
-    const text = message.toString()
-    if (text.startsWith('HTTP/')) throw new SourceError('failed', 'that port is not for RTSP')
-    const status = /^RTSP\/\S+ (\d+)/.exec(text)?.[1]
-    if (!status) return
-    const headEnd = text.indexOf('\r\n\r\n')
-    this.pending?.resolve({
-      status: Number(status),
-      headers: (name) => headerValues(text.slice(0, headEnd), name),
-      body: text.slice(headEnd + 4),
-    })
-  }
-}
-
-function messageSize(bytes: Buffer) {
-  if (bytes[0] === INTERLEAVED) return bytes.length < 4 ? undefined : 4 + bytes.readUInt16BE(2)
-  const isText = bytes[0]! >= 0x41 && bytes[0]! <= 0x5a
-  if (!isText) return 1
-  const headEnd = bytes.indexOf('\r\n\r\n')
-  const [length] = headerValues(bytes.toString('latin1', 0, Math.max(headEnd, 0)), 'content-length')
-  const size = headEnd < 0 ? undefined : headEnd + 4 + (Math.abs(parseInt(length ?? '')) || 0)
-  if ((size ?? bytes.length) > MAX_MESSAGE_BYTES) throw new SourceError('failed', 'it is not RTSP')
-  return size
-}
-
-function headerValues(head: string, name: string) {
-  return [...head.matchAll(new RegExp(`^${name}:(.*)$`, 'gim'))].map((match) => match[1]!.trim())
 }

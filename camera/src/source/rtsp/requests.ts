@@ -1,7 +1,8 @@
 import type { SourceFault } from '@homecam/protocol'
 import type { Address } from '../address'
 import { SourceError } from '../feed'
-import type { Reply, RtspConnection } from './connection'
+import type { RtspConnection } from './connection'
+import type { Reply } from './messages'
 
 const UNSUPPORTED_TRANSPORT = 461
 const MAX_SESSION_SECONDS = 60
@@ -17,7 +18,7 @@ const FAULTS: Record<number, SourceFault> = {
 /** The reply is not checked. `base` is the address that its tracks are named from. */
 export async function describe(connection: RtspConnection, { url: { href } }: Address) {
   const reply = await connection.request('DESCRIBE', href, ['Accept: application/sdp'])
-  const base = reply.headers('content-base')[0] ?? reply.headers('content-location')[0] ?? href
+  const base = reply.headers('content-base')[0] || reply.headers('content-location')[0] || href
   return { reply, base }
 }
 
@@ -29,8 +30,8 @@ export async function setUp(connection: RtspConnection, uri: string, index: numb
   const [session = ''] = check(reply).headers('session')
   connection.session ??= session.split(';')[0]!.trim()
   connection.sessionSeconds =
-    Number(/timeout=(\d+)/.exec(session)?.[1]) || connection.sessionSeconds
-  const channel = /interleaved=(\d+)/.exec(reply.headers('transport').join())?.[1]
+    Number(/timeout=(\d+)/i.exec(session)?.[1]) || connection.sessionSeconds
+  const channel = /interleaved=(\d+)/i.exec(reply.headers('transport').join())?.[1]
   return { channel: Number(channel ?? 2 * index) }
 }
 

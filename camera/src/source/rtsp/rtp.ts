@@ -6,6 +6,8 @@ import type { SoundFormat } from '../../media/sound-converter'
 import type { PicturePacket, SoundPacket } from '../feed'
 
 const MAX_FRAME_BYTES = 16_000_000
+/** Units and fragments. Each costs memory, however few bytes it has. */
+const MAX_FRAME_PARTS = 32_000
 const PACKETS = {
   h264: { aggregate: 24, fragment: 28, headerBytes: 1 },
   hevc: { aggregate: 48, fragment: 49, headerBytes: 2 },
@@ -53,15 +55,22 @@ export function videoDepacketizer(
   let nals = [...parameterSets]
   let fragments: Buffer[] = []
   let bytes = 0
+  let hasSlice = false
   let frameTime = 0
   let markedTime: number | undefined
   let trustMarkers = true
 
-  const flush = () => {
-    if (!nals.some((nal) => isSlice(codec, nal))) return false
-    onPicture({ codec, nals, time: frameTime })
+  const startFrame = () => {
     nals = []
+    fragments = []
     bytes = 0
+    hasSlice = false
+  }
+
+  const flush = () => {
+    if (!hasSlice) return false
+    onPicture({ codec, nals, time: frameTime })
+    startFrame()
     return true
   }
 
@@ -83,10 +92,15 @@ export function videoDepacketizer(
     if (time !== frameTime) flush()
     frameTime = time
     if (afterLoss) fragments = []
-    if ((bytes += payload.length) > MAX_FRAME_BYTES) [nals, fragments, bytes] = [[], [], 0]
     const units = unitsIn(payload).flatMap(splitAtStartCodes)
-    // Some cameras mark the end of every slice. Only the next frame then shows where one ends.
-    if (time === markedTime && units.some((nal) => isSlice(codec, nal))) trustMarkers = false
+    const parts = nals.length + fragments.length + units.length
+    bytes += payload.length
+    if (bytes > MAX_FRAME_BYTES || parts > MAX_FRAME_PARTS) return startFrame()
+    if (units.some((nal) => isSlice(codec, nal))) {
+      hasSlice = true
+      // Some cameras mark the end of every slice. Only the next frame then shows where one ends.
+      if (time === markedTime) trustMarkers = false
+    }
     nals.push(...units)
     if (marker && trustMarkers && flush()) markedTime = time
   }

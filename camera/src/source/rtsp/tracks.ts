@@ -71,13 +71,14 @@ function depacketizerFor(
 }
 
 function parseOptions(text = '') {
-  const pairs = [...String(text).matchAll(/([\w-]+)=([^;\s]*)/g)]
+  const pairs = [...String(text).matchAll(/(?<![\w-])([\w-]+)=([^;\s]*)/g)]
   return new Map(pairs.map(([, name, value]) => [name!.toLowerCase(), value!]))
 }
 
 /** Cameras expect the parts to be joined, even after a query, and not resolved as a URL would be. */
 export function resolveControl(base: string, control: string | number = '*') {
-  if (control === '*') return base
-  if (/^rtsps?:\/\//i.test(String(control))) return String(control)
-  return `${base.replace(/\/$/, '')}/${control}`
+  const part = String(control).trim()
+  if (part === '*') return base
+  if (/^rtsps?:\/\//i.test(part)) return part
+  return `${base.replace(/\/$/, '')}/${part}`
 }
