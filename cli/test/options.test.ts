@@ -1,4 +1,4 @@
-import { UserError } from '@homecam/protocol'
+import { UserError } from '@homecam/camera/user-error'
 import { garbled, holds, outcomeOf, typists } from '@test/properties'
 import { InvalidArgumentError } from 'commander'
 import fc from 'fast-check'

@@ -7,6 +7,9 @@ import {
 } from '@homecam/protocol'
 import type { Segment } from './segment'
 
+/** A segment lasts seconds, so a time this far from its start is damage. */
+const MAX_OFFSET_MS = 6 * 3_600_000
+
 export interface Piece extends CardSpan {
   reel: Uint8Array
 }
@@ -55,7 +58,11 @@ function readRecords(file: Uint8Array) {
   const reader = new ReelReader(0)
   reader.push(file)
   const records: ReelRecord[] = []
-  for (let record = reader.next(); record; record = reader.next()) records.push(record)
+  for (let record = reader.next(); record; record = reader.next()) {
+    const { at } = records[0] ?? record
+    if ([record.at, record.decodeAt].some((time) => Math.abs(time - at) > MAX_OFFSET_MS)) break
+    records.push(record)
+  }
   return records
 }
 

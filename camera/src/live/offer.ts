@@ -8,6 +8,7 @@ export const ROTATION_URI = 'urn:3gpp:video-orientation'
 /** Android offers this profile to every decoder, and decoders take higher ones under it. */
 const PREFERRED_PROFILE = '42e01f'
 const MAX_ONE_BYTE_EXTENSION_ID = 14
+const MAX_PAYLOAD_TYPE = 127
 
 export interface CodecTerms {
   payloadType: number
@@ -48,7 +49,8 @@ function videoTerms(media: MediaDescription): VideoTerms | undefined {
   const [vp8] = codecs(media, 'vp8')
   if (!h264 && !vp8) return undefined
   const extensionId = (uri: string) =>
-    media.ext?.find((ext) => ext.uri === uri && ext.value <= MAX_ONE_BYTE_EXTENSION_ID)?.value
+    media.ext?.find((ext) => ext.uri === uri && isWithin(ext.value, 1, MAX_ONE_BYTE_EXTENSION_ID))
+      ?.value
   return {
     mid: String(media.mid),
     codecs: { h264, vp8 },
@@ -72,11 +74,18 @@ function audioTerms(media: MediaDescription): AudioTerms | undefined {
 }
 
 function codecs(media: MediaDescription, name: string): CodecTerms[] {
+  const fits = ({ payload }: { payload: number }) => isWithin(payload, 0, MAX_PAYLOAD_TYPE)
+  const options = media.fmtp.filter(fits)
   return media.rtp
-    .filter(({ codec }) => String(codec).toLowerCase() === name)
+    .filter((rtp) => fits(rtp) && String(rtp.codec).toLowerCase() === name)
     .map(({ payload }) => ({
       payloadType: payload,
-      repairType: media.fmtp.find(({ config }) => config === `apt=${payload}`)?.payload,
-      parameters: media.fmtp.find((fmtp) => fmtp.payload === payload)?.config.toString(),
+      repairType: options.find(({ config }) => config === `apt=${payload}`)?.payload,
+      parameters: options.find((fmtp) => fmtp.payload === payload)?.config.toString(),
     }))
+}
+
+/** The library leaves as text whatever is not a plain number. */
+function isWithin(value: number, least: number, most: number) {
+  return Number.isInteger(value) && value >= least && value <= most
 }

@@ -33,7 +33,9 @@ export function flvReader(onPacket: (packet: FlvPacket) => void) {
   return recordReader(recordSize, (tag) => {
     if (tag[0] !== AUDIO_TAG && tag[0] !== VIDEO_TAG) return
     const body = tag.subarray(TAG_HEADER_BYTES, -TAG_TRAILER_BYTES)
-    const data = Buffer.from(body.subarray(tag[0] === VIDEO_TAG ? 5 : 2))
+    const dataStart = tag[0] === VIDEO_TAG ? 5 : 2
+    if (body.length < dataStart) return
+    const data = Buffer.from(body.subarray(dataStart))
     if (body[1] === CONFIG) config = data
     if (body[1] !== PACKET) return
     // ffmpeg's stamps have 31 bits, and wrap after 24 days.

@@ -2,7 +2,11 @@ import { NalBits } from './nal'
 
 const PROFILES_WITH_CHROMA_FORMAT = [100, 110, 122, 244, 44, 83, 86, 118, 128, 138, 139, 134, 135]
 const CHROMA_420 = 1
+const CHROMA_422 = 2
 const CHROMA_444 = 3
+const PLAIN_SAMPLES = { chroma: CHROMA_420, extraBits: 0 }
+/** The highest level allows 1055 macroblocks. */
+const MAX_SIDE = 16_880
 const EXTENDED_ASPECT = 255
 const UNSPECIFIED_MATRIX = 2
 
@@ -26,14 +30,18 @@ export function parseSps(nal: Buffer): Sps | undefined {
   } catch {
     // Some cameras cut the optional last part short, and decoders accept that.
   }
-  return sps && sps.width > 0 && sps.height > 0 ? sps : undefined
+  return sps && [sps.width, sps.height].every((side) => side > 0 && side <= MAX_SIDE)
+    ? sps
+    : undefined
 }
 
 function readPicture(bits: NalBits): Sps {
   const profile = bits.read(8)
   bits.read(16)
   bits.unsigned()
-  const plainSamples = !PROFILES_WITH_CHROMA_FORMAT.includes(profile) || readSampleFormat(bits)
+  const { chroma, extraBits } = PROFILES_WITH_CHROMA_FORMAT.includes(profile)
+    ? readSampleFormat(bits)
+    : PLAIN_SAMPLES
   bits.unsigned()
   skipPictureOrder(bits)
   bits.unsigned()
@@ -43,11 +51,12 @@ function readPicture(bits: NalBits): Sps {
   const progressive = bits.flag()
   bits.read(progressive ? 1 : 2)
   const cropped = bits.flag()
-  const crop = () => (cropped ? 2 * (bits.unsigned() + bits.unsigned()) : 0)
+  const crop = (inPairs: boolean) =>
+    cropped ? (inPairs ? 2 : 1) * (bits.unsigned() + bits.unsigned()) : 0
   return {
-    width: columns * 16 - crop(),
-    height: (rows * 16 - crop()) * (progressive ? 1 : 2),
-    usable: plainSamples && progressive && profile <= 100,
+    width: columns * 16 - crop(chroma === CHROMA_420 || chroma === CHROMA_422),
+    height: (rows * 16 - crop(chroma === CHROMA_420)) * (progressive ? 1 : 2),
+    usable: chroma === CHROMA_420 && extraBits === 0 && progressive && profile <= 100,
     reorderDepth: 0,
     namesColourMatrix: false,
   }
@@ -62,7 +71,7 @@ function readSampleFormat(bits: NalBits) {
   for (let list = 0; list < scalingLists; list++) {
     if (bits.flag()) skipScalingList(bits, list < 6 ? 16 : 64)
   }
-  return chroma === CHROMA_420 && extraBits === 0
+  return { chroma, extraBits }
 }
 
 function skipScalingList(bits: NalBits, size: number) {

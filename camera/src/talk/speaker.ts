@@ -14,7 +14,7 @@ const CARD_FORMAT = words('-ar 48000 -ac 2')
 export type Speaker = () => string[] | null
 
 export function parseSpeaker(text = 'auto'): Speaker {
-  const [, kind = '', name] = /^(\w+)(?::(.+))?$/s.exec(text.trim()) ?? []
+  const [, kind = '', name] = /^(\w+)(?::\s*(.+))?$/s.exec(text.trim()) ?? []
   switch (kind.toLowerCase() + (name ? ':' : '')) {
     case 'auto':
       return systemOutput

@@ -1,3 +1,4 @@
+import { holds } from '@test/properties'
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 import { readFeedback } from '../../src/live/rtp/feedback'
@@ -5,7 +6,6 @@ import { MAX_PAYLOAD_BYTES, splitFrame } from '../../src/live/rtp/payloads'
 import { RtpStream } from '../../src/live/rtp/stream'
 import { accessUnit, makeFrame, PPS, SPS } from './fakes'
 
-const SEED = { seed: 7 }
 const hex = (text: string) => Buffer.from(text.replaceAll(' ', ''), 'hex')
 const payloadsOf = (frame) =>
   splitFrame(frame).map(({ prefix, body }) => Buffer.concat([Buffer.from(prefix), body]))
@@ -25,7 +25,7 @@ function joinUnits(payloads: Buffer[]) {
 describe('payloads', () => {
   it('carries slices of any size whole, within the MTU', () => {
     const slices = fc.array(fc.integer({ min: 0, max: 5000 }), { minLength: 1, maxLength: 4 })
-    const holds = fc.property(slices, (sizes) => {
+    const property = fc.property(slices, (sizes) => {
       const units = sizes.map((size) => Buffer.from([0x41, ...Array(size).keys()]))
       const payloads = payloadsOf({ ...makeFrame(), data: accessUnit(...units) })
       expect(joinUnits(payloads).map((unit) => unit.toString('hex'))).toEqual(
@@ -35,7 +35,7 @@ describe('payloads', () => {
         MAX_PAYLOAD_BYTES
       )
     })
-    fc.assert(holds, SEED)
+    holds(property)
   })
 
   it('puts the parameter sets before a keyframe that lacks them, and drops SEI', () => {
@@ -91,12 +91,51 @@ describe('feedback', () => {
     expect(arrivals.map(({ sequence }) => sequence)).toEqual([10, 11, 12, 13, 14, 15, 16, 17, 18])
   })
 
+  it('reads any arrival times to a quarter of a millisecond', () => {
+    const deltas = fc.option(fc.oneof(fc.nat(255), fc.integer({ min: -32_768, max: 32_767 })))
+    const word = (value: number) => [(value >> 8) & 0xff, value & 0xff]
+    const property = fc.property(fc.nat(0xffff), fc.array(deltas), (first, quarters) => {
+      const fields = quarters.map((delta) => {
+        if (delta === null) return []
+        return delta >= 0 && delta <= 255 ? [delta] : word(delta)
+      })
+      const runsOfOne = fields.flatMap(({ length }) => word((length << 13) | 1))
+      const head = [...hex(SOURCES), ...word(first), ...word(quarters.length), 0, 0, 2, 0]
+      const body = [...head, ...runsOfOne, ...fields.flat(), 0, 0, 0]
+      const packet = Buffer.from([0x8f, 205, ...word(body.length >> 2), ...body])
+      let at = 128
+      const expected = quarters.map((delta, index) => ({
+        sequence: (first + index) % 2 ** 16,
+        at: delta === null ? null : (at += delta / 4),
+      }))
+      expect(readFeedback(packet).arrivals).toEqual(expected)
+    })
+    holds(property)
+  })
+
+  it('reads any lost packets', () => {
+    const later = fc.subarray(Array.from({ length: 16 }, (_, index) => index + 1))
+    const property = fc.property(fc.nat(0xffff), later, (first, steps) => {
+      const packet = hex(`81cd0003 ${SOURCES} 0000 0000`)
+      const mask = steps.reduce((sum, step) => sum + 2 ** (step - 1), 0)
+      packet.writeUInt32BE(first * 2 ** 16 + mask, 12)
+      const missing = [0, ...steps].map((step) => (first + step) % 2 ** 16)
+      expect(readFeedback(packet).missing).toEqual(missing)
+    })
+    holds(property)
+  })
+
+  it('takes no more arrivals from one packet than there are sequence numbers', () => {
+    const allLost = `8fcd0008 ${SOURCES} 0000 ffff 00000000 ${'1fff'.repeat(8)}`
+    expect(readFeedback(hex(allLost.repeat(30))).arrivals.length).toBeLessThanOrEqual(2 ** 16)
+  })
+
   it('takes any bytes without throwing', () => {
     const header = fc.constantFrom('8fcd0020', '81cd0020', '8fcd0000', '')
-    const holds = fc.property(header, fc.uint8Array({ maxLength: 80 }), (start, rest) => {
+    const property = fc.property(header, fc.uint8Array({ maxLength: 80 }), (start, rest) => {
       const { arrivals } = readFeedback(Buffer.concat([hex(start), rest]))
       expect(arrivals.every(({ at }) => at === null || Number.isFinite(at))).toBe(true)
     })
-    fc.assert(holds, SEED)
+    holds(property)
   })
 })

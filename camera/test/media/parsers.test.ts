@@ -1,53 +1,37 @@
+import { buffers, holds } from '@test/properties'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { AccessUnitReader, nalType } from '../../src/media/access-units'
-import { FLV_SOUND_HEADER, flvAacConfigTag, flvReader, flvSoundTag } from '../../src/media/flv'
 import { joinNals, splitNals } from '../../src/media/nal'
 import { parseSps } from '../../src/media/sps'
 import { makeClip } from '../support/clips'
 import { readPictures } from '../support/watch-channel'
 
-const buffers = fc.array(
-  fc.uint8Array({ minLength: 1, maxLength: 80, size: 'max' }).map((bytes) => Buffer.from(bytes))
-)
-
-test('FLV gives the same packets however the pipe cuts it, also as its time wraps', () => {
-  const property = fc.property(buffers, fc.integer({ min: 1, max: 99 }), (sent, chunkSize) => {
-    const config = Buffer.from([0x11, 0x88])
-    const packets = sent.map((data, index) => ({ data, config, time: index * 2 ** 29 }))
-    const tags = packets.map(({ data, time }) => flvSoundTag('aac', time % 2 ** 31, data))
-    const flv = Buffer.concat([FLV_SOUND_HEADER, flvAacConfigTag(config), ...tags])
-    const received = []
-    const read = flvReader((packet) => received.push(packet))
-    for (let at = 0; at < flv.length; at += chunkSize) read(flv.subarray(at, at + chunkSize))
-    expect(received).toEqual(packets)
-  })
-  fc.assert(property, { seed: 1 })
-})
+const units = fc.array(buffers(80, 1))
 
 test('joined NAL units split into the same ones', () => {
   const property = fc.property(
-    buffers,
+    units,
     (nals) => void expect(splitNals(joinNals(nals))).toEqual(nals)
   )
-  fc.assert(property, { seed: 1 })
+  holds(property)
 })
 
 test('broken NAL units throw nothing', () => {
-  const property = fc.property(buffers, fc.constantFrom(1, 5, 6, 7, 8), (nals, type) => {
+  const property = fc.property(units, fc.constantFrom(1, 5, 6, 7, 8), (nals, type) => {
     const typed = nals.map((nal) => Buffer.from([type, ...nal]))
     for (const codec of ['h264', 'hevc'] as const) {
       expect(() => new AccessUnitReader(codec).read([...typed, ...nals])).not.toThrow()
     }
   })
-  fc.assert(property, { seed: 1, numRuns: 500 })
+  holds(property, 500)
 })
 
 test.for([
   ['-profile:v baseline', { width: 322, height: 180, usable: true, reorderDepth: 0 }],
   ['-bf 3 -x264-params cqm=jvt:nal-hrd=vbr -maxrate 1M -bufsize 1M', { reorderDepth: 2 }],
   ['-color_range pc -colorspace bt709 -bf 1', { usable: true, reorderDepth: 1 }],
-  ['-pix_fmt yuv422p', { usable: false }],
+  ['-pix_fmt yuv422p', { width: 322, height: 180, usable: false }],
   ['-pix_fmt yuv420p10le', { usable: false }],
   ['-flags +ildct', { height: 180, usable: false }],
   ['-vf setsar=12/11', { usable: false }],

@@ -1,4 +1,6 @@
 import { execFileSync } from 'node:child_process'
+import { garbled, holds, outcomeOf, typists } from '@test/properties'
+import fc from 'fast-check'
 import { expect, it } from 'vitest'
 import { SILENCE, toAlaw } from '../../src/talk/g711'
 import { parseSpeaker } from '../../src/talk/speaker'
@@ -51,4 +53,15 @@ it('reads a speaker as people type it, and names the choices for anything else',
   for (const text of ['', 'loud', 'file:', 'none:1', 'alsa:-y']) {
     expect(() => parseSpeaker(text)).toThrow('--speaker is one of')
   }
+})
+
+it('reads a speaker in any case and spacing, and lets no name become an option of ffmpeg', () => {
+  const texts = garbled('alsa:-y', 'alsa:hw:1,0', 'file:-y', 'muted')
+  const property = fc.property(typists, texts, (type, text) => {
+    expect(parseSpeaker(`${type('alsa:')}hw:CARD=Usb\r\n`)().at(-1)).toBe('hw:CARD=Usb')
+    const { value, error } = outcomeOf(() => parseSpeaker(text)())
+    if (error) expect(error.message).toContain('--speaker is one of')
+    else expect(value.at(-1)).not.toMatch(/^-./)
+  })
+  holds(property)
 })

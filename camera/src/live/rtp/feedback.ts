@@ -4,6 +4,8 @@ const NACK = 1
 const ARRIVAL_TIMES = 15
 const KEYFRAME_REQUESTS = new Set([1, 4])
 const FEEDBACK_HEADER_BYTES = 12
+/** Two bytes can report 8191 losses, so a packet's size is no limit. */
+const MAX_ARRIVALS = 2 ** 16
 
 export interface Arrival {
   /** The packet's 16-bit transport-wide number. */
@@ -48,7 +50,7 @@ function readMissing(body: Buffer, missing: number[]) {
 function readArrivals(body: Buffer, arrivals: Arrival[]) {
   if (body.length < 8) return
   const first = body.readUInt16BE(0)
-  const count = body.readUInt16BE(2)
+  const count = Math.min(body.readUInt16BE(2), MAX_ARRIVALS - arrivals.length)
   let at = body.readIntBE(4, 3) * 64
   let offset = 8
   const statuses: number[] = []

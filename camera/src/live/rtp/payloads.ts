@@ -1,4 +1,5 @@
 import type { VideoFrame } from '../../media/frames'
+import { splitNals } from '../../media/nal'
 
 /** Leaves room for the RTP, SRTP, TURN and IPv6 headers within the smallest IPv6 MTU. */
 export const MAX_PAYLOAD_BYTES = 1140
@@ -19,7 +20,7 @@ export function splitFrame(frame: VideoFrame): Payload[] {
   if (frame.format.codec === 'vp8') {
     return slices(frame.data).map((body, index) => ({ prefix: [index === 0 ? 0x10 : 0], body }))
   }
-  const units = nalUnits(frame.data).filter((unit) => !NEEDLESS_UNITS.has(unitType(unit)))
+  const units = splitNals(frame.data).filter((unit) => !NEEDLESS_UNITS.has(unitType(unit)))
   if (frame.key && !units.some((unit) => unitType(unit) === SPS)) {
     units.unshift(...frame.format.parameterSets)
   }
@@ -41,16 +42,6 @@ function slices(data: Buffer) {
   return Array.from({ length: count }, (_, index) =>
     data.subarray(index * size, (index + 1) * size)
   )
-}
-
-function nalUnits(data: Buffer) {
-  const units: Buffer[] = []
-  for (let offset = 0; offset + 4 < data.length;) {
-    const end = offset + 4 + data.readUInt32BE(offset)
-    if (end > offset + 4) units.push(data.subarray(offset + 4, end))
-    offset = end
-  }
-  return units
 }
 
 function unitType(unit: Buffer) {
