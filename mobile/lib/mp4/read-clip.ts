@@ -15,7 +15,7 @@ export async function readClip(file: OpenFile): Promise<Clip> {
   const [, high = 0, low = 0, , , timescale = 1, , ticks = 0] = readWords(descend(moov, 'mvhd'))
   const [video, sound] = findBoxes(moov, 'trak').map(readTrack)
   if (!video?.samples.length) throw new Error('The clip has no picture')
-  return {
+  const clip = {
     capturedAt: (high * WORD_RANGE + low - SECONDS_FROM_1904_TO_1970) * 1000,
     durationSec: ticks / timescale,
     width: viewOf(video.description).getUint16(SIZE_IN_DESCRIPTION),
@@ -24,6 +24,15 @@ export async function readClip(file: OpenFile): Promise<Clip> {
     video,
     sound,
   }
+  if (!isIntact(clip, await file.size())) throw new Error('The clip is damaged')
+  return clip
+}
+
+function isIntact({ durationSec, rotation, video, sound }: Clip, fileSize: number) {
+  const isReadable = ({ timescale, samples }: Track) =>
+    timescale > 0 && samples.every(({ offset, size }) => offset + size <= fileSize)
+  const tracks = sound ? [video, sound] : [video]
+  return Number.isFinite(durationSec) && rotation % 90 === 0 && tracks.every(isReadable)
 }
 
 function readTrack(trak: Uint8Array): Track {
