@@ -1,6 +1,7 @@
 import { AAC_FRAME_SAMPLES, joinBytes, type Rotation } from '@homecam/protocol'
 import type { OpenFile } from '../files/types'
 import { shownAt, VIDEO_TIMESCALE, type Clip, type Sample } from './clip'
+import { delaySound } from './delay-sound'
 import { describeSound, describeVideo } from './descriptions'
 import { SideLog, type Batch } from './side-log'
 import { spreadFrames } from './spread-frames'
@@ -121,9 +122,19 @@ export class ClipWriter {
   /** Makes the stored samples playable. Gives nothing while there are none. */
   async writeIndex(end?: { at?: number }): Promise<Clip | undefined> {
     if (!this.clip) return undefined
-    const video = { ...this.clip.video, samples: spreadFrames(this.clip.video.samples) }
-    const durationSec = this.durationTicks(video.samples, end?.at) / VIDEO_TIMESCALE
-    const clip = { ...this.clip, video, durationSec }
+    const { samples, earlyTicks } = spreadFrames(this.clip.video.samples)
+    const endAt = end?.at === undefined ? undefined : end.at + earlyTicks / TICKS_PER_MS
+    const clip = {
+      ...this.clip,
+      capturedAt: this.clip.capturedAt - earlyTicks / TICKS_PER_MS,
+      durationSec: this.durationTicks(samples, endAt) / VIDEO_TIMESCALE,
+      video: { ...this.clip.video, samples },
+    }
+    if (clip.sound && earlyTicks > 0) {
+      const { sound, silence } = delaySound(clip.sound, earlyTicks / VIDEO_TIMESCALE, INDEX_SPACE)
+      await this.file.write(INDEX_SPACE - silence.length, silence)
+      clip.sound = sound
+    }
     const head = writeHead(clip, end && (await this.file.size()))
     if (head.length > INDEX_SPACE) throw new Error('The index has outgrown its space')
     await this.file.write(0, head)

@@ -97,7 +97,7 @@ class PartWriter {
     const clip = (await this.writer!.writeIndex({ at: this.endAt }))!
     await this.close()
     const { id, fileName } = this
-    const start = this.head.clip.at
+    const start = clip.capturedAt
     return { id, fileName, clip, start, end: start + clip.durationSec * 1000 }
   }
 
