@@ -7,8 +7,8 @@ const KEPT_ERROR_CHARACTERS = 2000
 export const NO_PROBING = words('-probesize 32 -fpsprobesize 0')
 
 export interface Ffmpeg {
-  /** 0 is its input, 1 its output, and 3 and 4 are spare. */
-  pipe(descriptor: 0 | 1 | 3 | 4): Duplex
+  /** 0 is its input, 1 its output, and 3 to 5 are spare. */
+  pipe(descriptor: 0 | 1 | 3 | 4 | 5): Duplex
   /** The end of its error output, once it is gone. That may quote a source's address. */
   ended: Promise<string>
   /** Nothing more comes out of its pipes after this call. */
@@ -18,7 +18,7 @@ export interface Ffmpeg {
 /** Each ffmpeg of ours reads or writes a pipe, so it ends with the program, even a killed one. */
 export function runFfmpeg(args: string[]): Ffmpeg {
   const child = spawn('ffmpeg', [...words('-nostdin -v error -filter_threads 1'), ...args], {
-    stdio: Array(5).fill('pipe'),
+    stdio: Array(6).fill('pipe'),
     windowsHide: true,
   })
   let errors = ''

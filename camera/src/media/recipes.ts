@@ -23,10 +23,15 @@ export const FULL_SIZE: Recipe = {
   encoder: `${x264('ultrafast', 1)} -crf 23 -maxrate 6M -bufsize 3M`,
 }
 
+/** A fixed quantiser spares x264 its look at each frame's cost, which is a third of its work. */
 export const STAND_IN: Recipe = {
   codec: 'h264',
   filter: 'setsar=1',
-  encoder: `${x264('ultrafast', 2)} -deblock 0:0 -threads 1 -crf 23 -maxrate 2M -bufsize 2M`,
+  encoder: `${x264('ultrafast', 2)} -deblock 0:0 -threads 1 -qp 24`,
+}
+
+export function standInSdRecipe(shape: Size): Recipe {
+  return { ...sdRecipe(shape), encoder: `${x264('veryfast', 0.5)} -threads 1 -qp 29` }
 }
 
 export function sdRecipe(shape: Size): Recipe {
