@@ -1,5 +1,8 @@
 import { execFile } from 'node:child_process'
 import { promisify } from 'node:util'
+import { ffmpeg } from '../../camera/test/support/run-ffmpeg'
+
+export { ffmpeg }
 
 export interface ProbedStream {
   codec_type: string
@@ -10,17 +13,6 @@ export interface ProbedStream {
   has_b_frames?: number
   start_time?: string
   duration?: string
-}
-
-export async function ffmpeg(args: string[], input?: Uint8Array) {
-  const running = promisify(execFile)('ffmpeg', ['-hide_banner', '-nostats', ...args], {
-    encoding: 'buffer',
-    maxBuffer: Infinity,
-  })
-  // If ffmpeg stops reading early, its exit code tells why.
-  running.child.stdin!.on('error', () => {}).end(input)
-  const { stdout, stderr } = await running
-  return { stdout, stderr: stderr.toString() }
 }
 
 export async function probe(file: string) {

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test'
+import type { JSHandle, Page } from '@playwright/test'
 import { ROW_HEIGHT, SAMPLES, decodeTimeCode } from './time-code'
 import { waitFor } from './wait'
 
@@ -15,7 +15,7 @@ export interface ShownFrame {
 
 /** Notes every frame that any visible <video> presents from now on, until the page is reloaded. */
 export async function watchFrames(page: Page) {
-  const watcher = await page.evaluateHandle(watchInPage, { samples: SAMPLES, row: ROW_HEIGHT })
+  const watcher = await page.evaluateHandle(watchInPage, await clockReader(page))
   const seen: ShownFrame[] = []
 
   async function frames() {
@@ -44,10 +44,29 @@ export function ageOf({ shownAt, time }: ShownFrame) {
   return time === null ? Infinity : shownAt - time
 }
 
-// This runs in the page. It names no inner function, since tsx would wrap it in a helper.
-function watchInPage({ samples, row }: { samples: number; row: number }) {
-  const state = { stopped: false, frames: [] as (Omit<ShownFrame, 'time'> & { grey: number[] })[] }
+export interface ClockReader {
+  /** The shades of the time code in the picture that a <video> shows, for `decodeTimeCode`. */
+  read(video: HTMLVideoElement, size: { width: number; height: number }): number[]
+}
+
+export function clockReader(page: Page): Promise<JSHandle<ClockReader>> {
+  return page.evaluateHandle(readerInPage, { samples: SAMPLES, row: ROW_HEIGHT })
+}
+
+// These run in the page. They name no inner function, since tsx would wrap it in a helper.
+function readerInPage({ samples, row }: { samples: number; row: number }): ClockReader {
   const canvas = new OffscreenCanvas(samples, 1).getContext('2d', { willReadFrequently: true })!
+  return {
+    read(video, { width, height }) {
+      canvas.drawImage(video, 0, (height * row) / 4, width, (height * row) / 2, 0, 0, samples, 1)
+      const { data } = canvas.getImageData(0, 0, samples, 1)
+      return Array.from(data.filter((_value, index) => index % 4 === 1))
+    },
+  }
+}
+
+function watchInPage(reader: ClockReader) {
+  const state = { stopped: false, frames: [] as (Omit<ShownFrame, 'time'> & { grey: number[] })[] }
   const awaited = new WeakSet<HTMLVideoElement>()
   const page = {
     follow(video: HTMLVideoElement) {
@@ -55,16 +74,8 @@ function watchInPage({ samples, row }: { samples: number; row: number }) {
       awaited.add(video)
       video.requestVideoFrameCallback((_, { width, height }) => {
         const shownAt = Date.now()
-        canvas.drawImage(video, 0, (height * row) / 4, width, (height * row) / 2, 0, 0, samples, 1)
-        const { data } = canvas.getImageData(0, 0, samples, 1)
-        const green = data.filter((_value, index) => index % 4 === 1)
-        const frame = {
-          shownAt,
-          width,
-          height,
-          recorded: !video.srcObject,
-          grey: Array.from(green),
-        }
+        const grey = reader.read(video, { width, height })
+        const frame = { shownAt, width, height, recorded: !video.srcObject, grey }
         if (video.style.opacity !== '0') state.frames.push(frame)
         awaited.delete(video)
         page.follow(video)

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest'
 import { words } from '../../src/media/ffmpeg'
 import { renderJpeg } from '../../src/media/still'
-import { CLIP_FPS, ffmpegOutput, makeClip } from '../support/clips'
+import { CLIP_FPS, makeClip } from '../support/clips'
+import { ffmpegOutput } from '../support/run-ffmpeg'
 import { startMockCamera } from '../support/mock-rtsp'
 import { decodeBrightness, nextFrames, openSource } from '../support/watch-channel'
 

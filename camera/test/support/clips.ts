@@ -1,10 +1,9 @@
-import { execFile } from 'node:child_process'
 import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import { promisify } from 'node:util'
 import { onTestFinished } from 'vitest'
 import { words } from '../../src/media/ffmpeg'
+import { ffmpegOutput } from './run-ffmpeg'
 
 export const CLIP_FPS = 10
 const H264 = '-c:v libx264 -preset veryfast -pix_fmt yuv420p -sc_threshold 0 -g 10 -bf 0'
@@ -57,16 +56,4 @@ export async function makeClip(clip: ClipOptions = {}) {
     file,
   ])
   return file
-}
-
-/** Runs ffmpeg to its end. Fails if it reports any error. */
-export async function ffmpegOutput(args: string[], input?: Buffer) {
-  const running = promisify(execFile)('ffmpeg', ['-v', 'error', ...args], {
-    encoding: 'buffer',
-    maxBuffer: Infinity,
-  })
-  running.child.stdin!.on('error', () => {}).end(input)
-  const { stdout, stderr } = await running
-  if (stderr.length > 0) throw new Error(stderr.toString())
-  return stdout
 }

@@ -10,7 +10,8 @@ import { ivfFrame, ivfHeader, ivfInput } from '../../src/media/ivf'
 import { renderJpeg } from '../../src/media/still'
 import type { WarmBuffer } from '../../src/media/warm-buffer'
 import { openChannels } from '../../src/source'
-import { CLIP_FPS, ffmpegOutput } from './clips'
+import { CLIP_FPS } from './clips'
+import { ffmpegOutput } from './run-ffmpeg'
 
 /** Opens one source until the test ends. `lines` fills with what it logs. */
 export async function openSource(source: string, substream = '') {
