@@ -62,6 +62,12 @@ export class Broadcast {
     this.feed.switchTo(this.target)
   }
 
+  /** After a restart of the source, its substream may have a keyframe long before HD does. */
+  resumeInSd(): StreamStart | undefined {
+    if (this.request.rendition !== 'hd' || !this.feed.isStarved) return
+    return this.feed.hasFresh('sd') ? this.start() : undefined
+  }
+
   /** The source cannot be asked for a keyframe, so the answer comes from the buffer. */
   answerKeyframeRequest(): StreamStart | undefined {
     if (this.sender.keyframeOnItsWay || this.sender.isLate) return

@@ -6,7 +6,8 @@ const STEP_MS = 10
 
 /**
  * How long the viewer holds a frame before showing it. It is nothing on a clean link. After a loss
- * it covers two tries at sending a packet again, and with sound it waits for the sound.
+ * it hides one try at sending a packet again, which leaves a second too short to be a freeze.
+ * With sound it waits for the sound.
  * A viewer would find that wait by itself, but only over half a minute.
  */
 export class PlayoutDelay {
@@ -26,7 +27,7 @@ export class PlayoutDelay {
 
   /** Moves one small step for each frame, since a jump would be a visible freeze. */
   step(now: number, roundTripMs: number) {
-    const forLoss = now - this.lossAt < LOSS_MEMORY_MS ? 2 * roundTripMs + 70 : 0
+    const forLoss = now - this.lossAt < LOSS_MEMORY_MS ? roundTripMs + 50 : 0
     const forSound = this.withSound ? this.soundLagMs + SOUND_BUFFER_MS : 0
     const target = Math.min(Math.max(forLoss, forSound), MAX_MS)
     if (this.ms < target) this.ms += STEP_MS

@@ -33,12 +33,23 @@ export class VideoFeed {
     return this.current?.rendition ?? null
   }
 
+  /** Nothing has come from the source, or nothing for a while. */
+  get isStarved() {
+    return !this.current || !isFresh(this.current.buffer)
+  }
+
+  hasFresh(rendition: Rendition) {
+    const lease = this.channel.video(rendition)
+    lease.release()
+    return isFresh(lease.buffer)
+  }
+
   /** Starts from the first of these that is fresh. Returns how many frames precede the live one. */
   start(choices: Rendition[]) {
     this.close()
     for (const rendition of choices) {
       const tap = this.open(rendition)
-      if (cameraNow() - (tap.buffer.latest?.at ?? 0) > STALE_MS) {
+      if (!isFresh(tap.buffer)) {
         tap.close()
         continue
       }
@@ -96,4 +107,8 @@ export class VideoFeed {
     this.current = this.next
     this.next = undefined
   }
+}
+
+function isFresh({ latest }: WarmBuffer<VideoFrame>) {
+  return cameraNow() - (latest?.at ?? 0) <= STALE_MS
 }

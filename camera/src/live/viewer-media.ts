@@ -92,6 +92,8 @@ export class ViewerMedia {
 
   tick() {
     if (!this.broadcast) return
+    const restart = this.broadcast.resumeInSd()
+    if (restart) this.started.emit(restart)
     this.broadcast.steer()
     this.videoBps = this.broadcast.bitsPerSecond
     this.video.report()
