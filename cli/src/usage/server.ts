@@ -11,7 +11,7 @@ import {
   relayOptions,
   webRootOption,
 } from '../options/server'
-import { storageOptions } from '../options/storage'
+import { replaceLostKeyOption, storageOptions } from '../options/storage'
 
 export function defineServer(program: Command) {
   const server = program
@@ -23,6 +23,7 @@ export function defineServer(program: Command) {
     )
     .addOption(dataOption('server'))
     .addOption(cloudQuotaOption())
+    .addOption(replaceLostKeyOption())
     .addOption(option('--open-sign-up', 'let anyone sign up, without an invitation code'))
     .addOption(webRootOption())
     .addOption(allowOriginOption())
