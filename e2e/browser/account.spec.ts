@@ -1,8 +1,7 @@
-import { readdirSync, readFileSync } from 'node:fs'
-import path from 'node:path'
 import { Account } from '../support/account'
 import { button, tab } from '../support/app'
 import { expect, test } from '../support/fixtures'
+import { mailedCodes } from '../support/outbox'
 
 const NEW_PASSWORD = 'una clave nueva'
 
@@ -52,11 +51,3 @@ test('a code signs in and resets, and the account is deleted in Spanish', async 
   await expect(button(page, 'Create an account')).toBeVisible()
   await expect(Account.signIn(renewed)).rejects.toThrow('wrong_credentials')
 })
-
-function mailedCodes(data: string) {
-  return readdirSync(data, { recursive: true, encoding: 'utf8' })
-    .filter((file) => file.startsWith('outbox') && file.endsWith('.txt'))
-    .flatMap(
-      (file) => /^Subject: (\d+)/m.exec(readFileSync(path.join(data, file), 'utf8'))?.[1] ?? []
-    )
-}

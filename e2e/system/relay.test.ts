@@ -1,7 +1,7 @@
 import { readFileSync, statSync, writeFileSync } from 'node:fs'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { expect, onTestFinished, test } from 'vitest'
-import { RELAY_LOGIN_LIFETIME_MS } from '../../server/src/limits'
+import { MAX_RELAY_PORTS_PER_CALLER, RELAY_LOGIN_LIFETIME_MS } from '../../server/src/limits'
 import { relayAccess } from '../../server/src/relay/access'
 import { startServer } from '../support/homecam'
 import { HOME_ADDRESS, hostOnLan, type Host } from '../support/network/hosts'
@@ -13,7 +13,7 @@ import type { Rig } from '../support/rig'
 import { rigForTest } from '../support/vitest-rig'
 
 const LISTENER_PORT = 9000
-const [UNAUTHORIZED, FORBIDDEN, UNSUPPORTED_TRANSPORT] = [401, 403, 442]
+const [UNAUTHORIZED, FORBIDDEN, UNSUPPORTED_TRANSPORT, QUOTA_REACHED] = [401, 403, 442, 486]
 const NEIGHBOUR = ['10.77.0.61', '169.254.77.1', '172.16.77.1', '192.168.77.1', '100.64.77.1']
 
 test.each([
@@ -42,7 +42,7 @@ test.each([
   expect(closed.map(({ stdout }) => stdout)).toEqual(['', ''])
 })
 
-test('a login expires, and what it opened stays open', async () => {
+test('a login expires, what it opened stays open, and a caller holds only so many ports', async () => {
   const rig = rigForTest()
   const { internet, server } = await homeServer(rig)
   const stranger = await listen(rig, await internet.join('stranger'))
@@ -56,6 +56,11 @@ test('a login expires, and what it opened stays open', async () => {
   expect(await client.permit(PUBLIC.stranger)).toBe(GRANTED)
   client.send(PUBLIC.stranger, LISTENER_PORT, 'still here')
   await stranger.waitForStdout(/still here/)
+
+  const allocate = async () => (await clientOf(server, HOME_ADDRESS)).allocate()
+  for (let held = 1; held < MAX_RELAY_PORTS_PER_CALLER; held++)
+    expect(await allocate()).toBe(GRANTED)
+  expect(await allocate()).toBe(QUOTA_REACHED)
 })
 
 test('coturn follows the public address, returns after a crash, and ends with the server', async () => {
