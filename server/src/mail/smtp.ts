@@ -19,9 +19,12 @@ export function smtpMailer(smtpUrl: string, options: SmtpOptions): Mailer {
   if (!user !== !options.smtpPassword) {
     throw new UserError('Give both --smtp-user and --smtp-password, or neither.')
   }
+  // Mail that never leaves the computer needs no TLS, and a local server's certificate is its own.
+  const isElsewhere = !THIS_COMPUTER.includes(endpoint.host)
   const transport = createTransport({
     ...endpoint,
-    requireTLS: !THIS_COMPUTER.includes(endpoint.host),
+    requireTLS: isElsewhere,
+    tls: { rejectUnauthorized: isElsewhere },
     auth: user ? { user, pass: options.smtpPassword } : undefined,
   })
   return {

@@ -1,39 +1,26 @@
 import { once } from 'node:events'
 import { readdirSync, readFileSync, statSync } from 'node:fs'
 import { join } from 'node:path'
-import { text } from 'node:stream/consumers'
 import { pino } from 'pino'
-import { SMTPServer } from 'smtp-server'
-import { expect, onTestFinished, test } from 'vitest'
+import { expect, test } from 'vitest'
 import { openMailer } from '../../src/mail/open'
 import { newFolder, startHousehold } from '../support/stage'
+import { startSmtp } from './smtp-server'
 
 const log = pino({ level: 'silent' })
 
 test('a code goes out by SMTP, and the reply does not wait for it', async () => {
   const login = { smtpUser: 'home@example.com', smtpPassword: 'p@ss#/%1@' }
-  const smtp = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
-    allowInsecureAuth: true,
-    disableReverseLookup: true,
-    onAuth: ({ username, password }, _, done) => done(null, { user: [username, password] }),
-    onData: async (stream, session, accept) =>
-      smtp.emit('mail', await text(stream), session, accept),
-  })
-  await once(smtp.listen(0, '127.0.0.1'), 'listening')
-  onTestFinished(() => new Promise((resolve) => smtp.close(resolve)))
-  const smtpUrl = `smtp://127.0.0.1:${smtp.server.address().port}`
-  const { stage, owner } = await startHousehold({ smtpUrl, ...login })
+  const smtp = await startSmtp('127.0.0.1', {})
+  const { stage, owner } = await startHousehold({ smtpUrl: smtp.url, ...login })
   const { email } = owner.user
 
   const [[message, session, accept]] = await Promise.all([
     once(smtp, 'mail'),
     stage.post('/auth/code/request', { email }),
   ])
-  expect(session).toMatchObject({
-    user: Object.values(login),
-    envelope: { rcptTo: [{ address: email }] },
-  })
+  expect(smtp.logins).toEqual([Object.values(login)])
+  expect(session.envelope.rcptTo).toMatchObject([{ address: email }])
   accept()
   const code = /Your code is (\d+)/.exec(message)![1]
   expect((await stage.post('/auth/code/verify', { email, code })).status).toBe(200)
