@@ -80,8 +80,11 @@ function parseFixedPort(text: string) {
 function parseHost(text: string) {
   const address = text.includes('://') ? text.trim() : `https://${text.trim()}`
   const host = URL.canParse(address) ? new URL(address).hostname : ''
-  if (isIPv4(host) || /^[a-z\d][a-z\d.-]*$/.test(host)) return host
-  throw new InvalidArgumentError('Give a name such as home.example.com, or an IPv4 address.')
+  // URL reads a number with a leading zero as octal.
+  if (isIPv4(host) ? address.includes(host) : /^[a-z\d][a-z\d.-]*$/.test(host)) return host
+  throw new InvalidArgumentError(
+    'Give a name such as home.example.com, or an IPv4 address without leading zeros.'
+  )
 }
 
 function parseOrigin(text: string) {

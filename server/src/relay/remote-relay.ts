@@ -23,6 +23,9 @@ export async function openRemoteRelay(options: RemoteRelayOptions): Promise<Rela
 async function readSecret(path: string) {
   const secret = (await readFileIfPresent(path))?.toString().trim()
   if (!secret) throw new UserError(`${path} is missing or empty. Put the relay's secret in it.`)
+  if (/[\r\n\0]|^static-auth-secret/.test(secret)) {
+    throw new UserError(`${path} must hold only the secret, on one line of UTF-8.`)
+  }
   if ((await stat(path)).mode & OTHER_USERS) {
     throw new UserError(`Other users can open ${path}. Close it to them with chmod 600.`)
   }

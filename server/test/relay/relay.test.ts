@@ -10,9 +10,9 @@ import { newFolder, startStage } from '../support/stage'
 const SECRET = 'shared with coturn'
 const relayHost = 'relay.example.com'
 
-function secretFile() {
+function secretFile(text: string | Buffer = `${SECRET}\r\n`) {
   const file = join(newFolder(), 'secret')
-  writeFileSync(file, `${SECRET}\r\n`, { mode: 0o600 })
+  writeFileSync(file, text, { mode: 0o600 })
   return file
 }
 
@@ -57,6 +57,14 @@ test('a coturn elsewhere: logins last ten minutes, and are renewed before they e
   expect(login.urls).toEqual(['turn:relay.example.com:3478?transport=udp'])
   expect(expiryOf(login)).toBe('2026-03-01T12:14:00.000Z')
 })
+
+test.each([`static-auth-secret=${SECRET}`, `# coturn\n${SECRET}`, Buffer.from(SECRET, 'utf16le')])(
+  'a secret file that holds more than the secret is refused (%#)',
+  async (text) => {
+    const starting = startStage({ relayHost, relaySecretFile: secretFile(text) })
+    await expect(starting).rejects.toThrow('only the secret')
+  }
+)
 
 test('a relay that cannot work is refused with its cause', async () => {
   const relaySecretFile = secretFile()
