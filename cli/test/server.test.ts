@@ -20,7 +20,7 @@ test('the server invites at its first start and on request', { timeout: 180_000 
   await signUp('b@example.com', invite.stdout)
 
   await expectOneLine(
-    ['server', '--port', new URL(url).port, '--data', newFolder()],
+    ['server', '--port', new URL(url).port, '--data', newFolder(), '--log-level', 'error'],
     /Port \d+ is in use/
   )
   await server.interrupt()
@@ -29,6 +29,7 @@ test('the server invites at its first start and on request', { timeout: 180_000 
 test.each([
   [['--port', '80a'], {}, /A port is a number/],
   [['--public-address', 'my home'], {}, /Give a name such as/],
+  [['--relay-host', '203.000.113.010'], {}, /without leading zeros/],
   [['--relay-port', '0'], {}, /needs a fixed port/],
   [[], { HOMECAM_OPEN_SIGN_UP: 'maybe' }, /must be true or false/],
   [['--data', import.meta.filename], {}, /not a directory/],

@@ -1,4 +1,5 @@
-import { startServer, type ServerOptions } from '@homecam/server'
+import { lockFolder } from '@homecam/camera/data-folder'
+import { startServer, type Server, type ServerOptions } from '@homecam/server'
 import { watchInterruption } from '../interruption'
 import { createLog } from '../log'
 import { keepPrivate } from '../private-folder'
@@ -15,19 +16,22 @@ export async function runServer(options: ServingOptions & Omit<ServerOptions, 'l
   const { interrupted } = watchInterruption()
   const log = createLog(options.logLevel)
   await keepPrivate(options.data, log)
-  const server = await startServer({
-    ...options,
-    dataDir: options.data,
-    allowedOrigins: options.allowOrigin,
-    log,
-  })
+  const unlock = await lockFolder(options.data, log)
+  let server: Server | undefined
   try {
+    server = await startServer({
+      ...options,
+      dataDir: options.data,
+      allowedOrigins: options.allowOrigin,
+      log,
+    })
     console.log(`The server is at ${server.url}`)
     if (!options.openSignUp && !(await server.hasUsers())) {
       console.log(`Sign up there with the invitation code ${await server.invite()}`)
     }
     await interrupted
   } finally {
-    await server.close()
+    await server?.close()
+    await unlock()
   }
 }

@@ -1,6 +1,7 @@
 import express, { type ErrorRequestHandler } from 'express'
 import type { Context } from '../context'
 import { REQUEST_RATE } from '../limits'
+import { StorageOutage } from '../outage'
 import { notFound, Refusal } from '../refusal'
 import { api } from './api'
 import { bodyDeadline } from './body-deadline'
@@ -42,6 +43,10 @@ function replyWithError({ log }: Context): ErrorRequestHandler {
 /** Express's own messages are not passed on, since they may quote a body with a password. */
 function toRefusal(error: { status?: number; type?: string; limit?: number }) {
   if (error instanceof Refusal) return error
+  if (error instanceof StorageOutage) {
+    const message = 'The server cannot reach its storage. Try again later.'
+    return new Refusal(503, 'storage_unavailable', message)
+  }
   if (error.type === 'entity.too.large') {
     return new Refusal(413, 'too_large', `The body is larger than ${error.limit} bytes`)
   }
