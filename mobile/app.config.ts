@@ -1,62 +1,62 @@
 import 'tsx/cjs'
 import type { ExpoConfig } from 'expo/config'
-import { version } from './package.json'
+import { UNUSED_PERMISSIONS, withStorageUpToAndroid10 } from './config/android-permissions'
+import { PLAIN_HTTP_AT_HOME, PROMPTS, withoutPushEntitlement } from './config/ios-permissions'
 import { palettes } from './lib/theme/tokens'
+import { version } from './package.json'
 
 const VARIANTS = {
-  development: { name: 'Home Camera Dev', id: 'app.homecam.dev', scheme: 'homecam-dev' },
-  staging: { name: 'Home Camera Staging', id: 'app.homecam.staging', scheme: 'homecam-staging' },
-  production: { name: 'Home Camera', id: 'app.homecam', scheme: 'homecam' },
+  development: { name: 'Home Camera Dev', idSuffix: '.dev', scheme: 'homecam-dev' },
+  staging: { name: 'Home Camera Staging', idSuffix: '.staging', scheme: 'homecam-staging' },
+  production: { name: 'Home Camera', idSuffix: '', scheme: 'homecam' },
 }
 
-const SPANISH_PROMPTS = {
-  NSLocalNetworkUsageDescription: 'Home Camera se conecta a tu servidor y a tus cámaras en casa.',
-  NSPhotoLibraryAddUsageDescription: 'Home Camera guarda las fotos y los clips que elijas.',
-  NSCameraUsageDescription: 'Home Camera no usa la cámara de este teléfono.',
-  NSMicrophoneUsageDescription:
-    'Home Camera usa el micrófono cuando hablas por una cámara y para abrir su sonido.',
-}
+/** What both iOS and Android accept. */
+const APP_ID = /^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i
 
 export default function appConfig(): ExpoConfig {
-  const { name, id, scheme } = chooseVariant(process.env.APP_VARIANT ?? 'production')
-  return {
-    name,
-    scheme,
+  const variant = chooseVariant()
+  const id = chooseId() + variant.idSuffix
+  const config: ExpoConfig = {
+    name: variant.name,
+    scheme: variant.scheme,
     version,
     slug: 'homecam',
     icon: './assets/icon.png',
+    primaryColor: palettes.light.accent,
     orientation: 'default',
     userInterfaceStyle: 'automatic',
-    locales: { es: { ios: SPANISH_PROMPTS } },
+    locales: { en: { ios: PROMPTS.en }, es: { ios: PROMPTS.es } },
     ios: {
       bundleIdentifier: id,
       supportsTablet: true,
-      infoPlist: {
-        NSLocalNetworkUsageDescription: 'Home Camera reaches your server and cameras at home.',
-        NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
-      },
+      infoPlist: { ...PROMPTS.en, NSAppTransportSecurity: PLAIN_HTTP_AT_HOME },
     },
     android: {
       package: id,
-      adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: palettes.light.page },
+      adaptiveIcon: {
+        foregroundImage: './assets/mark.png',
+        monochromeImage: './assets/mark-monochrome.png',
+        backgroundColor: palettes.light.page,
+      },
+      allowBackup: false,
       permissions: ['android.permission.CHANGE_NETWORK_STATE'],
-      blockedPermissions: [
-        'android.permission.CAMERA',
-        'android.permission.SYSTEM_ALERT_WINDOW',
-        'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
-      ],
+      blockedPermissions: UNUSED_PERMISSIONS,
     },
     web: { bundler: 'metro', output: 'single', favicon: './assets/icon.png' },
     experiments: { typedRoutes: true, baseUrl: '/app' },
-    extra: { sentryDsn: process.env.SENTRY_DSN?.trim() || undefined },
+    extra: { sentryDsn: setting('SENTRY_DSN') },
     plugins: [
-      ['expo-localization', { supportedLocales: ['en', 'es'] }],
-      'expo-notifications',
+      '@config-plugins/react-native-webrtc',
       'expo-router',
       'expo-video',
-      ['expo-secure-store', { faceIDPermission: false }],
       // Android cannot allow plain HTTP by address range, so the app checks the address itself.
       ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+      ['expo-dev-client', { addGeneratedScheme: variant === VARIANTS.development }],
+      ['expo-localization', { supportedLocales: Object.keys(PROMPTS) }],
+      ['expo-media-library', { photosPermission: false, granularPermissions: [] }],
+      ['expo-notifications', { icon: './public/badge.png', color: palettes.light.accent }],
+      ['expo-secure-store', { faceIDPermission: false }],
       [
         'expo-splash-screen',
         {
@@ -66,27 +66,24 @@ export default function appConfig(): ExpoConfig {
           dark: { backgroundColor: palettes.dark.page },
         },
       ],
-      [
-        'expo-media-library',
-        {
-          photosPermission: false,
-          savePhotosPermission: 'Home Camera saves the pictures and clips that you choose.',
-          granularPermissions: [],
-        },
-      ],
-      [
-        '@config-plugins/react-native-webrtc',
-        {
-          cameraPermission: "Home Camera does not use this phone's camera.",
-          microphonePermission:
-            'Home Camera uses the microphone when you talk through a camera, and to open its sound.',
-        },
-      ],
     ],
   }
+  // Changes run in reverse order of registration, so these follow the plugins' own.
+  return withoutPushEntitlement(withStorageUpToAndroid10(config))
 }
 
-function chooseVariant(name: string) {
-  if (name in VARIANTS) return VARIANTS[name as keyof typeof VARIANTS]
+function chooseVariant() {
+  const name = setting('APP_VARIANT')?.toLowerCase() ?? 'production'
+  if (Object.hasOwn(VARIANTS, name)) return VARIANTS[name as keyof typeof VARIANTS]
   throw new Error(`APP_VARIANT must be one of: ${Object.keys(VARIANTS).join(', ')}`)
+}
+
+function chooseId() {
+  const id = setting('APP_ID') ?? 'app.homecam'
+  if (APP_ID.test(id)) return id
+  throw new Error('APP_ID must be words of letters and digits with dots, as in org.example.homecam')
+}
+
+function setting(name: string) {
+  return process.env[name]?.trim() || undefined
 }

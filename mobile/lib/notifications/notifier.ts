@@ -34,7 +34,7 @@ export const notifier: Notifier = {
       content: {
         ...content,
         sound: true,
-        ...(channel === 'rings' && { priority: 'max', interruptionLevel: 'timeSensitive' }),
+        ...(channel === 'rings' && { priority: 'max' }),
       },
       trigger: { channelId: channel },
     })
