@@ -1,0 +1,7 @@
+import { defineConfig } from 'vitest/config'
+import { retry } from '../vitest.config.ts'
+
+export default defineConfig({
+  root: import.meta.dirname,
+  test: { name: 'install', include: ['install/*.test.ts'], testTimeout: 900_000, retry },
+})
