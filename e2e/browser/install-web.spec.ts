@@ -82,9 +82,8 @@ test('the web app installs, notifies, opens offline and follows an upgrade', asy
   })
 
   await test.step('plain HTTP at home works without a service worker', async () => {
-    await page.goto(`http://camera.lan:${server.port}`)
+    await openSignedIn(page, { ...account, url: `http://camera.lan:${server.port}` })
     expect(await page.evaluate(() => 'serviceWorker' in navigator)).toBe(false)
-    await openSignedIn(page, { ...account, url: new URL(page.url()).origin })
     await expect(deviceCard(page, 'Porch')).toBeVisible()
   })
 

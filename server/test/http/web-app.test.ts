@@ -4,12 +4,17 @@ import { expect, test } from 'vitest'
 import { newFolder, startStage } from '../support/stage'
 
 const SCRIPT = `entry-${'0a'.repeat(16)}.js`
+const UNHASHED = {
+  'manifest.webmanifest': 'application/manifest+json',
+  'service-worker.js': 'text/javascript',
+}
 
 test('the web app is served under /app, for every screen', async () => {
   const webRoot = join(newFolder(), '.hidden', 'web')
   mkdirSync(webRoot, { recursive: true })
   writeFileSync(join(webRoot, 'index.html'), '<html>')
   writeFileSync(join(webRoot, SCRIPT), 'run();'.repeat(1000))
+  for (const name of Object.keys(UNHASHED)) writeFileSync(join(webRoot, name), '{}')
   const stage = await startStage({ webRoot })
   const get = (path) => stage.call('GET', path)
 
@@ -24,6 +29,11 @@ test('the web app is served under /app, for every screen', async () => {
   const { headers } = await get(`/app/${SCRIPT}`)
   expect(headers.get('cache-control')).toContain('immutable')
   expect(headers.get('content-encoding')).toMatch(/gzip|br/)
+  for (const [name, type] of Object.entries(UNHASHED)) {
+    const { headers } = await get(`/app/${name}`)
+    expect(headers.get('content-type')).toContain(type)
+    expect(headers.get('cache-control')).toBe('no-cache')
+  }
   expect((await get('/app/gone.js')).status).toBe(404)
 })
 
