@@ -1,4 +1,5 @@
 import { MAX_CLIP_FRAMES } from '@homecam/protocol'
+import { holds } from '@test/properties'
 import fc from 'fast-check'
 import { beforeAll, describe, expect, it, vi } from 'vitest'
 import { ClipWriter, keyframeTimes, readClip, trimmedBytes, writeTrim } from '@/lib/mp4'
@@ -255,7 +256,7 @@ describe('a trim', () => {
       expect(keyframeTimes(part)[0]).toBe(0)
       expect(Math.abs(part.video.samples.length / 10 - part.durationSec)).toBeLessThan(0.35)
     })
-    await fc.assert(staysWhole, { seed: 7, numRuns: 40 })
+    await holds(staysWhole, 40)
   })
 
   it('refuses a file that is not a clip', async () => {

@@ -1,5 +1,6 @@
 import { appendFileSync, cpSync, rmSync } from 'node:fs'
 import { join } from 'node:path'
+import { holds } from '@test/properties'
 import fc from 'fast-check'
 import { beforeAll, describe, expect, it, vi } from 'vitest'
 import { INDEX_SPACE } from '@/lib/mp4'
@@ -75,7 +76,7 @@ describe('the link', () => {
     phone.app.endForDevice(DEVICE.id)
     await world.playUntil(() => phone.isIdle)
     expect(phone.app.countOnCamera()).toBe(0)
-    expect(phone.notices).toEqual(['gone'])
+    expect(phone.notices).toEqual(['removed'])
     await expectPlaysFromStart(world, 8)
   })
 
@@ -336,5 +337,5 @@ it('gives the same clip through any series of drops, kills and failed writes', a
       expect(await fetchThrough([...faults])).toEqual(expected)
     }
   )
-  await fc.assert(sameClip, { seed: 11, numRuns: 6, endOnFailure: true })
+  await holds(sameClip, 6, { endOnFailure: true })
 })

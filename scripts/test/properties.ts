@@ -4,8 +4,8 @@ const SEED = Number(process.env.PROPERTY_SEED ?? 1)
 const SCALE = Number(process.env.PROPERTY_SCALE ?? 1)
 
 /** Checks a property on the same cases each time. PROPERTY_SCALE=100 tries 100 times as many. */
-export function holds(property, runs = 100) {
-  return fc.assert(property, { seed: SEED, numRuns: Math.ceil(runs * SCALE) })
+export function holds(property, runs = 100, options = {}) {
+  return fc.assert(property, { ...options, seed: SEED, numRuns: Math.ceil(runs * SCALE) })
 }
 
 export function buffers(maxLength: number, minLength = 0) {

@@ -1,3 +1,4 @@
+import { holds } from '@test/properties'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { WarmBuffer } from '../../src/media/warm-buffer'
@@ -36,5 +37,5 @@ test('it starts at a keyframe, has no hole, stays in bounds and announces every 
       expect(announced).toHaveLength(pushes.length)
     }
   )
-  fc.assert(property, { seed: 1, numRuns: 50 })
+  holds(property, 50)
 })

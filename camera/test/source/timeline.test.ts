@@ -1,3 +1,4 @@
+import { holds } from '@test/properties'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { Session } from '../../src/source/session'
@@ -39,7 +40,7 @@ test('a jump in the timestamps, either way, is mended within seconds', () => {
       expect(worst(all.slice(300))).toBeLessThan(20)
     }
   )
-  fc.assert(property, { seed: 1 })
+  holds(property)
 })
 
 test('frames that a stalled network held back keep their true times', () => {
