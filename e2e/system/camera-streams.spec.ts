@@ -23,7 +23,8 @@ const KINDS: Record<string, ClockOptions> = {
   // MediaMTX adds parameter sets to a stream whose packets it has to split.
   'AAC, and parameter sets only in the description': { encoderArgs: ['-pkt_size', '1200'] },
   'G.711, and parameter sets in the stream': {
-    height: 252,
+    // It is coded at the first channel's size, and only cropped less.
+    height: 240,
     encoderArgs: ['-c:a', 'pcm_alaw', '-ar', '8000', '-bsf:v', 'dump_extra'],
   },
   'B-frames': { height: 270, encoderArgs: ['-x264-params', 'bframes=2:b-adapt=0'] },

@@ -64,6 +64,8 @@ export const cameraMessageSchema = z.discriminatedUnion('type', [
   streamReportSchema.extend({ type: z.literal('report') }),
   z.object({ type: z.literal('ptz_refused'), fault: ptzFaultSchema }),
   talkStatusSchema,
+  /** Follows a start, so that the viewer need not offer Talk. */
+  z.object({ type: z.literal('no_speaker'), channel: channelIndexSchema }),
   z.object({ type: z.literal('refused'), message: z.string() }),
 ])
 export type CameraMessage = z.infer<typeof cameraMessageSchema>

@@ -50,6 +50,7 @@ export class Viewer implements Caller {
   private steering = new Steering((fault) => this.send({ type: 'ptz_refused', fault }))
   private silentTicks = 0
   private messagesThisTick = 0
+  private speakerIsUnchecked = false
 
   constructor(private options: ViewerOptions) {
     this.sessionId = options.sessionId
@@ -103,6 +104,7 @@ export class Viewer implements Caller {
   private announce(start: StreamStart) {
     if (!this.send({ type: 'started', ...start }))
       this.options.signal({ kind: 'started', ...start })
+    this.speakerIsUnchecked = true
     this.report()
   }
 
@@ -176,6 +178,16 @@ export class Viewer implements Caller {
     }
     this.media?.tick()
     this.report()
+    if (this.speakerIsUnchecked && this.isOpen) void this.checkSpeaker()
+  }
+
+  /** It waits for a source that works, since only that can be asked. */
+  private async checkSpeaker() {
+    const { channel, report } = this.media!
+    if (!channel || !report?.source.size || report.source.fault) return
+    this.speakerIsUnchecked = false
+    if (await this.options.talk.mayHaveSpeaker(channel)) return
+    this.send({ type: 'no_speaker', channel: report.channel })
   }
 
   private report() {

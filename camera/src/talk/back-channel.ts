@@ -51,6 +51,19 @@ export async function openBackChannel(
   }
 }
 
+/** Only asks, so it disturbs no talk. Rejects when the camera does not answer. */
+export async function hasBackChannel(address: Address) {
+  const connection = new RtspConnection(address, [REQUIRE])
+  const deadline = setTimeout(() => connection.close(), OPEN_WITHIN_MS).unref()
+  try {
+    const { reply, base } = await describe(connection, address)
+    return findTrack(reply.body, base) !== undefined
+  } finally {
+    clearTimeout(deadline)
+    connection.close()
+  }
+}
+
 function findTrack(sdp: string, base: string) {
   const description = parseSdp(sdp)
   const sendOnly = description.media.filter(({ direction }) => direction === 'sendonly')

@@ -1,12 +1,14 @@
 import { UserError, type TalkRequest } from '@homecam/protocol'
 import type { Logger } from 'pino'
+import { cameraNow } from '../clock'
 import type { Channel } from '../media/channel'
-import { openBackChannel } from './back-channel'
+import { hasBackChannel, openBackChannel } from './back-channel'
 import { openSpeaker, type Speaker } from './speaker'
 import { Talk, type Caller } from './talk'
 
 /** Long enough for a phone to replace a broken connection. */
 const GONE_AFTER_MS = 4000
+const ASK_AGAIN_AFTER_MS = 60_000
 
 export interface TalkOptions {
   channels: Channel[]
@@ -18,6 +20,7 @@ export interface TalkOptions {
 /** Lets one phone at a time talk through the device. */
 export class TalkService {
   private latest?: Talk
+  private backChannels = new Map<Channel, { askedAt: number; exists: Promise<boolean> }>()
 
   constructor(private options: TalkOptions) {}
 
@@ -31,6 +34,19 @@ export class TalkService {
     if (this.current) return caller.tell(id, 'busy')
     this.latest = new Talk(id, caller, channel, goneAfterMs)
     void this.run(this.latest)
+  }
+
+  /** A camera that does not answer may still have a speaker. */
+  async mayHaveSpeaker(channel: Channel) {
+    if (this.options.speaker()) return true
+    const address = channel.rtspAddress()
+    if (!address) return false
+    let known = this.backChannels.get(channel)
+    if (!known || cameraNow() - known.askedAt > ASK_AGAIN_AFTER_MS) {
+      known = { askedAt: cameraNow(), exists: hasBackChannel(address).catch(() => true) }
+      this.backChannels.set(channel, known)
+    }
+    return known.exists
   }
 
   hangUp(caller: Caller, id: string) {

@@ -3,6 +3,7 @@ import rtc from 'node-datachannel'
 import pino from 'pino'
 import { describe, expect, it, onTestFinished, vi } from 'vitest'
 import { startLiveService } from '../../src/live/service'
+import { bareOffer } from '../support/bare-offer'
 import { makeChannel, makeFrame } from './fakes'
 
 const bindAddress = '127.0.0.1'
@@ -14,6 +15,7 @@ function serve() {
   const fileLinks = []
   const service = startLiveService({
     channels: [channel],
+    speaker: () => [],
     line,
     bindAddress,
     onFileLink: (link) => fileLinks.push(link),
@@ -50,8 +52,7 @@ function serve() {
       if (signal.kind === 'answer') peer.setRemoteDescription(signal.sdp, 'answer')
       if (signal.kind === 'candidate') peer.addRemoteCandidate(signal.candidate, signal.mid)
     })
-    peer.setLocalDescription('offer')
-    signal({ kind: 'offer', sdp: peer.localDescription().sdp })
+    signal({ kind: 'offer', sdp: bareOffer(peer) })
     onTestFinished(() => [track, control, files, peer].forEach((part) => part.close()))
     return viewer
   }

@@ -27,7 +27,7 @@ function serve({ speaker = 'muted', url = '' } = {}) {
     const say = () => caller.voice.emit(rtpPacket(Buffer.alloc(160, LOUDEST.mulaw), 0, 0, true))
     return { ...caller, told, say, hangUp: () => service.hangUp(caller, id) }
   }
-  return { call, damper }
+  return { call, damper, mayHaveSpeaker: () => service.mayHaveSpeaker(channel) }
 }
 
 /** After section 5.3 of the ONVIF streaming specification. With no formats it has no speaker. */
@@ -103,6 +103,18 @@ describe('one talk at a time', () => {
     onTestFinished(() => clearInterval(alive))
     await expect.poll(() => phone.told).toEqual(['on', 'failed'])
   })
+})
+
+it.each([
+  ['0', 'none', true, 1],
+  ['97', 'none', false, 1],
+  [undefined, 'none', false, 1],
+  [undefined, 'muted', true, 0],
+])('knows of a speaker before any talk: %s and %s', async (formats, speaker, has, requests) => {
+  const camera = await mockCamera(formats)
+  const { mayHaveSpeaker } = serve({ url: camera.url, speaker })
+  expect([await mayHaveSpeaker(), await mayHaveSpeaker()]).toEqual([has, has])
+  expect(camera.requests).toHaveLength(requests)
 })
 
 describe('a back channel', () => {

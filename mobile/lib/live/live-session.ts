@@ -5,7 +5,6 @@ import {
   type PtzCommand,
   type PtzFault,
   type Quality,
-  type Rendition,
   type Unsubscribe,
 } from '@homecam/protocol'
 import { createStore } from 'zustand'
@@ -14,6 +13,8 @@ import { findDevice } from '@/lib/devices'
 import { useNetwork } from '@/lib/network'
 import { storage } from '@/lib/storage'
 import type { Connection } from './connection'
+import { CropCheck } from './crop-check'
+import { DecoderLimit } from './decoder-limit'
 import { linkTo } from './links'
 import { phaseOf } from './phase'
 import { PictureSlot } from './picture-slot'
@@ -37,8 +38,8 @@ export class LiveSession implements LiveView {
   private link
   private reception = new Reception()
   private pictures = new PictureSlot()
-  /** The best that this viewer has not failed to decode. */
-  private decodable: Rendition = 'hd'
+  private decoder = new DecoderLimit()
+  private crop = new CropCheck()
   private stops: Unsubscribe[] = []
   private detach: Unsubscribe[] = []
   private timer?: ReturnType<typeof setTimeout>
@@ -66,7 +67,7 @@ export class LiveSession implements LiveView {
     for (const stop of [...this.stops.splice(0), ...this.detach.splice(0)]) stop()
     this.pictures.clear()
     this.reception = new Reception()
-    this.decodable = 'hd'
+    this.decoder = new DecoderLimit()
     this.store.setState(this.initialState())
   }
 
@@ -79,8 +80,8 @@ export class LiveSession implements LiveView {
   setChannel = (channel: number) => {
     if (channel === this.store.getState().channel) return
     this.reception = new Reception()
-    this.decodable = 'hd'
-    this.store.setState({ channel, freshAt: null, measures: null })
+    this.decoder = new DecoderLimit()
+    this.store.setState({ channel, freshAt: null, measures: null, hasSpeaker: true })
     this.sample()
     this.play()
   }
@@ -124,13 +125,15 @@ export class LiveSession implements LiveView {
       steppedDown: null,
       source: null,
       muted: true,
+      hasSpeaker: true,
       measures: null,
     }
   }
 
   private play() {
     const { channel, quality } = this.store.getState()
-    this.link.play({ channel, rendition: this.decodable === 'hd' ? quality : this.decodable })
+    const { best } = this.decoder
+    this.link.play({ channel, rendition: best === 'hd' ? quality : best })
   }
 
   private attach(connection: Connection) {
@@ -165,6 +168,7 @@ export class LiveSession implements LiveView {
   private receive(message: CameraMessage) {
     if (message.type === 'ptz_refused') return this.steeringFaults.emit(message.fault)
     if (!('channel' in message) || message.channel !== this.store.getState().channel) return
+    if (message.type === 'no_speaker') return this.store.setState({ hasSpeaker: false })
     if (message.type === 'started') this.reception.started(message, performance.now())
     else this.reception.reported(message)
     this.publish()
@@ -187,11 +191,14 @@ export class LiveSession implements LiveView {
   }
 
   private sampled() {
-    if (this.reception.takeDecodeFailure() && this.decodable !== 'vp8') {
-      this.decodable = this.reception.report?.rendition === 'hd' ? 'sd' : 'vp8'
-      this.play()
-    }
-    const [measures, shown] = [this.reception.measures, this.store.getState().measures]
+    const { measures, report } = this.reception
+    const { best } = this.decoder
+    if (this.reception.takeDecodeFailure()) this.decoder.fail(report?.rendition, performance.now())
+    else this.decoder.retryIfDue(performance.now())
+    if (this.decoder.best !== best) this.play()
+    if (this.crop.needsNewDecoder(measures, report)) return this.link.replace()
+
+    const shown = this.store.getState().measures
     const due = Date.now() - this.measuredAt >= MEASURES_EVERY_MS
     if (due || measures?.width !== shown?.width) {
       this.measuredAt = Date.now()
@@ -231,7 +238,7 @@ export class LiveSession implements LiveView {
 
   private get steppedDown() {
     if (this.store.getState().quality !== 'hd') return null
-    if (this.decodable !== 'hd' || this.reception.report?.rendition === 'vp8')
+    if (this.decoder.best !== 'hd' || this.reception.report?.rendition === 'vp8')
       return 'cannot_decode'
     return this.reception.report?.slowLink ? 'slow_link' : null
   }

@@ -9,6 +9,8 @@ const SHORT_REPLAY_FRAMES = 20
 const WINDOW_MS = 4000
 const DELAY_WINDOW_MS = 1000
 const UNDECODED_MS = 2000
+/** Fewer samples than this in that time mean that the app stood still, and its decoder with it. */
+const UNDECODED_SAMPLES = 5
 /** Above these, the link explains a lack of frames better than the decoder does. */
 const UNDECODED_MAX_LOSS = 0.1
 const UNDECODED_MAX_LAG_MS = 700
@@ -85,6 +87,7 @@ export class Reception {
   takeDecodeFailure() {
     const [since, latest] = [this.undecodedSince, this.samples.at(-1)]
     if (!since || !latest || latest.at - since.at < UNDECODED_MS) return false
+    if (this.samples.filter(({ at }) => at > since.at).length < UNDECODED_SAMPLES) return false
     this.undecodedSince = null
     const lagMs = this.report?.lagMs ?? 0
     return lossBetween(since, latest) < UNDECODED_MAX_LOSS && lagMs < UNDECODED_MAX_LAG_MS

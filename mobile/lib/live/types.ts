@@ -60,6 +60,8 @@ export interface LiveState {
   steppedDown: 'slow_link' | 'cannot_decode' | null
   source: ChannelStatus | null
   muted: boolean
+  /** True until the device says that this channel has none. */
+  hasSpeaker: boolean
   measures: LiveMeasures | null
 }
 

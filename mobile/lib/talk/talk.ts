@@ -42,6 +42,7 @@ export class Talk {
   async start(mode: TalkMode) {
     this.store.setState({ mode, problem: null })
     if (mode === 'call') this.view.setMuted(false)
+    if (!this.view.store.getState().hasSpeaker) return this.stop('no_speaker')
     if (this.attempt) return
     const attempt: Attempt = { id: newId(), stops: [] }
     this.attempt = attempt

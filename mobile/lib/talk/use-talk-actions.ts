@@ -1,9 +1,11 @@
 import Mic from 'lucide-react-native/icons/mic'
+import MicOff from 'lucide-react-native/icons/mic-off'
 import Phone from 'lucide-react-native/icons/phone'
 import PhoneOff from 'lucide-react-native/icons/phone-off'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { useLive } from '@/lib/live-screen/live-context'
+import { useLiveState } from '@/lib/live-screen/use-live-state'
 import { useTalk } from './talk-context'
 
 const HOLD_MS = 250
@@ -14,6 +16,7 @@ export function useTalkActions() {
   const { device, view } = useLive()
   const talk = useTalk()
   const { mode, accepted } = useStore(talk.store)
+  const hasSpeaker = useLiveState((state) => state.hasSpeaker)
   const activeLabel = mode && t(accepted ? `talk.active.${mode}` : 'talk.connecting')
 
   if (mode === 'call') {
@@ -22,6 +25,11 @@ export function useTalkActions() {
       view.setMuted(true)
     }
     return [{ name: 'call', icon: PhoneOff, label: activeLabel!, active: true, onPress }]
+  }
+
+  if (!hasSpeaker && !mode) {
+    const onPress = () => talk.stop('no_speaker')
+    return [{ name: 'talk', icon: MicOff, label: t('talk.noSpeaker'), active: false, onPress }]
   }
 
   const speak = {

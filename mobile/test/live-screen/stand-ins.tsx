@@ -15,6 +15,7 @@ export const CONNECTING: LiveState = {
   steppedDown: null,
   source: null,
   muted: true,
+  hasSpeaker: true,
   measures: null,
 }
 export const MOMENT = { channel: 0, at: 1234 }

@@ -14,6 +14,7 @@ export function fakeCamera() {
     undecodable: [],
     replayed: 5,
     fault: null,
+    size: null,
     slowLink: false,
     talkStatus: 'on',
     offers: [],
@@ -71,7 +72,7 @@ export function fakeCamera() {
   const timer = setInterval(() => {
     if (!camera.request || !camera.reachable) return
     const { channel, rendition } = camera.request
-    const source = { fault: camera.fault, hasSound: true, size: null }
+    const source = { fault: camera.fault, hasSound: true, size: camera.size }
     tell({ type: 'report', channel, rendition, source, slowLink: camera.slowLink, lagMs: LAG_MS })
     if (!camera.flowing) return
     camera.peer.video.packetsReceived += 10

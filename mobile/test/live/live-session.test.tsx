@@ -222,6 +222,34 @@ describe('choices', () => {
     expect(state()).toMatchObject({ phase: 'live', steppedDown: 'cannot_decode' })
   })
 
+  it('returns to HD after a passing stall, but not after a second failure', async () => {
+    await watchLive()
+    camera.undecodable = ['hd']
+    await wait(3000)
+    expect(camera.request.rendition).toBe('sd')
+    camera.undecodable = []
+    await wait(15_000)
+    expect(state()).toMatchObject({ rendition: 'hd', steppedDown: null })
+    camera.undecodable = ['hd']
+    await wait(3000)
+    camera.commands.length = 0
+    await wait(40_000)
+    expect(camera.commands).toEqual([])
+    expect(state()).toMatchObject({ phase: 'live', steppedDown: 'cannot_decode' })
+  })
+
+  it('takes a new connection, once, when HD arrives cut to an earlier size', async () => {
+    await watchLive()
+    camera.size = { width: 1280, height: 736 }
+    await wait(3000)
+    expect(camera.offers).toHaveLength(1)
+    camera.size = { width: 1280, height: 720 }
+    camera.peer.video.frameHeight = 714
+    await wait(3000)
+    expect(camera.offers).toHaveLength(2)
+    expect(state()).toMatchObject({ phase: 'live', measures: { height: 720 } })
+  })
+
   it('says when a slow link brought SD, and remembers a chosen quality', async () => {
     await watchLive()
     camera.slowLink = true

@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import { act, screen } from 'expo-router/testing-library'
 import { Linking } from 'react-native'
 import { mediaDevices } from 'react-native-webrtc'
-import { button, openLive, pass, press } from '../live-screen/harness'
+import { button, openLive, pass, press, update } from '../live-screen/harness'
 import { view } from '../live-screen/stand-ins'
 
 it('explains a denied microphone, and links to Settings', async () => {
@@ -15,6 +15,19 @@ it('explains a denied microphone, and links to Settings', async () => {
   expect(screen.getByText(/Talk needs the microphone/)).toBeTruthy()
   press('Open Settings')
   expect(openSettings).toHaveBeenCalled()
+})
+
+it('says that a device has no speaker before any press, and opens no microphone', async () => {
+  const { id } = await openLive()
+  mediaDevices.getUserMedia.mockClear()
+  update({ hasSpeaker: false })
+  expect(button('Talk')).toBeNull()
+  expect(button('No speaker')).toBeTruthy()
+  act(() => router.navigate(`/live/${id}?talk=1`))
+  await pass(10)
+  expect(screen.getByText(/Talk is off/)).toBeTruthy()
+  expect(view.store.getState().muted).toBe(false)
+  expect(mediaDevices.getUserMedia).not.toHaveBeenCalled()
 })
 
 it('starts a call at each answer while the screen is open, and ends it on leaving', async () => {

@@ -1,6 +1,7 @@
 export const talk = {
   talk: 'Talk',
   call: 'Call',
+  noSpeaker: 'No speaker',
   connecting: 'Connecting…',
   active: { hold: 'Talking', toggle: 'Stop talking', call: 'End call' },
   openSettings: 'Open Settings',

@@ -4,6 +4,7 @@ import type { Texts } from '../texts'
 export const talk: Texts<typeof english> = {
   talk: 'Hablar',
   call: 'Llamar',
+  noSpeaker: 'Sin altavoz',
   connecting: 'Conectando…',
   active: { hold: 'Hablando', toggle: 'Terminar', call: 'Colgar' },
   openSettings: 'Abrir Ajustes',
