@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import LogOut from 'lucide-react-native/icons/log-out'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { SaveFirstNote } from '@/components/gallery/save-first-note'
 import { Button } from '@/components/ui/button'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { signOut } from '@/lib/auth/account'
@@ -25,6 +26,7 @@ export function SignOutButton() {
         label={t('auth.account.signOut')}
         onPress={warnOrLeave}
       />
+      <SaveFirstNote />
       <ConfirmDialog
         open={waiting > 0}
         title={t('auth.account.waitingTitle')}

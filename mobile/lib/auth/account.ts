@@ -1,6 +1,7 @@
 import { healthSchema, sessionSchema } from '@homecam/protocol'
 import { ignoreReply, json, send } from '@/lib/api/http'
 import { rememberServer } from '@/lib/api/server-address'
+import { rememberPassword } from '@/lib/gallery/owner-proof'
 import { i18n } from '@/lib/i18n'
 import { endSession, saveSession, useSession } from './session'
 
@@ -12,7 +13,7 @@ const PATHS = {
 }
 export type WayIn = keyof typeof PATHS
 
-export async function enter(server: string, way: WayIn, body: object) {
+export async function enter(server: string, way: WayIn, body: Record<string, string | undefined>) {
   const session = await send(server, {
     method: 'POST',
     path: PATHS[way],
@@ -21,6 +22,12 @@ export async function enter(server: string, way: WayIn, body: object) {
   })
   rememberServer(server)
   saveSession({ ...session, server })
+  try {
+    if (body.password) rememberPassword(session.user.id, body.password)
+  } catch (error) {
+    // Full storage must not keep the user from signing in.
+    console.warn(error)
+  }
 }
 
 export function requestCode(server: string, email: string) {

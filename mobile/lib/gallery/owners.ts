@@ -4,6 +4,7 @@ import type { SignIn } from '@/lib/auth/session'
 import { galleryStorage } from './gallery-storage'
 import { allMedia, reassignMedia } from './library'
 import type { LocalMedia } from './media'
+import { forgetPassword } from './owner-proof'
 
 const KEY_PREFIX = 'owner.'
 /** The account whose sign-in the server ended, until somebody signs in. */
@@ -45,6 +46,7 @@ export function welcomeOwner({ user, server }: Pick<SignIn, 'user' | 'server'>) 
 /** For an account that its owner deleted. */
 export function forgetOwner(ownerId: string) {
   galleryStorage.remove(KEY_PREFIX + ownerId)
+  forgetPassword(ownerId)
 }
 
 export function leftCaptures(items: Iterable<LocalMedia>): LeftGroup[] {

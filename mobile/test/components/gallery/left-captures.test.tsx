@@ -1,9 +1,16 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native'
 import { Asset } from 'expo-media-library'
 import { LeftCaptures } from '@/components/gallery/left-captures'
 import { endSession, saveSession } from '@/lib/auth/session'
 import { files } from '@/lib/files'
 import { findMedia } from '@/lib/gallery/library'
+import {
+  checkPassword,
+  forgetPassword,
+  MAX_TRIES,
+  PAUSE_MS,
+  rememberPassword,
+} from '@/lib/gallery/owner-proof'
 import { startGallery } from '@/lib/gallery/start'
 import { makeSession, SERVER, signInAs, uuid } from '../../support/fixtures'
 import { emptyGallery, storeMedia } from '../../support/media'
@@ -21,7 +28,10 @@ beforeEach(async () => {
   stop = startGallery()
   mediaId = (await storeMedia()).id
 })
-afterEach(() => stop())
+afterEach(() => {
+  stop()
+  forgetPassword(uuid(1))
+})
 
 function signInAnother(email: string, server: string) {
   const session = makeSession(uuid(2))
@@ -60,7 +70,32 @@ test('they cannot be saved by another account that has signed in since', async (
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull()
 })
 
-test('after a sign-out they can only be erased', async () => {
+test('after a sign-out, only the owner’s password lets them be saved', async () => {
+  rememberPassword(uuid(1), 'contraseña larga')
+  signOut()
+  await openSheet()
+  async function unlockWith(password: string) {
+    fireEvent.changeText(screen.getByLabelText('Password of this account'), password)
+    await userEvent.press(screen.getByRole('button', { name: 'Unlock' }))
+  }
+  await unlockWith('a guest’s password')
+  await screen.findByText(/not the password/)
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull()
+  await unlockWith('contraseña larga'.normalize('NFD'))
+  expect(await screen.findByRole('button', { name: 'Save' })).toBeEnabled()
+  expect(findMedia(mediaId).ownerId).toBe(uuid(1))
+})
+
+test('guessing is paused', () => {
+  rememberPassword(uuid(1), 'right')
+  for (let tries = 0; tries < MAX_TRIES; tries++) checkPassword(uuid(1), 'guess')
+  expect(checkPassword(uuid(1), 'right')).toBe('paused')
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + PAUSE_MS)
+  expect(checkPassword(uuid(1), 'right')).toBe('right')
+  clock.mockRestore()
+})
+
+test('after a sign-out with no password known, they can only be erased', async () => {
   signOut()
   await openSheet()
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull()
