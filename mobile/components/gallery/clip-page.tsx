@@ -1,9 +1,11 @@
 import { VideoView } from 'expo-video'
-import { useEffect, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { Pressable } from 'react-native'
 import type { LocalMedia } from '@/lib/gallery/media'
 import { useClipPlayer, type Span } from '@/lib/gallery/use-clip-player'
 import { useKeys } from '@/lib/gallery/use-keys'
+import { grabStill } from '@/lib/playback/grab-still'
+import { POSTER_WIDTH } from '@/lib/playback/still'
 import { PageFrame } from './page-frame'
 import { PlaybackBar } from './playback-bar'
 import { Poster } from './poster'
@@ -27,10 +29,15 @@ export function ClipPage({ media, uri, trimming, onTrimEnd, onError }: Props) {
   const [kept, setKept] = useState(WHOLE)
   const duration = media.durationSec ?? 0
   const clip = useClipPlayer(uri, kept, duration)
+  const view = useRef<VideoView>(null)
   useKeys({ ' ': clip.togglePlay })
   useEffect(() => {
     if (clip.failed) onError()
   }, [clip.failed, onError])
+
+  async function grabPoster() {
+    return (await grabStill({ player: clip.player, view: view.current! }, POSTER_WIDTH)).jpeg
+  }
 
   function endTrim(id?: string) {
     setKept(WHOLE)
@@ -42,13 +49,20 @@ export function ClipPage({ media, uri, trimming, onTrimEnd, onError }: Props) {
       media={media}
       footer={
         trimming ? (
-          <TrimPanel media={media} clip={clip} onSpanChange={setKept} onEnd={endTrim} />
+          <TrimPanel
+            media={media}
+            clip={clip}
+            grabPoster={grabPoster}
+            onSpanChange={setKept}
+            onEnd={endTrim}
+          />
         ) : (
           <PlaybackBar clip={clip} duration={duration} />
         )
       }>
       <Poster media={media} fit="contain" />
       <VideoView
+        ref={view}
         player={clip.player}
         nativeControls={false}
         playsInline

@@ -21,10 +21,14 @@ import { Track, TrackHandle, TrackSpan } from './track'
 const EDGES = ['start', 'end'] as const
 /** The end's keyframe is the first frame to go, so the preview shows one just before it. */
 const LAST_FRAME_SEC = 0.05
+/** A player may round a keyframe's exact time down to the frame before it. */
+const FIRST_FRAME_SEC = 0.01
 
 interface Props {
   media: LocalMedia
   clip: ClipPlayer
+  /** Reads the frame that the player shows. */
+  grabPoster(): Promise<Uint8Array>
   onSpanChange(span: Span): void
   onEnd(id?: string): void
 }
@@ -53,7 +57,8 @@ export function TrimPanel(props: Props) {
   )
 }
 
-function TrimControls({ index, media, clip, onSpanChange, onEnd }: Props & { index: Clip }) {
+function TrimControls(props: Props & { index: Clip }) {
+  const { index, media, clip, grabPoster, onSpanChange, onEnd } = props
   const { t } = useTranslation()
   const { busy, run } = useTask()
   const [stops] = useState(() => [...keyframeTimes(index), index.durationSec])
@@ -76,8 +81,12 @@ function TrimControls({ index, media, clip, onSpanChange, onEnd }: Props & { ind
   }
 
   async function saveCopy() {
+    clip.player.pause()
+    clip.seek(span.start + FIRST_FRAME_SEC)
+    // With no poster the copy shows an icon. The original's may show what was trimmed away.
+    const poster = await grabPoster().catch(() => undefined)
     try {
-      onEnd((await trimMedia(media, span)).id)
+      onEnd((await trimMedia(media, span, poster)).id)
       showToast(t('gallery.trim.done'))
     } catch (error) {
       showToast(error instanceof UserError ? error.message : t('gallery.trim.failed'))

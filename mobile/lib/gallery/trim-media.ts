@@ -18,7 +18,7 @@ export function openClip(media: LocalMedia) {
 }
 
 /** Adds the span as a new item, dated from its own first frame. The original is only read. */
-export async function trimMedia(media: LocalMedia, { start, end }: Span) {
+export async function trimMedia(media: LocalMedia, { start, end }: Span, poster?: Uint8Array) {
   const clip = await openClip(media)
   const range = { startSec: start, endSec: end }
   const bytes = trimmedBytes(clip, range)
@@ -26,13 +26,15 @@ export async function trimMedia(media: LocalMedia, { start, end }: Span) {
     throw new UserError(i18n.t('gallery.trim.noRoom', { size: formatBytes(bytes) }))
   }
 
-  const createdAt = new Date(Date.parse(media.createdAt) + start * 1000).toISOString()
-  const copy = { ...media, id: newId(), createdAt, bytes, durationSec: end - start }
+  // The original is dated from the tap, which came some seconds after its first frame.
+  const createdAt = new Date(clip.capturedAt + start * 1000).toISOString()
+  const hasPoster = poster !== undefined
+  const copy = { ...media, id: newId(), createdAt, bytes, durationSec: end - start, hasPoster }
   return addOnceWritten({ ...copy, state: 'complete', stoppedBy: undefined }, async (fileName) => {
     await withFile(files, media.fileName, (source) =>
       withFile(files, fileName, (target) => writeTrim(clip, source, target, range))
     )
-    if (media.hasPoster) await copyFile(posterName(media.id), posterName(copy.id))
+    if (poster) await withFile(files, posterName(copy.id), (file) => file.write(0, poster))
   })
 }
 
@@ -57,9 +59,4 @@ export async function removeUnfinishedTrim() {
     await files.remove(posterName(id))
   }
   galleryStorage.remove(PENDING_KEY)
-}
-
-async function copyFile(from: string, to: string) {
-  const bytes = await withFile(files, from, async (file) => file.read(0, await file.size()))
-  await withFile(files, to, (file) => file.write(0, bytes))
 }

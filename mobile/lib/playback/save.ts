@@ -53,19 +53,14 @@ async function* recordsIn({ footage, channel, range, signal }: Export) {
   }
 }
 
-async function addPart({ id, fileName, clip, start }: Part, { device, range, poster }: Export) {
+function addPart({ id, fileName, clip, start }: Part, { device, range, poster }: Export) {
   const keys = keyframeTimes(clip)
   const span = {
     start: keys.filter((time) => start + time * 1000 <= range.start).pop() ?? 0,
     end: keys.find((time) => start + time * 1000 >= range.end) ?? clip.durationSec,
   }
   const fields = { id, fileName, kind: 'clip', ...rotatedSize(clip, clip.rotation) } as const
-  try {
-    await writeFile(posterName(id), poster.jpeg)
-    return await trimMedia(mediaOf(device, start, fields), span)
-  } finally {
-    await files.remove(posterName(id))
-  }
+  return trimMedia(mediaOf(device, start, fields), span, poster.jpeg)
 }
 
 function mediaOf(device: Device, at: number, fields: Partial<LocalMedia>) {

@@ -7,6 +7,7 @@ export interface Still {
 }
 
 export const STILL_QUALITY = 0.92
+export const POSTER_WIDTH = 320
 
 /** Reads the frame that is shown, at its full size unless that is wider than `maxWidth`. */
 export type GrabStill = (

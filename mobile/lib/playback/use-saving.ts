@@ -7,10 +7,8 @@ import { showToast } from '@/lib/toast'
 import type { Span } from './footage'
 import { problemOf } from './problem'
 import { exportClip, saveSnapshot } from './save'
-import type { Still } from './still'
+import { POSTER_WIDTH, type Still } from './still'
 import type { Playback } from './use-playback'
-
-const POSTER_WIDTH = 320
 
 export type ShownFrame = (maxWidth?: number) => Promise<Still>
 export type Saving = ReturnType<typeof useSaving>

@@ -6,7 +6,7 @@ import { writeTrim } from '@/lib/mp4'
 import { emptyGallery, storeMedia } from '../../support/media'
 
 jest.mock('@/lib/mp4', () => ({
-  readClip: async () => ({}),
+  readClip: async () => ({ capturedAt: new Date(2025, 0, 6, 14, 3, 17).getTime() }),
   trimmedBytes: () => 400,
   writeTrim: jest.fn(),
 }))
@@ -28,9 +28,17 @@ async function expectOnlyTheOriginal() {
 test('the copy is a new item, named for its own first frame', async () => {
   const copy = await trimMedia(original, SPAN)
   expect(copy).toMatchObject({ durationSec: 4, bytes: 400 })
-  expect(copy.fileName).toBe(`${copy.id}/Porch 2025-01-06 14.03.24.mp4`)
+  expect(copy.fileName).toBe(`${copy.id}/Porch 2025-01-06 14.03.19.mp4`)
   expect(allMedia()).toEqual([original, copy])
   expect(await files.list()).toContain(copy.fileName)
+})
+
+test('the copy has a poster of its own, or none', async () => {
+  const withPoster = { ...original, hasPoster: true }
+  expect((await trimMedia(withPoster, SPAN)).hasPoster).toBe(false)
+  const copy = await trimMedia(withPoster, SPAN, Uint8Array.of(7))
+  expect(copy.hasPoster).toBe(true)
+  expect(await (await files.open(`${copy.id}.poster.jpg`)).read(0, 9)).toEqual(Uint8Array.of(7))
 })
 
 test('a copy that would not fit is refused with its size', async () => {
