@@ -9,6 +9,7 @@ export const buttonSurface = cva('items-center justify-center active:opacity-60'
       ghost: 'web:hover:bg-ink/5',
       danger: 'border border-border bg-panel web:hover:border-accent',
       link: 'web:hover:bg-ink/5',
+      'ghost-overlay': 'web:hover:bg-on-video/10',
       overlay: 'border border-on-video/20 bg-video/60 web:hover:border-on-video/50',
     },
     disabled: { true: 'opacity-40' },
@@ -21,6 +22,7 @@ export const buttonContent = {
   ghost: { tone: 'ink', text: 'text-ink' },
   danger: { tone: 'accent', text: 'text-accent' },
   link: { tone: 'accent', text: 'text-accent' },
+  'ghost-overlay': { tone: 'on-video', text: 'text-on-video' },
   overlay: { tone: 'on-video', text: 'text-on-video' },
 } satisfies Record<string, { tone: ColorName; text: string }>
 

@@ -11,6 +11,8 @@ interface Props extends Omit<PressableProps, 'children'> {
   variant?: ButtonVariant
   icon?: LucideIcon
   busy?: boolean
+  /** A small label under the icon, for a toolbar. */
+  stacked?: boolean
 }
 
 export function Button({
@@ -18,6 +20,7 @@ export function Button({
   variant = 'primary',
   icon,
   busy,
+  stacked,
   disabled,
   className,
   ...props
@@ -31,12 +34,19 @@ export function Button({
       disabled={disabled || busy}
       className={cn(
         buttonSurface({ variant, disabled }),
-        'min-h-12 flex-row gap-2 rounded-lg px-4 py-2',
+        'min-h-12 rounded-lg',
+        stacked ? 'min-w-16 gap-0.5 px-1' : 'flex-row gap-2 px-4 py-2',
         className
       )}
       {...props}>
       {busy ? <Spinner tone={tone} /> : icon && <Icon as={icon} tone={tone} />}
-      <Text className={cn('shrink text-center font-semibold', text)}>{label}</Text>
+      {stacked ? (
+        <Text variant="caption" maxFontSizeMultiplier={1.4} className={text}>
+          {label}
+        </Text>
+      ) : (
+        <Text className={cn('shrink text-center font-semibold', text)}>{label}</Text>
+      )}
     </Pressable>
   )
 }
