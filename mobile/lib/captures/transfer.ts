@@ -104,7 +104,7 @@ export class Transfer {
     const expired = silent && env.now() - job.tappedAt > limits.capMs + limits.lifetimeMs
     if (expired || this.cameraRemoved) {
       if (job.stage === 'releasing') return this.forget()
-      this.giveUp('gone')
+      this.giveUp(expired ? 'gone' : 'removed')
     }
     if (freeBytes < limits.reservedBytes && job.kind === 'recording') {
       this.retryAt = env.now() + limits.retryMs

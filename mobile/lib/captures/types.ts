@@ -31,4 +31,4 @@ export interface CapturesState {
 export type PhoneProblem = 'low_storage' | 'write_failed' | 'not_started'
 
 /** Something to tell the user, as a key in the texts. */
-export type CaptureNotice = Exclude<CaptureEnd, 'done'> | CaptureRefusal | PhoneProblem
+export type CaptureNotice = Exclude<CaptureEnd, 'done'> | CaptureRefusal | PhoneProblem | 'removed'

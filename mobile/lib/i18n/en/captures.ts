@@ -13,6 +13,7 @@ export const captures = {
     'Nothing was captured, because {{device}} is out of space. Let the captures still on it finish, or delete them.',
   busy: '{{device}} is busy with other captures. Try again in a moment.',
   gone: '{{device}} no longer has a capture that had not fully arrived.',
+  removed: '{{device}} was removed. What had arrived of its capture is in the gallery.',
   stoppedBy: {
     cap: 'The recording stopped at the 10-minute limit.',
     abandoned: 'The recording stopped after a minute out of touch with the camera.',

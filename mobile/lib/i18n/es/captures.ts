@@ -18,6 +18,7 @@ export const captures: Texts<typeof english> = {
     'No se capturó nada porque {{device}} no tiene espacio. Espera a que lleguen sus capturas pendientes o elimínalas.',
   busy: '{{device}} está procesando otras capturas. Reinténtalo en un momento.',
   gone: '{{device}} ya no tiene una captura que no había terminado de llegar.',
+  removed: 'Se eliminó {{device}}. Lo que había llegado de su captura está en la galería.',
   stoppedBy: {
     cap: 'La grabación se detuvo al llegar al límite de 10 minutos.',
     abandoned: 'La grabación se detuvo tras un minuto sin contacto con la cámara.',
