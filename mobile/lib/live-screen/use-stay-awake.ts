@@ -3,6 +3,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
 import { useFocusEffect } from 'expo-router'
 import { useCallback, useId } from 'react'
 import { AppState } from 'react-native'
+import { awakeHolders } from './awake-holders'
 import { playWakeVideo } from './wake-video'
 
 /** A browser drops its wake lock whenever the page is hidden, and has none at plain HTTP. */
@@ -11,11 +12,13 @@ export function useStayAwake() {
 
   useFocusEffect(
     useCallback(() => {
+      awakeHolders.add(tag)
       let held = hold(tag)
       const subscription = AppState.addEventListener('change', (state) => {
         if (state === 'active') held = held.then((release) => release()).then(() => hold(tag))
       })
       return () => {
+        awakeHolders.delete(tag)
         subscription.remove()
         void held.then((release) => release())
       }

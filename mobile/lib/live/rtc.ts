@@ -1,6 +1,7 @@
 import { Emitter } from '@homecam/protocol'
 import InCallManager from 'react-native-incall-manager'
 import * as native from 'react-native-webrtc'
+import { awakeHolders } from '@/lib/live-screen/awake-holders'
 import type { Rtc } from './rtc-types'
 
 // react-native-webrtc has the browser's interface, under types of its own.
@@ -18,5 +19,10 @@ export const rtc: Rtc = {
   }),
 
   // WebRTC's sound goes to the earpiece otherwise.
-  routeToLoudspeaker: (on) => (on ? InCallManager.start({ media: 'video' }) : InCallManager.stop()),
+  routeToLoudspeaker(on) {
+    if (on) return InCallManager.start({ media: 'video' })
+    InCallManager.stop()
+    // That also clears the flag with which expo-keep-awake holds the screen on.
+    if (awakeHolders.size > 0) InCallManager.setKeepScreenOn(true)
+  },
 }

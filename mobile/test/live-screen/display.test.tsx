@@ -1,3 +1,5 @@
+import InCallManager from 'react-native-incall-manager'
+import { rtc } from '@/lib/live/rtc'
 import { act, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { AccessibilityInfo, BackHandler } from 'react-native'
@@ -82,8 +84,12 @@ describe('the display', () => {
     await openLive()
     expect(keepAwake.activateKeepAwakeAsync).toHaveBeenCalledTimes(1)
     expect(keepAwake.deactivateKeepAwake).not.toHaveBeenCalled()
+    rtc.routeToLoudspeaker(false)
+    expect(InCallManager.setKeepScreenOn).toHaveBeenCalledWith(true)
     await act(async () => router.push('/media/1'))
     expect(keepAwake.deactivateKeepAwake).toHaveBeenCalledTimes(1)
+    rtc.routeToLoudspeaker(false)
+    expect(InCallManager.setKeepScreenOn).toHaveBeenCalledTimes(1)
   })
 
   test('may refuse to stay awake, which breaks nothing', async () => {
