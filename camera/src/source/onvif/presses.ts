@@ -16,8 +16,11 @@ const valuesSchema = z
   .transform(({ simpleItem }) => simpleItem.map(({ $ }) => $.Value))
   .catch([])
 
+/** Real topics are under a hundred letters, and the patterns above are slow on a huge one. */
+const topicSchema = z.string().max(1000)
+
 const notificationSchema = z.object({
-  topic: z.union([z.string(), z.object({ _: z.string() }).transform(({ _ }) => _)]),
+  topic: z.union([topicSchema, z.object({ _: topicSchema }).transform(({ _ }) => _)]),
   message: z.object({
     message: z.object({
       $: z.object({ PropertyOperation: z.string().optional() }).optional(),
