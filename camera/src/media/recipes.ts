@@ -31,7 +31,7 @@ export const STAND_IN: Recipe = {
 }
 
 export function standInSdRecipe(shape: Size): Recipe {
-  return { ...sdRecipe(shape), encoder: `${x264('veryfast', 0.5)} -threads 1 -qp 29` }
+  return { ...sdRecipe(shape), encoder: `${x264('veryfast', 0.5)} -threads 1 -qp 30` }
 }
 
 export function sdRecipe(shape: Size): Recipe {
