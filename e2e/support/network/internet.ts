@@ -36,7 +36,7 @@ export async function startInternet(rig: Rig, serverAt: 'home' | 'rented') {
   return { join, router }
 }
 
-/** Forwards what docs/networks.md says. With `hairpin`, that also works from inside. */
+/** Forwards what docs/install.md says. With `hairpin`, that also works from inside. */
 export function forwardPorts(router: Host, webPort: number, hairpin: boolean) {
   const arriving = `${hairpin ? '' : 'iifname wan'} ip daddr { ${PUBLIC.home}, ${WEB_ADDRESS} }`
   router.nft(`
