@@ -24,7 +24,7 @@ export async function writeWebLicences(folder: string) {
   }
   const folders = new Set(packages.map((each) => path.join(ROOT, each)))
   const notices = await Promise.all([...folders].filter(isPackage).sort().map(noticeOf))
-  await write(folder, ['The web app holds code from these packages.', ...notices])
+  await write(folder, ['The web app holds code from these packages.', ...new Set(notices)])
 }
 
 export async function writeModelLicences(folder: string) {

@@ -75,7 +75,7 @@ async function checkServers(options: DoctorOptions, cameraDir: string, runsServe
   const cameraUses = options.server ?? (await pairedServer(cameraDir))
   const addresses = new Set([ownInside, cameraUses, publicUrl])
   const ownOutside = runsServer && publicUrl !== cameraUses ? publicUrl : undefined
-  const results = [...addresses].map((address) =>
+  const results = [...addresses].map(async (address) =>
     address ? checkServer(address, address === ownOutside).catch(asFailure) : []
   )
   const findings = [listening ?? [], ...(await Promise.all(results))].flat()

@@ -17,7 +17,7 @@ export async function checkRelay(relay: RelayTarget): Promise<Finding[]> {
   }
   if (isHomeNetworkHost(address)) {
     const advice = 'Phones away from home need a public address. Check DNS and /etc/hosts.'
-    return [fail(`${host} leads to ${address}, which is not a public address`, advice)]
+    return [fail(`The relay's address, ${address}, is not a public one`, advice)]
   }
 
   const findings = host === address ? [] : [ok(`${host} is at ${address}`)]
