@@ -37,11 +37,15 @@ export async function startPostgres(rig: Rig, settings: Record<string, string> =
   return `postgres://homecam:${password}@${LOOPBACK}:${port}/postgres`
 }
 
-/** Makes an empty database beside that one, and resolves to its address. */
+/** Resolves to the address of a new user, who sees only an empty schema: far quicker than a database. */
 export async function newDatabase(address: string) {
-  const name = `homecam_${randomUUID().replaceAll('-', '')}`
+  const [username, password] = [`u${randomUUID().replaceAll('-', '')}`, randomUUID()]
   const client = new pg.Client(address)
   await client.connect()
-  await client.query(`create database ${name}`).finally(() => client.end())
-  return new URL(name, address).href
+  await client
+    .query(
+      `create user ${username} password '${password}'; create schema authorization ${username}`
+    )
+    .finally(() => client.end())
+  return Object.assign(new URL(address), { username, password }).href
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { writeFileSync } from 'node:fs'
+import { readdirSync, rmSync, writeFileSync } from 'node:fs'
 import { CreateBucketCommand, PutObjectCommand } from '@aws-sdk/client-s3'
 import { findCondaProgram } from '../../scripts/programs'
 import { clientFor } from '../../server/src/blobs/bucket'
@@ -26,12 +26,15 @@ export async function startSeaweed(rig: Rig) {
   }
 
   const { client, Bucket } = clientFor(settings)
-  // The first write makes the volumes, which takes a while.
+  const write = () => client.send(new PutObjectCommand({ Bucket, Key: 'first', Body: 'x' }))
+  // It takes one write, and then holds the next for the quarter of a minute that it warms up.
   async function takesWrites() {
     await client.send(new CreateBucketCommand({ Bucket })).catch(() => {})
-    return client.send(new PutObjectCommand({ Bucket, Key: 'first', Body: 'x' })).catch(() => false)
+    return write()
+      .then(write)
+      .catch(() => false)
   }
-  await rig.start({
+  const program = await rig.start({
     name: 'SeaweedFS',
     command: [
       ...[weed, 'server', `-dir=${rig.newFolder('seaweed')}`, ...portFlags],
@@ -40,8 +43,17 @@ export async function startSeaweed(rig: Rig) {
       ...['-volume.max=50', '-volume.preStopSeconds=0', '-volume.minFreeSpace=100MiB'],
       ...['-s3', `-s3.config=${config}`, '-s3.port.iceberg=0'],
     ],
-    onStart: (started) => started.waitUntil('its first write', takesWrites),
+    onStart: (started) => started.waitUntil('its first writes', takesWrites),
   })
   client.destroy()
+  // It takes long over a tidy stop, and its data is not wanted.
+  const stop = program.stop.bind(program)
+  program.stop = async () => {
+    await stop('SIGKILL')
+    for (const name of readdirSync('/tmp')) {
+      const port = /^seaweedfs-.*-(\d+)\.sock$/.exec(name)?.[1]
+      if (ports.has(Number(port))) rmSync(`/tmp/${name}`)
+    }
+  }
   return settings
 }

@@ -46,9 +46,9 @@ export async function openInstallation(stores: Stores, options: InstallationOpti
     return key
   }
   if (hasAccounts && !options.replaceLostKey) throw lostKey(stores)
-  options.log?.info(
-    `Made ${keyFile}. Keep a copy away from this computer: no clip opens without it.`
-  )
+  if (fileStore === 's3') {
+    options.log?.info(`Copy the new ${keyFile} off this computer: no clip opens without it.`)
+  }
   return startWithNewKey(stores)
 }
 

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto'
-import { open, readFile, rename, rm, writeFile } from 'node:fs/promises'
+import { once } from 'node:events'
+import { createWriteStream } from 'node:fs'
+import { open, readFile, rename, rm } from 'node:fs/promises'
+import { pipeline } from 'node:stream/promises'
+
+const WRITE_AHEAD_BYTES = 4 * 1024 * 1024
 
 /** After a crash the file holds all of the old bytes or all of the new ones. */
 export async function writePrivateFile(
@@ -9,7 +14,10 @@ export async function writePrivateFile(
 ) {
   const draft = `${path}.${randomUUID()}.tmp`
   try {
-    await writeFile(draft, bytes, { mode: 0o600, flush: true, signal })
+    const options = { mode: 0o600, flush: true, highWaterMark: WRITE_AHEAD_BYTES }
+    const file = createWriteStream(draft, options)
+    await once(file, 'open')
+    await pipeline(Buffer.isBuffer(bytes) ? [bytes] : bytes, file, { signal })
     await rename(draft, path)
   } finally {
     await rm(draft, { force: true })

@@ -6,7 +6,7 @@ import type { BlobStore } from './blobs/blob-store'
 import type { BucketOptions } from './blobs/bucket'
 import { folderStore } from './blobs/folder-store'
 import { clipFolder, type ClipFiles } from './clips/files'
-import { hasSchema, migrate } from './database/migrate'
+import { hasSchema, migrate, type MigrationStep } from './database/migrate'
 import { connectSqlite } from './database/sqlite'
 
 export const DATABASE_FILE = 'homecam.db'
@@ -50,7 +50,7 @@ export async function connectStores(options: StoreOptions) {
     if (error instanceof UserError) throw error
     const isNewer = error.message.includes('previously executed migration')
     const cause = isNewer ? 'a later release of homecam wrote it' : error.message
-    throw new UserError(`Cannot open ${databaseName}: ${cause}`)
+    throw new UserError(`Cannot use ${databaseName}: ${cause}`)
   }
 
   return {
@@ -60,7 +60,7 @@ export async function connectStores(options: StoreOptions) {
     keyFile: join(dataDir, 'master.key'),
     hasDatabase: async () =>
       (!!databaseUrl || existsSync(databaseFile)) && hasSchema(db).catch(explain),
-    migrate: () => migrate(db).catch(explain),
+    migrate: (afterEach?: MigrationStep) => migrate(db, afterEach).catch(explain),
     async makeFolders() {
       await mkdir(dataDir, { recursive: true, mode: 0o700 })
       await files.prepare?.()

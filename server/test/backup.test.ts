@@ -7,9 +7,9 @@ import { backUp, restore } from '../src'
 import { ArchiveReader, entryOf, packArchive } from '../src/backup/archive'
 import { snapshotOf } from '../src/backup/snapshot'
 import * as installation from '../src/installation'
-import { addClip, download } from './support/clips'
+import { addClip, download, upload } from './support/clips'
 import { startWithFootage } from './support/footage'
-import { JPEG, newFolder, startStage, WITH_PICTURE } from './support/stage'
+import { JPEG, newFolder, PASSWORD, startStage, WITH_PICTURE } from './support/stage'
 import { databaseIn, filesIn, pathsUnder, rowsIn, storageIn, storesIn } from './support/storage'
 
 async function saved(dataDir: string) {
@@ -167,7 +167,7 @@ test('a bad archive is refused with its cause, and leaves the place ready for a 
     [await replaced('"schema":"0', '"schema":"9'), 'later release'],
     [await replaced(`clips/${clipId}`, 'clips/../../out'), 'damaged'],
     [await replaced(`"${clipId}"`, '"../master.key"'), 'damaged'],
-    [await replaced('rows/clips/', 'rows/unknown/'), 'does not fit'],
+    [await replaced('rows/clips/', 'rows/unknown/'), 'Cannot use'],
   ]
   const target = join(newFolder(), 'server')
   const storage = await storageIn(target)
@@ -185,4 +185,17 @@ test('a bad archive is refused with its cause, and leaves the place ready for a 
 
   await restore(file, storage)
   await expectFootageOn(await startStage({ dataDir: target }))
+})
+
+test("the first release's backup restores whole", async () => {
+  const dataDir = await restored(join(import.meta.dirname, 'fixtures', 'first-release-backup.tar'))
+  const stage = await startStage({ dataDir })
+  const owner = (await stage.post('/auth/signin', { email: 'a@example.com', password: PASSWORD }))
+    .body
+  const [alert] = await stage.alerts(owner)
+  expect((await stage.as(owner, 'GET', alert.thumbnailPath)).body).toEqual(JPEG)
+  expect(await stage.devices(owner)).toMatchObject([{ name: 'Portón', unreadAlerts: 1 }])
+  const { key, body } = await download(stage, owner, alert.clipId)
+  const other = await stage.pair(owner)
+  expect((await upload(stage, other, { key, body })).status, 'its key opens it').toBe(200)
 })

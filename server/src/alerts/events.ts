@@ -4,6 +4,7 @@ import {
   REQUEST_TIMEOUT_MS,
   type DeviceEvent,
 } from '@homecam/protocol'
+import { endsSoon } from '../blobs/patience'
 import { timestamp, type Context } from '../context'
 import { inAccount } from '../database/in-account'
 import type { DeviceRow } from '../database/tables'
@@ -19,7 +20,6 @@ import { namedAlerts } from './list'
 import {
   announceAlert,
   announcePicture,
-  arrivesInTime,
   attachThumbnail,
   insertAlert,
   type Occurrence,
@@ -55,7 +55,7 @@ export async function receiveEvent(context: Context, sender: DeviceRow, event: D
   if (!alert) return { alertId: null }
 
   const picture = offerPicture(context, alert.id, event)
-  const goesWithAlert = alert.isNew && (await arrivesInTime(picture))
+  const goesWithAlert = alert.isNew && (await endsSoon(picture))
   if (alert.isNew) {
     const [ring] = await ringNews(context, sender.ownerId, alert.id)
     if (ring) await push(context, sender.ownerId, ring)

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto'
-import { setTimeout as sleep } from 'node:timers/promises'
 import type { Context } from '../context'
 import type { AlertRow, Database, DeviceRow } from '../database/tables'
 import { settingsOf } from '../devices/config'
@@ -7,8 +6,6 @@ import { push } from '../push/push'
 import { deleteThumbnail, writeThumbnail } from '../thumbnail-files'
 import { describeAlert, namedAlerts, thumbnailPathOf } from './list'
 import { announceUnread, shiftUnread } from './unread'
-
-const PICTURE_WAIT_MS = 3000
 
 export type Occurrence = Pick<AlertRow, 'type' | 'channel' | 'occurredAt'>
 
@@ -46,11 +43,6 @@ export async function attachThumbnail(
     context.log.error({ err }, "Could not store an alert's thumbnail")
     return false
   }
-}
-
-/** A store that is slow or silent holds up an alert only this long. */
-export function arrivesInTime(picture: Promise<unknown>) {
-  return Promise.race([picture.then(() => true), sleep(PICTURE_WAIT_MS, false, { ref: false })])
 }
 
 /** Sends the alert, and its device with the new unread count, to the owner's apps. */

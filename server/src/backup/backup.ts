@@ -94,9 +94,13 @@ class Backup {
   /** The header has promised a size. One damaged clip must not spoil every backup. */
   private async *exactly({ id, bytes }: Clip, file: AsyncIterable<Uint8Array>) {
     let left = bytes
-    for await (const piece of file) {
-      if (left > 0) yield piece.subarray(0, left)
-      left -= piece.length
+    try {
+      for await (const piece of file) {
+        if (left > 0) yield piece.subarray(0, left)
+        left -= piece.length
+      }
+    } catch (error) {
+      throw new UserError(`Could not read the clip ${id}: ${(error as Error).message}`)
     }
     if (left > 0) yield Buffer.alloc(left)
     if (left !== 0) this.leftOut.clips.push(id)

@@ -1,10 +1,12 @@
+import { existsSync } from 'node:fs'
 import { open, rm } from 'node:fs/promises'
+import { dirname } from 'node:path'
 import { UserError } from '@homecam/protocol'
 import { severalAtOnce } from '../blobs/several-at-once'
-import { LATEST_SCHEMA, migrate } from '../database/migrate'
+import { LATEST_SCHEMA } from '../database/migrate'
 import type { Database, Tables } from '../database/tables'
 import { bindToKey, BUCKET_LABEL, readBucketLabel } from '../installation'
-import { readMasterKey, writeMasterKey } from '../keys'
+import { writeMasterKey } from '../keys'
 import { StorageOutage } from '../outage'
 import { connectStores, type Stores } from '../stores'
 import { blobName } from '../thumbnail-files'
@@ -29,6 +31,7 @@ export async function restore(path: string, options: BackupOptions) {
 }
 
 async function refuseOccupied(stores: Stores) {
+  if (existsSync(stores.keyFile)) throw occupied(dirname(stores.keyFile), '--data folder')
   if (await stores.hasDatabase()) throw occupied(stores.databaseName, 'folder or database')
   if (await readBucketLabel(stores)) throw occupied('the store of --s3-url', 'bucket or prefix')
 }
@@ -53,25 +56,18 @@ class Restoration {
 
   async run() {
     const { clips, thumbnails, leftOut } = this.contents
-    const keyIsThere = await this.checkKeyFile()
     const skipped = new Set(leftOut.clips)
     const wholeClips = clips.filter(({ id }) => !skipped.has(id))
     try {
       await this.stores.makeFolders()
       await this.writeFiles(wholeClips)
-      await this.writeDatabase(keyIsThere)
+      await this.writeDatabase()
     } catch (error) {
       // A commit whose reply was lost may have been made, and then needs its files.
       if (!(error instanceof StorageOutage)) await severalAtOnce(this.undo, (step) => step())
       throw error
     }
     return { clips: wholeClips.length, pictures: thumbnails.length }
-  }
-
-  private async checkKeyFile() {
-    const key = await readMasterKey(this.stores.keyFile)
-    if (key && !key.equals(this.contents.key)) throw occupied(this.stores.keyFile, 'folder')
-    return key !== undefined
   }
 
   private async writeFiles(clips: Contents['clips']) {
@@ -89,17 +85,17 @@ class Restoration {
   }
 
   /** The rows go into the schema that they came from, and later migrations then carry them on. */
-  private async writeDatabase(keyIsThere: boolean) {
+  private async writeDatabase() {
     const { stores, contents, undo } = this
     undo.push(stores.dropDatabaseFile)
-    await migrate(stores.db, async (schema, transaction) => {
+    await stores.migrate(async (schema, transaction) => {
       if (schema === contents.schema) await this.insertRows(transaction)
       if (schema !== LATEST_SCHEMA) return
       await forgetLeftOut(transaction, contents)
       undo.push(async () => stores.files.root?.delete(BUCKET_LABEL))
-      if (!keyIsThere) undo.push(() => rm(stores.keyFile, { force: true }))
-      await writeMasterKey(stores.keyFile, contents.key)
       await bindToKey(stores, transaction, contents.key)
+      undo.push(() => rm(stores.keyFile, { force: true }))
+      await writeMasterKey(stores.keyFile, contents.key)
     })
   }
 
@@ -111,14 +107,8 @@ class Restoration {
         .insertInto(page.table as keyof Tables)
         .values(rows as never)
         .execute()
-        .catch(explainRefusedRows)
     }
   }
-}
-
-function explainRefusedRows(error: Error): never {
-  if (error instanceof UserError) throw error
-  throw new UserError(`The backup does not fit into the database: ${error.message}`)
 }
 
 async function forgetLeftOut(db: Database, { leftOut }: Contents) {

@@ -3,7 +3,7 @@ import type { Database, Tables } from '../database/tables'
 
 const PAGE_ROWS = 500
 
-/** Every table with its primary key, each after those that it refers to. */
+/** Every table, after those that it refers to, with indexed columns that tell its rows apart. */
 const KEYS: { [Name in keyof Tables]: (keyof Tables[Name])[] } = {
   installation: ['keyFingerprint'],
   users: ['id'],
@@ -12,7 +12,8 @@ const KEYS: { [Name in keyof Tables]: (keyof Tables[Name])[] } = {
   devices: ['id'],
   pairingTokens: ['tokenHash'],
   mailCodes: ['emailHash'],
-  alerts: ['id'],
+  // By time, in which order their many indexes fill fastest at a restore.
+  alerts: ['ownerId', 'occurredAt', 'id'],
   alertedEvents: ['deviceId', 'eventId'],
   alertDeliveries: ['userId'],
   rings: ['id'],

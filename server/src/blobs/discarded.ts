@@ -1,6 +1,7 @@
 import { deleteDiscardedClips } from '../clips/deletion'
 import type { Context } from '../context'
 import { deleteDiscardedThumbnails } from '../thumbnail-files'
+import { endsSoon } from './patience'
 
 export async function deleteDiscardedFiles(context: Context) {
   await deleteDiscardedThumbnails(context)
@@ -8,8 +9,7 @@ export async function deleteDiscardedFiles(context: Context) {
 }
 
 /** For after a deletion's commit, which stands also if the store is away: the deadlines try again. */
-export function tidyUp(context: Context) {
-  return deleteDiscardedFiles(context).catch((err: unknown) =>
-    context.log.warn({ err }, 'Deleted files stay in the store for now')
-  )
+export async function tidyUp(context: Context) {
+  const warn = (err: unknown) => context.log.warn({ err }, 'Deleted files stay stored for now')
+  await endsSoon(deleteDiscardedFiles(context).catch(warn))
 }

@@ -6,6 +6,8 @@ import { Readable } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
 import { syncFolder } from '../private-file'
 
+const READ_BYTES = 512 * 1024
+
 /** Sealed clips, as the devices sent them. Ids are made by the server. */
 export interface ClipFiles {
   /** Resolves once the file would survive a power cut. */
@@ -23,7 +25,7 @@ export function clipFolder(dir: string): ClipFiles {
       await syncFolder(dir)
     },
     async read(id) {
-      const file = createReadStream(join(dir, id))
+      const file = createReadStream(join(dir, id), { highWaterMark: READ_BYTES })
       try {
         await once(file, 'open')
         return file

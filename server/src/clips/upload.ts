@@ -51,8 +51,8 @@ export async function receiveClip(
     if (stored.clipId !== id) await deleteClipFiles(context, [id])
     return stored
   } catch (error) {
-    // A commit whose reply was lost may have been made. If not, the file's deadline takes it.
-    if (!(error instanceof StorageOutage)) await deleteClipFiles(context, [id])
+    // A commit whose reply was lost may have been made. A file that stays goes at its deadline.
+    if (!(error instanceof StorageOutage)) await deleteClipFiles(context, [id]).catch(() => {})
     throw request.errored ? new Refusal(400, 'invalid_input', 'The upload broke off') : error
   } finally {
     // A sender that is still writing may not read its refusal.

@@ -20,10 +20,10 @@ const MIGRATIONS: Record<string, Migration> = {
 export const SCHEMAS = Object.keys(MIGRATIONS)
 export const LATEST_SCHEMA = SCHEMAS.at(-1)!
 
-type Step = (schema: string, transaction: Database) => Promise<void>
+export type MigrationStep = (schema: string, transaction: Database) => Promise<void>
 
 /** All pending migrations share one transaction, and so does `afterEach`. */
-export async function migrate(db: Database, afterEach?: Step) {
+export async function migrate(db: Database, afterEach?: MigrationStep) {
   const { error } = await migratorOf(db, afterEach).migrateToLatest()
   if (error) throw error
 }
@@ -32,7 +32,7 @@ export async function hasSchema(db: Database) {
   return (await migratorOf(db).getMigrations()).some(({ executedAt }) => executedAt)
 }
 
-function migratorOf(db: Database, afterEach?: Step) {
+function migratorOf(db: Database, afterEach?: MigrationStep) {
   const migrations = Object.entries(MIGRATIONS).map(([schema, migration]) => {
     async function up(transaction: Kysely<never>) {
       await migration.up(transaction)

@@ -1,5 +1,6 @@
 import type { RingAnswer } from '@homecam/protocol'
-import { announceAlert, arrivesInTime, attachThumbnail, insertAlert } from '../alerts/raise'
+import { announceAlert, attachThumbnail, insertAlert } from '../alerts/raise'
+import { endsSoon } from '../blobs/patience'
 import { timestamp, type Context } from '../context'
 import { inAccount } from '../database/in-account'
 import type { DeviceRow } from '../database/tables'
@@ -55,6 +56,6 @@ async function expireRing(context: Context, ownerId: string, ringId: string) {
   await push(context, ownerId, { type: 'ring_ended', ringId, answeredBy: null })
   if (!missed.alertId) return
   const snapshot = () => findThumbnail(context, ringId)
-  await arrivesInTime(attachThumbnail(context, missed.alertId, snapshot))
+  await endsSoon(attachThumbnail(context, missed.alertId, snapshot))
   await announceAlert(context, missed.alertId)
 }
