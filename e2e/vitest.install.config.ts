@@ -1,5 +1,5 @@
-import { defineConfig } from 'vitest/config'
-import { retry } from '../vitest.config'
+import { defineConfig } from 'vitest.config.ts'
+import { retry } from '../vitest.config.ts'
 
 export default defineConfig({
   root: import.meta.dirname,

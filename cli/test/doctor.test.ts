@@ -5,6 +5,7 @@ import { join } from 'node:path'
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { checkFfmpeg } from '../src/doctor/ffmpeg'
 import { checkServer } from '../src/doctor/server'
+import { checkSource } from '../src/doctor/source'
 import { expectOneLine, homecam, newFolder } from './support'
 
 const lines = (findings) => findings.map(({ verdict, text }) => `${verdict} ${text}`).join('\n')
@@ -27,6 +28,12 @@ test('ffmpeg that is missing, old or without an encoder fails', async () => {
   expect(report).not.toContain('aac')
 })
 
+test('a stand-in passes as a source', async () => {
+  const report = lines(await checkSource('stand-in:garage'))
+  expect(report).toMatch(/^ok stand-in:garage: .*1280x720/)
+  expect(report).not.toContain('fail')
+})
+
 test('it tells another site, a proxy without WebSockets and a wrong clock', async () => {
   let body = '<html>'
   const proxy = createServer((_, response) => {
@@ -42,6 +49,9 @@ test('it tells another site, a proxy without WebSockets and a wrong clock', asyn
   expect(lines(await checkServer(address))).toMatch(
     /^ok .*\nfail Its WebSocket does not open .*\nwarn Its clock is 36\d\d s behind/
   )
+
+  await once(proxy.close(), 'close')
+  expect(lines(await checkServer(address, true))).toMatch(/^fail .*ECONNREFUSED/)
 })
 
 test('it reads a named settings file, and repeats no password from it', async () => {

@@ -73,7 +73,8 @@ export async function surveySource(source: Source): Promise<Survey> {
     size: last!.format.codec === 'h264' ? (last!.format as VideoFormat) : await decodedSize(last!),
     framesPerSecond: ((times.length - 1) * 1000) / (times.at(-1)! - times[0]!),
     keyframeSeconds: previous && (last!.at - previous.at) / 1000,
-    substream,
+    // A stand-in's substream runs only along with its main stream.
+    substream: address && substream,
   }
 }
 

@@ -1,11 +1,9 @@
-import { lookup } from 'node:dns/promises'
-import { setTimeout as sleep } from 'node:timers/promises'
 import { isHomeNetworkHost } from '@homecam/camera'
 import type { RelayTarget } from '@homecam/server/relay-probe'
+import { resolve } from './addresses'
 import { causeOf, fail, ok, skip, warn, type Finding } from './finding'
 import { connectToRelay, GRANTED, type Transport } from './turn-client'
 
-const LOOKUP_MS = 10_000
 const UNAUTHORIZED = 401
 
 export async function checkRelay(relay: RelayTarget): Promise<Finding[]> {
@@ -98,11 +96,4 @@ function checkRelayed(place: string, relayed: string) {
   const text = `The relay at ${place} opened a port on ${relayed}`
   if (!isHomeNetworkHost(relayed)) return ok(text)
   return fail(`${text}, which is not a public address`, 'Set external-ip in its coturn.')
-}
-
-async function resolve(host: string) {
-  const tooLate = sleep(LOOKUP_MS, undefined, { ref: false }).then(() => {
-    throw new Error('no answer')
-  })
-  return (await Promise.race([lookup(host, { family: 4 }), tooLate])).address
 }

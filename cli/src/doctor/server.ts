@@ -2,6 +2,7 @@ import { once } from 'node:events'
 import { connect } from 'node:net'
 import { isHomeNetworkHost } from '@homecam/camera'
 import { certificateExpiry, probeHealth, probeSocket, serverOrigin } from '@homecam/camera/probe'
+import { leadsToRouter } from './addresses'
 import { causeOf, fail, ok, skip, warn, type Finding } from './finding'
 
 const CONNECT_MS = 5000
@@ -26,7 +27,7 @@ const ADVICE: [RegExp, string][] = [
 export async function checkServer(address: string, isOwnOutside = false): Promise<Finding[]> {
   const server = serverOrigin(address)
   const health = await probeHealth(server).catch((error: Error) => error)
-  if (health instanceof Error) return [unanswered(health.message, isOwnOutside)]
+  if (health instanceof Error) return [await unanswered(server, health.message, isOwnOutside)]
 
   const findings = [
     ok(`${server} is a Home Camera server`),
@@ -53,8 +54,12 @@ export async function checkListening(host: string, port: number): Promise<Findin
   }
 }
 
-function unanswered(problem: string, isOwnOutside: boolean) {
-  if (isOwnOutside && NO_WAY_THERE.test(problem)) {
+async function unanswered(server: string, problem: string, isOwnOutside: boolean) {
+  if (
+    isOwnOutside &&
+    NO_WAY_THERE.test(problem) &&
+    (await leadsToRouter(new URL(server).hostname))
+  ) {
     return skip(
       `${problem} Many routers do not let the home reach its own public address.`,
       'Open that address on mobile data. If it fails there too, check the proxy and the forwarded port.'
