@@ -1,7 +1,8 @@
-import { randomUUID } from 'node:crypto'
-import { newDatabase, startPostgres } from './postgres'
+import { startPostgres } from './postgres'
 import type { Rig } from './rig'
 import { startSeaweed } from './seaweed'
+
+export { newPlace } from '../../server/test/support/new-place'
 
 /** The server's settings for PostgreSQL and an S3 store. */
 export type Elsewhere = Awaited<ReturnType<typeof startElsewhere>>
@@ -12,12 +13,6 @@ export async function startElsewhere(rig: Rig, postgresSettings?: Record<string,
     startPostgres(rig, postgresSettings),
   ])
   return { ...bucket, databaseUrl }
-}
-
-/** An empty database and prefix there, for one server. */
-export async function newPlace(elsewhere: Elsewhere): Promise<Elsewhere> {
-  const databaseUrl = await newDatabase(elsewhere.databaseUrl)
-  return { ...elsewhere, databaseUrl, s3Url: `${elsewhere.s3Url}/${randomUUID()}` }
 }
 
 /** The same settings as the `homecam` command takes them. */

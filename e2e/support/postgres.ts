@@ -2,7 +2,6 @@ import { execFileSync } from 'node:child_process'
 import { randomUUID } from 'node:crypto'
 import { realpathSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
-import pg from 'pg'
 import { findCondaProgram } from '../../scripts/programs'
 import { LOOPBACK, freePort } from './ports'
 import type { Rig } from './rig'
@@ -35,17 +34,4 @@ export async function startPostgres(rig: Rig, settings: Record<string, string> =
     onStart: (started) => started.waitUntil('its start', () => /ready to accept/.test(started.log)),
   })
   return `postgres://homecam:${password}@${LOOPBACK}:${port}/postgres`
-}
-
-/** Resolves to the address of a new user, who sees only an empty schema: far quicker than a database. */
-export async function newDatabase(address: string) {
-  const [username, password] = [`u${randomUUID().replaceAll('-', '')}`, randomUUID()]
-  const client = new pg.Client(address)
-  await client.connect()
-  await client
-    .query(
-      `create user ${username} password '${password}'; create schema authorization ${username}`
-    )
-    .finally(() => client.end())
-  return Object.assign(new URL(address), { username, password }).href
 }

@@ -19,7 +19,7 @@ const places = new Map<string, Promise<object>>()
 /** The storage settings of the server with that folder. */
 export async function storageIn(dataDir: string): Promise<any> {
   if (!elsewhere) return { dataDir }
-  const { newPlace } = await import('../../../e2e/support/elsewhere')
+  const { newPlace } = await import('./new-place')
   if (!places.has(dataDir)) places.set(dataDir, newPlace(elsewhere))
   return { dataDir, ...(await places.get(dataDir)) }
 }
