@@ -88,7 +88,8 @@ export class VideoFeed {
   private open(rendition: Rendition) {
     const lease = this.channel.video(rendition)
     const unsubscribe = lease.buffer.arrivals.on((frame) => {
-      if (tap === this.next && frame.key) this.promote()
+      const wouldRewind = () => !isFresh(tap.buffer) && !this.isStarved
+      if (tap === this.next && frame.key && !wouldRewind()) this.promote()
       if (tap === this.current) this.sink.send(frame)
     })
     const tap: Tap = {

@@ -28,7 +28,7 @@ export function runFfmpeg(args: string[]): Ffmpeg {
   for (const pipe of child.stdio) pipe!.on('error', () => {})
   const ended = new Promise<string>((resolve) => child.on('close', () => resolve(errors.trim())))
   return {
-    pipe: (descriptor) => child.stdio[descriptor] as Duplex,
+    pipe: (descriptor) => child.stdio.at(descriptor) as Duplex,
     ended,
     async stop() {
       child.kill('SIGKILL')

@@ -78,6 +78,8 @@ describe('the start', () => {
     channel.sd.push(makeFrame({ key: true }))
     expect(broadcast.resumeInSd()).toEqual({ channel: 0, replayed: 0 })
     expect(broadcast.report.rendition).toBe('sd')
+    channel.hd.push(makeFrame({ key: true, at: cameraNow() - 2000 }))
+    expect(broadcast.report.rendition).toBe('sd')
     channel.hd.push(makeFrame({ key: true }))
     expect(broadcast.report.rendition).toBe('hd')
   })
