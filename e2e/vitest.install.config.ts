@@ -3,5 +3,11 @@ import { retry } from '../vitest.config.ts'
 
 export default defineConfig({
   root: import.meta.dirname,
-  test: { name: 'install', include: ['install/*.test.ts'], testTimeout: 900_000, retry },
+  test: {
+    name: 'install',
+    include: ['install/*.test.ts'],
+    testTimeout: 900_000,
+    hookTimeout: 180_000,
+    retry,
+  },
 })
