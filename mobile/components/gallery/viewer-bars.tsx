@@ -2,7 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left'
 import Scissors from 'lucide-react-native/icons/scissors'
 import Share from 'lucide-react-native/icons/share'
 import { useTranslation } from 'react-i18next'
-import { Platform, View } from 'react-native'
+import { Platform, useWindowDimensions, View } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
@@ -16,6 +16,9 @@ import { ViewerButton } from './action-button'
 import { adjustable } from './adjustable'
 import { DeleteAction } from './delete-action'
 import { SaveAction } from './save-action'
+
+/** Beside a clip's three other actions, Share needs this much to have its icon before its label. */
+const WIDE_SHARE_POINTS = 390
 
 interface HeaderProps {
   media: LocalMedia
@@ -54,11 +57,13 @@ export function ViewerHeader({ media, index, count, onStep }: HeaderProps) {
 export function ViewerActions({ media, onTrim }: { media: LocalMedia; onTrim(): void }) {
   const { t } = useTranslation()
   const { busy, run } = useTask()
+  const { width, fontScale } = useWindowDimensions()
   const unfinished = !isFinished(media)
   return (
     <View className="w-full max-w-lg flex-row items-center gap-2 self-center px-4 pb-3 pt-1">
       <Button
-        className="mr-1 flex-1"
+        className="mr-1 flex-1 px-1"
+        stacked={media.kind === 'clip' && width / fontScale < WIDE_SHARE_POINTS}
         icon={Share}
         label={t('gallery.share')}
         busy={busy}
