@@ -8,6 +8,10 @@ test('with no card, Memory card shows "No card inserted"', async ({ page, rig, a
   await deviceCard(page, 'Porch').click()
   await button(page, 'Playback').click()
   await expect(page.getByText('No recordings this day')).toBeVisible()
+  const json = { field: null, code: 'storage_unavailable', message: 'Away' }
+  await page.route('**/clips?*', (route) => route.fulfill({ status: 503, json }))
+  await button(page, 'Previous day').click()
+  await expect(page.getByText('The server cannot reach its storage')).toBeVisible()
   await button(page, 'Memory card').click()
   await expect(page.getByTestId('playback-picture').getByText('No card inserted')).toBeVisible()
 

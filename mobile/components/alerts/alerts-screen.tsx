@@ -1,16 +1,14 @@
 import { useFocusEffect } from 'expo-router'
 import CheckCheck from 'lucide-react-native/icons/check-check'
-import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useTranslation } from 'react-i18next'
-import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
+import { LoadBanner } from '@/components/ui/load-banner'
 import { Screen } from '@/components/ui/screen'
 import { markAllRead } from '@/lib/alerts/edits'
 import { reloadAlerts } from '@/lib/alerts/lists'
 import { useAlertFilter } from '@/lib/alerts/use-alert-filter'
 import { useAlertList } from '@/lib/alerts/use-alert-list'
 import { useUnreadCount } from '@/lib/alerts/use-unread-count'
-import { describeError } from '@/lib/api/request-error'
 import { useNetwork } from '@/lib/network'
 import { AlertChips } from './alert-chips'
 import { AlertList } from './alert-list'
@@ -47,14 +45,7 @@ export function AlertsScreen({ back }: { back?: boolean }) {
 
   return (
     <Screen title={t('common.tabs.alerts')} back={back} actions={actions}>
-      {offline && <Banner icon={WifiOff} text={t('common.offline')} className="mx-4 mb-1" />}
-      {!offline && error && (
-        <Banner
-          text={describeError(error)}
-          action={{ label: t('common.retry'), onPress: refresh }}
-          className="mx-4 mb-1"
-        />
-      )}
+      <LoadBanner error={error} onRetry={refresh} className="mx-4 mb-1" />
       <AlertChips filter={filter} onChange={setFilter} />
       <AlertList key={JSON.stringify(filter)} list={list} readOnly={offline} empty={empty} />
     </Screen>

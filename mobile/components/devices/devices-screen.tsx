@@ -1,14 +1,12 @@
 import { router } from 'expo-router'
 import Plus from 'lucide-react-native/icons/plus'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
-import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
-import { Banner } from '@/components/ui/banner'
 import { IconButton } from '@/components/ui/icon-button'
+import { LoadBanner } from '@/components/ui/load-banner'
 import { Screen } from '@/components/ui/screen'
-import { describeError } from '@/lib/api/request-error'
 import { useDevices } from '@/lib/devices'
 import { reloadDevices } from '@/lib/devices/device-list'
 import { useNetwork } from '@/lib/network'
@@ -51,16 +49,7 @@ export function DevicesScreen() {
 
   return (
     <Screen title={t('common.tabs.devices')} actions={actions}>
-      {devices && offline && (
-        <Banner icon={WifiOff} text={t('common.offline')} className="mx-4 mb-3" />
-      )}
-      {devices && !offline && error && (
-        <Banner
-          text={describeError(error)}
-          action={{ label: t('common.retry'), onPress: refresh }}
-          className="mx-4 mb-3"
-        />
-      )}
+      {devices && <LoadBanner error={error} onRetry={refresh} className="mx-4 mb-3" />}
       <DeviceGrid
         devices={devices ?? []}
         refreshing={refreshing}

@@ -5,6 +5,7 @@ import { Flash } from '@/components/live/flash'
 import { Button } from '@/components/ui/button'
 import { Spinner } from '@/components/ui/spinner'
 import { Text } from '@/components/ui/text'
+import { cn } from '@/lib/cn'
 import { footageMayFollow } from '@/lib/playback/events'
 import type { PlayheadState } from '@/lib/playback/playhead'
 import type { Playback } from '@/lib/playback/use-playback'
@@ -12,10 +13,16 @@ import type { Saving } from '@/lib/playback/use-saving'
 import { useNow } from '@/lib/use-now'
 import { PartPlayer } from './part-player'
 
-const RETRIABLE = new Set(['unreachable', 'gone', 'damaged', 'failed'])
+const RETRIABLE = new Set(['unreachable', 'storage_unavailable', 'gone', 'damaged', 'failed'])
+
+interface Props {
+  playback: Playback
+  saving: Saving
+  className: string
+}
 
 /** The picture, or in its place the reason why there is none. */
-export function Stage({ playback, saving }: { playback: Playback; saving: Saving }) {
+export function Stage({ playback, saving, className }: Props) {
   const { t } = useTranslation()
   const { playhead } = playback
   const state = useStore(playhead.store)
@@ -28,8 +35,7 @@ export function Stage({ playback, saving }: { playback: Playback; saving: Saving
   }
 
   return (
-    <View testID="playback-picture" className="overflow-hidden bg-video">
-      <View className="aspect-video w-full" />
+    <View testID="playback-picture" className={cn('overflow-hidden bg-video', className)}>
       {[...parts].map(
         (part) =>
           part && (

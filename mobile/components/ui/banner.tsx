@@ -17,13 +17,15 @@ export function Banner({ text, icon = CircleAlert, action, className }: Props) {
   return (
     <View
       className={cn(
-        'flex-row items-center gap-3 rounded-lg border border-warn/40 bg-panel pl-3',
+        'flex-row flex-wrap items-center justify-end rounded-lg border border-warn/40 bg-panel',
         className
       )}>
-      <Icon as={icon} tone="warn" />
-      <Text role="alert" className={cn('flex-1 py-3 text-sm', !action && 'pr-3')}>
-        {text}
-      </Text>
+      <View className="min-w-56 flex-1 flex-row items-center gap-3 p-3">
+        <Icon as={icon} tone="warn" />
+        <Text role="alert" className="flex-1 text-sm">
+          {text}
+        </Text>
+      </View>
       {action && <Button variant="link" className="px-3" {...action} />}
     </View>
   )

@@ -9,13 +9,14 @@ import { Text } from './text'
 
 interface Props {
   title?: string
+  subtitle?: string
   /** A screen above the tabs: it has a Back button, and keeps clear of the home bar itself. */
   back?: boolean
   actions?: ReactNode
   children: ReactNode
 }
 
-export function Screen({ title, back, actions, children }: Props) {
+export function Screen({ title, subtitle, back, actions, children }: Props) {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
   return (
@@ -38,13 +39,16 @@ export function Screen({ title, back, actions, children }: Props) {
                 onPress={goBack}
               />
             )}
-            <Text
-              role="heading"
-              variant={back ? 'heading' : 'title'}
-              numberOfLines={1}
-              className="flex-1">
-              {title}
-            </Text>
+            <View className="flex-1">
+              <Text role="heading" variant={back ? 'heading' : 'title'} numberOfLines={1}>
+                {title}
+              </Text>
+              {subtitle !== undefined && (
+                <Text variant="caption" numberOfLines={1}>
+                  {subtitle}
+                </Text>
+              )}
+            </View>
             {actions}
           </View>
         )}

@@ -42,8 +42,9 @@ async function* reelOf({ id }: CloudClip, signal: AbortSignal) {
 
 function fail(error: unknown): never {
   if (error instanceof DamagedClip) throw new FootageError('damaged')
-  const isGone = error instanceof RequestError && error.status === 404
-  throw new FootageError(isGone ? 'gone' : 'unreachable')
+  const code = error instanceof RequestError ? error.code : undefined
+  if (code === 'storage_unavailable') throw new FootageError(code)
+  throw new FootageError(code === 'not_found' ? 'gone' : 'unreachable')
 }
 
 function spanOf({ startAt, endAt }: CloudClip) {

@@ -29,6 +29,7 @@ export type FootageProblem =
   | 'device_offline'
   /** The server or the device did not answer, or stopped half way. */
   | 'unreachable'
+  | 'storage_unavailable'
   /** Nothing is recorded at that time, or it has been deleted since it was listed. */
   | 'gone'
   | 'damaged'

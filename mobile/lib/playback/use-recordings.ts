@@ -39,7 +39,8 @@ export function useRecordings(device: Device, source: Source, { channel, day, en
   })
   const failure = query.error ? problemOf(query.error) : undefined
   // One refresh that fails does not stop what is playing.
-  const problem = obstacle ?? (failure === 'unreachable' && query.data ? undefined : failure)
+  const mayPass = failure === 'unreachable' || failure === 'storage_unavailable'
+  const problem = obstacle ?? (mayPass && query.data ? undefined : failure)
   return { footage, problem, spans: problem ? undefined : query.data, refetch: query.refetch }
 }
 

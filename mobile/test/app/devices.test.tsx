@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { queryClient } from '@/lib/api/query-client'
 import { startWatching, usePreconnect } from '@/lib/live'
 import { cache } from '@/lib/storage'
-import { away, fakeServer, neverAnswers } from '@/test/support/fake-server'
+import { away, fakeServer, neverAnswers, refusal } from '@/test/support/fake-server'
 import { makeDevice, signInAs, uuid } from '@/test/support/fixtures'
 
 const porch = makeDevice({
@@ -116,6 +116,16 @@ test('a start without the server shows cached cards under a banner, and none as 
   expect(await card('Garden, Camera, Was online')).toBeDisabled()
   expect(picture()).toBe(dataUri('first'))
   expect(await card('Add device')).toBeDisabled()
+})
+
+test("the server's own reason goes before that of a dropped socket", async () => {
+  await openList()
+  server.routes['GET /devices'] = () => refusal(503, 'storage_unavailable')
+  act(() => server.socket().drop(1011))
+  await screen.findByText(/Can't reach your server/)
+  fireEvent(screen.getByTestId('device-grid'), 'refresh')
+  expect(await screen.findByText(/cannot reach its storage/)).toBeOnTheScreen()
+  expect(screen.queryByText(/Can't reach your server/)).toBeNull()
 })
 
 test('a cache of an older shape gives way to the server', async () => {

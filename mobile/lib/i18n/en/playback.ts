@@ -1,6 +1,5 @@
 export const playback = {
   title: 'Playback',
-  titleFor: 'Playback · {{name}}',
   offline: "Can't reach your server, so Playback is off.",
   sources: { cloud: 'Cloud', card: 'Memory card' },
   everything: 'Everything',
@@ -48,6 +47,10 @@ export const playback = {
       message: 'Playback goes on when the server is back in reach.',
     },
     unreachable: { title: 'The recording did not arrive', message: 'Check your connection.' },
+    storage_unavailable: {
+      title: 'The server cannot reach its storage',
+      message: 'Try again later, or try the memory card.',
+    },
     gone: { title: 'This recording is gone', message: 'The recording has been deleted.' },
     damaged: {
       title: 'This recording is damaged',

@@ -3,8 +3,7 @@ import type { Texts } from '../texts'
 
 export const playback: Texts<typeof english> = {
   title: 'Grabaciones',
-  titleFor: 'Grabaciones · {{name}}',
-  offline: 'No se llega a tu servidor, así que no se pueden ver las grabaciones.',
+  offline: 'Sin conexión con tu servidor. No se pueden ver las grabaciones.',
   sources: { cloud: 'Nube', card: 'Tarjeta de memoria' },
   everything: 'Todo',
   chooseDay: 'Elegir un día',
@@ -57,9 +56,13 @@ export const playback: Texts<typeof english> = {
     },
     phone_offline: {
       title: 'Sin conexión',
-      message: 'La reproducción sigue cuando se vuelva a llegar al servidor.',
+      message: 'La reproducción seguirá cuando vuelva la conexión con el servidor.',
     },
     unreachable: { title: 'La grabación no ha llegado', message: 'Comprueba tu conexión.' },
+    storage_unavailable: {
+      title: 'El servidor no accede a su almacenamiento',
+      message: 'Inténtalo más tarde, o prueba la tarjeta.',
+    },
     gone: { title: 'Esta grabación ya no está', message: 'La grabación se ha eliminado.' },
     damaged: {
       title: 'Esta grabación está dañada',
