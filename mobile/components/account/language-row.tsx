@@ -15,7 +15,6 @@ const NAMES = { en: 'English', es: 'Español' }
 export function LanguageRow({ disabled }: { disabled: boolean }) {
   const { t, i18n } = useTranslation()
   const { mutate, error, isPending } = useMutation({ mutationFn: editProfile })
-  const locked = disabled || isPending
   return (
     <DetailRow icon={Languages} label={t('auth.account.language')}>
       <View className="flex-row flex-wrap gap-2">
@@ -24,8 +23,7 @@ export function LanguageRow({ disabled }: { disabled: boolean }) {
             key={locale}
             label={NAMES[locale]}
             selected={locale === i18n.resolvedLanguage}
-            disabled={locked}
-            className={locked ? 'opacity-40' : ''}
+            disabled={disabled || isPending}
             onPress={() => mutate({ locale })}
           />
         ))}

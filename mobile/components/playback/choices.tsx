@@ -2,7 +2,7 @@ import { eventTypeSchema } from '@homecam/protocol'
 import Cloud from 'lucide-react-native/icons/cloud'
 import Card from 'lucide-react-native/icons/card-sim'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 import { Chip } from '@/components/ui/chip'
 import type { Playback } from '@/lib/playback/use-playback'
 
@@ -59,11 +59,7 @@ export function FilterChoice({ playback: { device, filter, setFilter } }: Props)
       ? [...eventTypeSchema.options, 'missed_call' as const]
       : eventTypeSchema.exclude(['doorbell_ring']).options
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      className="grow-0"
-      contentContainerClassName="gap-2 px-4">
+    <View className="flex-row flex-wrap gap-2">
       <Chip
         label={t('playback.everything')}
         selected={!filter}
@@ -77,6 +73,6 @@ export function FilterChoice({ playback: { device, filter, setFilter } }: Props)
           onPress={() => setFilter(type === filter ? undefined : type)}
         />
       ))}
-    </ScrollView>
+    </View>
   )
 }

@@ -69,19 +69,14 @@ export function Controls({ playback, saving }: { playback: Playback; saving: Sav
             />
           ))}
         </View>
-        <IconButton
-          icon={muted ? VolumeOff : Volume}
-          label={t(muted ? 'gallery.viewer.unmute' : 'gallery.viewer.mute')}
-          onPress={() => store.setState({ muted: !muted })}
-        />
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <Button
           variant="secondary"
           icon={Camera}
           label={t('live.controls.snapshot')}
           disabled={!cue}
-          className="flex-1"
+          className="grow px-2"
           onPress={saving.snapshot}
         />
         <Button
@@ -89,8 +84,13 @@ export function Controls({ playback, saving }: { playback: Playback; saving: Sav
           icon={Scissors}
           label={t('playback.export')}
           disabled={!cue}
-          className="flex-1"
+          className="grow px-2"
           onPress={chooseExport}
+        />
+        <IconButton
+          icon={muted ? VolumeOff : Volume}
+          label={t(muted ? 'gallery.viewer.unmute' : 'gallery.viewer.mute')}
+          onPress={() => store.setState({ muted: !muted })}
         />
       </View>
       <ExportSheet

@@ -2,7 +2,6 @@ import { addMonths } from 'date-fns/addMonths'
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval'
 import { endOfMonth } from 'date-fns/endOfMonth'
 import { startOfMonth } from 'date-fns/startOfMonth'
-import { getCalendars } from 'expo-localization'
 import Calendar from 'lucide-react-native/icons/calendar'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
@@ -14,8 +13,8 @@ import { Chip } from '@/components/ui/chip'
 import { IconButton } from '@/components/ui/icon-button'
 import { Sheet } from '@/components/ui/sheet'
 import { Text } from '@/components/ui/text'
-import { cn } from '@/lib/cn'
 import { dayLabel, formatted } from '@/lib/gallery/describe'
+import { firstWeekday } from '@/lib/playback/first-weekday'
 import type { Span } from '@/lib/playback/footage'
 import { dayAround } from '@/lib/playback/timeline'
 import { useNow } from '@/lib/use-now'
@@ -70,8 +69,7 @@ function Month({ day, now, onChange }: Props & { now: number }) {
   const { t } = useTranslation()
   const [month, setMonth] = useState(() => startOfMonth(day.start))
   const dates = eachDayOfInterval({ start: month, end: endOfMonth(month) })
-  const firstWeekday = (getCalendars()[0]?.firstWeekday ?? 1) - 1
-  const blanks = (month.getDay() - firstWeekday + WEEK) % WEEK
+  const blanks = (month.getDay() - firstWeekday() + WEEK) % WEEK
   return (
     <>
       <View className="flex-row items-center justify-between">
@@ -88,7 +86,7 @@ function Month({ day, now, onChange }: Props & { now: number }) {
           onPress={() => setMonth(addMonths(month, 1))}
         />
       </View>
-      <View className="flex-row flex-wrap gap-y-1">
+      <View className="-mx-3 flex-row flex-wrap gap-y-1">
         {dates.slice(WEEK - blanks, 2 * WEEK - blanks).map((date) => (
           <Text
             key={date.getDay()}
@@ -109,7 +107,7 @@ function Month({ day, now, onChange }: Props & { now: number }) {
               aria-label={formatted(date, 'dayOfYear')}
               selected={date.getTime() === day.start}
               disabled={date.getTime() > now}
-              className={cn('px-0', date.getTime() > now && 'opacity-40')}
+              className="px-0"
               onPress={() => onChange(dayAround(date.getTime()))}
             />
           </View>

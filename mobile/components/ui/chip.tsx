@@ -21,6 +21,7 @@ export function Chip({ label, selected = false, icon, className, ...props }: Pro
       className={cn(
         'min-h-11 min-w-11 flex-row items-center justify-center gap-2 rounded-full border px-4 active:opacity-60',
         selected ? 'border-ink bg-ink' : 'border-border bg-panel',
+        props.disabled && 'opacity-40',
         className
       )}
       {...props}>
