@@ -1,6 +1,6 @@
-import { usePreventRemove } from 'expo-router/react-navigation'
 import { useTranslation } from 'react-i18next'
 import { Screen } from '@/components/ui/screen'
+import { usePreventLeaving } from '@/lib/leaving/use-prevent-leaving'
 import { usePairing, type Pairing } from '@/lib/pairing/use-pairing'
 import { CodeStep } from './code-step'
 import { NameStep } from './name-step'
@@ -20,7 +20,7 @@ export function AddDeviceScreen() {
 
 function StepBeforeClaim({ pairing }: { pairing: Pairing }) {
   const { step } = pairing
-  usePreventRemove(step.name !== 'type', pairing.stepBack)
+  usePreventLeaving(step.name !== 'type', pairing.stepBack)
   if (step.name === 'type') return <TypeStep onChoose={pairing.askForWifi} />
   if (step.name === 'wifi') return <WifiStep pairing={pairing} deviceType={step.deviceType} />
   return <CodeStep key={step.startedAt} pairing={pairing} attempt={step.attempt} />

@@ -1,7 +1,8 @@
 import { useNavigation } from 'expo-router'
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation'
+import type { NavigationAction } from 'expo-router/react-navigation'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { usePreventLeaving } from '@/lib/leaving/use-prevent-leaving'
 import { ConfirmDialog } from './confirm-dialog'
 
 /** Asks before the screen closes over unsaved text. A screen has one at most. */
@@ -9,7 +10,7 @@ export function LeaveGuard({ unsaved }: { unsaved: boolean }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const [leaving, setLeaving] = useState<NavigationAction>()
-  usePreventRemove(unsaved, ({ data }) => setLeaving(data.action))
+  usePreventLeaving(unsaved, ({ data }) => setLeaving(data.action))
   if (!leaving) return null
   return (
     <ConfirmDialog
