@@ -9,18 +9,22 @@ export async function pairBareDevice(account: Account, now: () => number) {
   const claim = await account.call('POST', '/device/claim', { token, ...identity })
   const { deviceId, secret } = claimReplySchema.parse(claim)
 
-  async function post(route: string, body: object) {
-    const response = await fetch(new URL(route, account.url), {
-      method: 'POST',
-      headers: { 'content-type': 'application/json', authorization: `Bearer ${secret}` },
-      body: JSON.stringify({ ...identity, ts: new Date(now()).toISOString(), ...body }),
-    })
+  async function send(method: string, route: string, type: string, body: BodyInit) {
+    const headers = { 'content-type': type, authorization: `Bearer ${secret}` }
+    const response = await fetch(new URL(route, account.url), { method, headers, body })
     return response.ok ? 'accepted' : response.status
+  }
+
+  function post(route: string, fields: object) {
+    const body = JSON.stringify({ ...identity, ts: new Date(now()).toISOString(), ...fields })
+    return send('POST', route, 'application/json', body)
   }
 
   return {
     deviceId,
     heartbeat: () => post('/device/heartbeat', { status: 'online', cardState: 'none' }),
     event: (type: string, fields = {}) => post('/device/events', { type, ...fields }),
+    thumbnail: (jpeg: Uint8Array) =>
+      send('PUT', '/device/thumbnail', 'image/jpeg', new Uint8Array(jpeg)),
   }
 }

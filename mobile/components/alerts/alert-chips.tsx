@@ -1,8 +1,8 @@
 import { alertTypeSchema } from '@homecam/protocol'
-import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 import { Chip } from '@/components/ui/chip'
+import { ChipRow } from '@/components/ui/chip-row'
 import type { AlertFilter } from '@/lib/alerts/api'
 import { useDevices } from '@/lib/devices'
 import { ALERT_ICONS } from './alert-icons'
@@ -46,16 +46,5 @@ export function AlertChips({ filter, onChange }: Props) {
         ))}
       </ChipRow>
     </View>
-  )
-}
-
-function ChipRow({ children }: { children: ReactNode }) {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      contentContainerClassName="gap-2 px-4">
-      {children}
-    </ScrollView>
   )
 }
