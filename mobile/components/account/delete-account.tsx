@@ -56,7 +56,12 @@ function Confirmation({ disabled, onCancel }: { disabled: boolean; onCancel(): v
       )}
       {/* A password manager may fill this in and submit it, so only the button deletes. */}
       <Form onSubmit={() => {}}>
-        <PasswordField control={form.control} name="password" label={t('auth.password')} />
+        <PasswordField
+          control={form.control}
+          name="password"
+          label={t('auth.password')}
+          autoFocus
+        />
         <FormError error={errors.root} onRetry={submit} />
         <Button
           label={t('auth.deletion.confirm')}

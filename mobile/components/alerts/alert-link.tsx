@@ -11,7 +11,7 @@ import { Spinner } from '@/components/ui/spinner'
 import { openAlert } from '@/lib/alerts/open-alert'
 import { request } from '@/lib/api/client'
 import { json } from '@/lib/api/http'
-import { describeError } from '@/lib/api/request-error'
+import { describeError, RequestError } from '@/lib/api/request-error'
 
 /** Where the link in a mail or an ntfy message lands, on its way to what the alert opens. */
 export function AlertLink() {
@@ -36,7 +36,11 @@ export function AlertLink() {
     <Screen back title={t('common.tabs.alerts')}>
       {error ? (
         <EmptyState icon={BellOff} title={t('alerts.notOpened')} message={describeError(error)}>
-          <Button label={t('common.retry')} onPress={() => refetch()} />
+          {error instanceof RequestError && error.transient ? (
+            <Button label={t('common.retry')} onPress={() => refetch()} />
+          ) : (
+            <Button label={t('alerts.showAll')} onPress={() => router.dismissTo('/alerts')} />
+          )}
         </EmptyState>
       ) : (
         <Spinner size="large" className="grow" />

@@ -33,7 +33,12 @@ export const DeviceCard = memo(function DeviceCard({ device }: { device: Device 
       onPress={() => openLiveView(device)}>
       <Card className="grow web:hover:border-muted">
         <View className="aspect-video w-full">
-          <DeviceThumbnail device={device} />
+          <DeviceThumbnail
+            device={device}
+            fallback={
+              !trouble && <Icon as={DEVICE_ICONS[device.type]} tone="video-muted" size={36} />
+            }
+          />
           {trouble && (
             <View className="absolute inset-0 items-center justify-center gap-2 bg-video/80 px-6">
               <Icon as={VideoOff} tone="on-video" size={28} />

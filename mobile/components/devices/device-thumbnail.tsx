@@ -1,18 +1,18 @@
 import type { Device } from '@homecam/protocol'
 import { Image } from 'expo-image'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Icon } from '@/components/ui/icon'
 import { useThumbnail } from '@/lib/devices/use-thumbnail'
-import { DEVICE_ICONS } from './device-icons'
 
-/** Fills its parent. */
-export function DeviceThumbnail({
-  device,
-  fit = 'cover',
-}: {
+interface Props {
   device: Device
   fit?: 'cover' | 'contain'
-}) {
+  /** Shown while there is no picture. */
+  fallback?: ReactNode
+}
+
+/** Fills its parent. */
+export function DeviceThumbnail({ device, fit = 'cover', fallback }: Props) {
   const uri = useThumbnail(device)
   return (
     <View aria-hidden className="absolute inset-0 items-center justify-center bg-video">
@@ -25,7 +25,7 @@ export function DeviceThumbnail({
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <Icon as={DEVICE_ICONS[device.type]} tone="video-muted" size={36} />
+        fallback
       )}
     </View>
   )

@@ -14,7 +14,8 @@ import { StepHeading } from './step-heading'
 
 export function NameStep({ device }: { device: Device }) {
   const { t } = useTranslation()
-  const naming = useNameForm(device, finish)
+  // The server's default name is in English.
+  const naming = useNameForm({ ...device, name: t(`devices.types.${device.type}`) }, finish)
   const isFirst = useDevices().data?.every(({ id }) => id === device.id)
   return (
     <FormColumn>

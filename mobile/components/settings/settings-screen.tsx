@@ -48,7 +48,7 @@ export function SettingsScreen({ device }: { device: Device }) {
   }
 
   return (
-    <Screen back title={t('devices.settings.title')}>
+    <Screen back title={t('devices.settings.title')} subtitle={device.name}>
       {offline && (
         <Banner icon={WifiOff} text={t('devices.settings.offline')} className="mx-4 mb-1" />
       )}

@@ -24,9 +24,14 @@ export function ConfirmDialog({ title, message, confirmLabel, onConfirm, ...moda
       <Card className="gap-2 p-5">
         <ModalTitle title={title} />
         <Text className="text-muted">{message}</Text>
-        <View className="mt-4 flex-row flex-wrap justify-end gap-2">
-          <Button variant="secondary" label={t('common.cancel')} onPress={modal.onClose} />
-          <Button label={confirmLabel} onPress={confirm} />
+        <View className="mt-4 flex-row flex-wrap gap-2">
+          <Button
+            variant="secondary"
+            label={t('common.cancel')}
+            className="grow"
+            onPress={modal.onClose}
+          />
+          <Button label={confirmLabel} className="grow" onPress={confirm} />
         </View>
       </Card>
     </Modal>

@@ -18,6 +18,7 @@ export function Input({ invalid, className, ...props }: InputProps) {
       className={cn(
         'min-h-12 rounded-lg border bg-panel px-3 py-2 text-[16px] text-ink',
         invalid ? 'border-accent' : 'border-muted/60 focus:border-ink',
+        props.readOnly && 'border-border text-muted',
         className
       )}
       {...props}

@@ -4,6 +4,7 @@ import { act, screen } from '@testing-library/react-native'
 import { setStringAsync } from 'expo-clipboard'
 import { requestPermissionsAsync } from 'expo-notifications'
 import QRCode from 'react-native-qrcode-svg'
+import { i18n } from '@/lib/i18n'
 import { away, fakeServer, refusal } from '@/test/support/fake-server'
 import { makeDevice, SERVER, signInAs, uuid } from '@/test/support/fixtures'
 
@@ -52,6 +53,15 @@ test('a claimed device is named, appears online, and notifications are asked for
   await press('Save')
   await screen.findByRole('button', { name: 'Front door, Doorbell, Online' })
   expect(requestPermissionsAsync).toHaveBeenCalledTimes(1)
+})
+
+test("the suggested name is in the user's language", async () => {
+  await press('Skip Wi-Fi')
+  await act(() => i18n.changeLanguage('es'))
+  server.routes[POLL] = () => device
+  await pass(2000)
+  await press('Guardar')
+  expect(server.calls(RENAME)).toMatchObject([{ body: { name: 'Timbre' } }])
 })
 
 test('the Wi-Fi is checked, drawn as typed, kept on the way back, and never sent', async () => {

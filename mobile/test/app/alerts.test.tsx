@@ -71,6 +71,12 @@ test('a link marks its alert read and opens Playback at the event', async () => 
   expect(server.calls(`PATCH /alerts/${motion.id}`)).toMatchObject([{ body: { read: true } }])
 })
 
+test('a link to a deleted alert leads to the list, since no retry can help', async () => {
+  await openWith([motion], `/alerts/${person.id}`)
+  await press('Show all alerts')
+  expect(screen).toHavePathname('/alerts')
+})
+
 test("a removed device's alert says so, and an offline alert opens Live View", async () => {
   await openWith([
     { ...person, deviceId: uuid(101) },
