@@ -1,0 +1,32 @@
+import { chromium } from '@playwright/test'
+import { expect, onTestFinished, test } from 'vitest'
+import { notification, startOnvifCamera } from '../../camera/test/support/mock-onvif'
+import { Account } from '../support/account'
+import { button, openSignedIn } from '../support/app'
+import { chromiumOptions, PHONE } from '../support/chromium'
+import { startCamera, startServer } from '../support/homecam'
+import { rigForTest } from '../support/vitest-rig'
+
+const VISITOR = 'tns1:RuleEngine/MyRuleDetector/Visitor'
+
+test("a press on an ONVIF doorbell rings the app, with the visitor's picture", async () => {
+  const rig = rigForTest()
+  const browser = await chromium.launch(chromiumOptions())
+  onTestFinished(() => browser.close())
+  const doorbell = await startOnvifCamera({ only: '320x180' })
+  const account = await Account.signUp((await startServer(rig)).url)
+  const page = await browser.newPage(PHONE)
+  const [{ deviceId }] = await Promise.all([
+    startCamera(rig, account, { type: 'doorbell', source: doorbell.url }),
+    openSignedIn(page, account),
+  ])
+  const rings = async () => (await account.call('GET', '/alerts?type=doorbell_ring')).items
+  await expect.poll(() => doorbell.subscriptions.size).toBe(1)
+  expect(await rings()).toEqual([])
+
+  doorbell.notify(notification(VISITOR, false), notification(VISITOR, true))
+  await page.getByRole('img', { name: 'Who rang' }).waitFor()
+  await button(page, 'Answer').click()
+  await page.waitForURL(new RegExp(`/live/${deviceId}`))
+  expect(await rings()).toMatchObject([{ deviceId }])
+})
