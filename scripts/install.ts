@@ -33,6 +33,7 @@ const PACKAGES = {
   coturn: { isPresent: () => findProgram('turnserver') },
   iproute2: { isPresent: () => findProgram('ip', '/usr/sbin/ip'), names: { dnf: 'iproute' } },
   nftables: { isPresent: () => findProgram('nft', '/usr/sbin/nft') },
+  openssl: { isPresent: () => findProgram('openssl') },
   caddy: { isPresent: () => findProgram('caddy') },
   socat: { isPresent: () => findProgram('socat') },
 } satisfies Record<string, SystemPackage>

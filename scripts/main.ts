@@ -6,7 +6,7 @@ import { installFromConda, installPackages, type PackageName } from './install'
 import { CACHE, HOMECAM, IN_NAMESPACE, MOBILE, ROOT, USER_FOLDER, tool } from './paths'
 import { EVERYDAY_SUITES, SYSTEM_SUITES, runSuites, totalOfAllSuites } from './suites'
 
-const TEST_PACKAGES: PackageName[] = ['ffmpeg', 'chromium', 'procps']
+const TEST_PACKAGES: PackageName[] = ['ffmpeg', 'chromium', 'procps', 'openssl']
 const TYPED_FOLDERS = ['protocol', 'server', 'camera', 'cli', 'mobile', 'e2e', 'scripts']
 const DEV_SERVER_PORT = '8470'
 const DEV_APP_PORT = '8081'
