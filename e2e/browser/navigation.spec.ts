@@ -1,4 +1,4 @@
-import { button, deviceCard, openSignedIn } from '../support/app'
+import { button, deviceCard, openSignedIn, tab } from '../support/app'
 import { pairBareDevice } from '../support/bare-device'
 import { expect } from '../support/fixtures'
 import { test } from '../support/hurried-server'
@@ -34,6 +34,16 @@ test("the browser's Back loses nothing that was typed", async ({ page, account }
   await browserBack()
   await button(page, 'Discard').click()
   await expect(page).toHaveURL(/\/live\//)
+})
+
+test('the keyboard passes over the tabs that are not shown', async ({ page, account }) => {
+  await openSignedIn(page, account)
+  await expect(button(page, 'Add')).toBeVisible()
+  await tab(page, 'Alerts').click()
+  await button(page, 'All').focus()
+  await page.keyboard.press('Shift+Tab')
+  await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0)
+  await expect(page.getByText('No devices yet')).toBeHidden()
 })
 
 test.describe('in Spain', () => {

@@ -3,13 +3,13 @@ import Bell from 'lucide-react-native/icons/bell'
 import CircleUser from 'lucide-react-native/icons/circle-user'
 import House from 'lucide-react-native/icons/house'
 import Images from 'lucide-react-native/icons/images'
-import { Fragment } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '@/components/ui/icon'
 import { useUnreadCount } from '@/lib/alerts/use-unread-count'
 import { useColors } from '@/lib/theme/use-colors'
+import { TabScene } from './tab-scene'
 
 const BAR_HEIGHT = 60
 const SIDE_RAIL_FROM = 1000
@@ -35,7 +35,7 @@ export function AppTabs() {
     <Tabs
       // Lists keep their worded rows, so a new language starts them afresh.
       screenLayout={({ route, children }) => (
-        <Fragment key={route.name === 'account' ? undefined : i18n.language}>{children}</Fragment>
+        <TabScene key={route.name === 'account' ? undefined : i18n.language}>{children}</TabScene>
       )}
       screenOptions={{
         headerShown: false,
