@@ -1,7 +1,7 @@
 import { hkdfSync, randomBytes } from 'node:crypto'
-import { dirname } from 'node:path'
+import { basename, dirname } from 'node:path'
 import { UserError } from '@homecam/protocol'
-import { readFileIfPresent, syncFolder, writePrivateFile } from './private-file'
+import { readFileIfPresent, removeDrafts, writePrivateFile } from './private-file'
 
 export const KEY_BYTES = 32
 
@@ -40,8 +40,8 @@ export async function readMasterKey(path: string) {
 }
 
 export async function writeMasterKey(path: string, master: Buffer) {
+  await removeDrafts(dirname(path), { of: basename(path) })
   await writePrivateFile(path, master)
-  await syncFolder(dirname(path))
 }
 
 function derive(master: Buffer, purpose: string) {

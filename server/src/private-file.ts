@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
-import { createWriteStream } from 'node:fs'
-import { open, readFile, rename, rm } from 'node:fs/promises'
+import { createWriteStream, existsSync } from 'node:fs'
+import { readdir, readFile, rename, rm } from 'node:fs/promises'
+import { dirname, join } from 'node:path'
 import { pipeline } from 'node:stream/promises'
+import { syncFolder } from '@homecam/protocol/disk'
 
 const WRITE_AHEAD_BYTES = 4 * 1024 * 1024
+const DRAFT = /\.[\da-f-]{36}\.tmp$/
 
-/** After a crash the file holds all of the old bytes or all of the new ones. */
+/** A crash leaves all of the old bytes or all of the new, and once this resolves, the new. */
 export async function writePrivateFile(
   path: string,
   bytes: Buffer | AsyncIterable<Uint8Array>,
@@ -19,9 +22,11 @@ export async function writePrivateFile(
     await once(file, 'open')
     await pipeline(Buffer.isBuffer(bytes) ? [bytes] : bytes, file, { signal })
     await rename(draft, path)
-  } finally {
+  } catch (error) {
     await rm(draft, { force: true })
+    throw error
   }
+  await syncFolder(dirname(path))
 }
 
 export async function readFileIfPresent(path: string) {
@@ -33,9 +38,16 @@ export async function readFileIfPresent(path: string) {
   }
 }
 
-/** A new file's name is the folder's data. Windows cannot sync a folder, and need not. */
-export async function syncFolder(dir: string) {
-  if (process.platform === 'win32') return
-  const folder = await open(dir)
-  await folder.sync().finally(() => folder.close())
+/** Once this resolves, a power cut does not bring it back. */
+export async function deleteFile(path: string) {
+  await rm(path, { force: true })
+  await syncFolder(dirname(path))
+}
+
+/** Deletes what a kill left half written. Nothing may be writing there meanwhile. */
+export async function removeDrafts(dir: string, { of = '', recursive = false } = {}) {
+  if (!existsSync(dir)) return
+  for (const name of await readdir(dir, { recursive })) {
+    if (name.startsWith(of) && DRAFT.test(name)) await rm(join(dir, name), { force: true })
+  }
 }

@@ -14,6 +14,7 @@ import { Forwarder, type ForwardingOptions } from './push/forwarder'
 import { openRelay, type RelayOptions } from './relay/open'
 import { serveSockets } from './sockets/sockets'
 import { openStorage, type StorageOptions } from './storage'
+import { UnderWay } from './under-way'
 
 export interface ServerOptions
   extends ForwardingOptions, ListenerOptions, MailOptions, RelayOptions, StorageOptions {
@@ -58,7 +59,8 @@ export async function startServer(options: ServerOptions) {
     pairStandIn,
     log,
   }
-  listener.http.on('request', createApp(context, gate, options.webRoot))
+  const underWay = new UnderWay()
+  listener.http.on('request', createApp(context, gate, underWay, options.webRoot))
   try {
     await restartDeadlines(context)
     await listener.listen()
@@ -86,6 +88,7 @@ export async function startServer(options: ServerOptions) {
       closeSockets()
       forwarder.close()
       await Promise.all([listener.close(), stopDeadlines(), relay.close()])
+      await underWay.settle()
       await closeStorage()
     },
   }

@@ -1,12 +1,16 @@
+import { join } from 'node:path'
 import { encryptedStore } from './blobs/encrypted-store'
 import { memoryStore } from './blobs/memory-store'
 import { clipMemory } from './clips/files'
 import type { Context } from './context'
 import { openDatabase } from './database/open'
 import { IN_MEMORY } from './database/sqlite'
+import { leavingRoom } from './disk-room'
 import { openInstallation, type InstallationOptions } from './installation'
 import { deriveKeys, newMasterKey } from './keys'
-import { connectStores, type StoreOptions } from './stores'
+import { OUTBOX_FOLDER } from './mail/outbox'
+import { removeDrafts } from './private-file'
+import { BLOB_FOLDER, connectStores, type StoreOptions } from './stores'
 
 export { DATABASE_FILE } from './stores'
 
@@ -25,8 +29,10 @@ export async function openStorage(options: StorageOptions & InstallationOptions)
   const { db, files, close } = stores
   try {
     const keys = deriveKeys(await openInstallation(stores, options))
-    const blobs = encryptedStore(files.blobs, keys.blobs)
-    return { db, blobs, clipFiles: files.clipFiles, keys, close }
+    await removeDrafts(join(dataDir, BLOB_FOLDER))
+    await removeDrafts(join(dataDir, OUTBOX_FOLDER), { recursive: true })
+    const { blobs, clipFiles } = files.kind === 'folder' ? leavingRoom(dataDir, files) : files
+    return { db, blobs: encryptedStore(blobs, keys.blobs), clipFiles, keys, close }
   } catch (error) {
     await close()
     throw error

@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs'
-import { mkdir, rm } from 'node:fs/promises'
+import { rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import { UserError } from '@homecam/protocol'
+import { isDiskFull, makeFolder } from '@homecam/protocol/disk'
 import type { BlobStore } from './blobs/blob-store'
 import type { BucketOptions } from './blobs/bucket'
 import { folderStore } from './blobs/folder-store'
@@ -10,6 +11,7 @@ import { hasSchema, migrate, type MigrationStep } from './database/migrate'
 import { connectSqlite } from './database/sqlite'
 
 export const DATABASE_FILE = 'homecam.db'
+export const BLOB_FOLDER = 'blobs'
 export const HOW_TO_MOVE =
   'To move the data, run "homecam backup" with the earlier settings, then "homecam restore" with the new ones and a new --data folder.'
 
@@ -47,7 +49,7 @@ export async function connectStores(options: StoreOptions) {
   const databaseName = databaseUrl ? 'the database of --database-url' : databaseFile
 
   function explain(error: Error): never {
-    if (error instanceof UserError) throw error
+    if (error instanceof UserError || isDiskFull(error)) throw error
     const isNewer = error.message.includes('previously executed migration')
     const cause = isNewer ? 'a later release of homecam wrote it' : error.message
     throw new UserError(`Cannot use ${databaseName}: ${cause}`)
@@ -62,7 +64,7 @@ export async function connectStores(options: StoreOptions) {
       (!!databaseUrl || existsSync(databaseFile)) && hasSchema(db).catch(explain),
     migrate: (afterEach?: MigrationStep) => migrate(db, afterEach).catch(explain),
     async makeFolders() {
-      await mkdir(dataDir, { recursive: true, mode: 0o700 })
+      await makeFolder(dataDir)
       await files.prepare?.()
     },
     /** For an SQLite database that never got its schema. */
@@ -84,13 +86,13 @@ async function connectFiles(options: StoreOptions): Promise<FileStore> {
   if (options.s3AccessKey || options.s3SecretKey) {
     throw new UserError('--s3-access-key and --s3-secret-key need --s3-url.')
   }
-  const [blobDir, clipDir] = [join(options.dataDir, 'blobs'), join(options.dataDir, 'clips')]
+  const [blobDir, clipDir] = [join(options.dataDir, BLOB_FOLDER), join(options.dataDir, 'clips')]
   return {
     kind: 'folder',
     blobs: folderStore(blobDir),
     clipFiles: clipFolder(clipDir),
     async prepare() {
-      for (const dir of [blobDir, clipDir]) await mkdir(dir, { recursive: true, mode: 0o700 })
+      for (const dir of [blobDir, clipDir]) await makeFolder(dir)
     },
   }
 }

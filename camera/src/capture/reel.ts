@@ -7,6 +7,7 @@ import {
   type CaptureKind,
   type NewRecord,
 } from '@homecam/protocol'
+import { syncFolder } from '@homecam/protocol/disk'
 import type { StoreOptions } from './store'
 
 /** A disk that falls this far behind would otherwise fill the memory. */
@@ -74,6 +75,7 @@ export class Reel {
     this.syncing = true
     this.file
       .datasync()
+      .then(() => syncFolder(this.options.dir))
       .catch((error) => this.enqueue(() => Promise.reject(error)))
       .finally(() => (this.syncing = false))
   }
@@ -132,6 +134,7 @@ export class Reel {
     try {
       await this.file.datasync().finally(() => this.file!.close())
       await writeFile(endPath(this.options.dir, this.id), end, { flush: true })
+      await syncFolder(this.options.dir)
     } catch (err) {
       this.options.log.warn({ err }, 'The end of a capture could not be noted')
     }

@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto'
-import { mkdir } from 'node:fs/promises'
 import { buffer } from 'node:stream/consumers'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { Emitter, REQUEST_TIMEOUT_MS, UserError, type CardSpan } from '@homecam/protocol'
+import { makeFolder } from '@homecam/protocol/disk'
 import pLimit from 'p-limit'
 import type { Logger } from 'pino'
 import { cameraNow } from '../clock'
@@ -55,7 +55,7 @@ export class Card {
   static async open(options: CardOptions) {
     const card = new Card(options)
     try {
-      await card.makeFolder()
+      await makeFolder(options.dir)
       await card.record()
     } catch (error) {
       if (error instanceof UserError) throw error
@@ -100,7 +100,7 @@ export class Card {
   async format() {
     const recorded = await this.inTurn(async () => {
       for (const tape of this.tapes) tape.skip()
-      await this.makeFolder()
+      await makeFolder(this.options.dir)
       await this.record()
       return [...this.folder.segments].filter(({ finished }) => finished)
     })
@@ -152,10 +152,6 @@ export class Card {
     for (const [channel, tape] of this.tapes.entries()) {
       await this.folder.write(channel, tape.take(), this.offsetMs ?? 0)
     }
-  }
-
-  private makeFolder() {
-    return mkdir(this.options.dir, { recursive: true, mode: 0o700 })
   }
 
   private async mount() {

@@ -1,7 +1,8 @@
 import { constants } from 'node:fs'
-import { access, open, readdir, readFile, rename, rm, statfs } from 'node:fs/promises'
+import { access, open, readdir, readFile, rename, rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import type { NewRecord } from '@homecam/protocol'
+import { diskOf, syncFolder } from '@homecam/protocol/disk'
 import type { Logger } from 'pino'
 import { lockFolder } from '../device/data-folder'
 import { lengthOf } from './piece'
@@ -55,8 +56,7 @@ export class CardFolder {
   async diskFreeBytes() {
     if (this.failure) throw this.failure
     await access(this.path, constants.W_OK)
-    const { bavail, bsize } = await statfs(this.path)
-    return bavail * bsize
+    return (await diskOf(this.path)).freeBytes
   }
 
   /** Another account's recordings take up room, but are never shown. */
@@ -162,6 +162,7 @@ export class CardFolder {
     this.writers.delete(writer.segment.channel)
     const closing = writer
       .close()
+      .then(() => syncFolder(this.path))
       .catch((error: Error) => (this.failure = error))
       .finally(() => this.closings.delete(closing))
     this.closings.add(closing)

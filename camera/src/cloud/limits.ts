@@ -9,6 +9,8 @@ export const CLOUD_LIMITS = {
   spoolBytes: 1_000_000_000,
   spooledClips: 2000,
   minFreeBytes: CAPTURE_LIMITS.minFreeBytes,
+  /** Below this nothing is filmed, which leaves the rest to rings and settings. */
+  lastFreeBytes: 10_000_000,
   /** Doubles at each failure in a row. */
   firstRetryMs: 2000,
   longestRetryMs: 60_000,

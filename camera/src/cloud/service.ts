@@ -20,12 +20,13 @@ export async function startCloud(options: CloudOptions) {
   const episodes = new Map<number, Episode>()
   const flush = () => void uploader.flush()
   const timer = setInterval(tick, limits.tickMs)
+  const mayFilm = () => isPlanOn() && !spool.diskIsFull
   let closed = false
   spool.arrivals.on(flush)
   flush()
 
   function film(trigger: Happening) {
-    if (closed || !isPlanOn()) return
+    if (closed || !mayFilm()) return
     const episode = episodes.get(trigger.channel)
     if (episode && !episode.isOver) return episode.prolong(trigger)
     const channel = channels[trigger.channel]!
@@ -34,8 +35,9 @@ export async function startCloud(options: CloudOptions) {
   }
 
   function tick() {
+    void spool.checkDisk()
     for (const [channel, episode] of episodes) {
-      if (isPlanOn()) episode.tick()
+      if (mayFilm()) episode.tick()
       else episode.stop()
       if (episode.isOver) episodes.delete(channel)
     }

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto'
-import { mkdir, readdir, stat, statfs } from 'node:fs/promises'
+import { readdir, stat } from 'node:fs/promises'
 import { join, parse } from 'node:path'
 import { clipUploadSchema, Emitter, type ClipUpload } from '@homecam/protocol'
+import { diskOf, makeFolder } from '@homecam/protocol/disk'
 import type { Logger } from 'pino'
 import { CAPTURE_LIMITS } from '../capture/limits'
 import { Reel } from '../capture/reel'
@@ -26,14 +27,16 @@ export class Spool {
   readonly arrivals = new Emitter()
   /** Finished clips, oldest first. */
   readonly waiting = new Set<SpooledClip>()
+  diskIsFull = false
   private finishing: Promise<unknown> = Promise.resolve()
 
   private constructor(private options: SpoolOptions) {}
 
   static async open(options: SpoolOptions) {
     const spool = new Spool(options)
-    await mkdir(options.dir, { recursive: true, mode: 0o700 })
+    await makeFolder(options.dir)
     for (const name of (await readdir(options.dir)).sort()) await spool.recover(name)
+    await spool.checkDisk()
     return spool
   }
 
@@ -49,8 +52,10 @@ export class Spool {
     this.finishing = this.finishing
       .then(async () => {
         await clip.reel.settle()
+        if (clip.reel.bytes === 0) return clip.reel.erase()
         this.waiting.add(clip)
-        await this.makeRoom()
+        await this.checkDisk()
+        await this.makeRoom(clip)
       })
       .catch((err: unknown) => this.options.log.warn({ err }, 'Could not keep a cloud clip'))
       .then(() => this.arrivals.emit())
@@ -65,13 +70,27 @@ export class Spool {
     return this.finishing
   }
 
-  /** The newest always stays, so that clips still pass through a disk that is nearly full. */
-  private async makeRoom() {
+  async checkDisk() {
     const { dir, limits, log } = this.options
-    const { bavail, bsize } = await statfs(dir)
+    const disk = await diskOf(dir).catch(() => undefined)
+    const isFull = disk !== undefined && disk.freeBytes < limits.lastFreeBytes
+    if (isFull === this.diskIsFull) return
+    this.diskIsFull = isFull
+    if (isFull) log.warn(`The disk of ${dir} is full. No cloud clips are made until it has room.`)
+    else log.info('Cloud clips are made again')
+  }
+
+  /**
+   * The newest always stays, so that clips still pass through a disk that is nearly full. There it
+   * takes the place of old ones, but of no more, since something else may be what fills the disk.
+   */
+  private async makeRoom(newest: SpooledClip) {
+    const { dir, limits, log } = this.options
+    // A clip that a full disk cut short is no reason to drop a whole one.
+    const lacking = this.diskIsFull ? 0 : limits.minFreeBytes - (await diskOf(dir)).freeBytes
     const clips = [...this.waiting]
     const used = clips.reduce((sum, { reel }) => sum + reel.bytes, 0)
-    let excess = Math.max(used - limits.spoolBytes, limits.minFreeBytes - bavail * bsize)
+    let excess = Math.max(used - limits.spoolBytes, Math.min(lacking, newest.reel.bytes))
     for (const clip of clips.slice(0, -1)) {
       if (excess <= 0 && this.waiting.size <= limits.spooledClips) return
       log.warn('A cloud clip was dropped before its upload, for lack of room')

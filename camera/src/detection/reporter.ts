@@ -34,7 +34,7 @@ export class Reporter {
       log.debug({ err }, 'An event goes without a picture')
       return undefined
     })
-    events.send({ ...found, picture })
+    await events.send({ ...found, picture })
   }
 }
 

@@ -15,7 +15,7 @@ import { pair, type PairingOptions } from '../pairing/pair'
 import { openChannels } from '../source'
 import { parseSpeaker } from '../talk/speaker'
 import { CONFIG_FILE, ConfigStore } from './config-store'
-import { lockFolder } from './data-folder'
+import { holdDataFolder } from './data-folder'
 import { Identity } from './identity'
 import { serverOrigin } from './server-origin'
 import { standInBatteryPct } from './stand-in-battery'
@@ -61,7 +61,7 @@ export async function startCamera(options: CameraOptions): Promise<Camera> {
   const close = () => (closing ??= unwind(teardown))
 
   try {
-    teardown.push(await lockFolder(dataDir, log))
+    teardown.push(await holdDataFolder(dataDir, log))
     // Sources come before pairing, so that a mistyped one does not spend the token.
     const channels = await openChannels({
       sources,

@@ -10,6 +10,7 @@ import {
 } from '@homecam/protocol'
 import type { Logger } from 'pino'
 import { readJsonFile, writeJsonFile } from './data-folder'
+import { PatientSaver } from './patient-saver'
 
 export const CONFIG_FILE = 'config.json'
 const DEFAULT_CONFIG = {
@@ -22,12 +23,11 @@ const DEFAULT_CONFIG = {
 /** The owner's choices as the server last sent them, so that they hold while it is away. */
 export class ConfigStore {
   readonly changes = new Emitter<DeviceConfig>()
-  private saving = Promise.resolve()
 
   private constructor(
     private path: string,
     private config: DeviceConfig,
-    private log: Logger
+    private saver: PatientSaver
   ) {}
 
   static async open(dataDir: string, log: Logger) {
@@ -35,7 +35,8 @@ export class ConfigStore {
     const kept = await readJsonFile(path, deviceConfigSchema).catch(() => {
       log.warn(`${path} cannot be read. The server will send the settings again.`)
     })
-    return new ConfigStore(path, kept ?? DEFAULT_CONFIG, log)
+    const saver = new PatientSaver('Could not save the settings', log)
+    return new ConfigStore(path, kept ?? DEFAULT_CONFIG, saver)
   }
 
   get current() {
@@ -46,13 +47,11 @@ export class ConfigStore {
     const config = { settings, orientation, timeZone, plan }
     if (isDeepStrictEqual(config, this.config)) return
     this.config = config
-    this.saving = this.saving
-      .then(() => writeJsonFile(this.path, config))
-      .catch((err: unknown) => this.log.warn({ err }, 'Could not save the settings'))
+    void this.saver.save(this.path, () => writeJsonFile(this.path, this.config))
     this.changes.emit(config)
   }
 
   close() {
-    return this.saving
+    return this.saver.close()
   }
 }

@@ -1,10 +1,12 @@
-import { mkdir, readFile, rename, rm, unlink, writeFile } from 'node:fs/promises'
+import { readFile, rename, rm, unlink, writeFile } from 'node:fs/promises'
 import { hostname } from 'node:os'
-import { join } from 'node:path'
+import { dirname, join } from 'node:path'
 import { parseMessage, UserError } from '@homecam/protocol'
+import { isDiskFull, makeFolder, syncFolder } from '@homecam/protocol/disk'
 import type { Logger } from 'pino'
 import { lock } from 'proper-lockfile'
 import type { z } from 'zod'
+import { drawOnReserve, keepReserve } from './reserve'
 
 const STALE_AFTER_MS = 3000
 const RETRY_MS = 250
@@ -17,10 +19,18 @@ interface LockOptions {
   onLost?(error: Error): void
 }
 
+/** Locks a running program's folder, and keeps a reserve there. Resolves to what ends both. */
+export async function holdDataFolder(dir: string, log: Logger) {
+  await drawOnReserve(dir)
+  const unlock = await lockFolder(dir, log)
+  const stopReserve = keepReserve(dir, log)
+  return () => stopReserve().then(unlock)
+}
+
 /** Makes the folder and keeps other programs out. Resolves to the function that unlocks it. */
 export async function lockFolder(dir: string, log: Logger, options: LockOptions = {}) {
   const { option = '--data', onLost } = options
-  await mkdir(dir, { recursive: true, mode: 0o700 })
+  await makeFolder(dir)
   const [lockfilePath, holderFile] = [join(dir, 'lock'), join(dir, 'lock-holder')]
   if (await isLeftByDeadHolder(holderFile)) await rm(lockfilePath, { recursive: true, force: true })
   let held = true
@@ -38,6 +48,8 @@ export async function lockFolder(dir: string, log: Logger, options: LockOptions 
     })
     await writeFile(holderFile, `${process.pid} ${hostname()}`, { mode: 0o600 }).catch(
       async (error: unknown) => {
+        // The lock holds without it.
+        if (isDiskFull(error)) return
         await release()
         throw error
       }
@@ -82,9 +94,15 @@ export async function readJsonFile<Value>(path: string, schema: z.ZodType<Value>
   return data
 }
 
-/** Only its owner can read it, and a crash leaves either the old file or the new one. */
+/** Only its owner can read it. A crash leaves the old file or the new, and once this resolves, the new. */
 export async function writeJsonFile(path: string, value: unknown) {
   const draft = `${path}.tmp`
-  await writeFile(draft, JSON.stringify(value, null, 2), { mode: 0o600, flush: true })
-  await rename(draft, path)
+  try {
+    await writeFile(draft, JSON.stringify(value, null, 2), { mode: 0o600, flush: true })
+    await rename(draft, path)
+  } catch (error) {
+    await rm(draft, { force: true })
+    throw error
+  }
+  await syncFolder(dirname(path))
 }

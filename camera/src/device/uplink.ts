@@ -55,7 +55,8 @@ export function startUplink(options: UplinkOptions) {
     } catch (err) {
       if (!(err instanceof ServerRefusal)) return false
       if (err.code === 'unauthorized') disowned.emit()
-      else log.warn({ err }, `The server refused ${call.path}`)
+      // The server's own log tells of its full disk.
+      else if (err.code !== 'storage_full') log.warn({ err }, `The server refused ${call.path}`)
       return false
     }
   }

@@ -11,7 +11,8 @@ const SOCKET = 'socket'
 /** The limit of macOS. Linux allows 4 more. */
 const MAX_SOCKET_PATH_BYTES = 103
 const TIMEOUT_MS = 5000
-const RANG = 'rang'
+
+export type PressOutcome = 'rang' | 'not kept' | 'no doorbell'
 
 /** What `homecam camera ring` does. This file imports little, so that the command starts fast. */
 export async function pressButton(dataDir: string) {
@@ -25,20 +26,25 @@ export async function pressButton(dataDir: string) {
   }).catch((error: NodeJS.ErrnoException) => {
     throw explain(error, dataDir)
   })
-  if (reply === RANG) return
-  throw new UserError(`The device in ${dataDir} is no doorbell. Start it with --type doorbell.`)
+  if (reply === 'rang') return
+  if (reply === 'no doorbell') {
+    throw new UserError(`The device in ${dataDir} is no doorbell. Start it with --type doorbell.`)
+  }
+  throw new UserError(
+    `The device in ${dataDir} could not keep the ring on its disk, so a restart may lose it. Its log says why.`
+  )
 }
 
-/** `press` says whether the device is a doorbell. The caller holds the folder's lock. */
-export async function listenForButton(dataDir: string, press: () => boolean) {
+/** The caller holds the folder's lock. */
+export async function listenForButton(dataDir: string, press: () => Promise<PressOutcome>) {
   const folder = join(dataDir, FOLDER)
   const removeFolder = () => rm(folder, { recursive: true, force: true })
   await removeFolder()
   await mkdir(folder, { mode: 0o700 })
-  const server = createServer((socket) => {
+  const server = createServer({ allowHalfOpen: true }, (socket) => {
     socket.on('error', () => socket.destroy())
     socket.setTimeout(TIMEOUT_MS, () => socket.destroy())
-    socket.once('data', () => socket.end(press() ? RANG : 'no doorbell'))
+    socket.once('data', () => void press().then((outcome) => socket.end(outcome)))
   })
   await withSocketPath(dataDir, (path) => once(server.listen(path), 'listening'))
   await chmod(join(folder, SOCKET), 0o600)

@@ -2,7 +2,7 @@ import type { Logger } from 'pino'
 import { cameraNow } from '../clock'
 import type { Channel } from '../media/channel'
 import { renderJpeg } from '../media/still'
-import { listenForButton } from './button-socket'
+import { listenForButton, type PressOutcome } from './button-socket'
 import type { EventSender, Happening } from './sender'
 
 const SNAPSHOT_WIDTH = 960
@@ -21,8 +21,8 @@ export async function startDoorbell(options: DoorbellOptions) {
   const { doorbell, events, onRing, dataDir, log } = options
   let picture: Promise<Buffer> | undefined
 
-  function press() {
-    if (!doorbell) return false
+  async function press(): Promise<PressOutcome> {
+    if (!doorbell) return 'no doorbell'
     const at = cameraNow()
     if (!doorbell.status.fault && doorbell.original.latest) {
       // Presses in quick succession share one snapshot.
@@ -31,12 +31,12 @@ export async function startDoorbell(options: DoorbellOptions) {
         .finally(() => (picture = undefined))
     }
     const ring: Happening = { type: 'doorbell_ring', channel: 0, at, picture }
-    events.send(ring)
+    const isKept = events.send(ring)
     onRing(ring)
-    return true
+    return (await isKept) ? 'rang' : 'not kept'
   }
 
-  const unsubscribe = doorbell?.doorbellPresses.on(press)
+  const unsubscribe = doorbell?.doorbellPresses.on(() => void press())
   const closeSocket = await listenForButton(dataDir, press).catch((err: unknown) => {
     log.warn({ err }, `"homecam camera ring" cannot reach ${dataDir}`)
   })

@@ -1,10 +1,11 @@
-import { mkdir, readdir, rm } from 'node:fs/promises'
+import { readdir, rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import { deviceEventSchema } from '@homecam/protocol'
-import pLimit from 'p-limit'
+import { makeFolder } from '@homecam/protocol/disk'
 import type { Logger } from 'pino'
 import { z } from 'zod'
 import { readJsonFile, writeJsonFile } from '../device/data-folder'
+import { PatientSaver } from '../device/patient-saver'
 
 const MAX_EVENTS = 200
 
@@ -19,16 +20,18 @@ export interface OutboxOptions {
   log: Logger
 }
 
-/** Events that the server has not taken yet, a file for each. Nothing waits for the disk. */
+/** Events that the server has not taken yet, a file for each. Sending never waits for the disk. */
 export class Outbox {
   private events = new Map<string, WaitingEvent>()
-  private inTurn = pLimit(1)
+  private saver: PatientSaver
 
-  private constructor(private options: OutboxOptions) {}
+  private constructor(private options: OutboxOptions) {
+    this.saver = new PatientSaver('Could not keep an event on disk', options.log)
+  }
 
   static async open(options: OutboxOptions) {
     const outbox = new Outbox(options)
-    await mkdir(options.dir, { recursive: true, mode: 0o700 })
+    await makeFolder(options.dir)
     for (const name of await readdir(options.dir)) {
       const path = join(options.dir, name)
       const event = await readJsonFile(path, waitingEventSchema).catch(() => undefined)
@@ -45,31 +48,35 @@ export class Outbox {
     )
   }
 
-  /** Replaces an event of the same id. When full, the oldest goes, and a ring only for a ring. */
+  /**
+   * Replaces an event of the same id. When full, the oldest goes, and a ring only for a ring.
+   * Resolves to whether it would outlast a power cut.
+   */
   put(event: WaitingEvent) {
     this.events.set(event.id, event)
-    this.save(event.id)
-    if (this.events.size <= (this.options.maxEvents ?? MAX_EVENTS)) return
-    const { waiting } = this
-    this.remove(waiting.find((each) => !isRing(each)) ?? waiting[0]!)
+    if (this.events.size > (this.options.maxEvents ?? MAX_EVENTS)) {
+      const { waiting } = this
+      this.remove(waiting.find((each) => !isRing(each)) ?? waiting[0]!)
+    }
+    return this.save(event.id)
   }
 
   /** Does nothing if the event has been replaced meanwhile. */
   remove(event: WaitingEvent) {
     if (this.events.get(event.id) !== event) return
     this.events.delete(event.id)
-    this.save(event.id)
+    void this.save(event.id)
   }
 
   close() {
-    return this.inTurn(() => {})
+    return this.saver.close()
   }
 
   private save(id: string) {
-    this.inTurn(() => {
+    return this.saver.save(id, () => {
       const event = this.events.get(id)
       return event ? writeJsonFile(this.pathOf(id), event) : rm(this.pathOf(id), { force: true })
-    }).catch((err: unknown) => this.options.log.warn({ err }, 'Could not keep an event on disk'))
+    })
   }
 
   private pathOf(id: string) {

@@ -31,15 +31,17 @@ export class EventSender {
 
   constructor(private options: EventSenderOptions) {}
 
+  /** Resolves to whether the event is on the disk, or with the server already. */
   send({ type, channel, at, picture }: Happening) {
     const event = { id: randomUUID(), type, channel, ts: new Date(at).toISOString() }
     const enqueueWith = (jpeg: Buffer) =>
       this.enqueue({ ...event, thumbnailJpegBase64: jpeg.toString('base64') })
     if (Buffer.isBuffer(picture)) return enqueueWith(picture)
-    this.enqueue(event)
+    const isKept = this.enqueue(event)
     picture
       ?.then((jpeg) => jpeg && enqueueWith(jpeg))
       .catch((err: unknown) => this.options.log.warn({ err }, 'Could not picture an event'))
+    return isKept
   }
 
   /** Sends what waits, one at a time. Call it when the server is back. */
@@ -62,11 +64,12 @@ export class EventSender {
     clearTimeout(this.retry)
   }
 
-  private enqueue(event: WaitingEvent) {
-    if (this.isStopped) return
-    this.options.outbox.put(event)
+  private async enqueue(event: WaitingEvent) {
+    if (this.isStopped) return false
+    const isKept = this.options.outbox.put(event)
     const mustOvertake = this.isFlushing && isRing(event)
     void (mustOvertake ? this.deliver(event) : this.flush())
+    return isKept
   }
 
   /** Resolves to false if it is worth another try. */

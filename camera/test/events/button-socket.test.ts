@@ -8,14 +8,16 @@ test.each([1, 200])('the button works in a folder with a name of %i letters', as
   const dir = join(newFolder(), 'd'.repeat(length))
   await expect(pressButton(dir)).rejects.toThrow('No paired device is running')
   mkdirSync(dir)
-  const press = vi.fn().mockReturnValueOnce(true).mockReturnValueOnce(false)
+  const press = vi.fn()
+  for (const outcome of ['rang', 'no doorbell', 'not kept']) press.mockResolvedValueOnce(outcome)
   const close = await listenForButton(dir, press)
   for (const name of ['button', 'button/socket']) {
     expect(statSync(join(dir, name)).mode & 0o077).toBe(0)
   }
   await pressButton(dir)
   await expect(pressButton(dir)).rejects.toThrow('is no doorbell')
+  await expect(pressButton(dir)).rejects.toThrow('could not keep the ring')
   await close()
   await expect(pressButton(dir)).rejects.toThrow('No paired device is running')
-  expect(press).toHaveBeenCalledTimes(2)
+  expect(press).toHaveBeenCalledTimes(3)
 })

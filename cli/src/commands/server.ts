@@ -1,4 +1,4 @@
-import { lockFolder } from '@homecam/camera/data-folder'
+import { holdDataFolder } from '@homecam/camera/data-folder'
 import { startServer, type Server, type ServerOptions } from '@homecam/server'
 import { watchInterruption } from '../interruption'
 import { createLog } from '../log'
@@ -16,7 +16,7 @@ export async function runServer(options: ServingOptions & Omit<ServerOptions, 'l
   const { interrupted } = watchInterruption()
   const log = createLog(options.logLevel)
   await keepPrivate(options.data, log)
-  const unlock = await lockFolder(options.data, log)
+  const unlock = await holdDataFolder(options.data, log)
   let server: Server | undefined
   try {
     server = await startServer({

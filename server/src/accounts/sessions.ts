@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { userSchema, type Session } from '@homecam/protocol'
+import { isDiskFull } from '@homecam/protocol/disk'
 import { timestamp, type Context } from '../context'
 import type { SessionRow } from '../database/tables'
 import {
@@ -64,6 +65,11 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
     .where('generation', '=', session.generation)
     .returningAll()
     .executeTakeFirst()
+    .catch((error: unknown) => {
+      // The app must open, if only to make room. The token rotates next time.
+      if (isDiskFull(error)) return session
+      throw error
+    })
   return rotated ? grant(context, rotated) : refreshSession(context, refreshToken)
 }
 

@@ -7,7 +7,7 @@ import { FILES_AT_ONCE } from '../blobs/several-at-once'
 import { LATEST_SCHEMA } from '../database/migrate'
 import type { ClipRow } from '../database/tables'
 import { besideServer } from '../operator'
-import { syncFolder, writePrivateFile } from '../private-file'
+import { writePrivateFile } from '../private-file'
 import type { StoreOptions, Stores } from '../stores'
 import { blobName } from '../thumbnail-files'
 import { ArchiveReader, entryOf, packArchive } from './archive'
@@ -26,7 +26,6 @@ export function backUp(path: string, options: BackupOptions) {
     await checkTarget(path)
     const backup = new Backup(stores)
     await writePrivateFile(path, packArchive(backup.entries(key)), options.signal)
-    await syncFolder(dirname(path))
     return backup.summary()
   })
 }

@@ -2,7 +2,7 @@ import type { ExpressionBuilder, Expression, SqlBool } from 'kysely'
 import { severalAtOnce } from '../blobs/several-at-once'
 import { timestamp, type Context } from '../context'
 import { inAccount } from '../database/in-account'
-import type { Database, Tables } from '../database/tables'
+import type { ClipRow, Database, Tables } from '../database/tables'
 import { keptSince, nextNight, usedBytes } from './plan'
 
 const BATCH_SIZE = 1000
@@ -40,10 +40,17 @@ export async function purgeOldClips(context: Context) {
   }
 }
 
-/** Drops the account's oldest clips until the rest fit. Call it within `inAccount`. */
-export async function enforceQuota(context: Context, ownerId: string) {
-  const { db } = context
-  let excess = (await usedBytes(context, ownerId)) - context.cloudQuotaBytes
+/**
+ * Drops the account's oldest clips until the rest fit the quota. On a crowded disk a new clip also
+ * takes the place of old ones, but of no more, since something else may be what fills it. Call it
+ * within `inAccount`.
+ */
+export async function makeRoomFor(context: Context, added: ClipRow) {
+  const { db, clipFiles, cloudQuotaBytes } = context
+  const { ownerId } = added
+  const used = await usedBytes(context, ownerId)
+  const lacking = (await clipFiles.lackingBytes?.()) ?? 0
+  let excess = Math.max(used - cloudQuotaBytes, Math.min(lacking, added.bytes, used - added.bytes))
   while (excess > 0) {
     const oldest = await db
       .selectFrom('clips')

@@ -1,10 +1,10 @@
 import { once } from 'node:events'
 import { createReadStream, createWriteStream } from 'node:fs'
-import { rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import { Readable } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
-import { syncFolder } from '../private-file'
+import { syncFolder } from '@homecam/protocol/disk'
+import { deleteFile } from '../private-file'
 
 const READ_BYTES = 512 * 1024
 
@@ -14,6 +14,8 @@ export interface ClipFiles {
   write(id: string, bytes: AsyncIterable<Uint8Array>): Promise<void>
   read(id: string): Promise<Readable | undefined>
   delete(id: string): Promise<void>
+  /** Above 0 when the disk has less free than clips are to leave. */
+  lackingBytes?(): Promise<number>
 }
 
 export function clipFolder(dir: string): ClipFiles {
@@ -34,7 +36,7 @@ export function clipFolder(dir: string): ClipFiles {
         throw error
       }
     },
-    delete: (id) => rm(join(dir, id), { force: true }),
+    delete: (id) => deleteFile(join(dir, id)),
   }
 }
 

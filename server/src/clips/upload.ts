@@ -10,7 +10,7 @@ import { existingDevices } from '../devices/devices'
 import { UNFINISHED_UPLOAD_LIFETIME_MS } from '../limits'
 import { StorageOutage } from '../outage'
 import { Refusal, unauthorized } from '../refusal'
-import { deleteClipFiles, enforceQuota } from './deletion'
+import { deleteClipFiles, makeRoomFor } from './deletion'
 import { Inspection } from './inspection'
 import { planOf, savePlan } from './plan'
 
@@ -88,7 +88,7 @@ function commit(context: Context, device: DeviceRow, clip: ClipRow) {
     await savePlan(within, device, {})
     await db.deleteFrom('discardedClips').where('id', '=', clip.id).execute()
     await db.insertInto('clips').values(clip).execute()
-    await enforceQuota(within, clip.ownerId)
+    await makeRoomFor(within, clip)
     return { clipId: clip.id }
   })
 }

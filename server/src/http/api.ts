@@ -10,6 +10,7 @@ import type { Context } from '../context'
 import { authenticateDevice, requireOwnDevice } from '../devices/devices'
 import { MAX_EVENT_BYTES, MAX_JSON_BYTES } from '../limits'
 import { Refusal } from '../refusal'
+import type { UnderWay } from '../under-way'
 import { liftBodyDeadline } from './body-deadline'
 import type { Route } from './route'
 import { routes } from './routes'
@@ -30,16 +31,16 @@ const ownerChecks = {
 }
 
 /** Mounts the route table. A caller is checked before any of the body is read. */
-export function api(context: Context, senders: Senders) {
+export function api(context: Context, senders: Senders, underWay: UnderWay) {
   const router = Router()
   const throttles = routeThrottles(context, senders)
   for (const route of routes) {
     router[route.method](
       route.path,
-      admit(context, route),
+      underWay.track(admit(context, route)),
       readers[route.format ?? 'json'],
       route.throttle ? throttles[route.throttle] : [],
-      answer(context, route)
+      underWay.track(answer(context, route))
     )
   }
   return router

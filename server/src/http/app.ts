@@ -1,8 +1,10 @@
+import { isDiskFull } from '@homecam/protocol/disk'
 import express, { type ErrorRequestHandler } from 'express'
 import type { Context } from '../context'
 import { REQUEST_RATE } from '../limits'
 import { StorageOutage } from '../outage'
 import { notFound, Refusal } from '../refusal'
+import type { UnderWay } from '../under-way'
 import { api } from './api'
 import { bodyDeadline } from './body-deadline'
 import { originGuard } from './origins'
@@ -18,7 +20,12 @@ export interface Gate {
   origins: string[]
 }
 
-export function createApp(context: Context, { senders, origins }: Gate, webRoot?: string) {
+export function createApp(
+  context: Context,
+  { senders, origins }: Gate,
+  underWay: UnderWay,
+  webRoot?: string
+) {
   const app = express()
     .use(bodyDeadline, securityHeaders(), originGuard(origins))
     .use(senderThrottle(senders, REQUEST_RATE))
@@ -26,7 +33,7 @@ export function createApp(context: Context, { senders, origins }: Gate, webRoot?
     app.get('/', (_, response) => response.redirect('/app/')).use('/app', webApp(webRoot))
   }
   return app
-    .use(api(context, senders))
+    .use(api(context, senders, underWay))
     .use((_request, _response, next) => next(notFound('route')))
     .use(replyWithError(context))
 }
@@ -35,7 +42,8 @@ function replyWithError({ log }: Context): ErrorRequestHandler {
   return (error, _request, response, next) => {
     if (response.headersSent) return next(error)
     const refusal = toRefusal(error)
-    if (refusal.status >= 500) log.error({ err: error }, 'A request failed')
+    if (isDiskFull(error)) log.error({ err: error }, 'The disk is full. Make room on it')
+    else if (refusal.status >= 500) log.error({ err: error }, 'A request failed')
     response.status(refusal.status).json(refusal)
   }
 }
@@ -43,6 +51,9 @@ function replyWithError({ log }: Context): ErrorRequestHandler {
 /** Express's own messages are not passed on, since they may quote a body with a password. */
 function toRefusal(error: { status?: number; type?: string; limit?: number }) {
   if (error instanceof Refusal) return error
+  if (isDiskFull(error)) {
+    return new Refusal(507, 'storage_full', "The server's disk is full. Make room on it.")
+  }
   if (error instanceof StorageOutage) {
     const message = 'The server cannot reach its storage. Try again later.'
     return new Refusal(503, 'storage_unavailable', message)

@@ -1,7 +1,7 @@
 import { join } from 'node:path'
 import type { Logger } from 'pino'
 import type { Mail, Mailer } from './mailer'
-import { outbox } from './outbox'
+import { outbox, OUTBOX_FOLDER } from './outbox'
 import { smtpMailer, type SmtpOptions } from './smtp'
 
 export interface MailOptions extends SmtpOptions {
@@ -10,7 +10,7 @@ export interface MailOptions extends SmtpOptions {
 }
 
 export function openMailer(options: MailOptions, dataDir: string | undefined, log: Logger): Mailer {
-  const box = dataDir === undefined ? undefined : outbox(join(dataDir, 'outbox'), log)
+  const box = dataDir === undefined ? undefined : outbox(join(dataDir, OUTBOX_FOLDER), log)
   const carrier = options.smtpUrl ? smtpMailer(options.smtpUrl, options) : box
   return {
     async send(mail) {

@@ -1,17 +1,20 @@
 import { randomUUID } from 'node:crypto'
-import { mkdir, rm } from 'node:fs/promises'
+import { rm } from 'node:fs/promises'
 import { join } from 'node:path'
+import { makeFolder } from '@homecam/protocol/disk'
 import type { Logger } from 'pino'
 import { writePrivateFile } from '../private-file'
 import { digest } from '../secrets'
 import type { Mailer } from './mailer'
+
+export const OUTBOX_FOLDER = 'outbox'
 
 /** A folder for each address, and a text file for each mail. */
 export function outbox(dir: string, log: Logger): Mailer {
   const folderOf = (address: string) => join(dir, digest(address).slice(0, 16))
   return {
     async send({ to, subject, text }) {
-      await mkdir(folderOf(to), { recursive: true, mode: 0o700 })
+      await makeFolder(folderOf(to))
       const path = join(folderOf(to), `${randomUUID()}.txt`)
       await writePrivateFile(path, Buffer.from(`To: ${to}\nSubject: ${subject}\n\n${text}\n`))
       log.info({ path }, 'A mail is in the outbox')

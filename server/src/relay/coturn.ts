@@ -5,7 +5,7 @@ import { connect, createServer } from 'node:net'
 import { resolve } from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { UserError } from '@homecam/protocol'
-import { writePrivateFile } from '../private-file'
+import { removeDrafts, writePrivateFile } from '../private-file'
 
 const START_TIMEOUT_MS = 10_000
 const START_POLL_MS = 25
@@ -33,6 +33,7 @@ export async function checkCoturnCanRun(port: number) {
 export async function startCoturn(folder: string, config: string, host: string, port: number) {
   const configFile = resolve(folder, 'coturn.conf')
   await mkdir(folder, { recursive: true, mode: 0o700 })
+  await removeDrafts(folder)
   await writePrivateFile(configFile, Buffer.from(config))
   const child = spawn('/bin/sh', ['-c', TIED_TO_STDIN, 'sh', configFile], {
     cwd: folder,
