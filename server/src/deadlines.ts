@@ -1,3 +1,4 @@
+import { isDiskFull } from '@homecam/protocol/disk'
 import { expireCodes } from './accounts/mail-codes'
 import { expireSessions } from './accounts/sessions'
 import { forgetOldEvents } from './alerts/event-memory'
@@ -14,17 +15,20 @@ const CHECK_INTERVAL_MS = 1000
 
 export async function applyDeadlines(context: Context) {
   await expireRows(context)
+  await purge(context)
   await deleteDiscardedFiles(context)
 }
 
-/** Returns the function that stops it. Files go apart, so that a silent store delays no alert. */
+/** Returns the function that stops it. What may take long goes apart, and so delays no alert. */
 export function watchDeadlines(context: Context) {
   const stops = [
     repeat(context, 'apply the deadlines', async (lastFailure) => {
-      // No heartbeat could be noted while the database was away.
-      if (lastFailure instanceof StorageOutage) await restartDeadlines(context)
+      // No heartbeat could be noted while the database was away or its disk full.
+      const wasOut = lastFailure instanceof StorageOutage || isDiskFull(lastFailure)
+      if (wasOut) await restartDeadlines(context)
       await expireRows(context)
     }),
+    repeat(context, 'purge old alerts and clips', () => purge(context)),
     repeat(context, 'delete discarded files', () => deleteDiscardedFiles(context)),
   ]
   return () => Promise.all(stops.map((stop) => stop()))
@@ -38,6 +42,9 @@ async function expireRows(context: Context) {
   await context.db.deleteFrom('invitations').where('expiresAt', '<=', timestamp(context)).execute()
   await expireCodes(context)
   await forgetOldEvents(context)
+}
+
+async function purge(context: Context) {
   await expireRemovedDevices(context)
   await purgeOldClips(context)
 }

@@ -1,3 +1,4 @@
+import { deleteAlertsOf } from '../alerts/changes'
 import { tidyUp } from '../blobs/discarded'
 import type { Context } from '../context'
 import { inAccount } from '../database/in-account'
@@ -16,6 +17,7 @@ export async function deleteAccount(context: Context, userId: string, password: 
   await endAllSessions(context, userId)
   await forgetCode(context, user.email)
   await context.mailer.forget(user.email)
+  await deleteAlertsOf(context, userId)
   const devices = await inAccount(context, userId, async ({ db }) => {
     const owned = await db
       .selectFrom('devices')

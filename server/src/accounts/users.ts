@@ -59,7 +59,7 @@ export async function editProfile(
 ) {
   const user = await db
     .updateTable('users')
-    .set({ ...edit, id })
+    .set(({ ref }) => ({ ...edit, createdAt: ref('createdAt') }))
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow(unauthorized)

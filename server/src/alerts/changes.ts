@@ -1,11 +1,11 @@
-import { setImmediate } from 'node:timers/promises'
 import type { alertFilterSchema } from '@homecam/protocol'
 import type { z } from 'zod'
 import { tidyUp } from '../blobs/discarded'
 import type { Context } from '../context'
 import { inAccount } from '../database/in-account'
-import type { AlertRow, DeviceRow } from '../database/tables'
-import { MARK_BATCH_SIZE } from '../limits'
+import type { AlertRow, Database, DeviceRow } from '../database/tables'
+import { ALERT_BATCH_SIZE } from '../limits'
+import { discardThumbnails } from '../thumbnail-files'
 import { describeAlert, refuseForeignDevice, type NamedAlert } from './list'
 import { announceUnread, shiftUnread } from './unread'
 
@@ -35,25 +35,22 @@ export async function markAllRead(
 }
 
 export async function deleteAlert(context: Context, { id, deviceId, ownerId }: AlertRow) {
-  await inAccount(context, ownerId, async ({ db }) => {
-    const row = await db
-      .deleteFrom('alerts')
-      .where('id', '=', id)
-      .returning('read')
-      .executeTakeFirst()
-    if (!row) return
-    await db
-      .insertInto('discardedThumbnails')
-      .values({ id })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute()
-    if (!row.read) await shiftUnread(db, deviceId, -1)
-  })
+  await inAccount(context, ownerId, ({ db }) => deleteBatch(db, deviceId, { id }))
   await announceUnread(context, deviceId)
   await tidyUp(context)
 }
 
-/** In batches, since the database holds up every other request while it writes. */
+/** Goes before erasing a device or an account, whose one commit would otherwise take seconds. */
+export async function deleteAlertsOf(context: Context, ownerId: string, deviceId?: string) {
+  const devices = await context.db
+    .selectFrom('devices')
+    .select('id')
+    .where('ownerId', '=', ownerId)
+    .$if(deviceId !== undefined, (query) => query.where('id', '=', deviceId!))
+    .execute()
+  for (const { id } of devices) await inBatches(context, ownerId, ({ db }) => deleteBatch(db, id))
+}
+
 async function setRead(
   context: Context,
   { id: deviceId, ownerId }: Pick<DeviceRow, 'id' | 'ownerId'>,
@@ -64,7 +61,7 @@ async function setRead(
     .selectFrom('alerts')
     .select('id')
     .where(({ and }) => and({ ...which, deviceId, read: read ? 0 : 1 }))
-    .limit(MARK_BATCH_SIZE)
+    .limit(ALERT_BATCH_SIZE)
   const markBatch = async ({ db }: Context) => {
     const { numUpdatedRows } = await db
       .updateTable('alerts')
@@ -74,6 +71,36 @@ async function setRead(
     await shiftUnread(db, deviceId, Number(read ? -numUpdatedRows : numUpdatedRows))
     return Number(numUpdatedRows)
   }
-  while ((await inAccount(context, ownerId, markBatch)) === MARK_BATCH_SIZE) await setImmediate()
+  await inBatches(context, ownerId, markBatch)
   await announceUnread(context, deviceId)
+}
+
+/** Since the database holds up every other request while it writes. `batch` gives its size. */
+async function inBatches(
+  context: Context,
+  ownerId: string,
+  batch: (within: Context) => Promise<number>
+) {
+  let size
+  do size = await inAccount(context, ownerId, batch)
+  while (size === ALERT_BATCH_SIZE)
+}
+
+/** Deletes up to a batch of the alerts that `which` selects, all of one device. */
+async function deleteBatch(transaction: Database, deviceId: string, which: Partial<AlertRow> = {}) {
+  const batch = transaction
+    .selectFrom('alerts')
+    .select('id')
+    .where(({ and }) => and({ ...which, deviceId }))
+    .orderBy('occurredAt')
+    .orderBy('id')
+    .limit(ALERT_BATCH_SIZE)
+  await discardThumbnails(transaction, batch)
+  const rows = await transaction
+    .deleteFrom('alerts')
+    .where('id', 'in', batch)
+    .returning('read')
+    .execute()
+  await shiftUnread(transaction, deviceId, -rows.filter(({ read }) => !read).length)
+  return rows.length
 }

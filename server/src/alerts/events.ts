@@ -54,15 +54,17 @@ export async function receiveEvent(context: Context, sender: DeviceRow, event: D
   })
   if (!alert) return { alertId: null }
 
-  const picture = offerPicture(context, alert.id, event)
+  const findRing = async () =>
+    what.type === 'doorbell_ring' ? ringNews(context, sender.ownerId, alert.id) : []
+  const picture = offerPicture(context, alert, event)
   const goesWithAlert = alert.isNew && (await endsSoon(picture))
   if (alert.isNew) {
-    const [ring] = await ringNews(context, sender.ownerId, alert.id)
+    const [ring] = await findRing()
     if (ring) await push(context, sender.ownerId, ring)
     await announceAlert(context, alert.id)
   }
   if (!goesWithAlert && (await picture)) {
-    const [ring] = await ringNews(context, sender.ownerId, alert.id)
+    const [ring] = await findRing()
     if (ring) await context.bus.publish('apps', sender.ownerId, ring)
     await announcePicture(context, sender.ownerId, alert.id)
   }
@@ -70,10 +72,16 @@ export async function receiveEvent(context: Context, sender: DeviceRow, event: D
 }
 
 /** An alert keeps its first picture. Resolves to whether this is it. */
-async function offerPicture(context: Context, id: string, { thumbnailJpegBase64 }: DeviceEvent) {
+async function offerPicture(
+  context: Context,
+  { id, isNew }: { id: string; isNew: boolean },
+  { thumbnailJpegBase64 }: DeviceEvent
+) {
   if (!thumbnailJpegBase64) return false
-  const alert = await namedAlerts(context).where('alerts.id', '=', id).executeTakeFirst()
-  if (!alert || alert.hasThumbnail) return false
+  if (!isNew) {
+    const alert = await namedAlerts(context).where('alerts.id', '=', id).executeTakeFirst()
+    if (!alert || alert.hasThumbnail) return false
+  }
   return attachThumbnail(context, id, async () => Buffer.from(thumbnailJpegBase64, 'base64'))
 }
 

@@ -12,6 +12,7 @@ import {
   type TransactionSettings,
 } from 'kysely'
 import Sqlite from 'libsql'
+import { keepingStatements } from './sqlite-statements'
 import type { Database } from './tables'
 
 export const IN_MEMORY = ':memory:'
@@ -38,8 +39,9 @@ async function connect(path: string) {
     pragma synchronous = full;
     pragma foreign_keys = on;
     pragma secure_delete = on;
+    pragma cache_size = -32000;
   `)
-  return sqlite
+  return keepingStatements(sqlite)
 }
 
 /** Kysely would migrate SQLite outside a transaction, and a crash would leave half a schema. */

@@ -1,6 +1,7 @@
 import { UPRIGHT, type ChannelStatus, type Device, type Orientation } from '@homecam/protocol'
 import type { Context } from '../context'
 import type { Database, DeviceRow } from '../database/tables'
+import { unflushed } from '../database/unflushed'
 import { forbidden, notFound, Refusal, unauthorized } from '../refusal'
 import { digest } from '../secrets'
 
@@ -44,14 +45,14 @@ export async function changeDevice(context: Context, id: string, change: Partial
   return announceDevice(context, await updateDevice(context.db, id, change))
 }
 
+/** Like `changeDevice`, for what the device reports again within a minute. */
+export async function noteReport(context: Context, id: string, report: Partial<DeviceRow>) {
+  const update = deviceUpdate(context.db, id, report).modifyEnd(unflushed)
+  await announceDevice(context, await update.executeTakeFirstOrThrow(() => notFound('device')))
+}
+
 export function updateDevice(db: Database, id: string, change: Partial<DeviceRow>) {
-  return db
-    .updateTable('devices')
-    .set({ ...change, id })
-    .where('id', '=', id)
-    .where('status', '!=', 'removed')
-    .returningAll()
-    .executeTakeFirstOrThrow(() => notFound('device'))
+  return deviceUpdate(db, id, change).executeTakeFirstOrThrow(() => notFound('device'))
 }
 
 export async function announceDevice({ bus }: Context, row: DeviceRow) {
@@ -88,4 +89,14 @@ export function describeDevice(row: DeviceRow): Device {
 
 export function existingDevices({ db }: Pick<Context, 'db'>) {
   return db.selectFrom('devices').selectAll().where('status', '!=', 'removed')
+}
+
+/** A change may be empty, so one column is set to itself. With the id, SQLite reads every alert. */
+function deviceUpdate(db: Database, id: string, change: Partial<DeviceRow>) {
+  return db
+    .updateTable('devices')
+    .set(({ ref }) => ({ ...change, createdAt: ref('createdAt') }))
+    .where('id', '=', id)
+    .where('status', '!=', 'removed')
+    .returningAll()
 }

@@ -3,7 +3,7 @@ import { announceAlert, insertAlert } from '../alerts/raise'
 import { timestamp, type Context } from '../context'
 import { inAccount } from '../database/in-account'
 import type { DeviceRow } from '../database/tables'
-import { announceDevice, changeDevice, describeDevice, requireSerial } from './devices'
+import { announceDevice, describeDevice, noteReport, requireSerial } from './devices'
 
 /** Only the server's clock counts: a device's own may be far off. */
 export async function recordHeartbeat(context: Context, device: DeviceRow, beat: Heartbeat) {
@@ -14,7 +14,7 @@ export async function recordHeartbeat(context: Context, device: DeviceRow, beat:
   const pictureDueAt = hasPicture(channels) ? null : (device.pictureDueAt ?? dueAt)
   const isOverdue = pictureDueAt !== null && pictureDueAt <= now
   const stillWithoutPicture = pictureDueAt !== null && device.pictureDueAt !== null
-  await changeDevice(context, device.id, {
+  await noteReport(context, device.id, {
     // Only the deadline takes a device offline, since that raises the alert.
     status: isOverdue ? undefined : 'online',
     offlineCause: isOverdue && device.status === 'offline' ? causeOf(channels) : null,

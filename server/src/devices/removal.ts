@@ -1,4 +1,5 @@
 import { REMOVED_DEVICE_ALERT_LIFETIME_MS } from '@homecam/protocol'
+import { deleteAlertsOf } from '../alerts/changes'
 import { tidyUp } from '../blobs/discarded'
 import { discardClipsOf } from '../clips/deletion'
 import { timestamp, type Context } from '../context'
@@ -38,6 +39,7 @@ export async function expireRemovedDevices(context: Context) {
     .where('removedAt', '<=', timestamp(context, -REMOVED_DEVICE_ALERT_LIFETIME_MS))
     .execute()
   for (const device of expired) {
+    await deleteAlertsOf(context, device.ownerId, device.id)
     await inAccount(context, device.ownerId, ({ db }) => eraseDevices(db, [device]))
   }
 }

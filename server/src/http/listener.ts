@@ -3,6 +3,7 @@ import { createServer, type Server } from 'node:http'
 import { createServer as createSecureServer } from 'node:https'
 import { isIPv6, type AddressInfo, type Socket } from 'node:net'
 import { UserError } from '@homecam/protocol'
+import type { Express } from 'express'
 import { ipKeyGenerator } from 'express-rate-limit'
 import type { Logger } from 'pino'
 import {
@@ -18,6 +19,7 @@ import {
   loadCertificate,
   type CertificateOptions,
 } from './certificate'
+import { messageClasses } from './messages'
 import { Occupancy } from './occupancy'
 import type { Senders } from './senders'
 
@@ -37,7 +39,9 @@ export async function createListener(
   now: () => number
 ) {
   const certificate = await loadCertificate(options, now)
-  const limits = {
+  const messages = messageClasses()
+  const settings = {
+    ...messages.options,
     maxHeaderSize: MAX_HEADER_BYTES,
     headersTimeout: HEADERS_TIMEOUT_MS,
     requestTimeout: UPLOAD_TIMEOUT_MS,
@@ -45,8 +49,8 @@ export async function createListener(
   }
   const https =
     certificate &&
-    createSecureServer({ ...limits, ...certificate.pair, handshakeTimeout: HEADERS_TIMEOUT_MS })
-  const http: Server = (https ?? createServer(limits)).setTimeout(SILENCE_TIMEOUT_MS)
+    createSecureServer({ ...settings, ...certificate.pair, handshakeTimeout: HEADERS_TIMEOUT_MS })
+  const http: Server = (https ?? createServer(settings)).setTimeout(SILENCE_TIMEOUT_MS)
   const connections = boundConnections(http, senders)
   const address = () => http.address() as AddressInfo
   let stopRenewals: (() => void) | undefined
@@ -58,6 +62,10 @@ export async function createListener(
       const local = ['0.0.0.0', '::'].includes(address().address) ? LOOPBACK : address().address
       const host = certificate ? certifiedHost(certificate, local) : local
       return `${https ? 'https' : 'http'}://${isIPv6(host) ? `[${host}]` : host}:${address().port}`
+    },
+    serve(app: Express) {
+      messages.useIn(app)
+      http.on('request', app)
     },
     async listen() {
       await listen(http, options.port, options.host ?? LOOPBACK)

@@ -2,7 +2,7 @@ import { finished } from 'node:stream'
 import { signInSchema } from '@homecam/protocol'
 import type { Request, RequestHandler, Response } from 'express'
 import { rateLimit, type Options } from 'express-rate-limit'
-import type { Context } from '../context'
+import { timestamp, type Context } from '../context'
 import {
   ALERT_PICTURE_BYTE_RATE,
   EVENT_RATE,
@@ -14,6 +14,8 @@ import {
   MAX_UPLOADS_PER_DEVICE,
   PASSWORD_RATE,
   SIGN_UP_RATE,
+  THUMBNAIL_RENEWAL_RATE,
+  THUMBNAIL_STALE_AFTER_MS,
 } from '../limits'
 import { rateMeter } from '../rate-meter'
 import { Refusal } from '../refusal'
@@ -54,6 +56,7 @@ export function routeThrottles(context: Context, senders: Senders) {
       pictureBudget(context),
     ],
     uploads: [uploadsAtOnce()],
+    thumbnails: [thumbnailBudget(context)],
   }
 }
 
@@ -98,6 +101,17 @@ function pictureBudget({ now, log }: Context): RequestHandler {
     if (left + bytes >= 0) log.warn(`Device ${caller.id} has sent all of a day's alert pictures`)
     delete body.thumbnailJpegBase64
     next()
+  }
+}
+
+/** Storing every camera's picture every minute would hold up alerts. A refusal would be retried. */
+function thumbnailBudget(context: Context): RequestHandler {
+  const renewalsLeft = rateMeter(context.now, THUMBNAIL_RENEWAL_RATE)
+  return (_request, response, next) => {
+    const storedAt = response.locals.caller.thumbnailAt ?? ''
+    const isStale = storedAt <= timestamp(context, -THUMBNAIL_STALE_AFTER_MS)
+    if (renewalsLeft() >= 0 || isStale) next()
+    else response.status(204).end()
   }
 }
 

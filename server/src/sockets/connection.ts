@@ -123,6 +123,7 @@ function peerOf<Outbound>(socket: WebSocket, address: string): Peer<Outbound> {
   }
 }
 
+/** Only a silent socket is probed. */
 function dropWhenDead(socket: WebSocket): Unsubscribe {
   let answered = true
   socket.on('pong', () => (answered = true))
@@ -131,5 +132,9 @@ function dropWhenDead(socket: WebSocket): Unsubscribe {
     answered = false
     socket.ping()
   }, SOCKET_PROBE_INTERVAL_MS)
+  socket.on('message', () => {
+    answered = true
+    timer.refresh()
+  })
   return () => clearInterval(timer)
 }

@@ -100,6 +100,7 @@ export const deviceRoutes = [
     access: 'device',
     body: jpegSchema,
     format: 'jpeg',
+    throttle: 'thumbnails',
     handle: (context, { caller, body }) => saveThumbnail(context, caller.id, body),
   }),
 ]
