@@ -1,23 +1,8 @@
-import { randomBytes, randomUUID } from 'node:crypto'
-import { buffer } from 'node:stream/consumers'
-import { CLIP_KEY_HEADER, encodeRecord, sealClip } from '@homecam/protocol'
-import { gcm } from '@noble/ciphers/aes'
+import { randomUUID } from 'node:crypto'
+import { CLIP_KEY_HEADER } from '@homecam/protocol'
+import { makeClip } from './sealed-clip'
 
-export async function sealRecords(records) {
-  const key = randomBytes(32)
-  const encrypt = (nonce, bytes) => gcm(key, nonce).encrypt(bytes)
-  const body = await buffer(sealClip(records.map(encodeRecord), encrypt))
-  return { key: key.toString('base64'), body }
-}
-
-export function makeClip(startAt: string, { seconds = 15, bytes = 100 } = {}) {
-  const at = Date.parse(startAt)
-  return sealRecords([
-    { kind: 'clip', at },
-    { kind: 'keyframe', at, data: new Uint8Array(bytes) },
-    { kind: 'end', at: at + seconds * 1000 },
-  ])
-}
+export * from './sealed-clip'
 
 export function upload(stage, { secret }, { key, body }, fields = {}) {
   const query = new URLSearchParams({ id: randomUUID(), ...fields })
