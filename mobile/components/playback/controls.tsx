@@ -4,8 +4,6 @@ import Play from 'lucide-react-native/icons/play'
 import Scissors from 'lucide-react-native/icons/scissors'
 import SkipBack from 'lucide-react-native/icons/skip-back'
 import SkipForward from 'lucide-react-native/icons/skip-forward'
-import Volume from 'lucide-react-native/icons/volume-2'
-import VolumeOff from 'lucide-react-native/icons/volume-x'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -24,7 +22,7 @@ export function Controls({ playback, saving }: { playback: Playback; saving: Sav
   const { t } = useTranslation()
   const { playhead, events, spans, problem } = playback
   const { store } = playhead
-  const { at, phase, playing, speed, muted, cue } = useStore(store)
+  const { at, phase, playing, speed, cue } = useStore(store)
   const [exporting, setExporting] = useState(false)
   const moving = playing && (phase === 'shown' || phase === 'loading')
   const [previous, next] = [eventBefore(events, at), eventAfter(events, at)]
@@ -70,7 +68,7 @@ export function Controls({ playback, saving }: { playback: Playback; saving: Sav
           ))}
         </View>
       </View>
-      <View className="flex-row flex-wrap items-center gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           variant="secondary"
           icon={Camera}
@@ -86,11 +84,6 @@ export function Controls({ playback, saving }: { playback: Playback; saving: Sav
           disabled={!cue}
           className="grow px-2"
           onPress={chooseExport}
-        />
-        <IconButton
-          icon={muted ? VolumeOff : Volume}
-          label={t(muted ? 'gallery.viewer.unmute' : 'gallery.viewer.mute')}
-          onPress={() => store.setState({ muted: !muted })}
         />
       </View>
       <ExportSheet

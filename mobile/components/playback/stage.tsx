@@ -1,8 +1,11 @@
+import Volume from 'lucide-react-native/icons/volume-2'
+import VolumeOff from 'lucide-react-native/icons/volume-x'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { Flash } from '@/components/live/flash'
 import { Button } from '@/components/ui/button'
+import { IconButton } from '@/components/ui/icon-button'
 import { Spinner } from '@/components/ui/spinner'
 import { Text } from '@/components/ui/text'
 import { cn } from '@/lib/cn'
@@ -45,6 +48,15 @@ export function Stage({ playback, saving, className }: Props) {
       <Flash shots={saving.shots} />
       {notice === 'loading' && (
         <Spinner size="large" tone="on-video" className="absolute inset-0" />
+      )}
+      {state.cue && (
+        <IconButton
+          variant="overlay"
+          icon={state.muted ? VolumeOff : Volume}
+          label={t(state.muted ? 'gallery.viewer.unmute' : 'gallery.viewer.mute')}
+          className="absolute right-2 top-2"
+          onPress={() => playhead.store.setState({ muted: !state.muted })}
+        />
       )}
       {notice && notice !== 'loading' && (
         <View className="absolute inset-0 items-center justify-center gap-1 bg-video/80 px-6">
