@@ -4,6 +4,7 @@ import { request } from '@/lib/api/client'
 import { json } from '@/lib/api/http'
 import { queryClient } from '@/lib/api/query-client'
 import { serverLine } from '@/lib/api/server-line'
+import { useNetwork } from '@/lib/network'
 import { cache } from '@/lib/storage'
 import { thumbnailKey } from './thumbnail-key'
 
@@ -32,6 +33,10 @@ export function followDevices() {
     }),
     serverLine.changes.on((state) => {
       if (state === 'ready') void reloadDevices()
+    }),
+    // A server that drops its sockets may still answer a request, and say why.
+    useNetwork.subscribe(({ offline }, before) => {
+      if (offline && !before.offline) void reloadDevices()
     }),
   ]
   return () => stops.forEach((stop) => stop())

@@ -122,8 +122,6 @@ test("the server's own reason goes before that of a dropped socket", async () =>
   await openList()
   server.routes['GET /devices'] = () => refusal(503, 'storage_unavailable')
   act(() => server.socket().drop(1011))
-  await screen.findByText(/Can't reach your server/)
-  fireEvent(screen.getByTestId('device-grid'), 'refresh')
   expect(await screen.findByText(/cannot reach its storage/)).toBeOnTheScreen()
   expect(screen.queryByText(/Can't reach your server/)).toBeNull()
 })
