@@ -1,4 +1,4 @@
-import { cpSync, readdirSync, statSync, truncateSync } from 'node:fs'
+import { appendFileSync, cpSync, readdirSync, statSync, truncateSync } from 'node:fs'
 import { join } from 'node:path'
 import { ReelReader } from '@homecam/protocol'
 import { expect, onTestFinished, test, vi } from 'vitest'
@@ -57,6 +57,7 @@ async function framesOf(piece) {
     reader.push(bytes)
     for (let record = reader.next(); record; record = reader.next()) records.push(record)
   }
+  expect(reader.damaged).toBe(false)
   return records.filter(({ kind }) => kind.endsWith('frame'))
 }
 
@@ -122,6 +123,8 @@ test('a clip outlasts a kill, the spool is bounded, and a plan that is off makes
   detect(await start({ dir, call: away, limits: { tailMs: 60_000, minFreeBytes: 0 } }), at)
   await expect.poll(() => statSync(join(dir, readdirSync(dir)[0])).size).toBeGreaterThan(10_000)
   cpSync(dir, killed, { recursive: true })
+  // As a power cut can leave it.
+  appendFileSync(join(killed, readdirSync(killed)[0]), Buffer.alloc(100))
   await start({ dir: killed })
   await expect.poll(spans).toHaveLength(1)
   expect((await framesOf(await footage.piece(0, 0, signal))).length).toBeGreaterThan(0)

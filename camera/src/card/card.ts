@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto'
 import { buffer } from 'node:stream/consumers'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { Emitter, REQUEST_TIMEOUT_MS, UserError, type CardSpan } from '@homecam/protocol'
-import { makeFolder } from '@homecam/protocol/disk'
+import { isDiskFull, makeFolder } from '@homecam/protocol/disk'
 import pLimit from 'p-limit'
 import type { Logger } from 'pino'
 import { cameraNow } from '../clock'
@@ -42,6 +42,7 @@ export class Card {
   private isTicking = false
   private isClosed = false
   private retryAt = 0
+  private mustMakeFolder = true
   /** From the camera's clock to the server's. Unknown until the server has answered. */
   private offsetMs?: number
 
@@ -55,7 +56,6 @@ export class Card {
   static async open(options: CardOptions) {
     const card = new Card(options)
     try {
-      await makeFolder(options.dir)
       await card.record()
     } catch (error) {
       if (error instanceof UserError) throw error
@@ -156,9 +156,19 @@ export class Card {
 
   private async mount() {
     const { dir, ownerId, sizeBytes, log } = this.options
+    if (this.mustMakeFolder) await this.makeFirstFolder()
     const owner = createHash('sha256').update(ownerId).digest('hex').slice(0, 8)
     const folder = await CardFolder.open({ dir, owner, log })
     return { folder, space: new Space(folder, this.limits, sizeBytes) }
+  }
+
+  /** Only a full disk earns another try: a folder may be missing because its disk is unmounted. */
+  private async makeFirstFolder() {
+    this.mustMakeFolder = false
+    await makeFolder(this.options.dir).catch((error: unknown) => {
+      this.mustMakeFolder = isDiskFull(error)
+      throw error
+    })
   }
 
   private async unmount() {

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto'
-import { readdir, stat } from 'node:fs/promises'
+import { existsSync } from 'node:fs'
+import { readdir, readFile, stat } from 'node:fs/promises'
 import { join, parse } from 'node:path'
-import { clipUploadSchema, Emitter, type ClipUpload } from '@homecam/protocol'
+import { clipUploadSchema, Emitter, ReelReader, type ClipUpload } from '@homecam/protocol'
 import { diskOf, makeFolder } from '@homecam/protocol/disk'
 import type { Logger } from 'pino'
 import { CAPTURE_LIMITS } from '../capture/limits'
-import { Reel } from '../capture/reel'
+import { endPath, Reel } from '../capture/reel'
 import { cameraNow } from '../clock'
 import type { CloudLimits } from './limits'
 
@@ -99,14 +100,17 @@ export class Spool {
     }
   }
 
-  /** A clip that a kill cut short is uploaded as far as it got. */
+  /** A clip that a kill or a power cut ended is uploaded as far as it is whole. */
   private async recover(file: string) {
     const { name, ext } = parse(file)
     const [, channel, eventType, id] = name.split('+')
     const label = clipUploadSchema.safeParse({ id, channel, eventType }).data
     if (!label || ext !== `.${KIND}`) return
-    const { size, mtimeMs } = await stat(join(this.options.dir, file))
-    const reel = this.reelNamed(name, { bytes: size, end: 'done', endedAt: mtimeMs })
+    const { dir } = this.options
+    const path = join(dir, file)
+    const { size, mtimeMs } = await stat(path)
+    const bytes = existsSync(endPath(dir, name)) ? size : wholeBytesOf(await readFile(path))
+    const reel = this.reelNamed(name, { bytes, end: 'done', endedAt: mtimeMs })
     this.waiting.add({ label, reel })
   }
 
@@ -114,4 +118,11 @@ export class Spool {
     const options = { ...this.options, now: cameraNow, limits: CAPTURE_LIMITS }
     return new Reel(name, KIND, options, stored)
   }
+}
+
+function wholeBytesOf(reel: Uint8Array) {
+  const reader = new ReelReader(0)
+  reader.push(reel)
+  while (reader.next());
+  return reader.offset
 }
