@@ -12,6 +12,8 @@ export interface Launch {
   env?: Record<string, string>
   /** Goes before the command, for example `ip netns exec NAME`. */
   prefix?: string[]
+  /** The data folder, if not a new one of the rig's. */
+  data?: string
 }
 
 export interface CameraLaunch extends Launch {
@@ -36,7 +38,7 @@ export type TestCamera = Awaited<ReturnType<typeof startCamera>>
 /** `homecam server` with open sign-up. It keeps its port and data across a restart. */
 export async function startServer(rig: Rig, launch: Launch = {}) {
   const port = await freePort()
-  const data = rig.newFolder('server')
+  const data = launch.data ?? rig.newFolder('server')
   const program = await rig.start({
     ...homecam(['server', '--port', String(port), '--data', data, '--open-sign-up'], launch),
     onStart: (started) => started.waitForStdout(/https?:\/\//),
@@ -71,7 +73,7 @@ export async function claimWithCamera(
   launch: CameraLaunch = {}
 ) {
   const { source = 'stand-in:porch', type = 'camera' } = launch
-  const data = rig.newFolder('camera')
+  const data = launch.data ?? rig.newFolder('camera')
   const args = [
     ...['camera', '--server', serverUrl, '--type', type, '--data', data, '--pair', token],
     ...[source].flat().flatMap((text) => ['--source', text]),

@@ -1,4 +1,5 @@
 import { spawn, type ChildProcessWithoutNullStreams } from 'node:child_process'
+import { once } from 'node:events'
 import { descendantsOf, expectGone } from './processes'
 import { waitFor } from './wait'
 
@@ -79,6 +80,13 @@ export class Program {
 
   kill() {
     return this.stop('SIGKILL')
+  }
+
+  /** Unlike `kill`, it does not first look for child processes, so the moment is exact. */
+  async crash() {
+    if (!this.isRunning) throw new Error(`${this.options.name} has ended by itself:\n${this.log}`)
+    this.child.kill('SIGKILL')
+    await once(this.child, 'exit')
   }
 
   async restart() {

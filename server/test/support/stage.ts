@@ -32,21 +32,31 @@ export async function startStage(options: any = {}) {
       ...storage,
       ...options,
     })
+  const stage = Object.assign(
+    callerOf(await start(), () => time),
+    {
+      async pass(ms) {
+        time += ms
+        await stage.server.applyDeadlines()
+      },
+
+      async restartAfter(ms) {
+        await stage.server.close()
+        time += ms
+        stage.server = await start()
+      },
+    }
+  )
+  onTestFinished(() => stage.server.close())
+  return stage
+}
+
+/** The API of any server that has a `url`. */
+export function callerOf<Server extends { url: string }>(server: Server, now = Date.now) {
   const stage = {
-    server: await start(),
+    server,
 
-    timeIn: (ms) => new Date(time + ms).toISOString(),
-
-    async pass(ms) {
-      time += ms
-      await stage.server.applyDeadlines()
-    },
-
-    async restartAfter(ms) {
-      await stage.server.close()
-      time += ms
-      stage.server = await start()
-    },
+    timeIn: (ms) => new Date(now() + ms).toISOString(),
 
     async call(method, path, { token, body, headers }: any = {}) {
       const isRaw = typeof body === 'string' || Buffer.isBuffer(body)
@@ -125,7 +135,6 @@ export async function startStage(options: any = {}) {
       return stage.post('/device/heartbeat', { ...beat, ...fields }, secret)
     },
   }
-  onTestFinished(() => stage.server.close())
   return stage
 }
 
