@@ -15,7 +15,8 @@ export const MAX_PASSWORD_CHECKS_AT_ONCE = 2
 export const EVENT_MEMORY_MS = 30 * DAY
 export const MAX_EVENT_LEAD_MS = DAY
 export const ALERT_PAGE_SIZE = 50
-export const ALERT_BATCH_SIZE = 1000
+export const MARK_BATCH_SIZE = 1000
+export const DELETE_BATCH_SIZE = 4000
 export const FORWARD_RATES = {
   email: { limit: 60, windowMs: 60 * MINUTE },
   ntfy: { limit: 240, windowMs: 60 * MINUTE },
@@ -57,8 +58,8 @@ export const MAIL_RATE_PER_ADDRESS = { limit: 30, windowMs: 10 * MINUTE }
 export const MAIL_RATE_PER_EMAIL = { limit: 5, windowMs: 10 * MINUTE }
 export const EVENT_RATE = { limit: 600, windowMs: MINUTE }
 /** For the whole server. Past it, a device's thumbnail is replaced only once it is stale. */
-export const THUMBNAIL_RENEWAL_RATE = { limit: 20, windowMs: SECOND }
-export const THUMBNAIL_STALE_AFTER_MS = 5 * MINUTE
+export const THUMBNAIL_RENEWAL_RATE = { limit: 10, windowMs: SECOND }
+export const THUMBNAIL_STALE_AFTER_MS = 10 * MINUTE
 export const ALERT_PICTURE_BYTE_RATE = { limit: 256 * 1024 * 1024, windowMs: DAY }
 
 export const DIAL_RATE = { limit: 3000, windowMs: MINUTE }

@@ -4,7 +4,7 @@ import { tidyUp } from '../blobs/discarded'
 import type { Context } from '../context'
 import { inAccount } from '../database/in-account'
 import type { AlertRow, Database, DeviceRow } from '../database/tables'
-import { ALERT_BATCH_SIZE } from '../limits'
+import { DELETE_BATCH_SIZE, MARK_BATCH_SIZE } from '../limits'
 import { discardThumbnails } from '../thumbnail-files'
 import { describeAlert, refuseForeignDevice, type NamedAlert } from './list'
 import { announceUnread, shiftUnread } from './unread'
@@ -61,7 +61,7 @@ async function setRead(
     .selectFrom('alerts')
     .select('id')
     .where(({ and }) => and({ ...which, deviceId, read: read ? 0 : 1 }))
-    .limit(ALERT_BATCH_SIZE)
+    .limit(MARK_BATCH_SIZE)
   const markBatch = async ({ db }: Context) => {
     const { numUpdatedRows } = await db
       .updateTable('alerts')
@@ -69,21 +69,20 @@ async function setRead(
       .where('id', 'in', batch)
       .executeTakeFirstOrThrow()
     await shiftUnread(db, deviceId, Number(read ? -numUpdatedRows : numUpdatedRows))
-    return Number(numUpdatedRows)
+    return Number(numUpdatedRows) === MARK_BATCH_SIZE
   }
   await inBatches(context, ownerId, markBatch)
   await announceUnread(context, deviceId)
 }
 
-/** Since the database holds up every other request while it writes. `batch` gives its size. */
+/** Since the database holds up every other request while it writes. `batch` tells if it was full. */
 async function inBatches(
   context: Context,
   ownerId: string,
-  batch: (within: Context) => Promise<number>
+  batch: (within: Context) => Promise<boolean>
 ) {
-  let size
-  do size = await inAccount(context, ownerId, batch)
-  while (size === ALERT_BATCH_SIZE)
+  let mayBeMore = true
+  while (mayBeMore) mayBeMore = await inAccount(context, ownerId, batch)
 }
 
 /** Deletes up to a batch of the alerts that `which` selects, all of one device. */
@@ -94,7 +93,7 @@ async function deleteBatch(transaction: Database, deviceId: string, which: Parti
     .where(({ and }) => and({ ...which, deviceId }))
     .orderBy('occurredAt')
     .orderBy('id')
-    .limit(ALERT_BATCH_SIZE)
+    .limit(DELETE_BATCH_SIZE)
   await discardThumbnails(transaction, batch)
   const rows = await transaction
     .deleteFrom('alerts')
@@ -102,5 +101,5 @@ async function deleteBatch(transaction: Database, deviceId: string, which: Parti
     .returning('read')
     .execute()
   await shiftUnread(transaction, deviceId, -rows.filter(({ read }) => !read).length)
-  return rows.length
+  return rows.length === DELETE_BATCH_SIZE
 }

@@ -2,7 +2,7 @@ import { expect, test, vi } from 'vitest'
 import { ALERT_PAGE_SIZE } from '../../src/limits'
 import { startHousehold } from '../support/stage'
 
-vi.mock('../../src/limits', async (actual) => ({ ...(await actual()), ALERT_BATCH_SIZE: 2 }))
+vi.mock('../../src/limits', async (actual) => ({ ...(await actual()), MARK_BATCH_SIZE: 2 }))
 
 test('paging gives each alert once, through equal times, new alerts and deletions', async () => {
   const { stage, owner, device } = await startHousehold()
