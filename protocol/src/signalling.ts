@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { apiErrorSchema } from './api'
 import { planChoiceSchema } from './clips'
 import { deviceSchema, orientationSchema } from './device'
 import { playRequestSchema, sdpSchema, streamStartSchema } from './live'
@@ -60,6 +61,8 @@ export const serverToAppSchema = z.discriminatedUnion('type', [
   ...pushSchema.options,
   /** An alert that came without its picture now has one. */
   z.object({ type: z.literal('alert_picture'), alertId: z.uuid(), thumbnailPath: z.string() }),
+  /** A device showed the token of this pairing, and was turned down. */
+  z.object({ type: z.literal('claim_refused'), deviceId: z.uuid(), error: apiErrorSchema }),
   /** The device's socket has just connected, so an offer can reach it. */
   z.object({ type: z.literal('reachable'), deviceId: z.uuid() }),
 ])

@@ -34,10 +34,10 @@ export function CodeStep({ pairing, attempt }: { pairing: Pairing; attempt: Atte
     <FormColumn>
       <StepHeading step={3} title={t('devices.pairing.codeTitle')} />
       <Text className="text-muted">{t('devices.pairing.codeMessage')}</Text>
+      {error && <Banner text={describeError(error)} />}
       <QrCode text={encodePairingCode({ server, token, wifi })} />
       <Countdown />
       <DemoStandIn offer={offer} />
-      {error && <Banner text={describeError(error)} />}
       {loopback}
       {!wifi && <CommandBox offer={offer} />}
     </FormColumn>

@@ -1,5 +1,7 @@
 import { useQuery } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
+import { RequestError } from '@/lib/api/request-error'
+import { serverLine } from '@/lib/api/server-line'
 import { checkOffer, PAIRING_WAIT_MS, type Offer } from './offer'
 
 const POLL_INTERVAL_MS = 2000
@@ -12,6 +14,16 @@ export function useClaimWait(offer: Offer) {
     return () => clearTimeout(timer)
   }, [])
 
+  const [refusal, setRefusal] = useState<RequestError>()
+  useEffect(
+    () =>
+      serverLine.messages.on((message) => {
+        if (message.type !== 'claim_refused' || message.deviceId !== offer.deviceId) return
+        setRefusal(new RequestError(message.error, 409))
+      }),
+    [offer.deviceId]
+  )
+
   const { data, error } = useQuery({
     queryKey: ['pairing', offer.deviceId],
     queryFn: () => checkOffer(offer),
@@ -19,5 +31,5 @@ export function useClaimWait(offer: Offer) {
     refetchInterval: POLL_INTERVAL_MS,
     gcTime: 0,
   })
-  return { timedOut: waited || data === 'gone', error }
+  return { timedOut: waited || data === 'gone', error: error ?? refusal }
 }

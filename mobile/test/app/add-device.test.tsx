@@ -55,6 +55,15 @@ test('a claimed device is named, appears online, and notifications are asked for
   expect(requestPermissionsAsync).toHaveBeenCalledTimes(1)
 })
 
+test('a device that is bound to another account is named as the cause during the wait', async () => {
+  await press('Skip Wi-Fi')
+  const error = { field: 'serial', code: 'bound_elsewhere', message: '' }
+  act(() => server.socket().push({ type: 'claim_refused', deviceId: uuid(999), error }))
+  expect(screen.queryByText('Device is bound to another account')).toBeNull()
+  act(() => server.socket().push({ type: 'claim_refused', deviceId: device.id, error }))
+  expect(screen.getByText('Device is bound to another account')).toBeOnTheScreen()
+})
+
 test("the suggested name is in the user's language", async () => {
   await press('Skip Wi-Fi')
   await act(() => i18n.changeLanguage('es'))

@@ -104,7 +104,12 @@ export async function claimDevice(
       .where('id', '=', deviceId)
       .executeTakeFirstOrThrow(invalidToken)
     const holder = await existingDevices({ db }).where('serial', '=', serial).executeTakeFirst()
-    if (holder) throw holder.ownerId === ownerId ? alreadyPaired() : boundElsewhere()
+    if (holder) {
+      const refusal = holder.ownerId === ownerId ? alreadyPaired() : boundElsewhere()
+      const error = refusal.toJSON()
+      await context.bus.publish('apps', ownerId, { type: 'claim_refused', deviceId, error })
+      throw refusal
+    }
     return db
       .updateTable('devices')
       .set({

@@ -1,6 +1,7 @@
 import { deviceSchema, PAIRING_TOKEN_LIFETIME_MS } from '@homecam/protocol'
 import { expect, test } from 'vitest'
 import { MAX_DEVICES_PER_ACCOUNT } from '../../src/limits'
+import { connectApp } from '../support/socket'
 import { startStage } from '../support/stage'
 
 test('a device is listed, under its chosen name, once it has claimed its token', async () => {
@@ -69,6 +70,19 @@ test('a serial without its secret displaces nothing, and spends no token', async
   const { secret } = (await stage.claim(token, 'S2')).body
   expect((await stage.heartbeat({ serial: 'S1', secret })).status).toBe(403)
   expect((await stage.heartbeat(device)).status).toBe(204)
+})
+
+test('a refused claim is told to the account that waits for it, and to no other', async () => {
+  const stage = await startStage()
+  const [owner, neighbour] = [await stage.signUp(), await stage.signUp()]
+  await stage.pair(owner, 'S1')
+  const { token, deviceId } = await stage.pairingToken(neighbour)
+  const [owners, neighbours] = [await connectApp(stage, owner), await connectApp(stage, neighbour)]
+
+  const { body: error } = await stage.claim(token, 'S1')
+  expect(error.code).toBe('bound_elsewhere')
+  expect(await neighbours.drain()).toEqual([{ type: 'claim_refused', deviceId, error }])
+  expect(await owners.drain()).toEqual([])
 })
 
 test('a removed device is refused, and can be paired again', async () => {

@@ -41,6 +41,7 @@ export const common = {
     code_invalid: 'This code is wrong, used or expired.',
     wrong_password: 'The password is wrong.',
     bound_elsewhere: 'Device is bound to another account',
+    already_paired: 'This device is already in your list. Remove it there to pair it again.',
     invalid_input: 'The server did not accept this. Check what you entered.',
     too_large: 'This is too large for the server.',
     unauthorized: 'Your sign-in has ended. Sign in again.',

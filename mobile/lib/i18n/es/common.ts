@@ -45,6 +45,8 @@ export const common: Texts<typeof english> = {
     code_invalid: 'Este código es incorrecto, ya se usó o ha caducado.',
     wrong_password: 'La contraseña no es correcta.',
     bound_elsewhere: 'El dispositivo está vinculado a otra cuenta',
+    already_paired:
+      'Este dispositivo ya está en tu lista. Quítalo de ella para vincularlo de nuevo.',
     invalid_input: 'El servidor no lo aceptó. Revisa lo que has escrito.',
     too_large: 'Es demasiado grande para el servidor.',
     unauthorized: 'Tu sesión ha terminado. Vuelve a iniciarla.',
