@@ -1,8 +1,9 @@
 import Film from 'lucide-react-native/icons/film'
 import Picture from 'lucide-react-native/icons/image'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 import { Chip } from '@/components/ui/chip'
+import { ChipRow } from '@/components/ui/chip-row'
 import type { MediaFilter } from '@/lib/gallery/listing'
 
 const KINDS = [
@@ -20,13 +21,10 @@ export function FilterBar({ filter, devices, onChange }: Props) {
   const { t } = useTranslation()
   const toggle = <Key extends keyof MediaFilter>(key: Key, value: MediaFilter[Key]) =>
     onChange({ ...filter, [key]: filter[key] === value ? undefined : value })
+  const choices = devices.length > 1 ? devices : []
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      className="shrink-0 grow-0"
-      contentContainerClassName="items-center gap-2 px-4 py-2">
+    <ChipRow className="py-2">
       <Chip
         label={t('gallery.filters.all')}
         selected={!filter.kind && !filter.deviceId}
@@ -41,19 +39,15 @@ export function FilterBar({ filter, devices, onChange }: Props) {
           onPress={() => toggle('kind', kind)}
         />
       ))}
-      {devices.length > 1 && (
-        <>
-          <View className="h-6 w-px bg-border" />
-          {devices.map(({ id, name }) => (
-            <Chip
-              key={id}
-              label={name}
-              selected={filter.deviceId === id}
-              onPress={() => toggle('deviceId', id)}
-            />
-          ))}
-        </>
-      )}
-    </ScrollView>
+      {choices.length > 0 && <View className="h-6 w-px bg-border" />}
+      {choices.map(({ id, name }) => (
+        <Chip
+          key={id}
+          label={name}
+          selected={filter.deviceId === id}
+          onPress={() => toggle('deviceId', id)}
+        />
+      ))}
+    </ChipRow>
   )
 }

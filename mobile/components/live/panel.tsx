@@ -67,14 +67,14 @@ export function Panel({ place, notices, onShutter }: Props) {
               variant="secondary"
               icon={Film}
               label={t('playback.title')}
-              className="flex-1"
+              className="flex-1 px-2"
               onPress={openPlayback}
             />
             <Button
               variant="secondary"
               icon={Bell}
               label={t('common.tabs.alerts')}
-              className="flex-1"
+              className="flex-1 px-2"
               onPress={() => router.push(`/device-alerts?deviceId=${device.id}`)}
             />
           </View>

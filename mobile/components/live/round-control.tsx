@@ -7,7 +7,10 @@ import { cn } from '@/lib/cn'
 import { MAX_FIXED_TEXT_SCALE } from './overlay-text'
 import { touches } from './touches'
 
-interface Props extends Pick<PressableProps, 'onLongPress' | 'onPressOut' | 'delayLongPress'> {
+interface Props extends Pick<
+  PressableProps,
+  'onLongPress' | 'onPressOut' | 'delayLongPress' | 'disabled'
+> {
   /** An icon, or two or three characters. */
   face: LucideIcon | string
   /** The accessible name, which is also shown unless there is a `caption`. */
@@ -35,13 +38,14 @@ export function RoundControl(props: Props) {
         'items-center gap-1.5 active:opacity-60',
         overPicture ? 'rounded-full' : 'min-w-[64px] rounded-lg'
       )}
+      disabled={props.disabled}
       delayLongPress={props.delayLongPress}
       onLongPress={props.onLongPress}
       onPressOut={props.onPressOut}
       onPress={onPress}>
       <View
         className={cn(
-          buttonSurface({ variant, disabled: dimmed }),
+          buttonSurface({ variant, disabled: dimmed || props.disabled }),
           'rounded-full',
           large ? 'h-[68px] w-[68px]' : 'h-[48px] w-[48px]',
           !large && !overPicture && 'my-[10px]'

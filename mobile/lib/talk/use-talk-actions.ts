@@ -17,6 +17,9 @@ export function useTalkActions() {
   const talk = useTalk()
   const { mode, accepted } = useStore(talk.store)
   const hasSpeaker = useLiveState((state) => state.hasSpeaker)
+  const isOffline = useLiveState(
+    ({ phase }) => phase === 'device_offline' || phase === 'phone_offline'
+  )
   const activeLabel = mode && t(accepted ? `talk.active.${mode}` : 'talk.connecting')
 
   if (mode === 'call') {
@@ -37,6 +40,7 @@ export function useTalkActions() {
     icon: Mic,
     label: activeLabel ?? t('talk.talk'),
     active: mode !== null,
+    disabled: isOffline && !mode,
     delayLongPress: HOLD_MS,
     onPress: () => (mode ? talk.stop() : void talk.start('toggle')),
     onLongPress: () => void talk.start('hold'),
@@ -49,6 +53,7 @@ export function useTalkActions() {
     icon: Phone,
     label: t('talk.call'),
     active: false,
+    disabled: isOffline,
     onPress: () => void talk.start('call'),
   }
   return device.type === 'doorbell' ? [speak, call] : [speak]

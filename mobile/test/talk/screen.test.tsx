@@ -30,6 +30,14 @@ it('says that a device has no speaker before any press, and opens no microphone'
   expect(mediaDevices.getUserMedia).not.toHaveBeenCalled()
 })
 
+it('offers no talk while the device is out of reach', async () => {
+  await openLive()
+  update({ phase: 'device_offline' })
+  expect(button('Talk')).toBeDisabled()
+  update({ phase: 'live' })
+  expect(button('Talk')).toBeEnabled()
+})
+
 it('starts a call at each answer while the screen is open, and ends it on leaving', async () => {
   const release = jest.fn()
   const getAudioTracks = () => [{ addEventListener() {} }]
