@@ -8,6 +8,8 @@ const KEPT = path.join(ROOT, 'e2e', 'releases', 'kept')
 /** Brotli looks far enough back to store the frames of a looping source once. */
 const ARCHIVE = 'stored.tar.br'
 const EXPECTED = 'expected.json'
+/** Random bytes that hold room for a full disk. A program writes them anew. */
+const FILLER = 'reserve'
 
 export function keptReleases() {
   return readdirSync(KEPT).filter(isKept)
@@ -30,7 +32,8 @@ export async function keep(release: string, folder: string, expected: Expected) 
   const target = path.join(KEPT, release)
   mkdirSync(target, { recursive: true })
   const file = path.join(target, ARCHIVE)
-  await create({ file, cwd: folder, brotli: true, portable: true }, readdirSync(folder))
+  const filter = (name: string) => path.basename(name) !== FILLER
+  await create({ file, cwd: folder, filter, brotli: true, portable: true }, readdirSync(folder))
   writeFileSync(path.join(target, EXPECTED), `${JSON.stringify(expected, null, 2)}\n`)
   return target
 }
