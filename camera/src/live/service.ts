@@ -6,7 +6,7 @@ import type { Speaker } from '../talk/speaker'
 import type { FileLink } from './file-link'
 import { Viewer } from './viewer'
 
-export const MAX_VIEWERS = 32
+const MAX_VIEWERS = 32
 
 export interface LiveServiceOptions {
   channels: Channel[]

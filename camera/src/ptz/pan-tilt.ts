@@ -5,7 +5,7 @@ import { Unsupported, type Motor } from './motor'
 import { velocityOf } from './velocity'
 
 /** Outlasts one lost repeat, and leaves the motor time to stop within a second. */
-export const STOP_AFTER_MS = 750
+const STOP_AFTER_MS = 750
 /** The picture runs behind the motor, and its exposure has to settle. */
 const SETTLING_MS = 2000
 /** A camera does not say when it has arrived. */

@@ -13,7 +13,7 @@ const FIELD = {
   ...{ realm: 0x14, nonce: 0x15, relayed: 0x16, transport: 0x19 },
 }
 
-export const UDP = 17
+const UDP = 17
 export const GRANTED = 0
 
 export interface Login {

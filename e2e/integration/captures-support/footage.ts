@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { ffmpeg } from '../../support/ffmpeg'
 
-export const FPS = 10
+const FPS = 10
 export const FOOTAGE_SEC = 64
 
 export type Footage = Awaited<ReturnType<typeof makeFootage>>

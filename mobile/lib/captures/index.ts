@@ -2,7 +2,6 @@ import { useSession } from '@/lib/auth/session'
 import { deviceRemovals } from '@/lib/devices/device-list'
 import { captures } from './instance'
 
-export type { RecordingState, TransferState } from './types'
 export { useRecording } from './use-recording'
 export { useTransfer } from './use-transfer'
 

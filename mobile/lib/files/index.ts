@@ -1,2 +1,2 @@
 export { files } from './store'
-export type { FileStore, OpenFile } from './types'
+export type { OpenFile } from './types'

@@ -3,7 +3,7 @@ import { useFocusEffect } from 'expo-router'
 import { useCallback } from 'react'
 import { linkTo } from './links'
 
-export const PRECONNECTED_DEVICES = 4
+const PRECONNECTED_DEVICES = 4
 /** Hanging up costs time that a tap must not pay, and the user is often back soon. */
 const LINGER_MS = 10_000
 
