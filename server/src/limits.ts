@@ -14,6 +14,8 @@ export const MAX_PASSWORD_CHECKS_AT_ONCE = 2
 
 export const EVENT_MEMORY_MS = 30 * DAY
 export const MAX_EVENT_LEAD_MS = DAY
+/** A picture that takes longer to store follows its alert. */
+export const PICTURE_PATIENCE_MS = 100
 export const ALERT_PAGE_SIZE = 50
 export const MARK_BATCH_SIZE = 1000
 export const DELETE_BATCH_SIZE = 4000

@@ -1,16 +1,16 @@
+import { setTimeout as sleep } from 'node:timers/promises'
 import {
   detectionTypeSchema,
   isWithinSchedule,
   REQUEST_TIMEOUT_MS,
   type DeviceEvent,
 } from '@homecam/protocol'
-import { endsSoon } from '../blobs/patience'
 import { timestamp, type Context } from '../context'
 import { inAccount } from '../database/in-account'
 import type { DeviceRow } from '../database/tables'
 import { settingsOf } from '../devices/config'
 import { existingDevices, requireSerial } from '../devices/devices'
-import { MAX_EVENT_LEAD_MS } from '../limits'
+import { MAX_EVENT_LEAD_MS, PICTURE_PATIENCE_MS } from '../limits'
 import { push } from '../push/push'
 import { Refusal, unauthorized } from '../refusal'
 import { ringNews } from '../rings/news'
@@ -57,7 +57,9 @@ export async function receiveEvent(context: Context, sender: DeviceRow, event: D
   const findRing = async () =>
     what.type === 'doorbell_ring' ? ringNews(context, sender.ownerId, alert.id) : []
   const picture = offerPicture(context, alert, event)
-  const goesWithAlert = alert.isNew && (await endsSoon(picture))
+  const goesWithAlert =
+    alert.isNew &&
+    (await Promise.race([picture, sleep(PICTURE_PATIENCE_MS, false, { ref: false })]))
   if (alert.isNew) {
     const [ring] = await findRing()
     if (ring) await push(context, sender.ownerId, ring)

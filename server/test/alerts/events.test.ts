@@ -1,8 +1,13 @@
 import { randomBytes } from 'node:crypto'
 import { alertSchema, MAX_THUMBNAIL_BYTES } from '@homecam/protocol'
-import { expect, test } from 'vitest'
+import { expect, test, vi } from 'vitest'
 import { connectApp } from '../support/socket'
 import { JPEG, startHousehold } from '../support/stage'
+
+vi.mock('../../src/limits', async (original) => ({
+  ...(await original<object>()),
+  PICTURE_PATIENCE_MS: 60_000,
+}))
 
 async function watching() {
   const household = await startHousehold()
