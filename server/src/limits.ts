@@ -69,6 +69,8 @@ export const SOCKET_MESSAGE_RATE = { limit: 2000, windowMs: 10 * SECOND }
 export const HELLO_TIMEOUT_MS = 10 * SECOND
 export const MAX_MESSAGES_BEFORE_HELLO = 10
 export const MAX_UNGREETED_SOCKETS_PER_ADDRESS = 256
+/** Fewer than PostgreSQL has connections, so that a crowd's return leaves some for requests. */
+export const MAX_GREETINGS_AT_ONCE = 6
 export const SOCKET_PROBE_INTERVAL_MS = 30 * SECOND
 export const MAX_SOCKET_BACKLOG_BYTES = 2 * 1024 * 1024
 export const MAX_SOCKETS_PER_CALLER = 32

@@ -84,7 +84,7 @@ export function serveConnection<
     if (message.type === 'ping') return peer.send({ type: 'pong' })
     if (message.type === 'signal') return onSignal ? onSignal(message) : dismiss()
     if (onSignal) return peer.send({ type: 'error', message: 'Say hello only once' })
-    return greet(message.token)
+    return roster.admit(socket, () => greet(message.token))
   }
 
   async function greet(token: string) {

@@ -1,6 +1,7 @@
 import type { Unsubscribe } from '@homecam/protocol'
+import pLimit from 'p-limit'
 import type { WebSocket } from 'ws'
-import { MAX_SOCKETS_PER_CALLER } from '../limits'
+import { MAX_GREETINGS_AT_ONCE, MAX_SOCKETS_PER_CALLER } from '../limits'
 
 /**
  * Bounds the sockets of each sign-in or device. A new one does not simply replace the last:
@@ -8,6 +9,12 @@ import { MAX_SOCKETS_PER_CALLER } from '../limits'
  */
 export class Roster {
   private byCaller = new Map<string, Set<WebSocket>>()
+  private inTurn = pLimit(MAX_GREETINGS_AT_ONCE)
+
+  /** After an outage most dials are given up while they wait, and those then cost nothing. */
+  admit(socket: WebSocket, greet: () => Promise<void>) {
+    return this.inTurn(() => (socket.readyState === socket.OPEN ? greet() : undefined))
+  }
 
   add(callerId: string, socket: WebSocket): Unsubscribe {
     const sockets = this.byCaller.get(callerId) ?? new Set()
