@@ -60,7 +60,7 @@ export async function startServer(options: ServerOptions) {
     log,
   }
   const underWay = new UnderWay()
-  listener.http.on('request', createApp(context, gate, underWay, options.webRoot))
+  listener.serve(createApp(context, gate, underWay, options.webRoot))
   try {
     await restartDeadlines(context)
     await listener.listen()
