@@ -12,8 +12,6 @@ import { OUTBOX_FOLDER } from './mail/outbox'
 import { removeDrafts } from './private-file'
 import { BLOB_FOLDER, connectStores, type StoreOptions } from './stores'
 
-export { DATABASE_FILE } from './stores'
-
 export interface StorageOptions
   extends Omit<StoreOptions, 'dataDir'>, Omit<InstallationOptions, 'log'> {
   /** Without one, everything lives in memory: that is the stand-in server. */

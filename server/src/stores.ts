@@ -10,7 +10,7 @@ import { clipFolder, type ClipFiles } from './clips/files'
 import { hasSchema, migrate, type MigrationStep } from './database/migrate'
 import { connectSqlite } from './database/sqlite'
 
-export const DATABASE_FILE = 'homecam.db'
+const DATABASE_FILE = 'homecam.db'
 export const BLOB_FOLDER = 'blobs'
 export const HOW_TO_MOVE =
   'To move the data, run "homecam backup" with the earlier settings, then "homecam restore" with the new ones and a new --data folder.'
