@@ -1,4 +1,5 @@
 const { readdirSync } = require('node:fs')
+const { availableParallelism } = require('node:os')
 const path = require('node:path')
 
 const mocksFolder = path.join(__dirname, 'test/mocks')
@@ -36,4 +37,9 @@ function project(platform) {
   }
 }
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 180_000 }
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 180_000,
+  // The default is one worker on two cores.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
+}
