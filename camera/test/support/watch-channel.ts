@@ -51,11 +51,14 @@ export async function meanColour(jpeg: Buffer) {
   return [...(await ffmpegOutput(words(`-f mjpeg -i - ${filter} -f rawvideo -`), jpeg))]
 }
 
-/** The pitch of AAC frames, in Hz. */
+/** The pitch of AAC frames in Hz, played back to back: frames of a burst can share a time. */
 export async function pitchOf(frames: AudioFrame[]) {
   const tags = frames.map(({ at, data }) => flvSoundTag('aac', Math.round(at - frames[0].at), data))
   const flv = Buffer.concat([FLV_SOUND_HEADER, flvAacConfigTag(frames[0].format.config), ...tags])
-  const pcm = await ffmpegOutput(words('-f flv -i - -ac 1 -ar 8000 -f s16le -'), flv)
+  const pcm = await ffmpegOutput(
+    words('-f flv -i - -af asetpts=N/SR/TB -ac 1 -ar 8000 -f s16le -'),
+    flv
+  )
   const periods: number[] = []
   for (let index = 1, last = 0; index < pcm.length / 2; index++) {
     if (pcm.readInt16LE(2 * index - 2) >= 0 || pcm.readInt16LE(2 * index) < 0) continue
