@@ -1,4 +1,4 @@
-import { mkdir, readdir, readFile, stat, statfs } from 'node:fs/promises'
+import { readdir, readFile, stat } from 'node:fs/promises'
 import { join } from 'node:path'
 import {
   captureEndSchema,
@@ -6,6 +6,7 @@ import {
   captureKindSchema,
   type CaptureKind,
 } from '@homecam/protocol'
+import { diskOf, makeFolder } from '@homecam/protocol/disk'
 import type { Logger } from 'pino'
 import type { CaptureLimits } from './limits'
 import { endPath, Reel } from './reel'
@@ -27,7 +28,7 @@ export class ReelStore {
 
   static async open(options: StoreOptions) {
     const store = new ReelStore(options)
-    await mkdir(options.dir, { recursive: true, mode: 0o700 })
+    await makeFolder(options.dir)
     for (const name of await readdir(options.dir)) await store.recover(name)
     await store.maintain()
     return store
@@ -79,8 +80,7 @@ export class ReelStore {
       }
     }
     try {
-      const { bavail, bsize } = await statfs(dir)
-      this.diskIsLow = bavail * bsize < limits.minFreeBytes
+      this.diskIsLow = (await diskOf(dir)).freeBytes < limits.minFreeBytes
     } catch (err) {
       if (!this.diskIsLow) log.warn({ err }, 'The folder for captures cannot be reached')
       this.diskIsLow = true
