@@ -3,6 +3,8 @@ import { findChromium } from '../../scripts/programs'
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },
+  deviceScaleFactor: 3,
+  isMobile: true,
   hasTouch: true,
   locale: 'en-US',
 } satisfies BrowserContextOptions

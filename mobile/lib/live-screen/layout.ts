@@ -31,7 +31,9 @@ const MAX_STACKED_PICTURE_SHARE = 0.52
 export function layOut({ window, insets, aspectRatio, fullScreen }: LayoutInput): LiveLayout {
   const landscape = window.width > window.height
   if (fullScreen || (landscape && window.height < IMMERSIVE_BELOW_HEIGHT)) {
-    return { kind: 'immersive', picture: { left: 0, top: 0, ...window } }
+    // A window's dimensions also hold its `scale`, which a style would apply to the picture.
+    const picture = { left: 0, top: 0, width: window.width, height: window.height }
+    return { kind: 'immersive', picture }
   }
   const width = window.width - insets.left - insets.right
   const header = { left: insets.left, top: insets.top, width, height: HEADER_HEIGHT }

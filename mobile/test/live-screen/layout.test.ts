@@ -2,7 +2,7 @@ import { layOut } from '@/lib/live-screen/layout'
 
 const insets = { top: 47, bottom: 34, left: 0, right: 0 }
 const layoutOf = (width, height, aspectRatio = 16 / 9, fullScreen = false) =>
-  layOut({ window: { width, height }, insets, aspectRatio, fullScreen })
+  layOut({ window: { width, height, scale: 3, fontScale: 1 }, insets, aspectRatio, fullScreen })
 
 test.each([
   [320, 568, 'stacked'],
