@@ -50,6 +50,10 @@ export const appToServerSchema = z.discriminatedUnion('type', [
 ])
 export type AppToServer = z.infer<typeof appToServerSchema>
 
+/** What the server holds for an account, and the app reads again when told that it changed. */
+export const subjectSchema = z.enum(['account', 'delivery', 'alerts', 'settings', 'plan'])
+export type Subject = z.infer<typeof subjectSchema>
+
 export const serverToAppSchema = z.discriminatedUnion('type', [
   /** Answers `hello`, and comes again with new relay credentials before the old ones expire. */
   z.object({ type: z.literal('ready'), iceServers: z.array(iceServerSchema) }),
@@ -58,6 +62,8 @@ export const serverToAppSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('signal'), peerId, signal: signalSchema }),
   z.object({ type: z.literal('refused'), peerId, reason: z.enum(['forbidden', 'unreachable']) }),
   z.object({ type: z.literal('device'), device: deviceSchema }),
+  /** `deviceId` comes with `settings` and `plan`. */
+  z.object({ type: z.literal('changed'), subject: subjectSchema, deviceId: z.uuid().optional() }),
   ...pushSchema.options,
   /** An alert that came without its picture now has one. */
   z.object({ type: z.literal('alert_picture'), alertId: z.uuid(), thumbnailPath: z.string() }),

@@ -1,4 +1,4 @@
-import type { ServerToApp, ServerToDevice, Signal, Unsubscribe } from '@homecam/protocol'
+import type { ServerToApp, ServerToDevice, Signal, Subject, Unsubscribe } from '@homecam/protocol'
 
 /** Each kind of topic, and the plain data that travels on it. */
 export interface Topics {
@@ -27,4 +27,14 @@ export interface Bus {
     id: string,
     listener: (message: Topics[Kind]) => void
   ): Unsubscribe
+}
+
+/** Has every app of the account read that again. Call it after the commit. */
+export async function announceChange(
+  bus: Bus,
+  userId: string,
+  subject: Subject,
+  deviceId?: string
+) {
+  await bus.publish('apps', userId, { type: 'changed', subject, deviceId })
 }
