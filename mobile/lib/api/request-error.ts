@@ -1,6 +1,9 @@
 import type { ApiError } from '@homecam/protocol'
 import { i18n } from '@/lib/i18n'
 
+const NO_ANSWER = ['timeout', 'unreachable', 'bad_reply'] as const
+type LocalCode = (typeof NO_ANSWER)[number] | 'signed_out' | 'not_received' | 'outcome_unknown'
+
 export class RequestError extends Error {
   readonly code: string
   readonly field: string | null
@@ -15,8 +18,13 @@ export class RequestError extends Error {
     this.field = field
   }
 
-  static local(code: 'timeout' | 'unreachable' | 'bad_reply' | 'signed_out') {
+  static local(code: LocalCode) {
     return new RequestError({ code, field: null, message: code }, null)
+  }
+
+  /** The server may or may not have acted on the request. */
+  get unanswered() {
+    return NO_ANSWER.some((code) => code === this.code)
   }
 
   /** The same request may well succeed a moment later. */
@@ -30,4 +38,14 @@ export function describeError(error: unknown): string {
   if (!(error instanceof RequestError)) return i18n.t('common.errors.unknown')
   const texts: Record<string, string> = i18n.t('common.errors', { returnObjects: true })
   return texts[error.code] ?? error.message
+}
+
+/** For a change that failed. It says "Not saved" only where that is known. */
+export function describeUnsaved(error: unknown) {
+  const cause = describeError(error)
+  return isOutcomeUnknown(error) ? cause : i18n.t('common.notSaved', { cause })
+}
+
+export function isOutcomeUnknown(error: unknown) {
+  return error instanceof RequestError && error.code === 'outcome_unknown'
 }

@@ -15,6 +15,14 @@ export function refusal(status: number, code: string, field: string | null = nul
 
 export const away: Handler = () => Promise.reject(new TypeError('Network request failed'))
 
+/** The server acts on the request, and its reply never arrives. */
+export function losingReply(handler: Handler): Handler {
+  return async (request) => {
+    await handler(request)
+    return away(request)
+  }
+}
+
 export const neverAnswers: Handler = ({ signal }) =>
   new Promise((_, reject) => signal.addEventListener('abort', () => reject(new Error('Aborted'))))
 

@@ -7,6 +7,7 @@ export const common = {
   loading: 'Loading',
   justNow: 'just now',
   offline: "Can't reach your server. Showing what was last seen.",
+  notSaved: 'Not saved. {{cause}}',
   tabs: { devices: 'Devices', alerts: 'Alerts', gallery: 'Gallery', account: 'Account' },
   bytes: {
     b: '{{value}} B',
@@ -31,6 +32,9 @@ export const common = {
     timeout: 'The server is taking too long to answer.',
     unreachable: "Can't reach the server. Check your connection.",
     bad_reply: "The server's answer was not understood. Check that it is a Home Camera server.",
+    not_received: 'This did not reach the server.',
+    outcome_unknown:
+      'No answer came from the server, so it is not known whether this went through.',
     signed_out: 'Your sign-in has ended. Sign in again.',
     wrong_credentials: 'The e-mail address or the password is wrong.',
     email_taken: 'This address already has an account.',

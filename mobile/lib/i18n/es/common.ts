@@ -10,6 +10,7 @@ export const common: Texts<typeof english> = {
   loading: 'Cargando',
   justNow: 'hace un momento',
   offline: 'Sin conexión con tu servidor. Se muestran los últimos datos.',
+  notSaved: 'No se ha guardado. {{cause}}',
   tabs: { devices: 'Dispositivos', alerts: 'Alertas', gallery: 'Galería', account: 'Cuenta' },
   bytes: {
     b: '{{value}} B',
@@ -35,6 +36,8 @@ export const common: Texts<typeof english> = {
     unreachable: 'No se puede conectar con el servidor. Comprueba tu conexión.',
     bad_reply:
       'No se entendió la respuesta del servidor. Comprueba que es un servidor de Home Camera.',
+    not_received: 'Esto no ha llegado al servidor.',
+    outcome_unknown: 'El servidor no ha respondido, así que no se sabe si esto se ha hecho.',
     signed_out: 'Tu sesión ha terminado. Vuelve a iniciarla.',
     wrong_credentials: 'El correo o la contraseña no son correctos.',
     email_taken: 'Esta dirección ya tiene una cuenta.',
