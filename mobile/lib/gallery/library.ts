@@ -8,9 +8,11 @@ import { watchOtherTabs } from './other-tabs'
 export { isFinished, posterName, type LocalMedia } from './media'
 
 const KEY_PREFIX = 'media.'
+/** Names the file of an item being written, so that a killed app leaves no hidden file. */
+const PENDING_PREFIX = 'pending-'
 
 type Essential = 'id' | 'ownerId' | 'deviceId' | 'deviceName' | 'kind' | 'createdAt' | 'state'
-type Changes = Partial<Omit<LocalMedia, 'id' | 'fileName'>>
+type Changes = Partial<Omit<LocalMedia, 'id' | 'fileName' | 'createdAt'>>
 export type NewMedia = Pick<LocalMedia, Essential> & Partial<Omit<LocalMedia, 'fileName'>>
 
 /** Every account's items, by id. Screens use `useOwnMedia`. */
@@ -30,11 +32,33 @@ export function allMedia() {
 }
 
 /** Names the item's file. Throws, and changes nothing, when the index cannot be written. */
-export function addMedia(fields: NewMedia): LocalMedia {
-  const media = localMediaSchema.parse({ ...fields, fileName: mediaFileName(fields) })
-  galleryStorage.set(KEY_PREFIX + media.id, JSON.stringify(media))
-  refresh(media.id)
-  return media
+export function addMedia(fields: NewMedia) {
+  return insert(fields, freeFileName(fields))
+}
+
+/** The item appears with its files whole, or nothing of it stays. */
+export async function addOnceWritten(fields: NewMedia, write: (fileName: string) => Promise<void>) {
+  const fileName = freeFileName(fields)
+  galleryStorage.set(PENDING_PREFIX + fields.id, fileName)
+  try {
+    await write(fileName)
+    return insert(fields, fileName)
+  } finally {
+    await settlePending(PENDING_PREFIX + fields.id)
+  }
+}
+
+/** For the app's start. */
+export async function removeHalfWritten() {
+  for (const key of pendingKeys()) await settlePending(key)
+}
+
+/** Also renames the item's file, which must not have been opened yet. Throws as `updateMedia` does. */
+export function dateMedia(id: string, createdAt: string) {
+  const media = read(id)
+  if (!media || media.createdAt === createdAt) return
+  merge(id, { createdAt, fileName: freeFileName({ ...media, createdAt }) })
+  refresh(id)
 }
 
 /** Does nothing if the item was deleted. Throws when the index cannot be written. */
@@ -61,17 +85,46 @@ export async function removeSeveral(ids: string[]) {
   return failures
 }
 
+function insert(fields: NewMedia, fileName: string): LocalMedia {
+  const media = localMediaSchema.parse({ ...fields, fileName })
+  galleryStorage.set(KEY_PREFIX + media.id, JSON.stringify(media))
+  refresh(media.id)
+  return media
+}
+
+function freeFileName(media: NewMedia) {
+  const others = allMedia().filter(({ id }) => id !== media.id)
+  const pending = pendingKeys().flatMap((key) => galleryStorage.getString(key) ?? [])
+  return mediaFileName(media, [...others.map(({ fileName }) => fileName), ...pending])
+}
+
+function pendingKeys() {
+  return galleryStorage.getAllKeys().filter((key) => key.startsWith(PENDING_PREFIX))
+}
+
+async function settlePending(key: string) {
+  const fileName = galleryStorage.getString(key)
+  if (fileName === undefined) return
+  const id = fileName.slice(0, fileName.indexOf('/'))
+  if (!read(id)) await removeFiles({ id, fileName })
+  galleryStorage.remove(key)
+}
+
 /** The files go first, so that a failure leaves an item that can be deleted again. */
 async function erase(id: string) {
   const media = read(id)
   if (!media) return
-  await files.remove(media.fileName)
-  await files.remove(posterName(id))
+  await removeFiles(media)
   galleryStorage.remove(KEY_PREFIX + id)
 }
 
+async function removeFiles({ id, fileName }: Pick<LocalMedia, 'id' | 'fileName'>) {
+  await files.remove(fileName)
+  await files.remove(posterName(id))
+}
+
 /** Merging into the stored text keeps another tab's changes and a later release's fields. */
-function merge(id: string, changes: Changes) {
+function merge(id: string, changes: Partial<LocalMedia>) {
   const stored = galleryStorage.getString(KEY_PREFIX + id)
   if (stored === undefined) return
   galleryStorage.set(KEY_PREFIX + id, JSON.stringify({ ...JSON.parse(stored), ...changes }))

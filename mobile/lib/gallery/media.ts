@@ -1,6 +1,6 @@
-import { captureEndSchema } from '@homecam/protocol'
+import { captureEndSchema, channelIndexSchema } from '@homecam/protocol'
 import { z } from 'zod'
-import { readableName } from './readable-name'
+import { readableName, type Named } from './readable-name'
 
 const count = z.number().nonnegative().catch(0)
 
@@ -12,6 +12,9 @@ const stopReasonSchema = z.enum([
 ])
 export type StopReason = z.infer<typeof stopReasonSchema>
 
+const gapSchema = z.object({ atSec: z.number().nonnegative(), durationSec: z.number().positive() })
+export type Gap = z.infer<typeof gapSchema>
+
 /** A field that the file can be shown without falls back, so that one bad value hides nothing. */
 export const localMediaSchema = z.object({
   id: z.string(),
@@ -19,9 +22,12 @@ export const localMediaSchema = z.object({
   deviceId: z.string(),
   /** As it was at the capture, since the device can be renamed or removed. */
   deviceName: z.string().catch(''),
+  /** Only for a device with several. */
+  channel: channelIndexSchema.optional().catch(undefined),
   kind: z.enum(['snapshot', 'clip']),
   /** A name in `files`, never a path: an update can move the app's folder. */
   fileName: z.string(),
+  /** The time of its first frame. Until the camera has named that, the tap's. */
   createdAt: z.iso.datetime({ offset: true }).catch(new Date(0).toISOString()),
   durationSec: count.nullable().catch(null),
   bytes: count,
@@ -29,8 +35,15 @@ export const localMediaSchema = z.object({
   width: count,
   height: count,
   hasPoster: z.boolean().catch(false),
-  /** `on_camera` is still to be fetched, in part or whole. `cut_short` plays, but lacks its end. */
-  state: z.enum(['recording', 'on_camera', 'complete', 'cut_short']).catch('cut_short'),
+  /** Where in the file the picture was lost, and for how long. In order. */
+  gaps: z.array(gapSchema).optional().catch(undefined),
+  /** How long after the tap the first frame is, when the tapped moment could not be had. */
+  missingStartSec: z.number().positive().optional().catch(undefined),
+  /**
+   * `asked` is not confirmed by the camera, and may not exist. `on_camera` is still to be fetched,
+   * in part or whole. `cut_short` plays, but lacks its end.
+   */
+  state: z.enum(['asked', 'recording', 'on_camera', 'complete', 'cut_short']).catch('cut_short'),
   /** Why a recording stopped by itself, and whether Live View's notice of that was dismissed. */
   stoppedBy: stopReasonSchema.optional().catch(undefined),
   stopDismissed: z.boolean().optional().catch(undefined),
@@ -44,11 +57,15 @@ export const MIME_TYPES = { snapshot: 'image/jpeg', clip: 'video/mp4' } as const
  * The file has its readable name from the start, in a folder of its own. So a phone shares it
  * where it lies, with no copy that needs room and no move that could lose it.
  */
-export function mediaFileName(media: Pick<LocalMedia, 'id' | 'kind' | 'deviceName' | 'createdAt'>) {
-  return `${media.id}/${readableName(media)}`
+export function mediaFileName(media: Named & { id: string }, otherFileNames: string[] = []) {
+  // Most file systems that a shared file lands on ignore case.
+  const taken = new Set(otherFileNames.map((fileName) => sharedName({ fileName }).toLowerCase()))
+  let number = 1
+  while (taken.has(readableName(media, number).toLowerCase())) number++
+  return `${media.id}/${readableName(media, number)}`
 }
 
-export function sharedName({ fileName }: LocalMedia) {
+export function sharedName({ fileName }: Pick<LocalMedia, 'fileName'>) {
   return fileName.slice(fileName.lastIndexOf('/') + 1)
 }
 

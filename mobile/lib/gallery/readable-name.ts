@@ -13,10 +13,14 @@ const UNSAFE = /[\p{Cc}<>:"?*%#^`{}[\]]/gu
 /** Windows reserves these before a dot, whatever follows. */
 const RESERVED = /^(con|prn|aux|nul|com[\d¹²³]|lpt[\d¹²³]) ?\./i
 
-/** Such as `Front door 2027-01-06 14.03.22.mp4`, in the phone's time zone. */
-export function readableName(media: Pick<LocalMedia, 'kind' | 'deviceName' | 'createdAt'>) {
+export type Named = Pick<LocalMedia, 'kind' | 'deviceName' | 'channel' | 'createdAt'>
+
+/** Such as `Porch 2027-01-06 14.03.22.mp4` or `Shed CH2 2027-01-06 14.03.22 (2).jpg`, in the phone's zone. */
+export function readableName(media: Named, number = 1) {
+  const channel = media.channel !== undefined && `CH${media.channel + 1}`
   const time = format(media.createdAt, 'yyyy-MM-dd HH.mm.ss')
-  return `${safeText(media.deviceName)} ${time}.${EXTENSIONS[media.kind]}`.trimStart()
+  const words = [safeText(media.deviceName), channel, time, number > 1 && `(${number})`]
+  return `${words.filter(Boolean).join(' ')}.${EXTENSIONS[media.kind]}`
 }
 
 function safeText(text: string) {

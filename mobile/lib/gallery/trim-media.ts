@@ -4,14 +4,15 @@ import { files } from '@/lib/files'
 import { formatBytes } from '@/lib/format'
 import { i18n } from '@/lib/i18n'
 import { readClip, trimmedBytes, writeTrim } from '@/lib/mp4'
-import { galleryStorage } from './gallery-storage'
-import { addMedia, findMedia, type NewMedia } from './library'
-import { mediaFileName, posterName, type LocalMedia } from './media'
+import { addOnceWritten } from './library'
+import { posterName, type LocalMedia } from './media'
 import { newId } from './new-id'
 import type { Span } from './use-clip-player'
 
-/** The file of a copy being written, so that a killed app leaves no hidden file. */
-const PENDING_KEY = 'pending-trim'
+export { addOnceWritten, removeHalfWritten as removeUnfinishedTrim } from './library'
+
+/** A gap that ends at the copy's first keyframe may seem to reach this far past it. */
+const ROUNDING_SEC = 0.05
 
 export function openClip(media: LocalMedia) {
   return withFile(files, media.fileName, readClip)
@@ -26,37 +27,30 @@ export async function trimMedia(media: LocalMedia, { start, end }: Span, poster?
     throw new UserError(i18n.t('gallery.trim.noRoom', { size: formatBytes(bytes) }))
   }
 
-  // The original is dated from the tap, which came some seconds after its first frame.
+  // The file's own date is its first frame's, which an item's is not if it was dated by the tap.
   const createdAt = new Date(clip.capturedAt + start * 1000).toISOString()
   const hasPoster = poster !== undefined
   const copy = { ...media, id: newId(), createdAt, bytes, durationSec: end - start, hasPoster }
-  return addOnceWritten({ ...copy, state: 'complete', stoppedBy: undefined }, async (fileName) => {
-    await withFile(files, media.fileName, (source) =>
-      withFile(files, fileName, (target) => writeTrim(clip, source, target, range))
-    )
-    if (poster) await withFile(files, posterName(copy.id), (file) => file.write(0, poster))
+  return addOnceWritten(
+    { ...copy, ...lossesIn(media, { start, end }), state: 'complete' },
+    async (fileName) => {
+      await withFile(files, media.fileName, (source) =>
+        withFile(files, fileName, (target) => writeTrim(clip, source, target, range))
+      )
+      if (poster) await withFile(files, posterName(copy.id), (file) => file.write(0, poster))
+    }
+  )
+}
+
+/** What holds for the span alone. */
+function lossesIn({ gaps = [], missingStartSec }: LocalMedia, { start, end }: Span) {
+  const inside = gaps.flatMap(({ atSec, durationSec }) => {
+    const [from, to] = [Math.max(atSec, start), Math.min(atSec + durationSec, end)]
+    return to - from > ROUNDING_SEC ? { atSec: from - start, durationSec: to - from } : []
   })
-}
-
-/** The item appears with its files whole, or nothing of it stays. */
-export async function addOnceWritten(media: NewMedia, write: (fileName: string) => Promise<void>) {
-  const fileName = mediaFileName(media)
-  galleryStorage.set(PENDING_KEY, fileName)
-  try {
-    await write(fileName)
-    return addMedia(media)
-  } finally {
-    await removeUnfinishedTrim()
+  return {
+    gaps: inside.length > 0 ? inside : undefined,
+    missingStartSec: start === 0 ? missingStartSec : undefined,
+    stoppedBy: undefined,
   }
-}
-
-export async function removeUnfinishedTrim() {
-  const fileName = galleryStorage.getString(PENDING_KEY)
-  if (fileName === undefined) return
-  const id = fileName.slice(0, fileName.indexOf('/'))
-  if (!findMedia(id)) {
-    await files.remove(fileName)
-    await files.remove(posterName(id))
-  }
-  galleryStorage.remove(PENDING_KEY)
 }

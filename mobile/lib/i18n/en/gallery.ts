@@ -1,6 +1,11 @@
 export const gallery = {
   kinds: { snapshot: 'Picture', clip: 'Clip' },
-  states: { recording: 'Recording', on_camera: 'On camera', cut_short: 'Cut short' },
+  states: {
+    asked: 'Not confirmed',
+    recording: 'Recording',
+    on_camera: 'On camera',
+    cut_short: 'Cut short',
+  },
   today: 'Today',
   yesterday: 'Yesterday',
   summary_one: '{{count}} capture · {{size}}',

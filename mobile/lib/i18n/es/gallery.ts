@@ -3,7 +3,12 @@ import type { Texts } from '../texts'
 
 export const gallery: Texts<typeof english> = {
   kinds: { snapshot: 'Foto', clip: 'Clip' },
-  states: { recording: 'Grabando', on_camera: 'En la cámara', cut_short: 'Incompleto' },
+  states: {
+    asked: 'Sin confirmar',
+    recording: 'Grabando',
+    on_camera: 'En la cámara',
+    cut_short: 'Incompleto',
+  },
   today: 'Hoy',
   yesterday: 'Ayer',
   summary_one: '{{count}} captura · {{size}}',

@@ -2,6 +2,7 @@ import { files } from '@/lib/files'
 import { galleryStorage } from '@/lib/gallery/gallery-storage'
 import {
   allMedia,
+  dateMedia,
   findMedia,
   posterName,
   removeMedia,
@@ -9,6 +10,7 @@ import {
   updateMedia,
 } from '@/lib/gallery/library'
 import { gridRows, newestFirst } from '@/lib/gallery/listing'
+import { sharedName } from '@/lib/gallery/media'
 import { emptyGallery, indexMedia, storeMedia } from '../../support/media'
 
 /** As the first release stored it. Every later one must read it whole. */
@@ -46,6 +48,26 @@ test('a bad field hides nothing, and what cannot be read stays stored', () => {
   expect(library.allMedia()).toMatchObject([{ id: 'a', bytes: 0, width: 640 }])
   expect(JSON.parse(galleryStorage.getString('media.a'))).toMatchObject({ starred: true })
   expect(galleryStorage.getString('media.b')).toBe('{"id":')
+})
+
+test('no two items share a name, and a name holds the channel', () => {
+  const items = [{}, {}, { deviceName: 'PORCH' }, { channel: 0 }, { channel: 1 }].map(indexMedia)
+  expect(items.map(sharedName)).toEqual([
+    'Porch 2025-01-06 14.03.22.jpg',
+    'Porch 2025-01-06 14.03.22 (2).jpg',
+    'PORCH 2025-01-06 14.03.22 (3).jpg',
+    'Porch CH1 2025-01-06 14.03.22.jpg',
+    'Porch CH2 2025-01-06 14.03.22.jpg',
+  ])
+})
+
+test("an item takes its first frame's date, and a free name for it", () => {
+  const createdAt = new Date(2025, 0, 6, 14, 3, 15).toISOString()
+  indexMedia({ createdAt })
+  const { id } = indexMedia({ state: 'asked' })
+  dateMedia(id, createdAt)
+  const fileName = `${id}/Porch 2025-01-06 14.03.15 (2).jpg`
+  expect(restart().findMedia(id)).toMatchObject({ createdAt, fileName, state: 'asked' })
 })
 
 test('a failed write is thrown and changes nothing', () => {

@@ -1,6 +1,8 @@
 import { files } from '@/lib/files'
-import { allMedia } from '@/lib/gallery/library'
-import { removeUnfinishedTrim, trimMedia } from '@/lib/gallery/trim-media'
+import { galleryStorage } from '@/lib/gallery/gallery-storage'
+import { allMedia, removeHalfWritten } from '@/lib/gallery/library'
+import { sharedName } from '@/lib/gallery/media'
+import { trimMedia } from '@/lib/gallery/trim-media'
 import { moveEdge, nearestEdge, nearestStop } from '@/lib/gallery/trim-stops'
 import { writeTrim } from '@/lib/mp4'
 import { emptyGallery, storeMedia } from '../../support/media'
@@ -12,6 +14,7 @@ jest.mock('@/lib/mp4', () => ({
 }))
 
 const SPAN = { start: 2, end: 6 }
+const gap = (atSec, durationSec) => ({ atSec, durationSec })
 let original
 
 beforeEach(async () => {
@@ -31,6 +34,26 @@ test('the copy is a new item, named for its own first frame', async () => {
   expect(copy.fileName).toBe(`${copy.id}/Porch 2025-01-06 14.03.19.mp4`)
   expect(allMedia()).toEqual([original, copy])
   expect(await files.list()).toContain(copy.fileName)
+})
+
+test('copies with one first frame have names of their own, also when written at once', async () => {
+  const copies = await Promise.all([trimMedia(original, SPAN), trimMedia(original, SPAN)])
+  expect(copies.map(sharedName)).toEqual([
+    'Porch 2025-01-06 14.03.19.mp4',
+    'Porch 2025-01-06 14.03.19 (2).mp4',
+  ])
+  expect(await files.list()).toEqual(expect.arrayContaining(copies.map((copy) => copy.fileName)))
+})
+
+test.each([
+  [0, 10, [gap(1, 2), gap(5, 3)], 22],
+  [0, 1, undefined, 22],
+  [2, 6, [gap(0, 1), gap(3, 1)], undefined],
+  [2.999, 5, undefined, undefined],
+])('from %d to %d s, the copy keeps the losses that it holds', async (start, end, gaps, late) => {
+  const lossy = { ...original, channel: 1, gaps: [gap(1, 2), gap(5, 3)], missingStartSec: 22 }
+  const copy = await trimMedia(lossy, { start, end })
+  expect([copy.channel, copy.gaps, copy.missingStartSec]).toEqual([1, gaps, late])
 })
 
 test('the copy has a poster of its own, or none', async () => {
@@ -59,7 +82,14 @@ test('what a killed app was writing goes at the next start', async () => {
     void trimMedia(original, SPAN)
   })
   expect(await files.list()).toHaveLength(2)
-  await removeUnfinishedTrim()
+  await removeHalfWritten()
+  await expectOnlyTheOriginal()
+})
+
+test('so does what an earlier release was writing', async () => {
+  await files.open('copy/Porch.mp4')
+  galleryStorage.set('pending-trim', 'copy/Porch.mp4')
+  await removeHalfWritten()
   await expectOnlyTheOriginal()
 })
 
