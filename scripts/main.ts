@@ -110,7 +110,15 @@ try {
 }
 
 async function prepareSystemTests() {
-  await installPackages([...TEST_PACKAGES, 'coturn', 'iproute2', 'nftables', 'socat', 'caddy'])
+  await installPackages([
+    ...TEST_PACKAGES,
+    'firefox',
+    'coturn',
+    'iproute2',
+    'nftables',
+    'socat',
+    'caddy',
+  ])
   for (const name of ['mediamtx', 'postgresql', 'seaweedfs'] as const) await installFromConda(name)
   await build()
 }

@@ -18,6 +18,10 @@ export function findChromium() {
   return setting ? findProgram(setting) : findProgram(...CHROMIUM_NAMES)
 }
 
+export function findFirefox() {
+  return findProgram('firefox-esr', 'firefox')
+}
+
 export function findCondaProgram(name: CondaPackage) {
   const program = CONDA_PROGRAMS[name]
   return findProgram(program, path.join(CACHE, name, 'bin', program))
