@@ -3,6 +3,7 @@ import { keepConnected } from '@/lib/api/keep-connected'
 import { queryClient } from '@/lib/api/query-client'
 import { onAccountChange } from '@/lib/auth/session'
 import { startCaptures } from '@/lib/captures'
+import { followChanges } from '@/lib/changes'
 import { followDevices } from '@/lib/devices/device-list'
 import { startGallery } from '@/lib/gallery/start'
 import { runLinks } from '@/lib/live'
@@ -17,6 +18,7 @@ export function startApp() {
   const stops = [
     onAccountChange(forgetServerData),
     watchNetwork(),
+    followChanges(),
     followDevices(),
     startGallery(),
     startCaptures(),

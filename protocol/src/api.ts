@@ -96,13 +96,17 @@ export const deviceListSchema = z.object({ items: z.array(deviceSchema) })
 export const deviceEditSchema = z.object({
   name: label.min(1).max(DEVICE_NAME_MAX_LENGTH).optional(),
   room: label.max(DEVICE_NAME_MAX_LENGTH).nullish(),
-  orientation: orientationSchema.optional(),
+  orientation: orientationSchema.partial().optional(),
   timeZone: timeZone.optional(),
+  /** What the edit started from. If the device has other values by now, the edit is refused. */
+  replaces: deviceSchema.pick({ name: true, room: true }).partial().optional(),
 })
 
 export const pairingRequestSchema = z.object({
   deviceType: deviceTypeSchema,
   timeZone,
+  /** The language of the default name. Without it, the account's. */
+  locale: localeSchema.optional(),
 })
 export const pairingTokenSchema = z.object({
   token: z.string(),

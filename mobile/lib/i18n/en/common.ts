@@ -46,6 +46,7 @@ export const common = {
     wrong_password: 'The password is wrong.',
     bound_elsewhere: 'Device is bound to another account',
     already_paired: 'This device is already in your list. Remove it there to pair it again.',
+    changed_meanwhile: 'This was just changed on another phone.',
     invalid_input: 'The server did not accept this. Check what you entered.',
     too_large: 'This is too large for the server.',
     unauthorized: 'Your sign-in has ended. Sign in again.',

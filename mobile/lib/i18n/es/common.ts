@@ -50,6 +50,7 @@ export const common: Texts<typeof english> = {
     bound_elsewhere: 'El dispositivo está vinculado a otra cuenta',
     already_paired:
       'Este dispositivo ya está en tu lista. Quítalo de ella para vincularlo de nuevo.',
+    changed_meanwhile: 'Esto se acaba de cambiar en otro teléfono.',
     invalid_input: 'El servidor no lo aceptó. Revisa lo que has escrito.',
     too_large: 'Es demasiado grande para el servidor.',
     unauthorized: 'Tu sesión ha terminado. Vuelve a iniciarla.',
