@@ -32,7 +32,9 @@ export async function goToGallery(page: Page) {
 
 /** Waits in the gallery for the only clip to be whole, and opens it. */
 export async function openWholeClip(page: Page) {
-  const whole = galleryItems(page, 'Clip').filter({ hasNotText: /Recording|On camera|Cut short/ })
+  const whole = galleryItems(page, 'Clip').filter({
+    hasNotText: /Not confirmed|Not captured|Recording|On camera|Cut short/,
+  })
   await whole.click({ timeout: 60_000 })
 }
 

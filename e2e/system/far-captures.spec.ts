@@ -97,7 +97,9 @@ test('on SD, ten quick taps give ten full-size pictures of the frames on screen'
   )
 
   await goToGallery(page)
-  await expect(galleryItems(page, 'Picture').filter({ hasNotText: 'On camera' })).toHaveCount(10)
+  await expect(
+    galleryItems(page, 'Picture').filter({ hasNotText: /Not confirmed|Not captured|On camera/ })
+  ).toHaveCount(10)
   await galleryItems(page, 'Picture').first().click()
   const errors = []
   for (const [index, time] of onScreen.toReversed().entries()) {

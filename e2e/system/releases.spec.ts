@@ -132,7 +132,7 @@ async function expectGallery(page: Page, rig: Rig, phone: Expected['phone']) {
 
 async function expectTransferToFinish(page: Page, rig: Rig, camera: Expected['camera']) {
   await clipFrom(page, camera.name)
-    .filter({ hasNotText: /Recording|On camera|Cut short/ })
+    .filter({ hasNotText: /Not confirmed|Not captured|Recording|On camera|Cut short/ })
     .click()
   const clip = await shareAsDownload(page, rig.newFolder('transfer'))
   const frames = await ffmpeg(['-i', clip, '-map', '0:v', '-c', 'copy', '-f', 'data', '-'])

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ComponentType } from 'react'
 import { Button } from '@/components/ui/button'
+import { IconButton } from '@/components/ui/icon-button'
 import type { LocalMedia } from '@/lib/gallery/media'
 
 interface ButtonProps {
@@ -23,4 +24,10 @@ export function PanelButton(props: ButtonProps) {
 
 export function ViewerButton(props: ButtonProps) {
   return <Button variant="ghost-overlay" stacked {...props} />
+}
+
+export function ViewerIcon({ busy, disabled, ...props }: ButtonProps & { variant?: 'primary' }) {
+  return (
+    <IconButton variant="ghost-overlay" aria-busy={busy} disabled={disabled || busy} {...props} />
+  )
 }

@@ -1,12 +1,15 @@
 import { VideoView } from 'expo-video'
+import VideoOff from 'lucide-react-native/icons/video-off'
 import { useEffect, useRef, useState } from 'react'
-import { Pressable } from 'react-native'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Badge } from '@/components/ui/badge'
 import type { LocalMedia } from '@/lib/gallery/media'
 import { useClipPlayer, type Span } from '@/lib/gallery/use-clip-player'
 import { useKeys } from '@/lib/gallery/use-keys'
 import { grabStill } from '@/lib/playback/grab-still'
 import { POSTER_WIDTH } from '@/lib/playback/still'
-import { PageFrame } from './page-frame'
+import { PageFrame, PictureTap } from './page-frame'
 import { PlaybackBar } from './playback-bar'
 import { Poster } from './poster'
 import { TrimPanel } from './trim-panel'
@@ -26,9 +29,12 @@ interface Props extends ClipPageOptions {
 }
 
 export function ClipPage({ media, uri, trimming, onTrimEnd, onError }: Props) {
+  const { t } = useTranslation()
   const [kept, setKept] = useState(WHOLE)
-  const duration = media.durationSec ?? 0
-  const clip = useClipPlayer(uri, kept, duration)
+  const clip = useClipPlayer(uri, kept, media.durationSec ?? 0)
+  const inGap = media.gaps?.some(
+    ({ atSec, durationSec }) => clip.position >= atSec && clip.position < atSec + durationSec
+  )
   const view = useRef<VideoView>(null)
   useKeys({ ' ': clip.togglePlay })
   useEffect(() => {
@@ -47,6 +53,7 @@ export function ClipPage({ media, uri, trimming, onTrimEnd, onError }: Props) {
   return (
     <PageFrame
       media={media}
+      withNotes={!trimming}
       footer={
         trimming ? (
           <TrimPanel
@@ -57,7 +64,7 @@ export function ClipPage({ media, uri, trimming, onTrimEnd, onError }: Props) {
             onEnd={endTrim}
           />
         ) : (
-          <PlaybackBar clip={clip} duration={duration} />
+          <PlaybackBar clip={clip} media={media} />
         )
       }>
       <Poster media={media} fit="contain" />
@@ -70,7 +77,12 @@ export function ClipPage({ media, uri, trimming, onTrimEnd, onError }: Props) {
         surfaceType="textureView"
         style={{ position: 'absolute', width: '100%', height: '100%' }}
       />
-      <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={clip.togglePlay} />
+      {inGap && (
+        <View className="absolute inset-0 items-center justify-center">
+          <Badge variant="overlay" icon={VideoOff} label={t('gallery.viewer.inGap')} />
+        </View>
+      )}
+      <PictureTap onTap={clip.togglePlay} />
     </PageFrame>
   )
 }

@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { remove } from '@/lib/gallery/actions'
-import { isFinished, type LocalMedia } from '@/lib/gallery/media'
+import { isArriving, type LocalMedia } from '@/lib/gallery/media'
 import { useTask } from '@/lib/gallery/use-task'
 import type { ActionProps } from './action-button'
 
@@ -26,9 +26,7 @@ export function DeleteAction({ items, as: Trigger, onDone }: ActionProps) {
         open={asked.length > 0}
         onClose={() => setAsked([])}
         title={t('gallery.delete.title', { count: asked.length })}
-        message={t(
-          asked.every(isFinished) ? 'gallery.delete.message' : 'gallery.delete.unfinished'
-        )}
+        message={t(asked.some(isArriving) ? 'gallery.delete.unfinished' : 'gallery.delete.message')}
         confirmLabel={t('gallery.delete.action')}
         onConfirm={() => void run(() => remove(asked)).then(onDone)}
       />

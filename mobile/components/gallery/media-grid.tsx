@@ -1,15 +1,16 @@
-import { FlashList } from '@shopify/flash-list'
 import CircleEmpty from 'lucide-react-native/icons/circle'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import { useCallback, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
 import { IconButton } from '@/components/ui/icon-button'
+import { LongList } from '@/components/ui/long-list'
 import { Text } from '@/components/ui/text'
 import { dayLabel } from '@/lib/gallery/describe'
 import { gridRows, type GridRow } from '@/lib/gallery/listing'
 import type { LocalMedia } from '@/lib/gallery/media'
 import { useNow } from '@/lib/use-now'
+import { KeepNotice } from './keep-notice'
 import { MediaTile } from './media-tile'
 
 const TILE_WIDTH = 190
@@ -51,13 +52,13 @@ export function MediaGrid({ items, selectedIds, onOpen, onToggle }: Props) {
   }
 
   return (
-    <FlashList
+    <LongList
       testID="media-grid"
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
-      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={<KeepNotice className="mx-4 mt-1" />}
       contentContainerStyle={{ paddingBottom: 16 }}
     />
   )

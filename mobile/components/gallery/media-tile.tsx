@@ -6,7 +6,13 @@ import { Pressable, View } from 'react-native'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { cn } from '@/lib/cn'
-import { accessibleName, lengthLabel, stateLabel, timeLabel } from '@/lib/gallery/describe'
+import {
+  accessibleName,
+  channelLabel,
+  flagLabels,
+  lengthLabel,
+  timeLabel,
+} from '@/lib/gallery/describe'
 import type { LocalMedia } from '@/lib/gallery/media'
 import { Poster } from './poster'
 import { TransferBar } from './transfer-bar'
@@ -21,7 +27,8 @@ interface Props {
 
 /** As wide as its parent. */
 export const MediaTile = memo(function MediaTile({ media, checked, onPress, onLongPress }: Props) {
-  const [length, state] = [lengthLabel(media), stateLabel(media)]
+  const [length, channel] = [lengthLabel(media), channelLabel(media, 'short')]
+  const [flag] = flagLabels(media)
   return (
     <Pressable
       role={checked === undefined ? 'button' : 'checkbox'}
@@ -32,15 +39,16 @@ export const MediaTile = memo(function MediaTile({ media, checked, onPress, onLo
       className="aspect-[4/3] w-full overflow-hidden rounded-lg bg-video active:opacity-70">
       <Poster media={media} />
       <View className="flex-1 justify-between p-1">
-        <View className="flex-row">
-          {state && <Tag text={state} alert={media.state === 'recording'} />}
+        <View className="flex-row flex-wrap gap-x-0.5">
+          {channel && <Tag text={channel} />}
+          {flag && <Tag text={flag} alert={media.state === 'recording'} />}
         </View>
         <View className="flex-row flex-wrap-reverse justify-between">
           <Tag text={timeLabel(media)} />
           {length && <Tag text={length} icon={Play} />}
         </View>
       </View>
-      {media.state !== 'complete' && <TransferBar id={media.id} />}
+      <TransferBar media={media} />
       {checked !== undefined && <CheckMark checked={checked} />}
     </Pressable>
   )

@@ -4,9 +4,9 @@ import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { Text } from '@/components/ui/text'
 import { setWifiOnly, useTransfer } from '@/lib/captures'
-import type { LocalMedia } from '@/lib/gallery/media'
+import { isArriving, type LocalMedia } from '@/lib/gallery/media'
 import { useNetwork } from '@/lib/network'
-import { PageFrame } from './page-frame'
+import { PageFrame, PictureTap } from './page-frame'
 import { Poster } from './poster'
 import { TransferBar } from './transfer-bar'
 
@@ -16,6 +16,7 @@ export function PageNotice(props: { media: LocalMedia; text: string; children?: 
     <PageFrame media={props.media}>
       <View className="flex-1 items-center justify-center px-6">
         {props.media.hasPoster && <Poster media={props.media} fit="contain" />}
+        <PictureTap />
         <View className="w-full max-w-form gap-3 overflow-hidden rounded-lg border border-on-video/20 bg-video/85 p-4">
           <Text tabular className="text-center text-on-video">
             {props.text}
@@ -33,7 +34,9 @@ export function UnfinishedNotice({ media }: { media: LocalMedia }) {
   const mobileData = useNetwork((network) => network.mobileData)
 
   function explain() {
-    if (media.state === 'recording') return t('gallery.viewer.recording')
+    const { state } = media
+    if (state === 'asked' || state === 'failed' || state === 'recording')
+      return t(`gallery.viewer.${state}`)
     if (!transfer) return t('gallery.viewer.waitingFor.camera')
     if (transfer.waitingFor) return t(`gallery.viewer.waitingFor.${transfer.waitingFor}`)
     if (transfer.progress === null) return t('gallery.viewer.starting')
@@ -42,14 +45,14 @@ export function UnfinishedNotice({ media }: { media: LocalMedia }) {
 
   return (
     <PageNotice media={media} text={explain()}>
-      {transfer && mobileData && media.kind === 'clip' && (
+      {transfer && mobileData && media.kind === 'clip' && isArriving(media) && (
         <Button
           variant="overlay"
           label={t(transfer.wifiOnly ? 'gallery.viewer.fetchNow' : 'gallery.viewer.waitForWifi')}
           onPress={() => setWifiOnly(media.id, !transfer.wifiOnly)}
         />
       )}
-      <TransferBar id={media.id} />
+      <TransferBar media={media} />
     </PageNotice>
   )
 }

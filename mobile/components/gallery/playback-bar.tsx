@@ -7,12 +7,14 @@ import { View } from 'react-native'
 import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
 import { clockLabel } from '@/lib/gallery/describe'
+import type { LocalMedia } from '@/lib/gallery/media'
 import type { ClipPlayer } from '@/lib/gallery/use-clip-player'
-import { Track, TrackHandle, TrackSpan } from './track'
+import { Track, TrackGaps, TrackHandle, TrackSpan } from './track'
 
 const STEPS_PER_CLIP = 20
 
-export function PlaybackBar({ clip, duration }: { clip: ClipPlayer; duration: number }) {
+export function PlaybackBar({ clip, media }: { clip: ClipPlayer; media: LocalMedia }) {
+  const duration = media.durationSec ?? 0
   const { t } = useTranslation()
   const seek = (seconds: number) => clip.seek(Math.min(Math.max(seconds, 0), duration))
   return (
@@ -24,6 +26,7 @@ export function PlaybackBar({ clip, duration }: { clip: ClipPlayer; duration: nu
       <Track duration={duration} onDrag={seek}>
         <TrackSpan className="h-1 rounded-full bg-on-video/25" from={0} to={duration} />
         <TrackSpan className="h-1 rounded-full bg-on-video" from={0} to={clip.position} />
+        <TrackGaps gaps={media.gaps} />
         <TrackHandle
           label={t('gallery.viewer.scrubber')}
           at={clip.position}

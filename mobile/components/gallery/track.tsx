@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { cn } from '@/lib/cn'
 import { clockLabel } from '@/lib/gallery/describe'
+import type { Gap } from '@/lib/gallery/media'
 import { adjustable, steppedByKeys } from './adjustable'
 import { PagerSwipes } from './pager'
 
@@ -49,18 +50,30 @@ export function Track({ duration, onGrab, onDrag, children }: TrackProps) {
   )
 }
 
-export function TrackSpan({
-  from,
-  to,
-  className,
-}: {
+interface SpanProps {
   from: number
   to: number
   className: string
-}) {
+  testID?: string
+}
+
+export function TrackSpan({ from, to, className, testID }: SpanProps) {
   const duration = use(Duration)
   const style = { left: percent(from, duration), width: percent(to - from, duration) }
-  return <View className={cn('absolute', className)} style={style} />
+  return <View testID={testID} className={cn('absolute', className)} style={style} />
+}
+
+/** Marks where the picture was lost. */
+export function TrackGaps({ gaps = [] }: { gaps?: Gap[] }) {
+  return gaps.map(({ atSec, durationSec }) => (
+    <TrackSpan
+      key={atSec}
+      testID="track-gap"
+      className="h-2.5 min-w-1 rounded-sm bg-video-warn"
+      from={atSec}
+      to={atSec + durationSec}
+    />
+  ))
 }
 
 interface HandleProps {

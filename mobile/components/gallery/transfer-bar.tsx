@@ -1,8 +1,13 @@
 import { View } from 'react-native'
 import { useTransfer } from '@/lib/captures'
+import type { LocalMedia } from '@/lib/gallery/media'
 
 /** Lies along the bottom of its parent, while the item has a transfer with a known size. */
-export function TransferBar({ id }: { id: string }) {
+export function TransferBar({ media: { id, state } }: { media: LocalMedia }) {
+  return state === 'complete' || state === 'asked' ? null : <Progress id={id} />
+}
+
+function Progress({ id }: { id: string }) {
   const progress = useTransfer(id)?.progress
   if (progress == null) return null
   const percent = Math.floor(100 * progress)

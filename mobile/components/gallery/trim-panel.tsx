@@ -1,11 +1,12 @@
 import { UserError } from '@homecam/protocol'
 import { useQuery } from '@tanstack/react-query'
-import { useMemo, useRef, useState } from 'react'
+import { use, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { Spinner } from '@/components/ui/spinner'
 import { Text } from '@/components/ui/text'
+import { cn } from '@/lib/cn'
 import { formatBytes } from '@/lib/format'
 import { clockLabel } from '@/lib/gallery/describe'
 import type { LocalMedia } from '@/lib/gallery/media'
@@ -15,8 +16,9 @@ import type { ClipPlayer, Span } from '@/lib/gallery/use-clip-player'
 import { useTask } from '@/lib/gallery/use-task'
 import { keyframeTimes, trimmedBytes, type Clip } from '@/lib/mp4'
 import { showToast } from '@/lib/toast'
+import { ViewerBars } from './page-frame'
 import { PlayButton } from './playback-bar'
-import { Track, TrackHandle, TrackSpan } from './track'
+import { Track, TrackGaps, TrackHandle, TrackSpan } from './track'
 
 const EDGES = ['start', 'end'] as const
 /** The end's keyframe is the first frame to go, so the preview shows one just before it. */
@@ -35,6 +37,7 @@ interface Props {
 
 export function TrimPanel(props: Props) {
   const { t } = useTranslation()
+  const { overPicture } = use(ViewerBars)
   const { data: index, isPending } = useQuery({
     queryKey: ['clip-index', props.media.id],
     queryFn: () => openClip(props.media),
@@ -44,11 +47,11 @@ export function TrimPanel(props: Props) {
   })
   if (index && keyframeTimes(index).length > 1) return <TrimControls index={index} {...props} />
   return (
-    <View className="h-40 items-center justify-center gap-3">
+    <View className={cn('items-center justify-center gap-3', overPicture ? 'flex-row' : 'h-40')}>
       {isPending ? (
         <Spinner tone="on-video" />
       ) : (
-        <Text role="alert" className="text-center text-on-video">
+        <Text role="alert" className="shrink text-center text-on-video">
           {t(index ? 'gallery.trim.tooShort' : 'gallery.trim.failed')}
         </Text>
       )}
@@ -60,6 +63,7 @@ export function TrimPanel(props: Props) {
 function TrimControls(props: Props & { index: Clip }) {
   const { index, media, clip, grabPoster, onSpanChange, onEnd } = props
   const { t } = useTranslation()
+  const { overPicture } = use(ViewerBars)
   const { busy, run } = useTask()
   const [stops] = useState(() => [...keyframeTimes(index), index.durationSec])
   const [cut, setCut] = useState({ start: 0, end: stops.length - 1 })
@@ -94,8 +98,8 @@ function TrimControls(props: Props & { index: Clip }) {
   }
 
   return (
-    <View className="h-40 justify-center gap-2">
-      <View className="flex-row items-center gap-2">
+    <View className={overPicture ? 'gap-1' : 'h-40 justify-center gap-2'}>
+      <View className="flex-row items-center gap-3">
         <PlayButton clip={clip} />
         <Track
           duration={index.durationSec}
@@ -107,6 +111,7 @@ function TrimControls(props: Props & { index: Clip }) {
             from={span.start}
             to={span.end}
           />
+          <TrackGaps gaps={media.gaps} />
           <TrackSpan
             className="h-8 border-l-2 border-on-video"
             from={clip.position}
@@ -123,27 +128,33 @@ function TrimControls(props: Props & { index: Clip }) {
           ))}
         </Track>
       </View>
-      <Text tabular variant="label" aria-live="polite" className="text-center text-on-video">
-        {t('gallery.trim.result', {
-          start: clockLabel(span.start),
-          end: clockLabel(span.end),
-          size: formatBytes(bytes),
-        })}
-      </Text>
-      <View className="w-full max-w-lg flex-row gap-2 self-center px-1">
-        <Button
-          variant="overlay"
-          label={t('common.cancel')}
-          disabled={busy}
-          onPress={() => onEnd()}
-        />
-        <Button
-          className="flex-1"
-          label={t('gallery.trim.confirm')}
-          busy={busy}
-          disabled={cut.end - cut.start === stops.length - 1}
-          onPress={() => void run(saveCopy)}
-        />
+      <View className={cn('gap-2', overPicture && 'flex-row items-center justify-between')}>
+        <Text
+          tabular
+          variant="label"
+          aria-live="polite"
+          className="shrink text-center text-on-video">
+          {t('gallery.trim.result', {
+            start: clockLabel(span.start),
+            end: clockLabel(span.end),
+            size: formatBytes(bytes),
+          })}
+        </Text>
+        <View className={cn('flex-row gap-2', !overPicture && 'w-full max-w-lg self-center px-1')}>
+          <Button
+            variant="overlay"
+            label={t('common.cancel')}
+            disabled={busy}
+            onPress={() => onEnd()}
+          />
+          <Button
+            className="shrink grow"
+            label={t('gallery.trim.confirm')}
+            busy={busy}
+            disabled={cut.end - cut.start === stops.length - 1}
+            onPress={() => void run(saveCopy)}
+          />
+        </View>
       </View>
     </View>
   )

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image'
-import { useState } from 'react'
+import { use, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Text } from '@/components/ui/text'
@@ -8,7 +8,7 @@ import { accessibleName } from '@/lib/gallery/describe'
 import { isFinished, MIME_TYPES, type LocalMedia } from '@/lib/gallery/media'
 import { useFileUri } from '@/lib/gallery/use-file-uri'
 import { ClipPage, type ClipPageOptions } from './clip-page'
-import { PageFrame } from './page-frame'
+import { PageFrame, ViewerBars } from './page-frame'
 import { PageNotice, UnfinishedNotice } from './page-notice'
 import { Poster } from './poster'
 
@@ -21,6 +21,7 @@ interface Props extends ClipPageOptions {
 
 export function ViewerPage({ media, active, onZoomedChange, ...clipOptions }: Props) {
   const { t } = useTranslation()
+  const bars = use(ViewerBars)
   const wanted = isFinished(media) && (active || media.kind === 'snapshot')
   const { uri, missing } = useFileUri(wanted ? media.fileName : null, MIME_TYPES[media.kind])
   const [broken, setBroken] = useState(false)
@@ -36,7 +37,7 @@ export function ViewerPage({ media, active, onZoomedChange, ...clipOptions }: Pr
       )
     return <ClipPage media={media} uri={uri} onError={() => setBroken(true)} {...clipOptions} />
   }
-  const pixels = media.width > 0 && (
+  const pixels = media.width > 0 && !bars.overPicture && (
     <Text tabular variant="caption" className="text-center text-video-muted">
       {t('gallery.viewer.pixels', { width: media.width, height: media.height })}
     </Text>
@@ -47,6 +48,7 @@ export function ViewerPage({ media, active, onZoomedChange, ...clipOptions }: Pr
         label={accessibleName(media)}
         aspectRatio={media.width / media.height || undefined}
         interactive={active}
+        onTap={bars.toggle}
         onZoomedChange={onZoomedChange}>
         <Poster media={media} fit="contain" />
         <Image

@@ -26,6 +26,10 @@ export const files: FileStore = {
     return Paths.availableDiskSpace
   },
 
+  async areKept() {
+    return true
+  },
+
   async locate(name) {
     const file = new File(root(), name)
     if (!file.exists) throw new Error(`No stored file is named ${name}`)

@@ -6,11 +6,11 @@ interface TemporaryStorage {
   queryUsageAndQuota(done: (usage: number, quota: number) => void, fail: (e: Error) => void): void
 }
 
-let askedToPersist = false
+let promised: Promise<boolean> | undefined
 
 export const files: FileStore = {
   async open(name) {
-    if (await createFile(name)) askToPersist()
+    if (await createFile(name)) void askToPersist()
     return {
       size: () => fileSize(name),
       async read(offset, length) {
@@ -24,6 +24,7 @@ export const files: FileStore = {
 
   remove: removeFile,
   list: fileNames,
+  areKept: askToPersist,
 
   async freeBytes() {
     if (navigator.storage) {
@@ -45,8 +46,7 @@ export const files: FileStore = {
   },
 }
 
+/** A plain-HTTP page cannot ask. */
 function askToPersist() {
-  if (askedToPersist) return
-  askedToPersist = true
-  void navigator.storage?.persist()
+  return (promised ??= Promise.resolve(navigator.storage?.persist?.()).then(Boolean, () => false))
 }

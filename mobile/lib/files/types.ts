@@ -16,6 +16,8 @@ export interface FileStore {
   remove(name: string): Promise<void>
   list(): Promise<string[]>
   freeBytes(): Promise<number>
+  /** False where the system may erase the files by itself. */
+  areKept(): Promise<boolean>
   /** An address for a player or an image, valid until it is released. */
   locate(name: string, mimeType: string): Promise<{ uri: string; release(): void }>
 }

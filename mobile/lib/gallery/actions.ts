@@ -4,7 +4,7 @@ import { photoLibrary } from '@/lib/photo-library'
 import { shareMedia } from '@/lib/share'
 import { showToast } from '@/lib/toast'
 import { removeSeveral } from './library'
-import { isFinished, type LocalMedia } from './media'
+import { isArriving, isFinished, type LocalMedia } from './media'
 
 export async function share(media: LocalMedia) {
   await shareMedia(media).catch(() => showToast(i18n.t('gallery.shareFailed')))
@@ -19,7 +19,7 @@ export async function save(items: LocalMedia[]): Promise<'refused' | 'done'> {
 
   const counts = { saved, total: items.length }
   if (saved < finished.length) showToast(i18n.t('gallery.save.failed', counts))
-  else if (saved < items.length) showToast(i18n.t('gallery.save.unfinished', counts))
+  else if (items.some(isArriving)) showToast(i18n.t('gallery.save.unfinished', counts))
   else showToast(i18n.t(`gallery.save.done.${photoLibrary.destination}`, { count: saved }))
   return 'done'
 }

@@ -41,13 +41,41 @@ export function clockLabel(seconds: number) {
   return formatDuration(Math.round(seconds) * 1000)
 }
 
-export function stateLabel({ state }: LocalMedia) {
-  return state === 'complete' ? undefined : i18n.t(`gallery.states.${state}`)
+export function channelLabel({ channel }: LocalMedia, style: 'long' | 'short' = 'long') {
+  return channel === undefined
+    ? undefined
+    : i18n.t(`gallery.channel.${style}`, { number: channel + 1 })
+}
+
+/** How the item falls short of a whole capture, in a word or two each. The weightiest is first. */
+export function flagLabels({ state, kind, gaps, missingStartSec }: LocalMedia) {
+  return [
+    state !== 'complete' && i18n.t(`gallery.states.${state}`),
+    gaps?.length && i18n.t('gallery.flags.gaps'),
+    missingStartSec && i18n.t(`gallery.flags.late.${kind}`),
+  ].filter((label) => typeof label === 'string')
+}
+
+/** The same in sentences, for an item that can be shown. */
+export function lossNotes({ state, kind, gaps = [], missingStartSec, stoppedBy }: LocalMedia) {
+  if (state === 'asked' || state === 'failed') return []
+  const spans = gaps.map(
+    ({ atSec, durationSec }) =>
+      `${clockLabel(atSec)}–${clockLabel(atSec + Math.max(durationSec, 1))}`
+  )
+  return [
+    missingStartSec &&
+      i18n.t(`gallery.viewer.late.${kind}`, { length: clockLabel(Math.max(missingStartSec, 1)) }),
+    spans.length > 0 && i18n.t('gallery.viewer.gaps', { spans: spans.join(', ') }),
+    state === 'cut_short' && i18n.t('gallery.viewer.cut_short'),
+    stoppedBy && i18n.t(`captures.stoppedBy.${stoppedBy}`),
+  ].filter((note) => typeof note === 'string')
 }
 
 export function accessibleName(media: LocalMedia) {
   const kind = i18n.t(`gallery.kinds.${media.kind}`)
-  const parts = [kind, media.deviceName, momentLabel(media), lengthLabel(media), stateLabel(media)]
+  const source = [media.deviceName, channelLabel(media)]
+  const parts = [kind, ...source, momentLabel(media), lengthLabel(media), ...flagLabels(media)]
   return parts.filter(Boolean).join(', ')
 }
 

@@ -41,9 +41,11 @@ export const localMediaSchema = z.object({
   missingStartSec: z.number().positive().optional().catch(undefined),
   /**
    * `asked` is not confirmed by the camera, and may not exist. `on_camera` is still to be fetched,
-   * in part or whole. `cut_short` plays, but lacks its end.
+   * in part or whole. `cut_short` plays, but lacks its end. `failed` was never made, and has no file.
    */
-  state: z.enum(['asked', 'recording', 'on_camera', 'complete', 'cut_short']).catch('cut_short'),
+  state: z
+    .enum(['asked', 'recording', 'on_camera', 'complete', 'cut_short', 'failed'])
+    .catch('cut_short'),
   /** Why a recording stopped by itself, and whether Live View's notice of that was dismissed. */
   stoppedBy: stopReasonSchema.optional().catch(undefined),
   stopDismissed: z.boolean().optional().catch(undefined),
@@ -75,4 +77,9 @@ export function posterName(id: string) {
 
 export function isFinished({ state }: LocalMedia) {
   return state === 'complete' || state === 'cut_short'
+}
+
+/** The camera has confirmed it, and more of it is to come. */
+export function isArriving({ state }: LocalMedia) {
+  return state === 'recording' || state === 'on_camera'
 }

@@ -14,7 +14,7 @@ export type ClipPlayer = ReturnType<typeof useClipPlayer>
 
 /** Starts by itself and keeps within `span`. The player is released when the caller unmounts. */
 export function useClipPlayer(uri: string, span: Span, duration: number) {
-  const player = useVideoPlayer(uri)
+  const player = useVideoPlayer(uri, mixWhileMuted)
   const { status } = useEvent(player, 'statusChange', { status: player.status })
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing })
   const { muted } = useEvent(player, 'mutedChange', { muted: player.muted })
@@ -52,6 +52,11 @@ export function useClipPlayer(uri: string, span: Span, duration: number) {
   const toggleMute = () => change(player, { muted: !muted })
   const failed = status === 'error'
   return { player, failed, isPlaying, muted, position, seek, togglePlay, toggleMute }
+}
+
+/** By default an iPhone stops other apps' sound even for a muted player. */
+function mixWhileMuted(player: VideoPlayer) {
+  player.audioMixingMode = 'auto'
 }
 
 function change(player: VideoPlayer, values: Partial<Pick<VideoPlayer, 'currentTime' | 'muted'>>) {

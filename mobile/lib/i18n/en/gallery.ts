@@ -5,6 +5,16 @@ export const gallery = {
     recording: 'Recording',
     on_camera: 'On camera',
     cut_short: 'Cut short',
+    failed: 'Not captured',
+  },
+  flags: { gaps: 'Picture lost', late: { clip: 'Start missing', snapshot: 'Taken late' } },
+  channel: { long: 'Channel {{number}}', short: 'CH{{number}}' },
+  keep: {
+    message:
+      'This browser may erase your captures without asking. Keep a copy of those that matter.',
+    download_one: 'Download it',
+    download_other: 'Download all {{count, number}}',
+    dismiss: 'Hide this notice',
   },
   today: 'Today',
   yesterday: 'Yesterday',
@@ -68,6 +78,14 @@ export const gallery = {
     mute: 'Mute',
     unmute: 'Unmute',
     scrubber: 'Position',
+    asked: "The camera hasn't confirmed this capture, so it may not have been taken.",
+    failed: 'The camera never made this capture, and has no footage of that moment.',
+    late: {
+      clip: 'The start is missing: this clip begins {{length}} after you tapped Record.',
+      snapshot: 'This picture was taken {{length}} after you tapped Snapshot.',
+    },
+    gaps: "The camera's picture was lost at {{spans}}.",
+    inGap: 'No picture from the camera here',
     recording: 'Still recording. It plays here once it has stopped.',
     waitingFor: {
       camera: 'Still on the camera. It finishes arriving when the camera can be reached.',

@@ -8,6 +8,16 @@ export const gallery: Texts<typeof english> = {
     recording: 'Grabando',
     on_camera: 'En la cámara',
     cut_short: 'Incompleto',
+    failed: 'No se hizo',
+  },
+  flags: { gaps: 'Con cortes', late: { clip: 'Falta el inicio', snapshot: 'Con retraso' } },
+  channel: { long: 'Canal {{number}}', short: 'CH{{number}}' },
+  keep: {
+    message:
+      'Este navegador puede borrar tus capturas sin avisar. Guarda una copia de las importantes.',
+    download_one: 'Descargarla',
+    download_other: 'Descargar las {{count, number}}',
+    dismiss: 'Ocultar este aviso',
   },
   today: 'Hoy',
   yesterday: 'Ayer',
@@ -73,6 +83,14 @@ export const gallery: Texts<typeof english> = {
     mute: 'Silenciar',
     unmute: 'Activar sonido',
     scrubber: 'Posición',
+    asked: 'La cámara no ha confirmado esta captura, así que puede que no se haya hecho.',
+    failed: 'La cámara no llegó a hacer esta captura y no tiene imágenes de ese momento.',
+    late: {
+      clip: 'Falta el inicio: este clip empieza {{length}} después de que pulsaras Grabar.',
+      snapshot: 'Esta foto se hizo {{length}} después de que la pidieras.',
+    },
+    gaps: 'Se perdió la imagen de la cámara en {{spans}}.',
+    inGap: 'Aquí no hay imagen de la cámara',
     recording: 'Aún se está grabando. Podrás verlo aquí cuando termine.',
     waitingFor: {
       camera: 'Sigue en la cámara. Terminará de llegar cuando haya conexión con ella.',

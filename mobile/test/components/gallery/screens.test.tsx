@@ -10,11 +10,15 @@ import GalleryRoute from '@/app/(tabs)/gallery'
 import MediaRoute from '@/app/media/[id]'
 import { LastCapture } from '@/components/gallery/last-capture'
 import { Providers } from '@/components/shell/providers'
+import { queryClient } from '@/lib/api/query-client'
+import { useCaptures } from '@/lib/captures/instance'
+import { deviceListQuery } from '@/lib/devices/device-list'
 import { files } from '@/lib/files'
-import { allMedia } from '@/lib/gallery/library'
+import { allMedia, dateMedia, updateMedia } from '@/lib/gallery/library'
+import { storage } from '@/lib/storage'
 import { useToast } from '@/lib/toast'
 import { livePlayers } from '../../mocks/expo-video'
-import { signInAs, uuid } from '../../support/fixtures'
+import { makeDevice, signInAs, uuid } from '../../support/fixtures'
 import { emptyGallery, indexMedia, storeMedia } from '../../support/media'
 
 jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }))
@@ -26,6 +30,9 @@ beforeEach(async () => {
   jest.clearAllMocks()
   await emptyGallery()
   signInAs()
+  queryClient.clear()
+  storage.clearAll()
+  useCaptures.setState({ recordings: {}, transfers: {} })
 })
 
 async function show(initialUrl: string) {
@@ -145,9 +152,127 @@ test('deleting in the viewer shows the next item, and leaves after the last', as
 })
 
 test.each([
+  ['asked', /^The camera hasn't confirmed/],
+  ['failed', /^The camera never made/],
   ['on_camera', /^Still on the camera/],
   ['complete', /^This file is missing/],
 ] as const)('a clip that is %s with no file says so', async (state, text) => {
   await show(`/media/${indexMedia({ ...CLIP, state }).id}`)
   expect(await screen.findByText(text)).toBeOnTheScreen()
+})
+
+test('nothing is claimed of a capture that the camera has not confirmed', async () => {
+  const { id } = indexMedia({ state: 'asked', stoppedBy: 'abandoned' })
+  useCaptures.setState({ transfers: { [id]: { progress: 0.5, waitingFor: 'camera' } } } as never)
+  await show('/gallery')
+  await press(/^Picture, .*, Not confirmed$/)
+  expect(screen.getAllByText(/camera/i)).toHaveLength(1)
+  expect(screen.UNSAFE_queryAllByProps({ role: 'progressbar' })).toEqual([])
+  expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled()
+})
+
+test('the tile and the viewer name the channel and what is missing', async () => {
+  const gaps = [
+    { atSec: 2, durationSec: 3 },
+    { atSec: 8, durationSec: 2 },
+  ]
+  await storeMedia({ ...CLIP, channel: 1, gaps, missingStartSec: 22 })
+  await show('/gallery')
+  expect(screen.getByText('CH2')).toBeOnTheScreen()
+  expect(screen.getByText('Picture lost')).toBeOnTheScreen()
+  await press(/^Clip, Porch, Channel 2, .*, 0:12, Picture lost, Start missing$/)
+  await screen.findByRole('button', { name: 'Pause' })
+  expect(screen.getByText('Channel 2')).toBeOnTheScreen()
+  expect(screen.getByText(/lost at 0:02–0:05, 0:08–0:10/)).toBeOnTheScreen()
+  expect(screen.getByText(/begins 0:22 after you tapped Record/)).toBeOnTheScreen()
+  expect(screen.getAllByTestId('track-gap')).toHaveLength(2)
+  expect(screen.queryByText('No picture from the camera here')).toBeNull()
+  ;[...livePlayers][0].currentTime = 3
+  expect(await screen.findByText('No picture from the camera here')).toBeOnTheScreen()
+})
+
+test('captures go by the name that their device has now, or had when it was removed', async () => {
+  await storeMedia()
+  await storeMedia(GARDEN)
+  await show('/gallery')
+  const renamed = makeDevice({ id: uuid(100), name: 'Gate' })
+  act(() => void queryClient.setQueryData(deviceListQuery.queryKey, [renamed]))
+  await press(/^Gate$/)
+  expect(screen.getByLabelText(/^Picture, Gate,/)).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: /^Garden$/ })).toBeOnTheScreen()
+  expect(screen.queryByText('Porch')).toBeNull()
+})
+
+test('Last capture is the one that ended last, whatever their dates', async () => {
+  const ago = (seconds: number) => new Date(Date.now() - seconds * 1000).toISOString()
+  async function expectLast({ id }) {
+    await press('Last capture')
+    expect(screen).toHavePathname(`/media/${id}`)
+    await press('Back')
+  }
+  const clip = indexMedia({ kind: 'clip', state: 'asked', createdAt: ago(20) })
+  useCaptures.setState({ recordings: { [uuid(100)]: { mediaId: clip.id } } } as never)
+  const during = indexMedia({ createdAt: ago(30) })
+  await show('/')
+  await expectLast(during)
+
+  act(() => {
+    indexMedia({ createdAt: ago(10) })
+    updateMedia(clip.id, { state: 'on_camera' })
+    useCaptures.setState({ recordings: {} })
+  })
+  await expectLast(clip)
+
+  let after
+  act(() => {
+    after = indexMedia({ state: 'asked', createdAt: ago(0) })
+    useCaptures.setState({ transfers: { [after.id]: {} } } as never)
+    dateMedia(after.id, ago(5))
+  })
+  await expectLast(after)
+})
+
+test('after a restart, a clip is later than a snapshot taken during it', async () => {
+  const clip = await storeMedia(CLIP)
+  await storeMedia({ createdAt: '2024-05-01T12:00:08.000Z' })
+  await show('/')
+  await press('Last capture')
+  expect(screen).toHavePathname(`/media/${clip.id}`)
+})
+
+test('a clip mixes with other sound while muted, and shows a pause that the system made', async () => {
+  await show(`/media/${(await storeMedia(CLIP)).id}`)
+  await screen.findByRole('button', { name: 'Pause' })
+  const [player] = livePlayers
+  expect(player.audioMixingMode).toBe('auto')
+  act(() => player.pause())
+  await press('Play')
+  expect(player.playing).toBe(true)
+})
+
+test('the photo library gets an address from which Android can read the type', async () => {
+  const media = await storeMedia({ deviceName: "Mum & Dad's (1), ñ+!~" })
+  await show(`/media/${media.id}`)
+  await press('Save')
+  await waitFor(() => expect(Asset.create).toHaveBeenCalled())
+  const [address] = jest.mocked(Asset.create).mock.calls[0]
+  expect(address).toMatch(/\/[a-zA-Z_0-9.\-()%]+$/)
+  const { uri } = await files.locate(media.fileName, 'image/jpeg')
+  expect(decodeURIComponent(address)).toBe(decodeURIComponent(uri))
+})
+
+test('only storage that may be erased gets a notice, until it is dismissed', async () => {
+  const notice = () => screen.queryByText(/may erase your captures/)
+  const areKept = jest.spyOn(files, 'areKept')
+  await storeMedia()
+  await show('/gallery')
+  await waitFor(() => expect(queryClient.getQueryData(['files-kept'])).toBe(true))
+  expect(notice()).toBeNull()
+
+  areKept.mockResolvedValueOnce(false)
+  await act(() => queryClient.refetchQueries({ queryKey: ['files-kept'] }))
+  await press('Download it')
+  await waitFor(() => expect(Asset.create).toHaveBeenCalledTimes(1))
+  await press('Hide this notice')
+  expect(notice()).toBeNull()
 })

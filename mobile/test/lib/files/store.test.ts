@@ -20,6 +20,18 @@ test('the browser is asked for persistent storage at the first new file, and onl
 })
 
 test.each([
+  ['grants it', { persist: async () => true }, true],
+  ['refuses it', { persist: async () => false }, false],
+  ['fails', { persist: () => Promise.reject(new Error('blocked')) }, false],
+  ['cannot be asked', undefined, false],
+])('whether files are kept in a browser that %s', async (_, storage, expected) => {
+  Object.assign(navigator, { storage })
+  let files
+  jest.isolateModules(() => ({ files } = jest.requireActual('@/lib/files/store.web')))
+  expect(await files.areKept()).toBe(expected)
+})
+
+test.each([
   ['HTTPS', { storage: { estimate: async () => ({ quota: 900, usage: 200 }) } }, 700],
   ['plain HTTP', { webkitTemporaryStorage: { queryUsageAndQuota: (done) => done(100, 500) } }, 400],
   ['a browser that gives no figure', {}, Infinity],

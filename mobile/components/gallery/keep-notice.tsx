@@ -1,0 +1,48 @@
+import { useQuery } from '@tanstack/react-query'
+import X from 'lucide-react-native/icons/x'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useMMKVBoolean } from 'react-native-mmkv'
+import { Button } from '@/components/ui/button'
+import { IconButton } from '@/components/ui/icon-button'
+import { Text } from '@/components/ui/text'
+import { cn } from '@/lib/cn'
+import { files } from '@/lib/files'
+import { save } from '@/lib/gallery/actions'
+import { isFinished } from '@/lib/gallery/media'
+import { useOwnMedia } from '@/lib/gallery/use-own-media'
+import { useTask } from '@/lib/gallery/use-task'
+import { storage } from '@/lib/storage'
+
+/** From the first capture until it is dismissed, where a browser may erase the gallery. */
+export function KeepNotice({ className }: { className?: string }) {
+  const { t } = useTranslation()
+  const { busy, run } = useTask()
+  const [dismissed, setDismissed] = useMMKVBoolean('keep-notice-dismissed', storage)
+  const items = useOwnMedia().filter(isFinished)
+  const due = !dismissed && items.length > 0
+  const { data: kept } = useQuery({
+    queryKey: ['files-kept'],
+    queryFn: files.areKept,
+    enabled: due,
+    networkMode: 'always',
+  })
+  if (!due || kept !== false) return null
+  return (
+    <View className={cn('rounded-lg border border-warn/40 bg-panel pl-3 pt-2', className)}>
+      <Text aria-live="polite" className="pr-3 text-sm">
+        {t('gallery.keep.message')}
+      </Text>
+      <View className="flex-row justify-between">
+        <Button
+          variant="link"
+          className="-ml-3 min-h-11 shrink px-3"
+          label={t('gallery.keep.download', { count: items.length })}
+          busy={busy}
+          onPress={() => void run(() => save(items))}
+        />
+        <IconButton icon={X} label={t('gallery.keep.dismiss')} onPress={() => setDismissed(true)} />
+      </View>
+    </View>
+  )
+}
