@@ -1,8 +1,26 @@
-import { STILL_QUALITY, type GrabStill } from './still'
+import { STILL_QUALITY, type GrabStill, type StillOf } from './still'
+
+export const stillOf: StillOf = async (uri, seconds, maxWidth = Infinity) => {
+  const video = document.createElement('video')
+  Object.assign(video, { muted: true, playsInline: true, preload: 'auto', src: uri })
+  try {
+    await next(video, 'loadedmetadata')
+    video.currentTime = seconds
+    await next(video, 'seeked')
+    return await frameOf(video, maxWidth)
+  } finally {
+    video.removeAttribute('src')
+    video.load()
+  }
+}
 
 export const grabStill: GrabStill = async ({ view }, maxWidth = Infinity) => {
   const video: HTMLVideoElement = view.nativeRef.current
-  if (video.seeking) await settled(video)
+  if (video.seeking) await next(video, 'seeked')
+  return frameOf(video, maxWidth)
+}
+
+async function frameOf(video: HTMLVideoElement, maxWidth: number) {
   const width = Math.min(video.videoWidth, maxWidth)
   const height = Math.round((video.videoHeight * width) / video.videoWidth)
   const canvas = new OffscreenCanvas(width, height)
@@ -11,10 +29,9 @@ export const grabStill: GrabStill = async ({ view }, maxWidth = Infinity) => {
   return { jpeg: new Uint8Array(await blob.arrayBuffer()), width, height }
 }
 
-function settled(video: HTMLVideoElement) {
+function next(video: HTMLVideoElement, event: keyof HTMLMediaElementEventMap) {
   return new Promise((resolve, reject) => {
-    video.addEventListener('seeked', resolve, { once: true })
-    video.addEventListener('error', reject, { once: true })
-    video.addEventListener('emptied', reject, { once: true })
+    video.addEventListener(event, resolve, { once: true })
+    video.addEventListener('error', () => reject(new Error(video.error?.message)), { once: true })
   })
 }

@@ -9,7 +9,9 @@ export interface Still {
 export const STILL_QUALITY = 0.92
 export const POSTER_WIDTH = 320
 
-/** Reads the frame that is shown, at its full size unless that is wider than `maxWidth`. */
+/** Reads a frame of a video file, at its full size unless that is wider than `maxWidth`. */
+export type StillOf = (uri: string, seconds: number, maxWidth?: number) => Promise<Still>
+
 export type GrabStill = (
   shown: { player: VideoPlayer; view: VideoView },
   maxWidth?: number
