@@ -12,6 +12,7 @@ import { Button } from '@/components/ui/button'
 import { Chip } from '@/components/ui/chip'
 import { IconButton } from '@/components/ui/icon-button'
 import { eventAfter, eventBefore } from '@/lib/playback/events'
+import { overlapping } from '@/lib/playback/spans'
 import type { Playback } from '@/lib/playback/use-playback'
 import type { Saving } from '@/lib/playback/use-saving'
 import { ExportSheet } from './export-sheet'
@@ -20,15 +21,15 @@ const SPEEDS = [1, 2, 4]
 
 export function Controls({ playback, saving }: { playback: Playback; saving: Saving }) {
   const { t } = useTranslation()
-  const { playhead, events, spans, problem } = playback
+  const { playhead, events, spans, notice, isOpen } = playback
   const { store } = playhead
-  const { at, phase, playing, speed, cue } = useStore(store)
+  const { at, playing, speed, cue } = useStore(store)
   const [exporting, setExporting] = useState(false)
-  const moving = playing && (phase === 'shown' || phase === 'loading')
+  const moving = playing && (!notice || notice === 'loading')
   const [previous, next] = [eventBefore(events, at), eventAfter(events, at)]
 
   function chooseExport() {
-    store.setState({ playing: false })
+    playhead.pause()
     setExporting(true)
   }
 
@@ -39,20 +40,20 @@ export function Controls({ playback, saving }: { playback: Playback; saving: Sav
           <IconButton
             icon={SkipBack}
             label={t('playback.previousEvent')}
-            disabled={previous === undefined || problem !== undefined}
+            disabled={previous === undefined || !isOpen}
             onPress={() => playhead.seekEvent(previous!)}
           />
           <IconButton
             variant="primary"
             icon={moving ? Pause : Play}
             label={t(moving ? 'gallery.viewer.pause' : 'gallery.viewer.play')}
-            disabled={spans.length === 0}
-            onPress={playhead.togglePlay}
+            disabled={overlapping(spans, playback.day).length === 0}
+            onPress={moving ? playhead.pause : playhead.play}
           />
           <IconButton
             icon={SkipForward}
             label={t('playback.nextEvent')}
-            disabled={next === undefined || problem !== undefined}
+            disabled={next === undefined || !isOpen}
             onPress={() => playhead.seekEvent(next!)}
           />
         </View>
@@ -89,7 +90,7 @@ export function Controls({ playback, saving }: { playback: Playback; saving: Sav
       <ExportSheet
         open={exporting}
         at={at}
-        recorded={playback.recorded ?? []}
+        recorded={playback.recorded}
         saving={saving}
         onClose={() => setExporting(false)}
       />

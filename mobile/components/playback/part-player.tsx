@@ -1,26 +1,20 @@
 import { useEvent, useEventListener } from 'expo'
 import { useVideoPlayer, VideoView } from 'expo-video'
-import { useEffect, useRef, useState, type RefObject } from 'react'
+import { useEffect, useState } from 'react'
 import { useStore } from 'zustand'
-import { grabStill } from '@/lib/playback/grab-still'
 import type { PlayablePart } from '@/lib/playback/piece-load'
 import type { Playhead } from '@/lib/playback/playhead'
-import type { ShownFrame } from '@/lib/playback/use-saving'
 
 const TICK_MS = 200
-
-interface Props {
-  part: PlayablePart
-  playhead: Playhead
-  frameRef: RefObject<ShownFrame | null>
-}
+/** A player also stands for a moment when it starts, and at its file's end. */
+const TICKS_UNTIL_PAUSED = 3
 
 /** One file's player. It waits unseen, with its first frame decoded, until it is cued. */
-export function PartPlayer({ part, playhead, frameRef }: Props) {
+export function PartPlayer({ part, playhead }: { part: PlayablePart; playhead: Playhead }) {
   const { cue: anyCue, phase, playing, speed, muted } = useStore(playhead.store)
   const cue = anyCue?.part === part ? anyCue : undefined
-  const view = useRef<VideoView>(null)
-  const player = useVideoPlayer(part.uri)
+  // On iOS the default stops other apps' music, even while muted.
+  const player = useVideoPlayer(part.uri, (made) => (made.audioMixingMode = 'auto'))
   const { status } = useEvent(player, 'statusChange', { status: player.status })
   const [ready, setReady] = useState(false)
   if (status === 'readyToPlay' && !ready) setReady(true)
@@ -45,22 +39,22 @@ export function PartPlayer({ part, playhead, frameRef }: Props) {
   useEffect(() => {
     if (!running) return player.pause()
     player.play()
-    const report = () => playhead.reached(part, part.start + player.currentTime * 1000)
-    const timer = setInterval(report, TICK_MS)
+    let stoodFor = 0
+    const timer = setInterval(() => {
+      playhead.reached({ part, seconds: player.currentTime })
+      // The system pauses a player in the background and for another app's sound, and leaves it so.
+      stoodFor = player.playing || player.status !== 'readyToPlay' ? 0 : stoodFor + 1
+      if (stoodFor >= TICKS_UNTIL_PAUSED) playhead.pause()
+    }, TICK_MS)
     return () => clearInterval(timer)
   }, [player, running, cue, speed, muted, playhead, part])
 
   useEffect(() => {
-    if (!shown) return
-    frameRef.current = (maxWidth) => grabStill({ player, view: view.current! }, maxWidth)
-    return () => {
-      frameRef.current = null
-    }
-  }, [shown, player, frameRef])
+    if (shown) return playhead.putOnScreen(() => ({ part, seconds: player.currentTime }))
+  }, [shown, playhead, part, player])
 
   return (
     <VideoView
-      ref={view}
       player={player}
       nativeControls={false}
       playsInline

@@ -9,14 +9,19 @@ import { IconButton } from '@/components/ui/icon-button'
 import { Spinner } from '@/components/ui/spinner'
 import { Text } from '@/components/ui/text'
 import { cn } from '@/lib/cn'
-import { footageMayFollow } from '@/lib/playback/events'
-import type { PlayheadState } from '@/lib/playback/playhead'
+import type { Notice } from '@/lib/playback/notice'
 import type { Playback } from '@/lib/playback/use-playback'
 import type { Saving } from '@/lib/playback/use-saving'
-import { useNow } from '@/lib/use-now'
 import { PartPlayer } from './part-player'
 
-const RETRIABLE = new Set(['unreachable', 'storage_unavailable', 'gone', 'damaged', 'failed'])
+const RETRIABLE = new Set<Notice>([
+  'unreachable',
+  'device_silent',
+  'storage_unavailable',
+  'gone',
+  'damaged',
+  'failed',
+])
 
 interface Props {
   playback: Playback
@@ -27,23 +32,14 @@ interface Props {
 /** The picture, or in its place the reason why there is none. */
 export function Stage({ playback, saving, className }: Props) {
   const { t } = useTranslation()
-  const { playhead } = playback
+  const { playhead, notice, retry } = playback
   const state = useStore(playhead.store)
-  const notice = noticeOf(playback, state, useNow(5000))
   const parts = new Set([state.upcoming, state.cue?.part])
-
-  function retry() {
-    void playback.refetch()
-    playhead.retry()
-  }
 
   return (
     <View testID="playback-picture" className={cn('overflow-hidden bg-video', className)}>
       {[...parts].map(
-        (part) =>
-          part && (
-            <PartPlayer key={part.id} part={part} playhead={playhead} frameRef={saving.frameRef} />
-          )
+        (part) => part && <PartPlayer key={part.id} part={part} playhead={playhead} />
       )}
       <Flash shots={saving.shots} />
       {notice === 'loading' && (
@@ -59,7 +55,7 @@ export function Stage({ playback, saving, className }: Props) {
         />
       )}
       {notice && notice !== 'loading' && (
-        <View className="absolute inset-0 items-center justify-center gap-1 bg-video/80 px-6">
+        <View className="absolute inset-0 items-center justify-center gap-1 bg-video/80 px-4">
           <Text role="alert" variant="heading" className="text-center text-on-video">
             {t(`playback.states.${notice}.title`)}
           </Text>
@@ -78,19 +74,4 @@ export function Stage({ playback, saving, className }: Props) {
       )}
     </View>
   )
-}
-
-function noticeOf(playback: Playback, { phase, problem, event }: PlayheadState, now: number) {
-  if (playback.problem) return playback.problem
-  if (!playback.recorded || phase === 'loading') return 'loading'
-  if (phase === 'shown') return undefined
-  if (phase === 'failed') return problem
-  if (phase === 'ended') return 'ended'
-  if (playback.filter && playback.spans.length === 0 && playback.recorded.length > 0) {
-    return 'no_events'
-  }
-  if (event !== undefined && footageMayFollow(event, playback.source, now)) {
-    return playback.source === 'cloud' ? 'being_made' : 'loading'
-  }
-  return playback.recorded.length === 0 ? 'no_recordings' : 'not_recorded'
 }

@@ -9,7 +9,7 @@ import { adjustable, steppedByKeys } from '@/components/gallery/adjustable'
 import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
 import { secondLabel } from '@/lib/playback/labels'
-import { clampTo, firstRecorded } from '@/lib/playback/spans'
+import { clampTo, covers, firstRecorded } from '@/lib/playback/spans'
 import { nearestWithin, viewAround, ZOOM_STEPS } from '@/lib/playback/timeline'
 import type { Playback } from '@/lib/playback/use-playback'
 import { TimelineDrawing } from './timeline-drawing'
@@ -30,7 +30,11 @@ export function Timeline({ playback: { playhead, day, spans, events } }: { playb
   const timeAt = (x: number) => clampTo(day, view.start + x * msPerPoint)
 
   function tapAt(x: number) {
-    const event = nearestWithin(events, timeAt(x), SNAP_POINTS * msPerPoint)
+    const event = nearestWithin(
+      events.filter((time) => covers(day, time)),
+      timeAt(x),
+      SNAP_POINTS * msPerPoint
+    )
     if (event === undefined) playhead.seek(timeAt(x))
     else playhead.seekEvent(event)
   }

@@ -20,7 +20,7 @@ export function CardSection({ device, disabled }: { device: Device; disabled: bo
     onSuccess: () => showToast(t('card.formatted')),
   })
   const { error } = formatting
-  const wasUnanswered = error instanceof FootageError && error.problem === 'unreachable'
+  const wasUnanswered = error instanceof FootageError && error.problem === 'device_silent'
   const isOnline = device.status === 'online'
   const hasCard = device.cardState !== 'none'
 

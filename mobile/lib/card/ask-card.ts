@@ -52,7 +52,7 @@ export function askCard<Asked extends Question>(
       if (!reply || reply.id !== id) return
       keepWaiting()
       if (reply.type === 'card_refused') {
-        fail(new FootageError(reply.reason === 'busy' ? 'unreachable' : reply.reason))
+        fail(new FootageError(reply.reason === 'busy' ? 'device_silent' : reply.reason))
       } else if (reply.type === 'card_piece') piece = reply
       else if (reply.type === question.type) succeed(reply)
     }
@@ -70,7 +70,7 @@ export function askCard<Asked extends Question>(
 
     function keepWaiting() {
       clearTimeout(timer)
-      timer = setTimeout(() => fail(new FootageError('unreachable')), PATIENCE_MS)
+      timer = setTimeout(() => fail(new FootageError('device_silent')), PATIENCE_MS)
     }
 
     function cancel() {

@@ -4,7 +4,6 @@ import { json } from '@/lib/api/http'
 import { RequestError } from '@/lib/api/request-error'
 import { FootageError, type Footage } from '@/lib/playback/footage'
 import { downloadClip } from './download'
-import { fetchPlan } from './plan'
 
 export function cloudFootage({ id }: Pick<Device, 'id'>): Footage {
   async function list(channel: number, from: number, rest: Record<string, string>) {
@@ -15,13 +14,8 @@ export function cloudFootage({ id }: Pick<Device, 'id'>): Footage {
   }
 
   return {
-    /** Clips from before the plan was switched off still play. */
     async spans(channel, { start, end }) {
-      const clips = await list(channel, start, { to: isoTime(end) })
-      if (clips.length > 0) return clips.map(spanOf)
-      const { active } = await fetchPlan(id).catch(fail)
-      if (!active) throw new FootageError('no_plan')
-      return []
+      return (await list(channel, start, { to: isoTime(end) })).map(spanOf)
     },
 
     async piece(channel, at, signal) {

@@ -14,6 +14,8 @@ export interface Piece {
   reel: AsyncIterable<Uint8Array>
 }
 
+export type Source = 'cloud' | 'card'
+
 /** One device's recordings in one place: the cloud, or its memory card. */
 export interface Footage {
   /** What is recorded that overlaps `range`, in any order. */
@@ -23,12 +25,13 @@ export interface Footage {
 }
 
 export type FootageProblem =
-  | 'no_plan'
   | 'no_card'
   | 'card_error'
   | 'device_offline'
-  /** The server or the device did not answer, or stopped half way. */
+  /** The server did not answer, or stopped half way. */
   | 'unreachable'
+  /** The same of the device. */
+  | 'device_silent'
   | 'storage_unavailable'
   /** Nothing is recorded at that time, or it has been deleted since it was listed. */
   | 'gone'

@@ -16,6 +16,7 @@ export class PieceLoad {
   readonly ready: Promise<StoredPiece>
   private stored?: StoredPiece
   private failed = false
+  private readers: Promise<unknown>[] = []
   private aborter = new AbortController()
 
   constructor(
@@ -32,9 +33,16 @@ export class PieceLoad {
     return at === this.from || (this.stored !== undefined && covers(this.stored, at))
   }
 
+  /** The files outlast `reading`, even if they are discarded. */
+  keepFor<Result>(reading: Promise<Result>) {
+    this.readers.push(reading)
+    return reading
+  }
+
   discard() {
     this.aborter.abort()
-    const remove = ({ parts }: StoredPiece) => {
+    const remove = async ({ parts }: StoredPiece) => {
+      await Promise.allSettled(this.readers)
       for (const part of parts) part.release()
       return removeParts(parts)
     }

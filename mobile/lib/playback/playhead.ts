@@ -1,25 +1,30 @@
+import type { AlertType } from '@homecam/protocol'
 import { createStore } from 'zustand'
 import type { Footage, Span } from './footage'
 import { PieceLoad, type PlayablePart } from './piece-load'
 import { problemOf, type Problem } from './problem'
-import { covers, firstRecorded, nearestRecorded } from './spans'
+import { covers, firstRecorded, isRecorded, nearestRecorded, within } from './spans'
 
 /** What may be played. */
 export interface Programme {
   footage: Footage
   channel: number
+  /** The day that is shown. It follows the playhead, a moment later. */
   day: Span
-  /** Merged. Empty while they are not known. */
+  /** Merged, and reaching into the next day. Empty while they are not known. */
   spans: Span[]
+  filter?: AlertType
+  /** The events that pass the filter, once they are known. */
+  only?: number[]
 }
 
 export interface PlayheadState {
-  /** `waiting`: nothing is recorded at `at`. `ended`: nothing is recorded after it. */
+  /** `waiting`: nothing is recorded at `at`. `ended`: nothing is listed after it. */
   phase: 'waiting' | 'loading' | 'shown' | 'ended' | 'failed'
   at: number
   /** The event that was asked for, until the user moves elsewhere. */
   event?: number
-  /** A new object for each move of the player. */
+  /** A new object for each move of the player. It stays on screen while the next one loads. */
   cue?: { part: PlayablePart; at: number }
   /** Ready behind the part that is shown. */
   upcoming?: PlayablePart
@@ -29,12 +34,20 @@ export interface PlayheadState {
   muted: boolean
 }
 
+/** A place in a file. */
+export interface Position {
+  part: PlayablePart
+  seconds: number
+}
+
+type Loads = Partial<Record<'cued' | 'current' | 'ahead', PieceLoad>>
+
 /** Decides which file plays from where, and keeps the next one ready. */
 export class Playhead {
   readonly store
   private programme?: Programme
-  private current?: PieceLoad
-  private ahead?: PieceLoad
+  private loads: Loads = {}
+  private onScreen?: () => Position
   private turn = 0
 
   constructor(at: number, event?: number) {
@@ -57,21 +70,19 @@ export class Playhead {
   }
 
   show(programme: Programme) {
-    const { footage, channel, day } = programme
-    const same = footage === this.programme?.footage && channel === this.programme.channel
-    this.programme = programme
-    if (!covers(day, this.state.at)) {
-      this.clear()
-      this.store.setState({ at: day.start, event: undefined })
-    }
-    const { phase, at } = this.state
-    const stillThere = phase === 'ended' ? this.spans.length > 0 : this.isRecorded(at)
+    const before = this.programme
+    const { footage, channel, filter, only, spans } = (this.programme = programme)
+    const { phase, at, event } = this.state
+    if (only && !only.includes(event!)) this.store.setState({ event: undefined })
+    const same = footage === before?.footage && channel === before.channel
+    const stillThere =
+      phase === 'ended' ? spans.length > 0 && filter === before?.filter : isRecorded(spans, at)
     if (!same || !stillThere) this.clear()
     if (this.state.phase === 'waiting') this.settle()
     else if (phase === 'ended') this.goOn(at)
   }
 
-  /** Goes to the recording that is nearest to `at`. */
+  /** Goes to the recording of that day that is nearest to `at`. */
   seek = (at: number) => {
     this.store.setState({ at, event: undefined })
     this.settle()
@@ -85,17 +96,35 @@ export class Playhead {
 
   retry = () => this.settle()
 
-  togglePlay = () => {
-    const { phase, playing, at } = this.state
-    const moving = phase === 'shown' || phase === 'loading'
-    this.store.setState({ playing: !moving || !playing })
-    if (!moving) this.seek(at)
+  play = () => {
+    const { phase, at } = this.state
+    this.store.setState({ playing: true })
+    if (phase !== 'shown' && phase !== 'loading') this.seek(at)
+  }
+
+  pause = () => this.store.setState({ playing: false })
+
+  /** The player whose picture is seen says where it stands. Returns what takes that back. */
+  putOnScreen(position: () => Position) {
+    this.onScreen = position
+    return () => {
+      if (this.onScreen === position) this.onScreen = undefined
+    }
+  }
+
+  /** Keeps the file that is on screen until `read` is done. Gives nothing if there is no picture. */
+  readShown<Result>(read: (position: Position) => Promise<Result>) {
+    const position = this.onScreen?.()
+    if (!position || position.part !== this.state.cue?.part) return undefined
+    return this.loads.cued!.keepFor(read(position))
   }
 
   /** The player tells how far it has come. */
-  reached(part: PlayablePart, at: number) {
+  reached({ part, seconds }: Position) {
     if (!this.isShowing(part)) return
-    if (this.isRecorded(at)) this.store.setState({ at })
+    // A player may stand just short of its cue, which at midnight is another day.
+    const at = Math.max(part.start + seconds * 1000, this.state.cue!.at)
+    if (isRecorded(this.spans, at)) this.store.setState({ at })
     else this.goOn(at)
   }
 
@@ -111,28 +140,30 @@ export class Playhead {
   clear() {
     this.turn++
     this.store.setState({ phase: 'waiting', cue: undefined, upcoming: undefined })
-    this.hold(undefined, undefined)
+    this.hold({})
   }
 
   private settle() {
     const { at, event } = this.state
-    if (this.isRecorded(at) && firstRecorded(this.spans, at) === at) return void this.open(at)
-    const target = event ?? nearestRecorded(this.spans, at)
-    if (target !== undefined && this.isRecorded(target)) return void this.open(target)
+    const day = this.programme?.day
+    if (!day || !covers(day, at)) return this.clear()
+    if (firstRecorded(this.spans, at) === at) return void this.open(at)
+    const target = event ?? nearestRecorded(within(this.spans, day), at)
+    if (target !== undefined && isRecorded(this.spans, target)) return void this.open(target)
     this.clear()
   }
 
   private goOn(from: number) {
     const at = firstRecorded(this.spans, from)
     if (at !== undefined) return void this.open(at)
-    const lastMoment = this.programme!.day.end - 1
-    this.store.setState({ phase: 'ended', at: Math.min(from, lastMoment) })
+    this.store.setState({ phase: 'ended', at: from, event: undefined })
   }
 
   private async open(at: number) {
     const turn = ++this.turn
     const load = this.loadFor(at)
-    this.hold(load, load === this.current ? this.ahead : undefined)
+    const { cued, current, ahead } = this.loads
+    this.hold({ cued, current: load, ahead: load === current ? ahead : undefined })
     this.store.setState({ phase: 'loading', at })
     try {
       const { parts, end } = await load.ready
@@ -140,6 +171,7 @@ export class Playhead {
       const [part, upcoming] = parts.filter((candidate) => candidate.end - at > 1)
       if (!part) return this.goOn(end)
       const cue = { part, at: Math.max(at, part.start) }
+      this.hold({ ...this.loads, cued: load })
       this.store.setState({ phase: 'shown', at: cue.at, cue, upcoming })
       if (!upcoming) void this.prefetch(end)
     } catch (error) {
@@ -152,7 +184,7 @@ export class Playhead {
     const at = firstRecorded(this.spans, from)
     if (at === undefined) return
     const load = this.loadFor(at)
-    this.hold(this.current, load)
+    this.hold({ ...this.loads, ahead: load })
     // A failure is met again, and shown, when play gets there.
     const piece = await load.ready.catch(() => undefined)
     if (turn === this.turn) this.store.setState({ upcoming: piece?.parts[0] })
@@ -160,16 +192,16 @@ export class Playhead {
 
   private loadFor(at: number) {
     const { footage, channel } = this.programme!
-    const held = [this.current, this.ahead].find((load) => load?.serves(at))
+    const held = Object.values(this.loads).find((load) => load?.serves(at))
     return held ?? new PieceLoad(footage, channel, at)
   }
 
-  private hold(current: PieceLoad | undefined, ahead: PieceLoad | undefined) {
-    for (const load of new Set([this.current, this.ahead])) {
-      if (load !== current && load !== ahead) load?.discard()
+  private hold(loads: Loads) {
+    const kept = Object.values(loads)
+    for (const load of new Set(Object.values(this.loads))) {
+      if (!kept.includes(load)) load?.discard()
     }
-    this.current = current
-    this.ahead = ahead
+    this.loads = loads
   }
 
   private fail(problem: Problem) {
@@ -179,9 +211,5 @@ export class Playhead {
 
   private isShowing(part: PlayablePart) {
     return this.state.phase === 'shown' && this.state.cue?.part === part
-  }
-
-  private isRecorded(at: number) {
-    return this.spans.some((span) => covers(span, at))
   }
 }

@@ -1,43 +1,60 @@
 import { rotatedSize, type Device } from '@homecam/protocol'
 import { withFile } from '@/lib/captures/items'
 import { files } from '@/lib/files'
-import { localMediaSchema, posterName, type LocalMedia } from '@/lib/gallery/media'
+import { withExifDate } from '@/lib/gallery/exif'
+import { addOnceWritten } from '@/lib/gallery/library'
+import { localMediaSchema, MIME_TYPES, posterName, type LocalMedia } from '@/lib/gallery/media'
 import { newId } from '@/lib/gallery/new-id'
-import { addOnceWritten, trimMedia } from '@/lib/gallery/trim-media'
-import { keyframeTimes } from '@/lib/mp4'
+import { trimMedia } from '@/lib/gallery/trim-media'
+import { keyframeTimes, type Clip } from '@/lib/mp4'
+import { shownAt } from '@/lib/mp4/clip'
 import { FootageError, type Footage, type Span } from './footage'
+import { stillOf } from './grab-still'
 import { removeParts, writeParts, type Part } from './parts'
+import type { Position } from './playhead'
 import { recordsOf } from './records'
 import { overlapping } from './spans'
-import type { Still } from './still'
+import { POSTER_WIDTH } from './still'
 
-/** Dated from when it was recorded. */
-export function saveSnapshot(device: Device, at: number, still: Still, poster: Still) {
-  const { jpeg, width, height } = still
+/** A frame that stands for longer than this is no footage of that time. */
+const LOST_SEC = 2
+/** A time that a player rounds down must not name the frame before. */
+const INTO_FRAME_SEC = 0.001
+
+interface Origin {
+  device: Device
+  channel: number
+}
+
+/** The frame at the position, dated from when that frame was recorded. */
+export async function saveSnapshot(origin: Origin, { part, seconds }: Position) {
+  const shown = frameTimes(part.clip).filter((time) => time <= seconds + INTO_FRAME_SEC)
+  const frameSec = shown.pop() ?? 0
+  const at = part.start + frameSec * 1000
+  const { width, height, ...still } = await stillOf(part.uri, frameSec + INTO_FRAME_SEC)
+  const poster = await posterOf(part, frameSec)
+  const jpeg = withExifDate(still.jpeg, at)
   const fields = { id: newId(), kind: 'snapshot', bytes: jpeg.length, width, height } as const
-  return addOnceWritten(mediaOf(device, at, fields), async (fileName) => {
+  return addOnceWritten(mediaOf(origin, at, fields), async (fileName) => {
     await writeFile(fileName, jpeg)
-    await writeFile(posterName(fields.id), poster.jpeg)
+    await writeFile(posterName(fields.id), poster)
   })
 }
 
-interface Export {
-  device: Device
+interface Export extends Origin {
   footage: Footage
-  channel: number
   range: Span
-  poster: Still
   signal: AbortSignal
 }
 
-/** Adds the range to the gallery: as one clip, or as several where the recording breaks. Gives the first. */
-export async function exportClip(request: Export) {
+/** Adds the range to the gallery: as one clip, or as several where the recording breaks. */
+export async function exportClips(request: Export) {
   const parts = await writeParts(recordsIn(request))
   try {
     const items = []
     for (const part of overlapping(parts, request.range)) items.push(await addPart(part, request))
-    if (!items[0]) throw new FootageError('gone')
-    return items[0]
+    if (items.length === 0) throw new FootageError('gone')
+    return items
   } finally {
     await removeParts(parts)
   }
@@ -53,21 +70,41 @@ async function* recordsIn({ footage, channel, range, signal }: Export) {
   }
 }
 
-function addPart({ id, fileName, clip, start }: Part, { device, range, poster }: Export) {
+async function addPart(part: Part, request: Export) {
+  const { id, fileName, clip, start } = part
   const keys = keyframeTimes(clip)
   const span = {
-    start: keys.filter((time) => start + time * 1000 <= range.start).pop() ?? 0,
-    end: keys.find((time) => start + time * 1000 >= range.end) ?? clip.durationSec,
+    start: keys.filter((time) => start + time * 1000 <= request.range.start).pop() ?? 0,
+    end: keys.find((time) => start + time * 1000 >= request.range.end) ?? clip.durationSec,
   }
-  const fields = { id, fileName, kind: 'clip', ...rotatedSize(clip, clip.rotation) } as const
-  return trimMedia(mediaOf(device, start, fields), span, poster.jpeg)
+  const size = rotatedSize(clip, clip.rotation)
+  const media = mediaOf(request, start, { id, fileName, kind: 'clip', gaps: gapsIn(clip), ...size })
+  return trimMedia(media, span, await posterOf(part, span.start))
 }
 
-function mediaOf(device: Device, at: number, fields: Partial<LocalMedia>) {
+async function posterOf({ fileName }: Part, frameSec: number) {
+  const { uri, release } = await files.locate(fileName, MIME_TYPES.clip)
+  return (await stillOf(uri, frameSec + INTO_FRAME_SEC, POSTER_WIDTH).finally(release)).jpeg
+}
+
+function frameTimes({ video }: Clip) {
+  return video.samples.map((sample) => shownAt(sample) / video.timescale).sort((a, b) => a - b)
+}
+
+function gapsIn(clip: Clip) {
+  return frameTimes(clip)
+    .map((atSec, index, times) => {
+      return { atSec, durationSec: (times[index + 1] ?? clip.durationSec) - atSec }
+    })
+    .filter(({ durationSec }) => durationSec > LOST_SEC)
+}
+
+function mediaOf({ device, channel }: Origin, at: number, fields: Partial<LocalMedia>) {
   return localMediaSchema.parse({
     ownerId: device.ownerId,
     deviceId: device.id,
     deviceName: device.name,
+    channel: device.channels.length > 1 ? channel : undefined,
     createdAt: new Date(at).toISOString(),
     state: 'complete',
     hasPoster: true,

@@ -11,6 +11,10 @@ export function covers({ start, end }: Span, at: number) {
   return start <= at && at < end
 }
 
+export function isRecorded(spans: Span[], at: number) {
+  return spans.some((span) => covers(span, at))
+}
+
 export function clampTo({ start, end }: Span, at: number) {
   return Math.min(Math.max(at, start), end - 1)
 }

@@ -6,12 +6,19 @@ const MINUTE_MS = 60_000
 const HOUR_MS = 60 * MINUTE_MS
 const STEPS_IN_VIEW = 4
 
+/** What runs over midnight began no earlier: a clip, an event's segment or an export. */
+export const LEAD_IN_MS = 5 * MINUTE_MS
+
 /** The time between two ticks, at each zoom. The first shows the whole day. */
 export const ZOOM_STEPS = [6 * HOUR_MS, HOUR_MS, 5 * MINUTE_MS, MINUTE_MS]
 
 /** In the phone's time zone, so 23 or 25 hours long when the clocks change. */
 export function dayAround(at: number): Span {
   return { start: startOfDay(at).getTime(), end: startOfDay(addDays(at, 1)).getTime() }
+}
+
+export function withLeadIn({ start, end }: Span): Span {
+  return { start: start - LEAD_IN_MS, end }
 }
 
 export function clocksChangeOn({ start, end }: Span) {

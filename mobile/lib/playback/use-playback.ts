@@ -1,52 +1,85 @@
 import type { AlertType, Device } from '@homecam/protocol'
+import { useQuery } from '@tanstack/react-query'
 import { useFocusEffect, useIsFocused } from 'expo-router'
 import { useCallback, useEffect, useMemo, useState } from 'react'
-import { useAlertsBetween } from '@/lib/alerts/use-alerts-between'
-import { suspendWatching } from '@/lib/live'
-import { eventSegments, eventTimes, sourceFor } from './events'
+import { useStore } from 'zustand'
+import { planQuery } from '@/lib/cloud/plan'
+import { useNetwork } from '@/lib/network'
+import { eventSegments } from './events'
+import type { Source } from './footage'
+import { noticeFor, obstacleTo, sourceFor, UNLISTED } from './notice'
 import { Playhead } from './playhead'
 import type { PlaybackRequest } from './request'
 import { dayAround } from './timeline'
+import { useEvents } from './use-events'
 import { useRecordings } from './use-recordings'
 
 export type Playback = ReturnType<typeof usePlayback>
 
+const NONE: never[] = []
+
 /** The user's choices on the screen, and the playhead that follows them. */
 export function usePlayback(device: Device, request: PlaybackRequest) {
-  const [playhead] = useState(() => new Playhead(request.at ?? Date.now(), request.at))
-  const [day, setDay] = useState(() => dayAround(playhead.store.getState().at))
+  const [openedAt] = useState(() => request.at ?? Date.now())
+  const [playhead] = useState(() => new Playhead(openedAt, request.at))
   const [channel, setChannel] = useState(request.channel)
-  const [chosenSource, setSource] = useState(request.source)
+  const [chosen, setSource] = useState(request.source)
   const [filter, setFilter] = useState<AlertType>()
+  const dayStart = useStore(playhead.store, ({ at }) => dayAround(at).start)
+  const day = useMemo(() => dayAround(dayStart), [dayStart])
+  const phoneOffline = useNetwork((network) => network.offline)
   const focused = useIsFocused()
 
-  const source = chosenSource ?? 'cloud'
-  const wanted = (enabled: boolean) => ({ channel, day, enabled: enabled && focused })
-  const cloud = useRecordings(device, 'cloud', wanted(source === 'cloud'))
-  const card = useRecordings(device, 'card', wanted(source === 'card'))
-  if (!chosenSource && (cloud.spans || cloud.problem)) {
-    setSource(sourceFor(request.at, cloud.spans, !card.problem))
+  const isOpen = (source: Source) => !obstacleTo(source, { phoneOffline, device })
+  const wanted = (source: Source, asked: Source | undefined) => {
+    return { channel, day, enabled: focused && isOpen(source) && source === asked }
   }
-  const { footage, problem, spans: recorded, refetch } = source === 'cloud' ? cloud : card
+  const ofCloud = wanted('cloud', chosen ?? 'cloud')
+  const cloud = useRecordings(device.id, 'cloud', ofCloud)
+  const plan = useQuery({ ...planQuery(device.id), enabled: ofCloud.enabled })
+  const withoutCard = {
+    ...{ phoneOffline, device, chosen, day, openedFor: request.at },
+    ...{ planActive: plan.data?.active, cloud: cloud.listing, card: UNLISTED },
+  }
+  // Asking the card takes a connection to the device, so it waits until the cloud will not do.
+  const card = useRecordings(device.id, 'card', wanted('card', sourceFor(withoutCard)))
+  const { events, ...alerts } = useEvents(device.id, channel, day, filter)
+  const known = {
+    ...{ ...withoutCard, card: card.listing, events, filtered: filter !== undefined },
+    serverFailed: plan.isError || alerts.failed,
+  }
+  const notice = useStore(playhead.store, (state) => noticeFor({ ...known, playhead: state }))
 
-  const { data } = useAlertsBetween(device.id, day.start, day.end)
-  const alerts = useMemo(() => data?.filter((alert) => alert.channel === channel), [data, channel])
-  const events = useMemo(() => eventTimes(alerts ?? [], filter), [alerts, filter])
+  // Until something plays or the user moves, the source follows where the event turns up.
+  const best = sourceFor(known)
+  const hasMoved = useStore(
+    playhead.store,
+    ({ phase, at }) => phase !== 'waiting' || at !== openedAt
+  )
+  if (!chosen && best && hasMoved) setSource(best)
+  const source = best ?? 'cloud'
+  const { footage, listing, refetch } = source === 'cloud' ? cloud : card
+  const recorded = (isOpen(source) && listing.spans) || NONE
+  const only = filter && events
   const spans = useMemo(
-    () => (filter ? eventSegments(recorded ?? [], events, source) : (recorded ?? [])),
-    [recorded, events, filter, source]
+    () => (filter ? eventSegments(recorded, only ?? NONE, source) : recorded),
+    [recorded, filter, only, source]
   )
 
   useEffect(
-    () => playhead.show({ footage, channel, day, spans }),
-    [playhead, footage, channel, day, spans]
+    () => playhead.show({ footage, channel, day, spans, filter, only }),
+    [playhead, footage, channel, day, spans, filter, only]
   )
   useEffect(() => () => playhead.clear(), [playhead])
-  useFocusEffect(suspendWatching)
-  useFocusEffect(useCallback(() => () => playhead.store.setState({ playing: false }), [playhead]))
+  useFocusEffect(useCallback(() => playhead.pause, [playhead]))
+
+  function retry() {
+    void Promise.all([refetch(), plan.refetch(), alerts.refetch()])
+    playhead.retry()
+  }
 
   return {
-    ...{ device, playhead, footage, problem, recorded, spans, events, refetch },
-    ...{ source, setSource, day, setDay, channel, setChannel, filter, setFilter },
+    ...{ device, playhead, footage, notice, recorded, spans, day, retry, events: events ?? NONE },
+    ...{ source, setSource, channel, setChannel, filter, setFilter, isOpen: isOpen(source) },
   }
 }

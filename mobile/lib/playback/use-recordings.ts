@@ -1,17 +1,19 @@
-import type { Device } from '@homecam/protocol'
 import { useQuery } from '@tanstack/react-query'
 import { useMemo } from 'react'
+import { queryClient } from '@/lib/api/query-client'
 import { cardFootage } from '@/lib/card'
 import { cloudFootage } from '@/lib/cloud'
 import { findDevice } from '@/lib/devices'
-import { useNetwork } from '@/lib/network'
-import type { Source } from './events'
-import type { Footage, Span } from './footage'
-import { cardProblem, problemOf, type Problem } from './problem'
-import { covers, mergeSpans, within } from './spans'
+import type { Footage, Source, Span } from './footage'
+import { UNLISTED, type Listing } from './notice'
+import { problemOf } from './problem'
+import { mergeSpans } from './spans'
+import { dayAround, LEAD_IN_MS, withLeadIn } from './timeline'
 
 const REFRESH_MS = 4000
 const FOOTAGE = { cloud: cloudFootage, card: cardFootage }
+
+type Listed = Omit<Listing, 'hasNextDay'>
 
 interface Wanted {
   channel: number
@@ -19,29 +21,51 @@ interface Wanted {
   enabled: boolean
 }
 
-/** What one source holds of a day, or why it cannot be played. Today's list keeps growing. */
-export function useRecordings(device: Device, source: Source, { channel, day, enabled }: Wanted) {
-  const offline = useNetwork((network) => network.offline)
-  const obstacle: Problem | undefined = offline
-    ? 'phone_offline'
-    : source === 'card'
-      ? cardProblem(device)
-      : undefined
-  const deviceId = device.id
+/** What one source holds of a day and of the next, so that play passes midnight with no pause. */
+export function useRecordings(deviceId: string, source: Source, wanted: Wanted) {
+  const { channel, day, enabled } = wanted
   const footage = useMemo(() => footageOf(source, deviceId), [source, deviceId])
-  const query = useQuery({
-    queryKey: ['recordings', deviceId, source, channel, day.start],
-    queryFn: async ({ signal }) =>
-      within(mergeSpans(await footage.spans(channel, day, signal)), day),
-    enabled: enabled && !obstacle,
-    refetchInterval: () => covers(day, Date.now()) && REFRESH_MS,
-    gcTime: 0,
-  })
-  const failure = query.error ? problemOf(query.error) : undefined
-  // One refresh that fails does not stop what is playing.
-  const mayPass = failure === 'unreachable' || failure === 'storage_unavailable'
-  const problem = obstacle ?? (mayPass && query.data ? undefined : failure)
-  return { footage, problem, spans: problem ? undefined : query.data, refetch: query.refetch }
+  const ofSource = ['recordings', deviceId, source, channel]
+
+  function queryFor(listed: Span) {
+    const queryKey = [...ofSource, listed.start]
+    // A failure is kept as data, since a query forgets its error during each new attempt.
+    async function queryFn({ signal }: { signal: AbortSignal }): Promise<Listed> {
+      const listedAt = Date.now()
+      try {
+        return { listedAt, spans: await footage.spans(channel, withLeadIn(listed), signal) }
+      } catch (error) {
+        return {
+          listedAt,
+          ...queryClient.getQueryData<Listed>(queryKey),
+          problem: problemOf(error),
+        }
+      }
+    }
+    const refetchInterval = () => refreshIn(listed, Date.now())
+    return { queryKey, queryFn, refetchInterval, enabled, gcTime: 0 }
+  }
+
+  function refetch() {
+    const forgetProblem = (listed?: Listed) => listed && { ...listed, problem: undefined }
+    queryClient.setQueriesData({ queryKey: ofSource }, forgetProblem)
+    return queryClient.refetchQueries({ queryKey: ofSource })
+  }
+
+  const shown = useQuery(queryFor(day)).data ?? UNLISTED
+  const next = useQuery(queryFor(dayAround(day.end))).data ?? UNLISTED
+  const spans = useMemo(
+    () => shown.spans && mergeSpans([...shown.spans, ...(next.spans ?? [])]),
+    [shown.spans, next.spans]
+  )
+  const hasNextDay = next.spans !== undefined
+  const problem = shown.problem ?? (hasNextDay ? undefined : next.problem)
+  return { footage, refetch, listing: { listedAt: shown.listedAt, spans, hasNextDay, problem } }
+}
+
+/** A day's list grows from its start until its last clip has arrived. */
+function refreshIn({ start, end }: Span, now: number) {
+  return now < end + LEAD_IN_MS && Math.max(start - now, REFRESH_MS)
 }
 
 /** Stays the same while the device's status changes, so that such news never restarts the picture. */

@@ -6,11 +6,9 @@ import { useTask } from '@/lib/gallery/use-task'
 import { showToast } from '@/lib/toast'
 import type { Span } from './footage'
 import { problemOf } from './problem'
-import { exportClip, saveSnapshot } from './save'
-import { POSTER_WIDTH, type Still } from './still'
+import { exportClips, saveSnapshot } from './save'
 import type { Playback } from './use-playback'
 
-export type ShownFrame = (maxWidth?: number) => Promise<Still>
 export type Saving = ReturnType<typeof useSaving>
 
 export function useSaving({ device, footage, channel, playhead }: Playback) {
@@ -18,7 +16,6 @@ export function useSaving({ device, footage, channel, playhead }: Playback) {
   const { busy, run } = useTask()
   const [shots, setShots] = useState(0)
   const [savedId, setSavedId] = useState<string>()
-  const frameRef = useRef<ShownFrame>(null)
   const exporting = useRef<AbortController>(null)
   const cancel = () => exporting.current?.abort()
   useEffect(() => cancel, [])
@@ -29,25 +26,24 @@ export function useSaving({ device, footage, channel, playhead }: Playback) {
   }
 
   function snapshot() {
-    const frame = frameRef.current
-    if (!frame) return showToast(t('playback.noPicture'))
-    const { at } = playhead.store.getState()
     void run(async () => {
+      const saving = playhead.readShown((position) => saveSnapshot({ device, channel }, position))
+      if (!saving) return showToast(t('playback.noPicture'))
       setShots(shots + 1)
       void impactAsync(ImpactFeedbackStyle.Light)
-      const [still, poster] = await Promise.all([frame(), frame(POSTER_WIDTH)])
-      setSavedId((await saveSnapshot(device, at, still, poster)).id)
+      setSavedId((await saving).id)
     }).catch(report)
   }
 
   async function saveRange(range: Span) {
     const { signal } = (exporting.current = new AbortController())
     await run(async () => {
-      const poster = await frameRef.current!(POSTER_WIDTH)
-      setSavedId((await exportClip({ device, footage, channel, range, poster, signal })).id)
-      showToast(t('playback.exported'))
+      const clips = await exportClips({ device, channel, footage, range, signal })
+      setSavedId(clips[0]!.id)
+      const { length } = clips
+      showToast(length > 1 ? t('playback.exportedParts', { length }) : t('playback.exported'))
     }).catch((error) => signal.aborted || report(error))
   }
 
-  return { frameRef, savedId, shots, busy, snapshot, saveRange, cancel }
+  return { savedId, shots, busy, snapshot, saveRange, cancel }
 }

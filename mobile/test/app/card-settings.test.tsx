@@ -1,6 +1,6 @@
 import { openApp, press } from '@/test/support/app'
 import { DEFAULT_SETTINGS, Emitter } from '@homecam/protocol'
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { cardFootage } from '@/lib/card'
 import { RemoteCard } from '@/lib/card/remote-card'
 import { newId } from '@/lib/gallery/new-id'
@@ -39,6 +39,22 @@ test('a format is confirmed first, and its outcome is shown', async () => {
   await press('Format card')
   await press('Delete recordings')
   await screen.findByText('Card formatted')
+})
+
+test('a format whose reply is lost is called neither done nor failed', async () => {
+  const device = await openSettings({ status: 'online' })
+  const line = {
+    send: () => true,
+    opened: new Emitter(),
+    messages: new Emitter(),
+    hold: () => () => {},
+  }
+  cardFootage.mockReturnValue(new RemoteCard(device, line, newId))
+  await press('Format card')
+  await press('Delete recordings')
+  await act(() => jest.advanceTimersByTimeAsync(16_000))
+  await screen.findByText(/not known whether the card was formatted/)
+  expect(screen.queryByText('Card formatted')).toBeNull()
 })
 
 test("an offline device's card cannot be formatted", async () => {

@@ -12,6 +12,7 @@ export const card = {
     'All recordings on the card are deleted for good. Other files on it, cloud clips and your gallery stay.',
   confirm: 'Delete recordings',
   formatted: 'Card formatted',
-  unanswered: "The device didn't answer, so recordings may remain. Try again.",
+  unanswered:
+    "The device didn't answer, so it is not known whether the card was formatted. Playback shows what is on it.",
   notFormatted: "The card couldn't be formatted. Check that it is in place and can be written to.",
 }

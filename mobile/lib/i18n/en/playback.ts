@@ -18,6 +18,7 @@ export const playback = {
   exportHint: 'The clip goes to the gallery, where you can trim and share it.',
   ranges: { whole: 'Whole recording ({{length}})', from: '{{length}} from {{time}}' },
   exported: 'The clip is in the gallery.',
+  exportedParts: 'The recording has breaks, so it is in the gallery as {{length}} clips.',
   notSaved: 'Not saved. {{cause}}',
   noPicture: 'There is no picture to save yet.',
   states: {
@@ -28,6 +29,10 @@ export const playback = {
       message: 'Try another day, or the other source.',
     },
     no_events: { title: 'No such events this day', message: 'Choose another type, or Everything.' },
+    events_not_recorded: {
+      title: 'These events have no recording here',
+      message: 'Try the other source, or choose Everything.',
+    },
     not_recorded: {
       title: 'Nothing recorded at this time',
       message: 'Press Play for the nearest recording, or try the other source.',
@@ -36,17 +41,24 @@ export const playback = {
       title: 'This clip is still being made',
       message: 'It plays here once the event has ended and the clip has arrived.',
     },
-    ended: { title: 'End of the recordings', message: 'Choose another time on the timeline.' },
+    ended: {
+      title: 'End of the recordings',
+      message: 'This day has no more. Choose another time or day.',
+    },
     card_error: { title: 'The card cannot be read', message: 'Check the card in Device Settings.' },
     device_offline: {
       title: 'The device is offline',
-      message: 'Its card plays only while it is online. Cloud clips still play.',
+      message: 'Its card, and clips that it has not sent yet, play once it is back.',
     },
     phone_offline: {
       title: 'No connection',
       message: 'Playback goes on when the server is back in reach.',
     },
-    unreachable: { title: 'The recording did not arrive', message: 'Check your connection.' },
+    unreachable: { title: 'The recording did not arrive', message: 'The server did not answer.' },
+    device_silent: {
+      title: 'The device does not answer',
+      message: 'It may be off, or have lost its connection.',
+    },
     storage_unavailable: {
       title: 'The server cannot reach its storage',
       message: 'Try again later, or try the memory card.',

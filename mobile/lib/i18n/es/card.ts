@@ -16,6 +16,7 @@ export const card: Texts<typeof english> = {
     'Todas las grabaciones de la tarjeta se borran para siempre. Sus otros archivos, los clips de la nube y tu galería se conservan.',
   confirm: 'Borrar grabaciones',
   formatted: 'Tarjeta formateada',
-  unanswered: 'El dispositivo no respondió, así que pueden quedar grabaciones. Inténtalo de nuevo.',
+  unanswered:
+    'El dispositivo no respondió, así que no se sabe si la tarjeta se formateó. En Grabaciones puedes ver lo que contiene.',
   notFormatted: 'No se pudo formatear la tarjeta. Comprueba que esté puesta y admita escritura.',
 }

@@ -21,6 +21,7 @@ export const playback: Texts<typeof english> = {
   exportHint: 'El clip va a la galería, donde puedes recortarlo y compartirlo.',
   ranges: { whole: 'Grabación completa ({{length}})', from: '{{length}} desde {{time}}' },
   exported: 'El clip está en la galería.',
+  exportedParts: 'La grabación tiene cortes, así que está en la galería como {{length}} clips.',
   notSaved: 'No se ha guardado. {{cause}}',
   noPicture: 'Aún no hay imagen que guardar.',
   states: {
@@ -37,6 +38,10 @@ export const playback: Texts<typeof english> = {
       message: 'Prueba otro día, o la otra fuente.',
     },
     no_events: { title: 'No hay eventos así este día', message: 'Elige otro tipo, o Todo.' },
+    events_not_recorded: {
+      title: 'Estos eventos no tienen grabación aquí',
+      message: 'Prueba la otra fuente, o elige Todo.',
+    },
     not_recorded: {
       title: 'No hay nada grabado a esta hora',
       message: 'Pulsa Reproducir para ver la grabación más cercana, o prueba la otra fuente.',
@@ -45,20 +50,27 @@ export const playback: Texts<typeof english> = {
       title: 'Este clip aún se está creando',
       message: 'Se verá aquí cuando termine el evento y llegue el clip.',
     },
-    ended: { title: 'Fin de las grabaciones', message: 'Elige otra hora en la línea de tiempo.' },
+    ended: {
+      title: 'Fin de las grabaciones',
+      message: 'Este día no tiene más. Elige otra hora u otro día.',
+    },
     card_error: {
       title: 'No se puede leer la tarjeta',
       message: 'Revisa la tarjeta en los ajustes del dispositivo.',
     },
     device_offline: {
       title: 'El dispositivo está desconectado',
-      message: 'Su tarjeta solo se ve mientras está conectado. Los clips de la nube sí se ven.',
+      message: 'Su tarjeta, y los clips que aún no ha enviado, se verán cuando vuelva.',
     },
     phone_offline: {
       title: 'Sin conexión',
       message: 'La reproducción seguirá cuando vuelva la conexión con el servidor.',
     },
-    unreachable: { title: 'La grabación no ha llegado', message: 'Comprueba tu conexión.' },
+    unreachable: { title: 'La grabación no ha llegado', message: 'El servidor no ha respondido.' },
+    device_silent: {
+      title: 'El dispositivo no responde',
+      message: 'Puede estar apagado, o haber perdido la conexión.',
+    },
     storage_unavailable: {
       title: 'El servidor no accede a su almacenamiento',
       message: 'Inténtalo más tarde, o prueba la tarjeta.',
