@@ -14,7 +14,8 @@ export function AppStack() {
   useEffect(() => pushService.onOpen(openSubject), [])
   return (
     <ThemeProvider value={theme}>
-      <Stack screenOptions={{ headerShown: false }}>
+      {/* From iOS 26 a drag anywhere would go back, also one that zooms, scrubs or holds Talk. */}
+      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="live/[id]" options={{ animation: 'none' }} />
       </Stack>
