@@ -11,7 +11,7 @@ import { cn } from '@/lib/cn'
 import { useLiveView } from '@/lib/live'
 import { layOut } from '@/lib/live-screen/layout'
 import { LiveContext } from '@/lib/live-screen/live-context'
-import { aspectRatioOf } from '@/lib/live-screen/picture'
+import { aspectRatioOf, sourceOf } from '@/lib/live-screen/picture'
 import { useAfterFirstPicture } from '@/lib/live-screen/use-after-first-picture'
 import { useFadingControls } from '@/lib/live-screen/use-fading-controls'
 import { useFullScreen } from '@/lib/live-screen/use-full-screen'
@@ -31,6 +31,7 @@ export function LiveScreen({ device }: { device: Device }) {
 
   const channel = useStore(view.store, (state) => state.channel)
   const aspectRatio = useStore(view.store, (state) => aspectRatioOf(state, device))
+  const pixelWidth = useStore(view.store, (state) => sourceOf(state, device)?.size?.width)
   const fullScreen = useFullScreen(aspectRatio > 1)
   const layout = layOut({
     window: useWindowDimensions(),
@@ -58,6 +59,7 @@ export function LiveScreen({ device }: { device: Device }) {
           <Zoomable
             label={t('live.picture', { name: device.name })}
             aspectRatio={aspectRatio}
+            pixelWidth={pixelWidth}
             subject={channel}
             interactive={ready}
             onTap={controls.toggle}>

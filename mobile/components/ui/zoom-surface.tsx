@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react'
+import { useRef } from 'react'
 import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated'
@@ -17,21 +17,19 @@ export interface ZoomSurfaceOptions {
   onZoomedChange?: (zoomed: boolean) => void
 }
 
-export function ZoomSurface(props: ZoomTarget & ZoomSurfaceOptions) {
-  const { zoom, frame, picture, label, onTap, onZoomedChange } = props
+type Props = ZoomTarget &
+  ZoomSurfaceOptions & { zoomed: boolean; onZoomedChange(zoomed: boolean): void }
+
+export function ZoomSurface(props: Props) {
+  const { zoom, frame, picture, zoomed, label, onTap, onZoomedChange } = props
   const surface = useRef<View>(null)
   const { props: inputProps, pinchOrigin } = useZoomInputs(surface, { zoom, frame, picture })
   const lastFocus = useSharedValue({ x: 0, y: 0 })
-  const [zoomed, setZoomed] = useState(false)
 
-  const reportZoomed = (value: boolean) => {
-    setZoomed(value)
-    onZoomedChange?.(value)
-  }
   useAnimatedReaction(
     () => zoom.get().scale > 1,
     (now, before) => {
-      if (now !== (before ?? false)) scheduleOnRN(reportZoomed, now)
+      if (now !== (before ?? false)) scheduleOnRN(onZoomedChange, now)
     }
   )
 
