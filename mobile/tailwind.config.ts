@@ -1,6 +1,6 @@
 import type { Config } from 'tailwindcss'
 import plugin from 'tailwindcss/plugin'
-import { palettes, type Palette } from './lib/theme/tokens'
+import { LOW_WINDOW_HEIGHT, palettes, type Palette } from './lib/theme/tokens'
 
 export default {
   content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'],
@@ -14,7 +14,10 @@ export default {
         Object.keys(palettes.light).map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`])
       ),
     },
-    extend: { maxWidth: { form: '420px', page: '1200px' } },
+    extend: {
+      maxWidth: { form: '420px', page: '1200px' },
+      screens: { low: { raw: `(max-height: ${LOW_WINDOW_HEIGHT}px)` } },
+    },
   },
   future: { hoverOnlyWhenSupported: true },
   plugins: [

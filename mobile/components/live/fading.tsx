@@ -7,17 +7,20 @@ const FADE_MS = 200
 
 interface Props {
   controls: FadingControls
+  /** Gives up height when there is too little. Only what scrolls may. */
+  shrinks?: boolean
   className?: string
   children: ReactNode
 }
 
 /** Faded controls take no touches, but a keyboard or a screen reader still finds them. */
-export function Fading({ controls: { visible, wake }, className, children }: Props) {
+export function Fading({ controls: { visible, wake }, shrinks, className, children }: Props) {
   return (
     <Animated.View
       testID="live-fading"
       style={{
-        flexShrink: 1,
+        flexShrink: shrinks ? 1 : 0,
+        maxWidth: '100%',
         opacity: visible ? 1 : 0,
         pointerEvents: visible ? 'auto' : 'none',
         transitionProperty: 'opacity',

@@ -4,12 +4,13 @@ import { View } from 'react-native'
 import { LastCapture } from '@/components/gallery/last-capture'
 import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
+import { TitlePlace } from '@/components/ui/toast-host'
 import { goBack } from '@/lib/go-back'
 import type { Rect } from '@/lib/live-screen/layout'
 import { useLive } from '@/lib/live-screen/live-context'
 import { MAX_FIXED_TEXT_SCALE } from './overlay-text'
 
-export function Header({ place }: { place: Rect }) {
+export function Header({ place: { left, top, width, height } }: { place: Rect }) {
   const { t } = useTranslation()
   const { device } = useLive()
   const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FIXED_TEXT_SCALE }
@@ -17,9 +18,11 @@ export function Header({ place }: { place: Rect }) {
     .filter((part) => part && part !== device.name)
     .join(' · ')
   return (
-    <View className="absolute flex-row items-center gap-1 pl-1.5 pr-4" style={place}>
+    <View
+      className="absolute z-10 flex-row items-center gap-1 pl-1.5 pr-4"
+      style={{ left, top, width, minHeight: height }}>
       <IconButton icon={ArrowLeft} label={t('common.back')} onPress={goBack} />
-      <View className="flex-1">
+      <TitlePlace>
         <Text role="heading" variant="heading" {...oneLine}>
           {device.name}
         </Text>
@@ -28,7 +31,7 @@ export function Header({ place }: { place: Rect }) {
             {subtitle}
           </Text>
         )}
-      </View>
+      </TitlePlace>
       <LastCapture deviceId={device.id} />
     </View>
   )

@@ -3,13 +3,14 @@ import { StatusBar } from 'expo-status-bar'
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
 import { useEffect, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { LastCapture } from '@/components/gallery/last-capture'
 import { PanTiltControl } from '@/components/ptz/pan-tilt-control'
 import { RoundTalkControls } from '@/components/talk/talk-controls'
 import { TalkProblem } from '@/components/talk/talk-problem'
 import { IconButton } from '@/components/ui/icon-button'
+import { ToastPlace } from '@/components/ui/toast-host'
 import { goBack } from '@/lib/go-back'
 import { useLive } from '@/lib/live-screen/live-context'
 import type { FadingControls } from '@/lib/live-screen/use-fading-controls'
@@ -42,7 +43,9 @@ export function ImmersiveControls({
 }: Props) {
   const { t } = useTranslation()
   const { device, view } = useLive()
-  const insets = useSafeAreaInsets()
+  const { top, right, bottom, left } = useSafeAreaInsets()
+  const { width, height } = useWindowDimensions()
+  const landscape = width > height
   const focused = useIsFocused()
   const isLive = useLiveState((state) => state.phase === 'live')
   const { wake } = controls
@@ -58,19 +61,26 @@ export function ImmersiveControls({
     [view, wake]
   )
 
+  const pad = device.hasPtz && isLive && (
+    <Fading controls={controls}>
+      <PanTiltControl overPicture onUse={wake} />
+    </Fading>
+  )
+
   return (
-    <View className="absolute flex-row gap-3 p-3" style={[insets, touches.childrenOnly]}>
+    <View
+      className="absolute flex-row gap-3 p-3"
+      style={[{ top, right, bottom, left }, touches.childrenOnly]}>
       {focused && <StatusBar hidden />}
-      <PhaseMessage className="absolute inset-x-16 inset-y-0" />
-      <View className="flex-1 items-start gap-2" style={touches.childrenOnly}>
-        <Fading controls={controls} className="flex-row flex-wrap items-center gap-x-2">
+      <View className="flex-1 items-start gap-1.5" style={touches.childrenOnly}>
+        <Fading controls={controls} className="flex-row items-center gap-x-2 portrait:flex-wrap">
           <IconButton
             variant="overlay"
             icon={ArrowLeft}
             label={t('common.back')}
             onPress={goBack}
           />
-          <View className="max-w-48 rounded-2xl bg-video/70 px-2.5 py-1">
+          <View className="max-w-48 shrink rounded-2xl bg-video/70 px-2.5 py-1">
             <OverlayText role="heading" numberOfLines={1} className="font-semibold">
               {device.name}
             </OverlayText>
@@ -78,29 +88,34 @@ export function ImmersiveControls({
           {status}
         </Fading>
         <RecordingBadge />
-        <View
-          className="max-w-full flex-1 justify-end overflow-hidden"
-          style={touches.childrenOnly}>
-          {isLive && (
-            <Fading controls={controls} className="w-96 max-w-full gap-2">
-              {notices}
-              <RecordingStatus />
+        <View className="flex-1 flex-row items-end gap-3 self-stretch" style={touches.childrenOnly}>
+          {landscape && pad}
+          <View
+            className="flex-1 items-start justify-end gap-1.5 self-stretch"
+            style={touches.childrenOnly}>
+            <PhaseMessage className="grow self-stretch landscape:pl-24" />
+            <View className="w-96 max-w-full shrink" style={touches.childrenOnly}>
+              {isLive && (
+                <Fading controls={controls} shrinks className="shrink">
+                  <ScrollView contentContainerClassName="gap-1.5">
+                    {notices}
+                    <RecordingStatus />
+                  </ScrollView>
+                </Fading>
+              )}
+              <TalkProblem className="mt-1.5" />
+            </View>
+            <ToastPlace inFront={focused} className="w-96 max-w-full" />
+            {!landscape && pad}
+            <Fading controls={talkControls} className="flex-row flex-wrap items-center gap-3">
+              <SoundControl overPicture />
+              <RoundTalkControls />
+              <QualityControl overPicture />
+              <NextChannelControl />
+              <LastCapture deviceId={device.id} />
             </Fading>
-          )}
-          <TalkProblem className="mt-2 w-96 max-w-full" />
+          </View>
         </View>
-        {device.hasPtz && (
-          <Fading controls={controls}>
-            <PanTiltControl overPicture onUse={wake} />
-          </Fading>
-        )}
-        <Fading controls={talkControls} className="flex-row flex-wrap items-center gap-3">
-          <SoundControl overPicture />
-          <RoundTalkControls />
-          <QualityControl overPicture />
-          <NextChannelControl />
-          <LastCapture deviceId={device.id} />
-        </Fading>
       </View>
       <View className="items-end pb-11" style={touches.childrenOnly}>
         <Fading controls={controls}>{fullScreenButton}</Fading>

@@ -8,6 +8,7 @@ import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '@/components/ui/icon'
 import { useUnreadCount } from '@/lib/alerts/use-unread-count'
+import { LOW_WINDOW_HEIGHT } from '@/lib/theme/tokens'
 import { useColors } from '@/lib/theme/use-colors'
 import { TabScene } from './tab-scene'
 
@@ -26,8 +27,8 @@ export function AppTabs() {
   const { t, i18n } = useTranslation()
   const colors = useColors()
   const { bottom } = useSafeAreaInsets()
-  const { width } = useWindowDimensions()
-  const rail = width >= SIDE_RAIL_FROM
+  const { width, height } = useWindowDimensions()
+  const rail = width >= SIDE_RAIL_FROM || (width > height && height <= LOW_WINDOW_HEIGHT)
   const fontSize = width < SMALL_LABELS_BELOW ? 11 : 12
   const unread = useUnreadCount()
   const badge = unread > MAX_BADGE ? `${MAX_BADGE}+` : unread || undefined

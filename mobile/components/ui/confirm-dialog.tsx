@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from './button'
 import { Card } from './card'
-import { Modal, ModalTitle, type ModalProps } from './modal'
+import { Modal, ModalScroll, ModalTitle, type ModalProps } from './modal'
 import { Text } from './text'
 
 interface Props extends Omit<ModalProps, 'children'> {
@@ -20,19 +20,21 @@ export function ConfirmDialog({ title, message, confirmLabel, onConfirm, ...moda
     onConfirm()
   }
   return (
-    <Modal placement="justify-center p-6" {...modal}>
-      <Card className="gap-2 p-5">
-        <ModalTitle title={title} />
-        <Text className="text-muted">{message}</Text>
-        <View className="mt-4 flex-row flex-wrap gap-2">
-          <Button
-            variant="secondary"
-            label={t('common.cancel')}
-            className="grow"
-            onPress={modal.onClose}
-          />
-          <Button label={confirmLabel} className="grow" onPress={confirm} />
-        </View>
+    <Modal placement="justify-center px-6" {...modal}>
+      <Card className="shrink">
+        <ModalScroll className="gap-2 p-5">
+          <ModalTitle title={title} />
+          <Text className="text-muted">{message}</Text>
+          <View className="mt-4 flex-row flex-wrap gap-2">
+            <Button
+              variant="secondary"
+              label={t('common.cancel')}
+              className="grow"
+              onPress={modal.onClose}
+            />
+            <Button label={confirmLabel} className="grow" onPress={confirm} />
+          </View>
+        </ModalScroll>
       </Card>
     </Modal>
   )

@@ -1,8 +1,11 @@
 import * as Dialog from '@rn-primitives/dialog'
 import { useEffect, type ReactNode } from 'react'
-import { Platform, View } from 'react-native'
+import { KeyboardAvoidingView, Platform, ScrollView, useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { cn } from '@/lib/cn'
 import { dialogDismissals } from '@/lib/dialog-dismissals'
+
+const MAX_HEIGHT_SHARE = 0.9
 
 export interface ModalProps {
   open: boolean
@@ -10,9 +13,11 @@ export interface ModalProps {
   children: ReactNode
 }
 
-/** What sheets and dialogs share: the scrim, the focus trap, Escape and Android's back button. */
+/** What sheets and dialogs share: the scrim, the focus trap, the keyboard and the ways out. */
 export function Modal({ open, onClose, children, placement }: ModalProps & { placement: string }) {
   useEffect(() => (open ? dialogDismissals.on(onClose) : undefined), [open, onClose])
+  const { height } = useWindowDimensions()
+  const { top } = useSafeAreaInsets()
   if (!open) return null
   return (
     <Dialog.Root open onOpenChange={onClose} className="absolute">
@@ -24,12 +29,30 @@ export function Modal({ open, onClose, children, placement }: ModalProps & { pla
             if (Platform.OS === 'web' && event.target === event.currentTarget) onClose()
           }}
           className={cn('absolute inset-0 bg-video/60 web:fixed web:cursor-default', placement)}>
-          <View className="w-full max-w-lg self-center">
-            <Dialog.Content>{children}</Dialog.Content>
-          </View>
+          <KeyboardAvoidingView
+            behavior="padding"
+            className="w-full max-w-lg shrink self-center"
+            style={{ marginTop: top }}>
+            <Dialog.Content
+              className="shrink"
+              style={{ maxHeight: MAX_HEIGHT_SHARE * (height - top) }}>
+              {children}
+            </Dialog.Content>
+          </KeyboardAvoidingView>
         </Dialog.Overlay>
       </Dialog.Portal>
     </Dialog.Root>
+  )
+}
+
+/** On a phone the dialog claims any touch that nothing in it takes, and then nothing scrolls. */
+export function ModalScroll({ className, children }: { className: string; children: ReactNode }) {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+      <View className={className} onStartShouldSetResponder={() => true}>
+        {children}
+      </View>
+    </ScrollView>
   )
 }
 

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { goBack } from '@/lib/go-back'
 import { IconButton } from './icon-button'
 import { Text } from './text'
+import { TitlePlace } from './toast-host'
 
 interface Props {
   title?: string
@@ -30,7 +31,7 @@ export function Screen({ title, subtitle, back, actions, children }: Props) {
       }}>
       <View className="w-full max-w-page flex-1 self-center">
         {title !== undefined && (
-          <View className="min-h-[68px] flex-row items-center gap-1 px-4 py-3">
+          <View className="min-h-[68px] flex-row items-center gap-1 px-4 py-3 low:min-h-14 low:py-1.5">
             {back && (
               <IconButton
                 icon={ArrowLeft}
@@ -39,7 +40,7 @@ export function Screen({ title, subtitle, back, actions, children }: Props) {
                 onPress={goBack}
               />
             )}
-            <View className="flex-1">
+            <TitlePlace>
               <Text role="heading" variant={back ? 'heading' : 'title'} numberOfLines={1}>
                 {title}
               </Text>
@@ -48,7 +49,7 @@ export function Screen({ title, subtitle, back, actions, children }: Props) {
                   {subtitle}
                 </Text>
               )}
-            </View>
+            </TitlePlace>
             {actions}
           </View>
         )}

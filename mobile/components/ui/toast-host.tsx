@@ -1,16 +1,23 @@
-import { useEffect } from 'react'
+import { useIsFocused } from 'expo-router'
+import { useEffect, useId, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { create } from 'zustand'
+import { cn } from '@/lib/cn'
 import { useToast } from '@/lib/toast'
 import { Text } from './text'
 
 const SHOWN_MS = 2500
 const READING_MS_PER_CHARACTER = 50
-const ABOVE_TAB_BAR = 76
 
+/** The last one is in front. */
+const usePlaces = create<{ ids: string[] }>(() => ({ ids: [] }))
+
+/** Ends each toast, and shows it at the top of a screen that has no `ToastPlace`. */
 export function ToastHost() {
   const toast = useToast((state) => state.toast)
-  const { bottom } = useSafeAreaInsets()
+  const placed = usePlaces(({ ids }) => ids.length > 0)
+  const { top } = useSafeAreaInsets()
 
   useEffect(() => {
     if (!toast) return
@@ -20,14 +27,56 @@ export function ToastHost() {
   }, [toast])
 
   return (
-    <View
-      role="status"
-      className="absolute inset-x-4 items-center"
-      style={{ bottom: bottom + ABOVE_TAB_BAR, pointerEvents: 'none' }}>
-      {toast && (
-        <View className="max-w-form rounded-lg border border-muted bg-ink px-4 py-3">
-          <Text variant="label" className="text-page">
-            {toast.text}
+    <View className="absolute inset-x-4 items-center pt-2" style={{ top, pointerEvents: 'none' }}>
+      <Toast text={placed ? undefined : toast?.text} />
+    </View>
+  )
+}
+
+interface PlaceProps {
+  /** False on a screen that another one covers. */
+  inFront: boolean
+  className?: string
+  /** A title, which gives way while a toast shows. */
+  children?: ReactNode
+}
+
+/** A toast takes room in the layout here. One that floated would cover a control on some screen. */
+export function ToastPlace({ inFront, className, children }: PlaceProps) {
+  const id = useId()
+  const isLast = usePlaces(({ ids }) => ids.at(-1) === id)
+  const text = useToast(({ toast }) => (isLast ? toast?.text : undefined))
+
+  useEffect(() => {
+    if (!inFront) return
+    usePlaces.setState(({ ids }) => ({ ids: [...ids, id] }))
+    return () => usePlaces.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }))
+  }, [id, inFront])
+
+  return (
+    <View className={className} style={{ pointerEvents: 'none' }}>
+      <View className={cn(text !== undefined && 'absolute inset-x-0 opacity-0')}>{children}</View>
+      <Toast text={text} />
+    </View>
+  )
+}
+
+/** A screen's title in a row of buttons, which lends its room to toasts. */
+export function TitlePlace({ children }: { children: ReactNode }) {
+  return (
+    <ToastPlace inFront={useIsFocused()} className="flex-1">
+      {children}
+    </ToastPlace>
+  )
+}
+
+function Toast({ text }: { text?: string }) {
+  return (
+    <View role="status" className="max-w-full items-start">
+      {text !== undefined && (
+        <View className="min-h-9 max-w-full justify-center rounded-lg border border-muted bg-ink px-2.5 py-0.5">
+          <Text variant="caption" className="font-medium text-page">
+            {text}
           </Text>
         </View>
       )}

@@ -38,3 +38,6 @@ const dark: Palette = {
 }
 
 export const palettes = { light, dark }
+
+/** A phone on its side is at most this high. Classes that start with `low:` apply there. */
+export const LOW_WINDOW_HEIGHT = 480
