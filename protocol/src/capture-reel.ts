@@ -8,6 +8,15 @@ export function silentAacFrame(channels: number) {
     ? Uint8Array.of(0x00, 0xc8, 0x00, 0x07)
     : Uint8Array.of(0x20, 0x64, 0x00, 0x01, 0x90, 0x00, 0x0e)
 }
+
+/** An H.264 stream's AVCDecoderConfigurationRecord, for NAL units with four-byte lengths. */
+export function buildAvcC(sps: Uint8Array, pictureSets: Uint8Array[]) {
+  const sized = (set: Uint8Array) => [set.length >> 8, set.length & 0xff, ...set]
+  const highProfileTail = sps[1] === 100 ? [0xfd, 0xf8, 0xf8, 0] : []
+  const head = [1, ...sps.subarray(1, 4), 0xff, 0xe1, ...sized(sps), pictureSets.length]
+  return Uint8Array.from([...head, ...pictureSets.flatMap(sized), ...highProfileTail])
+}
+
 export const MAX_RECORD_BYTES = 32 * 1024 * 1024
 /** Past either of these the camera starts the next clip, so that a clip's index stays bounded. */
 export const MAX_CLIP_FRAMES = 66_000
@@ -40,7 +49,10 @@ export interface ReelRecord {
    * `rotation`, which follows the `clip` that it turns, the degrees clockwise and 0.
    */
   shape: [number, number]
-  /** A JPEG, an avcC for `clip`, an AudioSpecificConfig for `sound`, or one encoded frame. */
+  /**
+   * A JPEG, an avcC for `clip`, an AudioSpecificConfig for `sound`, or one encoded frame. A
+   * keyframe may open with its own SPS and PPS, which then count in place of the avcC's.
+   */
   data: Uint8Array
 }
 

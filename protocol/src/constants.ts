@@ -20,6 +20,8 @@ export const SLOW_LINK_AFTER_MS = 5 * SECOND
 export const RECORDING_LEAD_MS = 5 * SECOND
 export const RECORDING_CAP_MS = 10 * MINUTE
 export const RECORDING_ABANDONED_AFTER_MS = 60 * SECOND
+/** With no frame for longer than this, a recording has lost its picture. */
+export const PICTURE_GAP_MS = 2 * SECOND
 export const UNCONFIRMED_CAPTURE_LIFETIME_MS = 7 * DAY
 export const MIN_FREE_PHONE_BYTES = 200_000_000
 

@@ -1,3 +1,4 @@
+import { buildAvcC } from '@homecam/protocol'
 import type { FlvPacket } from './flv'
 import type { CodedFormat, VideoFormat } from './frames'
 import { joinNals, NalBits, splitNals } from './nal'
@@ -90,7 +91,7 @@ export class AccessUnitReader {
     const sps = sequenceSet && parseSps(sequenceSet)
     if (!sps || parameterSets.length < 2) return undefined
     const { width, height } = sps
-    const avcC = buildAvcC(sequenceSet, parameterSets.slice(1))
+    const avcC = Buffer.from(buildAvcC(sequenceSet, parameterSets.slice(1)))
     return { format: { codec: this.codec, width, height, avcC, parameterSets }, sps }
   }
 }
@@ -113,21 +114,10 @@ export function flvNals() {
   }
 }
 
-function parameterSetsIn(avcC: Buffer) {
+export function parameterSetsIn(avcC: Buffer) {
   const sequenceSets = splitNals(avcC.subarray(6), 2).slice(0, (avcC[5] ?? 0) & 0x1f)
   const next = 6 + joinNals(sequenceSets, 2).length
   return [...sequenceSets, ...splitNals(avcC.subarray(next + 1), 2).slice(0, avcC[next])]
-}
-
-function buildAvcC(sps: Buffer, pictureSets: Buffer[]) {
-  const highProfileTail = sps[1] === 100 ? [0xfd, 0xf8, 0xf8, 0] : []
-  return Buffer.concat([
-    Buffer.from([1, ...sps.subarray(1, 4), 0xff, 0xe1]),
-    joinNals([sps], 2),
-    Buffer.from([pictureSets.length]),
-    joinNals(pictureSets, 2),
-    Buffer.from(highProfileTail),
-  ])
 }
 
 function isBSlice(slice: Buffer) {

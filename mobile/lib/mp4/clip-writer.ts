@@ -2,7 +2,8 @@ import { AAC_FRAME_SAMPLES, joinBytes, type Rotation } from '@homecam/protocol'
 import type { OpenFile } from '../files/types'
 import { shownAt, VIDEO_TIMESCALE, type Clip, type Sample } from './clip'
 import { delaySound } from './delay-sound'
-import { describeSound, describeVideo } from './descriptions'
+import { describeSound, describeVideo, formatIn } from './descriptions'
+import { fillGaps } from './fill-gaps'
 import { SideLog, type Batch } from './side-log'
 import { spreadFrames } from './spread-frames'
 import { writeHead } from './write-head'
@@ -13,6 +14,13 @@ const TICKS_PER_MS = VIDEO_TIMESCALE / 1000
 const BATCH_TICKS = VIDEO_TIMESCALE / 2
 const BATCH_BYTES = 1024 * 1024
 const USUAL_FRAME_TICKS = VIDEO_TIMESCALE / 30
+/** Past this many, a format is named only in its keyframes. */
+const MAX_FORMATS = 64
+
+export interface WrittenClip extends Clip {
+  /** Where the picture was lost. */
+  gaps: ReturnType<typeof fillGaps>['gaps']
+}
 
 /** Times are in milliseconds, on any one clock. */
 export interface VideoSample {
@@ -36,6 +44,9 @@ export class ClipWriter {
   private lastShown = 0
   private lastTime = -Infinity
   private soundTime = 0
+  /** Each avcC that is stored, as text, and which of them the last stored sample has. */
+  private formats: string[] = []
+  private entry = 0
   private pending = emptyPending()
 
   private constructor(
@@ -97,7 +108,10 @@ export class ClipWriter {
     const time = Math.max(this.ticksAt(Math.min(decodeAt, at)), this.lastTime + 1)
     const shift = Math.max(this.ticksAt(at) - time, 0)
     this.lastTime = time
-    this.pending.batch.video.push([data.length, time, shift, key ? 1 : 0])
+    const { batch } = this.pending
+    const avcC = key && formatIn(data)
+    if (avcC) (batch.formats ??= []).push([batch.video.length, Array.from(avcC)])
+    batch.video.push([data.length, time, shift, key ? 1 : 0])
     this.hold(this.pending.video, data, mark)
   }
 
@@ -120,7 +134,7 @@ export class ClipWriter {
   }
 
   /** Makes the stored samples playable. Gives nothing while there are none. */
-  async writeIndex(end?: { at?: number }): Promise<Clip | undefined> {
+  async writeIndex(end?: { at?: number }): Promise<WrittenClip | undefined> {
     if (!this.clip) return undefined
     const { samples, earlyTicks } = spreadFrames(this.clip.video.samples)
     const endAt = end?.at === undefined ? undefined : end.at + earlyTicks / TICKS_PER_MS
@@ -130,15 +144,19 @@ export class ClipWriter {
       durationSec: this.durationTicks(samples, endAt) / VIDEO_TIMESCALE,
       video: { ...this.clip.video, samples },
     }
-    if (clip.sound && earlyTicks > 0) {
-      const { sound, silence } = delaySound(clip.sound, earlyTicks / VIDEO_TIMESCALE, INDEX_SPACE)
-      await this.file.write(INDEX_SPACE - silence.length, silence)
-      clip.sound = sound
-    }
-    const head = writeHead(clip, end && (await this.file.size()))
-    if (head.length > INDEX_SPACE) throw new Error('The index has outgrown its space')
+    const { video, gaps, black } = fillGaps(clip, INDEX_SPACE)
+    const delayed =
+      clip.sound && earlyTicks > 0
+        ? delaySound(clip.sound, earlyTicks / VIDEO_TIMESCALE, INDEX_SPACE - black.length)
+        : { sound: clip.sound, silence: new Uint8Array() }
+    const filled = { ...clip, video, sound: delayed.sound }
+    const filler = joinBytes([delayed.silence, black])
+    const head = writeHead(filled, end && (await this.file.size()))
+    if (head.length + filler.length > INDEX_SPACE)
+      throw new Error('The index has outgrown its space')
+    if (filler.length > 0) await this.file.write(INDEX_SPACE - filler.length, filler)
     await this.file.write(0, head)
-    return clip
+    return { ...filled, gaps }
   }
 
   private durationTicks(samples: Sample[], endAt: number | undefined) {
@@ -159,13 +177,14 @@ export class ClipWriter {
     this.pending.batch.mark = mark
   }
 
-  private apply({ mark, start, rotation = 0, sound, video, audio }: Batch) {
+  private apply({ mark, start, rotation = 0, sound, formats, video, audio }: Batch) {
     if (start) {
       const { at, capturedAt, width, height, avcC } = start
-      const description = describeVideo(width, height, Uint8Array.from(avcC))
-      const track = { timescale: VIDEO_TIMESCALE, description, samples: [] }
+      const track = { timescale: VIDEO_TIMESCALE, description: new Uint8Array(), samples: [] }
       this.clip = { capturedAt, width, height, rotation, video: track }
       this.startAt = at
+      this.formats = []
+      this.useFormat(formats?.[0]?.[0] === 0 ? formats[0][1] : avcC)
     }
     const clip = this.clip!
     if (sound) {
@@ -174,8 +193,12 @@ export class ClipWriter {
       clip.sound = { timescale: sampleRate, description, samples: [] }
       this.soundTime = time
     }
-    for (const [size, time, shift, key] of video) {
-      const sample = { offset: this.size, size, time, shift, key: key === 1 }
+    const formatAt = new Map(formats)
+    for (const [index, [size, time, shift, key]] of video.entries()) {
+      const avcC = formatAt.get(index)
+      if (avcC) this.useFormat(avcC)
+      const sample: Sample = { offset: this.size, size, time, shift, key: key === 1 }
+      if (this.entry > 0) sample.entry = this.entry
       clip.video.samples.push(sample)
       this.size += size
       this.lastShown = Math.max(this.lastShown, shownAt(sample))
@@ -193,6 +216,17 @@ export class ClipWriter {
       this.soundTime += AAC_FRAME_SAMPLES
     }
     this.mark = mark
+  }
+
+  private useFormat(avcC: number[]) {
+    const { width, height, video } = this.clip!
+    const text = avcC.join()
+    if (!this.formats.includes(text) && this.formats.length < MAX_FORMATS) {
+      const description = describeVideo(width, height, Uint8Array.from(avcC))
+      video.description = joinBytes([video.description, description])
+      this.formats.push(text)
+    }
+    if (this.formats.includes(text)) this.entry = this.formats.indexOf(text)
   }
 }
 

@@ -10,11 +10,13 @@ export interface Sample {
   /** How much later it is shown. */
   shift: number
   key: boolean
+  /** Which of its track's descriptions it follows, counted from 0. Left out for the first. */
+  entry?: number
 }
 
 export interface Track {
   timescale: number
-  /** The whole `avc1` or `mp4a` box. */
+  /** A whole `mp4a` box, or an `avc1` box for each format that the picture has. */
   description: Uint8Array
   samples: Sample[]
 }

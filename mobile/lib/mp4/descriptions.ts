@@ -1,4 +1,4 @@
-import { joinBytes } from '@homecam/protocol'
+import { buildAvcC, joinBytes, viewOf } from '@homecam/protocol'
 import { box, halfWords, words } from './boxes'
 
 const DATA_REFERENCE = halfWords([0, 0, 0, 1])
@@ -7,6 +7,7 @@ const MPEG4_AUDIO = 0x40
 const AUDIO_STREAM = 0x15
 /** The low byte of the channel count in an `mp4a` box. */
 const CHANNELS_OFFSET = 25
+const NAL = { lengthBytes: 4, typeMask: 0x1f, sps: 7, pps: 8 }
 
 export function describeVideo(width: number, height: number, avcC: Uint8Array) {
   const compressorName = new Uint8Array(32)
@@ -21,6 +22,22 @@ export function describeVideo(width: number, height: number, avcC: Uint8Array) {
     halfWords([24, 0xffff]),
     box('avcC', avcC)
   )
+}
+
+/** The avcC of a keyframe that opens with its own SPS and PPS. */
+export function formatIn(keyframe: Uint8Array) {
+  const sets: Uint8Array[] = []
+  for (let start = NAL.lengthBytes; start < keyframe.length;) {
+    if ((keyframe[start]! & NAL.typeMask) !== (sets.length === 0 ? NAL.sps : NAL.pps)) break
+    const end = start + viewOf(keyframe).getUint32(start - NAL.lengthBytes)
+    sets.push(keyframe.subarray(start, end))
+    start = end + NAL.lengthBytes
+  }
+  return sets.length > 1 ? buildAvcC(sets[0]!, sets.slice(1)) : undefined
+}
+
+export function carriesFormat(keyframe: Uint8Array) {
+  return formatIn(keyframe) !== undefined
 }
 
 export function describeSound(sampleRate: number, channels: number, config: Uint8Array) {

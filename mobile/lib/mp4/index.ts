@@ -1,5 +1,6 @@
 export type { Clip } from './clip'
-export { ClipWriter, INDEX_SPACE } from './clip-writer'
+export { ClipWriter, INDEX_SPACE, type WrittenClip } from './clip-writer'
 export { copyBytes } from './copy'
+export { carriesFormat } from './descriptions'
 export { readClip } from './read-clip'
 export { keyframeTimes, trimmedBytes, writeTrim } from './trim'

@@ -9,12 +9,14 @@ export function writeSampleTable({ description, samples }: Track, lastDuration: 
   const keys = samples.flatMap(({ key }, index) => (key ? [index + 1] : []))
   const shifts = samples.map(({ shift }) => shift)
   const chunks = chunksOf(samples)
-  const chunkRuns = chunks.flatMap(({ count }, index) =>
-    count === chunks[index - 1]?.count ? [] : [index + 1, count, 1]
-  )
+  const chunkRuns = chunks.flatMap(({ count, entry }, index) => {
+    const last = chunks[index - 1]
+    return count === last?.count && entry === last.entry ? [] : [index + 1, count, entry + 1]
+  })
+  const entries = findBoxes(description, 'avc1').length || 1
   return box(
     'stbl',
-    box('stsd', words([0, 1]), description),
+    box('stsd', words([0, entries]), description),
     table('stts', 2, toRuns(durations)),
     ...(keys.length < samples.length ? [table('stss', 1, keys)] : []),
     ...(shifts.some((shift) => shift > 0) ? [table('ctts', 2, toRuns(shifts))] : []),
@@ -43,11 +45,19 @@ export function readSampleTable(stbl: Uint8Array, firstTime: number): Sample[] {
   rows('stco')?.forEach((chunkOffset, chunk) => {
     if (chunkRuns[run + 3] === chunk + 1) run += 3
     const end = Math.min(samples.length + (chunkRuns[run + 1] ?? 0), sizes.length)
+    const entry = (chunkRuns[run + 2] ?? 1) - 1
     let offset = chunkOffset
     for (let index = samples.length; index < end; index++) {
       const size = sizes[index]!
       const key = keys?.has(index + 1) ?? true
-      samples.push({ offset, size, time, shift: shifts[index] ?? 0, key })
+      samples.push({
+        offset,
+        size,
+        time,
+        shift: shifts[index] ?? 0,
+        key,
+        ...(entry > 0 && { entry }),
+      })
       offset += size
       time += durations[index] ?? 0
     }
@@ -55,16 +65,16 @@ export function readSampleTable(stbl: Uint8Array, firstTime: number): Sample[] {
   return samples
 }
 
-/** Groups the samples that lie next to each other in the file. */
+/** Groups the samples of one format that lie next to each other in the file. */
 export function chunksOf(samples: Sample[]) {
-  const chunks: { offset: number; size: number; count: number }[] = []
-  for (const { offset, size } of samples) {
+  const chunks: { offset: number; size: number; count: number; entry: number }[] = []
+  for (const { offset, size, entry = 0 } of samples) {
     const last = chunks[chunks.length - 1]
-    if (last && last.offset + last.size === offset) {
+    if (last && last.offset + last.size === offset && last.entry === entry) {
       last.size += size
       last.count += 1
     } else {
-      chunks.push({ offset, size, count: 1 })
+      chunks.push({ offset, size, count: 1, entry })
     }
   }
   return chunks

@@ -15,6 +15,8 @@ const batchSchema = z.strictObject({
     .optional(),
   rotation: orientationSchema.shape.rotation.optional(),
   sound: z.object({ time: number, sampleRate: size, channels: size, config: bytes }).optional(),
+  /** From the frame at this place in `video` on, the picture has this avcC. */
+  formats: z.array(z.tuple([size, bytes])).optional(),
   /** Each frame's size, time and shift, and 1 for a keyframe. */
   video: z.array(z.tuple([size, number, number, z.literal([0, 1])])),
   /** Each frame's size. */

@@ -33,6 +33,10 @@ export function spreadFrames(samples: Sample[]): Spread {
   return { samples: withShownTimes(samples, shown), earlyTicks }
 }
 
+export function usualStep(times: number[]) {
+  return median(times.slice(1).map((time, index) => time - times[index]!))
+}
+
 function spaced(stamped: number[], frameTicks: number) {
   const times = [...stamped]
   for (let index = times.length - 2; index >= 0; index--) {
@@ -49,7 +53,7 @@ function spaced(stamped: number[], frameTicks: number) {
 
 /** With no steady run the rate is only a guess, which may even out jitter but move nothing far. */
 function withoutJitter(stamped: number[]) {
-  const usual = median(stamped.slice(1).map((time, index) => time - stamped[index]!))
+  const usual = usualStep(stamped)
   if (usual === undefined || usual < SHORTEST_FRAME_TICKS) return stamped
   const times = spaced(stamped, Math.floor(atWholeRate(usual)))
   const isNear = times.every((time, index) => Math.abs(time - stamped[index]!) <= MAX_JITTER_TICKS)
