@@ -3,7 +3,14 @@ import { holds } from '@test/properties'
 import fc from 'fast-check'
 import { beforeAll, describe, expect, it, vi } from 'vitest'
 import { ClipWriter, keyframeTimes, readClip, trimmedBytes, writeTrim } from '@/lib/mp4'
-import { beepsIn, makeFootage, packetsOf, picturesIn, range } from './captures-support/footage'
+import {
+  beepsIn,
+  blackTimesIn,
+  makeFootage,
+  packetsOf,
+  picturesIn,
+  range,
+} from './captures-support/footage'
 import { MemoryFiles } from './captures-support/memory-files'
 import { DEVICE } from './captures-support/phone'
 import { inspect, scratch, World } from './captures-support/world'
@@ -22,6 +29,12 @@ async function recordFor(world: World, seconds: number) {
   await world.play(seconds)
   world.stop()
   await world.finish()
+}
+
+async function trimOf({ phone: { files, items } }: World, range) {
+  const source = await files.open(items[0].fileName)
+  await writeTrim(await readClip(source), source, await files.open('trim'), range)
+  return inspect(files.bytesOf('trim'))
 }
 
 function expectInStep(beeps: number[], expected: number[]) {
@@ -64,8 +77,27 @@ describe('a recording', () => {
     expect(world.phone.items).toMatchObject([
       { state: 'complete', durationSec: 15, bytes: clip.bytes.length, width: 160, hasPoster: true },
     ])
+    expect(world.phone.items[0]).toMatchObject({
+      createdAt: new Date(tappedAt - 5000).toISOString(),
+      fileName: expect.stringContaining(
+        new Date(tappedAt - 5000).toTimeString().slice(0, 8).replaceAll(':', '.')
+      ),
+      channel: undefined,
+    })
     expect(world.phone.notices).toEqual([])
     expect(world.phone.line.holds).toBe(0)
+  })
+
+  it('of a recorder names its channel, as a snapshot does', async () => {
+    const world = await World.start(plain)
+    const recorder = { ...DEVICE, channels: [{}, {}] }
+    world.phone.app.startRecording(recorder, world.moment)
+    world.phone.app.takeSnapshot(recorder, world.moment)
+    await world.play(1)
+    world.stop()
+    await world.finish()
+    const named = { state: 'complete', channel: 0, fileName: expect.stringContaining('CH1') }
+    expect(world.phone.items).toMatchObject([named, named])
   })
 
   it('keeps B-frames in order, with stereo sound in step', async () => {
@@ -101,11 +133,17 @@ describe('a recording', () => {
     await world.finish()
     const clip = await world.inspect()
     expect(clip.seconds).toBeCloseTo(31, 0)
-    expect(await picturesIn(clip.file, footage())).not.toContain(-1)
+    const pictures = await picturesIn(clip.file, footage())
+    const black = await blackTimesIn(clip.file)
+    expect(pictures.filter((picture) => picture === -1)).toHaveLength(black.length)
+    expect(black.map(Math.round)).toEqual(range(7, 26))
+    expect(world.phone.items[0].gaps).toEqual([
+      { atSec: expect.closeTo(7, 0), durationSec: expect.closeTo(19, 0) },
+    ])
     expectInStep(await beepsIn(clip.file), [0, 2, 4, 6, 26, 28, 30])
   })
 
-  it('has its true length when stopped while the source is silent', async () => {
+  it('has its true length, and ends in black, when stopped while the source is silent', async () => {
     const world = await World.start(plain)
     world.record()
     await world.play(2)
@@ -115,7 +153,45 @@ describe('a recording', () => {
     await world.finish()
     const clip = await world.inspect()
     expect(clip.seconds).toBe(15)
-    expect(await picturesIn(clip.file, plain)).toEqual(range(40, 110))
+    expect(await picturesIn(clip.file, plain)).toEqual([...range(40, 110), ...Array(8).fill(-1)])
+    expect(await blackTimesIn(clip.file)).toEqual(range(7, 15))
+    expect(world.phone.items[0].gaps).toEqual([{ atSec: 7, durationSec: 8 }])
+    const trimmed = await trimOf(world, { startSec: 4, endSec: 10 })
+    expect([trimmed.seconds, await blackTimesIn(trimmed.file)]).toEqual([6, [3, 4, 5]])
+  })
+
+  it('does not open with frames from before the source was lost', async () => {
+    const world = await World.start(plain)
+    world.gives.video = false
+    await world.play(21)
+    world.gives.video = true
+    await world.play(2)
+    await recordFor(world, 2)
+    expect(await picturesIn((await world.inspect()).file, plain)).toEqual(range(300, 340))
+  })
+
+  it('stays one clip when the camera slows down, with other parameter sets', async () => {
+    const fast = await makeFootage(scratch, { fps: 30 })
+    const slow = await makeFootage(scratch, { fps: 8, x264: '-profile:v baseline -refs 3' })
+    const world = await World.start(fast)
+    world.record()
+    await world.play(3)
+    world.footage = slow
+    await world.play(6)
+    world.footage = fast
+    await world.play(2)
+    world.stop()
+    await world.finish()
+    expect(world.phone.items).toMatchObject([
+      { state: 'complete', durationSec: 16, gaps: undefined },
+    ])
+    const both = { ...fast, hashes: [...slow.hashes, ...fast.hashes] }
+    const hashesIn = async ({ file }) => (await picturesIn(file, both)).map((at) => both.hashes[at])
+    const night = slow.hashes.slice(96, 144)
+    const [before, after] = [fast.hashes.slice(120, 360), fast.hashes.slice(540, 600)]
+    expect(await hashesIn(await world.inspect())).toEqual([...before, ...night, ...after])
+    const trimmed = await trimOf(world, { startSec: 8, endSec: 16 })
+    expect(await hashesIn(trimmed)).toEqual([...night, ...after])
   })
 
   it('keeps sound in step that begins in the middle', async () => {
@@ -173,7 +249,7 @@ describe('a recording', () => {
       expect((360 - anticlockwise) % 360).toBe(rotation)
       for (const { offset, size } of clip.video.samples) {
         const bytes = await source.read(offset, size)
-        frames.push(plain.video.findIndex(({ data }) => data.equals(bytes)))
+        frames.push(plain.video.findIndex(({ data }) => data.equals(bytes.subarray(-data.length))))
       }
     }
     expect(frames).toEqual(range(40, 180))

@@ -26,6 +26,8 @@ export const captureRequestSchema = z.object({
   stopAt: z.number().nullable(),
   /** The camera has answered before, so it must not make the capture anew. */
   accepted: z.boolean(),
+  /** The app is in the background, where it may be put to sleep, so its silence ends nothing. */
+  inBackground: z.boolean().optional(),
 })
 export type CaptureRequest = z.infer<typeof captureRequestSchema>
 

@@ -7,6 +7,8 @@ import { Timeline, type TimelineOutput } from './timeline'
 
 /** Sound that starts a little before the first picture still covers it. */
 const SOUND_OVERLAP_MS = 200
+/** Two frames of sound that start this close together are the same one. */
+const SAME_SOUND_MS = 10
 
 export interface FilmingOptions extends Pick<TimelineOutput, 'addPoster' | 'clipMs'> {
   channel: Channel
@@ -21,6 +23,8 @@ export class Filming {
   private timeline: Timeline
   private interleaver: Interleaver
   private subscriptions: Unsubscribe[] = []
+  private lastDecodeAt = -Infinity
+  private lastSoundAt = -Infinity
 
   constructor(private options: FilmingOptions) {
     const { channel } = options
@@ -45,7 +49,16 @@ export class Filming {
       original.arrivals.on((frame) => this.interleaver.add([frame], [])),
       aac.arrivals.on((frame) => this.interleaver.add([], [frame])),
     ]
-    this.interleaver.add(frames, aac.from(frames[0]!.at - SOUND_OVERLAP_MS))
+    this.add(frames, aac.from((frames[0]?.at ?? Infinity) - SOUND_OVERLAP_MS))
+  }
+
+  /** Before `start`, takes footage that is older than the buffer. What repeats is left out. */
+  add(video: VideoFrame[], audio: AudioFrame[]) {
+    const unseen = video.filter(({ decodeAt }) => decodeAt > this.lastDecodeAt)
+    const unheard = audio.filter(({ at }) => at > this.lastSoundAt + SAME_SOUND_MS)
+    this.lastDecodeAt = unseen.at(-1)?.decodeAt ?? this.lastDecodeAt
+    this.lastSoundAt = unheard.at(-1)?.at ?? this.lastSoundAt
+    this.interleaver.add(unseen, unheard)
   }
 
   /** Writes the frames that still wait for the other stream. */

@@ -1,7 +1,9 @@
 import {
   isAboutCard,
   parseMessage,
+  PICTURE_GAP_MS,
   phoneCaptureMessageSchema,
+  type CaptureRefusal,
   type CaptureRequest,
   type PhoneCaptureMessage,
 } from '@homecam/protocol'
@@ -9,17 +11,21 @@ import type { Logger } from 'pino'
 import { cameraNow } from '../clock'
 import type { FileLink } from '../live/file-link'
 import type { Channel } from '../media/channel'
+import type { VideoFrame } from '../media/frames'
 import { CAPTURE_LIMITS, type CaptureLimits } from './limits'
-import { Recorder } from './recorder'
+import { Past, type Recall, type Stretch } from './past'
+import { openingFrames, Recorder } from './recorder'
 import { Sender } from './sender'
 import { takeSnapshot } from './stills'
 import { ReelStore } from './store'
 
-/** How far from the tapped moment a snapshot's frame may be. */
+/** How long after the tapped moment a snapshot's frame may be. */
 const SNAPSHOT_TOLERANCE_MS = 250
 
 export interface CaptureServiceOptions {
   channels: Channel[]
+  /** Without a card, only the buffers' last seconds can be captured. */
+  recall?: (channel: number, at: number) => ReturnType<Recall>
   dir: string
   log: Logger
   now?: () => number
@@ -33,10 +39,12 @@ export interface CaptureService {
 
 /** Makes snapshots and recordings, and keeps each on disk until a phone has it. */
 export async function startCaptureService(options: CaptureServiceOptions): Promise<CaptureService> {
-  const { channels, dir, log, now = cameraNow } = options
+  const { channels, recall, dir, log, now = cameraNow } = options
   const limits = { ...CAPTURE_LIMITS, ...options.limits }
   const store = await ReelStore.open({ dir, log, now, limits })
   const recorders = new Map<string, Recorder>()
+  /** Captures whose moment is being looked for on the card. */
+  const sought = new Set<string>()
   const senders = new Set<Sender>()
   const timer = setInterval(tick, limits.tickMs)
   let closed = false
@@ -59,48 +67,61 @@ export async function startCaptureService(options: CaptureServiceOptions): Promi
 
   function receive(sender: Sender, message: PhoneCaptureMessage) {
     const { id } = message
-    recorders.get(id)?.heardFromPhone()
+    recorders.get(id)?.keepAlive()
     switch (message.type) {
       case 'capture':
-        return answer(sender, message)
+        return void answer(sender, message)
       case 'pull':
         return sender.pull(message)
       case 'allow':
         return sender.allow(message)
       case 'release':
+        sought.delete(id)
         recorders.get(id)?.finish('done')
         for (const each of senders) each.forget(id)
         void store.remove(id).then(() => sender.say({ type: 'released', id }))
     }
   }
 
-  function answer(sender: Sender, request: CaptureRequest) {
-    const { id, stopAt } = request
+  async function answer(sender: Sender, request: CaptureRequest) {
+    const { id, kind, at, stopAt } = request
+    if (sought.has(id)) return
     if (!store.find(id)) {
-      const reason = refusalOf(request)
-      if (reason) return sender.say({ type: 'refused', id, reason })
-      begin(request)
+      const refuse = (reason: CaptureRefusal) => sender.say({ type: 'refused', id, reason })
+      if (request.accepted || store.isRemoving(id)) return refuse('gone')
+      const channel = channels[request.channel]
+      if (!channel) return refuse('no_picture')
+      const past = new Past(channel, async (time) => recall?.(request.channel, time))
+      const from = kind === 'snapshot' ? at : at - limits.leadMs
+      let stretch: Stretch | undefined
+      if (recall && past.holds(from)) {
+        sought.add(id)
+        stretch = await past.from(from)
+        if (!sought.delete(id) || closed) return
+      }
+      const reason = refusalOf(request, openingFrames(channel, stretch, from))
+      if (reason) return refuse(reason)
+      const reel = store.create(id, kind)
+      const making = { reel, channel, stretch, at, log }
+      if (kind === 'snapshot') takeSnapshot(making)
+      else recorders.set(id, new Recorder({ ...making, past, stopAt, now, limits }))
     }
+    recorders.get(id)?.heardFromPhone(request.inBackground)
     if (stopAt !== null) recorders.get(id)?.stopAt(stopAt)
-    sender.follow(store.find(id)!)
+    if (senders.has(sender)) sender.follow(store.find(id)!)
   }
 
-  function refusalOf({ id, kind, channel, at, stopAt, accepted }: CaptureRequest) {
-    if (accepted || store.isRemoving(id)) return 'gone'
-    const first = channels[channel]?.original.from(at)[0]
-    if (!first) return 'no_picture'
-    const lastWanted = kind === 'snapshot' ? at + SNAPSHOT_TOLERANCE_MS : (stopAt ?? Infinity)
-    if (first.at >= lastWanted || Math.abs(now() - at) > limits.abandonedAfterMs) return 'too_late'
+  function refusalOf({ kind, at, stopAt }: CaptureRequest, frames: VideoFrame[]) {
+    if (!frames[0]) return 'no_picture'
+    const lastWanted =
+      kind === 'snapshot'
+        ? at + SNAPSHOT_TOLERANCE_MS
+        : Math.min(stopAt ?? Infinity, at + limits.capMs)
+    if (frames[0].at >= lastWanted || at - now() > limits.abandonedAfterMs) return 'too_late'
+    if (kind === 'snapshot' && at - frames.at(-1)!.at > PICTURE_GAP_MS) return 'no_picture'
     if (!store.hasRoomFor(kind)) return 'no_room'
     if (store.countRunning(kind) >= limits.runningCaptures) return 'busy'
     return undefined
-  }
-
-  function begin({ id, kind, channel: index, at, stopAt }: CaptureRequest) {
-    const channel = channels[index]!
-    const reel = store.create(id, kind)
-    if (kind === 'snapshot') return takeSnapshot({ reel, channel, at, log })
-    recorders.set(id, new Recorder({ reel, channel, at, stopAt, log, now, limits }))
   }
 
   function tick() {

@@ -1,7 +1,8 @@
 import type { NewRecord } from '@homecam/protocol'
 import type { Logger } from 'pino'
 import type { Channel } from '../media/channel'
-import { renderJpeg, type Still, type StillOptions } from '../media/still'
+import { renderJpeg, type Still, type StillOptions, type StillSource } from '../media/still'
+import type { Stretch } from './past'
 import type { Reel } from './reel'
 
 const POSTER_WIDTH = 320
@@ -9,6 +10,8 @@ const POSTER_WIDTH = 320
 interface StillRequest {
   reel: Reel
   channel: Channel
+  /** In place of the channel's buffer. */
+  stretch?: Stretch
   at: number
   log: Logger
 }
@@ -41,8 +44,11 @@ export function addPoster(request: StillRequest) {
   return place
 }
 
-function render({ channel, at, log }: StillRequest, options: StillOptions) {
-  return renderJpeg(channel, at, options).catch((err) => {
+function render({ channel, stretch, at, log }: StillRequest, options: StillOptions) {
+  const source: StillSource = stretch
+    ? { rotation: channel.rotation, original: { from: () => stretch.video } }
+    : channel
+  return renderJpeg(source, at, options).catch((err) => {
     log.warn({ err }, "A capture's picture could not be made")
     return undefined
   })

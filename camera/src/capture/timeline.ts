@@ -1,5 +1,6 @@
 import { MAX_CLIP_BYTES, MAX_CLIP_FRAMES, type NewRecord, type Rotation } from '@homecam/protocol'
 import type { AudioFrame, VideoFormat, VideoFrame } from '../media/frames'
+import { joinNals } from '../media/nal'
 import { SoundTrack } from './sound-track'
 
 /** Enough of the sound from just before the first keyframe to cover its start. */
@@ -15,8 +16,9 @@ export interface TimelineOutput {
 }
 
 /**
- * Turns frames into a reel's records. Many players cannot follow a change of format inside one
- * MP4, and a track has one rotation, so each change starts the next clip.
+ * Turns frames into a reel's records. A track has one size, one rotation and one format of sound,
+ * so a change of those starts the next clip. Any other change travels in the keyframes: each has
+ * its own parameter sets, so that a player can seek to it from either side.
  */
 export class Timeline {
   private clip?: {
@@ -56,7 +58,8 @@ export class Timeline {
   }
 
   private needsNextClip({ at, format }: VideoFrame) {
-    if (!this.clip?.first.format.avcC.equals(format.avcC)) return true
+    if (this.clip?.first.format.width !== format.width) return true
+    if (this.clip.first.format.height !== format.height) return true
     if (this.clip.rotation !== this.output.rotationOf(format)) return true
     if (at - this.clip.first.at >= (this.output.clipMs ?? Infinity)) return true
     return this.clip.frames >= MAX_CLIP_FRAMES || this.clip.bytes >= MAX_CLIP_BYTES
@@ -76,10 +79,12 @@ export class Timeline {
     for (const frame of this.recentSound.splice(0)) this.addAudio(frame)
   }
 
-  private writeVideo({ key, at, decodeAt, data }: VideoFrame) {
+  private writeVideo({ key, at, decodeAt, data, format }: VideoFrame) {
     // A frame shown before the clip's first keyframe refers to pictures that the clip lacks.
     if (!this.clip || at < this.clip.first.at) return
-    this.append({ kind: key ? 'keyframe' : 'frame', at, decodeAt, data })
+    if (!key) return this.append({ kind: 'frame', at, decodeAt, data })
+    const whole = Buffer.concat([joinNals(format.parameterSets), data])
+    this.append({ kind: 'keyframe', at, decodeAt, data: whole })
   }
 
   private append = (record: NewRecord) => {

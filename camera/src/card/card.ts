@@ -96,6 +96,14 @@ export class Card {
     return undefined
   }
 
+  /** As `piece`, but on the camera's clock. A card that fails has nothing. */
+  async recall(channel: number, at: number) {
+    const offsetMs = this.offsetMs ?? 0
+    const signal = AbortSignal.timeout(this.limits.liveEdgeMs)
+    const piece = await this.piece(channel, at + offsetMs, signal).catch(() => undefined)
+    return piece && { reel: piece.reel, start: piece.start - offsetMs, end: piece.end - offsetMs }
+  }
+
   /** Deletes every recording and nothing else. Recording goes on from the next keyframe. */
   async format() {
     const recorded = await this.inTurn(async () => {

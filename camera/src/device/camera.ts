@@ -83,14 +83,15 @@ export async function startCamera(options: CameraOptions): Promise<Camera> {
     orient(config.current)
     config.changes.on(orient)
     const activity = new Emitter<Activity>()
+    const card = await openCard(options, pairing.ownerId, channels)
+    teardown.push(() => card?.close())
     const captures = await startCaptureService({
       channels,
+      recall: card?.recall.bind(card),
       dir: join(dataDir, CAPTURES_FOLDER),
       log,
     })
     teardown.push(() => captures.close())
-    const card = await openCard(options, pairing.ownerId, channels)
-    teardown.push(() => card?.close())
 
     const outbox = await Outbox.open({ dir: join(dataDir, EVENTS_FOLDER), log })
     teardown.push(() => outbox.close())

@@ -1,3 +1,5 @@
+import type { Rotation } from '@homecam/protocol'
+
 export interface VideoFormat {
   codec: 'h264' | 'vp8'
   width: number
@@ -8,6 +10,8 @@ export interface VideoFormat {
   parameterSets: Buffer[]
   /** Left and right of the source's picture are swapped. */
   mirrored?: boolean
+  /** Only in frames that were read back from the card: what turned them upright at the time. */
+  storedRotation?: Rotation
 }
 
 export interface AudioFormat {

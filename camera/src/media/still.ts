@@ -22,6 +22,10 @@ export interface Still extends Size {
   poster?: Buffer
 }
 
+export interface StillSource extends Pick<Channel, 'rotation'> {
+  original: Pick<Channel['original'], 'from'>
+}
+
 export interface StillOptions {
   maxWidth?: number
   posterWidth?: number
@@ -29,7 +33,7 @@ export interface StillOptions {
 
 /** The frame on screen at `at`, or the nearest that the buffer has, upright. Rejects if none. */
 export async function renderJpeg(
-  channel: Pick<Channel, 'original' | 'rotation'>,
+  channel: StillSource,
   at: number,
   { maxWidth = Infinity, posterWidth }: StillOptions = {}
 ): Promise<Still> {

@@ -20,6 +20,10 @@ export class WarmBuffer<F extends Frame<unknown>> {
     return this.groups.at(-1)?.at(-1)
   }
 
+  get oldest(): F | undefined {
+    return this.groups[0]?.[0]
+  }
+
   push(frame: F) {
     if (frame.key) this.groups.push([])
     const group = this.groups.at(-1)

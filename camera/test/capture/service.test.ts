@@ -34,7 +34,7 @@ async function startCamera(limits = {}, dir = makeFolder()) {
     aac: new WarmBuffer(bounds),
   }
   const at = clock.now - 1000
-  const format = { width: 4, height: 3, avcC: Buffer.of(1) }
+  const format = { width: 4, height: 3, avcC: Buffer.of(1), parameterSets: [] }
   channel.original.push({ at, decodeAt: at, key: true, data: Buffer.alloc(1000), format })
   const service = await startCaptureService({
     channels: [channel],

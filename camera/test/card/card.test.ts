@@ -75,7 +75,7 @@ test('a silent source leaves a gap, and a changed one starts a segment', async (
   await play(2)
   source.now += DAY
   await play(2)
-  source.format = { width: 8, height: 6, avcC: Buffer.of(9) }
+  source.format = { width: 8, height: 6, avcC: Buffer.of(9), parameterSets: [] }
   await play(2)
   expect(spans()).toMatchObject([{ start: T, end: T + 2000 }, { start: T + DAY + 2000 }])
   const afterGap = await card.piece(0, T + 5000, signal)

@@ -2,7 +2,7 @@ import { ReelReader } from '@homecam/protocol'
 import { WarmBuffer } from '../../src/media/warm-buffer'
 
 export const FRAME_MS = 100
-const VIDEO = { width: 4, height: 3, avcC: Buffer.of(1) }
+const VIDEO = { width: 4, height: 3, avcC: Buffer.of(1), parameterSets: [] }
 const AUDIO = { sampleRate: 10_240, channels: 1, config: Buffer.of(2) }
 
 /** Ten pictures of 1000 bytes and ten frames of sound a second, with a keyframe each second. */

@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process'
 import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
+import { parameterSetsIn } from '../../../camera/src/media/access-units'
 import { ffmpeg } from '../../support/ffmpeg'
 
 const FPS = 10
@@ -11,14 +12,14 @@ export type Footage = Awaited<ReturnType<typeof makeFootage>>
 /** Every picture differs, a keyframe comes each 2 s, and a beep starts with each even second. */
 export async function makeFootage(
   dir: string,
-  { size = '160x120', bFrames = 0, sampleRate = 16_000, channels = 1 } = {}
+  { size = '160x120', bFrames = 0, sampleRate = 16_000, channels = 1, fps = FPS, x264 = '' } = {}
 ) {
-  const file = join(dir, `${size}-${bFrames}-${sampleRate}-${channels}.mp4`)
+  const file = join(dir, `${size}-${bFrames}-${sampleRate}-${channels}-${fps}.mp4`)
   await ffmpeg(
-    `-v error -y -f lavfi -i testsrc2=s=${size}:r=${FPS}
+    `-v error -y -f lavfi -i testsrc2=s=${size}:r=${fps}
     -f lavfi -i aevalsrc=sin(5000*t)*lt(mod(t\\,2)\\,0.3):s=${sampleRate}
     -t ${FOOTAGE_SEC} -c:v libx264 -preset veryfast -pix_fmt yuv420p -sc_threshold 0 -threads 1
-    -bf ${bFrames} -g ${2 * FPS} -c:a aac -aac_coder fast -ac ${channels}`
+    -bf ${bFrames} -g ${2 * fps} ${x264} -c:a aac -aac_coder fast -ac ${channels}`
       .split(/\s+/)
       .concat(file)
   )
@@ -38,7 +39,13 @@ export async function makeFootage(
       format,
     }))
   return {
-    video: framesOf('v', { codec: 'h264', width, height, avcC, parameterSets: [] }),
+    video: framesOf('v', {
+      codec: 'h264',
+      width,
+      height,
+      avcC,
+      parameterSets: parameterSetsIn(avcC),
+    }),
     audio: framesOf('a', { codec: 'aac', sampleRate, channels, config }),
     hashes: await pictureHashes(file),
   }
@@ -52,6 +59,15 @@ export function packetsOf(file: string, stream: string) {
 /** Which of the footage's pictures the file shows, in order. One that is none of them is -1. */
 export async function picturesIn(file: string, { hashes }: Footage) {
   return (await pictureHashes(file)).map((hash) => hashes.indexOf(hash))
+}
+
+/** When the file shows a picture that is all black, in seconds. */
+export async function blackTimesIn(file: string) {
+  const filter =
+    'signalstats,metadata=print:key=lavfi.signalstats.YMAX:value=17:function=less:file=-'
+  const output = ['-an', '-vf', filter, '-fps_mode', 'passthrough', '-f', 'null', '-']
+  const { stdout } = await ffmpeg(['-v', 'error', '-i', file, ...output])
+  return (stdout.toString().match(/(?<=pts_time:)[\d.]+/g) ?? []).map(Number)
 }
 
 /** When the beeps start, in seconds, to a player that runs the sound with no regard to gaps. */

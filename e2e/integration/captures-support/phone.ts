@@ -5,7 +5,7 @@ import { mediaFileName, posterName, type LocalMedia } from '@/lib/gallery/media'
 import { FakeLine } from './fake-line'
 import { MemoryFiles } from './memory-files'
 
-export const DEVICE = { id: 'porch', name: 'Porch' }
+export const DEVICE = { id: 'porch', name: 'Porch', channels: [{}] }
 
 let idCount = 0
 
@@ -17,6 +17,7 @@ export class Phone {
   readonly stored = new Map<string, string>()
   readonly notices: string[] = []
   mobileData = false
+  inBackground = false
   app: Captures
   state = { recordings: {}, transfers: {} }
   private runs: { alive: boolean }[] = []
@@ -48,6 +49,10 @@ export class Phone {
       }),
       library: mortal({
         addMedia: (item) => void library.set(item.id, { ...item, fileName: mediaFileName(item) }),
+        dateMedia: (id, createdAt) => {
+          const item = Object.assign(library.get(id), { createdAt })
+          item.fileName = mediaFileName(item)
+        },
         updateMedia: (id, changes) =>
           void (library.has(id) && Object.assign(library.get(id), changes)),
         removeMedia: async (id) => {
@@ -73,6 +78,7 @@ export class Phone {
         hold: () => line.hold(),
       }),
       onMobileData: () => this.mobileData,
+      inBackground: () => this.inBackground,
       notify: (notice) => run.alive && this.notices.push(notice),
       newId: () => `00000000-0000-0000-0000-${String(++idCount).padStart(12, '0')}`,
       now: () => Date.now(),

@@ -5,6 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import pino from 'pino'
 import { afterAll, expect, onTestFinished, vi } from 'vitest'
 import { startCaptureService, type CaptureService } from '../../../camera/src/capture/service'
+import { Card } from '../../../camera/src/card/card'
 import { WarmBuffer } from '../../../camera/src/media/warm-buffer'
 import { decodeWarnings, probe } from '../../support/ffmpeg'
 import { FOOTAGE_SEC, type Footage } from './footage'
@@ -31,6 +32,7 @@ export class World {
   /** Which streams the source is giving. */
   gives = { video: true, audio: true }
   service: CaptureService
+  card?: Card
   private epoch = this.cameraNow()
 
   private constructor(
@@ -41,13 +43,14 @@ export class World {
   }
 
   /** The footage has run for 9 s, so a recording that starts now reaches back to 4 s. */
-  static async start(footage: Footage, limits = {}, { sound = true } = {}) {
+  static async start(footage: Footage, limits = {}, { sound = true, card = false } = {}) {
     vi.useFakeTimers({
       toFake: ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'Date'],
     })
     const world = new World(footage, limits)
     onTestFinished(() => world.end())
     world.channel.status.hasSound = world.gives.audio = sound
+    if (card) await world.insertCard()
     await world.startCamera()
     await world.play(9)
     return world
@@ -61,9 +64,23 @@ export class World {
     return readdirSync(this.dir)
   }
 
+  /** Its true time is the phone's. */
+  async insertCard() {
+    this.card = await Card.open({
+      dir: mkdtempSync(join(scratch, 'card-')),
+      ownerId: 'owner',
+      channels: [this.channel],
+      log: pino({ level: 'silent' }),
+      now: () => this.cameraNow(),
+      limits: { minFreeBytes: 0 },
+    })
+    await this.card.setTrueTime(Date.now())
+  }
+
   async startCamera() {
     this.service = await startCaptureService({
       channels: [this.channel],
+      recall: this.card?.recall.bind(this.card),
       dir: this.dir,
       log: pino({ level: 'silent' }),
       now: () => this.cameraNow(),
@@ -92,6 +109,8 @@ export class World {
       if (this.gives.audio) this.feed(this.channel.aac, audio, from - SOUND_LAG_MS)
       vi.advanceTimersByTime(STEP_MS)
       await new Promise(setImmediate)
+      // This waits in line behind the card's writes, which must keep up with the clock.
+      await this.card?.setTrueTime(Date.now())
     }
   }
 
@@ -125,6 +144,7 @@ export class World {
   async end() {
     this.phone.kill()
     await this.service.close()
+    await this.card?.close()
     vi.useRealTimers()
   }
 

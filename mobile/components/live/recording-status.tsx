@@ -13,6 +13,7 @@ import { isFinished, updateMedia, type LocalMedia } from '@/lib/gallery/library'
 import { useOwnMedia } from '@/lib/gallery/use-own-media'
 import { formatPercent } from '@/lib/live-screen/facts'
 import { useLive } from '@/lib/live-screen/live-context'
+import { useLiveState } from '@/lib/live-screen/use-live-state'
 import { useNetwork } from '@/lib/network'
 
 /** The recording under way, or else why the last one stopped and the clip still to arrive. */
@@ -21,18 +22,18 @@ export function RecordingStatus() {
   const recording = useRecording(deviceId)
   const clips = useOwnMedia({ deviceId, kind: 'clip' })
   if (recording) return <Recording {...recording} />
-  const arriving = clips.find((clip) => !isFinished(clip))
+  const arriving = clips.find((clip) => !isFinished(clip) && clip.state !== 'failed')
   return (
     <>
       {clips[0] && <StopNotice {...clips[0]} />}
-      {arriving && <Transfer mediaId={arriving.id} />}
+      {arriving && <Transfer {...arriving} />}
     </>
   )
 }
 
-function StopNotice({ id, stoppedBy, stopDismissed }: LocalMedia) {
+function StopNotice({ id, state, stoppedBy, stopDismissed }: LocalMedia) {
   const { t } = useTranslation()
-  if (!stoppedBy || stopDismissed) return null
+  if (!stoppedBy || stopDismissed || state === 'asked') return null
   const dismiss = () => updateMedia(id, { stopDismissed: true })
   return (
     <Banner
@@ -42,54 +43,75 @@ function StopNotice({ id, stoppedBy, stopDismissed }: LocalMedia) {
   )
 }
 
-function Recording({ mediaId, leadMs }: RecordingState) {
+function Recording({ mediaId, channel, confirmed, leadMs }: RecordingState) {
   const { t } = useTranslation()
-  const seconds = Math.round((leadMs ?? 0) / 1000)
+  const { view } = useLive()
+  const isElsewhere = useLiveState((state) => state.channel !== channel)
+  const number = channel + 1
+
+  function title() {
+    const seconds = Math.round((leadMs ?? 0) / 1000)
+    if (!confirmed) return t('captures.recording.asked')
+    if (isElsewhere) return t('captures.recording.elsewhere', { number })
+    if (seconds === 0) return t('captures.recording.now')
+    return t(`captures.recording.${seconds > 0 ? 'lead' : 'late'}`, { count: Math.abs(seconds) })
+  }
+
   return (
     <Card className="gap-3 p-3">
       <View className="flex-row items-center gap-3">
         <Icon as={RotateCcwClock} tone="accent" />
         <View aria-live="polite" className="flex-1">
-          <Text variant="label">
-            {seconds > 0 ? t('live.recording.lead', { count: seconds }) : t('live.recording.now')}
-          </Text>
+          <Text variant="label">{title()}</Text>
           <Text variant="caption">
-            {t('live.recording.cap', { minutes: RECORDING_CAP_MS / 60_000 })}
+            {t('captures.recording.cap', { minutes: RECORDING_CAP_MS / 60_000 })}
           </Text>
         </View>
       </View>
+      {isElsewhere && (
+        <Button
+          variant="secondary"
+          label={t('captures.recording.show', { number })}
+          onPress={() => view.setChannel(channel)}
+        />
+      )}
       <WifiChoice mediaId={mediaId} />
     </Card>
   )
 }
 
-function Transfer({ mediaId }: { mediaId: string }) {
+function Transfer({ id, state }: LocalMedia) {
   const { t } = useTranslation()
-  const transfer = useTransfer(mediaId)
+  const transfer = useTransfer(id)
   if (!transfer) return null
-  const percent = Math.floor((transfer.progress ?? 0) * 100)
-  const title = t(`live.transfer.${transfer.waitingFor ?? 'running'}`)
+  const percent = transfer.progress === null ? undefined : Math.floor(transfer.progress * 100)
+  const stage = state === 'asked' ? state : (transfer.waitingFor ?? 'running')
+  const title = t(`captures.transfer.${stage}`)
   return (
     <Card className="gap-3 p-3">
       <View className="flex-row justify-between gap-3">
         <Text variant="label" className="shrink">
           {title}
         </Text>
-        <Text tabular variant="caption">
-          {formatPercent(percent)}
-        </Text>
+        {percent !== undefined && (
+          <Text tabular variant="caption">
+            {formatPercent(percent)}
+          </Text>
+        )}
       </View>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={title}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        className="h-1.5 overflow-hidden rounded-full bg-border">
-        <View className="h-full bg-accent" style={{ width: `${percent}%` }} />
-      </View>
-      <WifiChoice mediaId={mediaId} />
+      {percent !== undefined && (
+        <View
+          accessible
+          role="progressbar"
+          aria-label={title}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+          className="h-1.5 overflow-hidden rounded-full bg-border">
+          <View className="h-full bg-accent" style={{ width: `${percent}%` }} />
+        </View>
+      )}
+      <WifiChoice mediaId={id} />
     </Card>
   )
 }
@@ -102,7 +124,9 @@ function WifiChoice({ mediaId }: { mediaId: string }) {
   return (
     <Button
       variant="secondary"
-      label={t(transfer.wifiOnly ? 'live.transfer.useMobileData' : 'live.transfer.leaveForWifi')}
+      label={t(
+        transfer.wifiOnly ? 'captures.transfer.useMobileData' : 'captures.transfer.leaveForWifi'
+      )}
       onPress={() => setWifiOnly(mediaId, !transfer.wifiOnly)}
     />
   )

@@ -6,7 +6,7 @@ import { mediaIdOf, type Job } from './job'
 import { Transfer } from './transfer'
 import type { CapturesState } from './types'
 
-type CaptureDevice = Pick<Device, 'id' | 'name'>
+type CaptureDevice = Pick<Device, 'id' | 'name' | 'channels'>
 
 /** The signed-in account's captures that are under way. They belong to no screen. */
 export class Captures {
@@ -51,6 +51,11 @@ export class Captures {
     this.recordingOf(deviceId)?.stop()
   }
 
+  /** The cameras hear of it at once, since an app in the background may get no further tick. */
+  foregroundChanged() {
+    for (const transfer of this.running()) transfer.ask()
+  }
+
   setWifiOnly(mediaId: string, wifiOnly: boolean) {
     this.transferOf(mediaId)?.setWifiOnly(wifiOnly)
   }
@@ -70,7 +75,8 @@ export class Captures {
 
   countOnCamera(deviceId?: string) {
     return this.ownJobs().filter((job) => {
-      if (job.stage === 'releasing' || (deviceId && job.deviceId !== deviceId)) return false
+      if (!job.accepted || job.stage === 'releasing') return false
+      if (deviceId && job.deviceId !== deviceId) return false
       const item = this.env.library.findMedia(mediaIdOf(job))
       return item !== undefined && item.state !== 'complete'
     }).length
@@ -89,6 +95,7 @@ export class Captures {
       ownerId,
       deviceId: device.id,
       deviceName: device.name,
+      namesChannel: device.channels.length > 1,
       tappedAt: env.now(),
       stage: kind === 'recording' ? 'recording' : 'fetching',
       wifiOnly: false,

@@ -3,12 +3,14 @@ import type { OpenFile } from '../files/types'
 import { ClipWriter, type Clip } from '../mp4'
 import { finishClosing, startClosing } from './closing'
 import type { Environment } from './environment'
-import { fileNamesOf, savePoster } from './items'
-import { mediaIdOf, type Job } from './job'
+import { fileNamesOf, savePoster, startFileAnew } from './items'
+import { mediaIdOf, phoneTimeOf, type Job } from './job'
 import type { Outcome, Sink } from './sink'
 
 /** The index is rewritten as the clip grows by this share, which keeps the total work linear. */
 const INDEX_GROWTH = 0.05
+/** A first frame this soon after the tap still shows the tapped moment. */
+const AT_TAP_SEC = 0.5
 
 export class ClipSink implements Sink {
   satisfied = false
@@ -93,11 +95,14 @@ export class ClipSink implements Sink {
   }
 
   private async startClip({ at, shape: [width, height], data }: ReelRecord, offset: number) {
-    const capturedAt = this.job.tappedAt + at - this.job.at
+    const capturedAt = phoneTimeOf(this.job, at)
     if (this.writer!.started) {
       await this.closeClip('complete', { offset, capturedAt })
-      await this.open()
+    } else {
+      await this.close()
+      await startFileAnew(this.env, this.job, capturedAt)
     }
+    await this.open()
     this.writer!.start({ at, capturedAt, width, height, avcC: data })
   }
 
@@ -118,10 +123,17 @@ export class ClipSink implements Sink {
     const writer = this.writer
     const clip = await writer?.writeIndex(end)
     if (!writer || !clip) return undefined
-    const { durationSec, rotation } = clip
+    const { job } = this
+    const { durationSec, rotation, gaps, capturedAt } = clip
+    const lateSec = (capturedAt - job.tappedAt) / 1000
     this.indexedSec = writer.storedSec
-    const changes = { durationSec, ...rotatedSize(clip, rotation), bytes: writer.size }
-    this.env.library.updateMedia(mediaIdOf(this.job), changes)
+    this.env.library.updateMedia(mediaIdOf(job), {
+      durationSec,
+      ...rotatedSize(clip, rotation),
+      bytes: writer.size,
+      gaps: gaps.length > 0 ? gaps : undefined,
+      missingStartSec: job.part === 1 && lateSec > AT_TAP_SEC ? lateSec : undefined,
+    })
     return clip
   }
 }

@@ -1,6 +1,6 @@
 import { copyBytes, writeTrim, type Clip } from '../mp4'
 import type { Environment } from './environment'
-import { addItem, fileNamesOf, removeSideFiles, withFile } from './items'
+import { addItem, fileNamesOf, removeSideFiles, startFileAnew, withFile } from './items'
 import { mediaIdOf, type Job } from './job'
 
 type Closing = NonNullable<Job['closing']>
@@ -10,28 +10,27 @@ export async function startClosing(
   env: Environment,
   job: Job,
   clip: Clip,
-  closing: Omit<Closing, 'tightened'>
+  closing: Pick<Closing, 'state' | 'next'>
 ) {
   const tightened = await writeTightCopy(env, job, clip)
-  env.jobs.save(job, { closing: { ...closing, tightened } })
+  env.jobs.save(job, { closing: { ...closing, tightened, capturedAt: clip.capturedAt } })
 }
 
 /** Puts the clip away, and opens the next one if there is one. It can be run again after a kill. */
 export async function finishClosing(env: Environment, job: Job) {
   const { files, jobs, library } = env
-  const { state, tightened, next } = job.closing!
+  const { state, tightened, capturedAt, next } = job.closing!
   const id = mediaIdOf(job)
-  const { media, tight } = fileNamesOf(env, job)
   if (tightened) {
     library.updateMedia(id, { state: 'on_camera' })
-    await files.remove(media)
-    await withFile(files, tight, async (source) => {
+    const media = await startFileAnew(env, job, capturedAt)
+    await withFile(files, fileNamesOf(env, job).tight, async (source) => {
       const whole = [{ offset: 0, size: await source.size() }]
       await withFile(files, media, (target) => copyBytes(source, whole, target, 0))
     })
     jobs.save(job, { closing: { state, tightened: false, next } })
   }
-  const bytes = await withFile(files, media, (file) => file.size())
+  const bytes = await withFile(files, fileNamesOf(env, job).media, (file) => file.size())
   await removeSideFiles(env, id)
   library.updateMedia(id, { state, bytes })
   if (!next) return

@@ -26,6 +26,8 @@ export const TRANSFER_LIMITS = {
   retryMs: 5000,
   /** A capture that no app has touched for this long is not another browser tab's. */
   leaseMs: 4000,
+  /** A capture that comes to nothing later than this stays in the gallery, to say so. */
+  promptAnswerMs: 3000,
   tickMs: 1000,
 }
 
@@ -34,11 +36,12 @@ export interface Environment {
   files: FileStore
   library: Pick<
     typeof Library,
-    'addMedia' | 'updateMedia' | 'removeMedia' | 'findMedia' | 'posterName'
+    'addMedia' | 'dateMedia' | 'updateMedia' | 'removeMedia' | 'findMedia' | 'posterName'
   >
   jobs: JobStore
   fileLine(deviceId: string): FileLine
   onMobileData(): boolean
+  inBackground(): boolean
   notify(notice: CaptureNotice, deviceName: string): void
   newId(): string
   now(): number

@@ -1,3 +1,4 @@
+import { AppState } from 'react-native'
 import { useSession } from '@/lib/auth/session'
 import { deviceRemovals } from '@/lib/devices/device-list'
 import { captures } from './instance'
@@ -16,7 +17,9 @@ export const countOnCamera = captures.countOnCamera.bind(captures)
 export function startCaptures() {
   const follow = () => void captures.setOwner(useSession.getState().user?.id ?? null)
   follow()
+  const appState = AppState.addEventListener('change', () => captures.foregroundChanged())
   const stops = [
+    () => appState.remove(),
     useSession.subscribe(follow),
     deviceRemovals.on((deviceId) => captures.endForDevice(deviceId)),
   ]

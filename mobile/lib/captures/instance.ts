@@ -1,3 +1,4 @@
+import { AppState } from 'react-native'
 import { create } from 'zustand'
 import { files } from '@/lib/files'
 import * as library from '@/lib/gallery/library'
@@ -18,6 +19,7 @@ export const captures = new Captures({
   jobs: new JobStore(storage),
   fileLine,
   onMobileData: () => useNetwork.getState().mobileData,
+  inBackground: () => AppState.currentState === 'background',
   notify: (notice, device) => showToast(i18n.t(`captures.${notice}`, { device })),
   newId,
   now: () => Date.now(),

@@ -1,19 +1,40 @@
 import type { ReelRecord } from '@homecam/protocol'
 import type { FileStore, OpenFile } from '../files/types'
+import { isFinished, type LocalMedia } from '../gallery/media'
 import type { Environment } from './environment'
 import { mediaIdOf, type Job } from './job'
 
 export function addItem({ library }: Environment, job: Job, capturedAt: number) {
-  const { ownerId, deviceId, deviceName, kind, stage } = job
+  const { ownerId, deviceId, deviceName, kind } = job
   library.addMedia({
     id: mediaIdOf(job),
     ownerId,
     deviceId,
     deviceName,
+    channel: job.namesChannel ? job.channel : undefined,
     kind: kind === 'snapshot' ? 'snapshot' : 'clip',
     createdAt: new Date(capturedAt).toISOString(),
-    state: stage === 'recording' ? 'recording' : 'on_camera',
+    state: unfinishedState(job),
   })
+}
+
+/** Brings the item in step with its job. One that plays already keeps its state. */
+export function showStage(
+  { library }: Environment,
+  job: Job,
+  changes: Pick<LocalMedia, 'stoppedBy'>
+) {
+  const id = mediaIdOf(job)
+  const item = library.findMedia(id)
+  if (!item) return
+  library.updateMedia(id, isFinished(item) ? changes : { ...changes, state: unfinishedState(job) })
+}
+
+/** A file is named by its date, so this drops whatever it holds. Gives the new name. */
+export async function startFileAnew(env: Environment, job: Job, capturedAt: number | undefined) {
+  await env.files.remove(fileNamesOf(env, job).media)
+  if (capturedAt) env.library.dateMedia(mediaIdOf(job), new Date(capturedAt).toISOString())
+  return fileNamesOf(env, job).media
 }
 
 export function fileNamesOf({ library }: Environment, job: Job) {
@@ -49,6 +70,11 @@ export async function withFile<Result>(
   } finally {
     await file.close()
   }
+}
+
+function unfinishedState({ accepted, stage }: Job) {
+  if (!accepted) return 'asked'
+  return stage === 'recording' ? 'recording' : 'on_camera'
 }
 
 function sideFilesOf(mediaId: string) {

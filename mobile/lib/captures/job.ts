@@ -3,10 +3,12 @@ import { z } from 'zod'
 
 const KEY_PREFIX = 'capture.'
 
-const jobSchema = captureRequestSchema.extend({
+const jobSchema = captureRequestSchema.omit({ inBackground: true }).extend({
   ownerId: z.string(),
   deviceId: z.string(),
   deviceName: z.string(),
+  /** The device has several channels, so the capture says which it shows. */
+  namesChannel: z.boolean().default(false),
   /** The phone's time at the moment `at`. */
   tappedAt: z.number(),
   stage: z.enum(['recording', 'fetching', 'releasing']),
@@ -19,6 +21,8 @@ const jobSchema = captureRequestSchema.extend({
     .object({
       state: z.enum(['complete', 'cut_short']),
       tightened: z.boolean(),
+      /** Its first frame, which only the whole clip gives for sure. */
+      capturedAt: z.number().optional(),
       next: z.object({ offset: z.int(), capturedAt: z.number() }).nullable(),
     })
     .nullable(),
@@ -67,6 +71,11 @@ export class JobStore {
   remove(id: string) {
     this.store.remove(KEY_PREFIX + id)
   }
+}
+
+/** The phone's time for a moment on the camera's clock. */
+export function phoneTimeOf(job: Job, at: number) {
+  return job.tappedAt + at - job.at
 }
 
 export function mediaIdOf({ id, part }: Job) {

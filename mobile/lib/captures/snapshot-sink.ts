@@ -1,7 +1,8 @@
 import type { ReelRecord } from '@homecam/protocol'
+import { withExifDate } from '../gallery/exif'
 import type { Environment } from './environment'
-import { fileNamesOf, savePoster, withFile } from './items'
-import type { Job } from './job'
+import { savePoster, startFileAnew, withFile } from './items'
+import { phoneTimeOf, type Job } from './job'
 import type { Sink } from './sink'
 
 export class SnapshotSink implements Sink {
@@ -19,18 +20,24 @@ export class SnapshotSink implements Sink {
   async take(record: ReelRecord) {
     const { env, job } = this
     if (record.kind === 'poster') return savePoster(env, job, record)
-    if (record.kind !== 'picture') return
-    const { data, shape } = record
-    await withFile(env.files, fileNamesOf(env, job).media, (file) => file.write(0, data))
-    const [width, height] = shape
+    if (record.kind !== 'picture' || this.isStored) return
+    const capturedAt = phoneTimeOf(job, record.at)
+    const data = withExifDate(record.data, capturedAt)
+    const name = await startFileAnew(env, job, capturedAt)
+    await withFile(env.files, name, (file) => file.write(0, data))
+    const [width, height] = record.shape
     env.library.updateMedia(job.id, { state: 'complete', bytes: data.length, width, height })
   }
 
   async showPartial() {}
 
   async finish() {
-    return this.env.library.findMedia(this.job.id)?.state === 'complete' ? 'complete' : 'empty'
+    return this.isStored ? 'complete' : 'empty'
   }
 
   async close() {}
+
+  private get isStored() {
+    return this.env.library.findMedia(this.job.id)?.state === 'complete'
+  }
 }

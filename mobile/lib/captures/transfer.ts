@@ -1,10 +1,10 @@
-import type { CaptureStatus } from '@homecam/protocol'
-import type { StopReason } from '../gallery/media'
+import { captureRefusalSchema, type CaptureStatus } from '@homecam/protocol'
+import type { LocalMedia, StopReason } from '../gallery/media'
 import { CameraTalk, type TalkEvents } from './camera-talk'
 import { ClipSink } from './clip-sink'
 import { Download } from './download'
 import type { Environment } from './environment'
-import { removeItem } from './items'
+import { fileNamesOf, removeItem, removeSideFiles, showStage } from './items'
 import { mediaIdOf, type Job } from './job'
 import { Pull } from './pull'
 import type { Outcome } from './sink'
@@ -55,14 +55,17 @@ export class Transfer {
   get recording(): RecordingState | undefined {
     const { job, status } = this
     if (job.stage !== 'recording') return undefined
-    const leadMs = status?.startAt == null ? null : Math.max(job.at - status.startAt, 0)
+    const leadMs = status?.startAt == null ? null : job.at - status.startAt
     const startedAt = job.tappedAt - (leadMs ?? 0)
-    return { mediaId: mediaIdOf(job), startedAt, leadMs, bytes: status?.bytes ?? 0 }
+    const { channel, accepted: confirmed } = job
+    const bytes = status?.bytes ?? 0
+    return { mediaId: mediaIdOf(job), channel, confirmed, startedAt, leadMs, bytes }
   }
 
   get state(): TransferState {
     const taken = this.download?.place?.taken ?? 0
-    const progress = this.status?.bytes ? Math.min(taken / this.status.bytes, 1) : null
+    const { status } = this
+    const progress = status?.end && status.bytes > 0 ? Math.min(taken / status.bytes, 1) : null
     return { progress, waitingFor: this.waitingFor(), wifiOnly: this.job.wifiOnly }
   }
 
@@ -80,10 +83,7 @@ export class Transfer {
   }
 
   async discard() {
-    const { download } = this
-    this.download = undefined
-    this.release()
-    await download?.abort()
+    await this.letGo()
     await removeItem(this.env, mediaIdOf(this.job))
   }
 
@@ -100,6 +100,7 @@ export class Transfer {
     if (freeBytes < limits.minFreeBytes) this.stop('low_storage')
     if (this.cameraRemoved) this.stop()
     if (silent) this.stop('abandoned')
+    if (silent && !job.accepted && job.stage !== 'releasing') this.tell('unconfirmed')
     if (silent && !wasSilent) download?.showPartial()
     const expired = silent && env.now() - job.tappedAt > limits.capMs + limits.lifetimeMs
     if (expired || this.cameraRemoved) {
@@ -123,11 +124,12 @@ export class Transfer {
   }
 
   /** Sent at every tick too, which tells each side that the other is still there. */
-  private ask() {
+  ask() {
     if (this.closed) return
     const { id, kind, channel, at, stopAt, accepted, stage } = this.job
+    const inBackground = this.env.inBackground()
     if (stage === 'releasing') this.talk.send({ type: 'release', id })
-    else this.talk.send({ type: 'capture', id, kind, channel, at, stopAt, accepted })
+    else this.talk.send({ type: 'capture', id, kind, channel, at, stopAt, accepted, inBackground })
     this.advance()
     this.changed()
   }
@@ -172,7 +174,7 @@ export class Transfer {
     if (message.type === 'refused') return this.giveUp(message.reason)
     if (message.type !== 'status') return
     this.status = message
-    if (!job.accepted) this.env.jobs.note(job, { accepted: true })
+    if (!job.accepted) this.note({ accepted: true })
     if (message.end && message.end !== 'done') {
       this.loss = message.end
       if (job.stage === 'recording') this.leaveRecording(null, message.end)
@@ -182,13 +184,15 @@ export class Transfer {
   }
 
   private leaveRecording(stopAt: number | null, stoppedBy: StopReason | undefined) {
+    if (stoppedBy && stoppedBy !== 'app_closed' && this.job.accepted) this.tell(stoppedBy)
+    this.note({ stage: 'fetching', stopAt }, { stoppedBy })
+  }
+
+  private note(changes: Partial<Job>, itemChanges: Pick<LocalMedia, 'stoppedBy'> = {}) {
     const { job, env } = this
-    env.jobs.note(job, { stage: 'fetching', stopAt })
-    if (stoppedBy && stoppedBy !== 'app_closed') this.tell(stoppedBy)
+    env.jobs.note(job, changes)
     try {
-      const id = mediaIdOf(job)
-      const shownAsRecording = env.library.findMedia(id)?.state === 'recording'
-      env.library.updateMedia(id, { stoppedBy, ...(shownAsRecording && { state: 'on_camera' }) })
+      showStage(env, job, itemChanges)
     } catch {
       this.tell('write_failed')
     }
@@ -200,17 +204,32 @@ export class Transfer {
   }
 
   private finish(outcome: Outcome) {
+    if (outcome === 'empty') return void this.fail().catch(() => this.tell('write_failed'))
     const reachedStop = outcome === 'complete' && this.download?.satisfied
     if (outcome !== 'complete') this.tell(this.loss ?? 'interrupted')
     else if (this.loss && !reachedStop && this.job.kind === 'recording') this.tell(this.loss)
-    if (outcome === 'empty') return void this.discard().catch(() => this.tell('write_failed'))
-    this.download = undefined
-    this.release()
+    void this.letGo()
   }
 
-  private release() {
+  /** Whoever tapped a while ago may not see the notice, so then the item stays, to say it too. */
+  private async fail() {
+    const { env, job } = this
+    this.tell(captureRefusalSchema.safeParse(this.loss).data ?? 'failed')
+    if (job.part > 1 || env.now() - job.tappedAt < env.limits.promptAnswerMs) return this.discard()
+    const { media } = fileNamesOf(env, job)
+    const closed = this.letGo()
+    env.library.updateMedia(job.id, { state: 'failed', stoppedBy: undefined })
+    await closed
+    await removeSideFiles(env, job.id)
+    await env.files.remove(media)
+  }
+
+  private async letGo() {
+    const { download } = this
+    this.download = undefined
     this.env.jobs.note(this.job, { stage: 'releasing' })
     this.ask()
+    await download?.abort()
   }
 
   private forget() {

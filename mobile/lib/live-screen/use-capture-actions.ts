@@ -21,14 +21,14 @@ export function useCaptureActions(onShutter: () => void) {
   return {
     snapshot() {
       const moment = view.moment()
-      if (!moment) return refuse(t('live.refused.snapshot'))
+      if (!moment) return refuse(t('captures.notLive.snapshot'))
       takeSnapshot(device, moment)
       onShutter()
       void impactAsync(ImpactFeedbackStyle.Light)
     },
     record() {
       const moment = view.moment()
-      if (!moment) return refuse(t('live.refused.record'))
+      if (!moment) return refuse(t('captures.notLive.record'))
       startRecording(device, moment)
       void impactAsync(ImpactFeedbackStyle.Medium)
     },

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { addMedia } from '@/lib/gallery/library'
+import { captures as texts } from '@/lib/i18n/en/captures'
 import { live } from '@/lib/i18n/en/live'
 import { useNetwork } from '@/lib/network'
 import { makeDevice, uuid } from '../support/fixtures'
@@ -10,12 +11,15 @@ import { captures, MOMENT, useCaptures, video, view } from './stand-ins'
 const haptics = jest.requireMock('expo-haptics')
 const [SOURCE] = makeDevice().channels
 
-function record(device) {
+function record(device, changes = {}) {
   const recording = {
     mediaId: uuid(7),
+    channel: 0,
+    confirmed: true,
     startedAt: Date.now() - 6200,
     leadMs: 6200,
     bytes: 1_900_000,
+    ...changes,
   }
   act(() => useCaptures.setState({ recordings: { [device.id]: recording } }))
 }
@@ -42,9 +46,9 @@ describe.each([
   test('captures are visibly refused while the picture is not live', async () => {
     await openScreen()
     press('Snapshot')
-    expect(screen.getByText(live.refused.snapshot)).toBeOnTheScreen()
+    expect(screen.getByText(texts.notLive.snapshot)).toBeOnTheScreen()
     press('Record')
-    expect(screen.getByText(live.refused.record)).toBeOnTheScreen()
+    expect(screen.getByText(texts.notLive.record)).toBeOnTheScreen()
     expect(captures.takeSnapshot).not.toHaveBeenCalled()
     expect(captures.startRecording).not.toHaveBeenCalled()
     expect(screen.queryByTestId('live-flash')).toBeNull()
@@ -63,6 +67,27 @@ describe.each([
     update({ phase: 'reconnecting' })
     press('Stop recording')
     expect(captures.stopRecording).toHaveBeenCalledWith(device.id)
+  })
+
+  test('a recording is not shown as one until the camera confirms it', async () => {
+    const device = await openLive()
+    record(device, { confirmed: false, leadMs: null })
+    expect(screen.getByText(texts.recording.asked)).toBeOnTheScreen()
+    expect(screen.queryByText('REC')).toBeNull()
+    expect(screen.queryByTestId('recording-timer')).toBeNull()
+    record(device, { leadMs: -22_000 })
+    expect(screen.getByText('REC')).toBeOnTheScreen()
+    expect(screen.getByText(/start is missing: it begins 22 seconds after/)).toBeOnTheScreen()
+  })
+
+  test('on another channel, a recording names its own and leads back to it', async () => {
+    record(await openLive(makeDevice({ type: 'recorder', channels: [SOURCE, SOURCE] })))
+    expect(button('Show channel 1')).toBeNull()
+    update({ channel: 1 })
+    expect(screen.getByTestId('recording-channel')).toHaveTextContent('Channel 1')
+    expect(screen.getByText('Recording channel 1, not the one on screen')).toBeOnTheScreen()
+    press('Show channel 1')
+    expect(view.store.getState().channel).toBe(0)
   })
 
   test('sound starts muted, and says when there is none', async () => {
@@ -129,18 +154,21 @@ test('a stopped clip shows its progress, and on mobile data can wait for Wi-Fi',
   act(() => {
     addMedia({ id, ownerId, deviceId, deviceName, createdAt, kind: 'clip', state: 'on_camera' })
   })
+  transfer({ progress: null, waitingFor: 'camera' })
+  expect(screen.getByText(texts.transfer.camera)).toBeOnTheScreen()
+  expect(screen.queryByText(/%$/)).toBeNull()
   transfer({})
   expect(screen.getByRole('progressbar', { name: 'Saving the clip…' })).toHaveAccessibilityValue({
     now: 42,
   })
-  expect(button(live.transfer.leaveForWifi)).toBeNull()
+  expect(button(texts.transfer.leaveForWifi)).toBeNull()
 
   act(() => useNetwork.setState({ mobileData: true }))
-  press(live.transfer.leaveForWifi)
+  press(texts.transfer.leaveForWifi)
   expect(captures.setWifiOnly).toHaveBeenLastCalledWith(id, true)
   transfer({ wifiOnly: true, waitingFor: 'wifi' })
-  expect(screen.getByText(live.transfer.wifi)).toBeOnTheScreen()
-  press(live.transfer.useMobileData)
+  expect(screen.getByText(texts.transfer.wifi)).toBeOnTheScreen()
+  press(texts.transfer.useMobileData)
   expect(captures.setWifiOnly).toHaveBeenLastCalledWith(id, false)
 })
 
