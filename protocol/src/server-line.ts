@@ -1,5 +1,5 @@
 import type { z } from 'zod'
-import { Emitter } from './emitter'
+import { Emitter, type Unsubscribe } from './emitter'
 import { parseMessage } from './message'
 import { SOCKET_UNAUTHORIZED } from './signalling'
 
@@ -20,10 +20,15 @@ export interface LineSocket {
   addEventListener(type: 'close', listener: (event: { code: number }) => void): void
 }
 
+/** Returns the function that cancels it. */
+export type SetTimer = (action: () => void, ms: number) => Unsubscribe
+
 export interface ServerLineOptions<Inbound> {
   schema: z.ZodType<Inbound>
   dial(): LineSocket
   token(): string
+  /** For a platform whose own timers can stop. */
+  setTimer?: SetTimer
 }
 
 /** `down` means that a whole dial has failed, `connecting` that none has yet. */
@@ -40,8 +45,8 @@ export class ServerLine<Inbound extends { type: string }, Outbound> {
   state: LineState = 'closed'
 
   private socket?: LineSocket
-  private dials = new Map<LineSocket, ReturnType<typeof setTimeout>>()
-  private timer?: ReturnType<typeof setTimeout>
+  private dials = new Map<LineSocket, Unsubscribe>()
+  private cancelTimer?: Unsubscribe
   private awaitingPong = false
 
   constructor(private options: ServerLineOptions<Inbound>) {}
@@ -92,7 +97,7 @@ export class ServerLine<Inbound extends { type: string }, Outbound> {
       this.abandon(socket)
       if (!this.socket) this.enter('down')
     }
-    this.dials.set(socket, setTimeout(fail, DIAL_TIMEOUT_MS))
+    this.dials.set(socket, this.setTimer(fail, DIAL_TIMEOUT_MS))
     socket.addEventListener('open', () => {
       socket.send(JSON.stringify({ type: 'hello', token: this.options.token() }))
     })
@@ -111,7 +116,7 @@ export class ServerLine<Inbound extends { type: string }, Outbound> {
     const { data: message } = parseMessage(this.options.schema, text)
     if (!message) return
     if (message.type === 'ready' && this.dials.has(socket)) {
-      clearTimeout(this.dials.get(socket))
+      this.dials.get(socket)?.()
       this.dials.delete(socket)
       if (this.socket) this.enter('connecting')
       this.hangUp()
@@ -126,7 +131,7 @@ export class ServerLine<Inbound extends { type: string }, Outbound> {
   }
 
   private abandon(socket: LineSocket) {
-    clearTimeout(this.dials.get(socket))
+    this.dials.get(socket)?.()
     this.dials.delete(socket)
     socket.close()
   }
@@ -134,7 +139,7 @@ export class ServerLine<Inbound extends { type: string }, Outbound> {
   private hangUp() {
     const socket = this.socket
     this.socket = undefined
-    clearTimeout(this.timer)
+    this.cancelTimer?.()
     socket?.close()
     this.abandonDials()
   }
@@ -144,8 +149,14 @@ export class ServerLine<Inbound extends { type: string }, Outbound> {
   }
 
   private after(ms: number, action: () => void) {
-    clearTimeout(this.timer)
-    this.timer = setTimeout(action, ms)
+    this.cancelTimer?.()
+    this.cancelTimer = this.setTimer(action, ms)
+  }
+
+  private setTimer(action: () => void, ms: number): Unsubscribe {
+    if (this.options.setTimer) return this.options.setTimer(action, ms)
+    const timeout = setTimeout(action, ms)
+    return () => clearTimeout(timeout)
   }
 
   private enter(state: LineState) {

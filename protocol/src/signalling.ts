@@ -4,6 +4,7 @@ import { planChoiceSchema } from './clips'
 import { deviceSchema, orientationSchema } from './device'
 import { playRequestSchema, sdpSchema, streamStartSchema } from './live'
 import { pushSchema } from './push'
+import { callPressSchema, callSchema } from './rings'
 import { settingsSchema } from './settings'
 
 export const APP_SOCKET_PATH = '/socket'
@@ -47,6 +48,7 @@ export const appToServerSchema = z.discriminatedUnion('type', [
   hello,
   ping,
   z.object({ type: z.literal('signal'), roomId: z.string().max(64), peerId, signal: signalSchema }),
+  callSchema,
 ])
 export type AppToServer = z.infer<typeof appToServerSchema>
 
@@ -65,6 +67,7 @@ export const serverToAppSchema = z.discriminatedUnion('type', [
   /** `deviceId` comes with `settings` and `plan`. */
   z.object({ type: z.literal('changed'), subject: subjectSchema, deviceId: z.uuid().optional() }),
   ...pushSchema.options,
+  callPressSchema,
   /** An alert that came without its picture now has one. */
   z.object({ type: z.literal('alert_picture'), alertId: z.uuid(), thumbnailPath: z.string() }),
   /** A device showed the token of this pairing, and was turned down. */

@@ -16,6 +16,10 @@ export const EVENT_MEMORY_MS = 30 * DAY
 export const MAX_EVENT_LEAD_MS = DAY
 /** A picture that takes longer to store follows its alert. */
 export const PICTURE_PATIENCE_MS = 100
+/** A phone in a call has this long to take a press, which otherwise rings every phone. */
+export const CALL_PATIENCE_MS = 2000
+/** A press during a call, this long after the one before it, may be another visitor's. */
+export const SAME_VISIT_MS = 5 * MINUTE
 export const ALERT_PAGE_SIZE = 50
 export const MARK_BATCH_SIZE = 1000
 export const DELETE_BATCH_SIZE = 4000

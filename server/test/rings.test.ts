@@ -1,5 +1,6 @@
 import { RING_DURATION_MS } from '@homecam/protocol'
 import { expect, test } from 'vitest'
+import { SAME_VISIT_MS } from '../src/limits'
 import { connectApp } from './support/socket'
 import { JPEG, newFolder, startHousehold, WITH_PICTURE } from './support/stage'
 import { databaseIn } from './support/storage'
@@ -18,7 +19,7 @@ async function atTheDoor(options?) {
   }
 }
 
-test('a ring goes first to every phone of its owner, its snapshot follows, and presses join it', async () => {
+test('a ring goes first to every phone of its owner, its snapshot follows, and a press extends it', async () => {
   const { stage, owner, device, press, alertTypes } = await atTheDoor()
   const app = await connectApp(stage, owner)
   const id = await press('a')
@@ -30,7 +31,7 @@ test('a ring goes first to every phone of its owner, its snapshot follows, and p
   ])
 
   await stage.pass(10_000)
-  expect([await press('a', WITH_PICTURE), await press('b', WITH_PICTURE)]).toEqual([null, null])
+  expect(await press('a', WITH_PICTURE)).toBeNull()
   const pictured = await app.drain()
   expect(pictured).toMatchObject([
     { ring: { id, remainingMs: 20_000 } },
@@ -40,7 +41,14 @@ test('a ring goes first to every phone of its owner, its snapshot follows, and p
   expect(await (await connectApp(stage, await stage.signIn(owner))).drain()).toEqual([pictured[0]])
   expect(await (await connectApp(stage, await stage.signUp())).drain()).toEqual([])
 
-  await stage.pass(20_000)
+  await stage.pass(19_000)
+  expect(await press('b', WITH_PICTURE)).toBeNull()
+  expect(await app.drain()).toMatchObject([
+    { ring: { id, pressedAt: stage.timeIn(0), remainingMs: 30_000 } },
+  ])
+  await stage.pass(RING_DURATION_MS - 1)
+  expect(await app.drain()).toEqual([])
+  await stage.pass(1)
   expect(await app.next()).toEqual({ type: 'ring_ended', ringId: id, answeredBy: null })
   expect(await press('b')).toBeNull()
   expect(await alertTypes()).toEqual(['doorbell_ring', 'missed_call'])
@@ -67,6 +75,72 @@ test('one of racing phones wins, the others are told, and the door can ring agai
   expect((await answer(second, phones[1])).status).toBe(204)
   await stage.pass(RING_DURATION_MS)
   expect(await alertTypes()).toEqual(['doorbell_ring', 'doorbell_ring'])
+})
+
+/** Two phones, of which one has answered a ring and is in its call. */
+async function inACall() {
+  const door = await atTheDoor()
+  const { stage, owner, device, press, answer } = door
+  const ringId = await press('a')
+  await answer(ringId, 'phone-one')
+  const caller = await connectApp(stage, owner)
+  const other = await connectApp(stage, await stage.signIn(owner))
+  const say = (deviceId) => caller.send({ type: 'call', deviceId })
+  say(device.id)
+  await Promise.all([caller.drain(), other.drain()])
+  async function pressAndTake(id) {
+    const pressing = press(id)
+    while ((await caller.next()).type !== 'call_press');
+    say(device.id)
+    return pressing
+  }
+  const ringsOf = async (app) => (await app.drain()).filter(({ type }) => type === 'ring')
+  return { ...door, caller, other, say, pressAndTake, ringsOf }
+}
+
+test('a press joins a call, however long, and one much later is logged without ringing', async () => {
+  const { stage, press, caller, other, pressAndTake, ringsOf, alertTypes } = await inACall()
+  expect(await pressAndTake('b')).toBeNull()
+  await stage.pass(2 * RING_DURATION_MS)
+  expect(await pressAndTake('c')).toBeNull()
+  await press('c', WITH_PICTURE)
+  expect((await caller.drain()).map(({ type }) => type)).not.toContain('call_press')
+  expect(await alertTypes()).toEqual(['doorbell_ring'])
+
+  await stage.pass(SAME_VISIT_MS)
+  expect(await pressAndTake('d')).not.toBeNull()
+  await stage.pass(RING_DURATION_MS)
+  expect(await ringsOf(other)).toEqual([])
+  expect(await alertTypes()).toEqual(['doorbell_ring', 'doorbell_ring', 'offline'])
+})
+
+test.each([
+  ['has ended it', ({ say, caller }) => (say(null), caller.drain())],
+  ['has closed', ({ caller }) => (caller.socket.close(), caller.closeCode)],
+  ['has vanished with its socket open', () => {}],
+])('a press rings when the phone of a call %s', async (_, leave) => {
+  const call = await inACall()
+  await leave(call)
+  const id = await call.press('b')
+  expect(await call.ringsOf(call.other)).toMatchObject([{ ring: { id } }])
+})
+
+test("another account's app neither hears nor takes a press", async () => {
+  const { stage, device, press, answer } = await atTheDoor()
+  const neighbour = await connectApp(stage, await stage.signUp())
+  neighbour.send({ type: 'call', deviceId: device.id })
+  await neighbour.drain()
+  expect((await answer(await press('a'), 'phone-one')).status).toBe(204)
+  expect(await neighbour.drain()).toEqual([])
+})
+
+test("an answer in a ring's last moment can be repeated by a phone that lost the reply", async () => {
+  const { stage, press, answer } = await atTheDoor()
+  const ringId = await press('a')
+  await stage.pass(RING_DURATION_MS - 1)
+  await answer(ringId, 'phone-one')
+  await stage.pass(10_000)
+  expect((await answer(ringId, 'phone-one')).status).toBe(204)
 })
 
 test('an unanswered ring is one missed call with its picture, across restarts', async () => {

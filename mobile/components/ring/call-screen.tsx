@@ -5,7 +5,7 @@ import { Image } from 'expo-image'
 import { StatusBar } from 'expo-status-bar'
 import BellRing from 'lucide-react-native/icons/bell-ring'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { MAX_FIXED_TEXT_SCALE, OverlayText } from '@/components/live/overlay-text'
 import { Icon } from '@/components/ui/icon'
@@ -15,40 +15,12 @@ import { useSnapshot } from '@/lib/ring/use-snapshot'
 import { CallButton } from './call-button'
 
 export function CallScreen({ ring }: { ring: Ring }) {
-  const { t } = useTranslation()
-  const { top, bottom } = useSafeAreaInsets()
-  const snapshot = useSnapshot(ring)
+  const { top, bottom, left, right } = useSafeAreaInsets()
+  const { width, height } = useWindowDimensions()
   const answering = useMutation({ mutationFn: answer, networkMode: 'always' })
 
-  return (
-    <View className="flex-1 gap-4" style={{ paddingTop: top + 32, paddingBottom: bottom + 32 }}>
-      <StatusBar style="light" />
-      <View className="items-center gap-1 px-4">
-        <Dialog.Title
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
-          className="text-center text-[28px] font-semibold leading-[34px] text-on-video">
-          {ring.deviceName}
-        </Dialog.Title>
-        <OverlayText variant="body" className="text-video-muted">
-          {t('ring.alerts.doorbell_ring')}
-        </OverlayText>
-      </View>
-
-      <View className="flex-1 items-center justify-center">
-        {snapshot ? (
-          <Image
-            accessibilityLabel={t('ring.snapshot')}
-            source={{ uri: snapshot }}
-            contentFit="contain"
-            cachePolicy="none"
-            style={StyleSheet.absoluteFill}
-          />
-        ) : (
-          <Icon as={BellRing} tone="video-muted" size={56} />
-        )}
-      </View>
-
+  const choices = (
+    <View className="gap-4">
       {answering.error && (
         <OverlayText role="alert" variant="body" className="px-4 text-center text-video-warn">
           {describeError(answering.error)}
@@ -62,6 +34,66 @@ export function CallScreen({ ring }: { ring: Ring }) {
           onPress={() => answering.mutate(ring)}
         />
       </View>
+    </View>
+  )
+
+  return (
+    <View
+      className="flex-1"
+      style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}>
+      <StatusBar style="light" />
+      {width > height ? (
+        <View className="flex-1 flex-row">
+          <Snapshot ring={ring} />
+          <View className="w-2/5 min-w-64 justify-evenly">
+            <Caller ring={ring} />
+            {choices}
+          </View>
+        </View>
+      ) : (
+        <View className="flex-1 gap-4 py-8">
+          <Caller ring={ring} />
+          <Snapshot ring={ring} />
+          {choices}
+        </View>
+      )}
+    </View>
+  )
+}
+
+function Caller({ ring }: { ring: Ring }) {
+  const { t } = useTranslation()
+  return (
+    <View className="items-center gap-1 px-4">
+      <Dialog.Title
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+        className="text-center text-[28px] font-semibold leading-[34px] text-on-video">
+        {ring.deviceName}
+      </Dialog.Title>
+      <OverlayText variant="body" className="text-video-muted">
+        {t('ring.alerts.doorbell_ring')}
+      </OverlayText>
+    </View>
+  )
+}
+
+function Snapshot({ ring }: { ring: Ring }) {
+  const { t } = useTranslation()
+  const snapshot = useSnapshot(ring)
+  return (
+    <View className="flex-1 items-center justify-center">
+      {snapshot ? (
+        <Image
+          accessibilityLabel={t('ring.snapshot')}
+          source={{ uri: snapshot }}
+          contentFit="contain"
+          cachePolicy="none"
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon as={BellRing} tone="video-muted" size={56} />
+      )}
     </View>
   )
 }

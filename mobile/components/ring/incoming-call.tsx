@@ -5,10 +5,10 @@ import { Keyboard } from 'react-native'
 import { useDevice } from '@/lib/devices'
 import { usePreconnect } from '@/lib/live'
 import { decline, useRings } from '@/lib/ring/rings'
-import { useRinger } from '@/lib/ring/use-ringer'
+import { coverScreens } from '@/lib/use-while-in-front'
 import { CallScreen } from './call-screen'
 
-/** A dialog and no route, so that the screen below it carries on untouched. */
+/** A dialog and no route, so that the screen below it keeps its recording or its form. */
 export function IncomingCall() {
   const ring = useRings(({ rings }) => rings[0])
   return ring ? <Call key={ring.id} ring={ring} /> : null
@@ -17,7 +17,7 @@ export function IncomingCall() {
 function Call({ ring }: { ring: Ring }) {
   const device = useDevice(ring.deviceId)
   usePreconnect(device ? [device] : [])
-  useRinger()
+  useEffect(() => coverScreens(), [])
   useEffect(() => Keyboard.dismiss(), [])
 
   return (

@@ -6,6 +6,7 @@ import {
   type ServerToApp,
 } from '@homecam/protocol'
 import { useSession } from '@/lib/auth/session'
+import { setTimer } from '@/lib/background-timer'
 
 let presented = ''
 
@@ -14,6 +15,7 @@ export const serverLine = new ServerLine<ServerToApp, AppToServer>({
   schema: serverToAppSchema,
   dial: () => new WebSocket(useSession.getState().server?.replace(/^http/, 'ws') + APP_SOCKET_PATH),
   token: () => (presented = useSession.getState().accessToken ?? ''),
+  setTimer,
 })
 
 /** The token of the last hello. A request may have renewed the session's since. */

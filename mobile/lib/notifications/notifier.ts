@@ -8,6 +8,7 @@ import {
   setNotificationHandler,
   type NotificationResponse,
 } from 'expo-notifications'
+import { Platform } from 'react-native'
 import { prepareChannel } from './channels'
 import { systemPermission } from './system-permission'
 import type { Notifier } from './types'
@@ -19,7 +20,8 @@ setNotificationHandler({
     return {
       shouldShowBanner: shown,
       shouldShowList: shown,
-      shouldPlaySound: shown,
+      // On iOS nothing else sounds at the ringer's volume.
+      shouldPlaySound: shown || Platform.OS === 'ios',
       shouldSetBadge: false,
     }
   },

@@ -12,7 +12,7 @@ const TOKEN_KEY = 'push.token'
 export class SocketPush implements PushService {
   private received = new Emitter<Push>()
   /** By device. A ring comes again with its snapshot, and at each reconnection. */
-  private lastRingIds = new Map<string, string>()
+  private lastPresses = new Map<string, string>()
 
   constructor(messages: Emitter<ServerToApp>) {
     messages.on((message) => {
@@ -48,9 +48,9 @@ export class SocketPush implements PushService {
       return { id, channel: 'alerts', title: deviceName, body: i18n.t(`ring.alerts.${type}`) }
     }
     if (push.type !== 'ring') return undefined
-    const { id, deviceId, deviceName } = push.ring
-    if (this.lastRingIds.get(deviceId) === id) return undefined
-    this.lastRingIds.set(deviceId, id)
+    const { id, deviceId, deviceName, pressedAt } = push.ring
+    if (this.lastPresses.get(deviceId) === pressedAt) return undefined
+    this.lastPresses.set(deviceId, pressedAt)
     return { id, channel: 'rings', title: deviceName, body: i18n.t('ring.alerts.doorbell_ring') }
   }
 }

@@ -6,6 +6,8 @@ const NOTES = [
 ]
 const PEAK = 0.45 * 0x7fff
 const HEADER_BYTES = 44
+/** Buzz, pause, buzz, pause: as long as one chime. */
+const VIBRATION_MS = [500, 300, 500, 1200]
 
 /** "Ding-dong" and a pause, as a WAV file that loops. */
 export function chimeWav() {
@@ -19,6 +21,11 @@ export function chimeWav() {
     view.setInt16(HEADER_BYTES + 2 * index, PEAK * level, true)
   }
   return bytes
+}
+
+/** Written out for the whole ring, so that it ends by itself. */
+export function vibrationFor(ms: number) {
+  return Array.from({ length: Math.ceil(ms / 1000 / SECONDS) }, () => VIBRATION_MS).flat()
 }
 
 function strike(hertz: number, age: number) {

@@ -1,9 +1,11 @@
-import type { Push, Ring } from '@homecam/protocol'
+import type { Push, Ring, Unsubscribe } from '@homecam/protocol'
 import { create } from 'zustand'
 import { request } from '@/lib/api/client'
+import { confirmed } from '@/lib/api/confirmed'
 import { ignoreReply } from '@/lib/api/http'
 import { RequestError } from '@/lib/api/request-error'
 import { onAccountChange } from '@/lib/auth/session'
+import { setTimer } from '@/lib/background-timer'
 import { findDevice } from '@/lib/devices'
 import { newId } from '@/lib/gallery/new-id'
 import { i18n } from '@/lib/i18n'
@@ -13,16 +15,32 @@ import { openLiveView } from '@/lib/push/open-live-view'
 import { pushService } from '@/lib/push/service'
 import { cache } from '@/lib/storage'
 import { showToast } from '@/lib/toast'
+import { announcePress, expectCall, followCall, isInCall } from './call'
+import { startRinger } from './ringer'
+
+type Outcome = 'won' | 'answeredElsewhere' | 'over'
+
+const REFUSALS: Record<string, Outcome> = {
+  ring_answered: 'answeredElsewhere',
+  ring_over: 'over',
+  not_found: 'over',
+}
 
 /** The oldest first. The call shows one at a time. */
 export const useRings = create<{ rings: Ring[] }>(() => ({ rings: [] }))
 
-const deadlines = new Map<string, ReturnType<typeof setTimeout>>()
+const deadlines = new Map<string, { at: number; cancel: Unsubscribe }>()
+/** An answer on its way may win although its ring runs out meanwhile. */
+const answering = new Map<string, Ring>()
+let stopRinger: Unsubscribe | undefined
 let phoneId: string | undefined
 
 export function followRings() {
-  const endAll = () => useRings.getState().rings.forEach(({ id }) => end(id))
-  const stops = [pushService.onReceive(receive), onAccountChange(endAll), endAll]
+  const endAll = () => {
+    answering.clear()
+    useRings.getState().rings.forEach(({ id }) => end(id))
+  }
+  const stops = [pushService.onReceive(receive), onAccountChange(endAll), endAll, followCall()]
   return () => stops.forEach((stop) => stop())
 }
 
@@ -30,23 +48,41 @@ export function findRing(id: string) {
   return useRings.getState().rings.find((ring) => ring.id === id)
 }
 
-/** Rejects if the server cannot be reached, and the call then rings on. */
-export async function answer({ id, deviceId }: Ring) {
-  phoneId ??= newId()
-  const body = { ringId: id, phoneId }
+/** Whether a call covers the screen. */
+export function isRinging({ rings } = useRings.getState()) {
+  return rings.length > 0
+}
+
+/** Rejects if the server does not say who has the call, which then rings on. */
+export async function answer(ring: Ring) {
+  answering.set(ring.id, ring)
   try {
-    await request({ method: 'POST', path: `/devices/${deviceId}/answer`, body, read: ignoreReply })
-    settle(id, 'won')
-  } catch (error) {
-    if (!(error instanceof RequestError) || error.transient) throw error
-    settle(id, error.code === 'ring_answered' ? 'answeredElsewhere' : 'over')
+    // The server takes the winner's answer any number of times.
+    const ask = () => claim(ring)
+    settle(ring.id, await confirmed(ask, ask))
+  } finally {
+    answering.delete(ring.id)
   }
 }
 
 /** The server is not told, so the other phones ring on. */
 export function decline(ring: Ring) {
-  cache.set(declinedKey(ring), ring.id)
+  cache.set(declinedKey(ring), ring.pressedAt)
+  answering.delete(ring.id)
   end(ring.id)
+}
+
+async function claim({ id, deviceId }: Ring): Promise<Outcome> {
+  phoneId ??= newId()
+  const body = { ringId: id, phoneId }
+  try {
+    await request({ method: 'POST', path: `/devices/${deviceId}/answer`, body, read: ignoreReply })
+    return 'won'
+  } catch (error) {
+    const outcome = error instanceof RequestError && REFUSALS[error.code]
+    if (!outcome) throw error
+    return outcome
+  }
 }
 
 function receive(push: Push) {
@@ -57,33 +93,51 @@ function receive(push: Push) {
 }
 
 function startOrUpdate(ring: Ring) {
-  if (cache.getString(declinedKey(ring)) === ring.id) return end(ring.id)
-  clearTimeout(deadlines.get(ring.id))
-  const deadline = setTimeout(() => end(ring.id), ring.remainingMs)
-  deadlines.set(ring.id, deadline)
-  useRings.setState(({ rings }) => ({
-    rings: findRing(ring.id)
-      ? rings.map((each) => (each.id === ring.id ? ring : each))
-      : [...rings, ring],
-  }))
+  if (isInCall(ring.deviceId)) return takeIntoCall(ring)
+  if (cache.getString(declinedKey(ring)) === ring.pressedAt) return end(ring.id)
+  const { rings } = useRings.getState()
+  const known = findRing(ring.id)
+  const updated = known ? rings.map((each) => (each === known ? ring : each)) : [...rings, ring]
+  if (known?.pressedAt === ring.pressedAt) return useRings.setState({ rings: updated })
+  deadlines.get(ring.id)?.cancel()
+  const cancel = setTimer(() => end(ring.id), ring.remainingMs)
+  deadlines.set(ring.id, { at: performance.now() + ring.remainingMs, cancel })
+  show(updated)
+}
+
+/** The server did not hear in time that this phone is in a call. An answer stops the others. */
+function takeIntoCall(ring: Ring) {
+  announcePress()
+  claim(ring).catch(console.warn)
 }
 
 /** The reply and the push both tell the outcome, and the first to arrive acts. */
-function settle(id: string, outcome: 'won' | 'answeredElsewhere' | 'over') {
-  const ring = findRing(id)
-  if (!ring) return
+function settle(id: string, outcome: Outcome) {
+  const ring = findRing(id) ?? answering.get(id)
+  answering.delete(id)
   end(id)
+  if (!ring) return
   if (outcome !== 'won') return showToast(i18n.t(`ring.${outcome}`))
+  expectCall(ring.deviceId)
   const device = findDevice(ring.deviceId)
   if (device) startWatching(device)
   openLiveView(ring.deviceId, { talk: '1' })
 }
 
 function end(id: string) {
-  clearTimeout(deadlines.get(id))
-  deadlines.delete(id)
-  useRings.setState(({ rings }) => ({ rings: rings.filter((ring) => ring.id !== id) }))
   notifier.dismiss(id).catch(console.warn)
+  deadlines.get(id)?.cancel()
+  if (deadlines.delete(id)) show(useRings.getState().rings.filter((ring) => ring.id !== id))
+}
+
+/** Live sound follows the store, and a phone cannot route it while the ringer has the audio. */
+function show(rings: Ring[]) {
+  stopRinger?.()
+  stopRinger = undefined
+  useRings.setState({ rings })
+  if (rings.length === 0) return
+  const lastAt = Math.max(...[...deadlines.values()].map(({ at }) => at))
+  stopRinger = startRinger(Math.max(0, lastAt - performance.now()))
 }
 
 function declinedKey({ deviceId }: Ring) {

@@ -1,2 +1,4 @@
-/** Plays a WAV file over and over, until the returned function is called. */
-export type PlayLoop = (wav: Uint8Array<ArrayBuffer>) => () => void
+import type { Unsubscribe } from '@homecam/protocol'
+
+/** Sounds and vibrates for a ring with `ms` left, until the returned function is called. */
+export type StartRinger = (ms: number) => Unsubscribe

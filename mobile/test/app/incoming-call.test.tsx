@@ -3,8 +3,9 @@ import { openApp, pass, press } from '@/test/support/app'
 import { usePreconnect } from '@/lib/live'
 import { LOCAL_PUSH_TOKEN } from '@/lib/push/local-push'
 import { pushService } from '@/lib/push/service'
-import { playLoop } from '@/lib/ring/play-loop'
-import { away, fakeServer, refusal } from '@/test/support/fake-server'
+import { CALL_SETUP_MS } from '@/lib/ring/call'
+import { startRinger } from '@/lib/ring/ringer'
+import { away, fakeServer, losingReply, refusal } from '@/test/support/fake-server'
 import { makeDevice, signInAs, uuid } from '@/test/support/fixtures'
 import { alertPush, ringPush } from '@/test/support/pushes'
 
@@ -12,7 +13,7 @@ jest.mock('@/lib/push/service', () => {
   const { LocalPush } = jest.requireActual('@/lib/push/local-push')
   return { pushService: new LocalPush() }
 })
-jest.mock('@/lib/ring/play-loop', () => ({ playLoop: jest.fn(() => jest.fn()) }))
+jest.mock('@/lib/ring/ringer', () => ({ startRinger: jest.fn(() => jest.fn()) }))
 
 const doorbell = makeDevice({ type: 'doorbell' })
 const ANSWER = `POST /devices/${doorbell.id}/answer`
@@ -40,7 +41,7 @@ test('a call connects and sounds until its deadline, and a declined one stays si
   await pass(29_999)
   expect(call()).not.toBeNull()
   expect(usePreconnect).toHaveBeenLastCalledWith([doorbell])
-  const stopTone = playLoop.mock.results[0].value
+  const stopTone = startRinger.mock.results[0].value
   expect(stopTone).not.toHaveBeenCalled()
   await pass(1)
   expect(call()).toBeNull()
@@ -61,7 +62,11 @@ test('an answer that fails rings on, a loser is told, and the winner talks', asy
   receive(ringPush())
   routes[ANSWER] = away
   await press('Answer')
-  expect(await screen.findByText(/reach/)).toBeTruthy()
+  expect(await screen.findByText(/not known whether/)).toBeTruthy()
+
+  routes[ANSWER] = () => refusal(429, 'too_many_requests')
+  await press('Answer')
+  expect(call()).not.toBeNull()
 
   routes[ANSWER] = () => refusal(409, 'ring_answered')
   await press('Answer')
@@ -73,4 +78,47 @@ test('an answer that fails rings on, a loser is told, and the winner talks', asy
   await press('Answer')
   expect(call()).toBeNull()
   expect(screen).toHavePathnameWithParams(`/live/${doorbell.id}?talk=1`)
+})
+
+test('a further press gives a ring its full time again, also on a phone that declined', async () => {
+  await openAccountTab()
+  receive(ringPush())
+  await pass(29_000)
+  receive(ringPush(uuid(200), 1))
+  receive(ringPush(uuid(200), 1))
+  expect(startRinger.mock.calls).toEqual([[30_000], [30_000]])
+  await pass(29_000)
+  await press('Decline')
+  receive(ringPush(uuid(200), 2))
+  expect(call()).not.toBeNull()
+})
+
+test('an answer wins although its reply is lost, or comes after the ring has run out', async () => {
+  const { routes } = await openAccountTab()
+  receive(ringPush())
+  await pass(29_000)
+  const lateWin = () => new Promise((resolve) => setTimeout(resolve, 2000, null))
+  routes[ANSWER] = losingReply(() => void (routes[ANSWER] = lateWin))
+  await press('Answer')
+  await pass(2000)
+  expect(screen).toHavePathnameWithParams(`/live/${doorbell.id}?talk=1`)
+})
+
+test('a phone takes presses from its answer on, but not if no talk follows', async () => {
+  const server = await openAccountTab()
+  const said = () =>
+    server.socket().sent.flatMap((each) => (each.type === 'call' ? [each.deviceId] : []))
+  server.routes[ANSWER] = () => null
+  receive(ringPush())
+  await press('Answer')
+  act(() => server.socket().push({ type: 'call_press', deviceId: doorbell.id }))
+  expect(said()).toEqual([doorbell.id, doorbell.id])
+  expect(screen.getByText('The doorbell was pressed.')).toBeTruthy()
+
+  // The server rang, since the phone's socket was away at that moment.
+  receive(ringPush(uuid(201)))
+  await pass(CALL_SETUP_MS)
+  expect(call()).toBeNull()
+  expect(server.calls(ANSWER).at(-1).body.ringId).toBe(uuid(201))
+  expect(said().at(-1)).toBeNull()
 })

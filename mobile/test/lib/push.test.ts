@@ -53,7 +53,7 @@ test.each([
   expect(opened.mock.calls).toEqual([[ringPush()]])
 })
 
-test('with permission, an alert and a ring each raise one notification', async () => {
+test('with permission, an alert and each press raise one notification', async () => {
   const { deliver } = onSocket()
   deliver(alertPush())
   await settled()
@@ -62,10 +62,12 @@ test('with permission, an alert and a ring each raise one notification', async (
   getPermissionsAsync.mockResolvedValue({ granted: true })
   for (const push of [ringPush(), alertPush('doorbell_ring'), ringPush(), alertPush()])
     deliver(push)
+  deliver(ringPush(undefined, 1))
   await settled()
   expect(scheduleNotificationAsync.mock.calls.flat()).toMatchObject([
     { content: { title: 'Porch', data: ringPush() }, trigger: { channelId: 'rings' } },
     { content: { body: 'Motion detected' }, trigger: { channelId: 'alerts' } },
+    { content: { data: ringPush(undefined, 1) } },
   ])
   const importance = AndroidImportance.MAX
   expect(setNotificationChannelAsync).toHaveBeenCalledWith('rings', {

@@ -1,8 +1,13 @@
 import type Real from 'react-native-incall-manager'
 
-const manager: Pick<typeof Real, 'start' | 'stop' | 'setKeepScreenOn'> = {
+const manager: Pick<
+  typeof Real,
+  'start' | 'stop' | 'setKeepScreenOn' | 'startRingtone' | 'stopRingtone'
+> = {
   start: jest.fn(),
   stop: jest.fn(),
+  startRingtone: jest.fn(),
+  stopRingtone: jest.fn(),
   setKeepScreenOn: jest.fn(),
 }
 

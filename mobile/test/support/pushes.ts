@@ -2,8 +2,10 @@ import { uuid } from './fixtures'
 
 const device = { deviceId: uuid(100), deviceName: 'Porch', thumbnailPath: null }
 
-export function ringPush(id = uuid(200)) {
-  return { type: 'ring', priority: 'high', ring: { id, ...device, remainingMs: 30_000 } }
+/** Each ring has a time of its own, and so has each further press. */
+export function ringPush(id = uuid(200), press = 0) {
+  const pressedAt = new Date(Number(id.slice(-4)) * 60_000 + press * 1000).toISOString()
+  return { type: 'ring', priority: 'high', ring: { id, ...device, pressedAt, remainingMs: 30_000 } }
 }
 
 export function alertPush(type = 'motion') {

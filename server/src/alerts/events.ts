@@ -13,8 +13,9 @@ import { existingDevices, requireSerial } from '../devices/devices'
 import { MAX_EVENT_LEAD_MS, PICTURE_PATIENCE_MS } from '../limits'
 import { push } from '../push/push'
 import { Refusal, unauthorized } from '../refusal'
+import { offerToCall } from '../rings/call'
 import { ringNews } from '../rings/news'
-import { admitPress } from '../rings/press'
+import { admitPress, isLate, type Admission } from '../rings/press'
 import { findEvent, hasEventNear } from './event-memory'
 import { namedAlerts } from './list'
 import {
@@ -34,16 +35,23 @@ export async function receiveEvent(context: Context, sender: DeviceRow, event: D
     occurredAt: trueTime(context, event),
   }
   const eventId = event.id ?? `${what.type} ${what.channel} ${Date.parse(event.ts)}`
+  const isPress = what.type === 'doorbell_ring'
+  const isTakenByCall =
+    isPress &&
+    !isLate(context, what) &&
+    !(await findEvent(context.db, sender, eventId)) &&
+    (await offerToCall(context.bus, sender))
 
-  const alert = await inAccount(context, sender.ownerId, async (within) => {
+  const alert = await inAccount<Admission | null>(context, sender.ownerId, async (within) => {
     const { db } = within
     const device = await existingDevices({ db })
       .where('id', '=', sender.id)
       .executeTakeFirstOrThrow(unauthorized)
     const repeat = await findEvent(db, device, eventId)
     if (repeat) return repeat.alertId ? { id: repeat.alertId, isNew: false } : null
-    const admit = what.type === 'doorbell_ring' ? admitPress : admitDetection
-    const admitted = await admit(within, device, what)
+    const admitted = isPress
+      ? await admitPress(within, device, what, isTakenByCall)
+      : await admitDetection(within, device, what)
     if (!admitted) return null
     const record = { ...what, deviceId: device.id, eventId, receivedAt: timestamp(context) }
     await db
@@ -54,17 +62,16 @@ export async function receiveEvent(context: Context, sender: DeviceRow, event: D
   })
   if (!alert) return { alertId: null }
 
-  const findRing = async () =>
-    what.type === 'doorbell_ring' ? ringNews(context, sender.ownerId, alert.id) : []
+  const findRing = async () => (isPress ? ringNews(context, sender.ownerId, alert.id) : [])
   const picture = offerPicture(context, alert, event)
   const goesWithAlert =
     alert.isNew &&
     (await Promise.race([picture, sleep(PICTURE_PATIENCE_MS, false, { ref: false })]))
-  if (alert.isNew) {
+  if (alert.rings) {
     const [ring] = await findRing()
     if (ring) await push(context, sender.ownerId, ring)
-    await announceAlert(context, alert.id)
   }
+  if (alert.isNew) await announceAlert(context, alert.id)
   if (!goesWithAlert && (await picture)) {
     const [ring] = await findRing()
     if (ring) await context.bus.publish('apps', sender.ownerId, ring)
@@ -76,7 +83,7 @@ export async function receiveEvent(context: Context, sender: DeviceRow, event: D
 /** An alert keeps its first picture. Resolves to whether this is it. */
 async function offerPicture(
   context: Context,
-  { id, isNew }: { id: string; isNew: boolean },
+  { id, isNew }: Admission,
   { thumbnailJpegBase64 }: DeviceEvent
 ) {
   if (!thumbnailJpegBase64) return false

@@ -1,4 +1,11 @@
-import type { ServerToApp, ServerToDevice, Signal, Subject, Unsubscribe } from '@homecam/protocol'
+import type {
+  CallPress,
+  ServerToApp,
+  ServerToDevice,
+  Signal,
+  Subject,
+  Unsubscribe,
+} from '@homecam/protocol'
 
 /** Each kind of topic, and the plain data that travels on it. */
 export interface Topics {
@@ -10,6 +17,9 @@ export interface Topics {
   device: ServerToDevice
   /** By the id of one app's socket. */
   viewer: { deviceId: string; peerAlias: string; signal: Signal }
+  /** By user id and device id: for the app that is in a call with that doorbell, and its reply. */
+  call: CallPress
+  inCall: null
   /** By session id or device id: its sockets must close. */
   dismissed: null
 }

@@ -1,4 +1,4 @@
-import type { RingAnswer } from '@homecam/protocol'
+import { RING_DURATION_MS, type RingAnswer } from '@homecam/protocol'
 import { announceAlert, attachThumbnail, insertAlert } from '../alerts/raise'
 import { endsSoon } from '../blobs/patience'
 import { timestamp, type Context } from '../context'
@@ -9,12 +9,16 @@ import { push } from '../push/push'
 import { Refusal } from '../refusal'
 import { findThumbnail } from '../thumbnail-files'
 
-/** One statement picks the winner, so racing phones cannot both pass. */
+/**
+ * One statement picks the winner, so racing phones cannot both pass. The outcome is kept for as
+ * long as a ring, for a phone that has lost the reply.
+ */
 export async function answerRing(context: Context, device: DeviceRow, answer: RingAnswer) {
   const { ringId, phoneId } = answer
   const ring = await context.db
     .updateTable('rings')
     .set(({ fn, val }) => ({ answeredBy: fn.coalesce('answeredBy', val(phoneId)) }))
+    .set('endsAt', timestamp(context, RING_DURATION_MS))
     .where('id', '=', ringId)
     .where('deviceId', '=', device.id)
     .where('endsAt', '>', timestamp(context))
@@ -43,6 +47,7 @@ async function expireRing(context: Context, ownerId: string, ringId: string) {
     const ring = await db
       .deleteFrom('rings')
       .where('id', '=', ringId)
+      .where('endsAt', '<=', timestamp(context))
       .returningAll()
       .executeTakeFirst()
     if (!ring || ring.answeredBy) return undefined

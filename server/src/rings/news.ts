@@ -1,8 +1,8 @@
-import type { Push } from '@homecam/protocol'
+import { RING_DURATION_MS, type Push } from '@homecam/protocol'
 import { thumbnailPathOf } from '../alerts/list'
 import { timestamp, type Context } from '../context'
 
-/** The state of each ring that is within its 30 s, for a phone that may have missed some of it. */
+/** The state of each ring that has not run out, for a phone that may have missed some of it. */
 export async function ringNews(context: Context, ownerId: string, ringId?: string) {
   const rows = await context.db
     .selectFrom('rings')
@@ -21,7 +21,8 @@ export async function ringNews(context: Context, ownerId: string, ringId?: strin
     if (answeredBy) return { type: 'ring_ended', ringId: id, answeredBy }
     const thumbnailPath = hasThumbnail ? thumbnailPathOf(id) : null
     const remainingMs = Math.max(0, Date.parse(endsAt) - context.now())
-    const ring = { id, deviceId, deviceName, thumbnailPath, remainingMs }
+    const pressedAt = new Date(Date.parse(endsAt) - RING_DURATION_MS).toISOString()
+    const ring = { id, deviceId, deviceName, thumbnailPath, pressedAt, remainingMs }
     return { type: 'ring', priority: 'high', ring }
   })
 }

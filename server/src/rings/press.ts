@@ -3,35 +3,71 @@ import { hasEventNear } from '../alerts/event-memory'
 import { insertAlert, type Occurrence } from '../alerts/raise'
 import { timestamp, type Context } from '../context'
 import type { DeviceRow } from '../database/tables'
+import { SAME_VISIT_MS } from '../limits'
+
+/** The alert that stands for an event. */
+export interface Admission {
+  id: string
+  isNew: boolean
+  /** The event has started a ring, or given it its full time again. */
+  rings?: boolean
+}
 
 /**
- * Starts a ring, joins the one under way, or logs a missed call if the press comes too late.
- * `context.db` is a transaction. Resolves to the alert that stands for the press, if any.
+ * Joins the call or the ring under way, starts a ring, or logs a missed call if the press comes
+ * too late. `context.db` is a transaction.
  */
-export async function admitPress(context: Context, device: DeviceRow, press: Occurrence) {
+export async function admitPress(
+  context: Context,
+  device: DeviceRow,
+  press: Occurrence,
+  isTakenByCall: boolean
+): Promise<Admission | null> {
   const { db } = context
-  if (press.occurredAt < timestamp(context, -RING_DURATION_MS)) {
+  if (isTakenByCall) return (await presentVisit(context, device)) ?? log(context, device, press)
+  if (isLate(context, press)) {
     if (await hasEventNear(db, device, press, RING_DURATION_MS)) return null
-    const id = await insertAlert(db, device, { ...press, type: 'missed_call' })
-    return id ? { id, isNew: true } : null
+    return log(context, device, { ...press, type: 'missed_call' })
   }
 
+  const endsAt = timestamp(context, RING_DURATION_MS)
   const ringing = await db
-    .selectFrom('rings')
-    .select('id')
+    .updateTable('rings')
+    .set({ endsAt })
     .where('deviceId', '=', device.id)
     .where('answeredBy', 'is', null)
     .where('endsAt', '>', timestamp(context))
+    .returning('id')
     .executeTakeFirst()
-  if (ringing) return { id: ringing.id, isNew: false }
+  if (ringing) return { id: ringing.id, isNew: false, rings: true }
 
-  const id = await insertAlert(db, device, press)
-  if (!id) return null
+  const alert = await log(context, device, press)
+  if (!alert) return null
   const { channel, occurredAt } = press
-  const endsAt = timestamp(context, RING_DURATION_MS)
   await db
     .insertInto('rings')
-    .values({ id, deviceId: device.id, channel, occurredAt, endsAt })
+    .values({ id: alert.id, deviceId: device.id, channel, occurredAt, endsAt })
     .execute()
-  return { id, isNew: true }
+  return { ...alert, rings: true }
+}
+
+export function isLate(context: Context, press: Occurrence) {
+  return press.occurredAt < timestamp(context, -RING_DURATION_MS)
+}
+
+async function presentVisit(context: Context, device: DeviceRow) {
+  const last = await context.db
+    .selectFrom('alertedEvents')
+    .select('alertId')
+    .where('deviceId', '=', device.id)
+    .where('type', '=', 'doorbell_ring')
+    .where('occurredAt', '>', timestamp(context, -SAME_VISIT_MS))
+    .orderBy('occurredAt', 'desc')
+    .executeTakeFirst()
+  return last?.alertId ? { id: last.alertId, isNew: false } : undefined
+}
+
+async function log({ db }: Context, device: DeviceRow, what: Occurrence) {
+  const id = await insertAlert(db, device, what)
+  return id ? { id, isNew: true } : null
 }

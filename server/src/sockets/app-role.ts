@@ -4,11 +4,14 @@ import { authenticateUser } from '../accounts/sessions'
 import type { SessionRow } from '../database/tables'
 import { findOwnDeviceByRoom } from '../devices/devices'
 import { MAX_PEERS_PER_SOCKET, RELAY_LOGIN_RENEWAL_MS } from '../limits'
+import { CallSeat } from '../rings/call'
 import { ringNews } from '../rings/news'
 import type { Role } from './connection'
 import { peerAlias } from './peer-alias'
 
-export const appRole: Role<SessionRow, Extract<AppToServer, { type: 'signal' }>, ServerToApp> = {
+type AppMessage = Extract<AppToServer, { type: 'signal' | 'call' }>
+
+export const appRole: Role<SessionRow, AppMessage, ServerToApp> = {
   schema: appToServerSchema,
   authenticate: authenticateUser,
 
@@ -28,9 +31,13 @@ export const appRole: Role<SessionRow, Extract<AppToServer, { type: 'signal' }>,
         if (peer?.deviceId === deviceId) app.send({ type: 'signal', peerId: peer.peerId, signal })
       })
     )
+    const call = new CallSeat(bus, session.userId, app.send)
+    app.hold(call.leave)
     for (const news of await ringNews(context, session.userId)) app.send(news)
 
-    return async ({ roomId, peerId, signal }) => {
+    return async (message) => {
+      if (message.type === 'call') return call.take(message.deviceId)
+      const { roomId, peerId, signal } = message
       const alias = peerAlias(socketId, roomId, peerId)
       const deviceId =
         peers.get(alias)?.deviceId ??

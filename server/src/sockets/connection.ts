@@ -17,6 +17,7 @@ const POLICY_VIOLATION = 1008
 const SERVER_ERROR = 1011
 
 type Greeting = { type: 'hello'; token: string } | { type: 'ping' }
+type Routed = { type: 'signal' | 'call' }
 type Reply = { type: 'pong' } | { type: 'error'; message: string }
 
 export interface Arrival {
@@ -34,27 +35,23 @@ export interface Peer<Outbound> {
 }
 
 /** What sets the app's socket apart from the device's. */
-export interface Role<Caller extends { id: string }, Signal extends { type: 'signal' }, Outbound> {
-  schema: z.ZodType<Greeting | Signal>
+export interface Role<Caller extends { id: string }, Message extends Routed, Outbound> {
+  schema: z.ZodType<Greeting | Message>
   authenticate(context: Context, token: string): Promise<Caller>
-  /** Sends `ready`, and resolves to the handler of the caller's signals. */
+  /** Sends `ready`, and resolves to the handler of the caller's other messages. */
   welcome(
     context: Context,
     caller: Caller,
     peer: Peer<Outbound>
-  ): Promise<(message: Signal) => Promise<unknown>>
+  ): Promise<(message: Message) => Promise<unknown>>
 }
 
 /** Runs one socket: the hello, pings, limits, and its messages strictly in order. */
-export function serveConnection<
-  Caller extends { id: string },
-  Signal extends { type: 'signal' },
-  Outbound,
->(
+export function serveConnection<Caller extends { id: string }, Message extends Routed, Outbound>(
   context: Context,
   roster: Roster,
   { socket, address, onGreeted }: Arrival,
-  role: Role<Caller, Signal, Outbound>
+  role: Role<Caller, Message, Outbound>
 ) {
   const peer = peerOf<Outbound | Reply>(socket, address)
   const messagesLeft = rateMeter(context.now, SOCKET_MESSAGE_RATE)
@@ -62,7 +59,7 @@ export function serveConnection<
   peer.hold(() => clearTimeout(helloTimer))
   peer.hold(dropWhenDead(socket))
 
-  let onSignal: ((message: Signal) => Promise<unknown>) | undefined
+  let onMessage: ((message: Message) => Promise<unknown>) | undefined
   let queue: Promise<unknown> = Promise.resolve()
   let messagesBeforeHello = 0
 
@@ -78,12 +75,12 @@ export function serveConnection<
 
   async function receive(text: string) {
     if (socket.readyState !== socket.OPEN) return
-    if (!onSignal && messagesBeforeHello++ >= MAX_MESSAGES_BEFORE_HELLO) return refuseFlood()
+    if (!onMessage && messagesBeforeHello++ >= MAX_MESSAGES_BEFORE_HELLO) return refuseFlood()
     const { data: message, problem } = parseMessage(role.schema, text)
     if (problem !== undefined) return peer.send({ type: 'error', message: problem })
     if (message.type === 'ping') return peer.send({ type: 'pong' })
-    if (message.type === 'signal') return onSignal ? onSignal(message) : dismiss()
-    if (onSignal) return peer.send({ type: 'error', message: 'Say hello only once' })
+    if (message.type !== 'hello') return onMessage ? onMessage(message) : dismiss()
+    if (onMessage) return peer.send({ type: 'error', message: 'Say hello only once' })
     return roster.admit(socket, () => greet(message.token))
   }
 
@@ -95,7 +92,7 @@ export function serveConnection<
     clearTimeout(helloTimer)
     onGreeted()
     peer.hold(roster.add(id, socket))
-    onSignal = await role.welcome(context, caller, peer)
+    onMessage = await role.welcome(context, caller, peer)
   }
 
   function dismiss() {

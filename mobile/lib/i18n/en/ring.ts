@@ -4,6 +4,7 @@ export const ring = {
   snapshot: 'Who rang',
   answeredElsewhere: 'Answered on another phone.',
   over: 'The doorbell is no longer ringing.',
+  pressedInCall: 'The doorbell was pressed.',
   channels: { alerts: 'Alerts', rings: 'Doorbell' },
   alerts: {
     motion: 'Motion detected',

@@ -7,6 +7,7 @@ export const ring: Texts<typeof english> = {
   snapshot: 'Quién ha llamado',
   answeredElsewhere: 'Se contestó en otro teléfono.',
   over: 'El timbre ya no está sonando.',
+  pressedInCall: 'Han pulsado el timbre.',
   channels: { alerts: 'Alertas', rings: 'Timbre' },
   alerts: {
     motion: 'Movimiento detectado',

@@ -1,0 +1,17 @@
+import { Vibration } from 'react-native'
+import { chimeWav, vibrationFor } from './chime'
+import type { StartRinger } from './types'
+
+export const startRinger: StartRinger = (ms) => {
+  Vibration.vibrate(vibrationFor(ms))
+  const address = URL.createObjectURL(new Blob([chimeWav()], { type: 'audio/wav' }))
+  const audio = new Audio(address)
+  audio.loop = true
+  // A browser keeps a page silent until the user has touched it.
+  audio.play().catch(() => {})
+  return () => {
+    Vibration.cancel()
+    audio.pause()
+    URL.revokeObjectURL(address)
+  }
+}
