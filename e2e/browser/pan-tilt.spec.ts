@@ -1,7 +1,9 @@
 import { button, deviceCard, expectMovingVideo, openSignedIn } from '../support/app'
 import { expect, test } from '../support/fixtures'
 import { startCamera } from '../support/homecam'
+import { trackConnections } from '../support/page-connections'
 import { hasTurnedFrom, outlookAtRest, watchTurning } from '../support/page-turning'
+import { touch } from '../support/touch'
 
 declare global {
   interface Window {
@@ -23,6 +25,7 @@ test('holding left turns the camera until release, even if the stop is lost', as
       if (dir !== 'stop' || !window.ptz.losesStop) send.call(this, data as string)
     }
   })
+  await trackConnections(page)
   const sent = () => page.evaluate(() => window.ptz.sent.join(' '))
   await startCamera(rig, account, { type: 'ptz_camera', source: 'stand-in:living-room' })
   await openSignedIn(page, account)
@@ -43,17 +46,29 @@ test('holding left turns the camera until release, even if the stop is lost', as
       await expect.poll(sent, { timeout: 5000 }).toMatch(new RegExp(`^(${dir} ){4,}stop$`))
     }).toPass()
 
-  await test.step('hold left for a second', async () => {
-    const { x, y, width, height } = (await button(page, 'Pan left').boundingBox())!
+  await test.step('hold left for a second, with a finger that drifts', async () => {
+    const { width, height } = (await button(page, 'Pan left').boundingBox())!
     expect(Math.min(width, height)).toBeGreaterThanOrEqual(44)
-    const screen = await page.context().newCDPSession(page)
-    const touchPoints = [{ x: x + width / 2, y: y + height / 2 }]
-    await hold(
-      'left',
-      () => screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints }),
-      () => screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
-    )
+    let finger
+    const press = async () => {
+      finger = await touch(button(page, 'Pan left'))
+      await finger.drift(20, -120)
+    }
+    await hold('left', press, () => finger.lift())
     await expect.poll(() => hasTurnedFrom(page, home)).toBe(true)
+  })
+
+  await test.step('a button that is let go after a reconnection turns nothing', async () => {
+    await page.evaluate(() => (window.ptz.sent = []))
+    await button(page, 'Pan left').hover()
+    await page.mouse.down()
+    await page.evaluate(() => window.connections.at(-1)!.close())
+    await expect(button(page, 'Pan left')).toBeDisabled()
+    await expectMovingVideo(page)
+    await expect(button(page, 'Pan left')).toBeEnabled()
+    await page.evaluate(() => (window.ptz.sent = []))
+    await page.mouse.up()
+    expect(await sent()).not.toContain('left')
   })
 
   await test.step('return home', async () => {

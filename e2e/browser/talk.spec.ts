@@ -9,7 +9,8 @@ import { startCamera } from '../support/homecam'
 import { countConnected, trackConnections } from '../support/page-connections'
 import { listen } from '../support/page-sound'
 import type { Rig } from '../support/rig'
-import { lastSamples, levelAt, speakTone } from '../support/voice'
+import { touch } from '../support/touch'
+import { lastSamples, levelAt, openMicrophones, speakTone } from '../support/voice'
 
 const DEVICE_HZ = 440
 const FIRST_HZ = 700
@@ -108,6 +109,21 @@ test('a call goes both ways, for one phone at a time, until that phone vanishes'
     await expect(button(page, 'Talk')).toBeVisible()
     expect(await openMicrophones(page)).toBe(0)
   })
+
+  await test.step('a finger may drift, in a panel that scrolls, until it lifts or is taken', async () => {
+    await page.setViewportSize({ width: 360, height: 640 })
+    for (const end of ['lift', 'cancel'] as const) {
+      const finger = await touch(button(page, 'Talk'))
+      await finger.drift(0, -20)
+      await expect(button(page, 'Talking')).toBeVisible()
+      await finger.drift(30, -150)
+      await expectVoice(SECOND_HZ)
+      expect(await openMicrophones(page)).toBe(1)
+      await finger[end]()
+      await expect(button(page, 'Talk')).toBeVisible()
+      expect(await openMicrophones(page)).toBe(0)
+    }
+  })
 })
 
 async function toneFile(rig: Rig) {
@@ -127,10 +143,4 @@ async function watch(page: Page, account: Account) {
   await openSignedIn(page, account)
   await deviceCard(page, 'Camera').click()
   await expectMovingVideo(page)
-}
-
-function openMicrophones(page: Page) {
-  return page.evaluate(
-    () => window.microphones.filter((track) => track.readyState === 'live').length
-  )
 }

@@ -34,6 +34,12 @@ export function speakTone(page: Page, hertz: number) {
   }, hertz)
 }
 
+export function openMicrophones(page: Page) {
+  return page.evaluate(
+    () => window.microphones.filter((track) => track.readyState === 'live').length
+  )
+}
+
 /** The last samples that `--speaker file:PATH` wrote. */
 export function lastSamples(file: string, ms: number) {
   const bytes = existsSync(file) ? readFileSync(file) : Buffer.of()

@@ -7,10 +7,7 @@ import { cn } from '@/lib/cn'
 import { MAX_FIXED_TEXT_SCALE } from './overlay-text'
 import { touches } from './touches'
 
-interface Props extends Pick<
-  PressableProps,
-  'onLongPress' | 'onPressOut' | 'delayLongPress' | 'disabled'
-> {
+interface Props extends Pick<PressableProps, 'onBlur' | 'disabled'> {
   /** An icon, or two or three characters. */
   face: LucideIcon | string
   /** The accessible name, which is also shown unless there is a `caption`. */
@@ -39,9 +36,7 @@ export function RoundControl(props: Props) {
         overPicture ? 'rounded-full' : 'min-w-[64px] rounded-lg'
       )}
       disabled={props.disabled}
-      delayLongPress={props.delayLongPress}
-      onLongPress={props.onLongPress}
-      onPressOut={props.onPressOut}
+      onBlur={props.onBlur}
       onPress={onPress}>
       <View
         className={cn(

@@ -1,32 +1,80 @@
-import { View } from 'react-native'
+import { useRef, type ComponentType } from 'react'
+import { View, type PressableProps } from 'react-native'
+import { GestureDetector } from 'react-native-gesture-handler'
 import { RoundControl } from '@/components/live/round-control'
 import { Button } from '@/components/ui/button'
-import { useTalkActions } from '@/lib/talk/use-talk-actions'
+import { useTalkActions, type TalkAction } from '@/lib/talk/use-talk-actions'
+import { useHeldControl } from '@/lib/use-held-control'
 
-/** Wide, so that a thumb that holds one does not slip off. */
+const HOLD_MS = 250
+
+type Look = Pick<TalkAction, 'icon' | 'label' | 'active' | 'disabled'>
+type ControlProps = Look & Pick<PressableProps, 'onBlur'> & { onPress(): void }
+
 export function TalkButtons() {
   return (
     <View className="flex-row gap-3">
-      {useTalkActions().map(({ name, active, ...action }) => (
-        <Button
-          key={name}
-          variant={active ? 'primary' : 'secondary'}
-          className="flex-1 gap-1.5 rounded-full px-2 web:select-none"
-          {...action}
-        />
-      ))}
+      <Actions as={Wide} />
     </View>
   )
 }
 
 export function RoundTalkControls() {
-  return useTalkActions().map(({ name, active, icon, ...action }) => (
-    <RoundControl
-      key={name}
-      overPicture
-      face={icon}
-      variant={active ? 'primary' : undefined}
-      {...action}
+  return <Actions as={Round} />
+}
+
+function Wide({ active, ...props }: ControlProps) {
+  return (
+    <Button
+      variant={active ? 'primary' : 'secondary'}
+      className="flex-1 gap-1.5 rounded-full px-2 web:select-none"
+      {...props}
     />
-  ))
+  )
+}
+
+function Round({ active, icon, ...props }: ControlProps) {
+  return (
+    <RoundControl overPicture face={icon} variant={active ? 'primary' : undefined} {...props} />
+  )
+}
+
+function Actions({ as: Control }: { as: ComponentType<ControlProps> }) {
+  return useTalkActions().map(({ name, hold, ...action }) =>
+    hold ? (
+      <Holdable key={name} as={Control} hold={hold} {...action} />
+    ) : (
+      <Control key={name} {...action} />
+    )
+  )
+}
+
+interface HoldableProps extends Look, Required<Pick<TalkAction, 'hold' | 'onPress'>> {
+  as: ComponentType<ControlProps>
+}
+
+function Holdable({ as: Control, hold, onPress, ...look }: HoldableProps) {
+  const waiting = useRef<ReturnType<typeof setTimeout>>(undefined)
+  const { gesture, isDown, ...events } = useHeldControl(
+    {
+      onDown() {
+        waiting.current = setTimeout(() => {
+          waiting.current = undefined
+          hold.start()
+        }, HOLD_MS)
+      },
+      onUp(isTap) {
+        if (waiting.current === undefined) return hold.end()
+        clearTimeout(waiting.current)
+        if (isTap) onPress()
+      },
+      onClick: onPress,
+    },
+    look.disabled
+  )
+  return (
+    <GestureDetector gesture={gesture}>
+      <Control {...look} {...events} active={look.active || isDown} />
+    </GestureDetector>
+  )
 }

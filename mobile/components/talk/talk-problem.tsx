@@ -1,6 +1,8 @@
 import MicOff from 'lucide-react-native/icons/mic-off'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui/banner'
+import { useLiveState } from '@/lib/live-screen/use-live-state'
 import { microphone } from '@/lib/talk/microphone'
 import { useTalk } from '@/lib/talk/talk-context'
 import { useTalkState } from '@/lib/talk/use-talk-state'
@@ -9,6 +11,10 @@ export function TalkProblem({ className }: { className?: string }) {
   const { t } = useTranslation()
   const talk = useTalk()
   const problem = useTalkState((state) => state.problem)
+  const hasSpeaker = useLiveState((state) => state.hasSpeaker)
+  useEffect(() => {
+    if (hasSpeaker && talk.store.getState().problem === 'no_speaker') talk.stop()
+  }, [hasSpeaker, talk])
   if (!problem) return null
 
   const openSettings = problem === 'denied' ? microphone.openSettings : undefined

@@ -2,23 +2,37 @@ import { router, useFocusEffect, useLocalSearchParams } from 'expo-router'
 import { useCallback, useMemo, type ReactNode } from 'react'
 import { linkTo } from '@/lib/live/links'
 import { useLive } from '@/lib/live-screen/live-context'
+import { setInCall } from '@/lib/ring/call'
 import { Talk } from '@/lib/talk/talk'
 import { TalkContext } from '@/lib/talk/talk-context'
+import { useWhileInFront } from '@/lib/use-while-in-front'
 
 /** Gives Live View a talk, which `?talk=1` starts as a call and leaving the screen ends. */
 export function TalkProvider({ children }: { children: ReactNode }) {
   const { device, view } = useLive()
   const talk = useMemo(() => new Talk(linkTo(device.id), view), [device.id, view])
-  const answering = useLocalSearchParams<{ talk?: string }>().talk === '1'
+  const isAnswered = useLocalSearchParams<{ talk?: string }>().talk === '1'
 
-  useFocusEffect(useCallback(() => () => talk.stop(), [talk]))
   useFocusEffect(
     useCallback(() => {
-      if (!answering) return
+      const stopYielding = talk.yieldToRings()
+      const stopTelling = talk.store.subscribe(({ mode }, before) => {
+        if (mode !== before.mode) setInCall(device.id, mode !== null)
+      })
+      return () => {
+        talk.stop()
+        stopTelling()
+        stopYielding()
+      }
+    }, [talk, device.id])
+  )
+  useWhileInFront(
+    useCallback(() => {
+      if (!isAnswered) return undefined
       // Cleared, so that a reload opens no microphone and the next answer is a change.
       router.setParams({ talk: undefined })
       void talk.start('call')
-    }, [answering, talk])
+    }, [isAnswered, talk])
   )
 
   return <TalkContext value={talk}>{children}</TalkContext>

@@ -4,8 +4,6 @@ import { createStore } from 'zustand'
 const SPEED = 2
 /** The shortest tap still turns the camera by a visible step. */
 const MIN_MOVE_MS = 150
-/** A click this soon after a hold is that hold's own. */
-const OWN_CLICK_MS = 500
 
 /** Repeats a direction for as long as it is held, and ends it with one stop. */
 export class Hold {
@@ -14,7 +12,6 @@ export class Hold {
   private repeat?: ReturnType<typeof setInterval>
   private lateStop?: ReturnType<typeof setTimeout>
   private pressedAt = 0
-  private endedAt = -Infinity
 
   constructor(private steer: (command: PtzCommand) => void) {}
 
@@ -34,9 +31,7 @@ export class Hold {
     this.lateStop = setTimeout(this.stop, owedMs)
   }
 
-  /** One step, for a screen reader, which cannot hold. */
-  click(dir: PtzDirection) {
-    if (this.held || performance.now() - this.endedAt < OWN_CLICK_MS) return
+  step(dir: PtzDirection) {
     this.press(dir)
     this.release(dir)
   }
@@ -59,7 +54,6 @@ export class Hold {
   private end() {
     clearInterval(this.repeat)
     clearTimeout(this.lateStop)
-    this.endedAt = performance.now()
     this.store.setState({ held: null })
   }
 

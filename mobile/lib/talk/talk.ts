@@ -5,14 +5,17 @@ import { newId } from '@/lib/gallery/new-id'
 import type { LiveView } from '@/lib/live'
 import type { Connection } from '@/lib/live/connection'
 import type { DeviceLink } from '@/lib/live/device-link'
+import { isRinging, useRings } from '@/lib/ring/rings'
 import { microphone } from './microphone'
 import type { MicrophoneProblem, OpenMicrophone } from './microphone-types'
+import { useMicrophoneOpen } from './talk-context'
 
 /** A microphone must not stay open for a device that may come back an hour later. */
 export const UNANSWERED_MS = 15_000
 
 export type TalkMode = 'hold' | 'toggle' | 'call'
-type Problem = MicrophoneProblem | Exclude<TalkStatus, 'on' | 'dropped'> | 'unanswered'
+type Problem =
+  MicrophoneProblem | Exclude<TalkStatus, 'on' | 'dropped'> | 'unanswered' | 'interrupted'
 
 export interface TalkState {
   /** Null while the microphone is off. */
@@ -40,6 +43,7 @@ export class Talk {
   ) {}
 
   async start(mode: TalkMode) {
+    if (isRinging()) return
     this.store.setState({ mode, problem: null })
     if (mode === 'call') this.view.setMuted(false)
     if (!this.view.store.getState().hasSpeaker) return this.stop('no_speaker')
@@ -51,6 +55,7 @@ export class Talk {
     if (typeof opened === 'string') return isWanted ? this.stop(opened) : undefined
     if (!isWanted) return opened.release()
     attempt.microphone = opened
+    useMicrophoneOpen.setState(true)
     this.view.setMuted(false)
     this.follow(attempt, opened)
   }
@@ -65,6 +70,22 @@ export class Talk {
     this.openConnection?.send({ type: 'hang_up', id: attempt.id })
     void this.openConnection?.setMicrophone(null)
     attempt.microphone.release()
+    useMicrophoneOpen.setState(false)
+  }
+
+  /**
+   * A ring covers the screen, so it ends the talk. The device's sound gives way before the ringer
+   * takes the phone's audio, and is back afterwards.
+   */
+  yieldToRings(): Unsubscribe {
+    let hadSound = false
+    return useRings.subscribe((now, before) => {
+      if (isRinging(now) === isRinging(before)) return
+      if (!isRinging(now)) return hadSound && this.view.setMuted(false)
+      if (this.attempt) this.stop('interrupted')
+      hadSound = !this.view.store.getState().muted
+      this.view.setMuted(true)
+    })
   }
 
   private get openConnection() {

@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native'
 import Mic from 'lucide-react-native/icons/mic'
 import MicOff from 'lucide-react-native/icons/mic-off'
 import Phone from 'lucide-react-native/icons/phone'
@@ -8,10 +9,18 @@ import { useLive } from '@/lib/live-screen/live-context'
 import { useLiveState } from '@/lib/live-screen/use-live-state'
 import { useTalk } from './talk-context'
 
-const HOLD_MS = 250
+export interface TalkAction {
+  name: 'talk' | 'call'
+  icon: LucideIcon
+  label: string
+  active: boolean
+  disabled?: boolean
+  onPress(): void
+  hold?: { start(): void; end(): void }
+}
 
 /** The Talk button, and a doorbell's Call button. A call shows only the button that ends it. */
-export function useTalkActions() {
+export function useTalkActions(): TalkAction[] {
   const { t } = useTranslation()
   const { device, view } = useLive()
   const talk = useTalk()
@@ -35,20 +44,19 @@ export function useTalkActions() {
     return [{ name: 'talk', icon: MicOff, label: t('talk.noSpeaker'), active: false, onPress }]
   }
 
-  const speak = {
+  const speak: TalkAction = {
     name: 'talk',
     icon: Mic,
     label: activeLabel ?? t('talk.talk'),
     active: mode !== null,
     disabled: isOffline && !mode,
-    delayLongPress: HOLD_MS,
     onPress: () => (mode ? talk.stop() : void talk.start('toggle')),
-    onLongPress: () => void talk.start('hold'),
-    onPressOut: () => {
-      if (talk.store.getState().mode === 'hold') talk.stop()
+    hold: {
+      start: () => void talk.start('hold'),
+      end: () => talk.store.getState().mode === 'hold' && talk.stop(),
     },
   }
-  const call = {
+  const call: TalkAction = {
     name: 'call',
     icon: Phone,
     label: t('talk.call'),

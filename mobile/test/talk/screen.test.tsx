@@ -1,9 +1,29 @@
 import { router } from 'expo-router'
 import { act, screen } from 'expo-router/testing-library'
 import { Linking } from 'react-native'
+import { GestureDetector } from 'react-native-gesture-handler'
 import { mediaDevices } from 'react-native-webrtc'
-import { button, openLive, pass, press, update } from '../live-screen/harness'
+import { isInCall } from '@/lib/ring/call'
+import { useRings } from '@/lib/ring/rings'
+import { button, openLive, pass, press, resize, update } from '../live-screen/harness'
 import { view } from '../live-screen/stand-ins'
+import { ringPush } from '../support/pushes'
+
+/** Returns the function that releases it. */
+function giveMicrophone() {
+  const release = jest.fn()
+  const getAudioTracks = () => [{ addEventListener() {} }]
+  mediaDevices.getUserMedia.mockResolvedValue({ getAudioTracks, release })
+  return release
+}
+
+function touchTalk() {
+  const { handlers } = screen
+    .UNSAFE_getAllByType(GestureDetector)
+    .find(({ props }) => props.children.props?.label === 'Talk').props.gesture
+  act(() => handlers.onBegin({ absoluteX: 0, absoluteY: 0 }))
+  return (absoluteY, lifted) => act(() => handlers.onFinalize({ absoluteX: 0, absoluteY }, lifted))
+}
 
 it('explains a denied microphone, and links to Settings', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue()
@@ -28,6 +48,8 @@ it('says that a device has no speaker before any press, and opens no microphone'
   expect(screen.getByText(/Talk is off/)).toBeTruthy()
   expect(view.store.getState().muted).toBe(false)
   expect(mediaDevices.getUserMedia).not.toHaveBeenCalled()
+  update({ hasSpeaker: true })
+  expect(screen.queryByText(/Talk is off/)).toBeNull()
 })
 
 it('offers no talk while the device is out of reach', async () => {
@@ -39,9 +61,7 @@ it('offers no talk while the device is out of reach', async () => {
 })
 
 it('starts a call at each answer while the screen is open, and ends it on leaving', async () => {
-  const release = jest.fn()
-  const getAudioTracks = () => [{ addEventListener() {} }]
-  mediaDevices.getUserMedia.mockResolvedValue({ getAudioTracks, release })
+  const release = giveMicrophone()
   const { id } = await openLive()
   const answer = async () => {
     act(() => router.navigate(`/live/${id}?talk=1`))
@@ -56,4 +76,47 @@ it('starts a call at each answer while the screen is open, and ends it on leavin
   await answer()
   act(() => router.back())
   expect(release).toHaveBeenCalledTimes(2)
+})
+
+it('closes the microphone under a ring, says so, and gives the sound back', async () => {
+  const release = giveMicrophone()
+  const { id } = await openLive()
+  press('Talk')
+  await pass(10)
+  expect(isInCall(id)).toBe(true)
+  act(() => useRings.setState({ rings: [ringPush().ring] }))
+  expect(release).toHaveBeenCalledTimes(1)
+  expect([isInCall(id), view.store.getState().muted]).toEqual([false, true])
+  act(() => useRings.setState({ rings: [] }))
+  expect(screen.getByText(/doorbell rang, so the microphone/)).toBeTruthy()
+  expect(view.store.getState().muted).toBe(false)
+  expect(mediaDevices.getUserMedia).toHaveBeenCalledTimes(1)
+})
+
+it.each([
+  ['the finger lifts, far away', (lift) => lift(300, true)],
+  ['the system takes the touch', (lift) => lift(0, false)],
+  ['the phone is turned, and the button goes', () => resize(844, 390)],
+])('holds the microphone open until %s', async (_, end) => {
+  const release = giveMicrophone()
+  await openLive()
+  const lift = touchTalk()
+  await pass(1000)
+  expect(mediaDevices.getUserMedia).toHaveBeenCalledTimes(1)
+  expect(release).not.toHaveBeenCalled()
+  end(lift)
+  expect(release).toHaveBeenCalledTimes(1)
+})
+
+it.each([
+  ['a tap', 5, true, 1],
+  ['a swipe', 100, true, 0],
+  ['a cancelled touch', 0, false, 0],
+])('after %s of %i px, with lifted %s, has opened %i microphones', async (_, y, lifted, count) => {
+  const release = giveMicrophone()
+  await openLive()
+  touchTalk()(y, lifted)
+  await pass(1000)
+  expect(mediaDevices.getUserMedia).toHaveBeenCalledTimes(count)
+  expect(release).not.toHaveBeenCalled()
 })

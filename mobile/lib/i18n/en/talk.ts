@@ -4,6 +4,7 @@ export const talk = {
   noSpeaker: 'No speaker',
   connecting: 'Connecting…',
   active: { hold: 'Talking', toggle: 'Stop talking', call: 'End call' },
+  microphoneOn: 'Microphone on',
   openSettings: 'Open Settings',
   problems: {
     denied: 'Talk needs the microphone. Allow it for Home Camera in Settings.',
@@ -14,6 +15,7 @@ export const talk = {
     busy: 'Device is in a call',
     no_speaker: 'Talk is off: neither this camera nor its computer has a speaker to use.',
     failed: 'The device could not play your voice. Check its speaker and try again.',
+    interrupted: 'The doorbell rang, so the microphone was turned off.',
     unanswered: 'The device did not answer, so the microphone was turned off.',
   },
 }

@@ -7,6 +7,7 @@ export const talk: Texts<typeof english> = {
   noSpeaker: 'Sin altavoz',
   connecting: 'Conectando…',
   active: { hold: 'Hablando', toggle: 'Terminar', call: 'Colgar' },
+  microphoneOn: 'Micrófono encendido',
   openSettings: 'Abrir Ajustes',
   problems: {
     denied: 'Para hablar hace falta el micrófono. Permítelo para Home Camera en Ajustes.',
@@ -17,6 +18,7 @@ export const talk: Texts<typeof english> = {
     busy: 'El dispositivo está en una llamada',
     no_speaker: 'No se puede hablar: ni esta cámara ni su ordenador tienen un altavoz disponible.',
     failed: 'El dispositivo no pudo reproducir tu voz. Revisa su altavoz y vuelve a intentarlo.',
+    interrupted: 'Sonó el timbre, así que se apagó el micrófono.',
     unanswered: 'El dispositivo no respondió, así que se apagó el micrófono.',
   },
 }

@@ -1,5 +1,6 @@
-import { act, render, renderHook, screen } from '@testing-library/react-native'
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native'
 import { AppState } from 'react-native'
+import { GestureDetector } from 'react-native-gesture-handler'
 import { PanTiltControl } from '@/components/ptz/pan-tilt-control'
 import { LiveContext } from '@/lib/live-screen/live-context'
 import { useHold } from '@/lib/ptz/use-hold'
@@ -34,16 +35,49 @@ test.each([
   pad.hold.press('left')
   jest.advanceTimersByTime(1000)
   await act(async () => end(pad))
-  pad.hold.click('left')
   jest.advanceTimersByTime(1000)
   expect(sent()).toEqual(['left', 'left', 'left', 'left', 'stop'])
 })
 
+async function showPad() {
+  await setUp()
+  await render(
+    <LiveContext value={{ view, device: { hasPtz: true } }}>
+      <PanTiltControl />
+    </LiveContext>
+  )
+  return {
+    finger: screen.UNSAFE_getAllByType(GestureDetector)[0].props.gesture.handlers,
+    click: (detail) =>
+      fireEvent.press(screen.getByLabelText('Tilt up'), { nativeEvent: { detail } }),
+  }
+}
+
+test.each([
+  ['before', ['up', 'stop']],
+  ['while', []],
+])(
+  'a finger that came down %s the picture was lost turns nothing as it lifts',
+  async (when, dirs) => {
+    const { finger, click } = await showPad()
+    const place = { absoluteX: 0, absoluteY: 0 }
+    if (when === 'before') act(() => finger.onBegin(place))
+    act(() => view.store.setState({ phase: 'reconnecting' }))
+    if (when === 'while') act(() => finger.onBegin(place))
+    jest.advanceTimersByTime(2000)
+    act(() => view.store.setState({ phase: 'live' }))
+    act(() => finger.onFinalize(place, true))
+    click(1)
+    jest.advanceTimersByTime(1000)
+    expect(sent()).toEqual(dirs)
+  }
+)
+
 test("a screen reader's click turns by one step", async () => {
-  const { hold } = await setUp()
-  hold.click('up')
+  const { click } = await showPad()
+  click(0)
   expect(sent()).toEqual(['up'])
-  jest.advanceTimersByTime(1000)
+  act(() => jest.advanceTimersByTime(1000))
   expect(sent()).toEqual(['up', 'stop'])
 })
 
