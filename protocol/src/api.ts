@@ -7,6 +7,7 @@ import {
   deviceTypeSchema,
   orientationSchema,
 } from './device'
+import { emailSchema as email } from './email'
 
 export const PASSWORD_MIN_LENGTH = 8
 export const PASSWORD_MAX_LENGTH = 256
@@ -34,8 +35,6 @@ export const userSchema = z.object({
 })
 export type User = z.infer<typeof userSchema>
 
-const email = z.string().trim().toLowerCase().max(254).pipe(z.email())
-
 /** A code means the same in either case, and with any spaces or dashes. */
 export const codeSchema = z
   .string()
@@ -52,6 +51,8 @@ const newPassword = z.string().min(PASSWORD_MIN_LENGTH).max(PASSWORD_MAX_LENGTH)
 const password = z.string().min(1).max(PASSWORD_MAX_LENGTH)
 const displayName = label.max(DISPLAY_NAME_MAX_LENGTH)
 const mailCode = codeSchema.length(MAIL_CODE_LENGTH, `A code has ${MAIL_CODE_LENGTH} digits`)
+/** Random and private. It marks a request as the repeat of one whose reply was lost. */
+const repeatKey = z.string().min(32).max(128)
 const timeZone = z.string().trim().max(64).refine(isTimeZone, 'Unknown time zone')
 
 export const signUpSchema = z.object({
@@ -68,7 +69,12 @@ export const codeRequestSchema = z.object({
   /** The language of the mail, for an account that has chosen none. */
   locale: localeSchema.optional(),
 })
-export const codeVerifySchema = z.object({ email, code: mailCode })
+export const codeVerifySchema = z.object({
+  email,
+  code: mailCode,
+  /** The code works again with this key, and only with it. */
+  repeatKey: repeatKey.optional(),
+})
 export const resetSchema = codeVerifySchema.extend({ password: newPassword })
 export const profileEditSchema = z.object({
   displayName: displayName.min(1).optional(),
@@ -76,6 +82,14 @@ export const profileEditSchema = z.object({
 })
 export const accountDeletionSchema = z.object({ password })
 export const refreshSchema = z.object({ refreshToken: z.string().min(1).max(200) })
+
+/** Half of the signature is cut off: enough is left to end the sign-in, and too little to use it. */
+export function signOutToken(refreshToken: string) {
+  return refreshToken.slice(0, -21)
+}
+
+/** A sign-in is erased with its account, or long after it ended. */
+export const signInStatusSchema = z.object({ status: z.enum(['open', 'ended', 'erased']) })
 
 export const sessionSchema = z.object({
   accessToken: z.string(),
@@ -87,6 +101,8 @@ export type Session = z.infer<typeof sessionSchema>
 export const healthSchema = z.object({
   status: z.literal('ok'),
   signUp: z.enum(['open', 'invitation']),
+  /** Where mailed codes go. */
+  mail: z.enum(['smtp', 'outbox']).optional(),
   /** The server offers `POST /demo/stand-in`. */
   demo: z.boolean().optional(),
 })
@@ -125,7 +141,7 @@ export const claimSchema = z.object({
   serial,
   firmware,
   /** Random, and kept private by the device. The same claim with it gets the same reply again. */
-  claimKey: z.string().min(32).max(128).optional(),
+  claimKey: repeatKey.optional(),
 })
 export const claimReplySchema = z.object({
   deviceId: z.uuid(),

@@ -1,4 +1,4 @@
-import { randomInt } from 'node:crypto'
+import { randomInt, randomUUID } from 'node:crypto'
 import {
   MAIL_CODE_LENGTH,
   MAIL_CODE_LIFETIME_MS,
@@ -6,8 +6,10 @@ import {
   type codeVerifySchema,
   type resetSchema,
 } from '@homecam/protocol'
+import type { ExpressionBuilder } from 'kysely'
 import type { z } from 'zod'
 import { timestamp, type Context } from '../context'
+import type { Tables } from '../database/tables'
 import { MAX_CODE_TRIES } from '../limits'
 import { codeMail } from '../mail/code-mail'
 import { Refusal } from '../refusal'
@@ -69,16 +71,22 @@ export async function expireCodes(context: Context) {
   await context.db.deleteFrom('mailCodes').where('expiresAt', '<=', timestamp(context)).execute()
 }
 
-/** One statement counts the try and spends a right code, so racing requests gain nothing. */
-async function spendCode(context: Context, form: CodeForm) {
-  const given = codeHash(context, form)
+/**
+ * One statement counts the try and spends a right code, so racing requests gain nothing. Spending
+ * binds the code to the request's `repeatKey`, or without one to a key that nobody has.
+ */
+async function spendCode(context: Context, { repeatKey = randomUUID(), ...form }: CodeForm) {
+  const spent = codeHash(context, form, repeatKey)
+  const isRight = (row: ExpressionBuilder<Tables, 'mailCodes'>) =>
+    row('codeHash', 'in', [codeHash(context, form), spent])
   const tried = await context.db
     .updateTable('mailCodes')
     .set((row) => ({
+      codeHash: row.case().when(isRight(row)).then(spent).else(row.ref('codeHash')).end(),
       triesLeft: row
         .case()
-        .when('codeHash', '=', given)
-        .then(0)
+        .when(isRight(row))
+        .then(row.ref('triesLeft'))
         .else(row('triesLeft', '-', 1))
         .end(),
     }))
@@ -87,7 +95,7 @@ async function spendCode(context: Context, form: CodeForm) {
     .where('expiresAt', '>', timestamp(context))
     .returning('codeHash')
     .executeTakeFirst()
-  const user = tried?.codeHash === given && (await findUser(context, form.email))
+  const user = tried?.codeHash === spent && (await findUser(context, form.email))
   if (user) return user
   throw new Refusal(403, 'code_invalid', 'This code is wrong, used or expired', 'code')
 }
@@ -96,6 +104,6 @@ function emailHash({ keys }: Context, email: string) {
   return keyedDigest(keys.mailCodes, email)
 }
 
-function codeHash({ keys }: Context, { email, code }: CodeForm) {
-  return keyedDigest(keys.mailCodes, email, code)
+function codeHash({ keys }: Context, { email, code }: CodeForm, ...more: string[]) {
+  return keyedDigest(keys.mailCodes, email, code, ...more)
 }

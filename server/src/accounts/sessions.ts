@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { userSchema, type Session } from '@homecam/protocol'
+import { signOutToken, type Session } from '@homecam/protocol'
 import { isDiskFull } from '@homecam/protocol/disk'
 import { timestamp, type Context } from '../context'
 import type { SessionRow } from '../database/tables'
@@ -12,6 +12,7 @@ import {
 } from '../limits'
 import { forgetPushToken } from '../push/tokens'
 import { unauthorized } from '../refusal'
+import { describeUser } from './profile'
 import { readAccessToken, readRefreshToken, signAccessToken, signRefreshToken } from './tokens'
 
 /** Past the limit, the sign-in that was used longest ago ends. */
@@ -74,9 +75,23 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
 }
 
 export async function signOut(context: Context, refreshToken: string) {
-  const token = readRefreshToken(context, refreshToken)
+  const token =
+    readRefreshToken(context, refreshToken) ?? readRefreshToken(context, refreshToken, signOutToken)
   if (!token) throw unauthorized()
   await endSession(context, token.sessionId)
+}
+
+/** Unlike a refresh it changes nothing, and it tells a deleted account from an ended sign-in. */
+export async function sessionStatus(context: Context, refreshToken: string) {
+  const token = readRefreshToken(context, refreshToken)
+  if (!token) throw unauthorized()
+  const session = await context.db
+    .selectFrom('sessions')
+    .select('endedAt')
+    .where('id', '=', token.sessionId)
+    .executeTakeFirst()
+  if (!session) return { status: 'erased' }
+  return { status: session.endedAt ? 'ended' : 'open' }
 }
 
 export async function endAllSessions(context: Context, userId: string) {
@@ -142,6 +157,6 @@ async function grant(context: Context, session: SessionRow): Promise<Session> {
   return {
     accessToken: await signAccessToken(context, session.id),
     refreshToken: signRefreshToken(context, session.id, session.generation),
-    user: userSchema.parse(user),
+    user: describeUser(user),
   }
 }

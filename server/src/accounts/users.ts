@@ -1,10 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import {
-  userSchema,
-  type profileEditSchema,
-  type signInSchema,
-  type signUpSchema,
-} from '@homecam/protocol'
+import type { signInSchema, signUpSchema } from '@homecam/protocol'
 import type { z } from 'zod'
 import { timestamp, type Context } from '../context'
 import { Refusal, unauthorized } from '../refusal'
@@ -50,20 +45,6 @@ export async function signIn(context: Context, form: z.infer<typeof signInSchema
 
 export async function hasUsers({ db }: Pick<Context, 'db'>) {
   return (await db.selectFrom('users').select('id').limit(1).executeTakeFirst()) !== undefined
-}
-
-export async function editProfile(
-  { db }: Context,
-  id: string,
-  edit: z.infer<typeof profileEditSchema>
-) {
-  const user = await db
-    .updateTable('users')
-    .set(({ ref }) => ({ ...edit, createdAt: ref('createdAt') }))
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow(unauthorized)
-  return userSchema.parse(user)
 }
 
 export function findUser({ db }: Context, email: string) {

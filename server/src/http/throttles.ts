@@ -1,7 +1,7 @@
 import { finished } from 'node:stream'
-import { signInSchema } from '@homecam/protocol'
 import type { Request, RequestHandler, Response } from 'express'
 import { rateLimit, type Options } from 'express-rate-limit'
+import { addressSchema } from '../accounts/address'
 import { timestamp, type Context } from '../context'
 import {
   ALERT_PICTURE_BYTE_RATE,
@@ -116,7 +116,7 @@ function thumbnailBudget(context: Context): RequestHandler {
 }
 
 function accountOf(request: Request, { locals }: Response): string {
-  return locals.caller?.userId ?? signInSchema.shape.email.safeParse(request.body?.email).data ?? ''
+  return locals.caller?.userId ?? addressSchema.safeParse(request.body?.email).data ?? ''
 }
 
 function throttle(options: Partial<Options>) {

@@ -28,7 +28,10 @@ export function smtpMailer(smtpUrl: string, options: SmtpOptions): Mailer {
     auth: user ? { user, pass: options.smtpPassword } : undefined,
   })
   return {
-    send: async (mail) => void (await transport.sendMail({ ...mail, from })),
+    async send({ to, ...mail }) {
+      // As a text, the address would be parsed as a list of names and addresses.
+      await transport.sendMail({ ...mail, from, to: { name: '', address: to } })
+    },
     forget: async () => {},
   }
 }

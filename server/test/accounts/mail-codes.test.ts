@@ -82,3 +82,26 @@ test('a reset ends the old password, the other sign-ins and their live views', a
   expect((await stage.signIn(owner)).code).toBe('wrong_credentials')
   expect((await stage.post('/auth/signin', form)).status).toBe(200)
 })
+
+test.each(['/auth/code/verify', '/auth/reset'])(
+  '%s can be repeated only with its key',
+  async (path) => {
+    const { stage, email, request } = await withInbox()
+    const form = { email, code: (await request()).code, password: 'a new password' }
+    const [mine, other] = ['a', 'b'].map((letter) => letter.repeat(32))
+    const statusWith = async (repeatKey?) => (await stage.post(path, { ...form, repeatKey })).status
+    expect([await statusWith(mine), await statusWith(other), await statusWith()]).toEqual([
+      200, 403, 403,
+    ])
+    expect(await statusWith(mine)).toBe(200)
+    await stage.pass(MAIL_CODE_LIFETIME_MS)
+    expect(await statusWith(mine)).toBe(403)
+  }
+)
+
+test('the forms of one address share its throttle', async () => {
+  const { stage } = await withInbox()
+  const ask = async (email) => (await stage.post('/auth/code/request', { email })).status
+  for (let i = 0; i < MAIL_RATE_PER_EMAIL.limit; i++) await ask('anna@müller.example')
+  expect(await ask('anna@xn--mller-kva.example')).toBe(429)
+})

@@ -1,10 +1,11 @@
+import { signOutToken } from '@homecam/protocol'
 import { expect, test } from 'vitest'
 import {
   ACCESS_TOKEN_LIFETIME_MS,
   REFRESH_REPEAT_WINDOW_MS,
   SESSION_IDLE_LIFETIME_MS,
 } from '../../src/limits'
-import { startStage } from '../support/stage'
+import { PASSWORD, startHousehold, startStage } from '../support/stage'
 
 async function signedIn() {
   const stage = await startStage()
@@ -80,4 +81,28 @@ test('a sign-in that is never used ends', async () => {
   const { stage, first, refresh } = await signedIn()
   await stage.pass(SESSION_IDLE_LIFETIME_MS)
   expect(await refresh(first)).toMatchObject({ code: 'unauthorized' })
+})
+
+test('a sign-out token ends its sign-in, and does nothing else', async () => {
+  const { stage, owner } = await startHousehold()
+  const statusOf = async (path, refreshToken) => (await stage.post(path, { refreshToken })).status
+  const token = signOutToken(owner.refreshToken)
+  expect(await statusOf('/auth/refresh', token)).toBe(401)
+  expect(await statusOf('/auth/signout', token.slice(0, -1))).toBe(401)
+  expect((await stage.as(owner, 'GET', '/account')).status).toBe(200)
+  expect(await statusOf('/auth/signout', token)).toBe(204)
+  expect(await statusOf('/auth/refresh', owner.refreshToken)).toBe(401)
+})
+
+test("a token's status tells an ended sign-in from a deleted account", async () => {
+  const { stage, owner } = await startHousehold()
+  const other = await stage.signIn(owner)
+  const ask = async ({ refreshToken }) => (await stage.post('/auth/status', { refreshToken })).body
+  await stage.post('/auth/signout', other)
+  expect([await ask(owner), await ask(other)]).toEqual([{ status: 'open' }, { status: 'ended' }])
+  await stage.as(owner, 'DELETE', '/account', { password: PASSWORD })
+  expect(await ask(owner)).toEqual({ status: 'erased' })
+  expect(await ask({ refreshToken: `${owner.refreshToken}x` })).toMatchObject({
+    code: 'unauthorized',
+  })
 })

@@ -18,6 +18,50 @@ test('an address and a password mean the same however a keyboard wrote them', as
   expect(made.body.user).toMatchObject({ email: 'ana@example.com', displayName: 'ana' })
 })
 
+test.each([
+  ['anna@müller.example', ' ANNA@MU\u0308LLER.example', 'anna@xn--mller-kva.example'],
+  ['a&b@example.com', 'A&B@ｅｘａｍｐｌｅ.com'],
+  ['josé@example.com', 'JOSE\u0301@example.com'],
+  ['почта@пример.рф', 'Почта@xn--e1afmkfd.xn--p1ai'],
+  ['a@straße.example', 'a@xn--strae-oqa.example'],
+  // Earlier releases took these, though neither is valid punycode.
+  ['a@xn--a.example'],
+  ['a@xn--example-.com'],
+])('%s is one account, however it is written', async (address, ...others) => {
+  const stage = await startStage()
+  const { user } = await stage.signUp(address)
+  expect(user.email).toBe(address)
+  for (const email of [address, ...others]) {
+    expect((await stage.signIn({ user: { email } })).user).toEqual(user)
+    expect((await stage.signUp(email)).code).toBe('email_taken')
+  }
+})
+
+test('what is no address, or is unsafe in a header, is refused', async () => {
+  const stage = await startStage()
+  for (const email of [
+    'a@example',
+    'a..b@example.com',
+    'a b@example.com',
+    'a@example.com\r\nBcc: b@example.com',
+    'a@example.com,b@example.com',
+    'a@example.com，b.com',
+    'a@ex＠mple.com',
+    '"a"@example.com',
+    'a<b@example.com>',
+    '=?utf-8?q?b=40c?=@example.com',
+    'a\u202e@example.com',
+    'a\u0085@example.com',
+    'a\ud800@example.com',
+    'a@192.168.1.20',
+  ]) {
+    expect(await stage.signUp(email), email).toMatchObject({
+      code: 'invalid_input',
+      field: 'email',
+    })
+  }
+})
+
 test('of two sign-ups with one address, one wins', async () => {
   const stage = await startStage()
   const replies = await Promise.all([stage.signUp('a@example.com'), stage.signUp('A@example.com')])
@@ -52,7 +96,11 @@ test('closed sign-up takes each invitation once, as pasted, until it expires', a
     await stage.server.invite(),
   ]
 
-  expect((await stage.call('GET', '/health')).body).toEqual({ status: 'ok', signUp: 'invitation' })
+  expect((await stage.call('GET', '/health')).body).toEqual({
+    status: 'ok',
+    signUp: 'invitation',
+    mail: 'outbox',
+  })
   expect(await signUp('a@example.com')).toMatchObject({
     field: 'invitation',
     code: 'invitation_required',

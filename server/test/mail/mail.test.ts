@@ -26,6 +26,24 @@ test('a code goes out by SMTP, and the reply does not wait for it', async () => 
   expect((await stage.post('/auth/code/verify', { email, code })).status).toBe(200)
 })
 
+test.each([
+  ['anna@müller.example', 'anna@xn--mller-kva.example'],
+  ["a&b/o'c{1}@example.com", "a&b/o'c{1}@example.com"],
+  ['josé@example.com', 'josé@example.com'],
+])('a code for %s goes to that address alone', async (email, inHeader) => {
+  const smtp = await startSmtp('127.0.0.1', { authOptional: true })
+  const { stage } = await startHousehold({ smtpUrl: smtp.url, mailFrom: 'home@example.com' })
+  await stage.signUp(email)
+  const [[message, session, accept]] = await Promise.all([
+    once(smtp, 'mail'),
+    stage.post('/auth/code/request', { email }),
+  ])
+  expect(session.envelope.rcptTo).toMatchObject([{ address: email }])
+  expect(/^To: <?(.*?)>?\r$/m.exec(message)![1]).toBe(inHeader)
+  accept()
+  expect((await stage.call('GET', '/health')).body.mail).toBe('smtp')
+})
+
 test('without SMTP, mail goes to a file that only the operator reads', async () => {
   const dir = newFolder()
   await openMailer({}, dir, log).send({ to: '../a@example.com', subject: 'Hola', text: 'código' })

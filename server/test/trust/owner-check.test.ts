@@ -24,6 +24,7 @@ const OPEN_ROUTES = [
   'post /auth/signin',
   'post /auth/refresh',
   'post /auth/signout',
+  'post /auth/status',
   'post /auth/code/request',
   'post /auth/code/verify',
   'post /auth/reset',

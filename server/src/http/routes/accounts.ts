@@ -7,22 +7,26 @@ import {
   resetSchema,
   signInSchema,
   signUpSchema,
-  userSchema,
 } from '@homecam/protocol'
+import { addressSchema } from '../../accounts/address'
 import { deleteAccount } from '../../accounts/deletion'
 import { requestCode, resetPassword, signInWithCode } from '../../accounts/mail-codes'
-import { refreshSession, signOut } from '../../accounts/sessions'
-import { editProfile, requireUser, signIn, signUp } from '../../accounts/users'
+import { describeUser, editProfile } from '../../accounts/profile'
+import { refreshSession, sessionStatus, signOut } from '../../accounts/sessions'
+import { requireUser, signIn, signUp } from '../../accounts/users'
 import { route } from '../route'
+
+const ADDRESS = { email: addressSchema }
 
 export const accountRoutes = [
   route({
     method: 'get',
     path: '/health',
     access: 'anyone',
-    handle: ({ openSignUp, pairStandIn }) => ({
+    handle: ({ openSignUp, forwarder, pairStandIn }) => ({
       status: 'ok',
       signUp: openSignUp ? 'open' : 'invitation',
+      mail: forwarder.sendsMail ? 'smtp' : 'outbox',
       demo: pairStandIn && true,
     }),
   }),
@@ -30,7 +34,7 @@ export const accountRoutes = [
     method: 'post',
     path: '/auth/signup',
     access: 'anyone',
-    body: signUpSchema,
+    body: signUpSchema.extend(ADDRESS),
     throttle: 'signUps',
     handle: (context, { body }) => signUp(context, body),
   }),
@@ -38,7 +42,7 @@ export const accountRoutes = [
     method: 'post',
     path: '/auth/signin',
     access: 'anyone',
-    body: signInSchema,
+    body: signInSchema.extend(ADDRESS),
     throttle: 'guesses',
     handle: (context, { body }) => signIn(context, body),
   }),
@@ -58,9 +62,16 @@ export const accountRoutes = [
   }),
   route({
     method: 'post',
+    path: '/auth/status',
+    access: 'anyone',
+    body: refreshSchema,
+    handle: (context, { body }) => sessionStatus(context, body.refreshToken),
+  }),
+  route({
+    method: 'post',
     path: '/auth/code/request',
     access: 'anyone',
-    body: codeRequestSchema,
+    body: codeRequestSchema.extend(ADDRESS),
     throttle: 'mails',
     handle: (context, { body }) => requestCode(context, body),
   }),
@@ -68,7 +79,7 @@ export const accountRoutes = [
     method: 'post',
     path: '/auth/code/verify',
     access: 'anyone',
-    body: codeVerifySchema,
+    body: codeVerifySchema.extend(ADDRESS),
     throttle: 'guesses',
     handle: (context, { body }) => signInWithCode(context, body),
   }),
@@ -76,7 +87,7 @@ export const accountRoutes = [
     method: 'post',
     path: '/auth/reset',
     access: 'anyone',
-    body: resetSchema,
+    body: resetSchema.extend(ADDRESS),
     throttle: 'guesses',
     handle: (context, { body }) => resetPassword(context, body),
   }),
@@ -84,8 +95,7 @@ export const accountRoutes = [
     method: 'get',
     path: '/account',
     access: 'user',
-    handle: async (context, { caller }) =>
-      userSchema.parse(await requireUser(context, caller.userId)),
+    handle: async (context, { caller }) => describeUser(await requireUser(context, caller.userId)),
   }),
   route({
     method: 'patch',
