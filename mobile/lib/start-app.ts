@@ -1,7 +1,9 @@
 import { followAlerts } from '@/lib/alerts/follow'
 import { keepConnected } from '@/lib/api/keep-connected'
 import { queryClient } from '@/lib/api/query-client'
+import { followProfile } from '@/lib/auth/profile'
 import { onAccountChange } from '@/lib/auth/session'
+import { deliverSignOuts } from '@/lib/auth/sign-out'
 import { startCaptures } from '@/lib/captures'
 import { followChanges } from '@/lib/changes'
 import { followDevices } from '@/lib/devices/device-list'
@@ -18,7 +20,9 @@ export function startApp() {
   const stops = [
     onAccountChange(forgetServerData),
     watchNetwork(),
+    deliverSignOuts(),
     followChanges(),
+    followProfile(),
     followDevices(),
     startGallery(),
     startCaptures(),

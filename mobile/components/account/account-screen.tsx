@@ -1,5 +1,4 @@
 import Constants from 'expo-constants'
-import { useFocusEffect } from 'expo-router'
 import CircleUser from 'lucide-react-native/icons/circle-user'
 import Server from 'lucide-react-native/icons/server'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
@@ -10,7 +9,6 @@ import { Card } from '@/components/ui/card'
 import { FormColumn } from '@/components/ui/form-column'
 import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
-import { refreshProfile } from '@/lib/auth/profile'
 import { useSession } from '@/lib/auth/session'
 import { useNetwork } from '@/lib/network'
 import { DeleteAccount } from './delete-account'
@@ -19,14 +17,15 @@ import { DetailRow, RowDivider } from './detail-row'
 import { LanguageRow } from './language-row'
 import { NameForm } from './name-form'
 import { NotificationsRow } from './notifications-row'
+import { ProtectCaptures } from './protect-captures'
 import { SignOutButton } from './sign-out-button'
 
 export function AccountScreen() {
   const { t } = useTranslation()
-  const { user, server } = useSession()
+  const session = useSession()
   const offline = useNetwork((network) => network.offline)
-  useFocusEffect(refreshProfile)
-  if (!user) return null
+  if (!session.user) return null
+  const { user, server } = session
   return (
     <Screen title={t('common.tabs.account')}>
       {offline && <Banner icon={WifiOff} text={t('common.offline')} className="mx-4 mb-3" />}
@@ -51,6 +50,7 @@ export function AccountScreen() {
           <LanguageRow disabled={offline} />
         </Card>
         <DeliveryCard />
+        <ProtectCaptures signIn={session} disabled={offline} />
         <SignOutButton />
         <DeleteAccount disabled={offline} />
         <Text variant="caption" className="text-center">

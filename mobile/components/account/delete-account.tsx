@@ -11,7 +11,7 @@ import { Card } from '@/components/ui/card'
 import { Form } from '@/components/ui/form'
 import { FormError } from '@/components/ui/form-error'
 import { Text } from '@/components/ui/text'
-import { deleteAccount } from '@/lib/auth/delete-account'
+import { deleteAccount, forgetDeletion } from '@/lib/auth/delete-account'
 import { checkedBy, showRefusal } from '@/lib/forms'
 import { summaryLabel } from '@/lib/gallery/describe'
 import { useOwnMedia } from '@/lib/gallery/use-own-media'
@@ -19,7 +19,13 @@ import { useOwnMedia } from '@/lib/gallery/use-own-media'
 export function DeleteAccount({ disabled }: { disabled: boolean }) {
   const { t } = useTranslation()
   const [open, setOpen] = useState(false)
-  if (open) return <Confirmation disabled={disabled} onCancel={() => setOpen(false)} />
+
+  function cancel() {
+    forgetDeletion()
+    setOpen(false)
+  }
+
+  if (open) return <Confirmation disabled={disabled} onCancel={cancel} />
   return (
     <Button
       variant="link"

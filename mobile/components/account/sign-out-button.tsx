@@ -2,10 +2,9 @@ import { router } from 'expo-router'
 import LogOut from 'lucide-react-native/icons/log-out'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { SaveFirstNote } from '@/components/gallery/save-first-note'
 import { Button } from '@/components/ui/button'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
-import { signOut } from '@/lib/auth/account'
+import { signOut } from '@/lib/auth/sign-out'
 import { countOnCamera } from '@/lib/captures'
 
 export function SignOutButton() {
@@ -26,7 +25,6 @@ export function SignOutButton() {
         label={t('auth.account.signOut')}
         onPress={warnOrLeave}
       />
-      <SaveFirstNote />
       <ConfirmDialog
         open={waiting > 0}
         title={t('auth.account.waitingTitle')}

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text'
 import { builtInServer } from '@/lib/api/server-address'
 import type { WayIn } from '@/lib/auth/account'
 import { useSignInForm } from '@/lib/auth/use-sign-in-form'
+import { LocalNetworkHint } from './local-network-hint'
 import { PasswordField } from './password-field'
 
 const CODE_MINUTES = MAIL_CODE_LIFETIME_MS / 60_000
@@ -23,9 +24,9 @@ type FieldName = 'server' | 'email' | 'code' | 'password' | 'invitation'
 
 export function SignInForm({ way }: { way: WayIn }) {
   const { t } = useTranslation()
-  const { form, step, submit, startOver, codeSentTo, finishAddress, needsInvitation } =
+  const { form, step, sent, attempt, mail, needsInvitation, submit, renewCode, finishAddress } =
     useSignInForm(way)
-  const { errors, isSubmitting } = form.formState
+  const { errors } = form.formState
 
   const shown: FieldName[] = [...FIELDS[step]]
   if (!builtInServer() || errors.server) shown.unshift('server')
@@ -56,14 +57,17 @@ export function SignInForm({ way }: { way: WayIn }) {
         />
       )}
       <FormField {...field('email')} inputMode="email" autoComplete="username" />
-      {shown.includes('code') && (
+      {sent && (
         <>
           <Text role="status" className="text-sm">
-            {t('auth.codeSent', { email: codeSentTo, minutes: CODE_MINUTES })}
+            {t(sent.isRenewed ? 'auth.codeRenewed' : 'auth.codeSent', {
+              email: sent.email,
+              minutes: CODE_MINUTES,
+            })}
           </Text>
           <FormField
             {...field('code')}
-            hint={t('auth.codeHint')}
+            hint={mail && t(`auth.codeHints.${mail}`)}
             inputMode="numeric"
             autoComplete="one-time-code"
             autoFocus
@@ -80,15 +84,21 @@ export function SignInForm({ way }: { way: WayIn }) {
       {needsInvitation && (
         <FormField {...field('invitation')} hint={t('auth.invitationHint')} autoComplete="off" />
       )}
-      <FormError error={errors.root} onRetry={submit} />
+      <FormError error={errors.root} onRetry={attempt.renews ? renewCode : submit} />
+      {errors.root && attempt.unanswered && <LocalNetworkHint />}
       <Button
         label={t(`auth.submit.${step}`)}
-        busy={isSubmitting}
+        busy={attempt.busy && !attempt.renews}
         className="mt-2"
         onPress={submit}
       />
-      {shown.includes('code') && (
-        <Button variant="secondary" label={t('auth.newCode')} onPress={startOver} />
+      {sent && (
+        <Button
+          variant="secondary"
+          label={t('auth.newCode')}
+          busy={attempt.busy && attempt.renews}
+          onPress={renewCode}
+        />
       )}
     </Form>
   )

@@ -2,14 +2,13 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Mark } from '@/components/brand/mark'
-import { LeftCaptures } from '@/components/gallery/left-captures'
-import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
 import { FormColumn } from '@/components/ui/form-column'
 import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
 import type { WayIn } from '@/lib/auth/account'
-import { useSession } from '@/lib/auth/session'
+import { EndNotice } from './end-notice'
+import { LeftCaptures } from './left-captures'
 import { SignInForm } from './sign-in-form'
 
 const OTHER_WAYS = ['code', 'reset', 'signUp'] as const
@@ -17,7 +16,6 @@ const OTHER_WAYS = ['code', 'reset', 'signUp'] as const
 export function SignInScreen() {
   const { t } = useTranslation()
   const [way, setWay] = useState<WayIn>('signIn')
-  const ended = useSession((session) => session.endedByServer)
   return (
     <Screen>
       <FormColumn className="justify-center py-10">
@@ -28,7 +26,7 @@ export function SignInScreen() {
           </Text>
           <Text className="text-muted">{t(`auth.taglines.${way}`)}</Text>
         </View>
-        {ended && <Banner text={t('common.errors.signed_out')} />}
+        <EndNotice />
         <SignInForm way={way} />
         <View>
           {(way === 'signIn' ? OTHER_WAYS : (['signIn'] as const)).map((other) => (

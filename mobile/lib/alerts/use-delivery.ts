@@ -1,10 +1,10 @@
 import { deliverySchema, type Delivery } from '@homecam/protocol'
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query'
 import { request } from '@/lib/api/client'
+import { confirmed, ifHolds } from '@/lib/api/confirmed'
 import { json } from '@/lib/api/http'
 import { queryClient } from '@/lib/api/query-client'
-import { describeError } from '@/lib/api/request-error'
-import { i18n } from '@/lib/i18n'
+import { describeUnsaved } from '@/lib/api/request-error'
 import { useNetwork } from '@/lib/network'
 import { showToast } from '@/lib/toast'
 
@@ -16,9 +16,12 @@ export function useDelivery() {
   const { data, error, refetch } = useQuery({ ...deliveryQuery, enabled: !offline })
   const { mutate, isPending, variables } = useMutation({
     mutationFn: (body: Partial<Pick<Delivery, 'email' | 'ntfy'>>) =>
-      request({ ...CALL, method: 'PATCH', body }),
+      confirmed(
+        () => request({ ...CALL, method: 'PATCH', body }),
+        async () => ifHolds(await request(CALL), body)
+      ),
     onSuccess: (saved) => queryClient.setQueryData(deliveryQuery.queryKey, saved),
-    onError: (error) => showToast(i18n.t('alerts.notSaved', { cause: describeError(error) })),
+    onError: (error) => showToast(describeUnsaved(error)),
   })
   const delivery = data && { ...data, ...(isPending && variables) }
   return { delivery, error, refetch, change: mutate, isLocked: offline || isPending }

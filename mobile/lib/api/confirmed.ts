@@ -20,6 +20,19 @@ export async function confirmed<Result>(
   return found
 }
 
+/** For a change that is safe to make twice: after a lost reply, the repeat's answer counts. */
+export async function repeated<Result>(change: () => Promise<Result>) {
+  try {
+    return await change()
+  } catch (error) {
+    if (!(error instanceof RequestError && error.unanswered)) throw error
+  }
+  return change().catch((error: unknown) => {
+    const saysNothing = error instanceof RequestError && (error.transient || error.status === 429)
+    throw saysNothing ? RequestError.local('outcome_unknown') : error
+  })
+}
+
 /** For a `find`: the state, if each of the changed fields has its new value. */
 export function ifHolds<State extends object>(state: State, changes: Partial<NoInfer<State>>) {
   const fields = Object.keys(changes) as (keyof State)[]

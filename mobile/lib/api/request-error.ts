@@ -47,5 +47,9 @@ export function describeUnsaved(error: unknown) {
 }
 
 export function isOutcomeUnknown(error: unknown) {
-  return error instanceof RequestError && error.code === 'outcome_unknown'
+  return hasCode(error, 'outcome_unknown')
+}
+
+export function hasCode(error: unknown, ...codes: string[]) {
+  return error instanceof RequestError && codes.includes(error.code)
 }

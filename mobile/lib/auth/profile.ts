@@ -1,21 +1,40 @@
 import { userSchema, type profileEditSchema, type User } from '@homecam/protocol'
 import type { z } from 'zod'
 import { request } from '@/lib/api/client'
+import { confirmed, ifHolds } from '@/lib/api/confirmed'
 import { json } from '@/lib/api/http'
+import { serverLine } from '@/lib/api/server-line'
 import { reloadSession, saveSession } from './session'
 
-let edits = 0
+const CALL = { path: '/account', read: json(userSchema) }
+
+let lastCall = 0
 
 export async function editProfile(body: z.infer<typeof profileEditSchema>) {
-  edits += 1
-  saveUser(await request({ method: 'PATCH', path: '/account', body, read: json(userSchema) }))
+  const user = await confirmed(
+    () => request({ ...CALL, method: 'PATCH', body }),
+    async () => ifHolds(await request(CALL), body)
+  )
+  lastCall += 1
+  saveUser(user)
 }
 
-/** Another phone may have changed it. Without an answer, the stored profile stays. */
-export function refreshProfile() {
-  const editsBefore = edits
-  request({ path: '/account', read: json(userSchema) })
-    .then((user) => edits === editsBefore && saveUser(user))
+/** Another phone may change it. Returns the function that stops following. */
+export function followProfile() {
+  const stops = [
+    serverLine.messages.on((message) => {
+      if (message.type === 'changed' && message.subject === 'account') refreshProfile()
+    }),
+    serverLine.changes.on((state) => state === 'ready' && refreshProfile()),
+  ]
+  return () => stops.forEach((stop) => stop())
+}
+
+/** Without an answer, or with one that a later call has outdated, the stored profile stays. */
+function refreshProfile() {
+  const call = ++lastCall
+  request(CALL)
+    .then((user) => call === lastCall && saveUser(user))
     .catch(() => {})
 }
 

@@ -1,10 +1,11 @@
 import { parseServerAddress } from '@homecam/protocol'
 import { skipToken, useQuery } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
-import { useForm } from 'react-hook-form'
+import { useForm, useWatch } from 'react-hook-form'
 import { RequestError } from '@/lib/api/request-error'
 import { suggestedServer } from '@/lib/api/server-address'
 import { checkedBy, showRefusal } from '@/lib/forms'
+import { newId } from '@/lib/gallery/new-id'
 import { enter, fetchHealth, requestCode, type WayIn } from './account'
 import { SIGN_IN_SCHEMAS } from './sign-in-schemas'
 
@@ -16,15 +17,25 @@ interface Values {
   invitation?: string
 }
 
+interface SentCode {
+  server: string
+  email: string
+  /** A code counts as sent only while the form still asks for the same. */
+  asking: string
+  isRenewed: boolean
+}
+
 export function useSignInForm(way: WayIn) {
-  const [codeSentTo, setCodeSentTo] = useState<string>()
-  const needsCode = way === 'code' || way === 'reset'
-  const step = needsCode && !codeSentTo ? ('askForCode' as const) : way
+  const [lastSent, setLastSent] = useState<SentCode>()
   const form = useForm<Values>({
-    resolver: checkedBy<Values, Values>(SIGN_IN_SCHEMAS[step]),
+    resolver: (values, ...rest) =>
+      checkedBy<Values, Values>(SIGN_IN_SCHEMAS[stepOf(way, values, lastSent)])(values, ...rest),
     defaultValues: { server: suggestedServer(), email: '', password: '', code: '', invitation: '' },
   })
-  const { clearErrors, setValue } = form
+  const { control, clearErrors, setValue } = form
+  const [server, email] = useWatch({ control, name: ['server', 'email'] })
+  const step = stepOf(way, { server, email }, lastSent)
+  const sent = step === 'code' || step === 'reset' ? lastSent : undefined
   useEffect(() => {
     clearErrors()
     // A forgotten password must not become the new one unseen.
@@ -34,37 +45,67 @@ export function useSignInForm(way: WayIn) {
   // Only a finished address is asked: half of one may be somebody else's.
   const [finishedAddress, setFinishedAddress] = useState(suggestedServer)
   const finishAddress = () => setFinishedAddress(form.getValues('server'))
-  const { url } = parseServerAddress(finishedAddress)
+  const url = sent?.server ?? parseServerAddress(finishedAddress).url
   const { data: health } = useQuery({
     queryKey: ['health', url],
-    queryFn: way === 'signUp' && url ? () => fetchHealth(url) : skipToken,
+    queryFn: (way === 'signUp' || sent) && url ? () => fetchHealth(url) : skipToken,
   })
+
+  const [repeatKey] = useState(newId)
   const [invitationRefused, setInvitationRefused] = useState(false)
+  const [attempt, setAttempt] = useState({ renews: false, busy: false, unanswered: false })
 
-  async function perform({ server, invitation, ...body }: Values) {
-    if (step === 'askForCode') {
-      await requestCode(server, body.email)
-      setCodeSentTo(body.email)
-      return
-    }
-    await enter(server, step, { ...body, invitation: invitation || undefined })
+  async function perform(action: () => Promise<void>, { renews = false } = {}) {
+    if (attempt.busy) return
+    let unanswered = false
+    clearErrors()
+    setAttempt({ renews, busy: true, unanswered })
+    await action().catch((error: unknown) => {
+      const refusal = error instanceof RequestError ? error : undefined
+      if (refusal?.field === 'invitation') setInvitationRefused(true)
+      unanswered = refusal?.status === null
+      showRefusal(form, error)
+    })
+    setAttempt({ renews, busy: false, unanswered })
   }
 
-  function refuse(error: unknown) {
-    if (error instanceof RequestError && error.field === 'invitation') setInvitationRefused(true)
-    showRefusal(form, error)
-  }
-
-  const { isSubmitting } = form.formState
-  function submit() {
-    if (!isSubmitting) void form.handleSubmit((values) => perform(values).catch(refuse))()
-  }
-
-  function startOver() {
-    setCodeSentTo(undefined)
+  async function sendCode(code: SentCode) {
+    await requestCode(code.server, code.email)
     setValue('code', '')
+    setLastSent(code)
   }
 
-  const needsInvitation = way === 'signUp' && (health?.signUp === 'invitation' || invitationRefused)
-  return { form, step, submit, startOver, codeSentTo, finishAddress, needsInvitation }
+  const submit = form.handleSubmit(({ server, invitation, ...typed }) => {
+    if (step === 'askForCode') {
+      const asking = askingOf(way, form.getValues())
+      return perform(() => sendCode({ server, email: typed.email, asking, isRenewed: false }))
+    }
+    const body = { ...typed, invitation: invitation || undefined, repeatKey: sent && repeatKey }
+    return perform(() => enter(server, step, body))
+  })
+
+  function renewCode() {
+    if (sent) void perform(() => sendCode({ ...sent, isRenewed: true }), { renews: true })
+  }
+
+  return {
+    form,
+    step,
+    sent,
+    attempt,
+    mail: health?.mail,
+    needsInvitation: way === 'signUp' && (health?.signUp === 'invitation' || invitationRefused),
+    submit: () => void submit(),
+    renewCode,
+    finishAddress,
+  }
+}
+
+function stepOf(way: WayIn, values: Values, lastSent?: SentCode): WayIn | 'askForCode' {
+  const needsCode = way === 'code' || way === 'reset'
+  return needsCode && lastSent?.asking !== askingOf(way, values) ? 'askForCode' : way
+}
+
+function askingOf(way: WayIn, { server, email }: Values) {
+  return JSON.stringify([way, server, email])
 }

@@ -1,23 +1,20 @@
-import { useSession } from '@/lib/auth/session'
-import { noteSignInRefused, welcomeOwner } from './owners'
-import { removeUnfinishedTrim } from './trim-media'
+import { onAccountChange, useSession } from '@/lib/auth/session'
+import { removeHalfWritten } from './library'
+import { rememberOwner } from './owners'
 
 /** Returns the function that stops it. */
 export function startGallery() {
-  void removeUnfinishedTrim()
-  followOwner(undefined)
-  return useSession.subscribe(({ user }, previous) => {
-    if (user?.id !== previous.user?.id) followOwner(previous.user?.id)
-  })
+  void removeHalfWritten()
+  noteOwner()
+  return onAccountChange(noteOwner)
 }
 
-function followOwner(previousId: string | undefined) {
-  const session = useSession.getState()
+function noteOwner() {
+  const { user } = useSession.getState()
   try {
-    if (session.user) welcomeOwner(session)
-    else if (previousId && session.endedByServer) noteSignInRefused(previousId)
+    if (user) rememberOwner(user)
   } catch (error) {
-    // Full storage must not keep the user from signing in or out.
+    // Full storage must not keep the user from signing in.
     console.warn(error)
   }
 }

@@ -25,7 +25,7 @@ jest.mock('@/lib/captures', () => ({
   countOnCamera: jest.fn(() => 0),
 }))
 jest.mock('@/components/live/live-screen', () => ({}))
-jest.mock('@/components/gallery/left-captures', () => ({ LeftCaptures: () => null }))
+jest.mock('@/components/auth/left-captures', () => ({ LeftCaptures: () => null }))
 jest.mock('@/lib/gallery/start', () => ({ startGallery: () => () => {} }))
 
 beforeEach(() => {

@@ -14,6 +14,8 @@ export const auth: Texts<typeof english> = {
     malformed: 'Escribe una dirección como 192.168.1.20:8080 o https://casa.example.com.',
     insecure: 'Fuera de la red de tu casa, la dirección debe empezar por https://.',
   },
+  localNetwork:
+    'Si tu servidor está en esta red wifi, comprueba en Ajustes que Home Camera tiene activado Red local.',
   email: 'Correo electrónico',
   password: 'Contraseña',
   passwordHint: 'Al menos {{limit}} caracteres.',
@@ -25,7 +27,12 @@ export const auth: Texts<typeof english> = {
   code: 'Código',
   codeSent:
     'Si {{email}} tiene una cuenta, recibirá un código. Es válido durante {{minutes}} minutos.',
-  codeHint: 'Si el servidor no puede enviar correo, lo guarda en su carpeta outbox.',
+  codeRenewed:
+    'Si {{email}} tiene una cuenta, recibirá un código nuevo. Los anteriores ya no sirven.',
+  codeHints: {
+    smtp: '¿No llega? Mira en el correo no deseado. Si no se pudo enviar, el registro del servidor dice por qué.',
+    outbox: 'Este servidor no envía correo. Guarda el código en su carpeta outbox.',
+  },
   codeLength: 'El código tiene {{digits}} dígitos.',
   newCode: 'Pedir otro código',
   submit: {
@@ -59,6 +66,27 @@ export const auth: Texts<typeof english> = {
     captures:
       'También se eliminan sus capturas de este teléfono. Guárdalas antes si quieres conservarlas.',
     confirm: 'Eliminar para siempre',
+    asked: 'Esperando a que el servidor confirme la eliminación…',
+    unconfirmed:
+      'Aún no se sabe si la cuenta se eliminó. Sus capturas siguen en este teléfono hasta que el servidor lo confirme.',
+    done: 'La cuenta se ha eliminado.',
+  },
+  left: {
+    title: 'Capturas de sesiones anteriores',
+    unknownAccount: 'Cuenta desconocida',
+    locked:
+      'Inicia sesión con esta cuenta para ver estas capturas. Para guardarlas o eliminarlas sin ella, escribe la última contraseña que se usó en este teléfono.',
+    unlocked: 'Desbloqueadas. Ya puedes guardar o eliminar estas capturas.',
+    noPassword:
+      'Inicia sesión con esta cuenta para ver o guardar estas capturas. Este teléfono no conoce su contraseña, así que sin iniciar sesión solo se pueden eliminar.',
+    password: 'Contraseña de esta cuenta',
+    unlock: 'Desbloquear',
+    wrong: 'Esa no es la última contraseña que se usó aquí.',
+    paused: 'Demasiados intentos. Espera un minuto.',
+    unprotected:
+      'Este teléfono no conoce tu contraseña. Cuando termine esta sesión, quien lo tenga podrá eliminar tus capturas, y para guardarlas habrá que iniciar sesión de nuevo.',
+    protect: 'Proteger con mi contraseña',
+    protected: 'Tus capturas están protegidas',
   },
   account: {
     signedInAs: 'Sesión iniciada como',
