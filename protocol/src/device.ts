@@ -69,3 +69,5 @@ export const deviceSchema = z.object({
   orientation: orientationSchema,
 })
 export type Device = z.infer<typeof deviceSchema>
+
+export const timeZoneListSchema = z.object({ items: z.array(z.string()) })

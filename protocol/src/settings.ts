@@ -9,7 +9,6 @@ const DEFAULT_COOLDOWN_SEC = 60
 export const detectionTypeSchema = z.enum(['motion', 'human', 'face', 'crying'])
 export type DetectionType = z.infer<typeof detectionTypeSchema>
 
-/** The body of `PUT /devices/:id/settings`. */
 export const settingsSchema = z.object({
   motion: z.boolean(),
   human: z.boolean(),
@@ -21,6 +20,12 @@ export const settingsSchema = z.object({
   cooldownSec: z.int().min(0).max(MAX_COOLDOWN_SEC).default(DEFAULT_COOLDOWN_SEC),
 })
 export type Settings = z.infer<typeof settingsSchema>
+
+/** The body of `PUT /devices/:id/settings`. */
+export const settingsSaveSchema = settingsSchema.extend({
+  /** What the edit started from. If the settings have changed since, the save is refused. */
+  replaces: settingsSchema.optional(),
+})
 
 export const detectionSettingsSchema = settingsSchema.extend({ deviceId: z.uuid() })
 export type DetectionSettings = z.infer<typeof detectionSettingsSchema>

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { OFFLINE_AFTER_MS, RING_DURATION_MS } from '@homecam/protocol'
+import { DEFAULT_SETTINGS, OFFLINE_AFTER_MS, RING_DURATION_MS } from '@homecam/protocol'
 import { expect, test, vi } from 'vitest'
 import { addClip, makeClip, upload } from './support/clips'
 import { connectDevice } from './support/socket'
@@ -111,6 +111,26 @@ test('edits to one plan all count, and the device is left with the last settings
   expect((await camera.drain()).at(-1)).toMatchObject({
     settings: { cooldownSec },
     plan: { active: false, retentionDays: 30 },
+  })
+})
+
+test('of saves that replace one version one passes, and a turn and a flip both count', async () => {
+  const { stage, owner, device } = await warmHousehold()
+  const edit = (body) => stage.as(owner, 'PATCH', `/devices/${device.id}`, body)
+  const oneWinner = [...times(RACERS - 1, 'changed_meanwhile'), 'ok']
+  const saves = await race((cooldownSec) =>
+    stage.configure(owner, device, { cooldownSec, replaces: DEFAULT_SETTINGS })
+  )
+  expect(outcomesOf(saves)).toEqual(oneWinner)
+  const renames = await race((index) => edit({ name: `${index}`, replaces: { name: device.name } }))
+  expect(outcomesOf(renames)).toEqual(oneWinner)
+
+  await Promise.all(
+    [{ rotation: 90 }, { flipped: true }].map((orientation) => edit({ orientation }))
+  )
+  expect((await stage.device(owner, device.id)).orientation).toEqual({
+    rotation: 90,
+    flipped: true,
   })
 })
 

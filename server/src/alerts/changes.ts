@@ -1,6 +1,7 @@
 import type { alertFilterSchema } from '@homecam/protocol'
 import type { z } from 'zod'
 import { tidyUp } from '../blobs/discarded'
+import { announceChange } from '../bus/bus'
 import type { Context } from '../context'
 import { inAccount } from '../database/in-account'
 import type { AlertRow, Database, DeviceRow } from '../database/tables'
@@ -12,6 +13,7 @@ import { announceUnread, shiftUnread } from './unread'
 export async function markAlert(context: Context, alert: NamedAlert, isRead: boolean) {
   const read = isRead ? 1 : 0
   await setRead(context, { id: alert.deviceId, ownerId: alert.ownerId }, { id: alert.id }, read)
+  await announceChange(context.bus, alert.ownerId, 'alerts')
   return describeAlert({ ...alert, read })
 }
 
@@ -32,11 +34,13 @@ export async function markAllRead(
   for (const device of await devices.execute()) {
     await setRead(context, device, type ? { type } : {}, 1)
   }
+  await announceChange(context.bus, ownerId, 'alerts')
 }
 
 export async function deleteAlert(context: Context, { id, deviceId, ownerId }: AlertRow) {
   await inAccount(context, ownerId, ({ db }) => deleteBatch(db, deviceId, { id }))
   await announceUnread(context, deviceId)
+  await announceChange(context.bus, ownerId, 'alerts')
   await tidyUp(context)
 }
 

@@ -1,6 +1,6 @@
 import type { Context } from '../context'
 import type { Database } from '../database/tables'
-import { announceDevice, existingDevices } from '../devices/devices'
+import { announceDevice } from '../devices/devices'
 
 /** The count is kept on the device's row, since every heartbeat sends it to the apps. */
 export async function shiftUnread(transaction: Database, deviceId: string, by: number) {
@@ -12,6 +12,10 @@ export async function shiftUnread(transaction: Database, deviceId: string, by: n
 }
 
 export async function announceUnread(context: Context, deviceId: string) {
-  const row = await existingDevices(context).where('id', '=', deviceId).executeTakeFirst()
+  const row = await context.db
+    .selectFrom('devices')
+    .selectAll()
+    .where('id', '=', deviceId)
+    .executeTakeFirst()
   if (row) await announceDevice(context, row)
 }

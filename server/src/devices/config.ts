@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util'
 import {
   DEFAULT_SETTINGS,
   type DetectionSettings,
@@ -5,13 +6,22 @@ import {
   type PlanChoice,
   type ServerToDevice,
   type Settings,
+  type settingsSaveSchema,
 } from '@homecam/protocol'
 import type { z } from 'zod'
+import { announceChange } from '../bus/bus'
 import { describePlan, planOf, savePlan } from '../clips/plan'
 import type { Context } from '../context'
 import { inAccount } from '../database/in-account'
 import type { DeviceRow } from '../database/tables'
-import { changeDevice, describeDevice, existingDevices } from './devices'
+import { Refusal } from '../refusal'
+import {
+  announceDevice,
+  describeDevice,
+  existingDevices,
+  requireOwnDevice,
+  updateDevice,
+} from './devices'
 
 export function settingsOf(row: DeviceRow): Settings {
   return row.settings === null ? DEFAULT_SETTINGS : (JSON.parse(row.settings) as Settings)
@@ -21,27 +31,47 @@ export function describeSettings(row: DeviceRow): DetectionSettings {
   return { deviceId: row.id, ...settingsOf(row) }
 }
 
-export async function saveSettings(context: Context, deviceId: string, settings: Settings) {
-  const device = await changeDevice(context, deviceId, { settings: JSON.stringify(settings) })
+export async function saveSettings(
+  context: Context,
+  device: DeviceRow,
+  { replaces, ...settings }: z.infer<typeof settingsSaveSchema>
+) {
+  const saved = await reviseDevice(context, device, (row) => {
+    refuseIfOvertaken(settingsOf(row), replaces, settings)
+    return { settings: JSON.stringify(settings) }
+  })
+  await announceChange(context.bus, device.ownerId, 'settings', device.id)
   await pushConfig(context, device)
-  return { deviceId, ...settings }
+  return describeSettings(saved)
 }
 
 export async function editDevice(
   context: Context,
-  id: string,
-  { orientation, ...edit }: z.infer<typeof deviceEditSchema>
+  device: DeviceRow,
+  { replaces, orientation, ...edit }: z.infer<typeof deviceEditSchema>
 ) {
-  const change = { ...edit, orientation: orientation && JSON.stringify(orientation) }
-  const device = await changeDevice(context, id, change)
+  const saved = await reviseDevice(context, device, (row) => {
+    refuseIfOvertaken(row, replaces, edit)
+    const turned = orientation && { ...describeDevice(row).orientation, ...orientation }
+    return { ...edit, orientation: turned && JSON.stringify(turned) }
+  })
+  const described = await announceDevice(context, saved)
+  // Alerts carry their device's name.
+  if (saved.name !== device.name) await announceChange(context.bus, device.ownerId, 'alerts')
   if (orientation || edit.timeZone) await pushConfig(context, device)
-  return device
+  return described
 }
 
 export async function editPlan(context: Context, device: DeviceRow, edit: Partial<PlanChoice>) {
   await inAccount(context, device.ownerId, (within) => savePlan(within, device, edit))
+  await announceChange(context.bus, device.ownerId, 'plan', device.id)
   await pushConfig(context, device)
   return describePlan(context, device)
+}
+
+/** A phone's engine cannot list them. Node's own list leaves UTC out. */
+export function listTimeZones() {
+  return { items: [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])] }
 }
 
 /** Read afresh, so that the last message holds the last change. */
@@ -62,4 +92,28 @@ function pushConfig(context: Context, { id, ownerId }: Pick<DeviceRow, 'id' | 'o
     const config = await currentConfig(within, id)
     if (config) await context.bus.publish('device', id, config)
   })
+}
+
+/** No other edit comes between the reading that `revise` gets and the change that it gives. */
+function reviseDevice(
+  context: Context,
+  { id, ownerId }: DeviceRow,
+  revise: (row: DeviceRow) => Partial<DeviceRow>
+) {
+  return inAccount(context, ownerId, async (within) =>
+    updateDevice(within.db, id, revise(await requireOwnDevice(within, ownerId, id)))
+  )
+}
+
+/** A value that is already the wanted one passes, so that a save can be repeated. */
+function refuseIfOvertaken<Values extends object>(
+  stored: Values,
+  replaces: Partial<Values> | undefined,
+  wanted: Partial<Values>
+) {
+  for (const key in replaces) {
+    if ([replaces[key], wanted[key]].some((value) => isDeepStrictEqual(value, stored[key])))
+      continue
+    throw new Refusal(409, 'changed_meanwhile', `Another save has changed ${key}. Read it again.`)
+  }
 }

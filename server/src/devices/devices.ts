@@ -5,10 +5,13 @@ import { unflushed } from '../database/unflushed'
 import { forbidden, notFound, Refusal, unauthorized } from '../refusal'
 import { digest } from '../secrets'
 
-export async function listDevices(context: Context, ownerId: string) {
-  const rows = await existingDevices(context)
+/** A removed device is kept for as long as its alerts are, and counts the unread ones. */
+export async function listDevices({ db }: Context, ownerId: string, withRemoved = false) {
+  const rows = await db
+    .selectFrom('devices')
+    .selectAll()
     .where('ownerId', '=', ownerId)
-    .where('status', '!=', 'pairing')
+    .where('status', 'not in', withRemoved ? ['pairing'] : ['pairing', 'removed'])
     .orderBy('createdAt')
     .orderBy('id')
     .execute()
@@ -40,12 +43,7 @@ export function requireSerial(device: DeviceRow, serial: string) {
   throw new Refusal(403, 'forbidden', 'The secret belongs to another serial', 'serial')
 }
 
-/** Saves a change and tells the owner's apps. */
-export async function changeDevice(context: Context, id: string, change: Partial<DeviceRow>) {
-  return announceDevice(context, await updateDevice(context.db, id, change))
-}
-
-/** Like `changeDevice`, for what the device reports again within a minute. */
+/** Saves what the device reports again within a minute, and tells the owner's apps. */
 export async function noteReport(context: Context, id: string, report: Partial<DeviceRow>) {
   const update = deviceUpdate(context.db, id, report).modifyEnd(unflushed)
   await announceDevice(context, await update.executeTakeFirstOrThrow(() => notFound('device')))

@@ -5,6 +5,8 @@ import {
   PAIRING_TOKEN_LIFETIME_MS,
   type claimSchema,
   type DeviceType,
+  type Locale,
+  localeSchema,
   type pairingRequestSchema,
   type StandInRequest,
   UserError,
@@ -20,21 +22,22 @@ import { announceDevice, existingDevices } from './devices'
 
 const UNIQUE_VIOLATION = '23505'
 
-const DEFAULT_NAMES: Record<DeviceType, string> = {
-  ptz_camera: 'Pan-tilt camera',
-  camera: 'Camera',
-  recorder: 'Recorder',
-  doorbell: 'Doorbell',
+const DEFAULT_NAMES: Record<DeviceType, Record<Locale, string>> = {
+  ptz_camera: { en: 'Pan-tilt camera', es: 'Cámara motorizada' },
+  camera: { en: 'Camera', es: 'Cámara' },
+  recorder: { en: 'Recorder', es: 'Grabador' },
+  doorbell: { en: 'Doorbell', es: 'Timbre' },
 }
 
 export async function createPairingToken(
   context: Context,
   ownerId: string,
-  { deviceType, timeZone }: z.infer<typeof pairingRequestSchema>
+  { deviceType, timeZone, locale }: z.infer<typeof pairingRequestSchema>
 ) {
   const token = randomBytes(PAIRING_TOKEN_LENGTH / 2).toString('hex')
   const deviceId = randomUUID()
   const expiresAt = timestamp(context, PAIRING_TOKEN_LIFETIME_MS)
+  const language = locale ?? localeSchema.catch('en').parse(await chosenLocale(context, ownerId))
   await inAccount(context, ownerId, async ({ db }) => {
     const owned = await existingDevices({ db }).where('ownerId', '=', ownerId).execute()
     if (owned.length >= MAX_DEVICES_PER_ACCOUNT) {
@@ -47,7 +50,7 @@ export async function createPairingToken(
         id: deviceId,
         ownerId,
         type: deviceType,
-        name: DEFAULT_NAMES[deviceType],
+        name: DEFAULT_NAMES[deviceType][language],
         timeZone,
         status: 'pairing',
         lastSeenAt: timestamp(context),
@@ -155,6 +158,15 @@ export async function expirePairingTokens(context: Context) {
     .where('serial', 'is', null)
     .execute()
   await context.db.deleteFrom('pairingTokens').where('expiresAt', '<=', now).execute()
+}
+
+async function chosenLocale({ db }: Context, userId: string) {
+  const user = await db
+    .selectFrom('users')
+    .select('locale')
+    .where('id', '=', userId)
+    .executeTakeFirst()
+  return user?.locale
 }
 
 function invalidToken() {

@@ -1,6 +1,8 @@
 import { REMOVED_DEVICE_ALERT_LIFETIME_MS } from '@homecam/protocol'
 import { deleteAlertsOf } from '../alerts/changes'
+import { announceUnread } from '../alerts/unread'
 import { tidyUp } from '../blobs/discarded'
+import { announceChange } from '../bus/bus'
 import { discardClipsOf } from '../clips/deletion'
 import { timestamp, type Context } from '../context'
 import { inAccount } from '../database/in-account'
@@ -40,6 +42,8 @@ export async function expireRemovedDevices(context: Context) {
     .execute()
   for (const device of expired) {
     await deleteAlertsOf(context, device.ownerId, device.id)
+    await announceUnread(context, device.id)
+    await announceChange(context.bus, device.ownerId, 'alerts')
     await inAccount(context, device.ownerId, ({ db }) => eraseDevices(db, [device]))
   }
 }

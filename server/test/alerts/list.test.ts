@@ -1,5 +1,7 @@
+import { REMOVED_DEVICE_ALERT_LIFETIME_MS } from '@homecam/protocol'
 import { expect, test, vi } from 'vitest'
 import { ALERT_PAGE_SIZE } from '../../src/limits'
+import { connectApp } from '../support/socket'
 import { startHousehold } from '../support/stage'
 
 vi.mock('../../src/limits', async (actual) => ({ ...(await actual()), MARK_BATCH_SIZE: 2 }))
@@ -66,4 +68,21 @@ test('a range includes its start and not its end, however its times are written'
     { occurredAt: '2026-03-01T10:00:00.000Z' },
   ])
   expect((await stage.as(owner, 'GET', '/alerts?from=monday')).body.field).toBe('from')
+})
+
+test("a removed device's unread alerts are counted until they are read or expire", async () => {
+  const { stage, owner, device } = await startHousehold()
+  const { alertId } = (await stage.event(device)).body
+  await stage.event(device, { type: 'human' })
+  await stage.as(owner, 'DELETE', `/devices/${device.id}`)
+  const { items } = (await stage.as(owner, 'GET', '/devices?withRemoved=true')).body
+  expect(items).toMatchObject([{ status: 'removed', unreadAlerts: 2 }])
+  expect(await stage.devices(owner)).toEqual([])
+
+  const app = await connectApp(stage, owner)
+  const counted = (unreadAlerts) => [{ device: { unreadAlerts } }, { subject: 'alerts' }]
+  await stage.as(owner, 'PATCH', `/alerts/${alertId}`, { read: true })
+  expect(await app.drain()).toMatchObject(counted(1))
+  await stage.pass(REMOVED_DEVICE_ALERT_LIFETIME_MS)
+  expect(await app.drain()).toMatchObject(counted(0))
 })

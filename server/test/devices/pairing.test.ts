@@ -101,3 +101,18 @@ test('an account cannot pile up tokens', async () => {
   for (let i = 0; i < MAX_DEVICES_PER_ACCOUNT; i++) await stage.pairingToken(owner)
   expect(await stage.pairingToken(owner)).toMatchObject({ code: 'too_many_devices' })
 })
+
+test("a device that nobody names is named in the phone's language, or else the account's", async () => {
+  const stage = await startStage()
+  const owner = await stage.signUp()
+  async function nameFor(fields) {
+    const request = { deviceType: 'doorbell', timeZone: 'UTC', ...fields }
+    const { token, deviceId } = (await stage.as(owner, 'POST', '/devices/pairing-token', request))
+      .body
+    await stage.claim(token)
+    return (await stage.device(owner, deviceId)).name
+  }
+  expect([await nameFor({}), await nameFor({ locale: 'es' })]).toEqual(['Doorbell', 'Timbre'])
+  await stage.as(owner, 'PATCH', '/account', { locale: 'es' })
+  expect(await nameFor({})).toBe('Timbre')
+})

@@ -8,6 +8,7 @@ import {
 import { deleteAlert, markAlert, markAllRead } from '../../alerts/changes'
 import { receiveEvent } from '../../alerts/events'
 import { describeAlert, listAlerts } from '../../alerts/list'
+import { announceChange } from '../../bus/bus'
 import { describeDelivery, editDelivery } from '../../push/delivery'
 import { readThumbnail } from '../../thumbnail-files'
 import { route } from '../route'
@@ -72,6 +73,10 @@ export const alertRoutes = [
     path: '/account/delivery',
     access: 'user',
     body: deliveryEditSchema,
-    handle: (context, { caller, body }) => editDelivery(context, caller.userId, body),
+    async handle(context, { caller, body }) {
+      const delivery = await editDelivery(context, caller.userId, body)
+      await announceChange(context.bus, caller.userId, 'delivery')
+      return delivery
+    },
   }),
 ]

@@ -3,11 +3,11 @@ import {
   deviceEditSchema,
   heartbeatSchema,
   pairingRequestSchema,
-  settingsSchema,
+  settingsSaveSchema,
   standInRequestSchema,
 } from '@homecam/protocol'
 import { z } from 'zod'
-import { describeSettings, editDevice, saveSettings } from '../../devices/config'
+import { describeSettings, editDevice, listTimeZones, saveSettings } from '../../devices/config'
 import { describeDevice, listDevices } from '../../devices/devices'
 import { claimDevice, claimWithStandIn, createPairingToken } from '../../devices/pairing'
 import { recordHeartbeat } from '../../devices/presence'
@@ -26,7 +26,14 @@ export const deviceRoutes = [
     method: 'get',
     path: '/devices',
     access: 'user',
-    handle: (context, { caller }) => listDevices(context, caller.userId),
+    query: z.object({ withRemoved: z.stringbool().optional() }),
+    handle: (context, { caller, query }) => listDevices(context, caller.userId, query.withRemoved),
+  }),
+  route({
+    method: 'get',
+    path: '/time-zones',
+    access: 'user',
+    handle: listTimeZones,
   }),
   route({
     method: 'post',
@@ -46,7 +53,7 @@ export const deviceRoutes = [
     path: '/devices/:id',
     access: 'owner',
     body: deviceEditSchema,
-    handle: (context, { caller, body }) => editDevice(context, caller.id, body),
+    handle: (context, { caller, body }) => editDevice(context, caller, body),
   }),
   route({
     method: 'delete',
@@ -70,8 +77,8 @@ export const deviceRoutes = [
     method: 'put',
     path: '/devices/:id/settings',
     access: 'owner',
-    body: settingsSchema,
-    handle: (context, { caller, body }) => saveSettings(context, caller.id, body),
+    body: settingsSaveSchema,
+    handle: (context, { caller, body }) => saveSettings(context, caller, body),
   }),
   route({
     method: 'post',
