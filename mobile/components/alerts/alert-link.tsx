@@ -1,4 +1,3 @@
-import { alertSchema } from '@homecam/protocol'
 import { useQuery } from '@tanstack/react-query'
 import { router, useLocalSearchParams } from 'expo-router'
 import BellOff from 'lucide-react-native/icons/bell-off'
@@ -8,9 +7,8 @@ import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Screen } from '@/components/ui/screen'
 import { Spinner } from '@/components/ui/spinner'
+import { fetchAlert } from '@/lib/alerts/api'
 import { openAlert } from '@/lib/alerts/open-alert'
-import { request } from '@/lib/api/client'
-import { json } from '@/lib/api/http'
 import { describeError, RequestError } from '@/lib/api/request-error'
 
 /** Where the link in a mail or an ntfy message lands, on its way to what the alert opens. */
@@ -23,7 +21,7 @@ export function AlertLink() {
     refetch,
   } = useQuery({
     queryKey: ['linked-alert', id],
-    queryFn: () => request({ path: `/alerts/${encodeURIComponent(id)}`, read: json(alertSchema) }),
+    queryFn: () => fetchAlert(id),
     gcTime: 0,
   })
   useEffect(() => {

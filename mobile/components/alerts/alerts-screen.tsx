@@ -1,14 +1,13 @@
-import { useFocusEffect } from 'expo-router'
 import CheckCheck from 'lucide-react-native/icons/check-check'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { LoadBanner } from '@/components/ui/load-banner'
 import { Screen } from '@/components/ui/screen'
 import { markAllRead } from '@/lib/alerts/edits'
-import { reloadAlerts } from '@/lib/alerts/lists'
 import { useAlertFilter } from '@/lib/alerts/use-alert-filter'
 import { useAlertList } from '@/lib/alerts/use-alert-list'
 import { useUnreadCount } from '@/lib/alerts/use-unread-count'
+import { readAgain } from '@/lib/changes'
 import { useNetwork } from '@/lib/network'
 import { AlertChips } from './alert-chips'
 import { AlertList } from './alert-list'
@@ -22,8 +21,6 @@ export function AlertsScreen({ back }: { back?: boolean }) {
   const offline = useNetwork((network) => network.offline)
   const unreadCount = useUnreadCount()
   const mayHaveUnread = alerts.some(({ read }) => !read) || (!isComplete && unreadCount > 0)
-  // Another phone may have read or deleted some.
-  useFocusEffect(refresh)
 
   const actions = mayHaveUnread && (
     <Button
@@ -32,7 +29,7 @@ export function AlertsScreen({ back }: { back?: boolean }) {
       label={t('alerts.markAllRead')}
       disabled={offline}
       className="-my-1 -mr-2 shrink px-2"
-      onPress={() => markAllRead(filter)}
+      onPress={() => markAllRead(filter, alerts[0])}
     />
   )
   const empty = (
@@ -45,13 +42,9 @@ export function AlertsScreen({ back }: { back?: boolean }) {
 
   return (
     <Screen title={t('common.tabs.alerts')} back={back} actions={actions}>
-      <LoadBanner error={error} onRetry={refresh} className="mx-4 mb-1" />
+      <LoadBanner error={error} onRetry={() => readAgain('alerts')} className="mx-4 mb-1" />
       <AlertChips filter={filter} onChange={setFilter} />
       <AlertList key={JSON.stringify(filter)} list={list} readOnly={offline} empty={empty} />
     </Screen>
   )
-}
-
-function refresh() {
-  void reloadAlerts()
 }

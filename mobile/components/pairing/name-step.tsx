@@ -14,8 +14,7 @@ import { StepHeading } from './step-heading'
 
 export function NameStep({ device }: { device: Device }) {
   const { t } = useTranslation()
-  // The server's default name is in English.
-  const naming = useNameForm({ ...device, name: t(`devices.types.${device.type}`) }, finish)
+  const naming = useNameForm(device, finish)
   const isFirst = useDevices().data?.every(({ id }) => id === device.id)
   return (
     <FormColumn>

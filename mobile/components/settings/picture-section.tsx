@@ -4,7 +4,6 @@ import { View } from 'react-native'
 import { Chip } from '@/components/ui/chip'
 import { SwitchRow } from '@/components/ui/switch-row'
 import { Text } from '@/components/ui/text'
-import { findDevice } from '@/lib/devices'
 import { editDevice } from '@/lib/devices/edit-device'
 import { useInstantSave } from '@/lib/settings/use-instant-save'
 import { SettingsSection } from './settings-section'
@@ -13,10 +12,9 @@ const ROTATIONS = [...orientationSchema.shape.rotation.values]
 
 export function PictureSection({ device, disabled }: { device: Device; disabled: boolean }) {
   const { t } = useTranslation()
-  const { values, change, failure } = useInstantSave(device.orientation, (changes) => {
-    const latest = findDevice(device.id) ?? device
-    return editDevice(device.id, { orientation: { ...latest.orientation, ...changes } })
-  })
+  const { values, change, failure } = useInstantSave(device.orientation, (orientation) =>
+    editDevice(device.id, { orientation })
+  )
   return (
     <SettingsSection title={t('devices.settings.picture')} failure={failure}>
       <View>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { FormError } from '@/components/ui/form-error'
 import { Text } from '@/components/ui/text'
+import { timeZoneLabel } from '@/lib/settings/time-zones'
 import type { ScheduleForm } from '@/lib/settings/use-schedule-form'
 import { SettingsSection } from './settings-section'
 import { WindowEditor } from './window-editor'
@@ -26,7 +27,7 @@ export function ScheduleSection({ scheduling, timeZone, disabled }: Props) {
     <SettingsSection title={t('devices.schedule.title')}>
       <Text className="text-sm text-muted">
         {t(fields.length > 0 ? 'devices.schedule.limited' : 'devices.schedule.always', {
-          timeZone,
+          timeZone: timeZoneLabel(timeZone),
         })}
       </Text>
       {fields.map(({ id }, index) => (

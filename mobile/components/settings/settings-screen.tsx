@@ -10,7 +10,7 @@ import { LeaveGuard } from '@/components/ui/leave-guard'
 import { Screen } from '@/components/ui/screen'
 import { Spinner } from '@/components/ui/spinner'
 import { describeError } from '@/lib/api/request-error'
-import { removeDevice } from '@/lib/devices/remove-device'
+import { removeDevice } from '@/lib/devices/edit-device'
 import { useNameForm } from '@/lib/devices/use-name-form'
 import { useNetwork } from '@/lib/network'
 import { settingsQuery } from '@/lib/settings/settings'
@@ -25,6 +25,7 @@ import { NameSection } from './name-section'
 import { PictureSection } from './picture-section'
 import { RemoveButton } from './remove-button'
 import { ScheduleSection } from './schedule-section'
+import { TimeZoneSection } from './time-zone-section'
 
 export function SettingsScreen({ device }: { device: Device }) {
   const { t } = useTranslation()
@@ -73,6 +74,7 @@ export function SettingsScreen({ device }: { device: Device }) {
               timeZone={device.timeZone}
               disabled={disabled}
             />
+            <TimeZoneSection device={device} disabled={disabled} />
           </>
         )}
         <CloudSection deviceId={device.id} disabled={disabled} />

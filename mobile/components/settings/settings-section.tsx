@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Section } from '@/components/live/section'
 import { Banner } from '@/components/ui/banner'
 import { Card } from '@/components/ui/card'
-import { describeError } from '@/lib/api/request-error'
+import { describeUnsaved } from '@/lib/api/request-error'
 import { cn } from '@/lib/cn'
 import type { SaveFailure } from '@/lib/settings/use-instant-save'
 
@@ -21,7 +21,7 @@ export function SettingsSection({ title, failure, className, children }: Props) 
       <Card className={cn('gap-3 p-3', className)}>{children}</Card>
       {failure && (
         <Banner
-          text={t('devices.settings.notSavedBecause', { cause: describeError(failure.error) })}
+          text={describeUnsaved(failure.error)}
           action={{ label: t('common.retry'), onPress: failure.retry }}
         />
       )}

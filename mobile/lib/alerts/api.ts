@@ -1,4 +1,4 @@
-import { alertListSchema, type AlertType } from '@homecam/protocol'
+import { alertListSchema, alertSchema, type AlertType } from '@homecam/protocol'
 import { request } from '@/lib/api/client'
 import { json } from '@/lib/api/http'
 
@@ -12,4 +12,8 @@ export function fetchAlerts(query: AlertFilter & { from?: string; to?: string; c
   const given = Object.entries(query).filter(([, value]) => value !== undefined)
   const search = new URLSearchParams(given.map(([name, value]) => [name, String(value)]))
   return request({ path: `/alerts?${search}`, read: json(alertListSchema) })
+}
+
+export function fetchAlert(id: string) {
+  return request({ path: `/alerts/${encodeURIComponent(id)}`, read: json(alertSchema) })
 }

@@ -1,62 +1,77 @@
 import type { Alert } from '@homecam/protocol'
 import { create } from 'zustand'
 import { request } from '@/lib/api/client'
+import { confirmed } from '@/lib/api/confirmed'
 import { ignoreReply, type Call } from '@/lib/api/http'
-import { describeError, RequestError } from '@/lib/api/request-error'
+import { describeError, isOutcomeUnknown } from '@/lib/api/request-error'
+import { readAgain, unlessGone } from '@/lib/changes'
 import { i18n } from '@/lib/i18n'
 import { showToast } from '@/lib/toast'
-import type { AlertFilter } from './api'
-import { matches } from './listing'
-import { changeInLists, reloadAlerts } from './lists'
+import { fetchAlert, fetchAlerts, type AlertFilter } from './api'
+import { isNewer, matches } from './listing'
+import { changeInLists } from './lists'
 
 type Edit = (alerts: Alert[]) => Alert[]
+
+interface Change {
+  call: Omit<Call<void>, 'read'>
+  edit: Edit
+  /** Asks the server, after a lost reply. */
+  wasMade(): Promise<boolean>
+  failure: 'notMarked' | 'notDeleted'
+}
 
 /** Shown over the lists until the server has answered, so one that fails is simply dropped. */
 export const usePendingEdits = create<{ edits: Edit[] }>(() => ({ edits: [] }))
 
 export function markRead({ id }: Alert) {
-  const call = { method: 'PATCH', path: `/alerts/${id}`, body: { read: true } } as const
-  return save(
-    call,
-    'notMarked',
-    markWhere((alert) => alert.id === id)
-  )
+  return save({
+    call: { method: 'PATCH', path: `/alerts/${id}`, body: { read: true } },
+    edit: markWhere((alert) => alert.id === id),
+    wasMade: async () => (await unlessGone(fetchAlert(id)))?.read ?? true,
+    failure: 'notMarked',
+  })
 }
 
-export async function markAllRead({ deviceId, type }: AlertFilter) {
+/** An alert that is newer than the `newest` on screen may have come after the marking. */
+export async function markAllRead({ deviceId, type }: AlertFilter, newest: Alert | undefined) {
   const body = { deviceId, type }
-  const call = { method: 'POST', path: '/alerts/read', body } as const
-  await save(
-    call,
-    'notMarked',
-    markWhere((alert) => matches(alert, body))
-  )
-  // One that came meanwhile is still unread.
-  await reloadAlerts()
+  await save({
+    call: { method: 'POST', path: '/alerts/read', body },
+    edit: markWhere((alert) => matches(alert, body)),
+    async wasMade() {
+      const { items } = await fetchAlerts({ ...body, unread: true })
+      return items.every((unread) => newest && isNewer(unread, newest))
+    },
+    failure: 'notMarked',
+  })
+  await readAgain('alerts')
 }
 
 export function deleteAlert({ id }: Alert) {
-  const call = { method: 'DELETE', path: `/alerts/${id}` } as const
-  return save(call, 'notDeleted', (alerts) => alerts.filter((alert) => alert.id !== id))
+  return save({
+    call: { method: 'DELETE', path: `/alerts/${id}` },
+    edit: (alerts) => alerts.filter((alert) => alert.id !== id),
+    wasMade: async () => !(await unlessGone(fetchAlert(id))),
+    failure: 'notDeleted',
+  })
 }
 
 function markWhere(isMeant: (alert: Alert) => boolean): Edit {
   return (alerts) => alerts.map((alert) => (isMeant(alert) ? { ...alert, read: true } : alert))
 }
 
-async function save(
-  call: Omit<Call<void>, 'read'>,
-  failure: 'notMarked' | 'notDeleted',
-  edit: Edit
-) {
+async function save({ call, edit, wasMade, failure }: Change) {
   usePendingEdits.setState(({ edits }) => ({ edits: [...edits, edit] }))
   try {
-    await request({ ...call, read: ignoreReply })
+    await confirmed(
+      () => unlessGone(request({ ...call, read: ignoreReply })),
+      async () => ((await wasMade()) ? undefined : false)
+    )
     changeInLists(edit)
   } catch (error) {
-    const isGone = error instanceof RequestError && error.status === 404
-    if (isGone) await reloadAlerts()
-    else showToast(i18n.t(`alerts.${failure}`, { cause: describeError(error) }))
+    const cause = describeError(error)
+    showToast(isOutcomeUnknown(error) ? cause : i18n.t(`alerts.${failure}`, { cause }))
   }
   usePendingEdits.setState(({ edits }) => ({ edits: edits.filter((other) => other !== edit) }))
 }

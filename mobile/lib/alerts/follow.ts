@@ -1,9 +1,9 @@
 import { queryClient } from '@/lib/api/query-client'
 import { serverLine } from '@/lib/api/server-line'
 import { pushService } from '@/lib/push/service'
-import { addToLists, changeInLists, keepOfflineCopy, reloadAlerts } from './lists'
+import { addToLists, changeInLists, holdWholeList, keepOfflineCopy } from './lists'
 
-/** Keeps the lists current, and at each connection catches up on what was missed. */
+/** Puts new alerts and their pictures into the lists. `followChanges` sees to the rest. */
 export function followAlerts() {
   const stops = [
     keepOfflineCopy(),
@@ -20,7 +20,7 @@ export function followAlerts() {
       )
     }),
     serverLine.changes.on((state) => {
-      if (state === 'ready') void reloadAlerts()
+      if (state === 'ready') holdWholeList()
     }),
   ]
   return () => stops.forEach((stop) => stop())

@@ -2,6 +2,7 @@ import { alertListSchema, parseMessage, type Alert } from '@homecam/protocol'
 import { infiniteQueryOptions, type InfiniteData } from '@tanstack/react-query'
 import type { z } from 'zod'
 import { queryClient } from '@/lib/api/query-client'
+import { readAgain } from '@/lib/changes'
 import { cache } from '@/lib/storage'
 import { fetchAlerts, type AlertFilter } from './api'
 import { isNewer, matches } from './listing'
@@ -21,13 +22,13 @@ export function alertListQuery(filter: AlertFilter) {
   })
 }
 
-/** The whole list is fetched even if no screen shows it, so that there is a copy for offline. */
-export async function reloadAlerts() {
-  await queryClient.cancelQueries({ queryKey: ['alerts'] })
-  await Promise.all([
-    queryClient.invalidateQueries({ queryKey: ['alerts'] }),
-    queryClient.prefetchInfiniteQuery({ ...alertListQuery({}), gcTime: Infinity }),
-  ])
+/** The whole list is held even if no screen shows it, so that there is a copy for offline. */
+export function holdWholeList() {
+  void queryClient.prefetchInfiniteQuery({
+    ...alertListQuery({}),
+    gcTime: Infinity,
+    staleTime: 'static',
+  })
 }
 
 /** A late alert that is older than all loaded ones is left to its own page. */
@@ -70,5 +71,5 @@ function updateLists(update: (data: Pages, filter: AlertFilter) => Pages) {
     if (data) queryClient.setQueryData(key, update(data, key.at(-1) as AlertFilter))
   }
   // A page that is on its way may be older than this news.
-  if (queryClient.isFetching(LISTS)) void reloadAlerts()
+  if (queryClient.isFetching(LISTS)) void readAgain('alerts').then(holdWholeList)
 }

@@ -2,21 +2,18 @@ import { cloudPlanSchema, type PlanChoice } from '@homecam/protocol'
 import { queryOptions } from '@tanstack/react-query'
 import { request } from '@/lib/api/client'
 import { json } from '@/lib/api/http'
-import { queryClient } from '@/lib/api/query-client'
+import { saveChanges } from '@/lib/changes'
 
 export function fetchPlan(deviceId: string) {
   return request(call(deviceId))
 }
 
 export function planQuery(deviceId: string) {
-  return queryOptions({ queryKey: ['cloud-plan', deviceId], queryFn: () => fetchPlan(deviceId) })
+  return queryOptions({ queryKey: ['plan', deviceId], queryFn: () => fetchPlan(deviceId) })
 }
 
-export async function savePlan(deviceId: string, body: Partial<PlanChoice>) {
-  const saved = await request({ ...call(deviceId), method: 'PATCH', body })
-  const { queryKey } = planQuery(deviceId)
-  await queryClient.cancelQueries({ queryKey })
-  queryClient.setQueryData(queryKey, saved)
+export function savePlan(deviceId: string, body: Partial<PlanChoice>) {
+  return saveChanges(['plan', deviceId], { ...call(deviceId), method: 'PATCH', body }, body)
 }
 
 function call(deviceId: string) {

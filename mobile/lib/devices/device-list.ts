@@ -13,7 +13,10 @@ const CACHE_KEY = 'devices'
 /** The id of each device that its owner removes, on this phone or another. */
 export const deviceRemovals = new Emitter<string>()
 
-/** Never stale: the socket keeps it current, so opening a screen costs no request. */
+/**
+ * Never stale: the socket keeps it current, so opening a screen costs no request. It also holds
+ * the removed devices, whose alerts stay for a while.
+ */
 export const deviceListQuery = queryOptions({
   queryKey: ['devices'],
   queryFn: fetchDevices,
@@ -23,7 +26,11 @@ export const deviceListQuery = queryOptions({
 })
 
 export function findDevice(id: string): Device | undefined {
-  return currentDevices()?.find((device) => device.id === id)
+  return currentDevices()?.find((device) => device.id === id && isListed(device))
+}
+
+export function isListed({ status }: Device) {
+  return status === 'online' || status === 'offline'
 }
 
 export function followDevices() {
@@ -43,10 +50,6 @@ export function followDevices() {
 }
 
 export function storeDevice(device: Device) {
-  if (device.status === 'removed') {
-    cache.remove(thumbnailKey(device.id))
-    deviceRemovals.emit(device.id)
-  }
   const devices = currentDevices()
   if (devices) queryClient.setQueryData(deviceListQuery.queryKey, remember(merge(devices, device)))
   // A list that is on its way may be older than this news.
@@ -59,19 +62,17 @@ export async function reloadDevices() {
 }
 
 async function fetchDevices({ signal }: { signal: AbortSignal }) {
-  const { items } = await request({ path: '/devices', read: json(deviceListSchema) })
-  return signal.aborted ? items : remember(items.filter(isListed))
+  const { items } = await request({
+    path: '/devices?withRemoved=true',
+    read: json(deviceListSchema),
+  })
+  return signal.aborted ? items : remember(items)
 }
 
 function merge(devices: Device[], changed: Device) {
-  const merged = devices.some(({ id }) => id === changed.id)
+  return devices.some(({ id }) => id === changed.id)
     ? devices.map((device) => (device.id === changed.id ? changed : device))
     : [...devices, changed]
-  return merged.filter(isListed)
-}
-
-function isListed({ status }: Device) {
-  return status === 'online' || status === 'offline'
 }
 
 function currentDevices() {
@@ -83,6 +84,11 @@ function readCache() {
 }
 
 function remember(items: Device[]) {
+  for (const { id, status } of items) {
+    if (status !== 'removed' || !findDevice(id)) continue
+    cache.remove(thumbnailKey(id))
+    deviceRemovals.emit(id)
+  }
   cache.set(CACHE_KEY, JSON.stringify({ items }))
   return items
 }

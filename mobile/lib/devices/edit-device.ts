@@ -1,11 +1,35 @@
-import { deviceSchema, type deviceEditSchema } from '@homecam/protocol'
+import { deviceSchema, type Device, type deviceEditSchema } from '@homecam/protocol'
 import type { z } from 'zod'
 import { request } from '@/lib/api/client'
-import { json } from '@/lib/api/http'
+import { confirmed, ifHolds } from '@/lib/api/confirmed'
+import { ignoreReply, json } from '@/lib/api/http'
+import { unlessGone } from '@/lib/changes'
 import { storeDevice } from './device-list'
 
 export async function editDevice(id: string, body: z.infer<typeof deviceEditSchema>) {
-  storeDevice(
-    await request({ method: 'PATCH', path: `/devices/${id}`, body, read: json(deviceSchema) })
+  async function find() {
+    const device = await readDevice(id)
+    const { name, room, timeZone, orientation = {} } = body
+    return ifHolds(device.orientation, orientation) && ifHolds(device, { name, room, timeZone })
+  }
+  storeDevice(await confirmed(() => request({ ...call(id), method: 'PATCH', body }), find))
+}
+
+export async function removeDevice(device: Device) {
+  await confirmed(
+    () => unlessGone(request({ ...call(device.id), method: 'DELETE', read: ignoreReply })),
+    async () => ((await unlessGone(readDevice(device.id))) ? false : undefined)
   )
+  storeDevice({ ...device, status: 'removed' })
+}
+
+/** The list follows what is read. */
+export async function readDevice(id: string) {
+  const device = await request(call(id))
+  if (device.status !== 'pairing') storeDevice(device)
+  return device
+}
+
+function call(id: string) {
+  return { path: `/devices/${id}`, read: json(deviceSchema) }
 }

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query'
-import { deviceListQuery } from './device-list'
+import { deviceListQuery, isListed } from './device-list'
 
 export function useDevices() {
-  return useQuery(deviceListQuery)
+  return useQuery({ ...deviceListQuery, select: (devices) => devices.filter(isListed) })
 }

@@ -1,14 +1,11 @@
-import {
-  deviceSchema,
-  PAIRING_TOKEN_LIFETIME_MS,
-  pairingTokenSchema,
-  type DeviceType,
-} from '@homecam/protocol'
+import { PAIRING_TOKEN_LIFETIME_MS, pairingTokenSchema, type DeviceType } from '@homecam/protocol'
 import { request } from '@/lib/api/client'
 import { json } from '@/lib/api/http'
-import { RequestError } from '@/lib/api/request-error'
 import { useSession } from '@/lib/auth/session'
-import { storeDevice } from '@/lib/devices/device-list'
+import { unlessGone } from '@/lib/changes'
+import { readDevice } from '@/lib/devices/edit-device'
+import { i18n } from '@/lib/i18n'
+import { phoneTimeZone } from '@/lib/settings/time-zones'
 
 export const PAIRING_WAIT_MS = 120_000
 
@@ -33,7 +30,7 @@ export async function offerFor(deviceType: DeviceType, last?: Offer): Promise<Of
   const { token, deviceId } = await request({
     method: 'POST',
     path: '/devices/pairing-token',
-    body: { deviceType, timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone },
+    body: { deviceType, timeZone: phoneTimeZone(), locale: i18n.resolvedLanguage },
     read: json(pairingTokenSchema),
   })
   const server = useSession.getState().server ?? ''
@@ -42,15 +39,9 @@ export async function offerFor(deviceType: DeviceType, last?: Offer): Promise<Of
 
 /** A device that has claimed the offer joins the list. */
 export async function checkOffer({ deviceId }: Offer) {
-  try {
-    const device = await request({ path: `/devices/${deviceId}`, read: json(deviceSchema) })
-    if (device.status === 'pairing') return 'open'
-    storeDevice(device)
-    return 'claimed'
-  } catch (error) {
-    if (error instanceof RequestError && error.status === 404) return 'gone'
-    throw error
-  }
+  const device = await unlessGone(readDevice(deviceId))
+  if (!device) return 'gone'
+  return device.status === 'pairing' ? 'open' : 'claimed'
 }
 
 function outlastsWait({ madeAt }: Offer) {

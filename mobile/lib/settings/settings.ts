@@ -2,19 +2,24 @@ import { detectionSettingsSchema, type Settings } from '@homecam/protocol'
 import { queryOptions } from '@tanstack/react-query'
 import { request } from '@/lib/api/client'
 import { json } from '@/lib/api/http'
-import { queryClient } from '@/lib/api/query-client'
+import { saveChanges } from '@/lib/changes'
 
 export function settingsQuery(deviceId: string) {
   return queryOptions({ queryKey: ['settings', deviceId], queryFn: () => request(call(deviceId)) })
 }
 
-/** The server takes whole settings only. They are read anew, so another phone's change stays. */
-export async function saveSettings(deviceId: string, changes: Partial<Settings>) {
-  const body = { ...(await request(call(deviceId))), ...changes }
-  const saved = await request({ ...call(deviceId), method: 'PUT', body })
-  const { queryKey } = settingsQuery(deviceId)
-  await queryClient.cancelQueries({ queryKey })
-  queryClient.setQueryData(queryKey, saved)
+/**
+ * The server takes whole settings only. They are read anew, so another phone's change stays.
+ * A form gives the values that it `startedFrom`, and is refused if they have changed.
+ */
+export async function saveSettings(
+  deviceId: string,
+  changes: Partial<Settings>,
+  startedFrom?: Partial<Settings>
+) {
+  const current = await request(call(deviceId))
+  const body = { ...current, ...changes, replaces: { ...current, ...startedFrom } }
+  await saveChanges(['settings', deviceId], { ...call(deviceId), method: 'PUT', body }, changes)
 }
 
 function call(deviceId: string) {

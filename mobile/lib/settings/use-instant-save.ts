@@ -1,5 +1,7 @@
 import { useMutation, useMutationState } from '@tanstack/react-query'
 import { useId, useState } from 'react'
+import { ifHolds } from '@/lib/api/confirmed'
+import { isOutcomeUnknown } from '@/lib/api/request-error'
 import { i18n } from '@/lib/i18n'
 import { showToast } from '@/lib/toast'
 
@@ -18,6 +20,8 @@ export function useInstantSave<Values extends object>(
 ) {
   const mutationKey = [useId()]
   const [failed, setFailed] = useState<{ error: unknown; changes: Partial<Values> }>()
+  // A change whose outcome was unknown has turned out to be saved.
+  if (failed && ifHolds(saved, failed.changes)) setFailed(undefined)
   const { mutate } = useMutation({
     mutationKey,
     scope: SAVE_QUEUE,
@@ -25,7 +29,7 @@ export function useInstantSave<Values extends object>(
     onError(error, changes) {
       setFailed((earlier) => ({ error, changes: { ...earlier?.changes, ...changes } }))
       // The user may have left the screen by now.
-      showToast(i18n.t('devices.settings.notSaved'))
+      showToast(i18n.t(`devices.settings.${isOutcomeUnknown(error) ? 'notConfirmed' : 'notSaved'}`))
     },
   })
   const pending = useMutationState({

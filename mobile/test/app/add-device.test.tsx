@@ -64,10 +64,11 @@ test('a device that is bound to another account is named as the cause during the
   expect(screen.getByText('Device is bound to another account')).toBeOnTheScreen()
 })
 
-test("the suggested name is in the user's language", async () => {
-  await press('Skip Wi-Fi')
+test("the default name is asked for in the user's language, and is the one suggested", async () => {
   await act(() => i18n.changeLanguage('es'))
-  server.routes[POLL] = () => device
+  await press(i18n.t('devices.pairing.wifi.skip'))
+  expect(server.calls(OFFER)).toMatchObject([{ body: { locale: 'es' } }])
+  server.routes[POLL] = () => ({ ...device, name: 'Timbre' })
   await pass(2000)
   await press('Guardar')
   expect(server.calls(RENAME)).toMatchObject([{ body: { name: 'Timbre' } }])

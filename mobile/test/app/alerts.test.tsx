@@ -1,7 +1,7 @@
 import { openApp, pass, press } from '@/test/support/app'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { queryClient } from '@/lib/api/query-client'
-import { away, fakeServer } from '@/test/support/fake-server'
+import { away, fakeServer, losingReply, refusal } from '@/test/support/fake-server'
 import { makeDevice, signInAs, uuid } from '@/test/support/fixtures'
 import { alertPush } from '@/test/support/pushes'
 
@@ -62,6 +62,45 @@ test('an edit that fails is undone with a message, and one that succeeds stays',
   routes[`DELETE /alerts/${motion.id}`] = () => ({})
   await remove()
   expect(row(/^Motion detected/)).toBeNull()
+})
+
+test('an edit whose reply is lost stays, and one that cannot be checked is called unknown', async () => {
+  const { routes } = await openWith([person, motion])
+  // An earlier test's toast goes.
+  await pass(10_000)
+  routes['POST /alerts/read'] = losingReply(() => {
+    const read = [person, motion].map((alert) => ({ ...alert, read: true }))
+    const replies = [[], read]
+    routes['GET /alerts'] = () => ({ items: replies.shift() ?? read })
+  })
+  await press('Mark all read')
+  await pass(100)
+  expect(row(/unread$/)).toBeNull()
+
+  routes[`DELETE /alerts/${motion.id}`] = routes[`DELETE /alerts/${person.id}`] = away
+  routes[`GET /alerts/${motion.id}`] = () => refusal(404, 'not_found')
+  fireEvent(row(/^Motion detected/), 'accessibilityAction')
+  await pass(100)
+  expect([row(/^Motion detected/), screen.queryByText(/not (marked|deleted)/i)]).toEqual([
+    null,
+    null,
+  ])
+
+  routes[`GET /alerts/${person.id}`] = away
+  fireEvent(row(/^Person detected/), 'accessibilityAction')
+  await screen.findByText(/^No answer came/)
+})
+
+test("the list follows another phone, and the badge counts a removed device's alerts", async () => {
+  const server = await openWith([person, motion])
+  server.routes['GET /alerts'] = () => ({ items: [{ ...person, deviceName: 'Shed' }] })
+  act(() => server.socket().push({ type: 'changed', subject: 'alerts' }))
+  const removed = makeDevice({ status: 'removed', unreadAlerts: 7 })
+  act(() => server.socket().push({ type: 'device', device: removed }))
+  await pass(100)
+  const shown = [/^Person detected/, /^Motion detected/, 'Porch'].map((name) => !!row(name))
+  expect(shown).toEqual([true, false, false])
+  expect(screen.getByText('7', { includeHiddenElements: true })).toBeOnTheScreen()
 })
 
 test('a link marks its alert read and opens Playback at the event', async () => {

@@ -96,7 +96,9 @@ export const devices = {
     deviceOffline: 'This device is offline. It gets your changes when it returns.',
     saved: 'Saved',
     notSaved: 'A change was not saved',
-    notSavedBecause: 'Not saved. {{cause}}',
+    notConfirmed: 'A change was not confirmed',
+    overtaken:
+      'Not saved yet: another phone has just made this “{{theirs}}”. Save again to replace that.',
     nameTitle: 'Name and room',
     alerts: 'Send alerts',
     alertsHint: 'Off also silences a doorbell.',
@@ -130,6 +132,15 @@ export const devices = {
     overnight: 'Starts at {{start}} on each chosen day, and ends at {{end}} the next day.',
     noDays: 'Choose at least one day.',
     badTime: 'Enter a time like 18:30 or 6:30 pm.',
+    overtaken:
+      'Not saved yet: another phone has changed the schedule. Its changes now show with yours. Check the windows, then save again.',
+  },
+  timeZone: {
+    title: 'Time zone',
+    own: '{{zone}} (this phone)',
+    search: 'Find another zone',
+    hint: 'Type a large city, such as Madrid or New York.',
+    noMatch: 'No zone has that name. Try another large city, or a region such as Europe.',
   },
   remove: {
     action: 'Remove device',

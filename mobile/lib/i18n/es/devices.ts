@@ -99,7 +99,9 @@ export const devices: Texts<typeof english> = {
     deviceOffline: 'Este dispositivo está sin conexión. Recibirá tus cambios cuando vuelva.',
     saved: 'Guardado',
     notSaved: 'Un cambio no se guardó',
-    notSavedBecause: 'No se guardó. {{cause}}',
+    notConfirmed: 'Un cambio no se confirmó',
+    overtaken:
+      'Aún no se guardó: otro teléfono acaba de cambiarlo a «{{theirs}}». Guarda de nuevo para reemplazarlo.',
     nameTitle: 'Nombre y habitación',
     alerts: 'Enviar alertas',
     alertsHint: 'Si se desactiva, tampoco suena el timbre.',
@@ -134,6 +136,15 @@ export const devices: Texts<typeof english> = {
       'Empieza a las {{start}} cada día elegido y termina a las {{end}} del día siguiente.',
     noDays: 'Elige al menos un día.',
     badTime: 'Escribe una hora como 18:30 o 6:30 pm.',
+    overtaken:
+      'Aún no se guardó: otro teléfono cambió el horario. Sus cambios aparecen ahora con los tuyos. Revisa las franjas y guarda de nuevo.',
+  },
+  timeZone: {
+    title: 'Zona horaria',
+    own: '{{zone}} (este teléfono)',
+    search: 'Buscar otra zona',
+    hint: 'Escribe una ciudad grande en inglés, como Madrid o Mexico City.',
+    noMatch: 'Ninguna zona se llama así. Prueba otra ciudad grande, o una región como America.',
   },
   remove: {
     action: 'Quitar dispositivo',
