@@ -11,6 +11,7 @@ import { RoundTalkControls } from '@/components/talk/talk-controls'
 import { TalkProblem } from '@/components/talk/talk-problem'
 import { IconButton } from '@/components/ui/icon-button'
 import { ToastPlace } from '@/components/ui/toast-host'
+import { cn } from '@/lib/cn'
 import { goBack } from '@/lib/go-back'
 import { useLive } from '@/lib/live-screen/live-context'
 import type { FadingControls } from '@/lib/live-screen/use-fading-controls'
@@ -61,8 +62,9 @@ export function ImmersiveControls({
     [view, wake]
   )
 
-  const pad = device.hasPtz && isLive && (
-    <Fading controls={controls}>
+  // The pad keeps its width without a picture, so that the buttons beside it stay under a thumb.
+  const pad = device.hasPtz && (
+    <Fading controls={controls} className="min-w-[136px]">
       <PanTiltControl overPicture onUse={wake} />
     </Fading>
   )
@@ -93,7 +95,7 @@ export function ImmersiveControls({
           <View
             className="flex-1 items-start justify-end gap-1.5 self-stretch"
             style={touches.childrenOnly}>
-            <PhaseMessage className="grow self-stretch landscape:pl-24" />
+            <PhaseMessage className={cn('grow self-stretch', !pad && 'landscape:pl-24')} />
             <View className="w-96 max-w-full shrink" style={touches.childrenOnly}>
               {isLive && (
                 <Fading controls={controls} shrinks className="shrink">

@@ -45,6 +45,7 @@ export function AppTabs() {
         tabBarVariant: rail ? 'material' : 'uikit',
         tabBarLabelPosition: 'below-icon',
         tabBarActiveBackgroundColor: rail ? colors.page : undefined,
+        sceneStyle: { paddingBottom: rail ? bottom : 0 },
         tabBarStyle: rail ? undefined : { height: BAR_HEIGHT + bottom, paddingTop: 2 },
         tabBarBadgeStyle: { fontFamily: 'System', fontSize: 11, color: colors['on-accent'] },
         tabBarLabelStyle: { fontFamily: 'System', fontSize, lineHeight: 16, fontWeight: '600' },
