@@ -5,6 +5,7 @@ import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { IconButton } from '@/components/ui/icon-button'
+import { MicrophoneBadge } from '@/components/ui/microphone-badge'
 import type { LiveLayout } from '@/lib/live-screen/layout'
 import { useLive } from '@/lib/live-screen/live-context'
 import { useDataNotice } from '@/lib/live-screen/use-data-notice'
@@ -64,6 +65,7 @@ export function Surroundings({ layout, fullScreen, controls }: Props) {
               <View className="flex-1 items-start" style={touches.childrenOnly}>
                 {status}
                 <RecordingBadge />
+                <MicrophoneBadge className="mt-1" />
               </View>
               {fullScreenButton}
             </View>

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Platform, ScrollView, useWindowDimensions, View }
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { cn } from '@/lib/cn'
 import { dialogDismissals } from '@/lib/dialog-dismissals'
+import { MicrophoneBadge } from './microphone-badge'
 
 const MAX_HEIGHT_SHARE = 0.9
 
@@ -39,6 +40,7 @@ export function Modal({ open, onClose, children, placement }: ModalProps & { pla
               {children}
             </Dialog.Content>
           </KeyboardAvoidingView>
+          <MicrophoneBadge className="absolute self-center" style={{ top: top + 4 }} />
         </Dialog.Overlay>
       </Dialog.Portal>
     </Dialog.Root>
