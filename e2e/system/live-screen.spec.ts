@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test'
 import { button, deviceCard, expectMovingVideo, openSignedIn } from '../support/app'
+import { PHONE } from '../support/chromium'
 import { test as base, expect } from '../support/fixtures'
 import { startCamera } from '../support/homecam'
 
@@ -64,7 +65,8 @@ test('zoom stays put, by wheel, double tap and pinch', async ({ page, picture })
   }
 
   await page.mouse.move(point.x, point.y)
-  await page.mouse.wheel(0, -600)
+  // An emulated wheel counts in the device's pixels.
+  await page.mouse.wheel(0, -600 * PHONE.deviceScaleFactor)
   await expect.poll(scale).toBeCloseTo(4)
   await expectSpotAt(point)
 
