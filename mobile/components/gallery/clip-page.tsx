@@ -1,14 +1,12 @@
 import { VideoView } from 'expo-video'
 import VideoOff from 'lucide-react-native/icons/video-off'
-import { useEffect, useRef, useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Badge } from '@/components/ui/badge'
 import type { LocalMedia } from '@/lib/gallery/media'
 import { useClipPlayer, type Span } from '@/lib/gallery/use-clip-player'
 import { useKeys } from '@/lib/gallery/use-keys'
-import { grabStill } from '@/lib/playback/grab-still'
-import { POSTER_WIDTH } from '@/lib/playback/still'
 import { PageFrame, PictureTap } from './page-frame'
 import { PlaybackBar } from './playback-bar'
 import { Poster } from './poster'
@@ -35,15 +33,10 @@ export function ClipPage({ media, uri, trimming, onTrimEnd, onError }: Props) {
   const inGap = media.gaps?.some(
     ({ atSec, durationSec }) => clip.position >= atSec && clip.position < atSec + durationSec
   )
-  const view = useRef<VideoView>(null)
   useKeys({ ' ': clip.togglePlay })
   useEffect(() => {
     if (clip.failed) onError()
   }, [clip.failed, onError])
-
-  async function grabPoster() {
-    return (await grabStill({ player: clip.player, view: view.current! }, POSTER_WIDTH)).jpeg
-  }
 
   function endTrim(id?: string) {
     setKept(WHOLE)
@@ -56,20 +49,13 @@ export function ClipPage({ media, uri, trimming, onTrimEnd, onError }: Props) {
       withNotes={!trimming}
       footer={
         trimming ? (
-          <TrimPanel
-            media={media}
-            clip={clip}
-            grabPoster={grabPoster}
-            onSpanChange={setKept}
-            onEnd={endTrim}
-          />
+          <TrimPanel media={media} clip={clip} uri={uri} onSpanChange={setKept} onEnd={endTrim} />
         ) : (
           <PlaybackBar clip={clip} media={media} />
         )
       }>
       <Poster media={media} fit="contain" />
       <VideoView
-        ref={view}
         player={clip.player}
         nativeControls={false}
         playsInline

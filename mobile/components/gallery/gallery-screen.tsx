@@ -7,7 +7,6 @@ import { BackHandler, Platform, View } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Screen } from '@/components/ui/screen'
-import { Text } from '@/components/ui/text'
 import { summaryLabel } from '@/lib/gallery/describe'
 import { applyFilter, devicesOf, type MediaFilter } from '@/lib/gallery/listing'
 import type { LocalMedia } from '@/lib/gallery/media'
@@ -59,6 +58,7 @@ function Captures({ own }: { own: LocalMedia[] }) {
   return (
     <Screen
       title={selecting ? t('gallery.selected', { count: chosen.length }) : t('common.tabs.gallery')}
+      subtitle={summaryLabel(chosen.length > 0 ? chosen : items)}
       actions={
         <Button
           variant="link"
@@ -67,9 +67,6 @@ function Captures({ own }: { own: LocalMedia[] }) {
           onPress={selecting ? end : begin}
         />
       }>
-      <Text tabular variant="caption" className="-mt-3 px-4 pb-1">
-        {summaryLabel(chosen.length > 0 ? chosen : items)}
-      </Text>
       <FilterBar filter={filter} devices={devices} onChange={setFilter} />
       {items.length > 0 ? (
         <MediaGrid

@@ -29,14 +29,18 @@ export function KeepNotice({ className }: { className?: string }) {
   })
   if (!due || kept !== false) return null
   return (
-    <View className={cn('rounded-lg border border-warn/40 bg-panel pl-3 pt-2', className)}>
-      <Text aria-live="polite" className="pr-3 text-sm">
+    <View
+      className={cn(
+        'flex-row flex-wrap items-center justify-end rounded-lg border border-warn/40 bg-panel',
+        className
+      )}>
+      <Text aria-live="polite" className="min-w-56 flex-1 px-3 py-1.5 text-sm">
         {t('gallery.keep.message')}
       </Text>
-      <View className="flex-row justify-between">
+      <View className="max-w-full flex-row items-center">
         <Button
           variant="link"
-          className="-ml-3 min-h-11 shrink px-3"
+          className="min-h-11 shrink px-3"
           label={t('gallery.keep.download', { count: items.length })}
           busy={busy}
           onPress={() => void run(() => save(items))}

@@ -14,7 +14,9 @@ import { KeepNotice } from './keep-notice'
 import { MediaTile } from './media-tile'
 
 const TILE_WIDTH = 190
-const [MIN_COLUMNS, MAX_COLUMNS] = [3, 6]
+const MAX_COLUMNS = 6
+/** Below this, a tile in three columns has no room for its tags. */
+const TWO_COLUMNS_BELOW = 360
 const DAY_LABEL_REFRESH_MS = 60_000
 
 interface Props {
@@ -27,7 +29,8 @@ interface Props {
 
 export function MediaGrid({ items, selectedIds, onOpen, onToggle }: Props) {
   const { width } = useWindowDimensions()
-  const columns = Math.min(MAX_COLUMNS, Math.max(MIN_COLUMNS, Math.round(width / TILE_WIDTH)))
+  const fewest = width < TWO_COLUMNS_BELOW ? 2 : 3
+  const columns = Math.min(MAX_COLUMNS, Math.max(fewest, Math.round(width / TILE_WIDTH)))
   const rows = useMemo(() => gridRows(items, columns), [items, columns])
   const toggleOne = useCallback((media: LocalMedia) => onToggle([media]), [onToggle])
 

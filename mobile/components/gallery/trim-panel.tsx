@@ -15,6 +15,8 @@ import { moveEdge, nearestEdge, nearestStop, type Edge } from '@/lib/gallery/tri
 import type { ClipPlayer, Span } from '@/lib/gallery/use-clip-player'
 import { useTask } from '@/lib/gallery/use-task'
 import { keyframeTimes, trimmedBytes, type Clip } from '@/lib/mp4'
+import { stillOf } from '@/lib/playback/grab-still'
+import { POSTER_WIDTH } from '@/lib/playback/still'
 import { showToast } from '@/lib/toast'
 import { ViewerBars } from './page-frame'
 import { PlayButton } from './playback-bar'
@@ -24,13 +26,12 @@ const EDGES = ['start', 'end'] as const
 /** The end's keyframe is the first frame to go, so the preview shows one just before it. */
 const LAST_FRAME_SEC = 0.05
 /** A player may round a keyframe's exact time down to the frame before it. */
-const FIRST_FRAME_SEC = 0.01
+const FIRST_FRAME_SEC = 0.001
 
 interface Props {
   media: LocalMedia
   clip: ClipPlayer
-  /** Reads the frame that the player shows. */
-  grabPoster(): Promise<Uint8Array>
+  uri: string
   onSpanChange(span: Span): void
   onEnd(id?: string): void
 }
@@ -61,7 +62,7 @@ export function TrimPanel(props: Props) {
 }
 
 function TrimControls(props: Props & { index: Clip }) {
-  const { index, media, clip, grabPoster, onSpanChange, onEnd } = props
+  const { index, media, clip, uri, onSpanChange, onEnd } = props
   const { t } = useTranslation()
   const { overPicture } = use(ViewerBars)
   const { busy, run } = useTask()
@@ -86,11 +87,12 @@ function TrimControls(props: Props & { index: Clip }) {
 
   async function saveCopy() {
     clip.player.pause()
-    clip.seek(span.start + FIRST_FRAME_SEC)
     // With no poster the copy shows an icon. The original's may show what was trimmed away.
-    const poster = await grabPoster().catch(() => undefined)
+    const poster = await stillOf(uri, span.start + FIRST_FRAME_SEC, POSTER_WIDTH).catch(
+      console.warn
+    )
     try {
-      onEnd((await trimMedia(media, span, poster)).id)
+      onEnd((await trimMedia(media, span, poster?.jpeg)).id)
       showToast(t('gallery.trim.done'))
     } catch (error) {
       showToast(error instanceof UserError ? error.message : t('gallery.trim.failed'))

@@ -9,6 +9,7 @@ import { Platform, useWindowDimensions, View } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
+import { TitlePlace } from '@/components/ui/toast-host'
 import { cn } from '@/lib/cn'
 import { formatBytes } from '@/lib/format'
 import { share } from '@/lib/gallery/actions'
@@ -52,7 +53,7 @@ export function ViewerHeader({ children, ...props }: HeaderProps) {
       )}>
       <View className={cn('flex-row items-center', overPicture ? 'gap-2' : 'gap-3')}>
         <IconButton variant="overlay" icon={ArrowLeft} label={t('common.back')} onPress={goBack} />
-        <View className="flex-1">
+        <TitlePlace>
           <View className="flex-row items-baseline gap-2">
             <Text
               role="heading"
@@ -62,7 +63,7 @@ export function ViewerHeader({ children, ...props }: HeaderProps) {
               {media.deviceName}
             </Text>
             {channel && (
-              <Text variant="caption" className="text-on-video">
+              <Text variant="caption" className="shrink-0 text-on-video">
                 {channel}
               </Text>
             )}
@@ -73,7 +74,7 @@ export function ViewerHeader({ children, ...props }: HeaderProps) {
             className={overPicture ? 'text-on-video' : 'text-video-muted'}>
             {momentLabel(media)}
           </Text>
-        </View>
+        </TitlePlace>
         {!twoRows && <Position {...props} />}
         {children}
       </View>

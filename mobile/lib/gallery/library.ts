@@ -67,11 +67,6 @@ export function updateMedia(id: string, changes: Changes) {
   refresh(id)
 }
 
-export function reassignMedia(items: LocalMedia[], ownerId: string) {
-  for (const { id } of items) merge(id, { ownerId })
-  refresh(...items.map(({ id }) => id))
-}
-
 export async function removeMedia(id: string) {
   await erase(id)
   refresh(id)

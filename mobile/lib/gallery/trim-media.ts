@@ -9,8 +9,6 @@ import { posterName, type LocalMedia } from './media'
 import { newId } from './new-id'
 import type { Span } from './use-clip-player'
 
-export { addOnceWritten, removeHalfWritten as removeUnfinishedTrim } from './library'
-
 /** A gap that ends at the copy's first keyframe may seem to reach this far past it. */
 const ROUNDING_SEC = 0.05
 

@@ -112,20 +112,4 @@ export const gallery = {
     noRoom: 'The trimmed clip needs {{size}} of free space.',
     tooShort: 'This clip is too short to trim.',
   },
-  left: {
-    title: 'Captures of earlier sign-ins',
-    unknownAccount: 'Unknown account',
-    open: 'The server ended this sign-in. Sign in again to see these captures. If the account is gone, save them before another account signs in.',
-    locked:
-      'Sign in to this account to see these captures. If its server is gone, the password that you last signed in with here lets you save them.',
-    password: 'Password of this account',
-    unlock: 'Unlock',
-    wrong: 'That is not the password that was last used here.',
-    paused: 'Too many tries. Wait a minute.',
-    unlocked: 'Unlocked. You can save these captures now.',
-    saveFirst:
-      'Once you sign out, only this server can open your captures again. If it may not be there, save them first.',
-    sealed:
-      'Sign in to this account to see these captures. If it is gone, a new account with the same e-mail address on the same server takes them over.',
-  },
 } as const

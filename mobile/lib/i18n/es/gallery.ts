@@ -117,20 +117,4 @@ export const gallery: Texts<typeof english> = {
     noRoom: 'El clip recortado necesita {{size}} de espacio libre.',
     tooShort: 'Este clip es demasiado corto para recortarlo.',
   },
-  left: {
-    title: 'Capturas de sesiones anteriores',
-    unknownAccount: 'Cuenta desconocida',
-    open: 'El servidor cerró esta sesión. Vuelve a iniciarla para ver estas capturas. Si la cuenta ya no existe, guárdalas antes de entrar con otra.',
-    locked:
-      'Inicia sesión con esta cuenta para ver estas capturas. Si su servidor ya no existe, podrás guardarlas con la última contraseña que usaste aquí.',
-    password: 'Contraseña de esta cuenta',
-    unlock: 'Desbloquear',
-    wrong: 'Esa no es la última contraseña que se usó aquí.',
-    paused: 'Demasiados intentos. Espera un minuto.',
-    unlocked: 'Desbloqueadas. Ya puedes guardar estas capturas.',
-    saveFirst:
-      'Si cierras la sesión, solo este servidor podrá volver a abrir tus capturas. Si puede que deje de existir, guárdalas antes.',
-    sealed:
-      'Inicia sesión con esta cuenta para ver estas capturas. Si ya no existe, pasarán a una cuenta nueva con el mismo correo en el mismo servidor.',
-  },
 }
