@@ -56,3 +56,14 @@ export async function offerNoH264(page: Page) {
     }
   })
 }
+
+/** As Firefox does, from the next page load on. */
+export async function offerNoOrientation(page: Page) {
+  await page.addInitScript(() => {
+    const { createOffer } = RTCPeerConnection.prototype
+    RTCPeerConnection.prototype.createOffer = async function (this: RTCPeerConnection) {
+      const { sdp } = await (createOffer as () => Promise<RTCSessionDescriptionInit>).call(this)
+      return { type: 'offer', sdp: sdp!.replace(/^a=extmap:.*video-orientation\r\n/gm, '') }
+    } as typeof createOffer
+  })
+}

@@ -1,5 +1,10 @@
 import { z } from 'zod'
-import { channelIndexSchema, channelStatusSchema } from './device'
+import {
+  channelIndexSchema,
+  channelStatusSchema,
+  orientationSchema,
+  type ChannelStatus,
+} from './device'
 import { ptzCommandSchema, ptzFaultSchema } from './ptz'
 import { hangUpSchema, talkRequestSchema, talkStatusSchema } from './talk'
 
@@ -36,8 +41,13 @@ export const viewerMessageSchema = z.discriminatedUnion('type', [
 ])
 export type ViewerMessage = z.infer<typeof viewerMessageSchema>
 
+/** The turn that is left to the app, because the viewer did not offer RTP's orientation extension. */
+const turn = orientationSchema.shape.rotation.optional()
+
+/** Goes with a channel's first frame, so a source that gives none starts nothing. */
 export const streamStartSchema = z.object({
   channel: channelIndexSchema,
+  turn,
   /** How many frames from the buffer come before the live one. */
   replayed: z.int().min(0),
 })
@@ -52,8 +62,19 @@ export const streamReportSchema = z.object({
   slowLink: z.boolean(),
   /** From a frame's time on the camera's clock to its arrival at the viewer. */
   lagMs: z.number(),
+  turn,
+  /** Absent until the camera knows. */
+  hasSpeaker: z.boolean().optional(),
 })
 export type StreamReport = z.infer<typeof streamReportSchema>
+
+export const commandRefusalSchema = z.object({
+  message: z.string(),
+  reason: z.enum(['no_channel', 'too_many', 'invalid']),
+  /** The one that the device does not have. */
+  channel: channelIndexSchema.optional(),
+})
+export type CommandRefusal = z.infer<typeof commandRefusalSchema>
 
 export const cameraMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('pong'), sentAt: z.number(), now: z.number() }),
@@ -64,8 +85,15 @@ export const cameraMessageSchema = z.discriminatedUnion('type', [
   streamReportSchema.extend({ type: z.literal('report') }),
   z.object({ type: z.literal('ptz_refused'), fault: ptzFaultSchema }),
   talkStatusSchema,
-  /** Follows a start, so that the viewer need not offer Talk. */
-  z.object({ type: z.literal('no_speaker'), channel: channelIndexSchema }),
-  z.object({ type: z.literal('refused'), message: z.string() }),
+  commandRefusalSchema.extend({ type: z.literal('refused') }),
 ])
 export type CameraMessage = z.infer<typeof cameraMessageSchema>
+
+/** A device that names no channels is taken at its word that it is online. */
+export function hasPicture(channels: ChannelStatus[]) {
+  return channels.length === 0 || channels.some(({ fault, size }) => !fault && size)
+}
+
+export function firstFault(channels: ChannelStatus[]) {
+  return channels.find(({ fault }) => fault)?.fault ?? null
+}

@@ -1,6 +1,13 @@
-import type { PlayRequest, Rendition, StreamReport, StreamStart } from '@homecam/protocol'
+import {
+  Emitter,
+  type PlayRequest,
+  type Rendition,
+  type StreamReport,
+  type StreamStart,
+} from '@homecam/protocol'
 import { cameraNow } from '../clock'
 import type { Channel } from '../media/channel'
+import { rotationOf } from '../media/rotation'
 import type { QualityGovernor } from './quality-governor'
 import { VideoFeed } from './video-feed'
 import type { VideoSender } from './video-sender'
@@ -13,6 +20,7 @@ const REPEATED_REQUEST_MS = 15_000
 
 /** One channel playing to one viewer. */
 export class Broadcast {
+  readonly started = new Emitter<StreamStart>()
   private feed: VideoFeed
   private restartedFromHdAt = -Infinity
 
@@ -24,6 +32,9 @@ export class Broadcast {
   ) {
     sender.channel = channel
     this.feed = new VideoFeed(channel, sender)
+    this.feed.started.on((replayed) => {
+      this.started.emit({ channel: request.channel, replayed, turn: this.turn })
+    })
   }
 
   get bitsPerSecond() {
@@ -37,15 +48,15 @@ export class Broadcast {
       rendition: this.feed.rendition,
       slowLink: this.request.rendition === 'hd' && this.governor.slowLink,
       lagMs: Math.round(this.sender.link.lagMs),
+      turn: this.turn,
     }
   }
 
   /** HD also starts in SD, whose few small frames since the last keyframe decode at once. */
-  start(): StreamStart {
-    const { channel, rendition } = this.request
-    const replayed = this.feed.start(rendition === 'hd' ? ['sd', 'hd'] : [rendition])
+  start() {
+    const { rendition } = this.request
+    this.feed.start(rendition === 'hd' ? ['sd', 'hd'] : [rendition])
     this.feed.switchTo(this.target)
-    return { channel, replayed }
   }
 
   change(request: PlayRequest) {
@@ -63,24 +74,29 @@ export class Broadcast {
   }
 
   /** After a restart of the source, its substream may have a keyframe long before HD does. */
-  resumeInSd(): StreamStart | undefined {
+  resumeInSd() {
     if (this.request.rendition !== 'hd' || !this.feed.isStarved) return
-    return this.feed.hasFresh('sd') ? this.start() : undefined
+    if (this.feed.hasFresh('sd')) this.start()
   }
 
   /** The source cannot be asked for a keyframe, so the answer comes from the buffer. */
-  answerKeyframeRequest(): StreamStart | undefined {
+  answerKeyframeRequest() {
     if (this.sender.keyframeOnItsWay || this.sender.isLate) return
     if (this.feed.rendition === 'hd') {
       if (cameraNow() - this.restartedFromHdAt < REPEATED_REQUEST_MS) return
       this.restartedFromHdAt = cameraNow()
     }
-    return this.start()
+    this.start()
   }
 
   stop() {
     this.feed.close()
     this.sender.restart([])
+  }
+
+  private get turn() {
+    const { format } = this.feed
+    return format && !this.sender.carriesRotation ? rotationOf(this.channel, format) : undefined
   }
 
   private get target(): Rendition {

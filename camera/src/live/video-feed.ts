@@ -1,4 +1,4 @@
-import type { Rendition } from '@homecam/protocol'
+import { Emitter, type Rendition } from '@homecam/protocol'
 import { cameraNow } from '../clock'
 import type { Channel } from '../media/channel'
 import type { VideoFrame } from '../media/frames'
@@ -21,6 +21,8 @@ export interface FrameSink {
 
 /** Picks one viewer's frames from a channel: a start from the buffer, then switches at keyframes. */
 export class VideoFeed {
+  /** Fires as the first frames are passed on, with how many of them precede the live one. */
+  readonly started = new Emitter<number>()
   private current?: Tap
   private next?: Tap
 
@@ -31,6 +33,10 @@ export class VideoFeed {
 
   get rendition() {
     return this.current?.rendition ?? null
+  }
+
+  get format() {
+    return this.current?.buffer.latest?.format
   }
 
   /** Nothing has come from the source, or nothing for a while. */
@@ -44,7 +50,7 @@ export class VideoFeed {
     return isFresh(lease.buffer)
   }
 
-  /** Starts from the first of these that is fresh. Returns how many frames precede the live one. */
+  /** Starts from the first of these that is fresh. If none is, a later switch makes the start. */
   start(choices: Rendition[]) {
     this.close()
     for (const rendition of choices) {
@@ -56,10 +62,9 @@ export class VideoFeed {
       this.current = tap
       const frames = tap.buffer.from(Infinity)
       this.sink.restart(frames)
-      return frames.length - 1
+      return this.started.emit(frames.length - 1)
     }
     this.sink.restart([])
-    return 0
   }
 
   /** Takes effect at that rendition's next keyframe, so the picture neither rewinds nor stops. */
@@ -104,9 +109,11 @@ export class VideoFeed {
   }
 
   private promote() {
-    this.current?.close()
+    const previous = this.current
+    previous?.close()
     this.current = this.next
     this.next = undefined
+    if (!previous) this.started.emit(0)
   }
 }
 

@@ -62,6 +62,10 @@ export class VideoSender {
     return this.packets.length === 0 && this.queue.isEmpty
   }
 
+  get carriesRotation() {
+    return this.terms.rotationId !== undefined
+  }
+
   get isLate() {
     return this.queue.isLate(cameraNow())
   }

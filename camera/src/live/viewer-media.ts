@@ -68,7 +68,8 @@ export class ViewerMedia {
 
     this.broadcast?.stop()
     this.broadcast = new Broadcast(channel, this.request, this.video, this.governor)
-    this.started.emit(this.broadcast.start())
+    this.broadcast.started.on((start) => this.started.emit(start))
+    this.broadcast.start()
     this.routeSound()
   }
 
@@ -92,8 +93,7 @@ export class ViewerMedia {
 
   tick() {
     if (!this.broadcast) return
-    const restart = this.broadcast.resumeInSd()
-    if (restart) this.started.emit(restart)
+    this.broadcast.resumeInSd()
     this.broadcast.steer()
     this.videoBps = this.broadcast.bitsPerSecond
     this.video.report()
@@ -114,7 +114,6 @@ export class ViewerMedia {
     const feedback = readFeedback(packet)
     this.heard.emit()
     this.video.receive(feedback)
-    const restart = feedback.wantsKeyframe && this.broadcast?.answerKeyframeRequest()
-    if (restart) this.started.emit(restart)
+    if (feedback.wantsKeyframe) this.broadcast?.answerKeyframeRequest()
   }
 }

@@ -1,8 +1,10 @@
 import {
   type CameraMessage,
+  type CommandRefusal,
   CONTROL_CHANNEL,
   Emitter,
   FILES_CHANNEL,
+  hasPicture,
   parseMessage,
   type Signal,
   type StreamStart,
@@ -26,6 +28,7 @@ import { ViewerMedia } from './viewer-media'
 const TICK_MS = 250
 const QUIET_TICKS = 3000 / TICK_MS
 const GONE_TICKS = 12_000 / TICK_MS
+const SPEAKER_TICKS = 2000 / TICK_MS
 const MAX_MESSAGES_PER_TICK = 25
 
 export interface ViewerOptions extends PeerOptions {
@@ -50,7 +53,7 @@ export class Viewer implements Caller {
   private steering = new Steering((fault) => this.send({ type: 'ptz_refused', fault }))
   private silentTicks = 0
   private messagesThisTick = 0
-  private speakerIsUnchecked = false
+  private speaker?: { channel: Channel; exists?: boolean; ticks: number }
 
   constructor(private options: ViewerOptions) {
     this.sessionId = options.sessionId
@@ -77,7 +80,7 @@ export class Viewer implements Caller {
     if (signal.kind === 'candidate') return this.peer.addCandidate(signal.candidate, signal.mid)
     if (signal.kind !== 'offer') return
     this.options.signal({ kind: 'answer', sdp: this.answer(signal.sdp) })
-    if (signal.play) this.refusing(() => this.media?.play(signal.play!))
+    if (signal.play) this.follow({ type: 'play', ...signal.play })
   }
 
   tell(id: string, status: TalkStatus) {
@@ -104,7 +107,6 @@ export class Viewer implements Caller {
   private announce(start: StreamStart) {
     if (!this.send({ type: 'started', ...start }))
       this.options.signal({ kind: 'started', ...start })
-    this.speakerIsUnchecked = true
     this.report()
   }
 
@@ -129,13 +131,26 @@ export class Viewer implements Caller {
   private receive(text: unknown) {
     this.heard.emit()
     if (++this.messagesThisTick > MAX_MESSAGES_PER_TICK) {
-      if (this.messagesThisTick === MAX_MESSAGES_PER_TICK + 1) this.refuse('Too many commands')
+      if (this.messagesThisTick === MAX_MESSAGES_PER_TICK + 1)
+        this.refuse('Too many commands', { reason: 'too_many' })
       return
     }
     if (typeof text !== 'string') return this.refuse('A command must be text')
     const { data, problem } = parseMessage(viewerMessageSchema, text)
-    if (data) this.refusing(() => this.obey(data))
+    if (data) this.follow(data)
     else this.refuse(problem)
+  }
+
+  private follow(message: ViewerMessage) {
+    try {
+      this.obey(message)
+    } catch (error) {
+      const isMissing = 'channel' in message && !this.options.channels[message.channel]
+      const why = isMissing
+        ? ({ reason: 'no_channel', channel: message.channel } as const)
+        : undefined
+      this.refuse((error as Error).message, why)
+    }
   }
 
   private obey(message: ViewerMessage) {
@@ -157,16 +172,8 @@ export class Viewer implements Caller {
     }
   }
 
-  private refusing(action: () => void) {
-    try {
-      action()
-    } catch (error) {
-      this.refuse((error as Error).message)
-    }
-  }
-
-  private refuse(message: string) {
-    this.send({ type: 'refused', message })
+  private refuse(message: string, why: Omit<CommandRefusal, 'message'> = { reason: 'invalid' }) {
+    this.send({ type: 'refused', message, ...why })
   }
 
   private tick() {
@@ -178,21 +185,24 @@ export class Viewer implements Caller {
     }
     this.media?.tick()
     this.report()
-    if (this.speakerIsUnchecked && this.isOpen) void this.checkSpeaker()
+    void this.checkSpeaker()
   }
 
-  /** It waits for a source that works, since only that can be asked. */
+  /** Only a source that works can be asked. A lack is checked again, as one may be plugged in. */
   private async checkSpeaker() {
-    const { channel, report } = this.media!
-    if (!channel || !report?.source.size || report.source.fault) return
-    this.speakerIsUnchecked = false
-    if (await this.options.talk.mayHaveSpeaker(channel)) return
-    this.send({ type: 'no_speaker', channel: report.channel })
+    const channel = this.media?.channel
+    if (channel !== this.speaker?.channel) this.speaker = channel && { channel, ticks: 0 }
+    const { speaker } = this
+    if (!speaker || speaker.exists || !hasPicture([speaker.channel.status])) return
+    if (speaker.ticks++ % SPEAKER_TICKS !== 0) return
+    speaker.exists = await this.options.talk.mayHaveSpeaker(speaker.channel)
   }
 
   private report() {
     const report = this.media?.report
-    if (report) this.send({ type: 'report', ...report })
+    if (!report) return
+    const speaker = this.speaker?.channel === this.media?.channel ? this.speaker : undefined
+    this.send({ type: 'report', ...report, hasSpeaker: speaker?.exists })
   }
 
   private send(message: CameraMessage) {

@@ -12,12 +12,12 @@ beforeEach(() => void vi.useFakeTimers())
 afterEach(() => void vi.useRealTimers())
 
 /** A camera with 2 s keyframes in HD and 0.4 s in SD, and a viewer behind a bottleneck. */
-function simulate({ linkBps = 10e6, hdBps = 2.5e6, rendition = 'hd' } = {}) {
+function simulate({ linkBps = 10e6, hdBps = 2.5e6, rendition = 'hd', terms = TERMS } = {}) {
   const channel = makeChannel()
   const link = { bps: linkBps, freeAt: 0, answers: true }
   const packets = []
   const unreported = []
-  const sender = new VideoSender(TERMS, (bytes) => {
+  const sender = new VideoSender(terms, (bytes) => {
     const packet = readPacket(bytes)
     link.freeAt = Math.max(link.freeAt, cameraNow()) + ((bytes.length + 38) * 8000) / link.bps
     packets.push(packet)
@@ -52,17 +52,19 @@ function simulate({ linkBps = 10e6, hdBps = 2.5e6, rendition = 'hd' } = {}) {
   }
 
   run(4200)
-  const start = broadcast.start()
+  const starts = []
+  broadcast.started.on((start) => starts.push(start))
+  broadcast.start()
   started = true
-  return { channel, link, packets, sender, broadcast, start, renditions, run }
+  return { channel, link, packets, sender, broadcast, starts, renditions, run }
 }
 
 describe('the start', () => {
   it('replays SD from its keyframe with squeezed times, then steps up to HD', () => {
-    const { start, packets, renditions, run } = simulate()
+    const { starts, packets, renditions, run } = simulate()
     vi.advanceTimersByTime(20)
     const times = packets.filter(({ marker }) => marker).map(({ timestamp }) => timestamp)
-    expect(start.replayed).toBe(4)
+    expect(starts).toMatchObject([{ replayed: 4 }])
     expect(packets[0].payload[0]).toBe(0x67)
     expect(times.at(-1) - times[0]).toBe(4 * 90)
     run(2100)
@@ -70,13 +72,15 @@ describe('the start', () => {
   })
 
   it('goes on in SD when the substream is the first to return', () => {
-    const { broadcast, channel, run } = simulate()
+    const { broadcast, channel, starts, run } = simulate()
     run(2100)
-    expect(broadcast.resumeInSd()).toBeUndefined()
+    broadcast.resumeInSd()
     vi.advanceTimersByTime(5000)
-    expect(broadcast.resumeInSd()).toBeUndefined()
+    broadcast.resumeInSd()
+    expect(starts).toHaveLength(1)
     channel.sd.push(makeFrame({ key: true }))
-    expect(broadcast.resumeInSd()).toEqual({ channel: 0, replayed: 0 })
+    broadcast.resumeInSd()
+    expect(starts.slice(1)).toMatchObject([{ channel: 0, replayed: 0 }])
     expect(broadcast.report.rendition).toBe('sd')
     channel.hd.push(makeFrame({ key: true, at: cameraNow() - 2000 }))
     expect(broadcast.report.rendition).toBe('sd')
@@ -84,14 +88,28 @@ describe('the start', () => {
     expect(broadcast.report.rendition).toBe('hd')
   })
 
-  it('does not replay a buffer whose source has gone silent', () => {
-    const { broadcast, packets, run } = simulate()
+  it('does not replay a buffer whose source has gone silent, and starts only with a frame', () => {
+    const { broadcast, packets, starts, run } = simulate()
     vi.advanceTimersByTime(5000)
     packets.length = 0
     broadcast.answerKeyframeRequest()
     expect(packets).toEqual([])
+    expect(starts).toHaveLength(1)
+    expect(broadcast.report.rendition).toBeNull()
     run(2100)
+    expect(starts.slice(1)).toMatchObject([{ replayed: 0 }])
     expect(packets[0].payload[0]).toBe(0x67)
+  })
+
+  it('leaves the turn to the app only where the frames cannot carry it', () => {
+    const turnUnder = (terms) => {
+      const { broadcast, channel, starts } = simulate({ terms })
+      channel.rotation = 90
+      broadcast.start()
+      return [starts.at(-1).turn, broadcast.report.turn]
+    }
+    expect(turnUnder(TERMS)).toEqual([90, 90])
+    expect(turnUnder({ ...TERMS, rotationId: 7 })).toEqual([undefined, undefined])
   })
 
   it('stays in SD when SD was chosen, and lets go of the channel at the end', () => {

@@ -8,14 +8,14 @@ import { makeChannel, makeFrame } from './fakes'
 
 const bindAddress = '127.0.0.1'
 
-function serve() {
-  const channel = makeChannel()
+function serve({ speaker = () => [] } = {}) {
+  const channel = Object.assign(makeChannel(), { rtspAddress() {} })
   const replies = new Emitter()
   const line = { messages: new Emitter(), send: (message) => replies.emit(message), check() {} }
   const fileLinks = []
   const service = startLiveService({
     channels: [channel],
-    speaker: () => [],
+    speaker,
     line,
     bindAddress,
     onFileLink: (link) => fileLinks.push(link),
@@ -105,6 +105,24 @@ describe('the live service', () => {
     await expect.poll(() => viewer.last('refused')?.message).toContain(cause)
     const before = viewer.packets.length
     await expect.poll(() => viewer.packets.length).toBeGreaterThan(before)
+  })
+
+  it('names a channel that it does not have', async () => {
+    const viewer = await serve().open()
+    viewer.send({ ...PLAY, channel: 3 })
+    await expect
+      .poll(() => viewer.last('refused'))
+      .toMatchObject({ reason: 'no_channel', channel: 3 })
+  })
+
+  it('says that there is no speaker only until one is plugged in', async () => {
+    let output = null
+    const viewer = await serve({ speaker: () => output }).open()
+    const hasSpeaker = () => viewer.last('report')?.hasSpeaker
+    viewer.send(PLAY)
+    await expect.poll(hasSpeaker, { timeout: 10_000 }).toBe(false)
+    output = []
+    await expect.poll(hasSpeaker, { timeout: 10_000 }).toBe(true)
   })
 
   it('lets go of the pan-tilt on stop, on pause and on leaving', async () => {

@@ -8,7 +8,7 @@ import { touches } from './touches'
 /** Dims whatever is not live. It has no fade, which would only delay the picture. */
 export function Cover() {
   const { device } = useLive()
-  const still = useLiveState((state) => (state.phase === 'live' ? null : stillOf(state)))
+  const still = useLiveState((state) => (state.phase === 'live' ? null : stillOf(state, device)))
   if (!still) return null
   return (
     <View testID="live-cover" className="absolute inset-0" style={touches.ignore}>

@@ -1,6 +1,7 @@
 import Gauge from 'lucide-react-native/icons/gauge'
 import RadioTower from 'lucide-react-native/icons/radio-tower'
 import { useTranslation } from 'react-i18next'
+import { KeepNotice } from '@/components/gallery/keep-notice'
 import { Banner } from '@/components/ui/banner'
 import type { useDataNotice } from '@/lib/live-screen/use-data-notice'
 import { useLiveState } from '@/lib/live-screen/use-live-state'
@@ -18,6 +19,7 @@ export function Notices({ dataNotice }: { dataNotice: ReturnType<typeof useDataN
         />
       )}
       {steppedDown && <Banner icon={Gauge} text={t(`live.notices.${steppedDown}`)} />}
+      <KeepNotice />
     </>
   )
 }

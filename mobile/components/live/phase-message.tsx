@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import VideoOff from 'lucide-react-native/icons/video-off'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
@@ -17,7 +18,12 @@ import { OverlayText } from './overlay-text'
 import { touches } from './touches'
 
 const LAST_SEEN_TICK_MS = 15_000
-const ICONS = { source_fault: VideoOff, device_offline: CloudOff, phone_offline: WifiOff }
+const ICONS: Partial<Record<LivePhase, LucideIcon>> = {
+  source_fault: VideoOff,
+  no_channel: VideoOff,
+  device_offline: CloudOff,
+  phone_offline: WifiOff,
+}
 
 export function PhaseMessage({ className }: { className: string }) {
   const phase = useLiveState((state) => state.phase)
@@ -36,18 +42,22 @@ function Message({ phase }: { phase: Exclude<LivePhase, 'live'> }) {
   const { device, view } = useLive()
   const fault = useLiveState((state) => faultOf(state, device))
   const now = useNow(LAST_SEEN_TICK_MS)
-  const waiting = phase === 'connecting' || phase === 'reconnecting'
+  const icon = ICONS[phase]
   const explanations = [
     fault && t(`devices.faults.${fault}`),
     phase === 'device_offline' &&
       t('devices.lastSeen', { when: formatRelative(device.lastSeenAt, now) }),
     phase === 'phone_offline' && t('live.checkConnection'),
   ].filter((text) => typeof text === 'string')
+  const retry = { label: t('common.retry'), onPress: () => view.retry() }
+  const leave = { label: t('live.controls.firstChannel'), onPress: () => view.setChannel(0) }
+  const isOffline = phase === 'device_offline' || phase === 'phone_offline'
+  const action = isOffline ? retry : phase === 'no_channel' && leave
 
   return (
     <>
       <View className="max-w-full flex-row items-center gap-2" style={touches.ignore}>
-        {waiting ? <Spinner tone="on-video" /> : <Icon as={ICONS[phase]} tone="video-warn" />}
+        {icon ? <Icon as={icon} tone="video-warn" /> : <Spinner tone="on-video" />}
         <OverlayText testID="live-phase" variant="body" className="shrink font-semibold">
           {t(`live.phases.${phase}`)}
         </OverlayText>
@@ -57,14 +67,7 @@ function Message({ phase }: { phase: Exclude<LivePhase, 'live'> }) {
           {text}
         </OverlayText>
       ))}
-      {(phase === 'device_offline' || phase === 'phone_offline') && (
-        <Button
-          variant="overlay"
-          label={t('common.retry')}
-          className="mt-1 min-h-11"
-          onPress={() => view.retry()}
-        />
-      )}
+      {action && <Button variant="overlay" className="mt-1 min-h-11" {...action} />}
     </>
   )
 }

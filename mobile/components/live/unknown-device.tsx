@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query'
 import { router } from 'expo-router'
 import VideoOff from 'lucide-react-native/icons/video-off'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
@@ -9,6 +10,9 @@ import { Screen } from '@/components/ui/screen'
 import { Spinner } from '@/components/ui/spinner'
 import { useDevices } from '@/lib/devices'
 import { useNetwork } from '@/lib/network'
+
+/** A refused connection fails at once, which would look as if nothing had been tried. */
+const SHORTEST_TRY_MS = 1000
 
 export function UnknownDevice() {
   return (
@@ -24,15 +28,19 @@ function Explanation() {
   const { t } = useTranslation()
   const { isFetching, isSuccess, refetch } = useDevices()
   const offline = useNetwork((network) => network.offline)
+  const retry = useMutation({
+    mutationFn: () =>
+      Promise.all([refetch(), new Promise((done) => setTimeout(done, SHORTEST_TRY_MS))]),
+  })
 
-  if (isFetching) return <Spinner size="large" className="grow" />
+  if (isFetching || retry.isPending) return <Spinner size="large" className="grow" />
   if (offline || !isSuccess) {
     return (
       <EmptyState
         icon={WifiOff}
         title={t('live.phases.phone_offline')}
         message={t('live.checkConnection')}>
-        <Button label={t('common.retry')} onPress={() => refetch()} />
+        <Button label={t('common.retry')} onPress={() => retry.mutate()} />
       </EmptyState>
     )
   }

@@ -1,3 +1,3 @@
 import type { LiveState } from '@/lib/live'
 
-export type VideoViewProps = Pick<LiveState, 'picture' | 'muted'>
+export type VideoViewProps = Pick<LiveState, 'picture' | 'muted' | 'turn'>

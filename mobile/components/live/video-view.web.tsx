@@ -1,7 +1,11 @@
-import { useLayoutEffect, useRef } from 'react'
+import { useLayoutEffect, useRef, type CSSProperties } from 'react'
 import type { VideoViewProps } from './video-view-props'
 
-export function VideoView({ picture, muted }: VideoViewProps) {
+const FILL: CSSProperties = { position: 'absolute', inset: 0, pointerEvents: 'none' }
+/** The container's own sides, swapped, about its centre. */
+const ON_ITS_SIDE: CSSProperties = { inset: 'calc(50cqh - 50cqw) calc(50cqw - 50cqh)' }
+
+export function VideoView({ picture, muted, turn }: VideoViewProps) {
   const frame = useRef<HTMLDivElement>(null)
 
   useLayoutEffect(() => {
@@ -16,5 +20,10 @@ export function VideoView({ picture, muted }: VideoViewProps) {
     if (video.paused) video.play().catch(() => {})
   }, [picture, muted])
 
-  return <div ref={frame} style={{ position: 'absolute', inset: 0, pointerEvents: 'none' }} />
+  const turned = turn ? { transform: `rotate(${turn}deg)`, ...(turn !== 180 && ON_ITS_SIDE) } : {}
+  return (
+    <div style={{ ...FILL, containerType: 'size' }}>
+      <div ref={frame} style={{ ...FILL, ...turned }} />
+    </div>
+  )
 }

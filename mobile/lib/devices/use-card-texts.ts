@@ -1,4 +1,4 @@
-import type { Device } from '@homecam/protocol'
+import { firstFault, hasPicture, type Device } from '@homecam/protocol'
 import { useTranslation } from 'react-i18next'
 import { formatRelative } from '@/lib/format'
 import { useNetwork } from '@/lib/network'
@@ -17,6 +17,11 @@ export function useCardTexts(device: Device) {
       ? t(`devices.faults.${device.offlineCause}`)
       : t('devices.lastSeen', { when: formatRelative(device.lastSeenAt, now) })
     return { online: false, status: t('devices.offline'), trouble, battery }
+  }
+  if (!phoneOffline && !hasPicture(device.channels)) {
+    const fault = firstFault(device.channels)
+    const trouble = t(fault ? `devices.faults.${fault}` : 'live.phases.source_starting')
+    return { online: false, status: t('live.noPicture'), trouble, battery }
   }
   return {
     online: !phoneOffline,

@@ -13,15 +13,15 @@ export function aspectRatioOf(state: LiveState, device: Device) {
   return size ? size.width / size.height : USUAL_ASPECT_RATIO
 }
 
-/** What stands in for the live picture. A recorder's thumbnail is of its first channel. */
-export function stillOf(state: LiveState): 'last_frame' | 'thumbnail' | 'nothing' {
+/** What stands in for the live picture. A recorder's thumbnail may be of any of its channels. */
+export function stillOf(state: LiveState, device: Device): 'last_frame' | 'thumbnail' | 'nothing' {
   if (state.picture && state.freshAt !== null) return 'last_frame'
-  return state.channel === 0 ? 'thumbnail' : 'nothing'
+  return state.channel === 0 && device.channels.length < 2 ? 'thumbnail' : 'nothing'
 }
 
 /** When that still was taken, or null when there is none. */
 export function stillTimeOf(state: LiveState, device: Device) {
-  const still = stillOf(state)
+  const still = stillOf(state, device)
   if (still === 'last_frame') return state.freshAt
   return still === 'thumbnail' && device.thumbnailAt ? Date.parse(device.thumbnailAt) : null
 }

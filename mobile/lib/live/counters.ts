@@ -8,6 +8,9 @@ export interface Counters {
   packets: number
   packetsLost: number
   framesDecoded: number
+  /** Decoded or dropped. In a burst libwebrtc loses track of frames, and counts them as dropped. */
+  framesDone: number
+  framesReceived: number
   /** The time from a frame's first packet to its decoded picture, summed over all frames. */
   heldMs: number
   roundTripMs: number
@@ -42,6 +45,8 @@ export function readCounters(report: RTCStatsReport): Counters {
     packets: video?.packetsReceived ?? 0,
     packetsLost: video?.packetsLost ?? 0,
     framesDecoded: video?.framesDecoded ?? 0,
+    framesDone: (video?.framesDecoded ?? 0) + (video?.framesDropped ?? 0),
+    framesReceived: video?.framesReceived ?? 0,
     heldMs: (video?.totalProcessingDelay ?? 0) * 1000,
     roundTripMs: (pair?.currentRoundTripTime ?? 0) * 1000,
     relayed: ends.some((end) => end?.candidateType === 'relay'),

@@ -26,6 +26,7 @@ export interface Switchboard {
 export class DeviceLink {
   /** Fires with each new attempt, before it opens. */
   readonly dialled = new Emitter<Connection>()
+  readonly foregroundChanges = new Emitter()
   readonly files: FileLine
   connection?: Connection
   unreachableSince: number | null = null
@@ -51,6 +52,11 @@ export class DeviceLink {
       send: (text) => isOpen() && this.connection!.sendFile(text),
       hold: () => this.hold('captures'),
     }
+  }
+
+  /** What the camera is asked to send. */
+  get playing() {
+    return this.switchboard.inForeground ? this.request : undefined
   }
 
   hold(holder: keyof DeviceLink['holds']) {
@@ -90,6 +96,7 @@ export class DeviceLink {
   foregroundChanged() {
     this.connection?.play(this.playing)
     this.refresh()
+    this.foregroundChanges.emit()
   }
 
   /** The camera has a new line to the server. An offer sent before that is lost. */
@@ -120,10 +127,6 @@ export class DeviceLink {
 
   private get isWanted() {
     return this.holds.captures > 0 || (this.holds.screen > 0 && this.switchboard.inForeground)
-  }
-
-  private get playing() {
-    return this.switchboard.inForeground ? this.request : undefined
   }
 
   private dial() {

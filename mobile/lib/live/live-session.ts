@@ -2,6 +2,7 @@ import {
   Emitter,
   qualitySchema,
   type CameraMessage,
+  type CommandRefusal,
   type PtzCommand,
   type PtzFault,
   type Quality,
@@ -10,8 +11,10 @@ import {
 import { createStore } from 'zustand'
 import { serverLine } from '@/lib/api/server-line'
 import { findDevice } from '@/lib/devices'
+import { i18n } from '@/lib/i18n'
 import { useNetwork } from '@/lib/network'
 import { storage } from '@/lib/storage'
+import { showToast } from '@/lib/toast'
 import type { Connection } from './connection'
 import { CropCheck } from './crop-check'
 import { DecoderLimit } from './decoder-limit'
@@ -43,11 +46,16 @@ export class LiveSession implements LiveView {
   private stops: Unsubscribe[] = []
   private detach: Unsubscribe[] = []
   private timer?: ReturnType<typeof setTimeout>
+  private releaseLink?: Unsubscribe
   private measuredAt = 0
+  private retriedAt = -Infinity
+  private hasLoudspeaker = false
 
   constructor(private deviceId: string) {
     this.link = linkTo(deviceId)
     this.store = createStore(() => this.initialState())
+    this.store.subscribe(() => this.routeSound())
+    this.link.foregroundChanges.on(() => this.routeSound())
   }
 
   start() {
@@ -55,20 +63,27 @@ export class LiveSession implements LiveView {
     this.stops = [this.link.dialled.on((connection) => this.attach(connection))]
     if (this.link.connection) this.attach(this.link.connection)
     this.play()
-    this.stops.push(this.link.hold('screen'))
+    this.releaseLink ??= this.link.hold('screen')
     this.sample()
   }
 
-  stop() {
+  /** Ends picture and sound, but keeps the connection and the channel for the next start. */
+  pause() {
     clearTimeout(this.timer)
-    if (!this.store.getState().muted) rtc.routeToLoudspeaker(false)
     this.link.connection?.setSound(false)
     this.link.play(undefined)
     for (const stop of [...this.stops.splice(0), ...this.detach.splice(0)]) stop()
     this.pictures.clear()
     this.reception = new Reception()
     this.decoder = new DecoderLimit()
-    this.store.setState(this.initialState())
+    this.store.setState({ ...this.initialState(), channel: this.store.getState().channel })
+  }
+
+  stop() {
+    this.pause()
+    this.releaseLink?.()
+    this.releaseLink = undefined
+    this.store.setState({ channel: 0 })
   }
 
   setQuality = (quality: Quality) => {
@@ -79,9 +94,9 @@ export class LiveSession implements LiveView {
 
   setChannel = (channel: number) => {
     if (channel === this.store.getState().channel) return
-    this.reception = new Reception()
+    this.reception = new Reception({ afterSwitch: true })
     this.decoder = new DecoderLimit()
-    this.store.setState({ channel, freshAt: null, measures: null, hasSpeaker: true })
+    this.store.setState({ channel, phase: 'connecting', freshAt: null, measures: null })
     this.sample()
     this.play()
   }
@@ -89,11 +104,11 @@ export class LiveSession implements LiveView {
   setMuted = (muted: boolean) => {
     if (muted === this.store.getState().muted) return
     this.store.setState({ muted })
-    rtc.routeToLoudspeaker(!muted)
     this.link.connection?.setSound(!muted)
   }
 
   retry = () => {
+    this.retriedAt = performance.now()
     if (serverLine.state === 'down') serverLine.reconnect()
     this.link.reachable()
     this.publish()
@@ -118,6 +133,7 @@ export class LiveSession implements LiveView {
     return {
       phase: 'connecting',
       picture: null,
+      turn: 0,
       freshAt: null,
       channel: 0,
       quality: qualitySchema.catch('hd').parse(storage.getString(this.qualityKey)),
@@ -134,6 +150,16 @@ export class LiveSession implements LiveView {
     const { channel, quality } = this.store.getState()
     const { best } = this.decoder
     this.link.play({ channel, rendition: best === 'hd' ? quality : best })
+  }
+
+  /** On Android this holds the audio focus and a wake lock, which nothing else gives back. */
+  private routeSound() {
+    const { muted, phase } = this.store.getState()
+    const isOffline = phase === 'device_offline' || phase === 'phone_offline'
+    const isNeeded = !muted && !isOffline && this.link.playing !== undefined
+    if (isNeeded === this.hasLoudspeaker) return
+    this.hasLoudspeaker = isNeeded
+    rtc.routeToLoudspeaker(isNeeded)
   }
 
   private attach(connection: Connection) {
@@ -167,17 +193,23 @@ export class LiveSession implements LiveView {
 
   private receive(message: CameraMessage) {
     if (message.type === 'ptz_refused') return this.steeringFaults.emit(message.fault)
+    if (message.type === 'refused') return this.refused(message)
     if (!('channel' in message) || message.channel !== this.store.getState().channel) return
-    if (message.type === 'no_speaker') return this.store.setState({ hasSpeaker: false })
     if (message.type === 'started') this.reception.started(message, performance.now())
     else this.reception.reported(message)
     this.publish()
   }
 
+  private refused({ reason, channel }: CommandRefusal) {
+    if (reason !== 'no_channel') return showToast(i18n.t(`live.refused.${reason}`))
+    if (channel === this.store.getState().channel) this.reception.isMissing = true
+    this.publish()
+  }
+
   private sample() {
     const { reception } = this
-    const catchingUp = reception.shownAt === null && !reception.report?.source.fault
-    const soon = catchingUp && this.link.connection !== undefined
+    const isHopeless = reception.isMissing || Boolean(reception.report?.source.fault)
+    const soon = reception.shownAt === null && !isHopeless && this.link.connection !== undefined
     clearTimeout(this.timer)
     this.timer = setTimeout(() => this.sample(), soon ? CATCH_UP_SAMPLE_MS : SAMPLE_MS)
     if (!this.link.connection) return this.publish()
@@ -224,14 +256,18 @@ export class LiveSession implements LiveView {
         connected: this.link.connection?.state === 'open',
         phoneOffline: useNetwork.getState().offline,
         unreachable: Date.now() - (this.link.unreachableSince ?? Infinity) > UNREACHABLE_MS,
+        retrying: now - this.retriedAt < UNREACHABLE_MS,
+        channelIsMissing: this.reception.isMissing,
         status: device?.status,
         source,
       }),
       picture: this.pictures.shown,
+      turn: ageMs === null ? state.turn : this.reception.turn,
       freshAt,
       source: JSON.stringify(source) === JSON.stringify(state.source) ? state.source : source,
       rendition: report?.rendition ?? null,
       steppedDown: this.steppedDown,
+      hasSpeaker: report?.hasSpeaker ?? true,
       measures: fresh ? state.measures : null,
     })
   }

@@ -8,6 +8,9 @@ export interface Evidence {
   phoneOffline: boolean
   /** The server has said for a while that the camera is not connected to it. */
   unreachable: boolean
+  /** The user has just asked for another try, whose outcome is still open. */
+  retrying: boolean
+  channelIsMissing: boolean
   status: Device['status'] | undefined
   source: ChannelStatus | null
 }
@@ -15,10 +18,13 @@ export interface Evidence {
 /** What the phone sees for itself outranks what the server last said. */
 export function phaseOf(evidence: Evidence): LivePhase {
   const { fresh, connected, phoneOffline, unreachable, status, source } = evidence
+  const trying = evidence.hasHadPicture ? 'reconnecting' : 'connecting'
   if (fresh) return 'live'
+  if (evidence.channelIsMissing) return 'no_channel'
+  if (!connected && evidence.retrying) return trying
   if (!connected && phoneOffline) return 'phone_offline'
   if (!connected && unreachable) return 'device_offline'
   if (source?.fault) return 'source_fault'
   if (!connected && status === 'offline') return 'device_offline'
-  return evidence.hasHadPicture ? 'reconnecting' : 'connecting'
+  return connected && source && !source.size ? 'source_starting' : trying
 }

@@ -1,4 +1,4 @@
-import { rotatedSize, type StreamReport, type StreamStart } from '@homecam/protocol'
+import { rotatedSize, type Rotation, type StreamReport, type StreamStart } from '@homecam/protocol'
 import type { Counters } from './counters'
 import type { LiveMeasures } from './types'
 
@@ -6,6 +6,8 @@ import type { LiveMeasures } from './types'
 const STALE_MS = 1500
 /** So few frames are decoded within a screen refresh or two. More would be a visible fast-forward. */
 const SHORT_REPLAY_FRAMES = 20
+/** More than a viewer holds back for its sound, even at 60 frames a second. */
+const MAX_HELD_FRAMES = 40
 const WINDOW_MS = 4000
 const DELAY_WINDOW_MS = 1000
 const UNDECODED_MS = 2000
@@ -20,14 +22,24 @@ export class Reception {
   report: StreamReport | null = null
   /** When a live frame was last seen to reach the screen. */
   shownAt: number | null = null
+  turn: Rotation = 0
+  /** The camera has said that it has no such channel. */
+  isMissing = false
 
   private samples: Counters[] = []
   private framesBefore: number | null = null
   private replayed: number | null = null
+  /** The count of frames at which the last one of the channel before has gone by. */
+  private foreignUntil: number | null
   private hasStarted = false
   private isPainted = false
   private undecodedSince: Counters | null = null
   private heldMs = 0
+
+  /** After a switch, the receiver still holds frames of the channel before, and plays them first. */
+  constructor({ afterSwitch = false } = {}) {
+    this.foreignUntil = afterSwitch ? null : 0
+  }
 
   /** From the camera's clock to the screen. */
   get delayMs() {
@@ -44,19 +56,22 @@ export class Reception {
   }
 
   /** A later start answers a request for a keyframe. A long replay is then the past, not live. */
-  started({ replayed }: StreamStart, now: number) {
+  started({ replayed, turn = 0 }: StreamStart, now: number) {
     if (this.hasStarted && replayed > SHORT_REPLAY_FRAMES) {
       this.shownAt = null
-      this.framesBefore = this.samples.at(-1)?.framesDecoded ?? null
+      this.framesBefore = this.samples.at(-1)?.framesDone ?? null
     }
     this.hasStarted = true
     this.replayed = replayed
+    this.turn = turn
     this.showShortReplay(now)
   }
 
   reported(report: StreamReport) {
     this.report = report
+    if (report.rendition === null) return
     this.replayed ??= 0
+    this.turn = report.turn ?? 0
   }
 
   painted(now: number) {
@@ -67,7 +82,10 @@ export class Reception {
   counted(counters: Counters) {
     const previous = this.samples.at(-1) ?? counters
     this.samples = [...this.samples.filter(({ at }) => counters.at - at < WINDOW_MS), counters]
-    this.framesBefore ??= counters.framesDecoded
+    const { framesDone, framesReceived } = counters
+    this.framesBefore ??= framesDone
+    if (this.replayed !== null)
+      this.foreignUntil ??= Math.min(framesReceived, framesDone + MAX_HELD_FRAMES)
 
     if (counters.framesDecoded === previous.framesDecoded) {
       if (counters.packets === previous.packets) this.undecodedSince = null
@@ -75,7 +93,8 @@ export class Reception {
       return
     }
     this.undecodedSince = null
-    const caughtUp = counters.framesDecoded - this.framesBefore > (this.replayed ?? Infinity)
+    const replayEnd = this.framesBefore + (this.replayed ?? Infinity)
+    const caughtUp = framesDone > Math.max(replayEnd, this.foreignUntil ?? Infinity)
     if (!caughtUp && this.shownAt === null) return
     this.shownAt = counters.at
     const from = this.samples.find(({ at }) => counters.at - at < DELAY_WINDOW_MS)!

@@ -6,7 +6,9 @@ const UNCLAIMED_MS = 5000
 
 interface Entry {
   session: LiveSession
+  /** How many screens exist for this device, and how many of them are in front. */
   screens: number
+  watchers: number
   unclaimed?: ReturnType<typeof setTimeout>
 }
 
@@ -21,37 +23,42 @@ export function startWatching({ id }: Device) {
   const entry = entryFor(id)
   entry.session.start()
   clearTimeout(entry.unclaimed)
-  if (entry.screens === 0) entry.unclaimed = setTimeout(() => entry.session.stop(), UNCLAIMED_MS)
+  entry.unclaimed = setTimeout(() => restIfUnwatched(entry), UNCLAIMED_MS)
 }
 
 /** Watches until the returned function is called. */
 export function watch(deviceId: string) {
   const entry = entryFor(deviceId)
-  entry.screens++
   clearTimeout(entry.unclaimed)
   entry.session.start()
+  return count(entry, 'watchers')
+}
+
+/** Until the returned function is called, the end of watching is only a pause. */
+export function keepReady(deviceId: string) {
+  return count(entryFor(deviceId), 'screens')
+}
+
+function count(entry: Entry, kind: 'screens' | 'watchers') {
+  entry[kind]++
   return () => {
-    if (--entry.screens === 0) entry.session.stop()
+    entry[kind]--
+    restIfUnwatched(entry)
   }
 }
 
-/** Stops the streams of the screens underneath, until the returned function is called. */
-export function suspendWatching() {
-  const watched = [...sessions.values()].filter(({ screens }) => screens > 0)
-  const resumptions = watched.map((entry) => {
-    const { channel } = entry.session.store.getState()
-    entry.session.stop()
-    return () => {
-      if (entry.screens === 0) return
-      entry.session.store.setState({ channel })
-      entry.session.start()
-    }
-  })
-  return () => resumptions.forEach((resume) => resume())
+function restIfUnwatched({ session, screens, watchers }: Entry) {
+  if (watchers > 0) return
+  if (screens > 0) session.pause()
+  else session.stop()
 }
 
 function entryFor(deviceId: string) {
-  const entry = sessions.get(deviceId) ?? { session: new LiveSession(deviceId), screens: 0 }
+  const entry = sessions.get(deviceId) ?? {
+    session: new LiveSession(deviceId),
+    screens: 0,
+    watchers: 0,
+  }
   sessions.set(deviceId, entry)
   return entry
 }

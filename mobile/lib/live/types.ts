@@ -5,6 +5,7 @@ import type {
   PtzFault,
   Quality,
   Rendition,
+  Rotation,
 } from '@homecam/protocol'
 import type { StoreApi } from 'zustand'
 import type { Picture } from './rtc-types'
@@ -30,7 +31,14 @@ export interface Moment {
 }
 
 export type LivePhase =
-  'connecting' | 'live' | 'reconnecting' | 'source_fault' | 'device_offline' | 'phone_offline'
+  | 'connecting'
+  | 'live'
+  | 'reconnecting'
+  | 'source_starting'
+  | 'source_fault'
+  | 'no_channel'
+  | 'device_offline'
+  | 'phone_offline'
 
 export interface LiveMeasures {
   width: number
@@ -49,6 +57,8 @@ export interface LiveState {
   phase: LivePhase
   /** Changes only with the connection. Give it to `VideoView`. */
   picture: Picture | null
+  /** How far `VideoView` has to turn it, where the receiver does not. */
+  turn: Rotation
   /** When the picture on screen was last fresh, by `Date.now()`. Null while there is none. */
   freshAt: number | null
   channel: number
@@ -60,7 +70,7 @@ export interface LiveState {
   steppedDown: 'slow_link' | 'cannot_decode' | null
   source: ChannelStatus | null
   muted: boolean
-  /** True until the device says that this channel has none. */
+  /** False only while the device says that this channel has none. */
   hasSpeaker: boolean
   measures: LiveMeasures | null
 }

@@ -1,9 +1,12 @@
 import type { Device } from '@homecam/protocol'
-import { useEffect } from 'react'
-import { sessionFor, watch } from './sessions'
+import { useCallback, useEffect } from 'react'
+import { useWhileInFront } from '@/lib/use-while-in-front'
+import { keepReady, sessionFor, watch } from './sessions'
 import type { LiveView } from './types'
 
+/** It streams only while its screen is in front. */
 export function useLiveView({ id }: Device): LiveView {
-  useEffect(() => watch(id), [id])
+  useEffect(() => keepReady(id), [id])
+  useWhileInFront(useCallback(() => watch(id), [id]))
   return sessionFor(id)
 }

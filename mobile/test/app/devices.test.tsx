@@ -80,6 +80,18 @@ test('cards follow the socket', async () => {
   expect(screen.queryByText('Garden')).toBeNull()
 })
 
+test('a device is called online only while one of its sources gives a picture', async () => {
+  await openList()
+  const starting = { fault: null, hasSound: false, size: null }
+  const down = { ...starting, fault: 'wrong_password' }
+  announce({ ...garden, channels: [starting] })
+  await card("Garden, Camera, No picture, Waiting for the camera's picture…")
+  announce({ ...garden, channels: [down] })
+  await card('Garden, Camera, No picture, The camera refused the password')
+  announce({ ...garden, channels: [down, ...garden.channels] })
+  expect(await card('Garden, Camera, Online')).toBeOnTheScreen()
+})
+
 test('a pull and a reconnection each reload the list', async () => {
   await openList()
   server.routes['GET /devices'] = () => ({ items: [{ ...garden, name: 'Pulled' }] })

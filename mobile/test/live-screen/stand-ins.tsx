@@ -8,6 +8,7 @@ import type { CapturesState } from '@/lib/captures/types'
 export const CONNECTING: LiveState = {
   phase: 'connecting',
   picture: null,
+  turn: 0,
   freshAt: null,
   channel: 0,
   quality: 'hd',

@@ -67,6 +67,20 @@ describe('the states', () => {
     expect(button('Back')).toBeOnTheScreen()
   })
 
+  test("a recorder's thumbnail, which may be of any channel, stands in for none", async () => {
+    const [source] = makeDevice().channels
+    await openScreen(makeDevice({ thumbnailAt: minutesAgo(5), channels: [source, source] }))
+    expect(screen.getByTestId('live-age')).toHaveTextContent('Not live')
+  })
+
+  test('a channel that is gone says so, and leads to the first', async () => {
+    await openScreen()
+    update({ phase: 'no_channel', channel: 2 })
+    expect(screen.getByText('This channel no longer exists')).toBeOnTheScreen()
+    press('Show channel 1')
+    expect(view.store.getState().channel).toBe(0)
+  })
+
   test('live shows the measured figures, and a battery only where there is one', async () => {
     await openLive()
     expect(screen.getByTestId('live-badge')).toHaveTextContent('Live')
@@ -119,6 +133,16 @@ describe('the states', () => {
     expect(screen.getByText(devices.faults.unreachable)).toBeOnTheScreen()
     press('Try again')
     expect(view.retry).toHaveBeenCalledTimes(1)
+  })
+
+  test('a retry for an unknown device shows, though it fails at once', async () => {
+    jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'))
+    tapDevice(makeDevice(), uuid(999))
+    press('Try again')
+    await pass(500)
+    expect(button('Try again')).toBeNull()
+    await pass(1000)
+    expect(button('Try again')).toBeOnTheScreen()
   })
 
   test('an unknown device is called gone only when the server can be asked', () => {

@@ -14,7 +14,12 @@ export function fakeCamera() {
     undecodable: [],
     replayed: 5,
     fault: null,
-    size: null,
+    size: { width: 1280, height: 720 },
+    channels: 2,
+    /** Those whose source has been down all along. */
+    deadChannels: [],
+    turn: undefined,
+    hasSpeaker: true,
     slowLink: false,
     talkStatus: 'on',
     offers: [],
@@ -41,9 +46,13 @@ export function fakeCamera() {
     if (message.type === 'talk')
       return tell({ type: 'talk_status', id: message.id, status: camera.talkStatus })
     const { channel } = message
+    if (channel >= camera.channels)
+      return tell({ type: 'refused', message: 'No such channel', reason: 'no_channel', channel })
     const isNew = channel !== undefined && channel !== camera.request?.channel
     camera.request = message.type === 'play' ? message : undefined
-    if (isNew) setTimeout(() => tell({ type: 'started', channel, replayed: camera.replayed }), 1)
+    if (!isNew || camera.deadChannels.includes(channel)) return
+    const { replayed, turn } = camera
+    setTimeout(() => tell({ type: 'started', channel, replayed, turn }), 1)
   }
 
   function answer({ peerId, signal }) {
@@ -71,10 +80,18 @@ export function fakeCamera() {
 
   const timer = setInterval(() => {
     if (!camera.request || !camera.reachable) return
-    const { channel, rendition } = camera.request
-    const source = { fault: camera.fault, hasSound: true, size: camera.size }
-    tell({ type: 'report', channel, rendition, source, slowLink: camera.slowLink, lagMs: LAG_MS })
-    if (!camera.flowing) return
+    const { channel } = camera.request
+    const { slowLink, turn, hasSpeaker } = camera
+    const isDead = camera.deadChannels.includes(channel)
+    const rendition = isDead ? null : camera.request.rendition
+    const source = {
+      fault: isDead ? 'unreachable' : camera.fault,
+      hasSound: true,
+      size: camera.size,
+    }
+    tell({ type: 'report', channel, rendition, source, slowLink, lagMs: LAG_MS, turn, hasSpeaker })
+    if (!camera.flowing || isDead) return
+    camera.peer.video.framesReceived++
     camera.peer.video.packetsReceived += 10
     camera.peer.video.bytesReceived += 10_000
     if (!camera.undecodable.includes(rendition)) camera.peer.video.framesDecoded++

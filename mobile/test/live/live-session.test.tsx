@@ -1,14 +1,17 @@
-import { render, screen, fireEvent } from '@testing-library/react-native'
+import { act, render, screen, fireEvent } from '@testing-library/react-native'
+import { router, Stack } from 'expo-router'
+import { renderRouter } from 'expo-router/testing-library'
 import { AppState } from 'react-native'
 import InCallManager from 'react-native-incall-manager'
 import { RTCPeerConnection } from 'react-native-webrtc'
 import { VideoView } from '@/components/live/video-view'
 import { queryClient } from '@/lib/api/query-client'
 import { serverLine } from '@/lib/api/server-line'
-import { fileLine, runLinks, startWatching } from '@/lib/live'
+import { fileLine, runLinks, startWatching, useLiveView } from '@/lib/live'
 import { linkTo } from '@/lib/live/links'
 import { sessionFor, watch } from '@/lib/live/sessions'
 import { networkChanges, useNetwork } from '@/lib/network'
+import { useToast } from '@/lib/toast'
 import { makeDevice, uuid } from '../support/fixtures'
 import { CAMERA_CLOCK_AHEAD_MS, fakeCamera, LAG_MS } from './fake-camera'
 
@@ -26,6 +29,7 @@ async function watchLive() {
 
 beforeEach(() => {
   jest.useFakeTimers()
+  jest.clearAllMocks()
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
     setAppState = (next) => listener((AppState.currentState = next))
     return { remove() {} }
@@ -88,6 +92,16 @@ describe('the start', () => {
     expect(state().phase).toBe('connecting')
     expect(session.moment()).toBeNull()
     camera.peer.video.framesDecoded += 250
+    await wait(100)
+    expect(state().phase).toBe('live')
+  })
+
+  it('is live after a replay of which the decoder dropped the most', async () => {
+    camera.replayed = 250
+    stops.push(watch(device.id))
+    await wait(500)
+    camera.peer.video.framesDecoded += 10
+    camera.peer.video.framesDropped += 240
     await wait(100)
     expect(state().phase).toBe('live')
   })
@@ -165,6 +179,153 @@ describe('the status', () => {
     await wait(450)
     expect(state().phase).toBe('live')
   })
+
+  it.each(['device_offline', 'phone_offline'])(
+    'shows a retry from %s, and then its outcome',
+    async (phase) => {
+      queryClient.setQueryData(['devices'], [{ ...device, status: 'offline' }])
+      camera.registered = false
+      useNetwork.setState({ offline: phase === 'phone_offline' })
+      stops.push(watch(device.id))
+      await wait(4500)
+      expect(state().phase).toBe(phase)
+      session.retry()
+      await wait(1000)
+      expect(state().phase).toBe('connecting')
+      await wait(3500)
+      expect(state().phase).toBe(phase)
+    }
+  )
+
+  it('blames a camera that dies, and never the phone', async () => {
+    await watchLive()
+    const phases = new Set()
+    stops.push(session.store.subscribe(({ phase }) => phases.add(phase)))
+    Object.assign(camera, { reachable: false, registered: false })
+    await wait(3000)
+    camera.reachable = true
+    await wait(20_000)
+    expect([...phases]).toEqual(['live', 'reconnecting', 'device_offline'])
+  })
+
+  it('says that a new source has yet to give a picture', async () => {
+    Object.assign(camera, { size: null, flowing: false })
+    stops.push(watch(device.id))
+    await wait(500)
+    expect(state().phase).toBe('source_starting')
+  })
+
+  it('follows what the camera says of its speaker', async () => {
+    camera.hasSpeaker = false
+    await watchLive()
+    expect(state().hasSpeaker).toBe(false)
+    camera.hasSpeaker = true
+    await wait(100)
+    expect(state().hasSpeaker).toBe(true)
+  })
+
+  it('tells of a command that the camera refused', async () => {
+    await watchLive()
+    camera.tell({ type: 'refused', message: 'Too many commands', reason: 'too_many' })
+    expect(useToast.getState().toast.text).toMatch(/too many commands/)
+  })
+
+  it('takes the turn that the camera leaves to it, and keeps it for the last frame', async () => {
+    camera.turn = 90
+    await watchLive()
+    expect(state().turn).toBe(90)
+    camera.turn = 180
+    await wait(100)
+    camera.reachable = false
+    await wait(5000)
+    expect(state()).toMatchObject({ phase: 'reconnecting', turn: 180 })
+  })
+})
+
+describe('a channel', () => {
+  /** With sound on, the receiver holds frames back. Returns what plays out the next of them. */
+  function holdFrames(count: number) {
+    camera.peer.video.framesReceived += count
+    return async () => {
+      camera.peer.video.framesDecoded++
+      await wait(60)
+    }
+  }
+
+  it('whose camera is down never takes the frames of the one before for its own', async () => {
+    camera.deadChannels = [1]
+    await watchLive()
+    const playOne = holdFrames(5)
+    session.setChannel(1)
+    for (let frame = 0; frame < 5; frame++) {
+      await playOne()
+      expect(state()).toMatchObject({ phase: 'source_fault', freshAt: null })
+    }
+    camera.deadChannels = []
+    await wait(500)
+    expect(state().phase).toBe('live')
+  })
+
+  it('is live only once the frames of the one before have gone by', async () => {
+    await watchLive()
+    Object.assign(camera, { replayed: 0, flowing: false })
+    const playOne = holdFrames(5)
+    session.setChannel(1)
+    for (let frame = 0; frame < 5; frame++) {
+      await playOne()
+      expect(state()).toMatchObject({ phase: 'connecting', freshAt: null })
+    }
+    holdFrames(1)
+    await playOne()
+    expect(state().phase).toBe('live')
+  })
+
+  it('that a restarted recorder no longer has is said to be gone', async () => {
+    await watchLive()
+    session.setChannel(1)
+    await wait(500)
+    camera.channels = 1
+    networkChanges.emit()
+    await wait(500)
+    expect(state().phase).toBe('no_channel')
+    session.setChannel(0)
+    await wait(500)
+    expect(state().phase).toBe('live')
+  })
+})
+
+test('a covered screen gets no stream, and returns on its connection and channel', async () => {
+  const pass = (ms: number) => act(() => wait(ms))
+  renderRouter({
+    _layout: () => <Stack />,
+    index: () => null,
+    settings: () => null,
+    live: function Live() {
+      useLiveView(device)
+      return null
+    },
+  })
+  // The router has put in new timers.
+  camera = fakeCamera()
+  stops.push(camera.stop)
+  act(() => router.push('/live'))
+  await pass(1000)
+  session.setChannel(1)
+  act(() => router.push('/settings'))
+  await pass(60_000)
+  expect(camera.request).toBeUndefined()
+  expect(fileLine(device.id).isOpen).toBe(true)
+
+  act(() => router.back())
+  expect(camera.request).toMatchObject({ channel: 1, rendition: 'hd' })
+  await pass(500)
+  expect(state().phase).toBe('live')
+  expect(camera.offers).toHaveLength(1)
+
+  act(() => router.back())
+  await pass(1000)
+  expect(camera.peer.connectionState).toBe('closed')
+  expect(state().channel).toBe(0)
 })
 
 describe('recovery', () => {
@@ -268,6 +429,21 @@ describe('choices', () => {
     expect(session.moment()).toBeNull()
     await wait(500)
     expect(session.moment().channel).toBe(1)
+  })
+
+  it('gives the sound back in the background and while the device is offline', async () => {
+    const holds = () => InCallManager.start.mock.calls.length > InCallManager.stop.mock.calls.length
+    await watchLive()
+    session.setMuted(false)
+    expect(holds()).toBe(true)
+    setAppState('background')
+    expect(holds()).toBe(false)
+    setAppState('active')
+    expect(holds()).toBe(true)
+    camera.registered = false
+    networkChanges.emit()
+    await wait(4500)
+    expect(holds()).toBe(false)
   })
 
   it('negotiates sound only when unmuted, on the loudspeaker, and gives it back', async () => {

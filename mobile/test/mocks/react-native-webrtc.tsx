@@ -47,7 +47,14 @@ export class RTCPeerConnection
   channels: FakeChannel[] = []
   transceivers: { kind: string; direction: string }[] = []
   candidates: unknown[] = []
-  video = { framesDecoded: 0, packetsReceived: 0, packetsLost: 0, bytesReceived: 0 }
+  video = {
+    framesReceived: 0,
+    framesDecoded: 0,
+    framesDropped: 0,
+    packetsReceived: 0,
+    packetsLost: 0,
+    bytesReceived: 0,
+  }
   private hasAnswer = false
 
   constructor(readonly configuration: ConstructorParameters<typeof Real.RTCPeerConnection>[0]) {

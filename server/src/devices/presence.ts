@@ -1,4 +1,10 @@
-import { OFFLINE_AFTER_MS, type ChannelStatus, type Heartbeat } from '@homecam/protocol'
+import {
+  firstFault,
+  hasPicture,
+  OFFLINE_AFTER_MS,
+  type ChannelStatus,
+  type Heartbeat,
+} from '@homecam/protocol'
 import { announceAlert, insertAlert } from '../alerts/raise'
 import { timestamp, type Context } from '../context'
 import { inAccount } from '../database/in-account'
@@ -87,10 +93,6 @@ function overdueDevices(context: Context) {
     )
 }
 
-function hasPicture(channels: ChannelStatus[]) {
-  return channels.length === 0 || channels.some(({ fault, size }) => !fault && size)
-}
-
 function causeOf(channels: ChannelStatus[]) {
-  return channels.find(({ fault }) => fault)?.fault ?? 'silent'
+  return firstFault(channels) ?? 'silent'
 }
