@@ -93,7 +93,7 @@ export async function record(page: Page, folder: string, meanwhile: () => Promis
 
 export async function expectTrueClip(
   { file, from, to }: Awaited<ReturnType<typeof record>>,
-  { width, height, sound }: Size & { sound: boolean }
+  { width, height, sound, hasGaps = false }: Size & { sound: boolean; hasGaps?: boolean }
 ) {
   const { video, audio, seconds } = await probe(file)
   expect(video).toMatchObject({ codec_name: 'h264', pix_fmt: 'yuv420p', width, height })
@@ -101,7 +101,9 @@ export async function expectTrueClip(
   if (sound) expect((await readBeepPositions(file)).length).toBeGreaterThan(1)
   expect(await decodeWarnings(file)).toBe('')
 
-  const times = (await readFrameTimes(file)).map(({ time }) => time!)
+  const frames = await readFrameTimes(file)
+  const times = frames.flatMap(({ time }) => time ?? [])
+  expect(times.length < frames.length, 'some frames are black').toBe(hasGaps)
   expect(times).toEqual([...new Set(times)].filter(Boolean).sort((a, b) => a - b))
   expect(times[0]).toBeLessThan(from + TAP_SLACK_MS)
   expect(Math.abs(times.at(-1)! - to)).toBeLessThan(TAP_SLACK_MS)
