@@ -289,7 +289,7 @@ describe('the camera', () => {
     world.connect()
     await world.finish()
     expect(phone.items).toMatchObject([{ state: 'failed' }, { state: 'failed' }])
-    expect(phone.notices).toEqual(['no_picture', 'no_picture'])
+    expect(phone.notices).toEqual(['too_late', 'too_late'])
     expect(await phone.files.list()).toEqual([])
   })
 

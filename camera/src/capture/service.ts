@@ -112,13 +112,13 @@ export async function startCaptureService(options: CaptureServiceOptions): Promi
   }
 
   function refusalOf({ kind, at, stopAt }: CaptureRequest, frames: VideoFrame[]) {
-    if (!frames[0]) return 'no_picture'
-    const lastWanted =
-      kind === 'snapshot'
-        ? at + SNAPSHOT_TOLERANCE_MS
-        : Math.min(stopAt ?? Infinity, at + limits.capMs)
-    if (frames[0].at >= lastWanted || at - now() > limits.abandonedAfterMs) return 'too_late'
-    if (kind === 'snapshot' && at - frames.at(-1)!.at > PICTURE_GAP_MS) return 'no_picture'
+    const [first, last] = [frames[0], frames.at(-1)]
+    if (!first || (kind === 'snapshot' && at - last!.at > PICTURE_GAP_MS)) {
+      return now() - at > PICTURE_GAP_MS ? 'too_late' : 'no_picture'
+    }
+    const recordedUntil = Math.min(stopAt ?? Infinity, at + limits.capMs)
+    const lastWanted = kind === 'snapshot' ? at + SNAPSHOT_TOLERANCE_MS : recordedUntil
+    if (first.at >= lastWanted || at - now() > limits.abandonedAfterMs) return 'too_late'
     if (!store.hasRoomFor(kind)) return 'no_room'
     if (store.countRunning(kind) >= limits.runningCaptures) return 'busy'
     return undefined

@@ -34,7 +34,7 @@ export const captures = {
     late_other: 'Its start is missing: it begins {{count}} seconds after you tapped',
     elsewhere: 'Recording channel {{number}}, not the one on screen',
     show: 'Show channel {{number}}',
-    cap: 'Full quality, up to {{minutes}} minutes, even if you switch apps',
+    cap: 'Full quality, up to {{minutes}} minutes',
   },
   transfer: {
     asked: 'The camera has not confirmed this clip',

@@ -36,7 +36,7 @@ export const captures: Texts<typeof english> = {
     late_other: 'Falta el principio: empieza {{count}} segundos después de tu toque',
     elsewhere: 'Se graba el canal {{number}}, no el que ves',
     show: 'Ver el canal {{number}}',
-    cap: 'Máxima calidad, hasta {{minutes}} minutos, aunque cambies de app',
+    cap: 'Máxima calidad, hasta {{minutes}} minutos',
   },
   transfer: {
     asked: 'La cámara no ha confirmado este clip',
