@@ -1,4 +1,5 @@
 import { ReelReader } from '@homecam/protocol'
+import { joinNals } from '../../src/media/nal'
 import { WarmBuffer } from '../../src/media/warm-buffer'
 
 export const FRAME_MS = 100
@@ -35,4 +36,10 @@ export function recordsOf(reel: Uint8Array) {
   const records = []
   for (let record = reader.next(); record; record = reader.next()) records.push(record)
   return records
+}
+
+/** A frame as a reel holds it: a keyframe opens with its parameter sets. */
+export function asStored(frame) {
+  const sets = frame.key ? frame.format.parameterSets : []
+  return { ...frame, data: Buffer.concat([joinNals(sets), frame.data]) }
 }
