@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list'
 import { useEffect, useMemo, type ReactElement } from 'react'
+import { LongList } from '@/components/ui/long-list'
 import { Spinner } from '@/components/ui/spinner'
 import { Text } from '@/components/ui/text'
 import { listRows } from '@/lib/alerts/listing'
@@ -27,7 +27,7 @@ export function AlertList({ list, readOnly, empty }: Props) {
   })
 
   return (
-    <FlashList
+    <LongList
       testID="alert-list"
       data={rows}
       renderItem={({ item: row }) =>
@@ -37,7 +37,6 @@ export function AlertList({ list, readOnly, empty }: Props) {
       getItemType={(row) => ('day' in row ? 'day' : 'alert')}
       onEndReached={loadMore}
       onEndReachedThreshold={2}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListEmptyComponent={empty}
       ListFooterComponent={expectsMore ? <Spinner className="py-4" /> : null}
     />

@@ -1,6 +1,6 @@
 import type { Device } from '@homecam/protocol'
 import { useCallback, useMemo, useState, type ReactElement } from 'react'
-import { FlatList, useWindowDimensions, View, type ViewToken } from 'react-native'
+import { FlatList, useWindowDimensions, View, type ScaledSize, type ViewToken } from 'react-native'
 import { usePreconnect } from '@/lib/live'
 import { DeviceCard } from './device-card'
 
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function DeviceGrid({ devices, empty, ...refresh }: Props) {
-  const columns = columnsFor(useWindowDimensions().width, devices.length)
+  const columns = columnsFor(useWindowDimensions(), devices.length)
   const [firstVisible, setFirstVisible] = useState(0)
   const [lastVisible, setLastVisible] = useState(Infinity)
 
@@ -56,7 +56,7 @@ export function DeviceGrid({ devices, empty, ...refresh }: Props) {
 }
 
 /** Up to four devices make a square of large pictures. */
-function columnsFor(width: number, deviceCount: number) {
-  if (width < TWO_COLUMNS_FROM) return 1
+function columnsFor({ width, height }: ScaledSize, deviceCount: number) {
+  if (width < TWO_COLUMNS_FROM && width <= height) return 1
   return width >= THREE_COLUMNS_FROM && deviceCount > 4 ? 3 : 2
 }

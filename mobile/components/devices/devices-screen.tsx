@@ -4,6 +4,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
+import { LocalNetworkHint } from '@/components/auth/local-network-hint'
 import { IconButton } from '@/components/ui/icon-button'
 import { LoadBanner } from '@/components/ui/load-banner'
 import { Screen } from '@/components/ui/screen'
@@ -50,6 +51,7 @@ export function DevicesScreen() {
   return (
     <Screen title={t('common.tabs.devices')} actions={actions}>
       {devices && <LoadBanner error={error} onRetry={refresh} className="mx-4 mb-3" />}
+      {offline && <LocalNetworkHint className="mx-4 mb-3" />}
       <DeviceGrid
         devices={devices ?? []}
         refreshing={refreshing}
