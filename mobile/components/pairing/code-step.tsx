@@ -19,13 +19,13 @@ export function CodeStep({ pairing, attempt }: { pairing: Pairing; attempt: Atte
   const { t } = useTranslation()
   const { offer, wifi } = attempt
   const { server, token } = offer
-  const { timedOut, error } = useClaimWait(offer)
+  const { timedOut, unchecked, error } = useClaimWait(offer)
   const loopback = isLoopback(server) && <Banner text={t('devices.pairing.loopback', { server })} />
 
   if (timedOut) {
     return (
       <FormColumn key="scrolled-to-top">
-        <Troubleshooting pairing={pairing} attempt={attempt} />
+        <Troubleshooting pairing={pairing} attempt={attempt} unchecked={unchecked} />
         {loopback}
       </FormColumn>
     )

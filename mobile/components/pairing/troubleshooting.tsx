@@ -11,7 +11,14 @@ import { StepHeading } from './step-heading'
 
 const CHECKS = ['running', 'code', 'wifi', 'server', 'bound'] as const
 
-export function Troubleshooting({ pairing, attempt }: { pairing: Pairing; attempt: Attempt }) {
+interface Props {
+  pairing: Pairing
+  attempt: Attempt
+  /** The last look for the device got no answer. */
+  unchecked: boolean
+}
+
+export function Troubleshooting({ pairing, attempt, unchecked }: Props) {
   const { t } = useTranslation()
   const { offer, wifi } = attempt
   const checks = CHECKS.filter((check) => wifi || check !== 'wifi')
@@ -19,7 +26,7 @@ export function Troubleshooting({ pairing, attempt }: { pairing: Pairing; attemp
     <>
       <StepHeading step={4} title={t('devices.pairing.timeout.title')} />
       <Text role="alert" className="text-muted">
-        {t('devices.pairing.timeout.message')}
+        {t(`devices.pairing.timeout.${unchecked ? 'unchecked' : 'message'}`)}
       </Text>
       <Card className="gap-3 p-4">
         {checks.map((check, index) => (

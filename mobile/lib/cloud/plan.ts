@@ -4,12 +4,8 @@ import { request } from '@/lib/api/client'
 import { json } from '@/lib/api/http'
 import { saveChanges } from '@/lib/changes'
 
-export function fetchPlan(deviceId: string) {
-  return request(call(deviceId))
-}
-
 export function planQuery(deviceId: string) {
-  return queryOptions({ queryKey: ['plan', deviceId], queryFn: () => fetchPlan(deviceId) })
+  return queryOptions({ queryKey: ['plan', deviceId], queryFn: () => request(call(deviceId)) })
 }
 
 export function savePlan(deviceId: string, body: Partial<PlanChoice>) {

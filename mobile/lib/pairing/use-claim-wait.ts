@@ -31,5 +31,5 @@ export function useClaimWait(offer: Offer) {
     refetchInterval: POLL_INTERVAL_MS,
     gcTime: 0,
   })
-  return { timedOut: waited || data === 'gone', error: error ?? refusal }
+  return { timedOut: waited || data === 'gone', unchecked: !!error, error: error ?? refusal }
 }

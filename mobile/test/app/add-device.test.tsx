@@ -133,6 +133,13 @@ test('the wait ends after 120 s, and a retry replaces the token only once it is 
   expect(drawnCode().token).toBe(NEXT_TOKEN)
 })
 
+test('a wait that ends without the server does not say that no device connected', async () => {
+  await press('Skip Wi-Fi')
+  server.routes[POLL] = away
+  await pass(121_000)
+  expect(screen.getByText(/not known whether the device connected/)).toBeOnTheScreen()
+})
+
 test('the demo offers its spare stand-in', async () => {
   server.routes['GET /health'] = () => ({ status: 'ok', signUp: 'open', demo: true })
   server.routes['POST /demo/stand-in'] = () => new Response()

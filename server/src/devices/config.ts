@@ -23,6 +23,17 @@ import {
   updateDevice,
 } from './devices'
 
+/** Node accepts these, but lists them under former names, such as Asia/Calcutta, or not at all. */
+const UNLISTED_ZONES = [
+  'America/Nuuk',
+  'Asia/Ho_Chi_Minh',
+  'Asia/Kathmandu',
+  'Asia/Kolkata',
+  'Asia/Yangon',
+  'Europe/Kyiv',
+  'UTC',
+]
+
 export function settingsOf(row: DeviceRow): Settings {
   return row.settings === null ? DEFAULT_SETTINGS : (JSON.parse(row.settings) as Settings)
 }
@@ -69,9 +80,9 @@ export async function editPlan(context: Context, device: DeviceRow, edit: Partia
   return describePlan(context, device)
 }
 
-/** A phone's engine cannot list them. Node's own list leaves UTC out. */
+/** A phone's engine cannot list them. */
 export function listTimeZones() {
-  return { items: [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])] }
+  return { items: [...new Set([...Intl.supportedValuesOf('timeZone'), ...UNLISTED_ZONES])] }
 }
 
 /** Read afresh, so that the last message holds the last change. */

@@ -83,7 +83,7 @@ test('a listed time zone can be chosen, reaches the device, and moves the schedu
   expect((await stage.event(device)).body.alertId).toBeNull()
 
   const { items } = (await stage.as(owner, 'GET', '/time-zones')).body
-  expect(items).toEqual(expect.arrayContaining(['Asia/Tokyo', 'UTC']))
+  expect(items).toEqual(expect.arrayContaining(['Asia/Tokyo', 'Asia/Kolkata', 'UTC']))
   await stage.as(owner, 'PATCH', `/devices/${device.id}`, { timeZone: 'Asia/Tokyo' })
   expect(await camera.drain()).toMatchObject([{ type: 'config', timeZone: 'Asia/Tokyo' }])
   expect((await stage.event(device)).body.alertId).not.toBeNull()

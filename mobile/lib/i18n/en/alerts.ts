@@ -17,7 +17,6 @@ export const alerts = {
   deleteNamed: 'Delete: {{name}}',
   notMarked: 'Not marked as read. {{cause}}',
   notDeleted: 'The alert was not deleted. {{cause}}',
-  notSaved: 'The change was not saved. {{cause}}',
   notOpened: 'This alert did not open',
   deviceGone: '{{deviceName}} is no longer among your devices, so there is nothing to play.',
   empty: {

@@ -11,7 +11,7 @@ export const devices = {
     unreachable: "Nothing answers at the camera's address",
     missing: 'The video source is missing',
     not_video: 'The source is not video',
-    silent: 'The camera has stopped sending video',
+    silent: 'The camera is sending no video',
     failed: 'The video could not be read',
   },
   online: 'Online',
@@ -80,6 +80,8 @@ export const devices = {
     timeout: {
       title: 'Pairing timed out',
       message: 'No device connected within 2 minutes. Check these, then try again.',
+      unchecked:
+        'The server did not answer, so it is not known whether the device connected. If it did, it joins your list.',
       checks: {
         running: 'The device is on, and homecam camera is running on it or near it.',
         code: 'It sees the whole code, sharp and without glare. Turn up the brightness.',

@@ -20,7 +20,6 @@ export const alerts: Texts<typeof english> = {
   deleteNamed: 'Eliminar: {{name}}',
   notMarked: 'No se marcó como leída. {{cause}}',
   notDeleted: 'La alerta no se eliminó. {{cause}}',
-  notSaved: 'El cambio no se guardó. {{cause}}',
   notOpened: 'No se pudo abrir esta alerta',
   deviceGone:
     '{{deviceName}} ya no está entre tus dispositivos, así que no hay nada que reproducir.',

@@ -14,7 +14,7 @@ export const devices: Texts<typeof english> = {
     unreachable: 'Nada responde en la dirección de la cámara',
     missing: 'Falta la fuente de vídeo',
     not_video: 'La fuente no es de vídeo',
-    silent: 'La cámara ha dejado de enviar vídeo',
+    silent: 'La cámara no está enviando vídeo',
     failed: 'No se pudo leer el vídeo',
   },
   online: 'En línea',
@@ -83,6 +83,8 @@ export const devices: Texts<typeof english> = {
     timeout: {
       title: 'Se agotó el tiempo',
       message: 'Ningún dispositivo se conectó en 2 minutos. Comprueba esto y vuelve a intentarlo.',
+      unchecked:
+        'El servidor no respondió, así que no se sabe si el dispositivo se conectó. Si lo hizo, aparecerá en tu lista.',
       checks: {
         running: 'El dispositivo está encendido, y homecam camera se ejecuta en él o cerca.',
         code: 'Ve el código entero, nítido y sin reflejos. Sube el brillo.',
