@@ -16,7 +16,7 @@ export function EndNotice() {
   useEffect(() => {
     if (state !== 'unconfirmed') return
     void checkDeletion()
-    const timer = setInterval(checkDeletion, CHECK_INTERVAL_MS)
+    const timer = setInterval(() => void checkDeletion(), CHECK_INTERVAL_MS)
     return () => clearInterval(timer)
   }, [state])
 

@@ -60,7 +60,7 @@ async function deliverAll(pause = FIRST_PAUSE_MS) {
   const settled = await Promise.all(keys.map(settle))
   if (!running || settled.every(Boolean)) return
   clearTimeout(retry)
-  retry = setTimeout(() => deliverAll(Math.min(pause * 2, LONGEST_PAUSE_MS)), pause)
+  retry = setTimeout(() => void deliverAll(Math.min(pause * 2, LONGEST_PAUSE_MS)), pause)
 }
 
 async function settle(key: string) {
