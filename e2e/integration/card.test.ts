@@ -7,7 +7,7 @@ import { Card } from '../../camera/src/card/card'
 import { serveCard } from '../../camera/src/card/service'
 import { PacedFileLink } from '../../camera/src/live/paced-file-link'
 import { Peer } from '../../camera/src/live/peer'
-import { recordsOf } from '../../camera/test/card/support'
+import { asStored, recordsOf } from '../../camera/test/card/support'
 import { log, newFolder } from '../../camera/test/device/support'
 import { CAMERA_CLIPS, makeClip } from '../../camera/test/support/clips'
 import { openSource } from '../../camera/test/support/watch-channel'
@@ -45,7 +45,7 @@ test("a channel's frames reach the app from the card, across a new connection", 
   }
   const pictures = records.filter(({ kind }) => /frame/.test(kind))
   const describe = ({ at, data }) => [Math.round(at), Buffer.from(data).toString('base64')]
-  expect(pictures.map(describe)).toEqual(filmed.slice(0, 30).map(describe))
+  expect(pictures.map(describe)).toEqual(filmed.slice(0, 30).map(asStored).map(describe))
   expect(records.some(({ kind }) => kind === 'audio')).toBe(true)
   expect(line.connections).toBe(2)
 
