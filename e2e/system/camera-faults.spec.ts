@@ -80,7 +80,7 @@ test('a recording outlasts a silence and a return with sound only, and a new for
     await expectTruePicture(page, SMALL)
     source.freeze()
     await Promise.all([
-      expectFault(page, 'The camera has stopped sending video'),
+      expectFault(page, 'The camera is sending no video'),
       page.waitForTimeout(SILENCE_MS),
     ])
     source.resume()
@@ -110,7 +110,7 @@ test('a recording outlasts a silence and a return with sound only, and a new for
 })
 
 async function expectFault(page: Page, cause: string) {
-  await expect(page.getByText(cause)).toBeVisible()
+  await expect(page.getByText(cause).filter({ visible: true })).toBeVisible()
   await expectLastFrameMarked(page)
   await expect(button(page, 'Stop recording')).toBeVisible()
 }
