@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, expect, it, vi } from 'vitest'
+import { exportChoices } from '../../mobile/lib/playback/export-choices'
 import { firstRecorded, mergeSpans, within } from '../../mobile/lib/playback/spans'
-import { dayAround, viewAround, ZOOM_STEPS } from '../../mobile/lib/playback/timeline'
+import { dayAround, viewAround, withLeadIn, ZOOM_STEPS } from '../../mobile/lib/playback/timeline'
 
 const HOUR_MS = 3_600_000
 
@@ -34,3 +35,20 @@ it('both recordings from 01:30 are on the long day, and one plays after the othe
   expect(spans).toEqual([first, second])
   expect(firstRecorded(spans, first.end)).toBe(second.start)
 })
+
+it.each(['2026-03-09T00:00:00-05:00', '2026-11-02T00:00:00-06:00'])(
+  'the day that ends at %s, after a change of the clocks, leads into the next',
+  (time) => {
+    const midnight = Date.parse(time)
+    const day = dayAround(midnight - 1)
+    const next = dayAround(day.end)
+    expect([day.end, next.start]).toEqual([midnight, midnight])
+    const clip = { start: midnight - 20_000, end: midnight + 20_000 }
+    expect(within([clip], withLeadIn(next))).toEqual([clip])
+    const listed = mergeSpans([day, next].flatMap((each) => within([clip], withLeadIn(each))))
+    expect(exportChoices(listed, midnight - 5000).slice(0, 2)).toEqual([
+      { kind: 'whole', range: clip },
+      { kind: 'from', range: { start: midnight - 5000, end: midnight + 5000 } },
+    ])
+  }
+)
