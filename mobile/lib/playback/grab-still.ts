@@ -2,7 +2,7 @@ import { File } from 'expo-file-system'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import { createVideoPlayer, type VideoPlayer } from 'expo-video'
 import { Platform } from 'react-native'
-import { STILL_QUALITY, type GrabStill, type StillOf } from './still'
+import { STILL_QUALITY, type StillOf } from './still'
 
 export const stillOf: StillOf = async (uri, seconds, maxWidth = Infinity) => {
   // Android reads the address as a path, and does not undo its escapes.
@@ -14,9 +14,6 @@ export const stillOf: StillOf = async (uri, seconds, maxWidth = Infinity) => {
     player.release()
   }
 }
-
-export const grabStill: GrabStill = ({ player }, maxWidth = Infinity) =>
-  frameOf(player, player.currentTime, maxWidth)
 
 /** iOS gives no frames until then. */
 function loaded(player: VideoPlayer) {

@@ -1,4 +1,4 @@
-import { STILL_QUALITY, type GrabStill, type StillOf } from './still'
+import { STILL_QUALITY, type StillOf } from './still'
 
 export const stillOf: StillOf = async (uri, seconds, maxWidth = Infinity) => {
   const video = document.createElement('video')
@@ -12,12 +12,6 @@ export const stillOf: StillOf = async (uri, seconds, maxWidth = Infinity) => {
     video.removeAttribute('src')
     video.load()
   }
-}
-
-export const grabStill: GrabStill = async ({ view }, maxWidth = Infinity) => {
-  const video: HTMLVideoElement = view.nativeRef.current
-  if (video.seeking) await next(video, 'seeked')
-  return frameOf(video, maxWidth)
 }
 
 async function frameOf(video: HTMLVideoElement, maxWidth: number) {

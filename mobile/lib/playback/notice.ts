@@ -79,7 +79,8 @@ export function sourceFor(known: Sources): Source | undefined {
     openedFor === undefined ? overlapping(clips, day).length > 0 : isRecorded(clips, openedFor)
   if (inCloud) return 'cloud'
   if (!cardProblem(device) && !card.problem) return 'card'
-  return cloud.problem || isBeingMade(known, openedFor) ? 'cloud' : 'card'
+  const isClipDue = isBeingMade(known, openedFor) && card.problem !== 'device_silent'
+  return cloud.problem || isClipDue ? 'cloud' : 'card'
 }
 
 /** What rules a source out, whatever it holds. */

@@ -1,6 +1,6 @@
 import { AAC_FRAME_SAMPLES, type ReelRecord, type Rotation } from '@homecam/protocol'
 import { files, type OpenFile } from '@/lib/files'
-import { ClipWriter, type Clip } from '@/lib/mp4'
+import { carriesFormat, ClipWriter, type WrittenClip } from '@/lib/mp4'
 import { FootageError, type Span } from './footage'
 import { newTemporaryId } from './temporary'
 
@@ -13,7 +13,7 @@ const WRITE_BYTES = 4 * 1024 * 1024
 export interface Part extends Span {
   id: string
   fileName: string
-  clip: Clip
+  clip: WrittenClip
 }
 
 interface Head {
@@ -21,7 +21,7 @@ interface Head {
   rotation: Rotation
 }
 
-/** Writes records into as few files as can hold them: a gap or a new format starts another. */
+/** Writes records into as few files as can hold them: a gap or a new size starts another. */
 export async function writeParts(records: AsyncIterable<ReelRecord>) {
   const writers: PartWriter[] = []
   let head: Head | undefined
@@ -32,7 +32,7 @@ export async function writeParts(records: AsyncIterable<ReelRecord>) {
       else if (record.kind === 'rotation' && head) head.rotation = record.shape[0] as Rotation
       else held.push(record)
       if (head && record.kind !== 'keyframe') continue
-      if (head && !writers[writers.length - 1]?.continueWith(head)) {
+      if (head && !writers[writers.length - 1]?.continueWith(head, record)) {
         writers.push(new PartWriter(head))
       }
       for (const next of held) await writers[writers.length - 1]!.take(next)
@@ -67,10 +67,14 @@ class PartWriter {
 
   constructor(private head: Head) {}
 
-  continueWith({ clip, rotation }: Head) {
+  continueWith(head: Head, keyframe: ReelRecord) {
+    const [clip, before] = [head.clip, this.head.clip]
     const gap = clip.at - this.lastDecodeAt
-    const fits = rotation === this.head.rotation && sameData(clip, this.head.clip)
-    if (!fits || gap <= 0 || gap > JOIN_MS) return false
+    const looksSame =
+      head.rotation === this.head.rotation && clip.shape.join() === before.shape.join()
+    const decodes = sameData(clip, before) || carriesFormat(keyframe.data)
+    if (!looksSame || !decodes || gap <= 0 || gap > JOIN_MS) return false
+    this.head = head
     this.joined = true
     this.endAt = undefined
     return true

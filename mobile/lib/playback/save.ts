@@ -16,8 +16,6 @@ import { recordsOf } from './records'
 import { overlapping } from './spans'
 import { POSTER_WIDTH } from './still'
 
-/** A frame that stands for longer than this is no footage of that time. */
-const LOST_SEC = 2
 /** A time that a player rounds down must not name the frame before. */
 const INTO_FRAME_SEC = 0.001
 
@@ -78,7 +76,7 @@ async function addPart(part: Part, request: Export) {
     end: keys.find((time) => start + time * 1000 >= request.range.end) ?? clip.durationSec,
   }
   const size = rotatedSize(clip, clip.rotation)
-  const media = mediaOf(request, start, { id, fileName, kind: 'clip', gaps: gapsIn(clip), ...size })
+  const media = mediaOf(request, start, { id, fileName, kind: 'clip', gaps: clip.gaps, ...size })
   return trimMedia(media, span, await posterOf(part, span.start))
 }
 
@@ -89,14 +87,6 @@ async function posterOf({ fileName }: Part, frameSec: number) {
 
 function frameTimes({ video }: Clip) {
   return video.samples.map((sample) => shownAt(sample) / video.timescale).sort((a, b) => a - b)
-}
-
-function gapsIn(clip: Clip) {
-  return frameTimes(clip)
-    .map((atSec, index, times) => {
-      return { atSec, durationSec: (times[index + 1] ?? clip.durationSec) - atSec }
-    })
-    .filter(({ durationSec }) => durationSec > LOST_SEC)
 }
 
 function mediaOf({ device, channel }: Origin, at: number, fields: Partial<LocalMedia>) {

@@ -1,5 +1,3 @@
-import type { VideoPlayer, VideoView } from 'expo-video'
-
 export interface Still {
   jpeg: Uint8Array
   width: number
@@ -11,8 +9,3 @@ export const POSTER_WIDTH = 320
 
 /** Reads a frame of a video file, at its full size unless that is wider than `maxWidth`. */
 export type StillOf = (uri: string, seconds: number, maxWidth?: number) => Promise<Still>
-
-export type GrabStill = (
-  shown: { player: VideoPlayer; view: VideoView },
-  maxWidth?: number
-) => Promise<Still>

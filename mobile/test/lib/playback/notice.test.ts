@@ -151,11 +151,11 @@ test("the user's source is kept, and an alert plays from where it is, the cloud 
 })
 
 test('an alert that no clip holds, or will, names what keeps it from the card', () => {
+  const missesCloud = (it) => opensAlert(it) && /nothing|earlier/.test(it.cloud)
   const needsCard = (it) =>
-    opensAlert(it) &&
-    /nothing|earlier/.test(it.cloud) &&
+    missesCloud(it) &&
     it.cardState !== 'none' &&
-    (it.plan === false || it.age === 'old' || it.status === 'offline')
+    (it.plan === false || it.age === 'old' || it.status === 'offline' || it.card === 'failing')
   expectOfAll(
     (it) => needsCard(it) && it.status === 'offline',
     (it) => it.notice === 'device_offline'
@@ -165,7 +165,7 @@ test('an alert that no clip holds, or will, names what keeps it from the card', 
     (it) => it.notice === 'card_error'
   )
   expectOfAll(
-    (it) => needsCard(it) && cardWorks(it) && it.card === 'failing',
+    (it) => missesCloud(it) && cardWorks(it) && it.card === 'failing',
     (it) => it.notice === 'device_silent'
   )
 })
@@ -177,7 +177,8 @@ test('with no card to play, a new alert names the plan, or waits for its clip', 
     (it) => it.notice === 'no_plan'
   )
   expectOfAll(
-    (it) => isNew(it) && it.plan && it.status === 'online' && !cardWorks(it),
+    (it) =>
+      isNew(it) && it.plan && it.status === 'online' && !cardWorks(it) && it.card !== 'failing',
     (it) => it.notice === 'being_made'
   )
 })
