@@ -25,8 +25,14 @@ export function Controls({ playback, saving }: { playback: Playback; saving: Sav
   const { store } = playhead
   const { at, playing, speed, cue } = useStore(store)
   const [exporting, setExporting] = useState(false)
-  const moving = playing && (!notice || notice === 'loading')
+  const isStopped = notice !== undefined && notice !== 'loading'
+  const moving = playing && !isStopped
   const [previous, next] = [eventBefore(events, at), eventAfter(events, at)]
+
+  function togglePlay() {
+    store.setState({ playing: !moving })
+    if (isStopped) playhead.seek(at)
+  }
 
   function chooseExport() {
     playhead.pause()
@@ -48,7 +54,7 @@ export function Controls({ playback, saving }: { playback: Playback; saving: Sav
             icon={moving ? Pause : Play}
             label={t(moving ? 'gallery.viewer.pause' : 'gallery.viewer.play')}
             disabled={overlapping(spans, playback.day).length === 0}
-            onPress={moving ? playhead.pause : playhead.play}
+            onPress={togglePlay}
           />
           <IconButton
             icon={SkipForward}

@@ -96,12 +96,6 @@ export class Playhead {
 
   retry = () => this.settle()
 
-  play = () => {
-    const { phase, at } = this.state
-    this.store.setState({ playing: true })
-    if (phase !== 'shown' && phase !== 'loading') this.seek(at)
-  }
-
   pause = () => this.store.setState({ playing: false })
 
   /** The player whose picture is seen says where it stands. Returns what takes that back. */
