@@ -6,6 +6,7 @@ import { saveSession } from '@/lib/auth/session'
 import { cloudFootage } from '@/lib/cloud'
 import { startCloud } from '../../camera/src/cloud/service'
 import { callServer } from '../../camera/src/device/server-call'
+import { asStored } from '../../camera/test/card/support'
 import { log } from '../../camera/test/device/support'
 import { makeClip } from '../../camera/test/support/clips'
 import { nextFrames, openSource } from '../../camera/test/support/watch-channel'
@@ -87,7 +88,7 @@ test("an event's frames reach the app whole and once, though a reply was lost", 
   const played = (await Promise.all(pieces.map(framesOf))).flat()
   expect(pieces[0].start).toBe(Math.floor(filmed[0].at))
   const wanted = filmed.filter(({ decodeAt }) => decodeAt < endsAt)
-  expect(played.map(fingerprint)).toEqual(wanted.map(fingerprint))
+  expect(played.map(fingerprint)).toEqual(wanted.map(asStored).map(fingerprint))
 
   for (const name of readdirSync(join(dataDir, 'clips'))) {
     const path = join(dataDir, 'clips', name)
