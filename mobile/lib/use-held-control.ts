@@ -7,7 +7,7 @@ const ANYWHERE = 10_000
 /** A finger that has moved farther was swiping. */
 const TAP_DISTANCE = 24
 /** A click this soon after a key's release is that key's own. */
-const OWN_CLICK_MS = 500
+const OWN_CLICK_MS = 250
 
 type Place = { absoluteX: number; absoluteY: number }
 

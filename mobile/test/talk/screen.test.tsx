@@ -3,6 +3,7 @@ import { act, screen } from 'expo-router/testing-library'
 import { Linking } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { mediaDevices } from 'react-native-webrtc'
+import { i18n } from '@/lib/i18n'
 import { isInCall } from '@/lib/ring/call'
 import { useRings } from '@/lib/ring/rings'
 import { button, openLive, pass, press, resize, update } from '../live-screen/harness'
@@ -119,4 +120,17 @@ it.each([
   await pass(1000)
   expect(mediaDevices.getUserMedia).toHaveBeenCalledTimes(count)
   expect(release).not.toHaveBeenCalled()
+})
+
+it('shows an open microphone on the picture, and over a sheet that covers it', async () => {
+  giveMicrophone()
+  await openLive()
+  const badges = () => screen.queryAllByText('Microphone on', { includeHiddenElements: true })
+  press('Talk')
+  await pass(10)
+  expect(badges()).toHaveLength(1)
+  press(i18n.t('live.details'))
+  expect(badges()).toHaveLength(2)
+  act(() => router.back())
+  expect(badges()).toHaveLength(0)
 })
