@@ -26,8 +26,8 @@ export function useTalkActions(): TalkAction[] {
   const talk = useTalk()
   const { mode, accepted } = useStore(talk.store)
   const hasSpeaker = useLiveState((state) => state.hasSpeaker)
-  const isOffline = useLiveState(
-    ({ phase }) => phase === 'device_offline' || phase === 'phone_offline'
+  const isOutOfReach = useLiveState(
+    ({ phase }) => phase === 'device_offline' || phase === 'phone_offline' || phase === 'no_channel'
   )
   const activeLabel = mode && t(accepted ? `talk.active.${mode}` : 'talk.connecting')
 
@@ -49,7 +49,7 @@ export function useTalkActions(): TalkAction[] {
     icon: Mic,
     label: activeLabel ?? t('talk.talk'),
     active: mode !== null,
-    disabled: isOffline && !mode,
+    disabled: isOutOfReach && !mode,
     onPress: () => (mode ? talk.stop() : void talk.start('toggle')),
     hold: {
       start: () => void talk.start('hold'),
@@ -61,7 +61,7 @@ export function useTalkActions(): TalkAction[] {
     icon: Phone,
     label: t('talk.call'),
     active: false,
-    disabled: isOffline,
+    disabled: isOutOfReach,
     onPress: () => void talk.start('call'),
   }
   return device.type === 'doorbell' ? [speak, call] : [speak]

@@ -55,8 +55,10 @@ it('says that a device has no speaker before any press, and opens no microphone'
 
 it('offers no talk while the device is out of reach', async () => {
   await openLive()
-  update({ phase: 'device_offline' })
-  expect(button('Talk')).toBeDisabled()
+  for (const phase of ['device_offline', 'no_channel']) {
+    update({ phase })
+    expect(button('Talk')).toBeDisabled()
+  }
   update({ phase: 'live' })
   expect(button('Talk')).toBeEnabled()
 })
