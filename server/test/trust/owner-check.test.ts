@@ -123,7 +123,12 @@ describe('some routes skipped the owner check', () => {
   test("every socket message refuses another account's ids", async () => {
     const fields = (union) => union.options.map(({ shape }) => Object.keys(shape).join(' '))
     // A new message or field needs its own attempt below.
-    expect(fields(appToServerSchema)).toEqual(['type token', 'type', 'type roomId peerId signal'])
+    expect(fields(appToServerSchema)).toEqual([
+      'type token',
+      'type',
+      'type roomId peerId signal',
+      'type deviceId',
+    ])
     expect(fields(deviceToServerSchema)).toEqual(['type token', 'type', 'type peerId signal'])
 
     const stage = await startStage()
@@ -146,6 +151,12 @@ describe('some routes skipped the owner check', () => {
     intruder.app.send({ type: 'hello', token: victim.owner.accessToken })
     expect(await intruder.app.drain()).toMatchObject([{ type: 'error' }])
     expect([await victim.app.drain(), await victim.camera.drain()]).toEqual([[], []])
+
+    intruder.app.send({ type: 'call', deviceId: victim.device.id })
+    await intruder.app.drain()
+    await stage.event(victim.device, { type: 'doorbell_ring' })
+    expect((await victim.app.next()).type).toBe('ring')
+    expect(await intruder.app.drain()).toEqual([])
   })
 })
 
