@@ -144,7 +144,8 @@ describe('a tap that reaches the camera after its moment has left the buffer', (
       if (second !== 40) continue
       expect(phone.items.map(({ state }) => state)).toEqual(['asked', 'asked'])
       world.connect()
-      await world.until(() => phone.items.every(({ state }) => state !== 'asked'))
+      await world.until(() => /complete|failed/.test(phone.items[1].state))
+      await world.until(() => phone.items[0].durationSec > 0)
     }
     await world.finish()
     return { world, phone, tappedAt }

@@ -43,8 +43,8 @@ export async function startCaptureService(options: CaptureServiceOptions): Promi
   const limits = { ...CAPTURE_LIMITS, ...options.limits }
   const store = await ReelStore.open({ dir, log, now, limits })
   const recorders = new Map<string, Recorder>()
-  /** Captures whose moment is being looked for on the card. */
-  const sought = new Set<string>()
+  /** Captures whose moment is being looked for on the card. Messages about them wait. */
+  const sought = new Map<string, Promise<void>>()
   const senders = new Set<Sender>()
   const timer = setInterval(tick, limits.tickMs)
   let closed = false
@@ -57,7 +57,7 @@ export async function startCaptureService(options: CaptureServiceOptions): Promi
       sender.close()
     })
     link.messages.on((text) => {
-      if (closed || isAboutCard(text)) return
+      if (isAboutCard(text)) return
       const { data: message, problem } = parseMessage(phoneCaptureMessageSchema, text)
       if (message) receive(sender, message)
       else sender.say({ type: 'error', message: problem })
@@ -65,48 +65,51 @@ export async function startCaptureService(options: CaptureServiceOptions): Promi
     return sender
   }
 
-  function receive(sender: Sender, message: PhoneCaptureMessage) {
+  function receive(sender: Sender, message: PhoneCaptureMessage): void {
     const { id } = message
+    if (closed) return
+    if (sought.has(id)) return void sought.get(id)!.then(() => receive(sender, message))
     recorders.get(id)?.keepAlive()
     switch (message.type) {
       case 'capture':
-        return void answer(sender, message)
+        return answer(sender, message)
       case 'pull':
         return sender.pull(message)
       case 'allow':
         return sender.allow(message)
       case 'release':
-        sought.delete(id)
         recorders.get(id)?.finish('done')
         for (const each of senders) each.forget(id)
         void store.remove(id).then(() => sender.say({ type: 'released', id }))
     }
   }
 
-  async function answer(sender: Sender, request: CaptureRequest) {
-    const { id, kind, at, stopAt } = request
-    if (sought.has(id)) return
-    if (!store.find(id)) {
-      const refuse = (reason: CaptureRefusal) => sender.say({ type: 'refused', id, reason })
-      if (request.accepted || store.isRemoving(id)) return refuse('gone')
-      const channel = channels[request.channel]
-      if (!channel) return refuse('no_picture')
-      const past = new Past(channel, async (time) => recall?.(request.channel, time))
-      const from = kind === 'snapshot' ? at : at - limits.leadMs
-      let stretch: Stretch | undefined
-      if (recall && past.holds(from)) {
-        sought.add(id)
-        stretch = await past.from(from)
-        if (!sought.delete(id) || closed) return
-      }
+  function answer(sender: Sender, request: CaptureRequest) {
+    const { id, kind, at } = request
+    const refuse = (reason: CaptureRefusal) => sender.say({ type: 'refused', id, reason })
+    if (store.find(id)) return follow(sender, request)
+    if (request.accepted || store.isRemoving(id)) return refuse('gone')
+    const channel = channels[request.channel]
+    if (!channel) return refuse('no_picture')
+    const past = new Past(channel, async (time) => recall?.(request.channel, time))
+    const from = kind === 'snapshot' ? at : at - limits.leadMs
+
+    const begin = (stretch?: Stretch) => {
+      sought.delete(id)
+      if (closed) return
       const reason = refusalOf(request, openingFrames(channel, stretch, from))
       if (reason) return refuse(reason)
-      const reel = store.create(id, kind)
-      const making = { reel, channel, stretch, at, log }
+      const making = { reel: store.create(id, kind), channel, stretch, at, log }
       if (kind === 'snapshot') takeSnapshot(making)
-      else recorders.set(id, new Recorder({ ...making, past, stopAt, now, limits }))
+      else recorders.set(id, new Recorder({ ...making, past, stopAt: request.stopAt, now, limits }))
+      follow(sender, request)
     }
-    recorders.get(id)?.heardFromPhone(request.inBackground)
+    if (recall && past.holds(from)) sought.set(id, past.from(from).then(begin))
+    else begin()
+  }
+
+  function follow(sender: Sender, { id, stopAt, inBackground }: CaptureRequest) {
+    recorders.get(id)?.heardFromPhone(inBackground)
     if (stopAt !== null) recorders.get(id)?.stopAt(stopAt)
     if (senders.has(sender)) sender.follow(store.find(id)!)
   }
