@@ -12,13 +12,11 @@ import { useKeys } from '@/lib/gallery/use-keys'
 import { useOwnMedia } from '@/lib/gallery/use-own-media'
 import { usePaging } from '@/lib/gallery/use-paging'
 import { goBack } from '@/lib/go-back'
+import { LOW_WINDOW_HEIGHT } from '@/lib/theme/tokens'
 import { ViewerBars } from './page-frame'
 import { Pager } from './pager'
 import { ViewerActions, ViewerHeader } from './viewer-bars'
 import { ViewerPage } from './viewer-page'
-
-/** On a lower screen, bars above and below the picture would leave it too little. */
-const STACKED_FROM_HEIGHT = 600
 
 export function ViewerScreen({ id, filter }: { id: string; filter: MediaFilter }) {
   const { t } = useTranslation()
@@ -52,7 +50,7 @@ export function ViewerScreen({ id, filter }: { id: string; filter: MediaFilter }
     if (newId) show(newId)
   }
 
-  const overPicture = width > height && height < STACKED_FROM_HEIGHT
+  const overPicture = width > height && height <= LOW_WINDOW_HEIGHT
   const mayHide = overPicture && !trimming
   const hidden = mayHide && bareId === current.id
   const toggle = mayHide ? () => setBareId(hidden ? undefined : current.id) : undefined

@@ -48,16 +48,16 @@ export function channelLabel({ channel }: LocalMedia, style: 'long' | 'short' = 
 }
 
 /** How the item falls short of a whole capture, in a word or two each. The weightiest is first. */
-export function flagLabels({ state, kind, gaps, missingStartSec }: LocalMedia) {
+export function flagLabels({ state, gaps, missingStartSec }: LocalMedia) {
   return [
     state !== 'complete' && i18n.t(`gallery.states.${state}`),
     gaps?.length && i18n.t('gallery.flags.gaps'),
-    missingStartSec && i18n.t(`gallery.flags.late.${kind}`),
+    missingStartSec && i18n.t('gallery.flags.late'),
   ].filter((label) => typeof label === 'string')
 }
 
 /** The same in sentences, for an item that can be shown. */
-export function lossNotes({ state, kind, gaps = [], missingStartSec, stoppedBy }: LocalMedia) {
+export function lossNotes({ state, gaps = [], missingStartSec, stoppedBy }: LocalMedia) {
   if (state === 'asked' || state === 'failed') return []
   const spans = gaps.map(
     ({ atSec, durationSec }) =>
@@ -65,7 +65,7 @@ export function lossNotes({ state, kind, gaps = [], missingStartSec, stoppedBy }
   )
   return [
     missingStartSec &&
-      i18n.t(`gallery.viewer.late.${kind}`, { length: clockLabel(Math.max(missingStartSec, 1)) }),
+      i18n.t('gallery.viewer.late', { length: clockLabel(Math.max(missingStartSec, 1)) }),
     spans.length > 0 && i18n.t('gallery.viewer.gaps', { spans: spans.join(', ') }),
     state === 'cut_short' && i18n.t('gallery.viewer.cut_short'),
     stoppedBy && i18n.t(`captures.stoppedBy.${stoppedBy}`),

@@ -7,7 +7,7 @@ export const gallery = {
     cut_short: 'Cut short',
     failed: 'Not captured',
   },
-  flags: { gaps: 'Picture lost', late: { clip: 'Start missing', snapshot: 'Taken late' } },
+  flags: { gaps: 'Picture lost', late: 'Start missing' },
   channel: { long: 'Channel {{number}}', short: 'CH{{number}}' },
   keep: {
     message:
@@ -80,10 +80,7 @@ export const gallery = {
     scrubber: 'Position',
     asked: "The camera hasn't confirmed this capture, so it may not have been taken.",
     failed: 'The camera never made this capture, and has no footage of that moment.',
-    late: {
-      clip: 'The start is missing: this clip begins {{length}} after you tapped Record.',
-      snapshot: 'This picture was taken {{length}} after you tapped Snapshot.',
-    },
+    late: 'The start is missing: this clip begins {{length}} after you tapped Record.',
     gaps: "The camera's picture was lost at {{spans}}.",
     inGap: 'No picture from the camera here',
     recording: 'Still recording. It plays here once it has stopped.',

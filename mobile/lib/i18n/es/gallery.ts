@@ -10,7 +10,7 @@ export const gallery: Texts<typeof english> = {
     cut_short: 'Incompleto',
     failed: 'No se hizo',
   },
-  flags: { gaps: 'Con cortes', late: { clip: 'Falta el inicio', snapshot: 'Con retraso' } },
+  flags: { gaps: 'Con cortes', late: 'Falta el inicio' },
   channel: { long: 'Canal {{number}}', short: 'CH{{number}}' },
   keep: {
     message:
@@ -85,10 +85,7 @@ export const gallery: Texts<typeof english> = {
     scrubber: 'Posición',
     asked: 'La cámara no ha confirmado esta captura, así que puede que no se haya hecho.',
     failed: 'La cámara no llegó a hacer esta captura y no tiene imágenes de ese momento.',
-    late: {
-      clip: 'Falta el inicio: este clip empieza {{length}} después de que pulsaras Grabar.',
-      snapshot: 'Esta foto se hizo {{length}} después de que la pidieras.',
-    },
+    late: 'Falta el inicio: este clip empieza {{length}} después de que pulsaras Grabar.',
     gaps: 'Se perdió la imagen de la cámara en {{spans}}.',
     inGap: 'Aquí no hay imagen de la cámara',
     recording: 'Aún se está grabando. Podrás verlo aquí cuando termine.',
