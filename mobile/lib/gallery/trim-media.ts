@@ -12,8 +12,14 @@ import type { Span } from './use-clip-player'
 /** A gap that ends at the copy's first keyframe may seem to reach this far past it. */
 const ROUNDING_SEC = 0.05
 
-export function openClip(media: LocalMedia) {
-  return withFile(files, media.fileName, readClip)
+/**
+ * The file has its first frame's date to the second, and the item more exactly. An item further off
+ * than that was dated by the tap.
+ */
+export async function openClip(media: LocalMedia) {
+  const clip = await withFile(files, media.fileName, readClip)
+  const dated = Date.parse(media.createdAt)
+  return Math.abs(dated - clip.capturedAt) < 1000 ? { ...clip, capturedAt: dated } : clip
 }
 
 /** Adds the span as a new item, dated from its own first frame. The original is only read. */
@@ -25,7 +31,6 @@ export async function trimMedia(media: LocalMedia, { start, end }: Span, poster?
     throw new UserError(i18n.t('gallery.trim.noRoom', { size: formatBytes(bytes) }))
   }
 
-  // The file's own date is its first frame's, which an item's is not if it was dated by the tap.
   const createdAt = new Date(clip.capturedAt + start * 1000).toISOString()
   const hasPoster = poster !== undefined
   const copy = { ...media, id: newId(), createdAt, bytes, durationSec: end - start, hasPoster }

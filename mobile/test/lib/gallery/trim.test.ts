@@ -36,6 +36,11 @@ test('the copy is a new item, named for its own first frame', async () => {
   expect(await files.list()).toContain(copy.fileName)
 })
 
+test("the copy's date keeps the fraction of a second that the file lacks", async () => {
+  const at = (second: number) => new Date(2025, 0, 6, 14, 3, second, 750).toISOString()
+  expect((await trimMedia({ ...original, createdAt: at(17) }, SPAN)).createdAt).toBe(at(19))
+})
+
 test('copies with one first frame have names of their own, also when written at once', async () => {
   const copies = await Promise.all([trimMedia(original, SPAN), trimMedia(original, SPAN)])
   expect(copies.map(sharedName)).toEqual([
