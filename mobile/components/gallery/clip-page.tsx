@@ -54,7 +54,7 @@ export function ClipPage({ media, uri, trimming, onTrimEnd, onError }: Props) {
           <PlaybackBar clip={clip} media={media} />
         )
       }>
-      <Poster media={media} fit="contain" />
+      {!inGap && <Poster media={media} fit="contain" />}
       <VideoView
         player={clip.player}
         nativeControls={false}

@@ -19,7 +19,6 @@ import { ViewerActions, ViewerHeader } from './viewer-bars'
 import { ViewerPage } from './viewer-page'
 
 export function ViewerScreen({ id, filter }: { id: string; filter: MediaFilter }) {
-  const { t } = useTranslation()
   const insets = useSafeAreaInsets()
   const { width, height } = useWindowDimensions()
   const focused = useIsFocused()
