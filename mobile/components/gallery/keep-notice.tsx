@@ -34,7 +34,7 @@ export function KeepNotice({ className }: { className?: string }) {
         'flex-row flex-wrap items-center justify-end rounded-lg border border-warn/40 bg-panel',
         className
       )}>
-      <Text aria-live="polite" className="min-w-56 flex-1 px-3 py-1.5 text-sm">
+      <Text aria-live="polite" className="min-w-52 flex-1 px-3 py-1.5 text-sm">
         {t('gallery.keep.message')}
       </Text>
       <View className="max-w-full flex-row items-center">

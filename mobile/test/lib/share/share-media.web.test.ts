@@ -1,12 +1,13 @@
 import { files } from '@/lib/files/store.web'
 import { shareMedia } from '@/lib/share/share-media.web'
 import { installBrowserFiles } from '../../support/browser-files'
-import { indexMedia } from '../../support/media'
+import { emptyGallery, indexMedia } from '../../support/media'
 
 const NAME = 'Porch 2025-01-06 14.03.22.mp4'
 let downloads: string[]
 
-beforeEach(() => {
+beforeEach(async () => {
+  await emptyGallery()
   jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] })
   installBrowserFiles()
   downloads = []
