@@ -1,13 +1,11 @@
-import { useFocusEffect } from 'expo-router'
 import Maximize from 'lucide-react-native/icons/maximize'
 import Minimize from 'lucide-react-native/icons/minimize'
-import { useCallback, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { IconButton } from '@/components/ui/icon-button'
 import { MicrophoneBadge } from '@/components/ui/microphone-badge'
 import type { LiveLayout } from '@/lib/live-screen/layout'
-import { useLive } from '@/lib/live-screen/live-context'
 import { useDataNotice } from '@/lib/live-screen/use-data-notice'
 import type { FadingControls } from '@/lib/live-screen/use-fading-controls'
 import type { FullScreen } from '@/lib/live-screen/use-full-screen'
@@ -35,10 +33,7 @@ export function Surroundings({ layout, fullScreen, controls }: Props) {
   const [detailsOpen, setDetailsOpen] = useState(false)
   const [shots, setShots] = useState(0)
   const dataNotice = useDataNotice()
-  const { view } = useLive()
   useStayAwake()
-  // A clip that opens on top would play over the live sound.
-  useFocusEffect(useCallback(() => () => view.setMuted(true), [view]))
 
   const onShutter = () => setShots((count) => count + 1)
   const notices = <Notices dataNotice={dataNotice} />
