@@ -20,7 +20,7 @@ export function Banner({ text, icon = CircleAlert, action, className }: Props) {
         'flex-row flex-wrap items-center justify-end rounded-lg border border-warn/40 bg-panel',
         className
       )}>
-      <View className="min-w-56 flex-1 flex-row items-center gap-3 p-3">
+      <View className="min-w-52 flex-1 flex-row items-center gap-3 p-3">
         <Icon as={icon} tone="warn" />
         <Text role="alert" className="flex-1 text-sm">
           {text}
