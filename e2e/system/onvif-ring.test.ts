@@ -1,5 +1,6 @@
 import { chromium } from '@playwright/test'
 import { expect, onTestFinished, test } from 'vitest'
+import { pressButton } from '../../camera/src/events/button-socket'
 import { notification, startOnvifCamera } from '../../camera/test/support/mock-onvif'
 import { Account } from '../support/account'
 import { button, openSignedIn } from '../support/app'
@@ -16,7 +17,7 @@ test("a press on an ONVIF doorbell rings the app, with the visitor's picture", a
   const doorbell = await startOnvifCamera({ only: '320x180' })
   const account = await Account.signUp((await startServer(rig)).url)
   const page = await browser.newPage(PHONE)
-  const [{ deviceId }] = await Promise.all([
+  const [{ deviceId, data }] = await Promise.all([
     startCamera(rig, account, { type: 'doorbell', source: doorbell.url }),
     openSignedIn(page, account),
   ])
@@ -28,5 +29,11 @@ test("a press on an ONVIF doorbell rings the app, with the visitor's picture", a
   await page.getByRole('img', { name: 'Who rang' }).waitFor()
   await button(page, 'Answer').click()
   await page.waitForURL(new RegExp(`/live/${deviceId}`))
+
+  // This phone has no microphone, and a second press still joins its call.
+  await page.getByText(/Talk is off|Talk needs|microphone is missing/).waitFor()
+  await pressButton(data)
+  await page.getByText('The doorbell was pressed.').waitFor()
+  expect(await button(page, 'Answer').count()).toBe(0)
   expect(await rings()).toMatchObject([{ deviceId }])
 })

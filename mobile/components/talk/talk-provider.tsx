@@ -2,8 +2,8 @@ import { router, useFocusEffect, useLocalSearchParams } from 'expo-router'
 import { useCallback, useMemo, type ReactNode } from 'react'
 import { linkTo } from '@/lib/live/links'
 import { useLive } from '@/lib/live-screen/live-context'
-import { setInCall } from '@/lib/ring/call'
-import { Talk } from '@/lib/talk/talk'
+import { holdCall, LISTENING_MS, setInCall } from '@/lib/ring/call'
+import { canOnlyListen, Talk } from '@/lib/talk/talk'
 import { TalkContext } from '@/lib/talk/talk-context'
 import { useWhileInFront } from '@/lib/use-while-in-front'
 
@@ -16,11 +16,14 @@ export function TalkProvider({ children }: { children: ReactNode }) {
   useFocusEffect(
     useCallback(() => {
       const stopYielding = talk.yieldToRings()
-      const stopTelling = talk.store.subscribe(({ mode }, before) => {
-        if (mode !== before.mode) setInCall(device.id, mode !== null)
+      const stopTelling = talk.store.subscribe((now, before) => {
+        if (now.mode === before.mode) return
+        if (canOnlyListen(now)) holdCall(device.id, LISTENING_MS)
+        else setInCall(device.id, now.mode !== null)
       })
       return () => {
         talk.stop()
+        setInCall(device.id, false)
         stopTelling()
         stopYielding()
       }

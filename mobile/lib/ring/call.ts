@@ -1,5 +1,5 @@
 import type { Unsubscribe } from '@homecam/protocol'
-import { Vibration } from 'react-native'
+import { AppState, Vibration } from 'react-native'
 import { serverLine } from '@/lib/api/server-line'
 import { onAccountChange } from '@/lib/auth/session'
 import { setTimer } from '@/lib/background-timer'
@@ -8,13 +8,19 @@ import { showToast } from '@/lib/toast'
 
 /** From an answer until Live View has started the talk. */
 export const CALL_SETUP_MS = 5000
+/** A call with no talk has no End call, and a phone left lying must not silence the others. */
+export const LISTENING_MS = 120_000
 
 let calling: string | null = null
-let cancelSetup: Unsubscribe | undefined
+let cancelDeadline: Unsubscribe | undefined
 
 /** A press joins this phone's call only if the phone says, at that press, that it is still on. */
 export function followCall() {
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state === 'background' && cancelDeadline) setCall(null)
+  })
   const stops = [
+    () => appState.remove(),
     serverLine.changes.on((state) => state === 'ready' && calling && tellServer()),
     serverLine.messages.on((message) => {
       if (message.type !== 'call_press') return
@@ -31,9 +37,10 @@ export function isInCall(deviceId: string) {
   return calling === deviceId
 }
 
-export function expectCall(deviceId: string) {
+/** A call that no talk keeps up. It ends after `ms`, or when the user leaves the app. */
+export function holdCall(deviceId: string, ms: number) {
   setCall(deviceId)
-  cancelSetup = setTimer(() => setCall(null), CALL_SETUP_MS)
+  cancelDeadline = setTimer(() => setCall(null), ms)
 }
 
 export function setInCall(deviceId: string, isOn: boolean) {
@@ -47,7 +54,8 @@ export function announcePress() {
 }
 
 function setCall(deviceId: string | null) {
-  cancelSetup?.()
+  cancelDeadline?.()
+  cancelDeadline = undefined
   if (deviceId === calling) return
   calling = deviceId
   tellServer()

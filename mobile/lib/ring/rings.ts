@@ -1,7 +1,7 @@
 import type { Push, Ring, Unsubscribe } from '@homecam/protocol'
 import { create } from 'zustand'
 import { request } from '@/lib/api/client'
-import { confirmed } from '@/lib/api/confirmed'
+import { repeated } from '@/lib/api/confirmed'
 import { ignoreReply } from '@/lib/api/http'
 import { RequestError } from '@/lib/api/request-error'
 import { onAccountChange } from '@/lib/auth/session'
@@ -15,7 +15,7 @@ import { openLiveView } from '@/lib/push/open-live-view'
 import { pushService } from '@/lib/push/service'
 import { cache } from '@/lib/storage'
 import { showToast } from '@/lib/toast'
-import { announcePress, expectCall, followCall, isInCall } from './call'
+import { announcePress, CALL_SETUP_MS, followCall, holdCall, isInCall } from './call'
 import { startRinger } from './ringer'
 
 type Outcome = 'won' | 'answeredElsewhere' | 'over'
@@ -58,8 +58,7 @@ export async function answer(ring: Ring) {
   answering.set(ring.id, ring)
   try {
     // The server takes the winner's answer any number of times.
-    const ask = () => claim(ring)
-    settle(ring.id, await confirmed(ask, ask))
+    settle(ring.id, await repeated(() => claim(ring)))
   } finally {
     answering.delete(ring.id)
   }
@@ -118,7 +117,7 @@ function settle(id: string, outcome: Outcome) {
   end(id)
   if (!ring) return
   if (outcome !== 'won') return showToast(i18n.t(`ring.${outcome}`))
-  expectCall(ring.deviceId)
+  holdCall(ring.deviceId, CALL_SETUP_MS)
   const device = findDevice(ring.deviceId)
   if (device) startWatching(device)
   openLiveView(ring.deviceId, { talk: '1' })

@@ -25,6 +25,11 @@ export interface TalkState {
   problem: Problem | null
 }
 
+/** The phone still sees and hears the device, but has no way to speak through it. */
+export function canOnlyListen({ problem }: TalkState) {
+  return ['denied', 'insecure', 'no_microphone', 'no_speaker', 'failed'].includes(problem ?? '')
+}
+
 interface Attempt {
   id: string
   microphone?: OpenMicrophone

@@ -3,6 +3,7 @@ import { createVideoPlayer } from 'expo-video'
 import { AppState, Platform, Vibration } from 'react-native'
 import InCallManager from 'react-native-incall-manager'
 import { serverLine } from '@/lib/api/server-line'
+import { holdCall, isInCall, LISTENING_MS } from '@/lib/ring/call'
 import { followRings, isRinging } from '@/lib/ring/rings'
 import { fakeServer } from '@/test/support/fake-server'
 import { signInAs } from '@/test/support/fixtures'
@@ -65,6 +66,13 @@ afterEach(() => {
 test('in front, no other thread keeps the time', () => {
   server.socket().drop()
   expect(mockThread).toEqual([])
+})
+
+test('a call with no talk ends when the user leaves the app', () => {
+  const { deviceId } = ringPush().ring
+  holdCall(deviceId, LISTENING_MS)
+  enterAppState('background')
+  expect(isInCall(deviceId)).toBe(false)
 })
 
 onAndroid("in Android's background, a lost socket is dialled until the server is back", () => {

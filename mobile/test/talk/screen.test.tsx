@@ -4,7 +4,7 @@ import { Linking } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { mediaDevices } from 'react-native-webrtc'
 import { i18n } from '@/lib/i18n'
-import { isInCall } from '@/lib/ring/call'
+import { isInCall, LISTENING_MS } from '@/lib/ring/call'
 import { useRings } from '@/lib/ring/rings'
 import { button, openLive, pass, press, resize, update } from '../live-screen/harness'
 import { view } from '../live-screen/stand-ins'
@@ -79,6 +79,21 @@ it('starts a call at each answer while the screen is open, and ends it on leavin
   await answer()
   act(() => router.back())
   expect(release).toHaveBeenCalledTimes(2)
+})
+
+it.each([
+  ['no speaker, until Live View is left', false, () => act(() => router.back())],
+  ['no microphone, until its time is up', true, () => pass(LISTENING_MS)],
+])('stays in an answered call with %s', async (_, hasSpeaker, end) => {
+  mediaDevices.getUserMedia.mockRejectedValue({ name: 'SecurityError' })
+  const { id } = await openLive()
+  update({ hasSpeaker })
+  act(() => router.navigate(`/live/${id}?talk=1`))
+  await pass(10)
+  expect(screen.getByText(/Talk is off|Talk needs the microphone/)).toBeTruthy()
+  expect(isInCall(id)).toBe(true)
+  await end()
+  expect(isInCall(id)).toBe(false)
 })
 
 it('closes the microphone under a ring, says so, and gives the sound back', async () => {
