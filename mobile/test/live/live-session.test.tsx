@@ -322,7 +322,11 @@ test('a covered screen gets no stream, and returns on its connection and channel
   expect(state().phase).toBe('live')
   expect(camera.offers).toHaveLength(1)
 
-  act(() => router.back())
+  session.setMuted(false)
+  act(() => router.push('/settings'))
+  expect(state().muted).toBe(true)
+  expect(InCallManager.stop).toHaveBeenCalledTimes(1)
+  act(() => router.dismissAll())
   await pass(1000)
   expect(camera.peer.connectionState).toBe('closed')
   expect(state().channel).toBe(0)
