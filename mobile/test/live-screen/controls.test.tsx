@@ -92,9 +92,9 @@ describe.each([
 
   test('sound starts muted, and says when there is none', async () => {
     await openLive()
-    expect(video.rendered).toHaveBeenLastCalledWith({ picture: 'stream', muted: true })
+    expect(video.rendered).toHaveBeenLastCalledWith({ picture: 'stream', muted: true, turn: 0 })
     press('Unmute')
-    expect(video.rendered).toHaveBeenLastCalledWith({ picture: 'stream', muted: false })
+    expect(video.rendered).toHaveBeenLastCalledWith({ picture: 'stream', muted: false, turn: 0 })
     press('Mute')
     update({ source: { ...SOURCE, hasSound: false } })
     press('No sound')
