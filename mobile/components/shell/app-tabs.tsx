@@ -47,7 +47,12 @@ export function AppTabs() {
         tabBarActiveBackgroundColor: rail ? colors.page : undefined,
         sceneStyle: { paddingBottom: rail ? bottom : 0 },
         tabBarStyle: rail ? undefined : { height: BAR_HEIGHT + bottom, paddingTop: 2 },
-        tabBarBadgeStyle: { fontFamily: 'System', fontSize: 11, color: colors['on-accent'] },
+        tabBarBadgeStyle: {
+          ...(unread > MAX_BADGE && { minWidth: 30 }),
+          fontFamily: 'System',
+          fontSize: 11,
+          color: colors['on-accent'],
+        },
         tabBarLabelStyle: { fontFamily: 'System', fontSize, lineHeight: 16, fontWeight: '600' },
       }}>
       {TABS.map(({ route, name, icon }) => (
