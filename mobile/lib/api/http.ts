@@ -1,5 +1,6 @@
 import { apiErrorSchema, parseMessage, REQUEST_TIMEOUT_MS } from '@homecam/protocol'
 import type { z } from 'zod'
+import { setTimer } from '@/lib/background-timer'
 import { noteFailedCall } from '@/lib/sentry'
 import { RequestError } from './request-error'
 
@@ -14,7 +15,7 @@ export interface Call<Reply> {
 export async function send<Reply>(server: string, call: Call<Reply>, accessToken?: string) {
   const method = call.method ?? 'GET'
   const abort = new AbortController()
-  const timer = setTimeout(() => abort.abort(), REQUEST_TIMEOUT_MS)
+  const cancelTimeout = setTimer(() => abort.abort(), REQUEST_TIMEOUT_MS)
   try {
     const response = await fetch(server + call.path, {
       method,
@@ -33,7 +34,7 @@ export async function send<Reply>(server: string, call: Call<Reply>, accessToken
     noteFailedCall(method, call.path, failure)
     throw failure
   } finally {
-    clearTimeout(timer)
+    cancelTimeout()
   }
 }
 

@@ -1,11 +1,14 @@
+import { REQUEST_TIMEOUT_MS } from '@homecam/protocol'
 import { setNotificationHandler } from 'expo-notifications'
 import { createVideoPlayer } from 'expo-video'
 import { AppState, Platform, Vibration } from 'react-native'
 import InCallManager from 'react-native-incall-manager'
+import { renewTokens } from '@/lib/api/client'
 import { serverLine } from '@/lib/api/server-line'
+import { useSession } from '@/lib/auth/session'
 import { holdCall, isInCall, LISTENING_MS } from '@/lib/ring/call'
 import { followRings, isRinging } from '@/lib/ring/rings'
-import { fakeServer } from '@/test/support/fake-server'
+import { fakeServer, neverAnswers } from '@/test/support/fake-server'
 import { signInAs } from '@/test/support/fixtures'
 import { ringPush } from '@/test/support/pushes'
 
@@ -94,6 +97,14 @@ onAndroid("in Android's background, a socket that has died unnoticed is replaced
   for (const ms of [15_000, 400, 1100]) passOnThread(ms)
   expect(dead.closed).toBe(true)
   expect(server.openSockets()).toHaveLength(1)
+})
+
+onAndroid("in Android's background, a hung renewal gives way to the next dial's", async () => {
+  server.routes['POST /auth/refresh'] = neverAnswers
+  enterAppState('background')
+  const renewal = renewTokens(useSession.getState().accessToken)
+  passOnThread(REQUEST_TIMEOUT_MS)
+  await expect(renewal).rejects.toMatchObject({ code: 'timeout' })
 })
 
 onAndroid(
