@@ -8,16 +8,19 @@ export async function confirmed<Result>(
   change: () => Promise<Result>,
   find: () => Promise<NoInfer<Result> | false>
 ): Promise<Result> {
+  let timedOut: boolean
   try {
     return await change()
   } catch (error) {
     if (!(error instanceof RequestError && error.unanswered)) throw error
+    timedOut = error.code === 'timeout'
   }
   const found = await find().catch(() => {
     throw RequestError.local('outcome_unknown')
   })
-  if (found === false) throw RequestError.local('not_received')
-  return found
+  if (found !== false) return found
+  // A slow server may still be at work on it.
+  throw RequestError.local(timedOut ? 'outcome_unknown' : 'not_received')
 }
 
 /** For a change that is safe to make twice: after a lost reply, the repeat's answer counts. */

@@ -174,7 +174,7 @@ describe('when the reply to a deletion is lost', () => {
   test('they stay if the sign-in is still open', async () => {
     statusIs('open')
     await deleteAccount()
-    expect(await screen.findByText('This did not reach the server.')).toBeOnTheScreen()
+    expect(await screen.findByText(/so far the server does not have this change/)).toBeOnTheScreen()
     expect(allMedia()).toHaveLength(1)
   })
 

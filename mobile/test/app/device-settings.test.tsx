@@ -78,7 +78,9 @@ test('a switch that was not saved springs back and offers a retry', async () => 
   const save = server.routes[SAVE]
   server.routes[SAVE] = away
   flick('Motion', false)
-  await screen.findByText('Not saved. This did not reach the server.')
+  await screen.findByText(
+    'Not saved. No answer came, and so far the server does not have this change.'
+  )
   await waitFor(() => expect(isOn('Motion')).toBe(true))
   server.routes[SAVE] = save
   await press('Try again')
@@ -119,7 +121,7 @@ test('removal warns of captures on the camera, and shows a failure', async () =>
   await press('Remove device')
   await screen.findByText(/2 captures are still on this device/)
   await press('Remove anyway')
-  await screen.findByText('This did not reach the server.')
+  await screen.findByText('No answer came, and so far the server does not have this change.')
 
   server.routes[`DELETE ${PATH}`] = () => new Response()
   await press('Remove device')

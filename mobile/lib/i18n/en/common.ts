@@ -32,7 +32,7 @@ export const common = {
     timeout: 'The server is taking too long to answer.',
     unreachable: "Can't reach the server. Check your connection.",
     bad_reply: "The server's answer was not understood. Check that it is a Home Camera server.",
-    not_received: 'This did not reach the server.',
+    not_received: 'No answer came, and so far the server does not have this change.',
     outcome_unknown:
       'No answer came from the server, so it is not known whether this went through.',
     signed_out: 'Your sign-in has ended. Sign in again.',

@@ -36,7 +36,7 @@ export const common: Texts<typeof english> = {
     unreachable: 'No se puede conectar con el servidor. Comprueba tu conexión.',
     bad_reply:
       'No se entendió la respuesta del servidor. Comprueba que es un servidor de Home Camera.',
-    not_received: 'Esto no ha llegado al servidor.',
+    not_received: 'No ha habido respuesta y, de momento, el servidor no tiene este cambio.',
     outcome_unknown: 'El servidor no ha respondido, así que no se sabe si esto se ha hecho.',
     signed_out: 'Tu sesión ha terminado. Vuelve a iniciarla.',
     wrong_credentials: 'El correo o la contraseña no son correctos.',

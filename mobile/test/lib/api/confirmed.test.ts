@@ -1,9 +1,10 @@
+import { REQUEST_TIMEOUT_MS } from '@homecam/protocol'
 import { z } from 'zod'
 import { request } from '@/lib/api/client'
 import { confirmed, ifHolds } from '@/lib/api/confirmed'
 import { json } from '@/lib/api/http'
 import { describeUnsaved } from '@/lib/api/request-error'
-import { away, fakeServer, refusal } from '@/test/support/fake-server'
+import { away, fakeServer, neverAnswers, refusal } from '@/test/support/fake-server'
 import { signInAs } from '@/test/support/fixtures'
 
 const CALL = { path: '/lamp', read: json(z.object({ on: z.boolean(), name: z.string() })) }
@@ -29,13 +30,28 @@ describe.each([
   test('a change that is not there has failed', async () => {
     fakeServer({ 'PATCH /lamp': lost, 'GET /lamp': lamp(false) })
     expect(await switchOn().catch(describeUnsaved)).toBe(
-      'Not saved. This did not reach the server.'
+      'Not saved. No answer came, and so far the server does not have this change.'
     )
   })
 
   test('nothing is claimed when the state cannot be read', async () => {
     fakeServer({ 'PATCH /lamp': lost, 'GET /lamp': away })
     expect(await switchOn().catch(describeUnsaved)).toMatch(/^No answer .* not known whether/)
+  })
+})
+
+describe('after a timeout', () => {
+  beforeEach(() => jest.useFakeTimers())
+  afterEach(() => jest.useRealTimers())
+
+  test.each([
+    ['a change that is there has succeeded', true, { on: true, name: 'Porch' }],
+    ['one that is not may still be made', false, expect.stringMatching(/^No answer .* not known/)],
+  ])('%s', async (_, on, expected) => {
+    fakeServer({ 'PATCH /lamp': neverAnswers, 'GET /lamp': lamp(on) })
+    const outcome = switchOn().catch(describeUnsaved)
+    await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS)
+    expect(await outcome).toEqual(expected)
   })
 })
 
