@@ -16,7 +16,11 @@ const CACHED_ALERTS = 50
 export function alertListQuery(filter: AlertFilter) {
   return infiniteQueryOptions({
     queryKey: [...LISTS.queryKey, filter],
-    queryFn: ({ pageParam }) => fetchAlerts({ ...filter, cursor: pageParam }),
+    queryFn(context) {
+      // Unless its signal is looked at, a cancelled reading goes on through every loaded page.
+      void context.signal
+      return fetchAlerts({ ...filter, cursor: context.pageParam })
+    },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor,
   })

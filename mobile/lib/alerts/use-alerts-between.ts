@@ -17,5 +17,7 @@ export function useAlertsBetween(deviceId: string, fromMs: number, toMs: number)
       } while (cursor && !signal.aborted)
       return alerts
     },
+    // A day that is kept would be read again at every change to any alert.
+    gcTime: 0,
   })
 }

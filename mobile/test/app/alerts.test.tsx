@@ -1,5 +1,7 @@
 import { openApp, pass, press } from '@/test/support/app'
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import { router } from 'expo-router'
+import { alertListQuery } from '@/lib/alerts/lists'
 import { queryClient } from '@/lib/api/query-client'
 import { away, fakeServer, losingReply, refusal } from '@/test/support/fake-server'
 import { makeDevice, signInAs, uuid } from '@/test/support/fixtures'
@@ -101,6 +103,46 @@ test("the list follows another phone, and the badge counts a removed device's al
   const shown = [/^Person detected/, /^Motion detected/, 'Porch'].map((name) => !!row(name))
   expect(shown).toEqual([true, false, false])
   expect(screen.getByText('7', { includeHiddenElements: true })).toBeOnTheScreen()
+})
+
+test('a run of changes reads a long list to its end only once', async () => {
+  const [PAGES, CHANGES] = [6, 5]
+  const server = await openWith([], '/')
+  const pages = Array(PAGES).fill({ items: [motion], nextCursor: 'more' })
+  queryClient.setQueryData(alertListQuery({}).queryKey, { pages, pageParams: [] })
+  server.routes['GET /alerts'] = () =>
+    new Promise((resolve) => setTimeout(() => resolve(pages[0]), 200))
+  const before = server.calls('GET /alerts').length
+
+  for (let change = 0; change < CHANGES; change++) {
+    act(() => server.socket().push({ type: 'changed', subject: 'alerts' }))
+    await pass(10)
+  }
+  await pass(5000)
+  expect(server.calls('GET /alerts').length - before).toBe(CHANGES - 1 + PAGES)
+})
+
+test('a change does not read the days that Playback showed earlier', async () => {
+  const server = await openWith([motion])
+  await press(/^Motion detected/)
+  await pass(100)
+  expect(screen).toHavePathname(`/playback/${motion.deviceId}`)
+  act(() => router.back())
+  await pass(1000)
+  const before = server.calls('GET /alerts').length
+  act(() => server.socket().push({ type: 'changed', subject: 'alerts' }))
+  await pass(100)
+  expect(server.calls('GET /alerts').length - before).toBe(1)
+})
+
+test('an alert that was read stays read when the reply is lost', async () => {
+  const { routes } = await openWith([{ ...motion, deviceId: uuid(101) }])
+  routes[`PATCH /alerts/${motion.id}`] = losingReply(() => {
+    routes[`GET /alerts/${motion.id}`] = () => ({ ...motion, read: true })
+  })
+  await press(/^Motion detected.*unread$/)
+  await pass(100)
+  expect([!!row(/^Motion detected/), !!row(/unread$/)]).toEqual([true, false])
 })
 
 test('a link marks its alert read and opens Playback at the event', async () => {
