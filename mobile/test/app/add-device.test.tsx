@@ -5,7 +5,7 @@ import { setStringAsync } from 'expo-clipboard'
 import { requestPermissionsAsync } from 'expo-notifications'
 import QRCode from 'react-native-qrcode-svg'
 import { i18n } from '@/lib/i18n'
-import { away, fakeServer, refusal } from '@/test/support/fake-server'
+import { away, fakeServer, losingReply, refusal } from '@/test/support/fake-server'
 import { makeDevice, SERVER, signInAs, uuid } from '@/test/support/fixtures'
 
 // It draws on every frame, which makes two minutes of fake time slow.
@@ -147,4 +147,14 @@ test('the demo offers its spare stand-in', async () => {
   await press("Pair the demo's spare stand-in")
   const [{ body }] = server.calls('POST /demo/stand-in')
   expect(body).toEqual({ token: TOKEN, deviceType: 'doorbell' })
+})
+
+test("the stand-in's pairing goes on to the name when its reply is lost", async () => {
+  server.routes['GET /health'] = () => ({ status: 'ok', signUp: 'open', demo: true })
+  server.routes['POST /demo/stand-in'] = losingReply(() => (server.routes[POLL] = () => device))
+  await press('Skip Wi-Fi')
+  await press("Pair the demo's spare stand-in")
+  // Less than the wait's own next look.
+  await pass(100)
+  expect(screen.getByLabelText('Name')).toBeOnTheScreen()
 })
