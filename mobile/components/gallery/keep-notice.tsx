@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text'
 import { cn } from '@/lib/cn'
 import { files } from '@/lib/files'
 import { save } from '@/lib/gallery/actions'
+import { useLibrary } from '@/lib/gallery/library'
 import { isFinished } from '@/lib/gallery/media'
 import { useOwnMedia } from '@/lib/gallery/use-own-media'
 import { useTask } from '@/lib/gallery/use-task'
@@ -16,11 +17,9 @@ import { storage } from '@/lib/storage'
 
 /** From the first capture until it is dismissed, where a browser may erase the gallery. */
 export function KeepNotice({ className }: { className?: string }) {
-  const { t } = useTranslation()
-  const { busy, run } = useTask()
   const [dismissed, setDismissed] = useMMKVBoolean('keep-notice-dismissed', storage)
-  const items = useOwnMedia().filter(isFinished)
-  const due = !dismissed && items.length > 0
+  // Live View holds this, so the gallery is listed only while the notice shows.
+  const due = useLibrary(({ items }) => !dismissed && items.size > 0)
   const { data: kept } = useQuery({
     queryKey: ['files-kept'],
     queryFn: files.areKept,
@@ -28,6 +27,14 @@ export function KeepNotice({ className }: { className?: string }) {
     networkMode: 'always',
   })
   if (!due || kept !== false) return null
+  return <Notice className={className} onDismiss={() => setDismissed(true)} />
+}
+
+function Notice({ className, onDismiss }: { className?: string; onDismiss(): void }) {
+  const { t } = useTranslation()
+  const { busy, run } = useTask()
+  const items = useOwnMedia().filter(isFinished)
+  if (items.length === 0) return null
   return (
     <View
       className={cn(
@@ -45,7 +52,7 @@ export function KeepNotice({ className }: { className?: string }) {
           busy={busy}
           onPress={() => void run(() => save(items))}
         />
-        <IconButton icon={X} label={t('gallery.keep.dismiss')} onPress={() => setDismissed(true)} />
+        <IconButton icon={X} label={t('gallery.keep.dismiss')} onPress={onDismiss} />
       </View>
     </View>
   )

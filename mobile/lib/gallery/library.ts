@@ -2,7 +2,7 @@ import { parseMessage } from '@homecam/protocol'
 import { create } from 'zustand'
 import { files } from '@/lib/files'
 import { galleryStorage } from './gallery-storage'
-import { localMediaSchema, mediaFileName, posterName, type LocalMedia } from './media'
+import { localMediaSchema, mediaFileName, posterName, sharedName, type LocalMedia } from './media'
 import { watchOtherTabs } from './other-tabs'
 
 export { isFinished, posterName, type LocalMedia } from './media'
@@ -14,6 +14,9 @@ const PENDING_PREFIX = 'pending-'
 type Essential = 'id' | 'ownerId' | 'deviceId' | 'deviceName' | 'kind' | 'createdAt' | 'state'
 type Changes = Partial<Omit<LocalMedia, 'id' | 'fileName' | 'createdAt'>>
 export type NewMedia = Pick<LocalMedia, Essential> & Partial<Omit<LocalMedia, 'fileName'>>
+
+/** The ids that have had each name in this run, so that naming a file reads no other item. */
+const nameHolders = new Map<string, Set<string>>()
 
 /** Every account's items, by id. Screens use `useOwnMedia`. */
 export const useLibrary = create(() => ({ items: readAll() }))
@@ -40,6 +43,7 @@ export function addMedia(fields: NewMedia) {
 export async function addOnceWritten(fields: NewMedia, write: (fileName: string) => Promise<void>) {
   const fileName = freeFileName(fields)
   galleryStorage.set(PENDING_PREFIX + fields.id, fileName)
+  noteName({ id: fields.id, fileName })
   try {
     await write(fileName)
     return insert(fields, fileName)
@@ -50,7 +54,9 @@ export async function addOnceWritten(fields: NewMedia, write: (fileName: string)
 
 /** For the app's start. */
 export async function removeHalfWritten() {
-  for (const key of pendingKeys()) await settlePending(key)
+  for (const key of galleryStorage.getAllKeys()) {
+    if (key.startsWith(PENDING_PREFIX)) await settlePending(key)
+  }
 }
 
 /** Also renames the item's file, which must not have been opened yet. Throws as `updateMedia` does. */
@@ -88,13 +94,23 @@ function insert(fields: NewMedia, fileName: string): LocalMedia {
 }
 
 function freeFileName(media: NewMedia) {
-  const others = allMedia().filter(({ id }) => id !== media.id)
-  const pending = pendingKeys().flatMap((key) => galleryStorage.getString(key) ?? [])
-  return mediaFileName(media, [...others.map(({ fileName }) => fileName), ...pending])
+  return mediaFileName(media, (name) => {
+    const key = nameKey(name)
+    return [...(nameHolders.get(key) ?? [])].some((id) => {
+      const held = findMedia(id)?.fileName ?? galleryStorage.getString(PENDING_PREFIX + id)
+      return id !== media.id && held !== undefined && nameKey(held) === key
+    })
+  })
 }
 
-function pendingKeys() {
-  return galleryStorage.getAllKeys().filter((key) => key.startsWith(PENDING_PREFIX))
+function noteName({ id, fileName }: Pick<LocalMedia, 'id' | 'fileName'>) {
+  const key = nameKey(fileName)
+  nameHolders.set(key, (nameHolders.get(key) ?? new Set<string>()).add(id))
+}
+
+/** Most file systems that a shared file lands on ignore case. */
+function nameKey(fileName: string) {
+  return sharedName({ fileName }).toLowerCase()
 }
 
 async function settlePending(key: string) {
@@ -147,5 +163,7 @@ function readAll(): ReadonlyMap<string, LocalMedia> {
 
 function read(id: string) {
   const stored = galleryStorage.getString(KEY_PREFIX + id)
-  return stored === undefined ? undefined : parseMessage(localMediaSchema, stored).data
+  const media = stored === undefined ? undefined : parseMessage(localMediaSchema, stored).data
+  if (media) noteName(media)
+  return media
 }

@@ -41,7 +41,7 @@ export const localMediaSchema = z.object({
   missingStartSec: z.number().positive().optional().catch(undefined),
   /**
    * `asked` is not confirmed by the camera, and may not exist. `on_camera` is still to be fetched,
-   * in part or whole. `cut_short` plays, but lacks its end. `failed` was never made, and has no file.
+   * in part or whole. `cut_short` plays, but lacks its end. `failed` never arrived, and has no file.
    */
   state: z
     .enum(['asked', 'recording', 'on_camera', 'complete', 'cut_short', 'failed'])
@@ -59,11 +59,9 @@ export const MIME_TYPES = { snapshot: 'image/jpeg', clip: 'video/mp4' } as const
  * The file has its readable name from the start, in a folder of its own. So a phone shares it
  * where it lies, with no copy that needs room and no move that could lose it.
  */
-export function mediaFileName(media: Named & { id: string }, otherFileNames: string[] = []) {
-  // Most file systems that a shared file lands on ignore case.
-  const taken = new Set(otherFileNames.map((fileName) => sharedName({ fileName }).toLowerCase()))
+export function mediaFileName(media: Named & { id: string }, isTaken?: (name: string) => boolean) {
   let number = 1
-  while (taken.has(readableName(media, number).toLowerCase())) number++
+  while (isTaken?.(readableName(media, number))) number++
   return `${media.id}/${readableName(media, number)}`
 }
 

@@ -1,6 +1,7 @@
 import { files } from '@/lib/files'
 import { galleryStorage } from '@/lib/gallery/gallery-storage'
 import {
+  addOnceWritten,
   allMedia,
   dateMedia,
   findMedia,
@@ -59,6 +60,22 @@ test('no two items share a name, and a name holds the channel', () => {
     'Porch CH1 2025-01-06 14.03.22.jpg',
     'Porch CH2 2025-01-06 14.03.22.jpg',
   ])
+})
+
+test('a name is taken after a restart, and free once its item is gone', async () => {
+  const first = indexMedia()
+  const library = restart()
+  const listing = jest.spyOn(galleryStorage, 'getAllKeys')
+  expect(sharedName(library.addMedia({ ...first, id: 'b' }))).toMatch(/22 \(2\)\.jpg$/)
+  await library.removeMedia(first.id)
+  expect(sharedName(library.addMedia({ ...first, id: 'c' }))).toBe(sharedName(first))
+  expect(listing).not.toHaveBeenCalled()
+})
+
+test('a file that is still being written holds its name', async () => {
+  const first = indexMedia()
+  await addOnceWritten({ ...first, id: 'b' }, async () => void indexMedia())
+  expect(new Set(allMedia().map(sharedName)).size).toBe(3)
 })
 
 test("an item takes its first frame's date, and a free name for it", () => {
