@@ -40,6 +40,13 @@ test.each([
   expect(pixelsOf(dated)).toBe(pixelsOf(picture))
 })
 
+test("the tags that the standard requires hold the picture's size", () => {
+  const shown = run('ffprobe', '-f jpeg_pipe -show_frames -', withExifDate(picture, AT))
+  for (const tag of ['PixelXDimension= *64', 'PixelYDimension= *48', 'XResolution= *72:1']) {
+    expect(`${shown}`).toMatch(new RegExp(tag))
+  }
+})
+
 test('a turned picture stays turned, and a second date replaces the first', () => {
   const segment = Buffer.from(TURNED.replaceAll(' ', ''), 'hex')
   const turned = Buffer.concat([picture.subarray(0, 2), segment, picture.subarray(2)])

@@ -2,15 +2,21 @@ import { joinBytes } from '@homecam/protocol'
 import { format } from 'date-fns/format'
 
 const [START_OF_IMAGE, APP0, APP1, LAST_APP, COMMENT] = [0xffd8, 0xffe0, 0xffe1, 0xffef, 0xfffe]
+/** Baseline, extended and progressive. */
+const FRAME_MARKERS = [0xffc0, 0xffc1, 0xffc2]
 const EXIF_MARK = 'Exif\0\0'
 /** Big-endian, with the first directory right after these bytes. */
 const TIFF_HEAD = Uint8Array.of(0x4d, 0x4d, 0, 42, 0, 0, 0, 8)
 const LITTLE_ENDIAN = 0x4949
 const ENTRY_BYTES = 12
-const TYPES = { text: 2, short: 3, long: 4, opaque: 7 }
+const TYPES = { text: 2, short: 3, long: 4, fraction: 5, opaque: 7 }
 const TAGS = {
   orientation: 0x0112,
+  xResolution: 0x011a,
+  yResolution: 0x011b,
+  resolutionUnit: 0x0128,
   modified: 0x0132,
+  chromaPosition: 0x0213,
   exifDirectory: 0x8769,
   version: 0x9000,
   taken: 0x9003,
@@ -18,15 +24,24 @@ const TAGS = {
   modifiedZone: 0x9010,
   takenZone: 0x9011,
   digitisedZone: 0x9012,
+  components: 0x9101,
   takenFraction: 0x9291,
+  flashpixVersion: 0xa000,
+  colourSpace: 0xa001,
+  width: 0xa002,
+  height: 0xa003,
 }
+/** For tags that the standard requires and a camera's frame says nothing of. */
+const [DOTS, PER_INCH, CENTRED, SRGB] = [72, 2, 1, 1]
+const Y_CB_CR = Uint8Array.of(1, 2, 3, 0)
 
 /** A directory's entries go in the order of their tags. */
 type Entry = [tag: number, type: number, count: number, value: Uint8Array]
 
 /**
  * Dates a JPEG in the phone's time zone. Of any EXIF that it had, only the orientation stays.
- * Bytes that are no JPEG come back as they are.
+ * Bytes that are no JPEG come back as they are. Not by piexifjs, the usual writer: it has no tags
+ * for the zone, and takes the whole picture as a string.
  */
 export function withExifDate(jpeg: Uint8Array, at: number): Uint8Array {
   const view = viewOf(jpeg)
@@ -43,7 +58,17 @@ export function withExifDate(jpeg: Uint8Array, at: number): Uint8Array {
     else (marker === APP0 ? before : after).push(segment)
     offset += segment.length
   }
-  return joinBytes([...before, exifSegment(at, orientation), ...after, jpeg.subarray(offset)])
+  const exif = exifSegment(at, sizeIn(view, offset), orientation)
+  return joinBytes([...before, exif, ...after, jpeg.subarray(offset)])
+}
+
+function sizeIn(jpeg: DataView, from: number) {
+  for (let at = from; at + 9 <= jpeg.byteLength; at += 2 + jpeg.getUint16(at + 2)) {
+    if (FRAME_MARKERS.includes(jpeg.getUint16(at))) {
+      return { width: jpeg.getUint16(at + 7), height: jpeg.getUint16(at + 5) }
+    }
+  }
+  return { width: 0, height: 0 }
 }
 
 function orientationIn(tiff: DataView) {
@@ -58,12 +83,17 @@ function orientationIn(tiff: DataView) {
   return undefined
 }
 
-function exifSegment(at: number, orientation = 1) {
+function exifSegment(at: number, size: { width: number; height: number }, orientation = 1) {
+  const resolution = joinBytes([long(DOTS), long(1)])
   const [time, zone] = [format(at, 'yyyy:MM:dd HH:mm:ss'), format(at, 'xxx')]
   const mainDirectory = (exifOffset: number) =>
     directory(TIFF_HEAD.length, [
-      [TAGS.orientation, TYPES.short, 1, short(orientation)],
+      number(TAGS.orientation, orientation),
+      [TAGS.xResolution, TYPES.fraction, 1, resolution],
+      [TAGS.yResolution, TYPES.fraction, 1, resolution],
+      number(TAGS.resolutionUnit, PER_INCH),
       text(TAGS.modified, time),
+      number(TAGS.chromaPosition, CENTRED),
       [TAGS.exifDirectory, TYPES.long, 1, long(exifOffset)],
     ])
   const exifOffset = TIFF_HEAD.length + mainDirectory(0).length
@@ -74,7 +104,12 @@ function exifSegment(at: number, orientation = 1) {
     text(TAGS.modifiedZone, zone),
     text(TAGS.takenZone, zone),
     text(TAGS.digitisedZone, zone),
+    [TAGS.components, TYPES.opaque, 4, Y_CB_CR],
     text(TAGS.takenFraction, format(at, 'SSS')),
+    [TAGS.flashpixVersion, TYPES.opaque, 4, ascii('0100')],
+    number(TAGS.colourSpace, SRGB),
+    number(TAGS.width, size.width),
+    number(TAGS.height, size.height),
   ])
   const body = joinBytes([ascii(EXIF_MARK), TIFF_HEAD, mainDirectory(exifOffset), exifDirectory])
   return joinBytes([short(APP1), short(2 + body.length), body])
@@ -98,6 +133,10 @@ function directory(offset: number, entries: Entry[]) {
 
 function text(tag: number, value: string): Entry {
   return [tag, TYPES.text, value.length + 1, ascii(`${value}\0`)]
+}
+
+function number(tag: number, value: number): Entry {
+  return [tag, TYPES.short, 1, short(value)]
 }
 
 function ascii(value: string) {
