@@ -79,7 +79,7 @@ export const gallery = {
     unmute: 'Unmute',
     scrubber: 'Position',
     asked: "The camera hasn't confirmed this capture, so it may not have been taken.",
-    failed: 'The camera never made this capture, and has no footage of that moment.',
+    failed: "This capture never reached this phone, and can't be fetched any more.",
     late: 'The start is missing: this clip begins {{length}} after you tapped Record.',
     gaps: "The camera's picture was lost at {{spans}}.",
     inGap: 'No picture from the camera here',

@@ -153,7 +153,7 @@ test('deleting in the viewer shows the next item, and leaves after the last', as
 
 test.each([
   ['asked', /^The camera hasn't confirmed/],
-  ['failed', /^The camera never made/],
+  ['failed', /^This capture never reached/],
   ['on_camera', /^Still on the camera/],
   ['complete', /^This file is missing/],
 ] as const)('a clip that is %s with no file says so', async (state, text) => {
