@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto'
+import { once } from 'node:events'
 import { buffer } from 'node:stream/consumers'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { Emitter, REQUEST_TIMEOUT_MS, UserError, type CardSpan } from '@homecam/protocol'
@@ -96,11 +97,14 @@ export class Card {
     return undefined
   }
 
-  /** As `piece`, but on the camera's clock. A card that fails has nothing. */
+  /** As `piece`, but on the camera's clock. A card that fails or hangs has nothing. */
   async recall(channel: number, at: number) {
     const offsetMs = this.offsetMs ?? 0
     const signal = AbortSignal.timeout(this.limits.liveEdgeMs)
-    const piece = await this.piece(channel, at + offsetMs, signal).catch(() => undefined)
+    const piece = await Promise.race([
+      this.piece(channel, at + offsetMs, signal).catch(() => undefined),
+      once(signal, 'abort').then(() => undefined),
+    ])
     return piece && { reel: piece.reel, start: piece.start - offsetMs, end: piece.end - offsetMs }
   }
 

@@ -5,8 +5,9 @@ import { join } from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { fileURLToPath } from 'node:url'
 import { Emitter } from '@homecam/protocol'
-import { expect, onTestFinished, test } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
 import { Card } from '../../src/card/card'
+import { CardFolder } from '../../src/card/folder'
 import { serveCard } from '../../src/card/service'
 import { log, newFolder } from '../device/support'
 import { FRAME_MS, recordsOf, steadySource } from './support'
@@ -134,6 +135,19 @@ test('a folder that vanishes is an error until it is back', async () => {
 
   fs.rmSync(join(folder, reels().sort()[0]))
   expect(await card.piece(0, T, signal)).toMatchObject({ start: T + 6000 })
+})
+
+test('a capture does not wait for ever for a disk that hangs', async () => {
+  const { card, play } = await start({ limits: { liveEdgeMs: 50 } })
+  await play(8)
+  let wake
+  const hung = new Promise<undefined>((resolve) => (wake = resolve))
+  const open = vi.spyOn(CardFolder.prototype, 'openFile').mockReturnValue(hung)
+  onTestFinished(() => {
+    open.mockRestore()
+    wake()
+  })
+  expect(await card.recall(0, T)).toBeUndefined()
 })
 
 test("times follow the server's clock, also when the camera's is wrong or stops", async () => {
