@@ -174,6 +174,25 @@ describe('a tap that reaches the camera after its moment has left the buffer', (
     expect(phone.notices).toEqual([])
   })
 
+  it.each([
+    [0.5, { state: 'complete', beforeMs: 600 }],
+    [3, { state: 'failed', beforeMs: 0 }],
+  ])('finds that the card ends %s s before it: %o', async (seconds, { state, beforeMs }) => {
+    const world = await World.start(footage, {}, { card: true, sound: false })
+    const { phone } = world
+    await world.play(3.5)
+    phone.line.drop()
+    world.gives.video = false
+    await world.play(seconds)
+    const createdAt = new Date(Date.now() - beforeMs).toISOString()
+    phone.app.takeSnapshot(DEVICE, world.moment)
+    await world.play(5)
+    world.channel.original.clear()
+    world.connect()
+    await world.finish()
+    expect(phone.items).toMatchObject([{ state, createdAt }])
+  })
+
   it('gets no picture without a card, and a clip that says its start is missing', async () => {
     const { world, phone, tappedAt } = await tapLate(footage, { card: false })
     expect(await picturesIn((await world.inspect()).file, footage)).toEqual(range(280, 510))

@@ -48,6 +48,17 @@ export class Past {
     return { video: video.slice(0, video.indexOf(inBuffer)), audio: before, end }
   }
 
+  /** With the last frame before `at`, also when a kill has cost the card that very moment. */
+  async upTo(at: number) {
+    let stretch = await this.from(at - PICTURE_GAP_MS)
+    while (stretch && stretch.end <= at) {
+      const next = await this.after(stretch)
+      if (!next || next.video[0]!.at > at) break
+      stretch = next
+    }
+    return stretch
+  }
+
   /** Nothing when the buffer has what follows, or the card has no more. */
   async after({ end }: Stretch) {
     return this.holds(end) ? this.from(end + ROUNDING_MS) : undefined

@@ -104,8 +104,8 @@ export async function startCaptureService(options: CaptureServiceOptions): Promi
       else recorders.set(id, new Recorder({ ...making, past, stopAt: request.stopAt, now, limits }))
       follow(sender, request)
     }
-    if (recall && past.holds(from)) sought.set(id, past.from(from).then(begin))
-    else begin()
+    if (!recall || !past.holds(from)) return begin()
+    sought.set(id, (kind === 'snapshot' ? past.upTo(at) : past.from(from)).then(begin))
   }
 
   function follow(sender: Sender, { id, stopAt, inBackground }: CaptureRequest) {
