@@ -17,7 +17,10 @@ type Answer<Asked extends Question> = Extract<CardReply, { type: Asked['type'] }
   chunks: Uint8Array[]
 }
 
-/** Asks anew on each new connection, and gives up only when nothing arrives for a long while. */
+/**
+ * Asks anew on each new connection, and gives up only when nothing arrives for a long while.
+ * A format is sent once: a second would erase what was recorded since the first.
+ */
 export function askCard<Asked extends Question>(
   line: FileLine,
   question: Asked,
@@ -28,6 +31,7 @@ export function askCard<Asked extends Question>(
     let piece: Extract<CardReply, { type: 'card_piece' }> | undefined
     let chunks: Uint8Array[] = []
     let received = 0
+    let wasSent = false
     let timer: ReturnType<typeof setTimeout> | undefined
 
     const letGo = line.hold()
@@ -41,10 +45,11 @@ export function askCard<Asked extends Question>(
     else ask()
 
     function ask() {
+      if (wasSent && question.type === 'card_format') return fail(new FootageError('device_silent'))
       piece = undefined
       chunks = []
       received = 0
-      line.send(JSON.stringify(question))
+      wasSent = line.send(JSON.stringify(question))
     }
 
     function takeReply(text: string) {

@@ -57,6 +57,28 @@ test('a format whose reply is lost is called neither done nor failed', async () 
   expect(screen.queryByText('Card formatted')).toBeNull()
 })
 
+test('a format waits for a connection, and is not repeated on the next', async () => {
+  const device = await openSettings({ status: 'online' })
+  const sent = []
+  const line = {
+    isOpen: false,
+    send: (text) => line.isOpen && sent.push(JSON.parse(text).type) > 0,
+    opened: new Emitter(),
+    messages: new Emitter(),
+    hold: () => () => {},
+  }
+  cardFootage.mockReturnValue(new RemoteCard(device, line, newId))
+  await press('Format card')
+  await press('Delete recordings')
+  line.isOpen = true
+  await act(() => line.opened.emit())
+  expect(sent).toEqual(['card_format'])
+
+  await act(() => line.opened.emit())
+  await screen.findByText(/not known whether the card was formatted/)
+  expect(sent).toEqual(['card_format', 'card_cancel'])
+})
+
 test("an offline device's card cannot be formatted", async () => {
   await openSettings({ status: 'offline' })
   expect(screen.getByRole('button', { name: 'Format card' })).toBeDisabled()
