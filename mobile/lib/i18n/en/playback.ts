@@ -38,12 +38,12 @@ export const playback = {
       message: 'Press Play for the nearest recording, or try the other source.',
     },
     being_made: {
-      title: 'This clip is still being made',
-      message: 'It plays here once the event has ended and the clip has arrived.',
+      title: 'This clip has not arrived yet',
+      message: 'A device sends it once the event has ended. It then plays here.',
     },
     ended: {
-      title: 'End of the recordings',
-      message: 'This day has no more. Choose another time or day.',
+      title: "End of this day's recordings",
+      message: 'Choose another time or day.',
     },
     card_error: { title: 'The card cannot be read', message: 'Check the card in Device Settings.' },
     device_offline: {

@@ -47,12 +47,12 @@ export const playback: Texts<typeof english> = {
       message: 'Pulsa Reproducir para ver la grabación más cercana, o prueba la otra fuente.',
     },
     being_made: {
-      title: 'Este clip aún se está creando',
-      message: 'Se verá aquí cuando termine el evento y llegue el clip.',
+      title: 'Este clip aún no ha llegado',
+      message: 'El dispositivo lo envía cuando termina el evento. Entonces se verá aquí.',
     },
     ended: {
-      title: 'Fin de las grabaciones',
-      message: 'Este día no tiene más. Elige otra hora u otro día.',
+      title: 'Fin de las grabaciones del día',
+      message: 'Elige otra hora u otro día.',
     },
     card_error: {
       title: 'No se puede leer la tarjeta',

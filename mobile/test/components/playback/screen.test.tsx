@@ -118,7 +118,7 @@ test('it plays at the event, goes on to the next clip at its speed, and leaves n
   expect(shownTime()).toBe('12:10:00')
   expect(playing()).toMatchObject({ currentTime: 0, playbackRate: 4, muted: false })
   await playToEnd()
-  expect(screen.getByText('End of the recordings')).toBeVisible()
+  expect(screen.getByText("End of this day's recordings")).toBeVisible()
   screen.unmount()
   await pass(100)
   expect(await files.list()).toEqual([])
@@ -256,7 +256,7 @@ test('catching up with a card that still records is not its end', async () => {
   await pass(4000)
   await playToEnd()
   await pass(40_000)
-  expect(screen.getByText('End of the recordings')).toBeVisible()
+  expect(screen.getByText("End of this day's recordings")).toBeVisible()
 })
 
 test('a silent device stays named between attempts, and its clip plays if it arrives', async () => {
@@ -292,7 +292,7 @@ test('a clip that is still being made plays when it arrives', async () => {
   const at = Date.now()
   mockSources.cloud = footageOf([])
   await open({ at, device: { cardState: 'none' } })
-  expect(screen.getByText('This clip is still being made')).toBeVisible()
+  expect(screen.getByText('This clip has not arrived yet')).toBeVisible()
   mockSources.cloud = footageOf([at - 5000])
   await pass(5000)
   expect(playing().currentTime).toBe(5)
