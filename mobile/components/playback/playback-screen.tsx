@@ -55,8 +55,8 @@ export function PlaybackScreen({ device, request }: { device: Device; request: P
           <DayPicker day={playback.day} onChange={({ start }) => playback.playhead.seek(start)} />
           <Timeline playback={playback} />
           <Controls playback={playback} saving={saving} />
-          <FilterChoice playback={playback} />
           {saving.savedId && <KeepNotice />}
+          <FilterChoice playback={playback} />
         </ScrollView>
       </View>
     </Screen>
