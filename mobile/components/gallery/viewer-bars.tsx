@@ -86,6 +86,7 @@ export function ViewerHeader({ children, ...props }: HeaderProps) {
 /** A browser may have nothing to swipe with. A phone's screen reader takes over swipes, and adjusts. */
 function Position({ media, index, count, onStep }: HeaderProps) {
   const { t } = useTranslation()
+  const { overPicture } = use(ViewerBars)
   const arrows = Platform.OS === 'web'
   return (
     <View className="flex-row items-center justify-between">
@@ -105,7 +106,10 @@ function Position({ media, index, count, onStep }: HeaderProps) {
           {...(!arrows && onStep && adjustable(onStep))}>
           {t('gallery.viewer.position', { index: index + 1, count })}
         </Text>
-        <Text tabular variant="caption" className="min-h-[18px] text-video-muted">
+        <Text
+          tabular
+          variant="caption"
+          className={cn('min-h-[18px]', overPicture ? 'text-on-video' : 'text-video-muted')}>
           {media.bytes > 0 && formatBytes(media.bytes)}
         </Text>
       </View>
