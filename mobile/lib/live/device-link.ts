@@ -103,7 +103,7 @@ export class DeviceLink {
   reachable() {
     this.reachableAt = Date.now()
     this.unreachableSince = null
-    if (!this.connection?.isHealthy) this.replace()
+    if (!this.connection?.isHealthy || this.holdsUnusedSound) this.replace()
   }
 
   refused() {
@@ -119,10 +119,15 @@ export class DeviceLink {
     setTimeout(() => {
       release()
       if (this.request) return
-      // On iOS a connection that has carried sound keeps hold of the audio session.
-      if (this.connection?.hasHadSound) this.replace()
+      // Without the server there would be no successor, so `reachable` replaces it later.
+      if (this.holdsUnusedSound && this.switchboard.route(this.deviceId)) this.replace()
       else this.connection?.prepareNextPicture()
     }, DRAIN_MS)
+  }
+
+  /** On iOS a connection that has carried sound keeps hold of the audio session. */
+  private get holdsUnusedSound() {
+    return !this.request && this.connection?.hasHadSound
   }
 
   private get isWanted() {

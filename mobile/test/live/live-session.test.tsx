@@ -347,6 +347,28 @@ describe('recovery', () => {
     expect(opened).toHaveBeenCalledTimes(1)
   })
 
+  it('keeps a connection that has had sound for as long as no other could be made', async () => {
+    await watchLive()
+    stops.push(fileLine(device.id).hold())
+    const { peer } = camera
+    session.setMuted(false)
+    serverLine.state = 'down'
+    session.pause()
+    await wait(10_000)
+    expect(fileLine(device.id).isOpen).toBe(true)
+    session.start()
+    await wait(500)
+    expect(state().phase).toBe('live')
+
+    session.pause()
+    await wait(1000)
+    serverLine.state = 'ready'
+    serverLine.changes.emit('ready')
+    await wait(500)
+    expect(peer.connectionState).toBe('closed')
+    expect(fileLine(device.id).isOpen).toBe(true)
+  })
+
   it('makes a new connection at a network change', async () => {
     await watchLive()
     networkChanges.emit()
