@@ -1,8 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ComponentType } from 'react'
+import { useWindowDimensions } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { IconButton } from '@/components/ui/icon-button'
 import type { LocalMedia } from '@/lib/gallery/media'
+
+/** In a narrower window, the selection's bar has no room for an icon before each label. */
+const WIDE_PANEL_POINTS = 360
 
 interface ButtonProps {
   icon: LucideIcon
@@ -19,7 +23,9 @@ export interface ActionProps {
 }
 
 export function PanelButton(props: ButtonProps) {
-  return <Button variant="secondary" className="shrink grow px-2" {...props} />
+  const { width, fontScale } = useWindowDimensions()
+  const stacked = width / fontScale < WIDE_PANEL_POINTS
+  return <Button variant="secondary" stacked={stacked} className="shrink grow px-2" {...props} />
 }
 
 export function ViewerButton(props: ButtonProps) {
