@@ -9,6 +9,7 @@ import { goBack } from '@/lib/go-back'
 import type { Rect } from '@/lib/live-screen/layout'
 import { useLive } from '@/lib/live-screen/live-context'
 import { MAX_FIXED_TEXT_SCALE } from './overlay-text'
+import { touches } from './touches'
 
 export function Header({ place: { left, top, width, height } }: { place: Rect }) {
   const { t } = useTranslation()
@@ -20,7 +21,7 @@ export function Header({ place: { left, top, width, height } }: { place: Rect })
   return (
     <View
       className="absolute z-10 flex-row items-center gap-1 pl-1.5 pr-4"
-      style={{ left, top, width, minHeight: height }}>
+      style={[{ left, top, width, minHeight: height }, touches.childrenOnly]}>
       <IconButton icon={ArrowLeft} label={t('common.back')} onPress={goBack} />
       <TitlePlace>
         <Text role="heading" variant="heading" {...oneLine}>

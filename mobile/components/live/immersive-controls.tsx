@@ -107,7 +107,7 @@ export function ImmersiveControls({
               )}
               <TalkProblem className="mt-1.5" />
             </View>
-            <ToastPlace inFront={focused} className="w-96 max-w-full" />
+            <ToastPlace focused={focused} className="w-96 max-w-full" />
             {!landscape && pad}
             <Fading controls={talkControls} className="flex-row flex-wrap items-center gap-3">
               <SoundControl overPicture />

@@ -9,6 +9,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { MAX_FIXED_TEXT_SCALE, OverlayText } from '@/components/live/overlay-text'
 import { Icon } from '@/components/ui/icon'
+import { ToastPlace } from '@/components/ui/toast-host'
 import { describeError } from '@/lib/api/request-error'
 import { answer, decline } from '@/lib/ring/rings'
 import { useSnapshot } from '@/lib/ring/use-snapshot'
@@ -71,9 +72,11 @@ function Caller({ ring }: { ring: Ring }) {
         className="text-center text-[28px] font-semibold leading-[34px] text-on-video">
         {ring.deviceName}
       </Dialog.Title>
-      <OverlayText variant="body" className="text-video-muted">
-        {t('ring.alerts.doorbell_ring')}
-      </OverlayText>
+      <ToastPlace className="items-center self-stretch">
+        <OverlayText variant="body" className="text-center text-video-muted">
+          {t('ring.alerts.doorbell_ring')}
+        </OverlayText>
+      </ToastPlace>
     </View>
   )
 }

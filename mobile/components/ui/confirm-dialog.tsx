@@ -4,6 +4,7 @@ import { Button } from './button'
 import { Card } from './card'
 import { Modal, ModalScroll, ModalTitle, type ModalProps } from './modal'
 import { Text } from './text'
+import { ToastPlace } from './toast-host'
 
 interface Props extends Omit<ModalProps, 'children'> {
   title: string
@@ -23,7 +24,10 @@ export function ConfirmDialog({ title, message, confirmLabel, onConfirm, ...moda
     <Modal placement="justify-center px-6" {...modal}>
       <Card className="shrink">
         <ModalScroll className="gap-2 p-5">
-          <ModalTitle title={title} />
+          <View>
+            <ToastPlace />
+            <ModalTitle title={title} />
+          </View>
           <Text className="text-muted">{message}</Text>
           <View className="mt-4 flex-row flex-wrap gap-2">
             <Button

@@ -15,7 +15,7 @@ export function Sheet({ title, children, ...modal }: ModalProps & { title: strin
         className="shrink rounded-t-lg border border-border bg-panel md:rounded-b-lg"
         style={{ paddingBottom: insets.bottom }}>
         <View className="flex-row items-center gap-2 py-2 pl-4 pr-2">
-          <ToastPlace inFront className="flex-1">
+          <ToastPlace className="flex-1">
             <ModalTitle title={title} />
           </ToastPlace>
           <IconButton icon={X} label={t('common.close')} onPress={modal.onClose} />

@@ -10,7 +10,7 @@ import { Text } from './text'
 const SHOWN_MS = 2500
 const READING_MS_PER_CHARACTER = 50
 
-/** The last one is in front. */
+/** The last one is in front. A screen's place can appear under an open dialog, so it goes first. */
 const usePlaces = create<{ ids: string[] }>(() => ({ ids: [] }))
 
 /** Ends each toast, and shows it at the top of a screen that has no `ToastPlace`. */
@@ -34,24 +34,24 @@ export function ToastHost() {
 }
 
 interface PlaceProps {
-  /** False on a screen that another one covers. */
-  inFront: boolean
+  /** For a screen's place: false while another screen covers it. A dialog's is always in front. */
+  focused?: boolean
   className?: string
   /** A title, which gives way while a toast shows. */
   children?: ReactNode
 }
 
 /** A toast takes room in the layout here. One that floated would cover a control on some screen. */
-export function ToastPlace({ inFront, className, children }: PlaceProps) {
+export function ToastPlace({ focused, className, children }: PlaceProps) {
   const id = useId()
   const isLast = usePlaces(({ ids }) => ids.at(-1) === id)
   const text = useToast(({ toast }) => (isLast ? toast?.text : undefined))
 
   useEffect(() => {
-    if (!inFront) return
-    usePlaces.setState(({ ids }) => ({ ids: [...ids, id] }))
+    if (focused === false) return
+    usePlaces.setState(({ ids }) => ({ ids: focused ? [id, ...ids] : [...ids, id] }))
     return () => usePlaces.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }))
-  }, [id, inFront])
+  }, [id, focused])
 
   return (
     <View className={className} style={{ pointerEvents: 'none' }}>
@@ -64,7 +64,7 @@ export function ToastPlace({ inFront, className, children }: PlaceProps) {
 /** A screen's title in a row of buttons, which lends its room to toasts. */
 export function TitlePlace({ children }: { children: ReactNode }) {
   return (
-    <ToastPlace inFront={useIsFocused()} className="flex-1">
+    <ToastPlace focused={useIsFocused()} className="flex-1">
       {children}
     </ToastPlace>
   )

@@ -47,6 +47,26 @@ describe('sheets and dialogs', () => {
     expect(ancestorsOf(taker)).toContain(screen.UNSAFE_getByType(ScrollView))
   })
 
+  test.each([
+    ['sheet', sheet],
+    ['dialog', dialog],
+  ])('a toast shows in an open %s, also after the screen under it has turned', (_name, modal) => {
+    const turned = (side) => (
+      <>
+        <View key={side} testID="under">
+          <ToastPlace focused />
+        </View>
+        {modal}
+      </>
+    )
+    renderWithProviders(turned('upright'))
+    screen.rerender(turned('sideways'))
+    act(() => showToast('Saved'))
+    expect(within(screen.getByTestId('under')).queryByText('Saved')).toBeNull()
+    expect(screen.getByText('Saved')).toBeOnTheScreen()
+    act(() => useToast.setState({ toast: null }))
+  })
+
   test('a sheet rises above the keyboard', async () => {
     renderWithProviders(sheet)
     const frame = () =>
@@ -66,7 +86,7 @@ test('a toast shows once, in the place that is in front, or else at the top', ()
   const places = (...inFront) =>
     inFront.map((isInFront, index) => (
       <View key={index} testID={`place-${index}`}>
-        <ToastPlace inFront={isInFront} />
+        <ToastPlace focused={isInFront} />
       </View>
     ))
   const isIn = (index) => within(screen.getByTestId(`place-${index}`)).queryByText('Saved') !== null
@@ -75,7 +95,7 @@ test('a toast shows once, in the place that is in front, or else at the top', ()
   renderWithProviders(<>{places(true, false)}</>)
   act(() => showToast('Saved'))
   expect(where()).toEqual([1, true, false])
-  screen.rerender(<>{places(true, true)}</>)
+  screen.rerender(<>{places(false, true)}</>)
   expect(where()).toEqual([1, false, true])
   screen.rerender(<>{places(true, false)}</>)
   expect(where()).toEqual([1, true, false])
