@@ -33,7 +33,7 @@ test('a quarter turn and a flip show live, in a snapshot and in a clip', async (
 
   await orient({ rotation: 270, flipped: true })
   await expectOnScreen(page, 'bottom right')
-  // A recording reaches back, and frames from before the flip would make a clip of their own.
+  // A recording reaches back, and would open with frames from before the flip.
   await page.waitForTimeout(RECORDING_LEAD_MS)
   await expectEverywhere(page, rig.newFolder('flipped'), 'bottom right')
 
