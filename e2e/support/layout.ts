@@ -64,6 +64,11 @@ async function layoutFaults() {
       if (meet && !a.part.contains(b.part)) faults.push(`"${a.name}" overlaps "${b.name}"`)
     }
   }
+  for (const { part, name } of parts) {
+    const squeezed = (icon: SVGSVGElement) =>
+      icon.checkVisibility() && icon.clientWidth < Number(icon.getAttribute('width')) - 1
+    if ([...part.querySelectorAll('svg')].some(squeezed)) faults.push(`"${name}" squeezes its icon`)
+  }
   return faults
 
   function shownSpan(part: Element, name: string, axis: (typeof AXES)[number]) {
