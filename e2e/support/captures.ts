@@ -30,12 +30,15 @@ export async function goToGallery(page: Page) {
   await tab(page, 'Gallery').click()
 }
 
-/** Waits in the gallery for the only clip to be whole, and opens it. */
-export async function openWholeClip(page: Page) {
-  const whole = galleryItems(page, 'Clip').filter({
+export function wholeItems(page: Page, kind: 'Picture' | 'Clip') {
+  return galleryItems(page, kind).filter({
     hasNotText: /Not confirmed|Not captured|Recording|On camera|Cut short/,
   })
-  await whole.click({ timeout: 60_000 })
+}
+
+/** Waits in the gallery for the only clip to be whole, and opens it. */
+export async function openWholeClip(page: Page) {
+  await wholeItems(page, 'Clip').click({ timeout: 60_000 })
 }
 
 /** Shares the clip in the viewer, and checks that it is sound and misses or repeats no frame. */
