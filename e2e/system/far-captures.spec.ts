@@ -15,6 +15,7 @@ import {
   SMALL_SOURCE,
   TAP_SLACK_MS,
   tapWhileWatching,
+  wholeItems,
 } from '../support/captures'
 import { startClockSource } from '../support/clock-source'
 import { probe } from '../support/ffmpeg'
@@ -97,9 +98,7 @@ test('on SD, ten quick taps give ten full-size pictures of the frames on screen'
   )
 
   await goToGallery(page)
-  await expect(
-    galleryItems(page, 'Picture').filter({ hasNotText: /Not confirmed|Not captured|On camera/ })
-  ).toHaveCount(10)
+  await expect(wholeItems(page, 'Picture')).toHaveCount(10)
   await galleryItems(page, 'Picture').first().click()
   const errors = []
   for (const [index, time] of onScreen.toReversed().entries()) {

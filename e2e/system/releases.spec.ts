@@ -12,6 +12,7 @@ import { restorePhone } from '../releases/phone-storage'
 import { setClocks } from '../releases/shifted-clock'
 import { Account } from '../support/account'
 import { button, deviceCard, galleryItems, shareAsDownload, tab } from '../support/app'
+import { wholeItems } from '../support/captures'
 import { writeClockFile } from '../support/clock-source'
 import { decodeWarnings, ffmpeg, probe } from '../support/ffmpeg'
 import { expect, test } from '../support/fixtures'
@@ -131,9 +132,7 @@ async function expectGallery(page: Page, rig: Rig, phone: Expected['phone']) {
 }
 
 async function expectTransferToFinish(page: Page, rig: Rig, camera: Expected['camera']) {
-  await clipFrom(page, camera.name)
-    .filter({ hasNotText: /Not confirmed|Not captured|Recording|On camera|Cut short/ })
-    .click()
+  await clipFrom(page, camera.name).and(wholeItems(page, 'Clip')).click()
   const clip = await shareAsDownload(page, rig.newFolder('transfer'))
   const frames = await ffmpeg(['-i', clip, '-map', '0:v', '-c', 'copy', '-f', 'data', '-'])
   expect(sha256(frames.stdout)).toBe(camera.unfetchedCapture.picture)
