@@ -14,6 +14,7 @@ import { newFolder, startHousehold } from '../../server/test/support/stage'
 
 vi.mock('@/lib/auth/vault', () => ({ vault: { read: () => '', write() {}, onOutsideChange() {} } }))
 vi.mock('@/lib/api/query-client', () => ({}))
+vi.mock('@/lib/background-timer', () => ({ setTimer: () => () => {} }))
 vi.mock('@/lib/i18n', () => ({}))
 vi.mock('@/lib/sentry', () => ({ noteFailedCall() {} }))
 vi.mock('@/lib/cloud/system-cipher', () => ({}))
