@@ -39,6 +39,7 @@ services:
       HOMECAM_TYPE: ${HOMECAM_TYPE:-}
       HOMECAM_PAIR: ${HOMECAM_PAIR:-}
       HOMECAM_CARD_SIZE: ${HOMECAM_CARD_SIZE:-}
+      HOMECAM_CONFIRM_CARD_SIZE: ${HOMECAM_CONFIRM_CARD_SIZE:-}
     volumes: ['camera:/data']
     stop_grace_period: 15s
     healthcheck: { disable: true }

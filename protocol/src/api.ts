@@ -161,6 +161,7 @@ export const heartbeatSchema = z.object({
   batteryPct: z.int().min(0).max(100).nullish(),
   cardState: cardStateSchema,
   cardFreeMb: z.int32().min(0).nullish(),
+  ...deviceSchema.pick({ cardOldestAt: true, cardCrowded: true }).shape,
   firmware,
   channels: channelStatusesSchema.optional(),
 })

@@ -56,6 +56,10 @@ export const deviceSchema = z.object({
   batteryPct: z.int().nullable(),
   cardState: cardStateSchema,
   cardFreeMb: z.int().nullable(),
+  /** The start of the owner's oldest recording on the card. */
+  cardOldestAt: z.iso.datetime().nullish(),
+  /** The card's disk is full, so the card cannot grow to its size. */
+  cardCrowded: z.boolean().optional(),
   streamRoomId: z.string(),
   createdAt: z.iso.datetime(),
   channels: channelStatusesSchema,

@@ -16,8 +16,15 @@ export function cardOption() {
 export function cardSizeOption() {
   return option(
     '--card-size <size>',
-    'such as 500MB or 64GB (default: a tenth of the free space, at most 32GB)'
+    'such as 500MB or 64GB; remembered (default: a tenth of the free space, at most 32GB)'
   ).argParser(parseCardSize)
+}
+
+export function confirmCardSizeOption() {
+  return option(
+    '--confirm-card-size <code>',
+    "agree to a smaller size that deletes recordings, with the log's code"
+  )
 }
 
 export function speakerOption() {
