@@ -103,6 +103,7 @@ class Restoration {
     for (const page of this.contents.pages) {
       this.signal?.throwIfAborted()
       const rows = await this.contents.readRows(page)
+      if (page.table === 'clocks') await transaction.deleteFrom('clocks').execute()
       await transaction
         .insertInto(page.table as keyof Tables)
         .values(rows as never)

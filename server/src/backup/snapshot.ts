@@ -6,7 +6,10 @@ const PAGE_ROWS = 500
 /** Every table, after those that it refers to, with indexed columns that tell its rows apart. */
 const KEYS: { [Name in keyof Tables]: (keyof Tables[Name])[] } = {
   installation: ['keyFingerprint'],
+  clocks: ['wall'],
   users: ['id'],
+  sentMails: ['id'],
+  farewells: ['secretHash'],
   invitations: ['codeHash'],
   sessions: ['id'],
   devices: ['id'],

@@ -87,7 +87,7 @@ export async function deleteClipFiles({ db, clipFiles }: Context, ids: string[])
 }
 
 /** The commit that deletes the rows and keys lists the files, so none outlives it after a crash. */
-async function discardClips(transaction: Database, filter: ClipFilter) {
+export async function discardClips(transaction: Database, filter: ClipFilter) {
   const files = transaction
     .selectFrom('clips')
     .select(({ val }) => ['id', val(AT_ONCE).as('dueAt')])

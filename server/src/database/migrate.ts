@@ -5,6 +5,7 @@ import * as ringsAndPushTokens from './migrations/003-rings-and-push-tokens'
 import * as clips from './migrations/004-clips'
 import * as alertDelivery from './migrations/005-alert-delivery'
 import * as installation from './migrations/006-installation'
+import * as clocksQuotaAndFarewells from './migrations/007-clocks-quota-and-farewells'
 import type { Database } from './tables'
 
 const MIGRATIONS: Record<string, Migration> = {
@@ -14,6 +15,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '004-clips': clips,
   '005-alert-delivery': alertDelivery,
   '006-installation': installation,
+  '007-clocks-quota-and-farewells': clocksQuotaAndFarewells,
 }
 
 /** A schema goes by the name of the migration that made it. */

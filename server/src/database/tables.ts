@@ -7,7 +7,7 @@ import type {
   PlanChoice,
   SourceFault,
 } from '@homecam/protocol'
-import type { Kysely } from 'kysely'
+import type { Generated, Kysely } from 'kysely'
 
 export interface UserRow {
   id: string
@@ -91,6 +91,8 @@ export interface AlertRow {
   occurredAt: string
   hasThumbnail: 0 | 1
   read: 0 | 1
+  /** On the running clock. Null for one that is older than that clock. */
+  storedAt: string | null
 }
 
 /** Apart from the alert, so that deleting it neither ends its cooldown nor admits a repeat. */
@@ -132,6 +134,11 @@ export interface CloudPlanRow {
   purgeDueAt: string
   /** The end of the last clip that a full quota dropped. */
   droppedUntil: string | null
+  usedBytes: number
+  /** What the quota has dropped since `dropsLoggedAt`. */
+  unloggedClips: number
+  unloggedBytes: number
+  dropsLoggedAt: string | null
 }
 
 export interface ClipRow extends Omit<CloudClip, 'durationSec'> {
@@ -154,11 +161,37 @@ export interface InstallationRow {
   fileStore: 'folder' | 's3'
 }
 
+/** The one row that holds what the server's clocks last read together. */
+export interface ClocksRow {
+  wall: string
+  running: string
+  elapsed: string
+}
+
+/** Outlives its device and account, so that a device can tell its removal from a strange server. */
+export interface FarewellRow {
+  secretHash: string
+  deviceId: string
+  erasure: 'none' | 'ordered' | 'done'
+}
+
+export interface SentMailRow {
+  id: string
+  userId: string | null
+  kind: 'alerts' | 'rings' | 'codes'
+  sentAt: string
+}
+
+type WithDefaults<Row, Key extends keyof Row> = Omit<Row, Key> & { [K in Key]: Generated<Row[K]> }
+
 export type Database = Kysely<Tables>
 
 export interface Tables {
   installation: InstallationRow
-  users: UserRow
+  clocks: ClocksRow
+  users: UserRow & { spareClipBytes: Generated<number> }
+  sentMails: SentMailRow
+  farewells: FarewellRow
   invitations: InvitationRow
   sessions: SessionRow
   devices: DeviceRow
@@ -170,7 +203,8 @@ export interface Tables {
   rings: RingRow
   pushTokens: PushTokenRow
   discardedThumbnails: { id: string }
-  cloudPlans: CloudPlanRow
-  clips: ClipRow
+  cloudPlans: WithDefaults<CloudPlanRow, 'usedBytes' | 'unloggedClips' | 'unloggedBytes'>
+  /** `storedAt` is on the running clock, and starts the clip's days. */
+  clips: ClipRow & { hasRing: Generated<0 | 1>; storedAt: Generated<string> }
   discardedClips: { id: string; dueAt: string }
 }
