@@ -107,6 +107,8 @@ export const serverToDeviceSchema = z.discriminatedUnion('type', [
   }),
   /** Follows `ready`, and comes again at every change. */
   deviceConfigSchema.extend({ type: z.literal('config') }),
+  /** The server's clock has been set. A heartbeat's reply tells the new time. */
+  z.object({ type: z.literal('clock') }),
   /** These sign-ins have ended: their live connections must close. */
   z.object({ type: z.literal('revoked'), sessionIds: z.array(z.string()) }),
 ])

@@ -36,7 +36,7 @@ test('a removed device is cut off, and its alerts stay under its name for seven 
   expect([await stage.alerts(later), await files('blobs')]).toEqual([[], []])
 })
 
-test('deleting an account takes its password, and leaves no row or file', async () => {
+test('deleting an account takes its password, and leaves no file, and no row but a farewell', async () => {
   const onMail = vi.fn()
   const { stage, owner, device, dataDir, files } = await withAlert({ onMail })
   await stage.call('PUT', '/device/thumbnail', { token: device.secret, body: JPEG })
@@ -53,6 +53,7 @@ test('deleting an account takes its password, and leaves no row or file', async 
   expect((await remove(PASSWORD)).status).toBe(204)
   expect(await camera.closeCode).toBe(SOCKET_UNAUTHORIZED)
   expect([await files('blobs'), mails(), await files('clips')]).toEqual([[], [], []])
-  const { installation, ...rows } = await rowsIn(dataDir)
+  const { installation, clocks, farewells, ...rows } = await rowsIn(dataDir)
+  expect(farewells.map((row) => Object.keys(row))).toEqual([['secretHash', 'deviceId', 'erasure']])
   expect(Object.values(rows).flat()).toEqual([])
 })

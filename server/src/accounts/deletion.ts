@@ -1,7 +1,10 @@
+import type { accountRemovalSchema } from '@homecam/protocol'
+import type { z } from 'zod'
 import { deleteAlertsOf } from '../alerts/changes'
 import { tidyUp } from '../blobs/discarded'
 import type { Context } from '../context'
 import { inAccount } from '../database/in-account'
+import { noteFarewells } from '../devices/farewells'
 import { eraseDevices } from '../devices/removal'
 import { Refusal } from '../refusal'
 import { forgetCode } from './mail-codes'
@@ -9,7 +12,11 @@ import { isPasswordOf } from './passwords'
 import { endAllSessions } from './sessions'
 import { requireUser } from './users'
 
-export async function deleteAccount(context: Context, userId: string, password: string) {
+export async function deleteAccount(
+  context: Context,
+  userId: string,
+  { password, erase = false }: z.infer<typeof accountRemovalSchema>
+) {
   const user = await requireUser(context, userId)
   if (!(await isPasswordOf(user, password))) {
     throw new Refusal(403, 'wrong_password', 'Wrong password', 'password')
@@ -24,6 +31,7 @@ export async function deleteAccount(context: Context, userId: string, password: 
       .select('id')
       .where('ownerId', '=', userId)
       .execute()
+    await noteFarewells(db, owned, erase)
     await eraseDevices(db, owned)
     await db.deleteFrom('users').where('id', '=', userId).execute()
     return owned

@@ -10,13 +10,15 @@ import type { Database } from '../database/tables'
 import { notFound } from '../refusal'
 import { discardThumbnails } from '../thumbnail-files'
 import { announceDevice, existingDevices, updateDevice } from './devices'
+import { noteFarewells } from './farewells'
 
 /** The row stays for as long as its alerts do. */
-export async function removeDevice(context: Context, id: string) {
+export async function removeDevice(context: Context, id: string, erase = false) {
   const { ownerId } = await existingDevices(context)
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('device'))
   const removed = await inAccount(context, ownerId, async ({ db }) => {
+    await noteFarewells(db, [{ id }], erase)
     await discardFilesOf(db, id)
     return updateDevice(db, id, {
       status: 'removed',

@@ -28,7 +28,9 @@ const OPEN_ROUTES = [
   'post /auth/code/request',
   'post /auth/code/verify',
   'post /auth/reset',
+  'post /erasures/status',
   'post /device/claim',
+  'post /device/standing',
   'get /clip-file',
 ]
 

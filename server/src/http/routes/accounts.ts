@@ -1,5 +1,5 @@
 import {
-  accountDeletionSchema,
+  accountRemovalSchema,
   codeRequestSchema,
   codeVerifySchema,
   profileEditSchema,
@@ -108,8 +108,8 @@ export const accountRoutes = [
     method: 'delete',
     path: '/account',
     access: 'user',
-    body: accountDeletionSchema,
+    body: accountRemovalSchema,
     throttle: 'guesses',
-    handle: (context, { caller, body }) => deleteAccount(context, caller.userId, body.password),
+    handle: (context, { caller, body }) => deleteAccount(context, caller.userId, body),
   }),
 ]

@@ -1,14 +1,18 @@
 import {
   claimSchema,
   deviceEditSchema,
+  erasureRequestSchema,
   heartbeatSchema,
   pairingRequestSchema,
+  removalQuerySchema,
   settingsSaveSchema,
+  standingRequestSchema,
   standInRequestSchema,
 } from '@homecam/protocol'
 import { z } from 'zod'
 import { describeSettings, editDevice, listTimeZones, saveSettings } from '../../devices/config'
 import { describeDevice, listDevices } from '../../devices/devices'
+import { erasuresOf, standingOf } from '../../devices/farewells'
 import { claimDevice, claimWithStandIn, createPairingToken } from '../../devices/pairing'
 import { recordHeartbeat } from '../../devices/presence'
 import { removeDevice } from '../../devices/removal'
@@ -59,7 +63,15 @@ export const deviceRoutes = [
     method: 'delete',
     path: '/devices/:id',
     access: 'owner',
-    handle: (context, { caller }) => removeDevice(context, caller.id),
+    query: removalQuerySchema,
+    handle: (context, { caller, query }) => removeDevice(context, caller.id, query.erase),
+  }),
+  route({
+    method: 'post',
+    path: '/erasures/status',
+    access: 'anyone',
+    body: erasureRequestSchema,
+    handle: (context, { body }) => erasuresOf(context, body.deviceIds),
   }),
   route({
     method: 'get',
@@ -93,6 +105,13 @@ export const deviceRoutes = [
     access: 'anyone',
     body: claimSchema,
     handle: (context, { body }) => claimDevice(context, body),
+  }),
+  route({
+    method: 'post',
+    path: '/device/standing',
+    access: 'anyone',
+    body: standingRequestSchema,
+    handle: (context, { body }) => standingOf(context, body),
   }),
   route({
     method: 'post',
