@@ -2,6 +2,7 @@ import ipaddr from 'ipaddr.js'
 
 const HOME_RANGES = ['loopback', 'private', 'linkLocal', 'uniqueLocal']
 const HOME_NAME = /^[^.]+$|\.(localhost|local|lan|internal|home\.arpa)$/
+const PLAIN_HOST = /^([\w.-]+|\[[\da-f:.]+\])$/i
 const STARTS_WITH_IPV4 = /^(\w+:\/\/)?\d+(\.\d+){3}(?![\w.-])/
 /** As in `http:/nas` or `https//nas`, where the scheme would pass for a host. */
 const MISTYPED_SCHEME = /^https?:?[/\\]/i
@@ -18,10 +19,8 @@ export function parseServerAddress(text: string): ServerAddress {
   const typed = withoutLeadingZeros(text.trim())
   const hasScheme = typed.includes('://')
   if (!hasScheme && MISTYPED_SCHEME.test(typed)) return { problem: 'malformed' }
-  const url = parseUrl(hasScheme ? typed : `https://${typed}`)
-  if (!url || !/^https?:$/.test(url.protocol) || url.username || url.password) {
-    return { problem: 'malformed' }
-  }
+  const url = parseUrlWithoutLogin(hasScheme ? typed : `https://${typed}`)
+  if (!url || !/^https?:$/.test(url.protocol)) return { problem: 'malformed' }
   const atHome = isHomeNetworkHost(url.hostname)
   if (!hasScheme && atHome) return parseServerAddress(`http://${typed}`)
   if (url.protocol === 'http:' && !atHome) return { problem: 'insecure' }
@@ -39,9 +38,14 @@ export function withoutLeadingZeros(address: string) {
   return address.replace(STARTS_WITH_IPV4, (start) => start.replace(/\b0+(?=\d)/g, ''))
 }
 
-function parseUrl(text: string) {
+/**
+ * Its host is safe to print. URL alone finds a host in `me:12/34@nas`, whose password has a slash,
+ * and takes all of `nas&token=1234` for one.
+ */
+export function parseUrlWithoutLogin(text: string) {
   try {
-    return new URL(text)
+    const url = new URL(text)
+    return !text.includes('@') && PLAIN_HOST.test(url.hostname) ? url : undefined
   } catch {
     return undefined
   }

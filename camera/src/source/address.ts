@@ -1,10 +1,17 @@
 import { UserError, withoutLeadingZeros } from '@homecam/protocol'
 
+export { parseUrlWithoutLogin } from '@homecam/protocol'
+
 const HOST = String.raw`(\[[\da-f:.]+\]|[\w.-]+)`
 const HOST_AND_PATH = new RegExp(String.raw`^${HOST}(:\d+)?([/?]|$)`, 'i')
 const SURELY_A_HOST = new RegExp(String.raw`^(${HOST}(:\d+|/)|[\w-]+(\.[\w-]+)+([?]|$))`, 'i')
 /** No password looks like this, so a later `@` belongs to the path. */
 const HOST_BEYOND_DOUBT = /^(\d+(\.\d+){3}(:\d+)?\/|[\w-]+(\.[\w-]+)+(:\d+)?\/[\w/.-]*\?\w+=)/
+/** From here on, an `@` is part of a password in the path or the query. */
+const SECRET_PARAMETER = /(pass(word|wd)?|pwd|token)=.*/is
+const STARTS_AS_PATH = /^(~|\.\.?)?\/(?!\/)/
+const MARKS_OF_ADDRESS = /:\/\/|:.*@|[/?&;].*=|^[\w.-]+:\d+\//s
+const PLAIN_FILE_NAME = /^[\p{L}\p{N} _.()-]+\.\p{L}\w+$/u
 
 export interface Login {
   user: string
@@ -34,12 +41,23 @@ export function labelOf({ url }: Address) {
   return `${url.protocol}//${url.host}`
 }
 
+/** For a text that should name something else, such as a folder. */
+export function looksLikeAddress(text: string) {
+  return !STARTS_AS_PATH.test(text) && MARKS_OF_ADDRESS.test(text)
+}
+
+/** A text that names no file may be a mistyped address, with a secret in any part of it. */
+export function isSurelyPath(text: string) {
+  return STARTS_AS_PATH.test(text) ? !/[:@=?]/.test(text) : PLAIN_FILE_NAME.test(text)
+}
+
 export function hostnameOf(url: URL) {
   return url.hostname.replace(/^\[|\]$/g, '')
 }
 
 function findHost(rest: string) {
-  const starts = [0, ...[...rest.matchAll(/@/g)].map(({ index }) => index + 1)]
+  const signs = [...rest.replace(SECRET_PARAMETER, '').matchAll(/@/g)]
+  const starts = [0, ...signs.map(({ index }) => index + 1)]
   const possible = starts.filter((start) => HOST_AND_PATH.test(rest.slice(start)))
   const matching = (pattern: RegExp) => possible.filter((start) => pattern.test(rest.slice(start)))
   return matching(HOST_BEYOND_DOUBT)[0] ?? matching(SURELY_A_HOST).at(-1) ?? possible.at(-1)

@@ -23,13 +23,13 @@ interface ProbedStream {
 }
 
 /** A video file, looped in real time. Throws a UserError if it cannot be played now. */
-export async function fileSource(path: string, label: string): Promise<Source> {
+export async function fileSource(path: string): Promise<Source> {
   const absolute = resolve(path)
   await inspect(absolute).catch((error: SourceError) => {
-    throw new UserError(error.about(label))
+    throw new UserError(error.about(path))
   })
   return {
-    label,
+    label: path,
     async feed(sink, signal) {
       sink.allow(PROBE_TIMEOUT_MS)
       const errors = await readWithFfmpeg(await inspect(absolute), sink, signal)

@@ -1,7 +1,8 @@
+import { existsSync } from 'node:fs'
 import { MAX_CHANNELS, UserError } from '@homecam/protocol'
 import type { Logger } from 'pino'
 import type { Channel } from '../media/channel'
-import { labelOf, parseAddress } from './address'
+import { isSurelyPath, labelOf, parseAddress } from './address'
 import type { Source } from './feed'
 import { fileSource } from './file'
 import { readRtsp } from './rtsp/feed'
@@ -33,16 +34,23 @@ export async function openChannels({
   if (substreams.length > sources.length) {
     throw new UserError('There are more substreams than sources')
   }
-  const open = async (text: string, index: number) => {
-    const source = await sourceFor(text.trim())
+  const open = async (option: string, text: string, index: number) => {
+    // The message may not quote what was typed, so this says which one it is about.
+    const source = await sourceFor(text.trim()).catch((error: unknown) => {
+      if (!(error instanceof UserError)) throw error
+      const place = sources.length > 1 ? `${option} ${index + 1}` : option
+      throw new UserError(`${place}: ${error.message}`)
+    })
     return sources.length > 1
       ? { ...source, label: `${source.label} (channel ${index + 1})` }
       : source
   }
   const [mains, subs] = await Promise.all([
-    Promise.all(sources.map(open)),
+    Promise.all(sources.map((text, index) => open('--source', text, index))),
     Promise.all(
-      substreams.map(async (text, index) => (text.trim() ? open(text, index) : undefined))
+      substreams.map(async (text, index) =>
+        text.trim() ? open('--substream', text, index) : undefined
+      )
     ),
   ])
   const channels = mains.map((main, index) => new SourceChannel(main, subs[index], log))
@@ -67,6 +75,6 @@ export async function sourceFor(text: string): Promise<Source> {
   if (/^stand-in:/i.test(text)) return standInSource(text.toLowerCase().replace('stand-in:', ''))
   if (USB_DEVICE.test(text)) return usbSource(text)
   if (text === '' || text.includes('://')) throw new UserError(`A source must be ${KINDS}`)
-  // A mistyped address ends up here, with its password.
-  return fileSource(text, text.replace(/:.*@/s, ':…@'))
+  if (isSurelyPath(text) || existsSync(text)) return fileSource(text)
+  throw new UserError(`The source is no address, and does not exist as a file. It must be ${KINDS}`)
 }
