@@ -7,7 +7,7 @@ import { Card } from '../../camera/src/card/card'
 import { serveCard } from '../../camera/src/card/service'
 import { PacedFileLink } from '../../camera/src/live/paced-file-link'
 import { Peer } from '../../camera/src/live/peer'
-import { asStored, recordsOf } from '../../camera/test/card/support'
+import { asStored, recordsOf, slotAt } from '../../camera/test/card/support'
 import { log, newFolder } from '../../camera/test/device/support'
 import { CAMERA_CLIPS, makeClip } from '../../camera/test/support/clips'
 import { openSource } from '../../camera/test/support/watch-channel'
@@ -21,7 +21,13 @@ test("a channel's frames reach the app from the card, across a new connection", 
   channel.original.arrivals.on((frame) => filmed.push(frame))
   const limits = { segmentMs: 1500, pieceMs: 500, minFreeBytes: 0, gapMs: 30_000 }
   const dir = newFolder()
-  const card = await Card.open({ dir, ownerId: 'owner', channels: [channel], log, limits })
+  const card = await Card.open({
+    slot: await slotAt(dir),
+    ownerId: 'owner',
+    channels: [channel],
+    log,
+    limits,
+  })
   onTestFinished(() => card.close())
   const line = lineTo(card)
   const remote = new RemoteCard({ status: 'online', cardState: 'ok' }, line, randomUUID)

@@ -1,85 +1,105 @@
 import { createHash } from 'node:crypto'
 import { once } from 'node:events'
+import { join } from 'node:path'
 import { buffer } from 'node:stream/consumers'
 import { setTimeout as sleep } from 'node:timers/promises'
-import { Emitter, REQUEST_TIMEOUT_MS, UserError, type CardSpan } from '@homecam/protocol'
-import { isDiskFull, makeFolder } from '@homecam/protocol/disk'
+import { Emitter, UserError, type CardSpan } from '@homecam/protocol'
+import { isDiskFull } from '@homecam/protocol/disk'
 import pLimit from 'p-limit'
-import type { Logger } from 'pino'
 import { cameraNow } from '../clock'
 import type { Channel } from '../media/channel'
+import { Dating, type DatingOptions } from './dating'
 import { CardFolder } from './folder'
 import { CARD_LIMITS, type CardLimits } from './limits'
 import { cutPiece } from './piece'
-import { mergeSpans, segmentAt } from './segment'
-import { Space, type CardStatus } from './space'
+import { PurgeLog, wordBytes } from './purge-log'
+import { settleSize, type SizeOptions } from './size'
+import { CardSlot } from './slot'
+import { Space, type Room } from './space'
 import { Tape } from './tape'
 
 const READ_BYTES = 1024 * 1024
-const FAILED: CardStatus = { cardState: 'error', cardFreeMb: null }
 
-export interface CardOptions {
-  dir: string
-  sizeBytes?: number
+export interface CardOptions extends SizeOptions, Pick<DatingOptions, 'sleptMs'> {
+  slot: CardSlot
   ownerId: string
   channels: Channel[]
-  log: Logger
   now?: () => number
   limits?: Partial<CardLimits>
 }
 
 /** A folder that records every channel all the time, and outlasts the folder's failures. */
 export class Card {
-  /** Fires when the state has changed, and after a format. */
+  /** Fires when the state has changed, and when the owner's recordings begin or are replaced. */
   readonly changes = new Emitter()
-  status: CardStatus = { cardState: 'none', cardFreeMb: null }
 
+  private room: Room = { cardState: 'none', cardFreeMb: null, cardCrowded: false }
+  /** Stands for the account in the names of its recordings. */
+  private owner: string
   private limits: CardLimits
   private now: () => number
   private tapes: Tape[]
-  private mounted?: { folder: CardFolder; space: Space }
+  private space: Space
+  private dating: Dating
+  private mounted?: { folder: CardFolder; sizeBytes: number }
   private inTurn = pLimit(1)
   private timer?: NodeJS.Timeout
   private isTicking = false
   private isClosed = false
   private retryAt = 0
-  private mustMakeFolder = true
-  /** From the camera's clock to the server's. Unknown until the server has answered. */
-  private offsetMs?: number
 
   private constructor(private options: CardOptions) {
     this.limits = { ...CARD_LIMITS, ...options.limits }
     this.now = options.now ?? cameraNow
     this.tapes = options.channels.map((channel) => new Tape(channel, this.limits, this.now))
+    this.space = new Space(this.limits, options.log, this.now)
+    this.dating = new Dating({ ...options, limits: this.limits, now: this.now })
+    this.owner = createHash('sha256').update(options.ownerId).digest('hex').slice(0, 8)
   }
 
   /** Rejects only when another program has the folder. Any other fault shows in the status. */
-  static async open(options: CardOptions) {
-    const card = new Card(options)
+  static async open(options: CardOptions | (Omit<CardOptions, 'slot'> & { dir: string })) {
+    const slot =
+      'slot' in options
+        ? options.slot
+        : await CardSlot.open({
+            dataDir: join(options.dir, '..'),
+            card: options.dir,
+            isPaired: false,
+          })
+    const card = new Card({ ...options, slot: slot! })
     try {
       await card.record()
     } catch (error) {
-      if (error instanceof UserError) throw error
+      if (error instanceof UserError && !isDiskFull(error)) throw error
       await card.fail(error)
     }
     card.timer = setInterval(() => card.tick(), card.limits.tickMs)
     return card
   }
 
+  get status(): Room & { cardOldestAt?: string | null } {
+    if (!this.mounted) return this.room
+    const { oldestAt } = this.mounted.folder
+    return {
+      ...this.room,
+      cardOldestAt: oldestAt === undefined ? null : new Date(oldestAt).toJSON(),
+    }
+  }
+
+  /** Whether it holds recordings of another account. */
+  get hasHidden() {
+    return (this.mounted?.folder.strangers.length ?? 0) > 0
+  }
+
   /** The server corrects an alert's time by the same rule, so an alert finds its recording. */
   setTrueTime(trueNow: number) {
-    const measuredMs = Math.round(trueNow - this.now())
-    return this.attempt(async () => {
-      const isFirst = this.offsetMs === undefined
-      this.offsetMs ??= 0
-      if (Math.abs(measuredMs - this.offsetMs) <= REQUEST_TIMEOUT_MS) return
-      this.offsetMs = measuredMs
-      if (isFirst) await this.mounted?.folder.shiftNew(measuredMs)
-    })
+    this.dating.hear(trueNow)
+    return this.attempt(async () => this.mounted && this.dating.apply(this.mounted.folder))
   }
 
   spans(channel: number, range: CardSpan) {
-    return mergeSpans(this.folder.segmentsOf(channel), range)
+    return this.folder.spans(channel, range)
   }
 
   /** The piece that covers `at`, or else the first after it. */
@@ -99,7 +119,7 @@ export class Card {
 
   /** As `piece`, but on the camera's clock. A card that fails or hangs has nothing. */
   async recall(channel: number, at: number) {
-    const offsetMs = this.offsetMs ?? 0
+    const { offsetMs } = this.dating
     const signal = AbortSignal.timeout(this.limits.liveEdgeMs)
     const piece = await Promise.race([
       this.piece(channel, at + offsetMs, signal).catch(() => undefined),
@@ -108,27 +128,76 @@ export class Card {
     return piece && { reel: piece.reel, start: piece.start - offsetMs, end: piece.end - offsetMs }
   }
 
-  /** Deletes every recording and nothing else. Recording goes on from the next keyframe. */
+  /** Deletes the owner's recordings, and makes a missing card anew. Recording goes on. */
   async format() {
-    const recorded = await this.inTurn(async () => {
-      for (const tape of this.tapes) tape.skip()
-      await makeFolder(this.options.dir)
-      await this.record()
-      return [...this.folder.segments].filter(({ finished }) => finished)
-    })
-    for (const segment of recorded) await this.inTurn(() => this.folder.remove(segment))
+    await this.deleteOwn('for a format', () => this.mount())
     await this.attempt(() => this.record())
     this.changes.emit()
   }
 
+  /** Ends the recording for good, and deletes the owner's. Rejects unless they are all gone. */
+  erase() {
+    return this.deleteOwn('as its owner asked', () => this.mountIfThere(), { isLast: true })
+  }
+
+  /** Gives every other account's recordings to the owner. Resolves to their number. */
+  async handOver() {
+    const folder = await this.inTurn(() => this.mountIfThere())
+    let count = 0
+    for (const owner of folder.strangers) {
+      for (const segment of folder.select({ owner })) {
+        await this.inTurn(() => this.folder.adopt(segment))
+        count++
+      }
+    }
+    await this.folder.sync()
+    this.changes.emit()
+    return count
+  }
+
   async close() {
-    clearInterval(this.timer)
-    this.isClosed = true
+    this.stopRecording()
     await this.attempt(async () => {
       for (const tape of this.tapes) tape.pause()
       if (this.mounted) await this.writeTapes()
       await this.unmount()
     })
+    this.space.flushLog()
+  }
+
+  private stopRecording() {
+    clearInterval(this.timer)
+    this.isClosed = true
+  }
+
+  /** Those of another account stay: they may be the only footage left of a burglary. */
+  private async deleteOwn(
+    reason: string,
+    mount: () => Promise<CardFolder>,
+    { isLast = false } = {}
+  ) {
+    const { folder, nextNumber } = await this.inTurn(async () => {
+      const folder = await mount()
+      if (isLast) this.stopRecording()
+      for (const tape of this.tapes) tape.skip()
+      // What was waiting is not written, which a full disk would refuse.
+      for (const [channel, tape] of this.tapes.entries()) {
+        tape.take()
+        await folder.finish(channel)
+      }
+      return { folder, nextNumber: folder.nextNumber }
+    })
+    const purged = new PurgeLog(this.options.log, reason)
+    try {
+      for (const segment of folder.select({ owner: this.owner })) {
+        if (segment.number >= nextNumber) continue
+        await this.inTurn(async () => (await this.mountIfThere()).remove(segment))
+        purged.add(segment)
+      }
+      await folder.sync()
+    } finally {
+      purged.flush()
+    }
   }
 
   private get folder() {
@@ -136,51 +205,63 @@ export class Card {
     return this.mounted.folder
   }
 
+  private get waitingBytes() {
+    return this.tapes.reduce((sum, tape) => sum + tape.waitingBytes, 0)
+  }
+
   private tick() {
-    const waitingBytes = this.tapes.reduce((sum, tape) => sum + tape.waitingBytes, 0)
-    if (waitingBytes > this.limits.unwrittenBytes) {
+    if (this.waitingBytes > this.limits.unwrittenBytes) {
       for (const tape of this.tapes) tape.pause()
-      this.report(FAILED, new Error('The disk does not keep up'))
+      this.reportFault(new Error('The disk does not keep up'))
     }
     if (this.isTicking || (!this.mounted && this.now() < this.retryAt)) return
     this.isTicking = true
     void this.attempt(() => this.record()).then(() => (this.isTicking = false))
   }
 
-  private attempt(work: () => Promise<void>) {
+  private attempt(work: () => Promise<unknown>) {
     return this.inTurn(() => work().catch((error: unknown) => this.fail(error)))
   }
 
   private async record() {
     if (this.isClosed) return
-    this.mounted ??= await this.mount()
-    const status = await this.mounted.space.makeRoom()
+    const folder = await this.mountIfThere()
+    const wasEmpty = !folder.hasOwn
+    await this.dating.apply(folder)
+    const room = await this.space.makeRoom(folder, this.mounted!.sizeBytes, this.waitingBytes)
     for (const tape of this.tapes) tape.run()
     await this.writeTapes()
-    this.report(status)
+    this.report(room)
+    if (wasEmpty && folder.hasOwn) this.changes.emit()
   }
 
   private async writeTapes() {
+    const { folder } = this
+    const before = folder.usedBytes
     for (const [channel, tape] of this.tapes.entries()) {
-      await this.folder.write(channel, tape.take(), this.offsetMs ?? 0)
+      await folder.write(channel, tape.take(), this.dating.offsetMs)
     }
+    this.space.noteWritten(folder.usedBytes - before)
+  }
+
+  private async mountIfThere() {
+    if (!this.mounted) await this.options.slot.expectCard()
+    return this.mount()
   }
 
   private async mount() {
-    const { dir, ownerId, sizeBytes, log } = this.options
-    if (this.mustMakeFolder) await this.makeFirstFolder()
-    const owner = createHash('sha256').update(ownerId).digest('hex').slice(0, 8)
-    const folder = await CardFolder.open({ dir, owner, log })
-    return { folder, space: new Space(folder, this.limits, sizeBytes) }
-  }
-
-  /** Only a full disk earns another try: a folder may be missing because its disk is unmounted. */
-  private async makeFirstFolder() {
-    this.mustMakeFolder = false
-    await makeFolder(this.options.dir).catch((error: unknown) => {
-      this.mustMakeFolder = isDiskFull(error)
+    if (this.mounted) return this.mounted.folder
+    const { slot, log } = this.options
+    const folder = await CardFolder.open({ dir: slot.dir, owner: this.owner, log })
+    try {
+      const sizeBytes = await settleSize(folder, this.options, this.limits)
+      await slot.noteUse()
+      this.mounted = { folder, sizeBytes }
+    } catch (error) {
+      await folder.close()
       throw error
-    })
+    }
+    return folder
   }
 
   private async unmount() {
@@ -194,18 +275,28 @@ export class Card {
       tape.pause()
       tape.take()
     }
-    this.report(FAILED, error)
+    this.reportFault(error)
+    const { retryMs, segmentsPerRetry } = this.limits
+    const waitMs = retryMs * (1 + Math.floor((this.mounted?.folder.count ?? 0) / segmentsPerRetry))
     await this.unmount()
-    this.retryAt = this.now() + this.limits.retryMs
+    this.retryAt = this.now() + waitMs
   }
 
-  private report(status: CardStatus, err?: unknown) {
-    const before = this.status.cardState
-    this.status = status
-    if (status.cardState === before) return
-    const { log, dir } = this.options
-    if (err) log.warn({ err }, `Cannot record to the card at ${dir}. Still trying.`)
-    else if (before === 'error') log.info('The card records again')
+  private reportFault(error: unknown) {
+    this.report({ cardState: 'error', cardFreeMb: null, cardCrowded: isDiskFull(error) }, error)
+  }
+
+  private report(room: Room, err?: unknown) {
+    const before = this.room
+    this.room = room
+    if (room.cardState === before.cardState && room.cardCrowded === before.cardCrowded) return
+    const { log, slot } = this.options
+    if (err) log.warn({ err }, `Cannot record to the card at ${slot.dir}. Still trying.`)
+    else if (before.cardState === 'error') log.info('The card records again')
+    if (!err && room.cardCrowded) {
+      const held = wordBytes(this.folder.usedBytes)
+      log.warn(`The card's disk is full, so the card holds only ${held} and cannot grow`)
+    }
     this.changes.emit()
   }
 
@@ -222,7 +313,7 @@ export class Card {
   /** A file that was deleted by hand leaves the index. */
   private async openSegment(channel: number, at: number) {
     const { folder } = this
-    const segment = segmentAt(folder.segmentsOf(channel), at)
+    const segment = folder.segmentAt(channel, at)
     if (!segment) return undefined
     const file = await folder.openFile(segment).catch(async (error: NodeJS.ErrnoException) => {
       if (error.code !== 'ENOENT') throw error

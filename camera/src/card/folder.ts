@@ -1,16 +1,18 @@
 import { constants } from 'node:fs'
-import { access, open, readdir, readFile, rename, rm } from 'node:fs/promises'
+import { access, open, opendir, readFile, rename, rm } from 'node:fs/promises'
 import { join } from 'node:path'
-import type { NewRecord } from '@homecam/protocol'
+import type { CardSpan, NewRecord } from '@homecam/protocol'
 import { diskOf, syncFolder } from '@homecam/protocol/disk'
 import type { Logger } from 'pino'
 import { lockFolder } from '../device/data-folder'
+import { Catalogue, type Selection } from './catalogue'
 import { lengthOf } from './piece'
-import { nameOf, parseName, type Segment } from './segment'
+import { mergeSpans, nameOf, parseName, segmentAt, type Segment } from './segment'
 import { SegmentWriter } from './segment-writer'
 
 /** The card's own folder, inside the one that the owner named. */
-const RECORDINGS = 'homecam-recordings'
+export const RECORDINGS = 'homecam-recordings'
+const NAMES_AT_ONCE = 256
 
 export interface FolderOptions {
   dir: string
@@ -20,16 +22,14 @@ export interface FolderOptions {
 
 /** The card's files and their index, while the folder is usable. One call may run at a time. */
 export class CardFolder {
-  /** In the order of writing. */
-  readonly segments = new Set<Segment>()
+  readonly path: string
   usedBytes = 0
   largestBytes = 0
+  nextNumber = 0
 
-  private path: string
+  private catalogue = new Catalogue()
   private writers = new Map<number, SegmentWriter>()
   private closings = new Set<Promise<unknown>>()
-  private firstNewNumber = 0
-  private nextNumber = 0
   private unlock?: () => Promise<void>
   private failure?: Error
 
@@ -37,10 +37,8 @@ export class CardFolder {
     this.path = join(options.dir, RECORDINGS)
   }
 
-  /** `dir` must exist: one that has vanished is not made anew on whatever disk lay beneath it. */
   static async open(options: FolderOptions) {
     const folder = new CardFolder(options)
-    await access(options.dir)
     folder.unlock = await lockFolder(folder.path, options.log, {
       option: '--card',
       onLost: (error) => (folder.failure = error),
@@ -59,10 +57,38 @@ export class CardFolder {
     return (await diskOf(this.path)).freeBytes
   }
 
-  /** Another account's recordings take up room, but are never shown. */
-  segmentsOf(channel: number) {
-    const { owner } = this.options
-    return [...this.segments].filter((each) => each.channel === channel && each.owner === owner)
+  get count() {
+    return this.catalogue.count
+  }
+
+  /** Other accounts, whose recordings take up room but are never shown. */
+  get strangers() {
+    return [...this.catalogue.owners].filter((owner) => owner !== this.options.owner)
+  }
+
+  get hasOwn() {
+    return this.writers.size > 0 || this.catalogue.owners.has(this.options.owner)
+  }
+
+  /** When the owner's recordings begin. */
+  get oldestAt() {
+    const [writer] = this.writers.values()
+    return (this.catalogue.oldest(this.options.owner) ?? writer?.segment)?.start
+  }
+
+  spans(channel: number, range: CardSpan) {
+    const finished = this.catalogue.spans({ owner: this.options.owner, channel }, range)
+    return mergeSpans(finished.concat(this.growingOf(channel) ?? []), range)
+  }
+
+  segmentAt(channel: number, at: number) {
+    const finished = this.catalogue.around({ owner: this.options.owner, channel }, at)
+    return segmentAt(finished.concat(this.growingOf(channel) ?? []), at)
+  }
+
+  /** Finished segments only. */
+  select(selection: Selection) {
+    return this.catalogue.select(selection)
   }
 
   growingOf(channel: number) {
@@ -70,8 +96,7 @@ export class CardFolder {
   }
 
   oldest() {
-    for (const segment of this.segments) if (segment.finished) return segment
-    return undefined
+    return this.catalogue.oldest()
   }
 
   async write(channel: number, records: NewRecord[], offsetMs: number) {
@@ -83,27 +108,48 @@ export class CardFolder {
     await this.flush(channel)
   }
 
+  async finish(channel: number) {
+    const writer = this.writers.get(channel)
+    if (!writer) return
+    await this.flush(channel)
+    await this.change(writer.segment, { finished: true })
+    this.catalogue.add(writer.segment)
+    this.closeWriter(writer)
+  }
+
   openFile(segment: Segment) {
     return open(this.pathOf(segment))
   }
 
   async remove(segment: Segment) {
     await rm(this.pathOf(segment), { force: true })
-    if (this.segments.delete(segment)) this.usedBytes -= segment.bytes
+    if (this.catalogue.delete(segment)) this.usedBytes -= segment.bytes
   }
 
-  /** Corrects the times of all that has been recorded since the folder was opened. */
-  async shiftNew(ms: number) {
-    for (const writer of this.writers.values()) writer.offsetMs += ms
-    for (const segment of this.segments) {
-      if (segment.number < this.firstNewNumber) continue
-      const { start, end, lastKeyAt } = segment
-      await this.change(segment, {
-        start: start + ms,
-        end: end + ms,
-        lastKeyAt: lastKeyAt && lastKeyAt + ms,
-      })
+  /** Makes it the owner's. */
+  adopt(segment: Segment) {
+    return this.refile(segment, { owner: this.options.owner })
+  }
+
+  /** Corrects the times of the selected segments. Resolves to their number. */
+  async shift(ms: number, selection: Pick<Selection, 'fromNumber' | 'fromTime'>) {
+    const moved = ({ start, end }: Segment) => ({ start: start + ms, end: end + ms })
+    const finished = [...this.select(selection)]
+    for (const segment of finished) await this.refile(segment, moved(segment))
+    const { fromNumber = Infinity } = selection
+    const growing = [...this.writers.values()].filter((each) => each.segment.number >= fromNumber)
+    for (const writer of growing) {
+      const { segment } = writer
+      const { lastKeyAt } = segment
+      await this.change(segment, { ...moved(segment), lastKeyAt: lastKeyAt && lastKeyAt + ms })
+      writer.offsetMs += ms
     }
+    return finished.length + growing.length
+  }
+
+  /** Until then, a power cut can undo a deletion or a new name. */
+  sync() {
+    return syncFolder(this.path)
   }
 
   /** Never rejects. What is unfinished is taken up by the next `open`. */
@@ -115,20 +161,28 @@ export class CardFolder {
     })
   }
 
+  /** The names pass by a few at a time: a list of them all would take hundreds of megabytes. */
   private async readIndex() {
-    const entries = await readdir(this.path, { withFileTypes: true })
-    const found = entries.flatMap((entry) => (entry.isFile() && parseName(entry.name)) || [])
-    for (const segment of found.sort((a, b) => a.number - b.number)) {
-      if (!segment.finished) {
-        const file = await readFile(this.pathOf(segment))
-        const end = segment.start + lengthOf(file)
-        await this.change(segment, { end, bytes: file.length, finished: true })
-      }
-      this.segments.add(segment)
-      this.usedBytes += segment.bytes
-      this.largestBytes = Math.max(this.largestBytes, segment.bytes)
-      this.firstNewNumber = this.nextNumber = segment.number + 1
+    const unfinished: Segment[] = []
+    for await (const entry of await opendir(this.path, { bufferSize: NAMES_AT_ONCE })) {
+      const segment = entry.isFile() && parseName(entry.name)
+      if (!segment) continue
+      if (segment.finished) this.enter(segment)
+      else unfinished.push(segment)
     }
+    for (const segment of unfinished) {
+      const file = await readFile(this.pathOf(segment))
+      const end = segment.start + lengthOf(file)
+      await this.change(segment, { end, bytes: file.length, finished: true })
+      this.enter(segment)
+    }
+  }
+
+  private enter(segment: Segment) {
+    this.catalogue.add(segment)
+    this.usedBytes += segment.bytes
+    this.largestBytes = Math.max(this.largestBytes, segment.bytes)
+    this.nextNumber = Math.max(this.nextNumber, segment.number + 1)
   }
 
   private async begin(channel: number, at: number, offsetMs: number) {
@@ -138,7 +192,6 @@ export class CardFolder {
     const segment = { number, owner, channel, start, end: start, bytes: 0, finished: false }
     const file = await open(this.pathOf(segment), 'wx', 0o600)
     this.writers.set(channel, new SegmentWriter(segment, file, offsetMs))
-    this.segments.add(segment)
   }
 
   private async flush(channel: number) {
@@ -149,23 +202,28 @@ export class CardFolder {
     this.largestBytes = Math.max(this.largestBytes, writer.segment.bytes)
   }
 
-  private async finish(channel: number) {
-    const writer = this.writers.get(channel)
-    if (!writer) return
-    await this.flush(channel)
-    await this.change(writer.segment, { finished: true })
-    this.closeWriter(writer)
-  }
-
   /** The sync runs beside later writes, so that a slow card does not hold them in memory. */
   private closeWriter(writer: SegmentWriter) {
     this.writers.delete(writer.segment.channel)
     const closing = writer
       .close()
-      .then(() => syncFolder(this.path))
+      .then(() => this.sync())
       .catch((error: Error) => (this.failure = error))
       .finally(() => this.closings.delete(closing))
     this.closings.add(closing)
+  }
+
+  /** A file that was deleted by hand, or to make room, leaves the index. */
+  private async refile(segment: Segment, changes: Partial<Segment>) {
+    const changed = { ...segment }
+    try {
+      await this.change(changed, changes)
+    } catch (error) {
+      if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error
+      return this.remove(segment)
+    }
+    this.catalogue.delete(segment)
+    this.catalogue.add(changed)
   }
 
   private async change(segment: Segment, changes: Partial<Segment>) {

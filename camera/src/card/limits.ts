@@ -9,8 +9,19 @@ export const CARD_LIMITS = {
   /** How often frames are written. With a frame's wait for its sound, a kill loses under 2 s. */
   tickMs: 400,
   retryMs: 2000,
+  /** Each try reads the names of all segments, so a card waits as long again for this many. */
+  segmentsPerRetry: 20_000,
   defaultBytes: 32_000_000_000,
   minFreeBytes: 1_000_000_000,
+  /** Not written to even on a full disk: more than the data folder's reserve gives back at once. */
+  marginBytes: 2_000_000,
+  /** Overwriting is logged this often. */
+  purgeLogMs: 3_600_000,
+  /** A change of the time by more than this is believed only once it has lasted. */
+  leapMs: 30 * 86_400_000,
+  leapLastsMs: 120_000,
+  /** Dates that the true time has agreed with for this long are never moved. */
+  provenMs: 86_400_000,
   /** A disk that falls this far behind counts as failed. */
   unwrittenBytes: 256_000_000,
   /** How long a piece at the very end of the recording waits for its last frames. */

@@ -37,10 +37,11 @@ export function parseName(name: string): Segment | undefined {
     bytes: Number(bytes ?? 0),
     finished: bytes !== undefined,
   }
-  return nameOf(segment) === name ? segment : undefined
+  const largest = Math.max(segment.number, segment.end - segment.start, segment.bytes)
+  return largest < 2 ** 32 && nameOf(segment) === name ? segment : undefined
 }
 
-export function mergeSpans(segments: Segment[], range: CardSpan) {
+export function mergeSpans(segments: CardSpan[], range: CardSpan) {
   const inside = segments.filter(({ start, end }) => start < range.end && end > range.start)
   const spans: CardSpan[] = []
   for (const { start, end } of inside.sort((a, b) => a.start - b.start)) {

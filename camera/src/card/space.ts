@@ -1,50 +1,93 @@
 import type { CardState } from '@homecam/protocol'
+import { TooLittleRoom } from '@homecam/protocol/disk'
+import type { Logger } from 'pino'
 import type { CardFolder } from './folder'
 import type { CardLimits } from './limits'
+import { PurgeLog } from './purge-log'
 
 const BYTES_PER_MB = 1_000_000
-const DEFAULT_SHARE = 0.1
-/** Room is made ahead of the next writes. */
-const HEADROOM = { share: 0.02, maxBytes: 64_000_000 }
+/** Of what it holds, a card leaves this much more of its disk free, for one that joins later. */
+const LEFT_SHARE = 0.02
 /** After a cut in size, recording goes on between the deletions. */
 const MAX_DELETIONS_AT_ONCE = 200
 
-export interface CardStatus {
+export interface Room {
   cardState: CardState
   cardFreeMb: number | null
+  cardCrowded: boolean
 }
 
-/** Keeps a card within its size and off the disk's reserve, by dropping the oldest. */
+/**
+ * Keeps a card within its size by dropping the oldest. On a disk that is short of room the card
+ * stops growing, but gives up only what it writes: the shortage is not its footage's to pay for.
+ */
 export class Space {
   private isOverwriting?: boolean
+  private isRecording = false
+  /** Written less deleted, while the disk has been short. It outlasts the folder's failures. */
+  private grownBytes = 0
+  private purged: PurgeLog
+  private logAt = -Infinity
 
   constructor(
-    private folder: CardFolder,
     private limits: CardLimits,
-    private sizeBytes?: number
-  ) {}
+    log: Logger,
+    private now: () => number
+  ) {
+    this.purged = new PurgeLog(log, 'to make room')
+  }
 
-  /** Throws when the disk has no room even for an empty card. */
-  async makeRoom(): Promise<CardStatus> {
-    const { folder, limits } = this
-    const diskFree = await folder.diskFreeBytes()
-    // The card's own recordings count as free, or it would shrink at every start.
-    const reachable = diskFree + folder.usedBytes
-    this.sizeBytes ??= Math.min(limits.defaultBytes, reachable * DEFAULT_SHARE)
-    const capacity = Math.min(this.sizeBytes, reachable - limits.minFreeBytes)
-    const headroom = Math.min(this.sizeBytes * HEADROOM.share, HEADROOM.maxBytes)
-    const room = () => capacity - headroom - folder.usedBytes
+  /** Throws when the disk cannot take the next write. */
+  async makeRoom(folder: CardFolder, sizeBytes: number, waitingBytes: number): Promise<Room> {
+    const { minFreeBytes, marginBytes } = this.limits
+    const reachable = (await folder.diskFreeBytes()) + folder.usedBytes
+    const diskFree = () => reachable - folder.usedBytes
+    const diskRoom = () =>
+      diskFree() - minFreeBytes - folder.largestBytes - folder.usedBytes * LEFT_SHARE
+    const sizeRoom = () => sizeBytes - folder.usedBytes - waitingBytes
+    const room = () => Math.min(diskRoom(), sizeRoom())
+    const needed = marginBytes + waitingBytes
+    if (reachable < needed || (folder.usedBytes === 0 && diskFree() < minFreeBytes)) throw noRoom()
 
+    if (diskRoom() >= 0) this.grownBytes = 0
     this.isOverwriting ??= room() < folder.largestBytes
     if (room() > 2 * folder.largestBytes || folder.usedBytes === 0) this.isOverwriting = false
-    for (let count = 0; room() < 0 && count < MAX_DELETIONS_AT_ONCE; count++) {
-      const oldest = folder.oldest()
-      if (!oldest && capacity < headroom) throw new Error('The disk has too little free space')
+    let count = 0
+    for (; (room() < 0 || diskFree() < needed) && count < MAX_DELETIONS_AT_ONCE; count++) {
       this.isOverwriting = true
+      const oldest = folder.oldest()
       if (!oldest) break
+      // A disk with no room at all is paid in advance, but only once: another may take the room.
+      const isAdvance = diskFree() < needed && this.grownBytes > -needed
+      const isForDisk = isAdvance || this.grownBytes >= oldest.bytes
+      const isForSize = sizeRoom() < 0 && this.isRecording
+      if (!isForDisk && !isForSize) break
       await folder.remove(oldest)
+      this.purged.add(oldest)
+      this.grownBytes -= isForDisk ? oldest.bytes : Math.max(0, this.grownBytes)
     }
-    if (this.isOverwriting) return { cardState: 'full', cardFreeMb: 0 }
-    return { cardState: 'ok', cardFreeMb: Math.floor((capacity - folder.usedBytes) / BYTES_PER_MB) }
+    const isDue = this.now() >= this.logAt || this.purged.count >= MAX_DELETIONS_AT_ONCE
+    if (count > 0 && count < MAX_DELETIONS_AT_ONCE && isDue) this.flushLog()
+    if (diskFree() < needed) throw noRoom()
+
+    if (!this.isOverwriting) {
+      const cardFreeMb = Math.max(0, Math.floor(room() / BYTES_PER_MB))
+      return { cardState: 'ok', cardFreeMb, cardCrowded: false }
+    }
+    return { cardState: 'full', cardFreeMb: 0, cardCrowded: diskRoom() < sizeRoom() }
   }
+
+  noteWritten(bytes: number) {
+    this.grownBytes += bytes
+    this.isRecording ||= bytes > 0
+  }
+
+  flushLog() {
+    this.purged.flush()
+    this.logAt = this.now() + this.limits.purgeLogMs
+  }
+}
+
+function noRoom() {
+  return new TooLittleRoom('The disk has too little free space')
 }

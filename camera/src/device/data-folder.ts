@@ -106,3 +106,10 @@ export async function writeJsonFile(path: string, value: unknown) {
   }
   await syncFolder(dirname(path))
 }
+
+/** For what the next start writes again, and a full disk must not stop. */
+export function writeUnlessFull(path: string, value: unknown) {
+  return writeJsonFile(path, value).catch((error: unknown) => {
+    if (!isDiskFull(error)) throw error
+  })
+}

@@ -6,44 +6,13 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { fileURLToPath } from 'node:url'
 import { Emitter } from '@homecam/protocol'
 import { expect, onTestFinished, test, vi } from 'vitest'
-import { Card } from '../../src/card/card'
 import { CardFolder } from '../../src/card/folder'
 import { serveCard } from '../../src/card/service'
 import { log, newFolder } from '../device/support'
-import { FRAME_MS, recordsOf, steadySource } from './support'
+import { DAY, start, T } from './start'
+import { FRAME_MS, recordsOf } from './support'
 
-const T = 1_000_000
-const DAY = 86_400_000
-const ALWAYS = { start: 0, end: Number.MAX_SAFE_INTEGER }
 const { signal } = new AbortController()
-
-async function start({ dir = newFolder(), startAt = T, limits = {}, ...options }: any = {}) {
-  const source = steadySource(startAt)
-  const card = await Card.open({
-    dir,
-    ownerId: 'owner',
-    channels: [source],
-    log,
-    now: () => source.now,
-    limits: { tickMs: 5, retryMs: 0, minFreeBytes: 0, segmentMs: 6000, pieceMs: 2000, ...limits },
-    ...options,
-  })
-  onTestFinished(() => card.close())
-  const states = [card.status.cardState]
-  card.changes.on(() => states.push(card.status.cardState))
-  const spans = () => card.spans(0, ALWAYS)
-  const feed = (seconds) => {
-    for (let ms = 0; ms < seconds * 1000; ms += FRAME_MS) source.step()
-  }
-  const play = async (seconds, offsetMs = 0) => {
-    feed(seconds)
-    await expect.poll(() => spans().at(-1)?.end - offsetMs).toBeGreaterThan(source.now - 200)
-  }
-  const folder = join(dir, 'homecam-recordings')
-  const reels = () => fs.readdirSync(folder).filter((name) => name.endsWith('.reel'))
-  const becomes = (state) => expect.poll(() => card.status.cardState).toBe(state)
-  return { dir, folder, card, source, states, spans, feed, play, reels, becomes }
-}
 
 test('pieces start at the keyframe before a time, and follow on with every frame', async () => {
   const { card, source, play, feed } = await start()
@@ -97,7 +66,12 @@ test('a full card drops the oldest, and a format deletes only recordings', async
     sizeBytes: 300_000,
     startAt: T + DAY,
   })
-  expect(card.status).toEqual({ cardState: 'full', cardFreeMb: 0 })
+  expect(card.status).toEqual({
+    cardState: 'full',
+    cardFreeMb: 0,
+    cardCrowded: false,
+    cardOldestAt: new Date(T + 18_000).toJSON(),
+  })
   const others = [join(dir, reels()[0]), join(folder, 'notes.txt'), join(folder, 'mine.reel')]
   for (const path of others) fs.writeFileSync(path, 'mine')
   await play(1.5)
@@ -150,24 +124,6 @@ test('a capture does not wait for ever for a disk that hangs', async () => {
   expect(await card.recall(0, T)).toBeUndefined()
 })
 
-test("times follow the server's clock, also when the camera's is wrong or stops", async () => {
-  const { card, dir, source, play } = await start()
-  await play(8)
-  await card.setTrueTime(source.now + 180 * DAY)
-  await card.setTrueTime(source.now + 180 * DAY + 900)
-  await play(3, 180 * DAY)
-  await card.setTrueTime(source.now + 181 * DAY)
-  await play(3, 181 * DAY)
-  await card.close()
-  const expected = [
-    { start: T + 180 * DAY, end: T + 180 * DAY + 12_000 },
-    { start: T + 181 * DAY + 12_000, end: T + 181 * DAY + 14_000 },
-  ]
-  const after = await start({ dir })
-  await after.card.setTrueTime(T + 200 * DAY)
-  expect(after.spans()).toEqual(expected)
-})
-
 test('a card serves one program at a time, and shows no other account its past', async () => {
   const { dir, card, play } = await start()
   await play(2)
@@ -175,6 +131,37 @@ test('a card serves one program at a time, and shows no other account its past',
   await card.close()
   const next = await start({ dir, ownerId: 'another' })
   expect([next.spans(), await next.card.piece(0, T, signal)]).toEqual([[], undefined])
+})
+
+test("a format and an erase spare another account's recordings, until they are handed over", async () => {
+  const first = await start()
+  await first.play(8)
+  await first.card.close()
+  const { dir, card, play, spans, said, reels } = await start({
+    dir: first.dir,
+    ownerId: 'next',
+    startAt: T + DAY,
+  })
+  expect([card.hasHidden, card.status.cardOldestAt]).toEqual([true, null])
+  await play(8)
+  await card.format()
+  expect([reels().length, spans()]).toEqual([2, []])
+  expect(said()).toMatch(/Deleted 2 segments \(0.1 MB\) from the card for a format: 1970-01-02/)
+  await play(3)
+  await card.erase()
+  await card.close()
+  expect(reels()).toHaveLength(2)
+
+  const heir = await start({ dir, ownerId: 'next', channels: [] })
+  expect(await heir.card.handOver()).toBe(2)
+  expect([heir.card.hasHidden, heir.card.status.cardOldestAt]).toEqual([
+    false,
+    new Date(T).toJSON(),
+  ])
+  await heir.card.close()
+  const after = await start({ dir, ownerId: 'next' })
+  expect(after.spans()).toEqual([{ start: T, end: T + 8000 }])
+  expect(await after.card.piece(0, T, signal)).toMatchObject({ start: T })
 })
 
 test('a kill loses under 2 s, and a half-written frame harms nothing', async () => {

@@ -1,4 +1,5 @@
 import { ReelReader } from '@homecam/protocol'
+import { CardSlot } from '../../src/card/slot'
 import { joinNals } from '../../src/media/nal'
 import { WarmBuffer } from '../../src/media/warm-buffer'
 
@@ -28,6 +29,11 @@ export function steadySource(startAt: number) {
     },
   }
   return source
+}
+
+/** For a test that needs no data folder: the card's own serves as one. */
+export function slotAt(dir: string) {
+  return CardSlot.open({ dataDir: dir, card: dir, isPaired: false })
 }
 
 export function recordsOf(reel: Uint8Array) {

@@ -6,6 +6,7 @@ import pino from 'pino'
 import { afterAll, expect, onTestFinished, vi } from 'vitest'
 import { startCaptureService, type CaptureService } from '../../../camera/src/capture/service'
 import { Card } from '../../../camera/src/card/card'
+import { slotAt } from '../../../camera/test/card/support'
 import { WarmBuffer } from '../../../camera/src/media/warm-buffer'
 import { decodeWarnings, probe } from '../../support/ffmpeg'
 import { FOOTAGE_SEC, type Footage } from './footage'
@@ -67,7 +68,7 @@ export class World {
   /** Its true time is the phone's. */
   async insertCard() {
     this.card = await Card.open({
-      dir: mkdtempSync(join(scratch, 'card-')),
+      slot: await slotAt(mkdtempSync(join(scratch, 'card-'))),
       ownerId: 'owner',
       channels: [this.channel],
       log: pino({ level: 'silent' }),

@@ -1,0 +1,99 @@
+import { uptime } from 'node:os'
+import { REQUEST_TIMEOUT_MS } from '@homecam/protocol'
+import type { Logger } from 'pino'
+import type { CardFolder } from './folder'
+import type { CardLimits } from './limits'
+
+export interface DatingOptions {
+  limits: CardLimits
+  log: Logger
+  now(): number
+  /** Grows while the computer sleeps, when the camera's clock stands still. */
+  sleptMs?(): number
+}
+
+/**
+ * Dates the recordings. The camera's clock never steps, so one offset is right for a whole run:
+ * when the true time is corrected, what was dated by the old offset moves with it.
+ */
+export class Dating {
+  /** From the camera's clock to the true time. */
+  offsetMs = 0
+  /** Since when the true time has agreed with the offset. */
+  private agreedAt?: number
+  private heard?: { offsetMs: number; dueAt: number }
+  /** The first segment that a correction moves. */
+  private firstNumber?: number
+  private sleptMs: () => number
+  private lastSleptMs: number
+
+  constructor(private options: DatingOptions) {
+    this.sleptMs = options.sleptMs ?? (() => uptime() * 1000 - performance.now())
+    this.lastSleptMs = this.sleptMs()
+  }
+
+  /** A leap far from where the run began must last a while, before it is believed. */
+  hear(trueNow: number) {
+    const { limits, now } = this.options
+    const offsetMs = Math.round(trueNow - now())
+    if (this.heard && isSame(offsetMs, this.heard.offsetMs)) return
+    const isLeap =
+      this.agreedAt !== undefined &&
+      Math.abs(offsetMs) > Math.abs(this.offsetMs) &&
+      Math.abs(offsetMs - this.offsetMs) > limits.leapMs
+    this.heard = { offsetMs, dueAt: now() + (isLeap ? limits.leapLastsMs : 0) }
+  }
+
+  /** Comes before each write. */
+  async apply(folder: CardFolder) {
+    const { limits, log, now } = this.options
+    this.firstNumber ??= folder.nextNumber
+    this.allowForSleep(folder)
+    const { heard, agreedAt } = this
+    if (!heard || now() < heard.dueAt) return
+    this.heard = undefined
+    const stepMs = isSame(heard.offsetMs, this.offsetMs) ? 0 : heard.offsetMs - this.offsetMs
+    if (stepMs === 0 && agreedAt !== undefined) return
+    if (now() - (agreedAt ?? Infinity) > limits.provenMs) this.firstNumber = folder.nextNumber
+    this.offsetMs += stepMs
+    this.agreedAt = now()
+    if (stepMs !== 0) {
+      const count = await folder.shift(stepMs, { fromNumber: this.firstNumber })
+      log.info(`The time changed by ${Math.round(stepMs / 1000)} s. Card segments moved: ${count}`)
+    }
+    await this.recallStrays(folder, now() + this.offsetMs)
+  }
+
+  private allowForSleep(folder: CardFolder) {
+    const sleptMs = Math.round(this.sleptMs() - this.lastSleptMs)
+    this.lastSleptMs += sleptMs
+    if (sleptMs <= REQUEST_TIMEOUT_MS) return
+    this.offsetMs += sleptMs
+    this.firstNumber = folder.nextNumber
+  }
+
+  /**
+   * A run that ended with its clock far ahead is put right after the segment before it. Where that
+   * would end in the future, it may be the present clock that is behind, and nothing moves.
+   */
+  private async recallStrays(folder: CardFolder, trueNow: number) {
+    const fromTime = trueNow + this.options.limits.leapMs
+    const strays = { number: Infinity, start: Infinity, end: -Infinity }
+    for (const { number, start, end } of folder.select({ fromTime })) {
+      strays.number = Math.min(strays.number, number)
+      strays.start = Math.min(strays.start, start)
+      strays.end = Math.max(strays.end, end)
+    }
+    for (const before of folder.select({ fromNumber: strays.number - 1 })) {
+      if (before.number !== strays.number - 1) continue
+      const stepMs = before.end - strays.start
+      if (strays.end + stepMs > trueNow) return
+      const count = await folder.shift(stepMs, { fromTime })
+      return this.options.log.info(`Card segments moved back from the future: ${count}`)
+    }
+  }
+}
+
+function isSame(offsetMs: number, otherMs: number) {
+  return Math.abs(offsetMs - otherMs) <= REQUEST_TIMEOUT_MS
+}

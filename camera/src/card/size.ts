@@ -1,0 +1,69 @@
+import { randomBytes } from 'node:crypto'
+import { join } from 'node:path'
+import { isDeepStrictEqual } from 'node:util'
+import { UserError } from '@homecam/protocol'
+import type { Logger } from 'pino'
+import { z } from 'zod'
+import { readJsonFile, writeUnlessFull } from '../device/data-folder'
+import type { CardFolder } from './folder'
+import type { CardLimits } from './limits'
+import { wordBytes } from './purge-log'
+
+export const SIZE_FILE = 'size.json'
+const DEFAULT_SHARE = 0.1
+
+const sizeSchema = z.object({
+  bytes: z.number().min(0),
+  /** By a person. Any other size still grows to the default, as its disk gets room. */
+  isChosen: z.boolean(),
+  /** A smaller size that waits for its code. The code is forgotten once it has been used. */
+  asked: z.object({ bytes: z.number(), code: z.string() }).optional(),
+})
+type Size = z.infer<typeof sizeSchema>
+
+export interface SizeOptions {
+  sizeBytes?: number
+  /** As `--confirm-card-size` takes it. */
+  confirmation?: string
+  log: Logger
+}
+
+/** The size to record with, which the card itself remembers. */
+export async function settleSize(folder: CardFolder, options: SizeOptions, limits: CardLimits) {
+  const path = join(folder.path, SIZE_FILE)
+  const stored = await readJsonFile(path, sizeSchema).catch((error: unknown) => {
+    // A damaged file costs no footage: the card is taken as it is.
+    if (!(error instanceof UserError)) throw error
+    return undefined
+  })
+  const { usedBytes } = folder
+  const reachable = (await folder.diskFreeBytes()) + usedBytes
+  const defaultBytes = Math.floor(Math.min(limits.defaultBytes, reachable * DEFAULT_SHARE))
+  const known = stored?.bytes ?? (usedBytes > defaultBytes ? usedBytes + defaultBytes : 0)
+  const isChosen = stored?.isChosen ?? false
+  const present = { bytes: isChosen ? known : Math.max(known, defaultBytes), isChosen }
+  const size = choose(present, stored?.asked, usedBytes, options)
+  if (!isDeepStrictEqual(size, stored)) await writeUnlessFull(path, size)
+  if (size.asked) {
+    options.log.warn(
+      `The card keeps its size of ${wordBytes(size.bytes)}: ${wordBytes(size.asked.bytes)} would ` +
+        `delete ${wordBytes(usedBytes - size.asked.bytes)} of recordings. To agree, start again ` +
+        `with --confirm-card-size ${size.asked.code}`
+    )
+  }
+  return size.bytes
+}
+
+function choose(
+  present: Size,
+  asked: Size['asked'],
+  usedBytes: number,
+  options: SizeOptions
+): Size {
+  const { sizeBytes: bytes, confirmation } = options
+  if (bytes === undefined) return present
+  const code = asked?.bytes === bytes ? asked.code : randomBytes(4).toString('hex')
+  const deletesNothing = bytes >= Math.min(usedBytes, present.bytes)
+  if (deletesNothing || confirmation?.trim() === code) return { bytes, isChosen: true }
+  return { ...present, asked: { bytes, code } }
+}
