@@ -1,6 +1,7 @@
 import { Command } from 'commander'
 import manifest from '../package.json' with { type: 'json' }
 import { readSwitchVariables } from './options/option'
+import { refuseMisplacedAddresses, withoutTypedValues } from './usage-errors'
 import { defineBackup } from './usage/backup'
 import { defineCamera } from './usage/camera'
 import { defineDemo } from './usage/demo'
@@ -12,16 +13,12 @@ export function createProgram() {
   const program = new Command('homecam')
     .description('A home camera and doorbell manager that a household runs itself')
     .version(manifest.version)
-    .configureOutput({ outputError: (text, write) => write(hidePasswords(text)) })
+    .configureOutput({ outputError: (text, write) => write(withoutTypedValues(text)) })
     .hook('preAction', (_, command) => readSwitchVariables(command))
+    .hook('preAction', (_, command) => refuseMisplacedAddresses(command))
 
   for (const define of [defineDemo, defineServer, defineCamera, defineDoctor, defineBackup]) {
     define(program)
   }
   return program
-}
-
-/** A usage error quotes what was typed, which may be a camera's address. */
-function hidePasswords(text: string) {
-  return text.replace(/\/\/.*@/, '//…@')
 }

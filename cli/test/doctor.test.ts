@@ -64,7 +64,7 @@ test('it reads a named settings file, and repeats no password from it', async ()
   const run = homecam(['doctor'], { HOME, HOMECAM_ENV_FILE })
   expect(await run.exitCode).toBe(1)
   expect(run.stdout).toMatch(
-    /FAIL +The source rtsp:…@cam does not exist.*FAIL +Plain HTTP is only/s
+    /FAIL +The source is no address, and does not exist.*FAIL +Plain HTTP is only/s
   )
   expect(run.stdout + run.stderr).not.toContain('hunter')
 })
