@@ -13,14 +13,14 @@ const MAX_SLIPS = 2
  * A mistyped name would leave its setting at the default, such as a new, empty folder, so it stops
  * the command. Only a name in the environment that is like none of ours may be somebody's own.
  */
-export function checkSettingNames(program: Command, places: Places, env = process.env) {
+export function checkSettingNames(program: Command, places: Places) {
   if (places.has(FILE_VARIABLE)) {
     throw new UserError(
       `${places.get(FILE_VARIABLE)}: ${FILE_VARIABLE} works only in the environment.`
     )
   }
   const known = [...new Set(variablesOf(program)), FILE_VARIABLE]
-  for (const name of new Set([...places.keys(), ...Object.keys(env)])) {
+  for (const name of new Set([...places.keys(), ...Object.keys(process.env)])) {
     if (known.includes(name) || FOR_DEVELOPMENT.includes(name)) continue
     // HOMCAM_DATA is meant for us, and HOMELAB_DATA is not.
     const isOurs = PREFIX.test(name) || known.some((each) => distance(name, each) <= 1)
@@ -46,7 +46,8 @@ function nearestTo(name: string, known: string[]) {
 /** As HOMECAM_DTA and HOMECAM_DATA_DIR do HOMECAM_DATA. */
 function resembles(name: string, known: string) {
   const allowed = Math.min(MAX_SLIPS, known.replace(PREFIX, '').length / 2)
-  return distance(name, known) <= allowed || lettersOf(name).startsWith(lettersOf(known))
+  const [typed, meant] = [lettersOf(name), lettersOf(known)]
+  return distance(name, known) <= allowed || typed.startsWith(meant) || meant.startsWith(typed)
 }
 
 /** Two letters that changed places are one slip. */

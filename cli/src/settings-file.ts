@@ -30,7 +30,7 @@ export function loadSettingsFile(): Places {
     if (SETS_NOTHING.test(entry.trim())) continue
     const [name, value = ''] = Object.entries(parse(entry))[0] ?? []
     if (!name) throw refuse('This is no setting. Write NAME=value, or put # before it.')
-    if (/(\n\s*|^[^'"`]*)HOMECAM_\w+=/.test(typedValue(entry))) {
+    if (holdsNextSetting(entry, value)) {
       throw refuse('This runs into the next setting. Close its quotes, and end its line.')
     }
     if (name.startsWith('HOMECAM_')) {
@@ -61,6 +61,11 @@ function read(path: string) {
       `Cannot read the settings (${(error as NodeJS.ErrnoException).code}) in ${path}`
     )
   }
+}
+
+function holdsNextSetting(entry: string, value: string) {
+  const isQuoted = !typedValue(entry).startsWith(value)
+  return (isQuoted ? /\n\s*HOMECAM_\w+=/ : /HOMECAM_\w+=/).test(value)
 }
 
 function repeated(first: string) {

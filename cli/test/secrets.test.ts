@@ -1,8 +1,7 @@
+import { openSource, serverOrigin } from '@homecam/camera/probe'
 import { holds, outcomeOf } from '@test/properties'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { serverOrigin } from '../../camera/src/device/server-origin'
-import { sourceFor } from '../../camera/src/source'
 import { createProgram } from '../src/program'
 
 const SECRET = /hunter|sesame/i
@@ -56,7 +55,7 @@ function mistyped(...schemes: string[]) {
 test('no mistyped source is named with its secret', async () => {
   await holds(
     fc.asyncProperty(mistyped('rtsp', 'RTSPS', 'onvif', 'http'), async (text) => {
-      const said = await sourceFor(text).then(({ label }) => label, String)
+      const said = await openSource(text).then(({ label }) => label, String)
       expect(said).not.toMatch(SECRET)
     }),
     3000

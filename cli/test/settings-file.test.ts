@@ -67,7 +67,7 @@ test.each([
   ['curly quotes', 'HOMECAM_DATA=“/mnt/hunter2”', /line 1: HOMECAM_DATA has a quote/],
   ['an open quote', "HOMECAM_DATA='/mnt/hunter2\nA=1", /line 1: HOMECAM_DATA has a quote/],
   ['a quote that closes too late', `A='1\n${DATA}# The kids'`, /line 1: This runs into/],
-  ['two lines in one', `A=1${DATA}`, /line 1: This runs into/],
+  ['two lines in one', `A='1'${DATA}`, /line 1: This runs into/],
   ['a second source', "HOMECAM_SOURCE='a\nb'\nHOMECAM_SOURCE=hunter2", /line 3: .*set .*line 1/],
   ['a second folder', `${DATA}export ${DATA}`, /line 2: HOMECAM_DATA is already set/],
   ['an unknown name', '\nHOMECAM_ZEBRA=hunter2', /line 2: HOMECAM_ZEBRA is no setting/],
@@ -84,7 +84,13 @@ test('a .env that is there has to be readable', () => {
 
 test.each(['\n', '\r\n', '\r'])('a file shared with other programs is read, with %j', (end) => {
   const lines = [
-    ...['\ufeff# Ours', '; and theirs', '  ', 'HOMECAM_PORT = 1 # here', 'HOMECAM_LAN: true'],
+    ...[
+      '\ufeff# Ours',
+      '; and theirs',
+      '  ',
+      'HOMECAM_PORT = 1 # not HOMECAM_PORT=2',
+      'HOMECAM_LAN: true',
+    ],
     ...['export HOMECAM_DIST=out', "HOMECAM_SOURCE='a.mp4", "b.mp4'", 'HOMECAM_TYPE="recorder"'],
     ...['KEY="-----BEGIN', 'ab/c+', '-----END"', 'PASSED_ON', 'TWICE=1', 'TWICE=2#3', "ODD='"],
     ...['HOMELAB_DATA=x', 'RUN="HOMECAM_PORT=2 homecam server"', 'HOMECAM_HOST=::'],
