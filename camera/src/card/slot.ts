@@ -27,7 +27,7 @@ export class CardSlot {
   private recordings: string
 
   private constructor(
-    private options: SlotOptions,
+    private options: Pick<SlotOptions, 'dataDir' | 'mountTables'>,
     private name: string,
     private used: Used
   ) {
@@ -44,6 +44,12 @@ export class CardSlot {
     const slot = new CardSlot(options, name, listed ?? inherited)
     if (!listed) await slot.save()
     return card === false ? undefined : slot
+  }
+
+  /** Each place that has held a card of this device, whatever its options are today. */
+  static async everyUsed(dataDir: string) {
+    const used = (await readJsonFile(join(dataDir, USED_FILE), usedSchema)) ?? {}
+    return Object.keys(used).map((name) => new CardSlot({ dataDir }, name, used))
   }
 
   /** Throws where opening the card would make it anew, on whatever disk lies beneath its own. */

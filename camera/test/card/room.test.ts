@@ -2,6 +2,7 @@ import fs from 'node:fs'
 import { join } from 'node:path'
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { CardFolder } from '../../src/card/folder'
+import { CardSlot } from '../../src/card/slot'
 import { newFolder } from '../device/support'
 import { DAY, oldCard, start, T } from './start'
 
@@ -123,6 +124,7 @@ test('a card that was used is not made anew at a start, but only by a format', a
   await first.card.close()
   fs.renameSync(dir, `${dir}-away`)
 
+  expect(await CardSlot.everyUsed(dataDir)).toMatchObject([{ dir }])
   const second = await start({ dir, dataDir, startAt: T + DAY })
   expect([second.states, fs.existsSync(dir)]).toEqual([['error'], false])
   await expect(second.card.erase()).rejects.toThrow(/not there/)
