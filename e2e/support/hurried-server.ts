@@ -18,11 +18,13 @@ export const test = base.extend<{ hurried: Awaited<ReturnType<typeof startHurrie
 async function startHurriedServer() {
   let skippedMs = 0
   const now = () => Date.now() + skippedMs
+  const awake = () => performance.now() + skippedMs
   const server = await startServer({
     port: 0,
     openSignUp: true,
     webRoot: path.join(DIST, 'web'),
     now,
+    stopwatch: { awake, sinceBoot: awake },
     log: pino({ enabled: false }),
   })
   const skip = async (ms: number) => {

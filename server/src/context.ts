@@ -3,6 +3,7 @@ import type { Logger } from 'pino'
 import type { BlobStore } from './blobs/blob-store'
 import type { Bus } from './bus/bus'
 import type { ClipFiles } from './clips/files'
+import type { Clocks } from './clocks'
 import type { Database } from './database/tables'
 import type { Keys } from './keys'
 import type { Mailer } from './mail/mailer'
@@ -10,7 +11,7 @@ import type { Forwarder } from './push/forwarder'
 import type { Relay } from './relay/relay'
 
 /** What every rule of the server works with. */
-export interface Context {
+export interface Context extends Pick<Clocks, 'running' | 'elapsed'> {
   db: Database
   blobs: BlobStore
   clipFiles: ClipFiles
@@ -21,7 +22,9 @@ export interface Context {
   relay: Relay
   mailer: Mailer
   forwarder: Forwarder
+  /** The wall clock. It dates things, and no deadline depends on it. */
   now(): number
+  clocks: Clocks
   openSignUp: boolean
   /** Only in the demo: makes a spare stand-in device claim the token. */
   pairStandIn?: (request: StandInRequest) => Promise<void>

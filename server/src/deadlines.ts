@@ -1,19 +1,22 @@
 import { isDiskFull } from '@homecam/protocol/disk'
+import { expireInvitations } from './accounts/invitations'
 import { expireCodes } from './accounts/mail-codes'
 import { expireSessions } from './accounts/sessions'
 import { forgetOldEvents } from './alerts/event-memory'
 import { deleteDiscardedFiles } from './blobs/discarded'
 import { purgeOldClips } from './clips/deletion'
-import { timestamp, type Context } from './context'
+import type { Context } from './context'
 import { expirePairingTokens } from './devices/pairing'
 import { markOverdueDevicesOffline, restartDeadlines } from './devices/presence'
 import { expireRemovedDevices } from './devices/removal'
 import { StorageOutage } from './outage'
+import { followWallClock } from './redating'
 import { expireRings } from './rings/ending'
 
 const CHECK_INTERVAL_MS = 1000
 
 export async function applyDeadlines(context: Context) {
+  await keepClocks(context)
   await expireRows(context)
   await purge(context)
   await deleteDiscardedFiles(context)
@@ -28,10 +31,16 @@ export function watchDeadlines(context: Context) {
       if (wasOut) await restartDeadlines(context)
       await expireRows(context)
     }),
+    repeat(context, 'keep the clocks', () => keepClocks(context)),
     repeat(context, 'purge old alerts and clips', () => purge(context)),
     repeat(context, 'delete discarded files', () => deleteDiscardedFiles(context)),
   ]
   return () => Promise.all(stops.map((stop) => stop()))
+}
+
+async function keepClocks(context: Context) {
+  await followWallClock(context)
+  await context.clocks.saveIfDue(context.db)
 }
 
 async function expireRows(context: Context) {
@@ -39,7 +48,7 @@ async function expireRows(context: Context) {
   await markOverdueDevicesOffline(context)
   await expirePairingTokens(context)
   await expireSessions(context)
-  await context.db.deleteFrom('invitations').where('expiresAt', '<=', timestamp(context)).execute()
+  await expireInvitations(context)
   await expireCodes(context)
   await forgetOldEvents(context)
 }

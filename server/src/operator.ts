@@ -1,11 +1,14 @@
 import { existsSync } from 'node:fs'
 import { UserError } from '@homecam/protocol'
 import { createInvitation } from './accounts/invitations'
+import { openClocks } from './clocks'
 import { openInstallation } from './installation'
 import { connectStores, type StoreOptions, type Stores } from './stores'
 
 export function createInvitationIn(options: StoreOptions) {
-  return besideServer(options, ({ db }) => createInvitation({ db, now: Date.now }))
+  return besideServer(options, async ({ db }) =>
+    createInvitation({ db, elapsed: (await openClocks(db)).elapsed })
+  )
 }
 
 /** Works on a server's data, whether or not that server is running. */

@@ -2,6 +2,7 @@ import { createInvitation } from './accounts/invitations'
 import { startSession } from './accounts/sessions'
 import { findUser, hasUsers } from './accounts/users'
 import { localBus } from './bus/local-bus'
+import { openClocks, type Stopwatch } from './clocks'
 import type { Context } from './context'
 import { applyDeadlines, watchDeadlines } from './deadlines'
 import { restartDeadlines } from './devices/presence'
@@ -29,6 +30,7 @@ export interface ServerOptions
   cloudQuota?: number
   pairStandIn?: Context['pairStandIn']
   now?: () => number
+  stopwatch?: Stopwatch
 }
 
 export type Server = Awaited<ReturnType<typeof startServer>>
@@ -43,10 +45,14 @@ export async function startServer(options: ServerOptions) {
   const mailer = openMailer(options, options.dataDir, log)
   const forwarder = new Forwarder(options, listener.url)
   const { close: closeStorage, ...storage } = await openStorage(options)
-  const relay = await openRelay(options, now).catch(async (error: unknown) => {
+  const giveUp = async (error: unknown) => {
     await closeStorage()
     throw error
-  })
+  }
+  const clocks = await openClocks(storage.db, now, options.stopwatch).catch(giveUp)
+  const saveClocks = () =>
+    clocks.save(storage.db).catch((err: unknown) => log.warn({ err }, 'Could not save the clocks'))
+  const relay = await openRelay(options, now).catch(giveUp)
   const context: Context = {
     ...storage,
     cloudQuotaBytes: Math.round((options.cloudQuota ?? DEFAULT_CLOUD_QUOTA_GB) * 1e9),
@@ -55,6 +61,9 @@ export async function startServer(options: ServerOptions) {
     mailer,
     forwarder,
     now,
+    clocks,
+    running: clocks.running,
+    elapsed: clocks.elapsed,
     openSignUp,
     pairStandIn,
     log,
@@ -62,6 +71,7 @@ export async function startServer(options: ServerOptions) {
   const underWay = new UnderWay()
   listener.serve(createApp(context, gate, underWay, options.webRoot))
   try {
+    await saveClocks()
     await restartDeadlines(context)
     await listener.listen()
   } catch (error) {
@@ -89,6 +99,7 @@ export async function startServer(options: ServerOptions) {
       forwarder.close()
       await Promise.all([listener.close(), stopDeadlines(), relay.close()])
       await underWay.settle()
+      await saveClocks()
       await closeStorage()
     },
   }

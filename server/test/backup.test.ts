@@ -63,7 +63,9 @@ test('a backup carries every row, the key and the files, in a private tar file',
   expect(execFileSync('tar', ['-tf', file], { encoding: 'utf8' })).toContain(`clips/${clipId}\n`)
 
   const copy = await restored(file)
-  expect(inOrder(await rowsIn(copy))).toEqual(inOrder(await rowsIn(dataDir)))
+  const rows = await rowsIn(dataDir)
+  const clocks = [{ ...rows.clocks![0], steppedAt: null }]
+  expect(inOrder(await rowsIn(copy))).toEqual(inOrder({ ...rows, clocks }))
   for (const path of pathsUnder(copy)) expect(statSync(path).mode & 0o777, path).toBe(0o600)
   await expectFootageOn(await startStage({ dataDir: copy }))
 })

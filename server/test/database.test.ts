@@ -22,9 +22,10 @@ test('devices of the first schema open whole', async () => {
   await old.destroy()
 
   const db = await openDatabase(path)
+  const { running } = await db.selectFrom('clocks').selectAll().executeTakeFirstOrThrow()
   expect(await db.selectFrom('devices').selectAll().orderBy('id').execute()).toMatchObject([
     { name: 'Porch', settings: null, unreadAlerts: 0, removedAt: null },
-    { removedAt: '2026' },
+    { removedAt: running },
   ])
   await db.destroy()
 })

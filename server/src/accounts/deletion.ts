@@ -25,17 +25,18 @@ export async function deleteAccount(
   await forgetCode(context, user.email)
   await context.mailer.forget(user.email)
   await deleteAlertsOf(context, userId)
-  const devices = await inAccount(context, userId, async ({ db }) => {
+  const { devices, clips } = await inAccount(context, userId, async ({ db }) => {
     const owned = await db
       .selectFrom('devices')
       .select('id')
       .where('ownerId', '=', userId)
       .execute()
     await noteFarewells(db, owned, erase)
-    await eraseDevices(db, owned)
+    const clips = await eraseDevices(db, owned)
     await db.deleteFrom('users').where('id', '=', userId).execute()
-    return owned
+    return { devices: owned, clips }
   })
+  context.log.info(`Deleted an account with its ${clips} cloud clips, as its owner asked`)
   for (const { id } of devices) await context.bus.publish('dismissed', id, null)
   await tidyUp(context)
 }

@@ -7,7 +7,7 @@ import { digest } from '../secrets'
 
 const UNAMBIGUOUS_CHARACTERS = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789'
 
-type InvitationContext = Pick<Context, 'db' | 'now'>
+type InvitationContext = Pick<Context, 'db' | 'elapsed'>
 
 export async function createInvitation(context: InvitationContext) {
   const code = Array.from({ length: 3 }, randomGroup).join('-')
@@ -15,7 +15,7 @@ export async function createInvitation(context: InvitationContext) {
     .insertInto('invitations')
     .values({
       codeHash: digest(codeSchema.parse(code)),
-      expiresAt: timestamp(context, INVITATION_LIFETIME_MS),
+      expiresAt: timestamp(context.elapsed, INVITATION_LIFETIME_MS),
     })
     .execute()
   return code
@@ -29,11 +29,15 @@ export async function spendInvitation(context: InvitationContext, code: string |
   const { numDeletedRows } = await context.db
     .deleteFrom('invitations')
     .where('codeHash', '=', digest(code))
-    .where('expiresAt', '>', timestamp(context))
+    .where('expiresAt', '>', timestamp(context.elapsed))
     .executeTakeFirstOrThrow()
   if (numDeletedRows > 0) return
   const message = 'This invitation code is wrong, used or expired'
   throw new Refusal(403, 'invitation_invalid', message, 'invitation')
+}
+
+export async function expireInvitations({ db, elapsed }: InvitationContext) {
+  await db.deleteFrom('invitations').where('expiresAt', '<=', timestamp(elapsed)).execute()
 }
 
 function randomGroup() {

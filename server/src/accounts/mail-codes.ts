@@ -32,7 +32,7 @@ export async function requestCode(
   const fresh = {
     codeHash: codeHash(context, { email, code }),
     triesLeft: MAX_CODE_TRIES,
-    expiresAt: timestamp(context, MAIL_CODE_LIFETIME_MS),
+    expiresAt: timestamp(context.elapsed, MAIL_CODE_LIFETIME_MS),
   }
   await context.db
     .insertInto('mailCodes')
@@ -68,7 +68,10 @@ export async function forgetCode(context: Context, email: string) {
 }
 
 export async function expireCodes(context: Context) {
-  await context.db.deleteFrom('mailCodes').where('expiresAt', '<=', timestamp(context)).execute()
+  await context.db
+    .deleteFrom('mailCodes')
+    .where('expiresAt', '<=', timestamp(context.elapsed))
+    .execute()
 }
 
 /**
@@ -92,7 +95,7 @@ async function spendCode(context: Context, { repeatKey = randomUUID(), ...form }
     }))
     .where('emailHash', '=', emailHash(context, form.email))
     .where('triesLeft', '>', 0)
-    .where('expiresAt', '>', timestamp(context))
+    .where('expiresAt', '>', timestamp(context.elapsed))
     .returning('codeHash')
     .executeTakeFirst()
   const user = tried?.codeHash === spent && (await findUser(context, form.email))

@@ -19,7 +19,7 @@ import { readAccessToken, readRefreshToken, signAccessToken, signRefreshToken } 
 export async function startSession(context: Context, userId: string) {
   const session = await context.db
     .insertInto('sessions')
-    .values({ id: randomUUID(), userId, generation: 0, rotatedAt: timestamp(context) })
+    .values({ id: randomUUID(), userId, generation: 0, rotatedAt: timestamp(context.running) })
     .returningAll()
     .executeTakeFirstOrThrow()
   const others = await openSessions(context)
@@ -52,7 +52,7 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
     await endSession(context, session.id)
     throw unauthorized()
   }
-  if (isRepeat && session.rotatedAt > timestamp(context, -REFRESH_REPEAT_WINDOW_MS)) {
+  if (isRepeat && session.rotatedAt > timestamp(context.running, -REFRESH_REPEAT_WINDOW_MS)) {
     return grant(context, session)
   }
   const rotated = await context.db
@@ -60,7 +60,7 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
     .set({
       generation: session.generation + 1,
       parentGeneration: token.generation,
-      rotatedAt: timestamp(context),
+      rotatedAt: timestamp(context.running),
     })
     .where('id', '=', session.id)
     .where('generation', '=', session.generation)
@@ -114,12 +114,13 @@ export async function recentlyEndedSessionIds({ db }: Context, userId: string) {
 
 export async function expireSessions(context: Context) {
   const idle = await openSessions(context)
-    .where('rotatedAt', '<=', timestamp(context, -SESSION_IDLE_LIFETIME_MS))
+    .where('rotatedAt', '<=', timestamp(context.running, -SESSION_IDLE_LIFETIME_MS))
     .execute()
   for (const { id } of idle) await endSession(context, id)
+  if (idle.length > 0) context.log.info(`Ended ${idle.length} sign-ins that were no longer used`)
   await context.db
     .deleteFrom('sessions')
-    .where('endedAt', '<=', timestamp(context, -ENDED_SESSION_MEMORY_MS))
+    .where('endedAt', '<=', timestamp(context.running, -ENDED_SESSION_MEMORY_MS))
     .execute()
 }
 
@@ -127,7 +128,7 @@ async function endSession(context: Context, id: string) {
   const ended = await context.db.transaction().execute(async (db) => {
     const session = await db
       .updateTable('sessions')
-      .set({ endedAt: timestamp(context) })
+      .set({ endedAt: timestamp(context.running) })
       .where('id', '=', id)
       .where('endedAt', 'is', null)
       .returning('userId')

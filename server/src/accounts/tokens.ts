@@ -3,18 +3,18 @@ import { errors, jwtVerify, SignJWT } from 'jose'
 import type { Context } from '../context'
 import { ACCESS_TOKEN_LIFETIME_MS } from '../limits'
 
-export function signAccessToken({ keys, now }: Context, sessionId: string) {
+export function signAccessToken({ keys, elapsed }: Context, sessionId: string) {
   return new SignJWT()
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(sessionId)
-    .setExpirationTime(new Date(now() + ACCESS_TOKEN_LIFETIME_MS))
+    .setExpirationTime(new Date(elapsed.now() + ACCESS_TOKEN_LIFETIME_MS))
     .sign(keys.accessTokens)
 }
 
 /** Resolves to the session's id. */
-export async function readAccessToken({ keys, now }: Context, token: string) {
+export async function readAccessToken({ keys, elapsed }: Context, token: string) {
   try {
-    const options = { algorithms: ['HS256'], currentDate: new Date(now()) }
+    const options = { algorithms: ['HS256'], currentDate: new Date(elapsed.now()) }
     return (await jwtVerify(token, keys.accessTokens, options)).payload.sub
   } catch (error) {
     if (error instanceof errors.JOSEError) return undefined

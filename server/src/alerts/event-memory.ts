@@ -27,7 +27,7 @@ export async function hasEventNear(
 export async function forgetOldEvents(context: Context) {
   await context.db
     .deleteFrom('alertedEvents')
-    .where('receivedAt', '<=', timestamp(context, -EVENT_MEMORY_MS))
+    .where('receivedAt', '<=', timestamp(context.running, -EVENT_MEMORY_MS))
     .execute()
 }
 

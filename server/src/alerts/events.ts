@@ -53,7 +53,7 @@ export async function receiveEvent(context: Context, sender: DeviceRow, event: D
       ? await admitPress(within, device, what, isTakenByCall)
       : await admitDetection(within, device, what)
     if (!admitted) return null
-    const record = { ...what, deviceId: device.id, eventId, receivedAt: timestamp(context) }
+    const record = { ...what, deviceId: device.id, eventId, receivedAt: timestamp(context.running) }
     await db
       .insertInto('alertedEvents')
       .values({ ...record, alertId: admitted.id })
@@ -101,17 +101,21 @@ export function trueTime(
   const clockError = sentAt ? Date.parse(sentAt) - now() : 0
   // A smaller difference may be only the time that the request took.
   const time = Date.parse(ts) - (Math.abs(clockError) > REQUEST_TIMEOUT_MS ? clockError : 0)
-  if (time >= 0 && time <= now() + MAX_EVENT_LEAD_MS) return new Date(time).toISOString()
+  const isPossible = time >= 0 && time <= now() + (sentAt ? REQUEST_TIMEOUT_MS : MAX_EVENT_LEAD_MS)
+  if (isPossible) return new Date(time).toISOString()
+  // The device's clock was set while this waited, and a refusal would make it drop the footage.
+  if (sentAt) return new Date(Math.max(0, Math.min(Date.parse(ts), now()))).toISOString()
   const message = "The time is before 1970 or over a day ahead. Set the device's clock."
   throw new Refusal(400, 'invalid_input', message, 'ts')
 }
 
-async function admitDetection({ db }: Context, device: DeviceRow, what: Occurrence) {
+async function admitDetection(context: Context, device: DeviceRow, what: Occurrence) {
+  const { db } = context
   const settings = settingsOf(device)
   const isWanted =
     settings[detectionTypeSchema.parse(what.type)] &&
     isWithinSchedule(settings.schedule, device.timeZone, Date.parse(what.occurredAt))
   if (!isWanted || (await hasEventNear(db, device, what, settings.cooldownSec * 1000))) return null
-  const id = await insertAlert(db, device, what)
+  const id = await insertAlert(context, device, what)
   return id ? { id, isNew: true } : null
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import type { Context } from '../context'
-import type { AlertRow, Database, DeviceRow } from '../database/tables'
+import { timestamp, type Context } from '../context'
+import type { AlertRow, DeviceRow } from '../database/tables'
 import { settingsOf } from '../devices/config'
 import { push } from '../push/push'
 import { deleteThumbnail, writeThumbnail } from '../thumbnail-files'
@@ -9,15 +9,19 @@ import { announceUnread, shiftUnread } from './unread'
 
 export type Occurrence = Pick<AlertRow, 'type' | 'channel' | 'occurredAt'>
 
-/** Resolves to the alert's id, or to null if the alert switch is off. Announce it after the commit. */
-export async function insertAlert(transaction: Database, device: DeviceRow, what: Occurrence) {
+/**
+ * Resolves to the alert's id, or to null if the alert switch is off. Call it within `inAccount`,
+ * and announce it after the commit.
+ */
+export async function insertAlert({ db, running }: Context, device: DeviceRow, what: Occurrence) {
   if (!settingsOf(device).alertsEnabled) return null
   const id = randomUUID()
-  await transaction
+  const row = { ...what, id, ownerId: device.ownerId, deviceId: device.id }
+  await db
     .insertInto('alerts')
-    .values({ ...what, id, ownerId: device.ownerId, deviceId: device.id, hasThumbnail: 0, read: 0 })
+    .values({ ...row, hasThumbnail: 0, read: 0, storedAt: timestamp(running) })
     .execute()
-  await shiftUnread(transaction, device.id, 1)
+  await shiftUnread(db, device.id, 1)
   return id
 }
 

@@ -3,6 +3,7 @@ import { open, rm } from 'node:fs/promises'
 import { dirname } from 'node:path'
 import { UserError } from '@homecam/protocol'
 import { severalAtOnce } from '../blobs/several-at-once'
+import { discardClips } from '../clips/deletion'
 import { LATEST_SCHEMA } from '../database/migrate'
 import type { Database, Tables } from '../database/tables'
 import { bindToKey, BUCKET_LABEL, readBucketLabel } from '../installation'
@@ -92,6 +93,7 @@ class Restoration {
       if (schema === contents.schema) await this.insertRows(transaction)
       if (schema !== LATEST_SCHEMA) return
       await forgetLeftOut(transaction, contents)
+      await restartPeriods(transaction)
       undo.push(async () => stores.files.root?.delete(BUCKET_LABEL))
       await bindToKey(stores, transaction, contents.key)
       undo.push(() => rm(stores.keyFile, { force: true }))
@@ -112,8 +114,26 @@ class Restoration {
   }
 }
 
+/** What was about to go when the backup was made may be just what it is restored for. */
+async function restartPeriods(db: Database) {
+  const { running } = await db.selectFrom('clocks').select('running').executeTakeFirstOrThrow()
+  // These stamps no longer tell under which wall clock a clip was dated.
+  await db.updateTable('clocks').set({ steppedAt: null }).execute()
+  await db.updateTable('clips').set({ storedAt: running }).execute()
+  await db
+    .updateTable('sessions')
+    .set({ rotatedAt: running })
+    .where('endedAt', 'is', null)
+    .execute()
+  await db
+    .updateTable('devices')
+    .set({ removedAt: running })
+    .where('removedAt', 'is not', null)
+    .execute()
+}
+
 async function forgetLeftOut(db: Database, { leftOut }: Contents) {
-  for (const id of leftOut.clips) await db.deleteFrom('clips').where('id', '=', id).execute()
+  for (const id of leftOut.clips) await discardClips(db, (eb) => eb('id', '=', id))
   for (const id of leftOut.thumbnails) {
     await db.updateTable('alerts').set({ hasThumbnail: 0 }).where('id', '=', id).execute()
     await db.updateTable('devices').set({ thumbnailAt: null }).where('id', '=', id).execute()

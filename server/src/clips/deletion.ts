@@ -3,11 +3,12 @@ import { severalAtOnce } from '../blobs/several-at-once'
 import { timestamp, type Context } from '../context'
 import { inAccount } from '../database/in-account'
 import type { ClipRow, Database, Tables } from '../database/tables'
-import { keptSince, nextNight, usedBytes } from './plan'
+import { keptSince, nextNight, planOf, usedBytes } from './plan'
 
 const BATCH_SIZE = 1000
 const AT_ONCE = new Date(0).toISOString()
 
+type DuePlan = Record<'deviceId' | 'ownerId' | 'timeZone', string>
 type ClipFilter = (eb: ExpressionBuilder<Tables, 'clips'>) => Expression<SqlBool>
 
 export function discardClipsOf(transaction: Database, deviceId: string) {
@@ -18,26 +19,44 @@ export function discardAllClips(transaction: Database) {
   return discardClips(transaction, (eb) => eb.lit(true))
 }
 
-/** A deadline that passed while the server was off is met at its next start. */
+/** A clip's days count from its arrival and on the running clock, whatever its date says. */
 export async function purgeOldClips(context: Context) {
   const due = await context.db
     .selectFrom('cloudPlans')
     .innerJoin('devices', 'devices.id', 'cloudPlans.deviceId')
-    .select(['deviceId', 'ownerId', 'retentionDays', 'timeZone'])
-    .where('purgeDueAt', '<=', timestamp(context))
+    .select(['deviceId', 'ownerId', 'timeZone'])
+    .where('purgeDueAt', '<=', timestamp(context.running))
     .execute()
-  for (const plan of due) {
-    await inAccount(context, plan.ownerId, async ({ db }) => {
-      await discardClips(db, (eb) =>
-        eb('deviceId', '=', plan.deviceId).and('endAt', '<', keptSince(context, plan))
-      )
-      await db
-        .updateTable('cloudPlans')
-        .set({ purgeDueAt: nextNight(context, plan.timeZone) })
-        .where('deviceId', '=', plan.deviceId)
-        .execute()
-    })
+  const purged = { clips: 0, bytes: 0, devices: 0 }
+  try {
+    for (const plan of due) {
+      const { clips, bytes } = await purgeClipsOf(context, plan)
+      purged.clips += clips
+      purged.bytes += bytes
+      purged.devices += Math.sign(clips)
+    }
+  } finally {
+    if (purged.clips > 0) {
+      const what = `${purged.clips} cloud clips (${(purged.bytes / 1e6).toFixed(1)} MB)`
+      context.log.info(`Deleted ${what} of ${purged.devices} devices: their days had passed`)
+    }
   }
+}
+
+function purgeClipsOf(context: Context, plan: DuePlan) {
+  return inAccount(context, plan.ownerId, async ({ db }) => {
+    // Read again, since the owner may have just chosen more days.
+    const since = keptSince(context, await planOf({ ...context, db }, plan.deviceId))
+    const taken = await discardClips(db, (eb) =>
+      eb('deviceId', '=', plan.deviceId).and('storedAt', '<', since)
+    )
+    await db
+      .updateTable('cloudPlans')
+      .set({ purgeDueAt: nextNight(context, plan.timeZone) })
+      .where('deviceId', '=', plan.deviceId)
+      .execute()
+    return taken
+  })
 }
 
 /**
@@ -54,15 +73,16 @@ export async function makeRoomFor(context: Context, added: ClipRow) {
   while (excess > 0) {
     const oldest = await db
       .selectFrom('clips')
-      .select(['id', 'deviceId', 'endAt', 'bytes'])
+      .select(['id', 'deviceId', 'storedAt', 'bytes'])
       .where('ownerId', '=', ownerId)
+      .orderBy('storedAt')
       .orderBy('endAt')
       .limit(1)
       .executeTakeFirstOrThrow()
     await discardClips(db, (eb) => eb('id', '=', oldest.id))
     await db
       .updateTable('cloudPlans')
-      .set({ droppedUntil: oldest.endAt })
+      .set({ droppedUntil: oldest.storedAt })
       .where('deviceId', '=', oldest.deviceId)
       .execute()
     excess -= oldest.bytes
@@ -74,7 +94,7 @@ export async function deleteDiscardedClips(context: Context) {
   const batch = await context.db
     .selectFrom('discardedClips')
     .select('id')
-    .where('dueAt', '<=', timestamp(context))
+    .where('dueAt', '<=', timestamp(context.running))
     .limit(BATCH_SIZE)
     .execute()
   const ids = batch.map(({ id }) => id)
@@ -97,5 +117,22 @@ export async function discardClips(transaction: Database, filter: ClipFilter) {
     .columns(['id', 'dueAt'])
     .expression(files)
     .execute()
+  const leaving = await transaction
+    .selectFrom('clips')
+    .select(({ fn }) => ['deviceId', fn.countAll().as('clips'), fn.sum('bytes').as('bytes')])
+    .where(filter)
+    .groupBy('deviceId')
+    .execute()
   await transaction.deleteFrom('clips').where(filter).execute()
+  const taken = { clips: 0, bytes: 0 }
+  for (const { deviceId, clips, bytes } of leaving) {
+    await transaction
+      .updateTable('cloudPlans')
+      .set((eb) => ({ usedBytes: eb('usedBytes', '-', Number(bytes)) }))
+      .where('deviceId', '=', deviceId)
+      .execute()
+    taken.clips += Number(clips)
+    taken.bytes += Number(bytes)
+  }
+  return taken
 }

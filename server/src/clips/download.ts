@@ -1,6 +1,6 @@
 import { jwtVerify, SignJWT } from 'jose'
 import { unseal } from '../blobs/sealing'
-import type { Context } from '../context'
+import { timestamp, type Context } from '../context'
 import type { ClipRow } from '../database/tables'
 import type { Keys } from '../keys'
 import { CLIP_LINK_LIFETIME_MS } from '../limits'
@@ -14,14 +14,18 @@ export async function requireOwnClip(context: Context, ownerId: string, id: stri
   return clip
 }
 
-export async function grantDownload({ keys, now }: Context, clip: ClipRow, origin: string) {
-  const expiresAtSec = Math.floor((now() + CLIP_LINK_LIFETIME_MS) / 1000)
+export async function grantDownload(
+  { keys, now, elapsed }: Context,
+  clip: ClipRow,
+  origin: string
+) {
+  const expiresAtSec = Math.floor((elapsed.now() + CLIP_LINK_LIFETIME_MS) / 1000)
   const ticket = await new SignJWT({ sub: clip.id, exp: expiresAtSec })
     .setProtectedHeader({ alg: 'HS256' })
     .sign(keys.clipLinks)
   return {
     url: `${origin}${CLIP_FILE_PATH}?ticket=${ticket}`,
-    expiresAt: new Date(expiresAtSec * 1000).toISOString(),
+    expiresAt: timestamp({ now }, expiresAtSec * 1000 - elapsed.now()),
     keyMaterial: unwrapKey(keys, clip).toString('base64'),
   }
 }
@@ -33,7 +37,7 @@ export function unwrapKey(keys: Keys, clip: ClipRow) {
 export async function readClipFile(context: Context, ticket: string) {
   const { payload } = await jwtVerify(ticket, context.keys.clipLinks, {
     algorithms: ['HS256'],
-    currentDate: new Date(context.now()),
+    currentDate: new Date(context.elapsed.now()),
   }).catch(() => {
     throw new Refusal(403, 'link_expired', 'The link is wrong or has expired')
   })

@@ -43,15 +43,18 @@ export async function usedBytes({ db }: Context, ownerId: string) {
   return Number(total)
 }
 
+/** On the running clock. */
 export function keptSince(context: Context, { retentionDays }: Pick<PlanChoice, 'retentionDays'>) {
-  return timestamp(context, -retentionDays * DAY_MS)
+  return timestamp(context.running, -retentionDays * DAY_MS)
 }
 
-export function nextNight({ now }: Context, timeZone: string) {
-  const night = new TZDate(now(), timeZone)
+/** On the running clock, so that it is never much over a day away. */
+export function nextNight(context: Context, timeZone: string) {
+  const now = context.now()
+  const night = new TZDate(now, timeZone)
   if (night.getHours() >= PURGE_HOUR) night.setDate(night.getDate() + 1)
   night.setHours(PURGE_HOUR, 0, 0, 0)
-  return new Date(night.getTime()).toISOString()
+  return timestamp(context.running, night.getTime() - now)
 }
 
 function findPlan({ db }: Context, deviceId: string) {

@@ -30,7 +30,7 @@ export async function receiveClip(
 
   const id = randomUUID()
   // Until the clip's own commit takes this back, a crash leaves no file behind.
-  const dueAt = timestamp(context, UNFINISHED_UPLOAD_LIFETIME_MS)
+  const dueAt = timestamp(context.running, UNFINISHED_UPLOAD_LIFETIME_MS)
   await context.db.insertInto('discardedClips').values({ id, dueAt }).execute()
   try {
     await context.clipFiles.write(id, inspection.pass(request.iterator({ destroyOnReturn: false })))
@@ -87,7 +87,10 @@ function commit(context: Context, device: DeviceRow, clip: ClipRow) {
     if (repeat) return repeat
     await savePlan(within, device, {})
     await db.deleteFrom('discardedClips').where('id', '=', clip.id).execute()
-    await db.insertInto('clips').values(clip).execute()
+    await db
+      .insertInto('clips')
+      .values({ ...clip, storedAt: timestamp(context.running) })
+      .execute()
     await makeRoomFor(within, clip)
     return { clipId: clip.id }
   })

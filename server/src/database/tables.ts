@@ -9,6 +9,8 @@ import type {
 } from '@homecam/protocol'
 import type { Generated, Kysely } from 'kysely'
 
+// Deadlines, and the times that they count from, are on the clocks of `clocks.ts`, and are no dates.
+
 export interface UserRow {
   id: string
   email: string
@@ -55,6 +57,9 @@ export interface DeviceRow {
   batteryPct: number | null
   cardState: CardState
   cardFreeMb: number | null
+  cardOldestAt: string | null
+  /** 1 or 0. Null while the device tells neither this nor `cardOldestAt`. */
+  cardCrowded: number | null
   /** ChannelStatus[] as JSON. */
   channels: string
   streamRoomId: string
@@ -166,6 +171,10 @@ export interface ClocksRow {
   wall: string
   running: string
   elapsed: string
+  /** On the running clock: since when `wall` has gone on unbroken. Null before a first run. */
+  steppedAt: string | null
+  /** How far the wall clock was ahead of the running clock before that. */
+  earlierLeadMs: number
 }
 
 /** Outlives its device and account, so that a device can tell its removal from a strange server. */
@@ -189,7 +198,7 @@ export type Database = Kysely<Tables>
 export interface Tables {
   installation: InstallationRow
   clocks: ClocksRow
-  users: UserRow & { spareClipBytes: Generated<number> }
+  users: UserRow & { clipBalanceBytes: Generated<number> }
   sentMails: SentMailRow
   farewells: FarewellRow
   invitations: InvitationRow

@@ -74,6 +74,8 @@ export function describeDevice(row: DeviceRow): Device {
     batteryPct: row.batteryPct,
     cardState: row.cardState,
     cardFreeMb: row.cardFreeMb,
+    cardOldestAt: row.cardCrowded === null ? undefined : row.cardOldestAt,
+    cardCrowded: row.cardCrowded === 1,
     streamRoomId: row.streamRoomId,
     createdAt: row.createdAt,
     channels: JSON.parse(row.channels) as ChannelStatus[],

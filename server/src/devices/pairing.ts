@@ -36,7 +36,7 @@ export async function createPairingToken(
 ) {
   const token = randomBytes(PAIRING_TOKEN_LENGTH / 2).toString('hex')
   const deviceId = randomUUID()
-  const expiresAt = timestamp(context, PAIRING_TOKEN_LIFETIME_MS)
+  const expiresAt = timestamp(context.elapsed, PAIRING_TOKEN_LIFETIME_MS)
   const language = locale ?? localeSchema.catch('en').parse(await chosenLocale(context, ownerId))
   await inAccount(context, ownerId, async ({ db }) => {
     const owned = await existingDevices({ db }).where('ownerId', '=', ownerId).execute()
@@ -67,7 +67,7 @@ export async function createPairingToken(
       .values({ tokenHash: digest(token), deviceId, expiresAt })
       .execute()
   })
-  return { token, expiresAt, deviceId }
+  return { token, expiresAt: timestamp(context, PAIRING_TOKEN_LIFETIME_MS), deviceId }
 }
 
 /**
@@ -100,7 +100,7 @@ export async function claimDevice(
       .set({ claimedBySerial: serial })
       .where('tokenHash', '=', digest(token))
       .where('claimedBySerial', 'is', null)
-      .where('expiresAt', '>', timestamp(context))
+      .where('expiresAt', '>', timestamp(context.elapsed))
       .returning('deviceId')
       .executeTakeFirstOrThrow(invalidToken)
     const { ownerId } = await existingDevices({ db })
@@ -121,7 +121,7 @@ export async function claimDevice(
         secretHash: digest(secret),
         status: 'online',
         lastSeenAt: timestamp(context),
-        heartbeatDueAt: timestamp(context, OFFLINE_AFTER_MS),
+        heartbeatDueAt: timestamp(context.running, OFFLINE_AFTER_MS),
       })
       .where('id', '=', deviceId)
       .returningAll()
@@ -145,7 +145,7 @@ export async function claimWithStandIn({ pairStandIn }: Context, request: StandI
 }
 
 export async function expirePairingTokens(context: Context) {
-  const now = timestamp(context)
+  const now = timestamp(context.elapsed)
   const unclaimed = context.db
     .selectFrom('pairingTokens')
     .select('deviceId')

@@ -14,8 +14,8 @@ import { announceDevice, describeDevice, noteReport, requireSerial } from './dev
 /** Only the server's clock counts: a device's own may be far off. */
 export async function recordHeartbeat(context: Context, device: DeviceRow, beat: Heartbeat) {
   requireSerial(device, beat.serial)
-  const now = timestamp(context)
-  const dueAt = timestamp(context, OFFLINE_AFTER_MS)
+  const now = timestamp(context.running)
+  const dueAt = timestamp(context.running, OFFLINE_AFTER_MS)
   const channels = beat.channels ?? []
   const pictureDueAt = hasPicture(channels) ? null : (device.pictureDueAt ?? dueAt)
   const isOverdue = pictureDueAt !== null && pictureDueAt <= now
@@ -24,12 +24,14 @@ export async function recordHeartbeat(context: Context, device: DeviceRow, beat:
     // Only the deadline takes a device offline, since that raises the alert.
     status: isOverdue ? undefined : 'online',
     offlineCause: isOverdue && device.status === 'offline' ? causeOf(channels) : null,
-    lastSeenAt: stillWithoutPicture ? device.lastSeenAt : now,
+    lastSeenAt: stillWithoutPicture ? device.lastSeenAt : timestamp(context),
     heartbeatDueAt: dueAt,
     pictureDueAt,
     batteryPct: beat.batteryPct ?? null,
     cardState: beat.cardState,
     cardFreeMb: beat.cardFreeMb ?? null,
+    cardOldestAt: beat.cardOldestAt ?? null,
+    cardCrowded: beat.cardOldestAt === undefined ? null : Number(beat.cardCrowded ?? false),
     firmware: beat.firmware,
     channels: JSON.stringify(channels),
   })
@@ -41,7 +43,7 @@ export async function markOverdueDevicesOffline(context: Context) {
 
 /** The time that the server was away is not held against its devices. */
 export async function restartDeadlines(context: Context) {
-  const dueAt = timestamp(context, OFFLINE_AFTER_MS)
+  const dueAt = timestamp(context.running, OFFLINE_AFTER_MS)
   const devices = context.db.updateTable('devices')
   await devices.set({ heartbeatDueAt: dueAt }).where('heartbeatDueAt', 'is not', null).execute()
   await devices
@@ -53,13 +55,14 @@ export async function restartDeadlines(context: Context) {
 
 /** The change and its alert share one commit, so an outage gives exactly one. */
 async function markOffline(context: Context, { id, ownerId }: DeviceRow) {
-  const outcome = await inAccount(context, ownerId, async ({ db }) => {
-    const before = await overdueDevices({ ...context, db })
+  const outcome = await inAccount(context, ownerId, async (within) => {
+    const { db } = within
+    const before = await overdueDevices(within)
       .where('id', '=', id)
       .forNoKeyUpdate()
       .executeTakeFirst()
     if (!before) return undefined
-    const now = timestamp(context)
+    const now = timestamp(context.running)
     const isSilent = before.heartbeatDueAt !== null && before.heartbeatDueAt <= now
     const change = isSilent
       ? { offlineCause: null, heartbeatDueAt: null }
@@ -71,17 +74,16 @@ async function markOffline(context: Context, { id, ownerId }: DeviceRow) {
       .returningAll()
       .executeTakeFirstOrThrow()
     if (before.status !== 'online') return { row, alertId: null }
-    return {
-      row,
-      alertId: await insertAlert(db, row, { type: 'offline', channel: 0, occurredAt: now }),
-    }
+    const occurredAt = timestamp(context)
+    const alertId = await insertAlert(within, row, { type: 'offline', channel: 0, occurredAt })
+    return { row, alertId }
   })
   if (outcome?.alertId) await announceAlert(context, outcome.alertId)
   else if (outcome) await announceDevice(context, outcome.row)
 }
 
 function overdueDevices(context: Context) {
-  const now = timestamp(context)
+  const now = timestamp(context.running)
   return context.db
     .selectFrom('devices')
     .selectAll()

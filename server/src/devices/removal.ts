@@ -17,12 +17,12 @@ export async function removeDevice(context: Context, id: string, erase = false) 
   const { ownerId } = await existingDevices(context)
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('device'))
-  const removed = await inAccount(context, ownerId, async ({ db }) => {
+  const { removed, clips } = await inAccount(context, ownerId, async ({ db }) => {
     await noteFarewells(db, [{ id }], erase)
-    await discardFilesOf(db, id)
-    return updateDevice(db, id, {
+    const clips = await discardFilesOf(db, id)
+    const removed = await updateDevice(db, id, {
       status: 'removed',
-      removedAt: timestamp(context),
+      removedAt: timestamp(context.running),
       secretHash: null,
       settings: null,
       orientation: null,
@@ -30,7 +30,9 @@ export async function removeDevice(context: Context, id: string, erase = false) 
       pictureDueAt: null,
       thumbnailAt: null,
     })
+    return { removed, clips }
   })
+  context.log.info(`Deleted device ${id} with its ${clips} cloud clips, as its owner asked`)
   await announceDevice(context, removed)
   await context.bus.publish('dismissed', id, null)
   await tidyUp(context)
@@ -40,7 +42,7 @@ export async function expireRemovedDevices(context: Context) {
   const expired = await context.db
     .selectFrom('devices')
     .select(['id', 'ownerId'])
-    .where('removedAt', '<=', timestamp(context, -REMOVED_DEVICE_ALERT_LIFETIME_MS))
+    .where('removedAt', '<=', timestamp(context.running, -REMOVED_DEVICE_ALERT_LIFETIME_MS))
     .execute()
   for (const device of expired) {
     await deleteAlertsOf(context, device.ownerId, device.id)
@@ -48,20 +50,27 @@ export async function expireRemovedDevices(context: Context) {
     await announceChange(context.bus, device.ownerId, 'alerts')
     await inAccount(context, device.ownerId, ({ db }) => eraseDevices(db, [device]))
   }
+  if (expired.length > 0) {
+    context.log.info(
+      `Deleted the alerts of ${expired.length} removed devices: their days had passed`
+    )
+  }
 }
 
-/** Deletes them with their alerts and clips, and discards the files of all three. */
+/** Deletes them with their alerts and clips, and discards all files. Resolves to how many clips. */
 export async function eraseDevices(transaction: Database, devices: { id: string }[]) {
+  let clips = 0
   for (const { id } of devices) {
     const alerts = transaction.selectFrom('alerts').select('id').where('deviceId', '=', id)
     await discardThumbnails(transaction, alerts)
-    await discardFilesOf(transaction, id)
+    clips += await discardFilesOf(transaction, id)
     await transaction.deleteFrom('devices').where('id', '=', id).execute()
   }
+  return clips
 }
 
 async function discardFilesOf(transaction: Database, id: string) {
   const device = transaction.selectFrom('devices').select('id').where('id', '=', id)
   await discardThumbnails(transaction, device)
-  await discardClipsOf(transaction, id)
+  return (await discardClipsOf(transaction, id)).clips
 }

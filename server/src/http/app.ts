@@ -1,5 +1,5 @@
 import { isDiskFull } from '@homecam/protocol/disk'
-import express, { type ErrorRequestHandler } from 'express'
+import express, { type ErrorRequestHandler, type RequestHandler } from 'express'
 import type { Context } from '../context'
 import { REQUEST_RATE } from '../limits'
 import { StorageOutage } from '../outage'
@@ -27,7 +27,7 @@ export function createApp(
   webRoot?: string
 ) {
   const app = express()
-    .use(bodyDeadline, securityHeaders(), originGuard(origins))
+    .use(dateHeader(context), bodyDeadline, securityHeaders(), originGuard(origins))
     .use(senderThrottle(senders, REQUEST_RATE))
   if (webRoot) {
     app.get('/', (_, response) => response.redirect('/app/')).use('/app', webApp(webRoot))
@@ -36,6 +36,14 @@ export function createApp(
     .use(api(context, senders, underWay))
     .use((_request, _response, next) => next(notFound('route')))
     .use(replyWithError(context))
+}
+
+/** Devices take the time from it, so it comes from the clock that dates their alerts. */
+function dateHeader({ now }: Context): RequestHandler {
+  return (_request, response, next) => {
+    response.setHeader('Date', new Date(now()).toUTCString())
+    next()
+  }
 }
 
 function replyWithError({ log }: Context): ErrorRequestHandler {

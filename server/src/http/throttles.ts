@@ -1,6 +1,6 @@
 import { finished } from 'node:stream'
 import type { Request, RequestHandler, Response } from 'express'
-import { rateLimit, type Options } from 'express-rate-limit'
+import { MemoryStore, rateLimit, type Options } from 'express-rate-limit'
 import { addressSchema } from '../accounts/address'
 import { timestamp, type Context } from '../context'
 import {
@@ -119,9 +119,19 @@ function accountOf(request: Request, { locals }: Response): string {
   return locals.caller?.userId ?? addressSchema.safeParse(request.body?.email).data ?? ''
 }
 
+/** The library ends a window by the wall clock, so setting that back would lock a caller out. */
+class SteadyStore extends MemoryStore {
+  override async increment(key: string) {
+    const endsAt = (await this.get(key))?.resetTime?.getTime() ?? 0
+    if (endsAt > Date.now() + this.windowMs) await this.resetKey(key)
+    return super.increment(key)
+  }
+}
+
 function throttle(options: Partial<Options>) {
   return rateLimit({
     ...options,
+    store: new SteadyStore(),
     standardHeaders: true,
     legacyHeaders: false,
     validate: { singleCount: false },

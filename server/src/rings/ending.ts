@@ -18,10 +18,10 @@ export async function answerRing(context: Context, device: DeviceRow, answer: Ri
   const ring = await context.db
     .updateTable('rings')
     .set(({ fn, val }) => ({ answeredBy: fn.coalesce('answeredBy', val(phoneId)) }))
-    .set('endsAt', timestamp(context, RING_DURATION_MS))
+    .set('endsAt', timestamp(context.elapsed, RING_DURATION_MS))
     .where('id', '=', ringId)
     .where('deviceId', '=', device.id)
-    .where('endsAt', '>', timestamp(context))
+    .where('endsAt', '>', timestamp(context.elapsed))
     .returning('answeredBy')
     .executeTakeFirst()
   if (!ring) throw new Refusal(409, 'ring_over', 'The doorbell is no longer ringing')
@@ -36,25 +36,26 @@ export async function expireRings(context: Context) {
     .selectFrom('rings')
     .innerJoin('devices', 'devices.id', 'rings.deviceId')
     .select(['rings.id', 'ownerId'])
-    .where('endsAt', '<=', timestamp(context))
+    .where('endsAt', '<=', timestamp(context.elapsed))
     .execute()
   for (const { id, ownerId } of due) await expireRing(context, ownerId, id)
 }
 
 /** The ring's end and its missed call share one commit, so there is exactly one. */
 async function expireRing(context: Context, ownerId: string, ringId: string) {
-  const missed = await inAccount(context, ownerId, async ({ db }) => {
+  const missed = await inAccount(context, ownerId, async (within) => {
+    const { db } = within
     const ring = await db
       .deleteFrom('rings')
       .where('id', '=', ringId)
-      .where('endsAt', '<=', timestamp(context))
+      .where('endsAt', '<=', timestamp(context.elapsed))
       .returningAll()
       .executeTakeFirst()
     if (!ring || ring.answeredBy) return undefined
     const { deviceId, channel, occurredAt } = ring
     const device = await existingDevices({ db }).where('id', '=', deviceId).executeTakeFirst()
     if (!device) return undefined
-    const alertId = await insertAlert(db, device, { type: 'missed_call', channel, occurredAt })
+    const alertId = await insertAlert(within, device, { type: 'missed_call', channel, occurredAt })
     return { alertId }
   })
   if (!missed) return

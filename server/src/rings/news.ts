@@ -12,7 +12,7 @@ export async function ringNews(context: Context, ownerId: string, ringId?: strin
     .select(['devices.name as deviceName', 'alerts.hasThumbnail'])
     .where('devices.ownerId', '=', ownerId)
     .where('devices.removedAt', 'is', null)
-    .where('endsAt', '>', timestamp(context))
+    .where('endsAt', '>', timestamp(context.elapsed))
     .$if(ringId !== undefined, (query) => query.where('rings.id', '=', ringId!))
     .orderBy('endsAt')
     .execute()
@@ -20,8 +20,8 @@ export async function ringNews(context: Context, ownerId: string, ringId?: strin
   return rows.map(({ id, deviceId, deviceName, hasThumbnail, endsAt, answeredBy }): Push => {
     if (answeredBy) return { type: 'ring_ended', ringId: id, answeredBy }
     const thumbnailPath = hasThumbnail ? thumbnailPathOf(id) : null
-    const remainingMs = Math.max(0, Date.parse(endsAt) - context.now())
-    const pressedAt = new Date(Date.parse(endsAt) - RING_DURATION_MS).toISOString()
+    const remainingMs = Math.max(0, Date.parse(endsAt) - context.elapsed.now())
+    const pressedAt = context.clocks.dateOf(Date.parse(endsAt) - RING_DURATION_MS)
     const ring = { id, deviceId, deviceName, thumbnailPath, pressedAt, remainingMs }
     return { type: 'ring', priority: 'high', ring }
   })

@@ -30,13 +30,13 @@ export async function admitPress(
     return log(context, device, { ...press, type: 'missed_call' })
   }
 
-  const endsAt = timestamp(context, RING_DURATION_MS)
+  const endsAt = timestamp(context.elapsed, RING_DURATION_MS)
   const ringing = await db
     .updateTable('rings')
     .set({ endsAt })
     .where('deviceId', '=', device.id)
     .where('answeredBy', 'is', null)
-    .where('endsAt', '>', timestamp(context))
+    .where('endsAt', '>', timestamp(context.elapsed))
     .returning('id')
     .executeTakeFirst()
   if (ringing) return { id: ringing.id, isNew: false, rings: true }
@@ -67,7 +67,7 @@ async function presentVisit(context: Context, device: DeviceRow) {
   return last?.alertId ? { id: last.alertId, isNew: false } : undefined
 }
 
-async function log({ db }: Context, device: DeviceRow, what: Occurrence) {
-  const id = await insertAlert(db, device, what)
+async function log(context: Context, device: DeviceRow, what: Occurrence) {
+  const id = await insertAlert(context, device, what)
   return id ? { id, isNew: true } : null
 }

@@ -23,11 +23,13 @@ export function newFolder() {
 export async function startStage(options: any = {}) {
   const storage = elsewhere && (await storageIn(options.dataDir ?? newFolder()))
   let time = Date.parse('2026-03-01T12:00:00Z')
+  let [awake, slept] = [0, 0]
+  const stopwatch = { awake: () => awake, sinceBoot: () => awake + slept }
   const start = () =>
     startServer({
       port: 0,
       openSignUp: true,
-      now: () => time,
+      ...(!options.now && { now: () => time, stopwatch }),
       log: pino({ level: 'error' }),
       ...storage,
       ...options,
@@ -37,7 +39,19 @@ export async function startStage(options: any = {}) {
     {
       async pass(ms) {
         time += ms
+        awake += ms
         await stage.server.applyDeadlines()
+      },
+
+      /** Sets the wall clock, while no time passes. */
+      async step(ms) {
+        time += ms
+        await stage.server.applyDeadlines()
+      },
+
+      async sleep(ms) {
+        slept += ms
+        await stage.step(ms)
       },
 
       async restartAfter(ms) {

@@ -7,6 +7,10 @@ export async function up(db: Kysely<unknown>) {
   await startClocks(db)
   await countClips(db)
 
+  const devices = db.schema.alterTable('devices')
+  await devices.addColumn('cardOldestAt', 'text').execute()
+  await devices.addColumn('cardCrowded', 'integer').execute()
+
   await db.schema
     .createTable('farewells')
     .addColumn('secretHash', 'text', key)
@@ -25,7 +29,8 @@ export async function up(db: Kysely<unknown>) {
   await createIndexes(db.schema, [
     ['alerts', ['storedAt']],
     ['clips', ['storedAt']],
-    ['clips', ['deviceId', 'hasRing', 'storedAt']],
+    ['clips', ['deviceId', 'hasRing', 'storedAt', 'endAt']],
+    ['clips', ['deviceId', 'startAt']],
     ['cloudPlans', ['unloggedClips']],
     ['sentMails', ['sentAt']],
   ])
@@ -33,12 +38,14 @@ export async function up(db: Kysely<unknown>) {
 
 /** Either the stored times or today's may come from a wrong clock, so every period starts anew. */
 async function startClocks(db: Kysely<unknown>) {
-  const now = new Date().toISOString()
+  const now = new Date(new Date().setMilliseconds(0)).toISOString()
   await db.schema
     .createTable('clocks')
     .addColumn('wall', 'text', key)
     .addColumn('running', 'text', required)
     .addColumn('elapsed', 'text', required)
+    .addColumn('steppedAt', 'text')
+    .addColumn('earlierLeadMs', 'double precision', counter)
     .execute()
   await db.schema.alterTable('alerts').addColumn('storedAt', 'text').execute()
   await db.schema
@@ -64,7 +71,7 @@ async function countClips(db: Kysely<unknown>) {
   await plans.addColumn('unloggedBytes', 'double precision', counter).execute()
   await plans.addColumn('dropsLoggedAt', 'text').execute()
   await db.schema.alterTable('clips').addColumn('hasRing', 'integer', counter).execute()
-  await db.schema.alterTable('users').addColumn('spareClipBytes', 'integer', counter).execute()
+  await db.schema.alterTable('users').addColumn('clipBalanceBytes', 'integer', counter).execute()
   await sql`update clips set "hasRing" = 1 where "eventType" = 'doorbell_ring'`.execute(db)
   await sql`
     update "cloudPlans" set "usedBytes" =
