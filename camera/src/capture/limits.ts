@@ -10,6 +10,8 @@ export const CAPTURE_LIMITS = {
   capMs: RECORDING_CAP_MS,
   abandonedAfterMs: RECORDING_ABANDONED_AFTER_MS,
   lifetimeMs: UNCONFIRMED_CAPTURE_LIFETIME_MS,
+  /** A restart forgets at most this much of a capture's age. */
+  ageSavingMs: 3_600_000,
   /** Past this, new recordings are refused. Those under way carry on. */
   storeBytes: 4_000_000_000,
   /** Below this much free disk, nothing starts and recordings end. */

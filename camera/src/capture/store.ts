@@ -1,4 +1,4 @@
-import { readdir, readFile, stat } from 'node:fs/promises'
+import { readdir, readFile, rm, stat } from 'node:fs/promises'
 import { join } from 'node:path'
 import {
   captureEndSchema,
@@ -8,8 +8,13 @@ import {
 } from '@homecam/protocol'
 import { diskOf, makeFolder } from '@homecam/protocol/disk'
 import type { Logger } from 'pino'
+import { z } from 'zod'
+import { readJsonFile, writeJsonFile } from '../device/data-folder'
 import type { CaptureLimits } from './limits'
 import { endPath, Reel } from './reel'
+
+const AGES_FILE = 'ages.json'
+const agesSchema = z.record(z.string(), z.number())
 
 export interface StoreOptions {
   dir: string
@@ -18,18 +23,27 @@ export interface StoreOptions {
   limits: CaptureLimits
 }
 
-/** The captures that no phone has confirmed yet. Only age or a phone's word removes one. */
+/**
+ * The captures that no phone has confirmed yet. Only age or a phone's word removes one. Age is the
+ * time that this program has seen pass, since a file's date may come from a wrong clock.
+ */
 export class ReelStore {
   diskIsLow = false
   private reels = new Map<string, Reel>()
   private removals = new Map<string, Promise<void>>()
 
-  private constructor(private options: StoreOptions) {}
+  private agesSavedAt: number
+  private savingAges = Promise.resolve()
+
+  private constructor(private options: StoreOptions) {
+    this.agesSavedAt = options.now()
+  }
 
   static async open(options: StoreOptions) {
     const store = new ReelStore(options)
     await makeFolder(options.dir)
-    for (const name of await readdir(options.dir)) await store.recover(name)
+    const ages = await readJsonFile(join(options.dir, AGES_FILE), agesSchema).catch(() => undefined)
+    for (const name of await readdir(options.dir)) await store.recover(name, ages)
     await store.maintain()
     return store
   }
@@ -74,10 +88,14 @@ export class ReelStore {
   /** Drops what has expired, and looks at the free disk. */
   async maintain() {
     const { dir, limits, log, now } = this.options
-    for (const reel of [...this.reels.values()]) {
-      if (reel.endedAt !== null && now() - reel.endedAt > limits.lifetimeMs) {
-        await this.remove(reel.id)
-      }
+    const expired = this.ages().filter(([, ageMs]) => ageMs > limits.lifetimeMs)
+    await Promise.all(expired.map(([id]) => this.remove(id)))
+    if (expired.length > 0) log.info(`Deleted ${expired.length} captures that no phone had fetched`)
+    if (expired.length > 0 || now() - this.agesSavedAt >= limits.ageSavingMs) {
+      this.agesSavedAt = now()
+      this.savingAges = this.savingAges
+        .then(() => this.saveAges())
+        .catch((err: unknown) => log.debug({ err }, 'Could not save the ages of the captures'))
     }
     try {
       this.diskIsLow = (await diskOf(dir)).freeBytes < limits.minFreeBytes
@@ -89,18 +107,31 @@ export class ReelStore {
 
   async settle() {
     await Promise.all([...this.reels.values()].map((reel) => reel.settle()))
-    await Promise.all(this.removals.values())
+    await Promise.all([...this.removals.values(), this.savingAges])
+  }
+
+  private ages() {
+    return [...this.reels.values()].flatMap(({ id, endedAt }) =>
+      endedAt === null ? [] : [[id, this.options.now() - endedAt] as const]
+    )
+  }
+
+  private saveAges() {
+    const [path, ages] = [join(this.options.dir, AGES_FILE), this.ages()]
+    if (ages.length === 0) return rm(path, { force: true })
+    return writeJsonFile(path, Object.fromEntries(ages))
   }
 
   /** A reel with no readable end was being written when the program was killed. */
-  private async recover(name: string) {
+  private async recover(name: string, ages?: Record<string, number>) {
     const [stem, extension] = name.split('.')
     const id = captureIdSchema.safeParse(stem).data
     const kind = captureKindSchema.safeParse(extension).data
     if (!id || !kind || name !== `${id}.${kind}`) return
-    const { size, mtimeMs } = await stat(join(this.options.dir, name))
+    const { size } = await stat(join(this.options.dir, name))
     const endText = await readFile(endPath(this.options.dir, id), 'utf8').catch(() => '')
     const end = captureEndSchema.catch('interrupted').parse(endText)
-    this.reels.set(id, new Reel(id, kind, this.options, { bytes: size, end, endedAt: mtimeMs }))
+    const endedAt = this.options.now() - (ages?.[id] ?? 0)
+    this.reels.set(id, new Reel(id, kind, this.options, { bytes: size, end, endedAt }))
   }
 }

@@ -7,7 +7,8 @@ import { diskOf, makeFolder } from '@homecam/protocol/disk'
 import type { Logger } from 'pino'
 import { CAPTURE_LIMITS } from '../capture/limits'
 import { endPath, Reel } from '../capture/reel'
-import { cameraNow } from '../clock'
+import { cameraNow, wallLeadMs } from '../clock'
+import { Tally } from '../tally'
 import type { CloudLimits } from './limits'
 
 const KIND = 'recording'
@@ -15,6 +16,8 @@ const KIND = 'recording'
 export interface SpooledClip {
   label: ClipUpload
   reel: Reel
+  /** The present, on the clock that the reel's times are on. */
+  now(): number
 }
 
 export interface SpoolOptions {
@@ -31,7 +34,16 @@ export class Spool {
   diskIsFull = false
   private finishing: Promise<unknown> = Promise.resolve()
 
-  private constructor(private options: SpoolOptions) {}
+  /** Counts up, so the oldest is known even when the clock was wrong. */
+  private order = 0
+  private losses: Tally
+
+  private constructor(private options: SpoolOptions) {
+    this.losses = new Tally((count, bytes) => {
+      const what = `${count} cloud clips (${(bytes / 1e6).toFixed(1)} MB)`
+      options.log.warn(`Dropped ${what} before their upload, to make room for new ones`)
+    })
+  }
 
   static async open(options: SpoolOptions) {
     const spool = new Spool(options)
@@ -43,9 +55,10 @@ export class Spool {
 
   begin(what: Pick<ClipUpload, 'channel' | 'eventType'>): SpooledClip {
     const id = randomUUID()
-    const order = String(Date.now()).padStart(13, '0')
-    const reel = this.reelNamed([order, what.channel, what.eventType, id].join('+'))
-    return { label: { ...what, id }, reel }
+    const order = String(++this.order).padStart(13, '0')
+    const name = [`${order}@${wallLeadMs()}`, what.channel, what.eventType, id].join('+')
+    const reel = this.reelNamed(name)
+    return { label: { ...what, id }, reel, now: cameraNow }
   }
 
   finish(clip: SpooledClip) {
@@ -67,8 +80,9 @@ export class Spool {
     await clip.reel.erase()
   }
 
-  settle() {
-    return this.finishing
+  async settle() {
+    await this.finishing
+    this.losses.flush()
   }
 
   async checkDisk() {
@@ -84,17 +98,19 @@ export class Spool {
   /**
    * The newest always stays, so that clips still pass through a disk that is nearly full. There it
    * takes the place of old ones, but of no more, since something else may be what fills the disk.
+   * Rings go last.
    */
   private async makeRoom(newest: SpooledClip) {
-    const { dir, limits, log } = this.options
+    const { dir, limits } = this.options
     // A clip that a full disk cut short is no reason to drop a whole one.
     const lacking = this.diskIsFull ? 0 : limits.minFreeBytes - (await diskOf(dir)).freeBytes
     const clips = [...this.waiting]
     const used = clips.reduce((sum, { reel }) => sum + reel.bytes, 0)
     let excess = Math.max(used - limits.spoolBytes, Math.min(lacking, newest.reel.bytes))
-    for (const clip of clips.slice(0, -1)) {
+    const isRing = ({ label }: SpooledClip) => Number(label.eventType === 'doorbell_ring')
+    for (const clip of clips.slice(0, -1).sort((a, b) => isRing(a) - isRing(b))) {
       if (excess <= 0 && this.waiting.size <= limits.spooledClips) return
-      log.warn('A cloud clip was dropped before its upload, for lack of room')
+      this.losses.add(clip.reel.bytes)
       excess -= clip.reel.bytes
       await this.remove(clip)
     }
@@ -103,15 +119,17 @@ export class Spool {
   /** A clip that a kill or a power cut ended is uploaded as far as it is whole. */
   private async recover(file: string) {
     const { name, ext } = parse(file)
-    const [, channel, eventType, id] = name.split('+')
+    const [origin = '', channel, eventType, id] = name.split('+')
+    const [order, leadMs] = origin.split('@')
     const label = clipUploadSchema.safeParse({ id, channel, eventType }).data
     if (!label || ext !== `.${KIND}`) return
     const { dir } = this.options
     const path = join(dir, file)
-    const { size, mtimeMs } = await stat(path)
+    const { size } = await stat(path)
     const bytes = existsSync(endPath(dir, name)) ? size : wholeBytesOf(await readFile(path))
-    const reel = this.reelNamed(name, { bytes, end: 'done', endedAt: mtimeMs })
-    this.waiting.add({ label, reel })
+    const reel = this.reelNamed(name, { bytes, end: 'done', endedAt: cameraNow() })
+    this.order = Math.max(this.order, Number(order) || 0)
+    this.waiting.add({ label, reel, now: () => Date.now() - (Number(leadMs) || 0) })
   }
 
   private reelNamed(name: string, stored?: ConstructorParameters<typeof Reel>[3]) {

@@ -3,10 +3,12 @@ import { Readable } from 'node:stream'
 import { CLIP_CHUNK_BYTES, CLIP_KEY_BYTES, CLIP_KEY_HEADER, sealClip } from '@homecam/protocol'
 import type { Logger } from 'pino'
 import type { Reel } from '../capture/reel'
-import { cameraNow } from '../clock'
 import { ServerRefusal, type Call } from '../device/server-call'
 import type { CloudLimits } from './limits'
 import type { Spool, SpooledClip } from './spool'
+
+/** The owner's choice, and a clip that can never be taken. Any other refusal may be a slip. */
+const REASONS_TO_DROP = ['plan_off', 'invalid_input', 'too_large']
 
 export interface UploaderOptions {
   spool: Spool
@@ -64,8 +66,8 @@ export class Uploader {
     try {
       await this.options.call(uploadOf(clip))
     } catch (err) {
-      if (!(err instanceof ServerRefusal && err.isFinal)) return false
-      this.options.log.warn({ err }, 'The server refused a cloud clip')
+      if (!(err instanceof ServerRefusal && REASONS_TO_DROP.includes(err.code))) return false
+      this.options.log.warn({ err }, 'Dropped a cloud clip that the server refused')
     }
     await this.options.spool.remove(clip)
     return true
@@ -73,13 +75,13 @@ export class Uploader {
 }
 
 /** Each attempt has a new key, so none is stored here and no nonce is used twice. */
-function uploadOf({ label, reel }: SpooledClip): Call<void> {
+function uploadOf({ label, reel, now }: SpooledClip): Call<void> {
   const key = randomBytes(CLIP_KEY_BYTES)
   const sealed = sealClip(bytesOf(reel), (nonce, chunk) => {
     const cipher = createCipheriv('aes-256-gcm', key, nonce)
     return Buffer.concat([cipher.update(chunk), cipher.final(), cipher.getAuthTag()])
   })
-  const sentAt = new Date(cameraNow()).toISOString()
+  const sentAt = new Date(now()).toISOString()
   const query = new URLSearchParams({ ...label, channel: String(label.channel), sentAt })
   return {
     method: 'POST',

@@ -1,5 +1,6 @@
 import { isWithinSchedule, type DeviceConfig, type Emitter } from '@homecam/protocol'
 import type { Logger } from 'pino'
+import type { TrueClock } from '../clock'
 import type { EventSender } from '../events/sender'
 import type { Activity } from './activity'
 
@@ -9,6 +10,7 @@ const MIN_EVENT_GAP_MS = 3000
 
 export interface ReporterOptions {
   config: { current: DeviceConfig }
+  clock?: Pick<TrueClock, 'timeOf'>
   activity: Emitter<Activity>
   events: Pick<EventSender, 'send'>
   log: Logger
@@ -22,10 +24,10 @@ export class Reporter {
   constructor(private options: ReporterOptions) {}
 
   async report(found: Activity, thumbnail: () => Promise<Buffer>) {
-    const { config, activity, events, log } = this.options
+    const { config, clock, activity, events, log } = this.options
     const { settings, timeZone } = config.current
     if (!settings[found.type] || !takeTurn(this.activeAt, found, ACTIVITY_GAP_MS)) return
-    if (!isWithinSchedule(settings.schedule, timeZone, found.at)) return
+    if (!isWithinSchedule(settings.schedule, timeZone, clock?.timeOf(found.at) ?? found.at)) return
     activity.emit(found)
 
     const gapMs = Math.max(settings.cooldownSec * 1000, MIN_EVENT_GAP_MS)

@@ -4,8 +4,10 @@ import { deviceEventSchema } from '@homecam/protocol'
 import { makeFolder } from '@homecam/protocol/disk'
 import type { Logger } from 'pino'
 import { z } from 'zod'
+import { wallLeadMs } from '../clock'
 import { readJsonFile, writeJsonFile } from '../device/data-folder'
 import { PatientSaver } from '../device/patient-saver'
+import { Tally } from '../tally'
 
 const MAX_EVENTS = 200
 
@@ -20,32 +22,47 @@ export interface OutboxOptions {
   log: Logger
 }
 
-/** Events that the server has not taken yet, a file for each. Sending never waits for the disk. */
+/**
+ * Events that the server has not taken yet, a file for each. Sending never waits for the disk.
+ * A file has its time by the wall clock, since the camera's clock ends with the run.
+ */
 export class Outbox {
+  /** From an earlier run. */
+  readonly recovered = new WeakSet<WaitingEvent>()
+  /** In the order in which they came. */
   private events = new Map<string, WaitingEvent>()
   private saver: PatientSaver
+  private losses: Tally
 
   private constructor(private options: OutboxOptions) {
     this.saver = new PatientSaver('Could not keep an event on disk', options.log)
+    this.losses = new Tally((count) =>
+      options.log.warn(
+        `Dropped the ${count} oldest events that waited for the server, for new ones`
+      )
+    )
   }
 
   static async open(options: OutboxOptions) {
     const outbox = new Outbox(options)
     await makeFolder(options.dir)
+    const found: WaitingEvent[] = []
     for (const name of await readdir(options.dir)) {
       const path = join(options.dir, name)
       const event = await readJsonFile(path, waitingEventSchema).catch(() => undefined)
-      if (event && path === outbox.pathOf(event.id)) outbox.events.set(event.id, event)
+      if (event && path === outbox.pathOf(event.id)) found.push(event)
       else await rm(path, { recursive: true, force: true })
+    }
+    for (const event of found.sort((a, b) => a.ts.localeCompare(b.ts))) {
+      outbox.events.set(event.id, event)
+      outbox.recovered.add(event)
     }
     return outbox
   }
 
   /** Rings first, and then the oldest first. */
   get waiting() {
-    return [...this.events.values()].sort(
-      (a, b) => Number(isRing(b)) - Number(isRing(a)) || a.ts.localeCompare(b.ts)
-    )
+    return [...this.events.values()].sort((a, b) => Number(isRing(b)) - Number(isRing(a)))
   }
 
   /**
@@ -57,6 +74,7 @@ export class Outbox {
     if (this.events.size > (this.options.maxEvents ?? MAX_EVENTS)) {
       const { waiting } = this
       this.remove(waiting.find((each) => !isRing(each)) ?? waiting[0]!)
+      this.losses.add()
     }
     return this.save(event.id)
   }
@@ -69,13 +87,16 @@ export class Outbox {
   }
 
   close() {
+    this.losses.flush()
     return this.saver.close()
   }
 
   private save(id: string) {
     return this.saver.save(id, () => {
       const event = this.events.get(id)
-      return event ? writeJsonFile(this.pathOf(id), event) : rm(this.pathOf(id), { force: true })
+      if (!event) return rm(this.pathOf(id), { force: true })
+      const ts = new Date(Date.parse(event.ts) + wallLeadMs()).toISOString()
+      return writeJsonFile(this.pathOf(id), { ...event, ts })
     })
   }
 

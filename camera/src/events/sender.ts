@@ -75,8 +75,9 @@ export class EventSender {
   /** Resolves to false if it is worth another try. */
   private async deliver(event: WaitingEvent) {
     const { serial, outbox, post, log } = this.options
+    const now = outbox.recovered.has(event) ? Date.now() : cameraNow()
     try {
-      await post({ ...event, serial, sentAt: new Date(cameraNow()).toISOString() })
+      await post({ ...event, serial, sentAt: new Date(now).toISOString() })
     } catch (err) {
       if (!(err instanceof ServerRefusal && err.isFinal)) return false
       log.warn({ err }, `The server refused a ${event.type} event`)

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { mkdtempSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs'
+import { mkdtempSync, readdirSync, rmSync, statSync, utimesSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
@@ -153,6 +153,20 @@ describe('the capture service', () => {
     expect(ask('snapshot', { id, accepted: true })).toMatchObject({ bytes, end: 'done' })
     clock.now += 240_000
     await expect.poll(() => readdirSync(dir)).toEqual(['notes.txt'])
+  })
+
+  it('counts those days as it sees them pass, whatever the clock says at a start', async () => {
+    const before = await startCamera()
+    const { id } = await before.ended(before.ask('snapshot').id)
+    before.clock.now += UNCONFIRMED_CAPTURE_LIFETIME_MS - 120_000
+    await expect.poll(() => readdirSync(before.dir)).toContain('ages.json')
+    await before.service.close()
+    utimesSync(join(before.dir, `${id}.snapshot`), 0, 0)
+
+    const { ask, clock, dir } = await startCamera({}, before.dir)
+    expect(ask('snapshot', { id, accepted: true })).toMatchObject({ end: 'done' })
+    clock.now += 240_000
+    await expect.poll(() => readdirSync(dir)).toEqual([])
   })
 
   it('tells the phone when it cannot write', async () => {

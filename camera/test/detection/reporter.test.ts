@@ -6,12 +6,13 @@ import { Reporter } from '../../src/detection/reporter'
 const MONDAY_NOON = Date.parse('2026-03-02T12:00:00Z')
 
 /** Motion on two channels, every second for 61 seconds. */
-async function reported(changes: object) {
+async function reported(changes: object, slowByMs = 0) {
   const seen = { activity: 0, events: [] as string[] }
   const activity = new Emitter<any>()
   activity.on(() => seen.activity++)
   const reporter = new Reporter({
     config: { current: { settings: { ...DEFAULT_SETTINGS, ...changes }, timeZone: 'UTC' } as any },
+    clock: { timeOf: (at) => at + slowByMs },
     activity,
     events: {
       send: ({ channel, at, picture }) =>
@@ -32,6 +33,11 @@ test('the cooldown and the alert switch hold back events, but not activity', asy
   expect(await reported({})).toEqual({ activity: 122, events })
   expect(await reported({ alertsEnabled: false })).toEqual({ activity: 122, events: [] })
   expect((await reported({ cooldownSec: 0 })).events).toHaveLength(42)
+})
+
+test('the schedule is judged on the true time', async () => {
+  const schedule = [{ days: [1], start: '17:00', end: '18:00' }]
+  expect((await reported({ schedule }, 5 * 3_600_000)).events).toHaveLength(4)
 })
 
 test('the toggle and the schedule hold back both', async () => {

@@ -1,6 +1,7 @@
 import { readdirSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { expect, onTestFinished, test, vi } from 'vitest'
+import { cameraNow } from '../../src/clock'
 import { ServerRefusal } from '../../src/device/server-call'
 import { Outbox } from '../../src/events/outbox'
 import { EventSender } from '../../src/events/sender'
@@ -42,6 +43,20 @@ test('events outlast an outage and a restart, within the bound, and rings go fir
   expect(after.posted()[0].id).toBe(before.posted()[0].id)
   await after.outbox.close()
   expect(readdirSync(dir)).toEqual([])
+})
+
+test('an event from after a step of the clock keeps its age across a restart', async () => {
+  const [dir, hourMs] = [newFolder(), 3_600_000]
+  const wall = vi.spyOn(Date, 'now').mockImplementation(() => Math.round(cameraNow()) + 5 * hourMs)
+  onTestFinished(() => wall.mockRestore())
+  const before = await startSender(dir, () => Promise.reject(new Error('away')))
+  await before.send('motion', cameraNow())
+  before.sender.stop()
+
+  const after = await startSender(dir, async () => {})
+  await after.sender.flush()
+  const [{ ts, sentAt }] = after.posted()
+  for (const time of [ts, sentAt]) expect(Date.now() - Date.parse(time)).toBeLessThan(hourMs)
 })
 
 test('a ring waits neither for a stuck event nor for its picture', async () => {
