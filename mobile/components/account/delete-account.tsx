@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { PasswordField } from '@/components/auth/password-field'
+import { EraseChoice } from '@/components/devices/erasure'
 import { PanelButton } from '@/components/gallery/action-button'
 import { SaveAction } from '@/components/gallery/save-action'
 import { Button } from '@/components/ui/button'
@@ -12,6 +13,7 @@ import { Form } from '@/components/ui/form'
 import { FormError } from '@/components/ui/form-error'
 import { Text } from '@/components/ui/text'
 import { deleteAccount, forgetDeletion } from '@/lib/auth/delete-account'
+import { useDevices } from '@/lib/devices'
 import { checkedBy, showRefusal } from '@/lib/forms'
 import { summaryLabel } from '@/lib/gallery/describe'
 import { useOwnMedia } from '@/lib/gallery/use-own-media'
@@ -39,13 +41,17 @@ export function DeleteAccount({ disabled }: { disabled: boolean }) {
 function Confirmation({ disabled, onCancel }: { disabled: boolean; onCancel(): void }) {
   const { t } = useTranslation()
   const captures = useOwnMedia()
+  const { data: devices = [] } = useDevices()
+  const [erase, setErase] = useState(false)
   const form = useForm({
     resolver: checkedBy(accountDeletionSchema),
     defaultValues: { password: '' },
   })
   const { errors, isSubmitting } = form.formState
   const submit = form.handleSubmit(({ password }) =>
-    deleteAccount(password, captures).catch((error) => showRefusal(form, error))
+    deleteAccount(password, captures, erase ? devices : undefined).catch((error) =>
+      showRefusal(form, error)
+    )
   )
   return (
     <Card className="gap-4 p-4">
@@ -53,6 +59,7 @@ function Confirmation({ disabled, onCancel }: { disabled: boolean; onCancel(): v
         {t('auth.deletion.title')}
       </Text>
       <Text className="text-sm">{t('auth.deletion.message')}</Text>
+      <EraseChoice devices={devices} value={erase} onChange={setErase} />
       {captures.length > 0 && (
         <View className="gap-2">
           <Text className="text-sm">{t('auth.deletion.captures')}</Text>

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
+import { ErasureNotice } from '@/components/devices/erasure'
 import { Banner } from '@/components/ui/banner'
 import { checkDeletion, useDeletion } from '@/lib/auth/delete-account'
 import { useSession } from '@/lib/auth/session'
@@ -21,5 +22,10 @@ export function EndNotice() {
   }, [state])
 
   if (state === 'none') return ended ? <Banner text={t('common.errors.signed_out')} /> : null
-  return <Banner icon={state === 'done' ? Check : undefined} text={t(`auth.deletion.${state}`)} />
+  return (
+    <>
+      <Banner icon={state === 'done' ? Check : undefined} text={t(`auth.deletion.${state}`)} />
+      <ErasureNotice />
+    </>
+  )
 }

@@ -12,6 +12,7 @@ import { useDevices } from '@/lib/devices'
 import { reloadDevices } from '@/lib/devices/device-list'
 import { useNetwork } from '@/lib/network'
 import { DeviceGrid } from './device-grid'
+import { ErasureNotice } from './erasure'
 import { NoDevices } from './no-devices'
 
 export function DevicesScreen() {
@@ -52,6 +53,7 @@ export function DevicesScreen() {
     <Screen title={t('common.tabs.devices')} actions={actions}>
       {devices && <LoadBanner error={error} onRetry={refresh} className="mx-4 mb-3" />}
       {offline && <LocalNetworkHint className="mx-4 mb-3" />}
+      <ErasureNotice className="mx-4 mb-3" />
       <DeviceGrid
         devices={devices ?? []}
         refreshing={refreshing}

@@ -2,6 +2,7 @@ import type { Device } from '@homecam/protocol'
 import Trash from 'lucide-react-native/icons/trash'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { EraseChoice } from '@/components/devices/erasure'
 import { Button } from '@/components/ui/button'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { countOnCamera } from '@/lib/captures'
@@ -10,14 +11,21 @@ interface Props {
   device: Device
   busy: boolean
   disabled: boolean
-  onConfirm(): void
+  onConfirm(erase: boolean): void
 }
 
 export function RemoveButton({ device, onConfirm, ...state }: Props) {
   const { t } = useTranslation()
   const [question, setQuestion] = useState<{ onCamera: number }>()
+  const [erase, setErase] = useState(false)
   const count = question?.onCamera ?? 0
   const warning = count > 0 ? `${t('devices.remove.onCamera', { count })}\n\n` : ''
+
+  function ask() {
+    setErase(false)
+    setQuestion({ onCamera: countOnCamera(device.id) })
+  }
+
   return (
     <>
       <Button
@@ -25,14 +33,15 @@ export function RemoveButton({ device, onConfirm, ...state }: Props) {
         variant="danger"
         icon={Trash}
         label={t('devices.remove.action')}
-        onPress={() => setQuestion({ onCamera: countOnCamera(device.id) })}
+        onPress={ask}
       />
       <ConfirmDialog
         open={question !== undefined}
         title={t('devices.remove.title', { name: device.name })}
         message={warning + t('devices.remove.message')}
         confirmLabel={t(count > 0 ? 'devices.remove.confirmAnyway' : 'devices.remove.confirm')}
-        onConfirm={onConfirm}
+        choice={<EraseChoice devices={[device]} value={erase} onChange={setErase} />}
+        onConfirm={() => onConfirm(erase)}
         onClose={() => setQuestion(undefined)}
       />
     </>

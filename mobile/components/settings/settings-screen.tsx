@@ -37,15 +37,15 @@ export function SettingsScreen({ device }: { device: Device }) {
   // The mutation's own state renders a moment late, and the guard must be off by then.
   const [leaving, setLeaving] = useState(false)
   const removal = useMutation({
-    mutationFn: removeDevice,
+    mutationFn: (erase: boolean) => removeDevice(device, erase),
     onError: () => setLeaving(false),
     onSuccess: () => router.dismissTo('/'),
   })
   const disabled = offline || leaving
 
-  function remove() {
+  function remove(erase: boolean) {
     setLeaving(true)
-    removal.mutate(device)
+    removal.mutate(erase)
   }
 
   return (

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from './button'
@@ -10,11 +11,20 @@ interface Props extends Omit<ModalProps, 'children'> {
   title: string
   message: string
   confirmLabel: string
+  /** A choice that goes with the confirmation. */
+  choice?: ReactNode
   onConfirm(): void
 }
 
 /** Either button closes it. */
-export function ConfirmDialog({ title, message, confirmLabel, onConfirm, ...modal }: Props) {
+export function ConfirmDialog({
+  title,
+  message,
+  choice,
+  confirmLabel,
+  onConfirm,
+  ...modal
+}: Props) {
   const { t } = useTranslation()
   function confirm() {
     modal.onClose()
@@ -29,6 +39,7 @@ export function ConfirmDialog({ title, message, confirmLabel, onConfirm, ...moda
             <ModalTitle title={title} />
           </View>
           <Text className="text-muted">{message}</Text>
+          {choice}
           <View className="mt-4 flex-row flex-wrap gap-2">
             <Button
               variant="secondary"

@@ -1,10 +1,11 @@
-import { signInStatusSchema } from '@homecam/protocol'
+import { signInStatusSchema, type Device } from '@homecam/protocol'
 import { router } from 'expo-router'
 import { create } from 'zustand'
 import { request } from '@/lib/api/client'
 import { confirmed } from '@/lib/api/confirmed'
 import { json, send } from '@/lib/api/http'
 import { RequestError } from '@/lib/api/request-error'
+import { followErasure } from '@/lib/devices/erasures'
 import { remove } from '@/lib/gallery/actions'
 import type { LocalMedia } from '@/lib/gallery/media'
 import { forgetOwner } from '@/lib/gallery/owners'
@@ -13,6 +14,8 @@ import { endSession, onAccountChange, useSession, type SignIn } from './session'
 interface Asked {
   signIn: SignIn
   captures: LocalMedia[]
+  /** The account's devices, if they are to erase their recordings. */
+  erasing?: Device[]
 }
 type Deletion = { state: 'none' | 'asked' | 'done' } | { state: 'unconfirmed'; asked: Asked }
 
@@ -24,14 +27,14 @@ onAccountChange(() => {
 })
 
 /** The phone's captures go only once the server has said that the account is gone. */
-export async function deleteAccount(password: string, captures: LocalMedia[]) {
+export async function deleteAccount(password: string, captures: LocalMedia[], erasing?: Device[]) {
   const signIn = useSession.getState()
   if (!signIn.user) return
-  const asked = { signIn, captures }
+  const asked = { signIn, captures, erasing }
   useDeletion.setState({ state: 'asked' }, true)
   try {
     await confirmed(
-      () => deleteOnServer(password),
+      () => deleteOnServer({ password, erase: erasing && true }),
       () => isDeleted(signIn)
     )
   } catch (error) {
@@ -54,13 +57,13 @@ export function forgetDeletion() {
   useDeletion.setState({ state: 'none' }, true)
 }
 
-async function deleteOnServer(password: string) {
+async function deleteOnServer(body: { password: string; erase?: boolean }) {
   let deleted = false
   try {
     await request({
       method: 'DELETE',
       path: '/account',
-      body: { password },
+      body,
       read: async () => (deleted = true),
     })
   } catch (error) {
@@ -82,12 +85,14 @@ async function isDeleted({ server, refreshToken }: SignIn) {
   return status === 'erased'
 }
 
-async function finish({ signIn: { user }, captures }: Asked) {
+async function finish({ signIn: { user, server }, captures, erasing }: Asked) {
   await remove(captures)
   forgetOwner(user.id)
   if (useSession.getState().user?.id === user.id) {
     router.replace('/')
     endSession()
   }
-  if (!useSession.getState().user) useDeletion.setState({ state: 'done' }, true)
+  if (useSession.getState().user) return
+  useDeletion.setState({ state: 'done' }, true)
+  if (erasing) followErasure(server, erasing)
 }

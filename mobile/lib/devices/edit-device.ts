@@ -3,8 +3,10 @@ import type { z } from 'zod'
 import { request } from '@/lib/api/client'
 import { confirmed, ifHolds } from '@/lib/api/confirmed'
 import { ignoreReply, json } from '@/lib/api/http'
+import { useSession } from '@/lib/auth/session'
 import { unlessGone } from '@/lib/changes'
 import { storeDevice } from './device-list'
+import { followErasure } from './erasures'
 
 export async function editDevice(id: string, body: z.infer<typeof deviceEditSchema>) {
   async function find() {
@@ -15,11 +17,14 @@ export async function editDevice(id: string, body: z.infer<typeof deviceEditSche
   storeDevice(await confirmed(() => request({ ...call(id), method: 'PATCH', body }), find))
 }
 
-export async function removeDevice(device: Device) {
+export async function removeDevice(device: Device, erase: boolean) {
+  const path = `/devices/${device.id}${erase ? '?erase=true' : ''}`
+  const { server } = useSession.getState()
   await confirmed(
-    () => unlessGone(request({ ...call(device.id), method: 'DELETE', read: ignoreReply })),
+    () => unlessGone(request({ path, method: 'DELETE', read: ignoreReply })),
     async () => ((await unlessGone(readDevice(device.id))) ? false : undefined)
   )
+  if (erase && server) followErasure(server, [device])
   storeDevice({ ...device, status: 'removed' })
 }
 

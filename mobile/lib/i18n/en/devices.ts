@@ -155,4 +155,21 @@ export const devices = {
     confirm: 'Remove',
     confirmAnyway: 'Remove anyway',
   },
+  erase: {
+    label_one: 'Also erase its recordings',
+    label_other: 'Also erase their recordings',
+    kept_one: 'Recordings stay on the card of {{names}}, out of reach of this app.',
+    kept_other: 'Recordings stay on the cards of {{names}}, out of reach of this app.',
+    chosen_one: '{{names}} is told to erase its recordings for good.',
+    chosen_other: '{{names}} are told to erase their recordings for good.',
+    offline_one: '{{names}} is offline. Its recordings stay until it reaches the server again.',
+    offline_other:
+      '{{names}} are offline. Their recordings stay until they reach the server again.',
+    done: 'Recordings erased: {{names}}.',
+    ordered:
+      'Erasing is not confirmed yet: {{names}}. A device that is offline erases when it next reaches the server.',
+    skipped: 'Not erased: {{names}}. The removal was made without erasing.',
+    unknown: 'It is not known yet whether the recordings were erased: {{names}}.',
+    dismiss: 'Dismiss',
+  },
 } as const

@@ -160,4 +160,23 @@ export const devices: Texts<typeof english> = {
     confirm: 'Quitar',
     confirmAnyway: 'Quitar igualmente',
   },
+  erase: {
+    label_one: 'Borrar también sus grabaciones',
+    label_other: 'Borrar también sus grabaciones',
+    kept_one: 'Las grabaciones siguen en la tarjeta de {{names}}, fuera del alcance de esta app.',
+    kept_other:
+      'Las grabaciones siguen en las tarjetas de {{names}}, fuera del alcance de esta app.',
+    chosen_one: '{{names}} recibe la orden de borrar sus grabaciones para siempre.',
+    chosen_other: '{{names}} reciben la orden de borrar sus grabaciones para siempre.',
+    offline_one:
+      '{{names}} está sin conexión. Sus grabaciones siguen ahí hasta que vuelva a conectar con el servidor.',
+    offline_other:
+      '{{names}} están sin conexión. Sus grabaciones siguen ahí hasta que vuelvan a conectar con el servidor.',
+    done: 'Grabaciones borradas: {{names}}.',
+    ordered:
+      'El borrado aún no está confirmado: {{names}}. Un dispositivo sin conexión borra cuando vuelve a conectar con el servidor.',
+    skipped: 'Sin borrar: {{names}}. Se quitó sin pedir el borrado.',
+    unknown: 'Aún no se sabe si se borraron las grabaciones: {{names}}.',
+    dismiss: 'Descartar',
+  },
 }
