@@ -1,4 +1,5 @@
 export {
+  clipListSchema,
   deviceListSchema,
   deviceTypeSchema,
   encodePairingCode,
@@ -9,4 +10,5 @@ export {
 } from '@homecam/protocol'
 export { startCamera, type Camera, type CameraOptions } from './device/camera'
 export { lockFolder, readJsonFile, writeJsonFile } from './device/data-folder'
+export { requestHandOver } from './device/hand-over'
 export { callServer, ServerRefusal, type Call } from './device/server-call'

@@ -1,31 +1,14 @@
-import { execFileSync } from 'node:child_process'
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { encodePairingCode } from '@homecam/camera'
 import { startServer } from '@homecam/server'
 import { pino } from 'pino'
-import QRCode from 'qrcode'
 import { expect, onTestFinished, test } from 'vitest'
 import { standInNmcli } from './stand-in-nmcli'
-import { homecam, newFolder, openAccount } from './support'
+import { filmOf, homecam, newFolder, openAccount } from './support'
 
 const WIFI = { name: '-"a;b:c\\の📲 ', password: ' se\\cret: 42 ' }
 const PASSWORD_FILE = '802-11-wireless-security.psk:\\040se\\134cret:\\04042\\040\n'
-
-/** Each code for a second, on a dim screen that is small, tilted, mirrored, soft and noisy. */
-async function filmOf(texts: string[]) {
-  const dir = newFolder()
-  for (const [index, text] of texts.entries()) {
-    await QRCode.toFile(join(dir, `${index}.png`), text, { width: 600 })
-  }
-  const filters = [
-    'scale=220:220,format=yuv420p,pad=1280:720:700:300:gray,rotate=0.12,hflip',
-    'eq=contrast=0.6,gblur=sigma=0.7,fps=5,noise=alls=12:allf=t',
-  ]
-  const recipe = `-v error -framerate 1 -i %d.png -vf ${filters.join()} -c:v libx264 -preset ultrafast -crf 28 -g 5 film.mp4`
-  execFileSync('ffmpeg', recipe.split(' '), { cwd: dir })
-  return join(dir, 'film.mp4')
-}
 
 test(
   'a camera reads codes until one pairs it, and later changes hands',
@@ -94,6 +77,9 @@ test(
       .toMatchObject([{ serial: device.serial }])
     await moved.printed(/is running[^]*is waiting[^]*is running/)
     expect(existsSync(capture)).toBe(false)
+    expect(existsSync(join(data, 'earlier-owners', device.ownerId, 'captures', 'unfetched'))).toBe(
+      true
+    )
     expect(nmcli.calls()).toHaveLength(callCount)
     await moved.interrupt()
   }

@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { callServer, deviceListSchema, pairingTokenSchema, sessionSchema } from '@homecam/camera'
+import QRCode from 'qrcode'
 import { expect, onTestFinished } from 'vitest'
 
 const MAIN = fileURLToPath(new URL('../src/main.ts', import.meta.url))
@@ -21,6 +22,21 @@ export function makeClip() {
     '-v error -f lavfi -i testsrc=s=320x180:r=10:d=2 -c:v libx264 -bf 0 -pix_fmt yuv420p'
   execFileSync('ffmpeg', [...recipe.split(' '), file])
   return file
+}
+
+/** Each code for a second, on a dim screen that is small, tilted, mirrored, soft and noisy. */
+export async function filmOf(texts: string[]) {
+  const dir = newFolder()
+  for (const [index, text] of texts.entries()) {
+    await QRCode.toFile(join(dir, `${index}.png`), text, { width: 600 })
+  }
+  const filters = [
+    'scale=220:220,format=yuv420p,pad=1280:720:700:300:gray,rotate=0.12,hflip',
+    'eq=contrast=0.6,gblur=sigma=0.7,fps=5,noise=alls=12:allf=t',
+  ]
+  const recipe = `-v error -framerate 1 -i %d.png -vf ${filters.join()} -c:v libx264 -preset ultrafast -crf 28 -g 5 film.mp4`
+  execFileSync('ffmpeg', recipe.split(' '), { cwd: dir })
+  return join(dir, 'film.mp4')
 }
 
 /** Runs the command in a process group of its own, as a terminal would. */

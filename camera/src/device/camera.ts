@@ -1,58 +1,41 @@
-import { rm } from 'node:fs/promises'
-import { join } from 'node:path'
-import { Emitter, UserError, type DeviceConfig, type DeviceType } from '@homecam/protocol'
-import { startCaptureService } from '../capture/service'
-import { Card } from '../card/card'
-import { serveCard } from '../card/service'
-import { startCloud } from '../cloud/service'
-import type { Activity } from '../detection/activity'
-import { startDetection } from '../detection/service'
-import { startDoorbell } from '../events/doorbell'
-import { Outbox } from '../events/outbox'
-import { startLiveService } from '../live/service'
-import type { Channel } from '../media/channel'
-import { pair, type PairingOptions } from '../pairing/pair'
+import { UserError } from '@homecam/protocol'
+import { CardSlot } from '../card/slot'
+import { lookForCode, pair, type PairingOptions } from '../pairing/pair'
 import { openChannels } from '../source'
 import { parseSpeaker } from '../talk/speaker'
-import { CONFIG_FILE, ConfigStore } from './config-store'
+import { eraseFootage, settleChangeover } from './custody'
 import { holdDataFolder } from './data-folder'
+import { startDuty, type DutyChoices } from './duty'
+import { watchForHandOver } from './hand-over'
 import { Identity } from './identity'
 import { serverOrigin } from './server-origin'
-import { standInBatteryPct } from './stand-in-battery'
-import { startUplink } from './uplink'
+import { followStanding } from './standing'
 
-const CAPTURES_FOLDER = 'captures'
-const CARD_FOLDER = 'card'
-const CLOUD_FOLDER = 'cloud'
-const EVENTS_FOLDER = 'events'
-
-export interface CameraOptions extends PairingOptions {
-  type: DeviceType
-  sources: string[]
+export interface CameraOptions extends PairingOptions, DutyChoices {
   substreams?: string[]
   /** As `--speaker` takes it. */
   speaker?: string
   /** The card's folder, or false for no card. By default it is inside the data folder. */
   card?: string | false
-  cardBytes?: number
-  /** A folder that holds the crying model, which is otherwise downloaded. */
-  modelsDir?: string
-  bindAddress?: string
 }
 
 export interface Camera {
-  deviceId: string
+  readonly deviceId: string
   serial: string
   /** Until then, the status that the server shows is from an earlier run. */
   hasReported(): boolean
-  /** Resolves when the server no longer knows the device, which has then closed. */
+  /** Resolves when its owner has removed the device, and rejects if it fails. It has then closed. */
   unpaired: Promise<void>
   close(): Promise<void>
 }
 
+/** Why a duty ends. After `again` the next one starts: the pairing or the footage has changed. */
+type Ending = 'closed' | 'again' | 'removed' | 'erase'
+
 export async function startCamera(options: CameraOptions): Promise<Camera> {
-  const { type, sources, substreams, dataDir, bindAddress, log } = options
+  const { type, sources, substreams, dataDir, log } = options
   const givenServer = options.server === undefined ? undefined : serverOrigin(options.server)
+  const pairingOptions = { ...options, server: givenServer }
   checkSourceCount(options)
   const speaker = parseSpeaker(options.speaker)
 
@@ -70,97 +53,77 @@ export async function startCamera(options: CameraOptions): Promise<Camera> {
       log,
     })
     teardown.push(() => Promise.all(channels.map((channel) => channel.close())))
-    const identity = await Identity.open({ dataDir, onNewOwner: () => forgetOwner(dataDir) })
-    const pairing = await pair(identity, channels, { ...options, server: givenServer })
+    const identity = await Identity.open(dataDir)
     const { serial } = identity
-    const { deviceId, secret } = pairing
+    const isPaired = identity.pairing !== undefined
+    const slot = await CardSlot.open({ dataDir, card: options.card, isPaired })
+    const holdings = { dataDir, slot, log }
+    await pair(identity, channels, pairingOptions)
 
-    const config = await ConfigStore.open(dataDir, log)
-    teardown.push(() => config.close())
-    const orient = ({ orientation }: DeviceConfig) => {
-      for (const channel of channels) channel.orient(orientation)
+    const begin = async () => {
+      const pairing = { ...identity.pairing!, ...(givenServer && { server: givenServer }) }
+      await settleChangeover(identity, pairing, holdings)
+      const stops: (() => unknown)[] = []
+      const uplink = await startDuty(
+        { ...options, ...holdings, serial, pairing, channels, speaker },
+        stops
+      ).catch(async (error: unknown) => {
+        await unwind(stops)
+        throw error
+      })
+      let end!: (ending: Ending) => void
+      const ended = new Promise<Ending>((resolve) => (end = resolve))
+      stops.push(
+        watchForHandOver(dataDir, () => end('again')),
+        followStanding({
+          pairing,
+          uplink,
+          lookForCode:
+            options.byCode && ((signal) => lookForCode(identity, channels, pairingOptions, signal)),
+          onRemoved: end,
+          onPairedAnew: () => end('again'),
+          log,
+        })
+      )
+      return { pairing, uplink, end, ended: ended.finally(() => unwind(stops)) }
     }
-    orient(config.current)
-    config.changes.on(orient)
-    const activity = new Emitter<Activity>()
-    const card = await openCard(options, pairing.ownerId, channels)
-    teardown.push(() => card?.close())
-    const captures = await startCaptureService({
-      channels,
-      recall: card?.recall.bind(card),
-      dir: join(dataDir, CAPTURES_FOLDER),
-      log,
-    })
-    teardown.push(() => captures.close())
 
-    const outbox = await Outbox.open({ dir: join(dataDir, EVENTS_FOLDER), log })
-    teardown.push(() => outbox.close())
-
-    const hasBattery = type === 'doorbell' && /^\s*stand-in:/i.test(sources[0]!)
-    const batteryPct = () => (hasBattery ? standInBatteryPct(Date.now()) : null)
-    const uplink = startUplink({
-      server: givenServer ?? pairing.server,
-      identity: { serial, secret },
-      channels,
-      card,
-      outbox,
-      batteryPct,
-      log,
+    let duty = await begin()
+    const work = async () => {
+      let ending = await duty.ended
+      while (ending === 'again' && !closing) {
+        duty = await begin()
+        if (closing) duty.end('closed')
+        ending = await duty.ended
+      }
+      if (ending === 'erase') await eraseFootage(duty.pairing, holdings)
+      return ending
+    }
+    const working = work()
+    teardown.push(() => {
+      duty.end('closed')
+      return working.catch(() => {})
     })
-    teardown.push(() => uplink.stop())
-    uplink.line.messages.on((message) => {
-      if (message.type === 'config') config.set(message)
+    const unpaired = new Promise<void>((resolve, reject) => {
+      working
+        .finally(close)
+        .then(
+          (ending) => (ending === 'removed' || ending === 'erase' ? resolve() : undefined),
+          reject
+        )
     })
-    const live = startLiveService({
-      channels,
-      speaker,
-      line: uplink.line,
-      onFileLink(link) {
-        const sender = captures.attach(link)
-        serveCard({ card, link, mustGiveWay: () => sender.isSendingSnapshot, log })
+    return {
+      get deviceId() {
+        return duty.pairing.deviceId
       },
-      bindAddress,
-      log,
-    })
-    teardown.push(() => live.close())
-
-    const disowned = new Promise<void>((resolve) => uplink.disowned.on(resolve))
-    const cloud = await startCloud({
-      channels,
-      dir: join(dataDir, CLOUD_FOLDER),
-      isPlanOn: () => config.current.plan.active,
-      call: uplink.call,
-      log,
-    })
-    teardown.push(() => cloud.close())
-    activity.on(cloud.film)
-    uplink.line.changes.on((state) => state === 'ready' && cloud.flush())
-
-    const doorbell = type === 'doorbell' ? channels[0] : undefined
-    teardown.push(
-      await startDoorbell({ doorbell, events: uplink.events, onRing: cloud.film, dataDir, log })
-    )
-
-    const { events } = uplink
-    const { modelsDir } = options
-    teardown.push(startDetection({ channels, config, activity, events, dataDir, modelsDir, log }))
-
-    const unpaired = disowned.then(close)
-    return { deviceId, serial, hasReported: uplink.hasReported, unpaired, close }
+      serial,
+      hasReported: () => duty.uplink.hasReported(),
+      unpaired,
+      close,
+    }
   } catch (error) {
     await close()
     throw error
-  }
-}
-
-function openCard(options: CameraOptions, ownerId: string, channels: Channel[]) {
-  const { dataDir, card: dir = join(dataDir, CARD_FOLDER), cardBytes: sizeBytes, log } = options
-  return dir === false ? undefined : Card.open({ dir, sizeBytes, ownerId, channels, log })
-}
-
-async function forgetOwner(dataDir: string) {
-  for (const name of [CAPTURES_FOLDER, CLOUD_FOLDER, CARD_FOLDER, EVENTS_FOLDER, CONFIG_FILE]) {
-    await rm(join(dataDir, name), { recursive: true, force: true })
   }
 }
 

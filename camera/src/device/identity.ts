@@ -14,30 +14,24 @@ const recordSchema = z.object({
   serial: z.string(),
   pairing: pairingSchema.optional(),
   openClaim: offerSchema.extend({ claimKey: z.string() }).optional(),
+  changeover: z.object({ from: pairingSchema.optional() }).optional(),
 })
 
 export type Offer = z.infer<typeof offerSchema>
 export type Pairing = z.infer<typeof pairingSchema>
 
-export interface IdentityOptions {
-  dataDir: string
-  /** Runs before a pairing with another account is saved, so a crash cannot skip it. */
-  onNewOwner(): Promise<unknown>
-}
-
 /** The device's serial and its latest pairing, which only a new pairing replaces. */
 export class Identity {
   private constructor(
     private path: string,
-    private record: z.infer<typeof recordSchema>,
-    private onNewOwner: IdentityOptions['onNewOwner']
+    private record: z.infer<typeof recordSchema>
   ) {}
 
-  static async open({ dataDir, onNewOwner }: IdentityOptions) {
+  static async open(dataDir: string) {
     const path = join(dataDir, IDENTITY_FILE)
     const record = await readJsonFile(path, recordSchema)
     const serial = `HC-${randomBytes(8).toString('hex').toUpperCase()}`
-    const identity = new Identity(path, record ?? { serial }, onNewOwner)
+    const identity = new Identity(path, record ?? { serial })
     if (!record) await identity.save({})
     return identity
   }
@@ -73,10 +67,19 @@ export class Identity {
       if (error instanceof ServerRefusal && error.isFinal) await this.save({ openClaim: undefined })
       throw error
     })
-    if (reply.ownerId !== this.pairing?.ownerId) await this.onNewOwner()
     const pairing = { ...reply, server, token }
-    await this.save({ pairing, openClaim: undefined })
+    const changeover = this.changeover ?? { from: this.pairing }
+    await this.save({ pairing, changeover, openClaim: undefined })
     return pairing
+  }
+
+  /** Saved with a new pairing, and kept while the folder's files are still the earlier one's. */
+  get changeover() {
+    return this.record.changeover
+  }
+
+  endChangeover() {
+    return this.save({ changeover: undefined })
   }
 
   private async save(changes: Partial<z.infer<typeof recordSchema>>) {
@@ -87,6 +90,10 @@ export class Identity {
 }
 
 /** Only reads, so it may be asked while the device runs. */
+export async function keptPairing(dataDir: string) {
+  return (await readJsonFile(join(dataDir, IDENTITY_FILE), recordSchema))?.pairing
+}
+
 export async function pairedServer(dataDir: string) {
-  return (await readJsonFile(join(dataDir, IDENTITY_FILE), recordSchema))?.pairing?.server
+  return (await keptPairing(dataDir))?.server
 }

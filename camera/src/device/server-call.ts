@@ -14,7 +14,7 @@ export class ServerRefusal extends UserError {
   constructor(
     readonly code: string,
     message: string,
-    /** False when the server is only busy or failing, and may agree later. */
+    /** False when the server is busy, failing or not the caller's own, so a later try may pass. */
     readonly isFinal: boolean
   ) {
     super(message)
@@ -43,7 +43,11 @@ export async function callServer<Reply = void>(server: string, call: Call<Reply>
   if (reply) return reply
   const refusal = parseMessage(apiErrorSchema, text).data
   if (refusal)
-    throw new ServerRefusal(refusal.code, refusal.message, status < 500 && status !== 429)
+    throw new ServerRefusal(
+      refusal.code,
+      refusal.message,
+      status < 500 && ![401, 429].includes(status)
+    )
   throw new UserError(`${server} does not answer like a Home Camera server`)
 }
 

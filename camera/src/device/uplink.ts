@@ -10,6 +10,7 @@ import {
 import type { Logger } from 'pino'
 import { WebSocket } from 'ws'
 import type { Card } from '../card/card'
+import type { TrueClock } from '../clock'
 import type { Outbox } from '../events/outbox'
 import { EventSender } from '../events/sender'
 import type { Channel } from '../media/channel'
@@ -23,6 +24,7 @@ export interface UplinkOptions {
   identity: { serial: string; secret: string }
   channels: Channel[]
   card: Card | undefined
+  clock: TrueClock
   outbox: Outbox
   batteryPct(): number | null
   log: Logger
@@ -30,9 +32,9 @@ export interface UplinkOptions {
 
 /** All that a paired device says to its server. It outlasts any outage. */
 export function startUplink(options: UplinkOptions) {
-  const { server, identity, channels, card, outbox, batteryPct, log } = options
+  const { server, identity, channels, card, clock, outbox, batteryPct, log } = options
   const stopped = new AbortController()
-  const disowned = new Emitter()
+  const refused = new Emitter()
   let dialError: Error | undefined
   const line = new ServerLine<ServerToDevice, DeviceToServer>({
     schema: serverToDeviceSchema,
@@ -54,11 +56,16 @@ export function startUplink(options: UplinkOptions) {
       return true
     } catch (err) {
       if (!(err instanceof ServerRefusal)) return false
-      if (err.code === 'unauthorized') disowned.emit()
+      if (err.code === 'unauthorized') refused.emit()
       // The server's own log tells of its full disk.
       else if (err.code !== 'storage_full') log.warn({ err }, `The server refused ${call.path}`)
       return false
     }
+  }
+
+  function onServerTime(now: number) {
+    clock.hear(now)
+    void card?.setTrueTime(now)
   }
 
   let hasReported = false
@@ -68,7 +75,6 @@ export function startUplink(options: UplinkOptions) {
     card,
     batteryPct,
     async send(body) {
-      const onServerTime = (now: number) => void card?.setTrueTime(now)
       if (await send({ method: 'POST', path: '/device/heartbeat', body, onServerTime }))
         hasReported = true
     },
@@ -86,7 +92,12 @@ export function startUplink(options: UplinkOptions) {
     log,
   })
 
-  line.unauthorized.on(() => disowned.emit())
+  clock.steps.on(() => {
+    void card?.setTrueTime(clock.now())
+    heartbeats.beat()
+  })
+  line.messages.on(({ type }) => type === 'clock' && heartbeats.beat())
+  line.unauthorized.on(() => refused.emit())
   line.changes.on((state) => {
     if (state === 'down') log.warn(`${whyUnreachable(server, dialError)} Still trying.`)
     if (state !== 'ready') return
@@ -102,8 +113,8 @@ export function startUplink(options: UplinkOptions) {
     events,
     call: callAsDevice,
     hasReported: () => hasReported,
-    /** The server no longer knows this device's secret. */
-    disowned,
+    /** The server has turned down this device's secret. */
+    refused,
     stop() {
       events.stop()
       heartbeats.stop()

@@ -12,9 +12,9 @@ export interface PairingOptions {
   /** Wins over the remembered address, and over the one in a pairing code. */
   server?: string
   pairingToken?: string
-  /** Lets a device with no pairing look for a code in its own video. */
+  /** Lets a device that its server does not know look for a code in its own video. */
   byCode?: CodeOptions
-  /** The server has refused the pairing that the folder holds. */
+  /** Its owner has ended the pairing that the folder holds. */
   wasRemoved?: boolean
   dataDir: string
   log: Logger
@@ -22,13 +22,26 @@ export interface PairingOptions {
 
 /** Resolves to the pairing to run with: the token's, the earlier one, or a QR code's. */
 export async function pair(identity: Identity, channels: Channel[], options: PairingOptions) {
-  const { server, byCode, dataDir, log } = options
   const kept = options.wasRemoved ? undefined : await pairWithoutCode(identity, options)
-  if (kept) return kept
+  return kept ?? lookForCode(identity, channels, options)
+}
+
+export async function lookForCode(
+  identity: Identity,
+  channels: Channel[],
+  { server, byCode, dataDir, log }: PairingOptions,
+  signal?: AbortSignal
+) {
   if (!byCode) throw new UserError('This device is not paired yet.')
   // Loaded only here, since the QR reader costs memory that a paired camera need not spend.
   const { pairByCode } = await import('./by-code')
-  return pairByCode(identity, channels, { ...byCode, server, dataDir, log })
+  return pairByCode(identity, channels, {
+    ...byCode,
+    signal: signal ?? byCode.signal,
+    server,
+    dataDir,
+    log,
+  })
 }
 
 /** A paired device survives a token that fails: a service's command line keeps its token for good. */

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { readFileSync, statSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { json } from 'node:stream/consumers'
-import { expect, test, vi } from 'vitest'
+import { expect, test } from 'vitest'
 import { Identity } from '../../src/device/identity'
 import { pair } from '../../src/pairing/pair'
 import { acceptClaim, log, newFolder, refuseClaim, serve } from './support'
@@ -12,7 +12,7 @@ const refusing = () => serve((_, response) => refuseClaim(response, 'token_inval
 const hangingUp = () => serve((request) => request.destroy())
 
 async function start(options) {
-  const identity = await Identity.open({ onNewOwner() {}, ...options })
+  const identity = await Identity.open(options.dataDir)
   return { ...(await pair(identity, [], { ...options, log })), serial: identity.serial }
 }
 
@@ -27,20 +27,19 @@ test('the secret is kept, privately, whatever becomes of the token and the serve
   }
 })
 
-test('only a pairing with another account makes it forget its owner', async () => {
-  const options = { dataDir: newFolder(), onNewOwner: vi.fn() }
-  const first = await start({
-    ...options,
+test('new pairings remember whose files the folder holds, until that is settled', async () => {
+  const dataDir = newFolder()
+  const { serial, ...first } = await start({
+    dataDir,
     pairingToken: 'a',
-    server: await accepting(randomUUID()),
+    server: await accepting(),
   })
-  options.onNewOwner.mockClear()
-  const again = await start({ ...options, pairingToken: 'b' })
-  expect(again.serial).toBe(first.serial)
+  await (await Identity.open(dataDir)).endChangeover()
+  const again = await start({ dataDir, pairingToken: 'b' })
+  expect(again.serial).toBe(serial)
   expect(again.secret).not.toBe(first.secret)
-  expect(options.onNewOwner).not.toHaveBeenCalled()
-  await start({ ...options, pairingToken: 'c', server: await accepting() })
-  expect(options.onNewOwner).toHaveBeenCalledOnce()
+  await start({ dataDir, pairingToken: 'c', server: await accepting() })
+  expect((await Identity.open(dataDir)).changeover).toEqual({ from: first })
 })
 
 test('a claim whose reply was lost is repeated unchanged, also after a restart', async () => {

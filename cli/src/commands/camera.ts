@@ -17,6 +17,7 @@ interface CameraCommandOptions {
   data: string
   card?: string | false
   cardSize?: number
+  confirmCardSize?: string
   pair?: string
   joinWifi?: boolean
   bindAddress?: string
@@ -38,13 +39,14 @@ export async function runCamera(options: CameraCommandOptions) {
     dataDir: options.data,
     card: options.card,
     cardBytes: options.cardSize,
+    confirmCardSize: options.confirmCardSize,
     pairingToken: options.pair,
     byCode: { joinsWifi: options.joinWifi ?? false, onWaiting: askForCode, signal },
     bindAddress: options.bindAddress,
     log,
   }
   for (let wasRemoved = false; !signal.aborted; wasRemoved = true) {
-    if (wasRemoved) console.log('The server does not know this device, or it was removed.')
+    if (wasRemoved) console.log('This device was removed.')
     const camera = await startCamera({ ...cameraOptions, wasRemoved }).catch((error: unknown) => {
       if (!signal.aborted) throw error
     })

@@ -2,6 +2,7 @@ import type { Command } from 'commander'
 import {
   cardOption,
   cardSizeOption,
+  confirmCardSizeOption,
   modelsOption,
   parseIpAddress,
   speakerOption,
@@ -24,6 +25,7 @@ export function defineCamera(program: Command) {
     .addOption(dataOption('camera'))
     .addOption(cardOption())
     .addOption(cardSizeOption())
+    .addOption(confirmCardSizeOption())
     .addOption(option('--pair <token>', 'pair with this token, in place of a QR code'))
     .addOption(option('--join-wifi', "join the QR code's Wi-Fi network, through NetworkManager"))
     .addOption(
@@ -38,4 +40,10 @@ export function defineCamera(program: Command) {
     .addOption(dataOption('camera'))
     // Commander gives --data to `camera`, wherever it stands.
     .action(async () => (await import('../commands/ring')).runRing(camera.opts()))
+
+  camera
+    .command('hand-over')
+    .description("give the footage of earlier accounts to the device's present account")
+    .addOption(dataOption('camera'))
+    .action(async () => (await import('../commands/hand-over')).runHandOver(camera.opts()))
 }

@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto'
+import { existsSync, mkdirSync, readdirSync, writeFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { json } from 'node:stream/consumers'
+import { expect, onTestFinished, test, vi } from 'vitest'
+import { Card } from '../../src/card/card'
+import { admitOwner, eraseFootage, settleChangeover } from '../../src/device/custody'
+import { lockFolder } from '../../src/device/data-folder'
+import { handOverCommand, requestHandOver } from '../../src/device/hand-over'
+import { Identity } from '../../src/device/identity'
+import { acceptClaim, log, newFolder, serve } from './support'
+
+const [ANA, BEN] = [randomUUID(), randomUUID()]
+const FOLDERS = ['captures', 'cloud', 'events']
+
+function newDevice() {
+  const dataDir = newFolder()
+  const holdings = { dataDir, slot: undefined, log }
+  for (const folder of FOLDERS) mkdirSync(join(dataDir, folder))
+  return {
+    dataDir,
+    holdings,
+    film: (name) => FOLDERS.forEach((folder) => writeFileSync(join(dataDir, folder, name), '')),
+    waiting: () => FOLDERS.flatMap((folder) => readdirSync(join(dataDir, folder))),
+    async pairWith(ownerId) {
+      const server = await serve((_, response) => acceptClaim(response, ownerId))
+      const pairing = await (await Identity.open(dataDir)).claim({ server, token: randomUUID() })
+      await settleChangeover(await Identity.open(dataDir), pairing, holdings)
+      await admitOwner(ownerId, undefined, holdings)
+      return pairing
+    },
+  }
+}
+
+test('each owner sees only its own waiting footage, and finds it again', async () => {
+  const device = newDevice()
+  device.film('from a deleted identity')
+  await device.pairWith(ANA)
+  device.film('ana')
+  writeFileSync(join(device.dataDir, 'config.json'), '{}')
+  await device.pairWith(ANA)
+  expect(device.waiting()).toEqual(['ana', 'ana', 'ana'])
+  expect(existsSync(join(device.dataDir, 'config.json'))).toBe(true)
+  await device.pairWith(BEN)
+  expect(device.waiting()).toEqual([])
+  expect(existsSync(join(device.dataDir, 'config.json'))).toBe(false)
+  device.film('ben')
+  await device.pairWith(ANA)
+  expect(device.waiting()).toEqual(['ana', 'ana', 'ana'])
+
+  expect(await requestHandOver(device.dataDir)).toBe(false)
+  await admitOwner(ANA, undefined, device.holdings)
+  expect(device.waiting()).toHaveLength(9)
+})
+
+test('a hand-over that was asked for one account does not serve the next', async () => {
+  const device = newDevice()
+  await device.pairWith(ANA)
+  device.film('ana')
+  await requestHandOver(device.dataDir)
+  await device.pairWith(BEN)
+  await admitOwner(BEN, undefined, device.holdings)
+  expect(device.waiting()).toEqual([])
+})
+
+test('a hand-over that the card refuses is reported as failed', async () => {
+  const { dataDir, holdings, pairWith } = newDevice()
+  await pairWith(ANA)
+  onTestFinished(await lockFolder(dataDir, log))
+  const failed = expect(requestHandOver(dataDir)).rejects.toThrow('not handed over: No disk')
+  await expect.poll(() => readdirSync(dataDir)).toContain('hand-over.json')
+  await admitOwner(ANA, { handOver: () => Promise.reject(new Error('No disk')) } as any, holdings)
+  await failed
+})
+
+test('an erasure is confirmed only once the card has done it', async () => {
+  const told = []
+  const server = await serve(async (request, response) => {
+    told.push(await json(request))
+    response.end('{"standing":"erase"}')
+  })
+  const erase = vi.fn().mockRejectedValueOnce(new Error('No disk')).mockResolvedValue(undefined)
+  const open = vi.spyOn(Card, 'open').mockResolvedValue({ erase, close() {} } as any)
+  onTestFinished(() => open.mockRestore())
+  const { holdings } = newDevice()
+  const pairing: any = { server, secret: 'secret', ownerId: ANA }
+  await eraseFootage(pairing, holdings)
+  await eraseFootage(pairing, { ...holdings, slot: {} as any })
+  expect(told).toEqual([])
+  await eraseFootage(pairing, { ...holdings, slot: {} as any })
+  expect(told).toEqual([{ secret: 'secret', erased: true }])
+})
+
+test('the logged command can be pasted', () => {
+  expect(handOverCommand("/a b/it's")).toBe(`homecam camera hand-over --data '/a b/it'\\''s'`)
+})
