@@ -114,7 +114,9 @@ export async function startDuty(options: DutyOptions, teardown: (() => unknown)[
 
   const { events } = uplink
   const { modelsDir } = options
-  teardown.push(startDetection({ channels, config, activity, events, dataDir, modelsDir, log }))
+  teardown.push(
+    startDetection({ channels, config, clock, activity, events, dataDir, modelsDir, log })
+  )
 
   return uplink
 }
