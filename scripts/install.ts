@@ -8,6 +8,7 @@ import {
   findChromium,
   findCondaProgram,
   findFirefox,
+  findPgBouncer,
   findProgram,
   type CondaPackage,
 } from './programs'
@@ -37,6 +38,7 @@ const PACKAGES = {
   nftables: { isPresent: () => findProgram('nft', '/usr/sbin/nft') },
   openssl: { isPresent: () => findProgram('openssl') },
   caddy: { isPresent: () => findProgram('caddy') },
+  pgbouncer: { isPresent: findPgBouncer },
   socat: { isPresent: () => findProgram('socat') },
 } satisfies Record<string, SystemPackage>
 export type PackageName = keyof typeof PACKAGES

@@ -4,6 +4,7 @@ import { build } from './build'
 import { EXPO_ENV, Interrupted, announce, run } from './commands'
 import { installFromConda, installPackages, type PackageName } from './install'
 import { CACHE, HOMECAM, IN_NAMESPACE, MOBILE, ROOT, USER_FOLDER, tool } from './paths'
+import { CONDA_PROGRAMS, type CondaPackage } from './programs'
 import { EVERYDAY_SUITES, SYSTEM_SUITES, runSuites, totalOfAllSuites } from './suites'
 
 const TEST_PACKAGES: PackageName[] = ['ffmpeg', 'chromium', 'procps', 'openssl']
@@ -118,7 +119,8 @@ async function prepareSystemTests() {
     'nftables',
     'socat',
     'caddy',
+    'pgbouncer',
   ])
-  for (const name of ['mediamtx', 'postgresql', 'seaweedfs'] as const) await installFromConda(name)
+  for (const name of Object.keys(CONDA_PROGRAMS) as CondaPackage[]) await installFromConda(name)
   await build()
 }

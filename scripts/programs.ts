@@ -3,7 +3,12 @@ import path from 'node:path'
 import { CACHE } from './paths'
 
 /** Each conda-forge package that the system tests need, and a program of it. */
-export const CONDA_PROGRAMS = { mediamtx: 'mediamtx', postgresql: 'initdb', seaweedfs: 'weed' }
+export const CONDA_PROGRAMS = {
+  mediamtx: 'mediamtx',
+  postgresql: 'initdb',
+  seaweedfs: 'weed',
+  ntfy: 'ntfy',
+}
 export type CondaPackage = keyof typeof CONDA_PROGRAMS
 
 const CHROMIUM_NAMES = [
@@ -20,6 +25,10 @@ export function findChromium() {
 
 export function findFirefox() {
   return findProgram('firefox-esr', 'firefox')
+}
+
+export function findPgBouncer() {
+  return findProgram('pgbouncer', '/usr/sbin/pgbouncer')
 }
 
 export function findCondaProgram(name: CondaPackage) {

@@ -48,6 +48,8 @@ export const deliverySchema = z.object({
   ntfy: z.boolean(),
   /** False while the server only keeps its mail in a folder. */
   sendsMail: z.boolean(),
+  /** The kind of mail that the daily budget holds back, or that the last mail was not taken. */
+  mailHold: z.enum(['rings', 'alerts', 'codes', 'failing']).nullable().default(null),
   /** Null unless the server's operator has set one. */
   ntfyServer: z.url().nullable(),
   ntfyTopic: z.string().nullable(),

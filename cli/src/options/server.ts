@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs'
 import { isIPv4 } from 'node:net'
 import { fileURLToPath } from 'node:url'
+import { parseUrlWithoutLogin } from '@homecam/camera/address'
 import { UserError } from '@homecam/camera/user-error'
 import { InvalidArgumentError } from 'commander'
 import { listOption, option } from './option'
@@ -48,6 +49,9 @@ export function mailOptions() {
     option('--smtp-user <name>', 'the user name at that mail server'),
     option('--smtp-password <password>', 'its password; best given as a variable'),
     option('--mail-from <address>', 'the sender of mail (default: the SMTP user)'),
+    option('--mail-per-day <count>', 'the most mails in 24 hours (default: 450)').argParser(
+      parseMailCount
+    ),
   ]
 }
 
@@ -70,6 +74,11 @@ function parseQuota(text: string) {
   throw new InvalidArgumentError('Give a number of gigabytes, such as 50 or 0.5, and at least 0.1.')
 }
 
+function parseMailCount(text: string) {
+  if (/^\s*\d+\s*$/.test(text) && Number(text) >= 20) return Number(text)
+  throw new InvalidArgumentError('Give a whole number, and at least 20.')
+}
+
 function parseFixedPort(text: string) {
   const port = parsePort(text)
   if (port === 0) throw new InvalidArgumentError('The relay needs a fixed port.')
@@ -79,7 +88,7 @@ function parseFixedPort(text: string) {
 /** A pasted web address gives its host. */
 function parseHost(text: string) {
   const address = text.includes('://') ? text.trim() : `https://${text.trim()}`
-  const host = URL.canParse(address) ? new URL(address).hostname : ''
+  const host = parseUrlWithoutLogin(address)?.hostname ?? ''
   // URL reads a number with a leading zero as octal.
   if (isIPv4(host) ? address.includes(host) : /^[a-z\d][a-z\d.-]*$/.test(host)) return host
   throw new InvalidArgumentError(
@@ -92,9 +101,8 @@ function parseOrigin(text: string) {
   throw new InvalidArgumentError('Give an address such as http://localhost:8081.')
 }
 
-/** Commander would repeat a refused value, and with it a password. */
 function parseServiceUrl(text: string) {
-  const url = /^\s*https?:\/\//i.test(text) && URL.canParse(text) ? new URL(text) : undefined
-  if (url && !url.username && !url.password) return url.origin
+  const url = /^\s*https?:\/\//i.test(text) && parseUrlWithoutLogin(text)
+  if (url) return url.origin
   throw new UserError('Give --public-url and --ntfy-url as https://HOST, with no login.')
 }

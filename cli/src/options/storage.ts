@@ -1,7 +1,6 @@
 import { Option } from 'commander'
 import { option } from './option'
 
-/** The server checks these itself, since Commander would repeat a refused value. */
 export function storageOptions() {
   return [
     option('--database-url <url>', 'keep the data in postgres://USER:PASSWORD@HOST/DATABASE'),

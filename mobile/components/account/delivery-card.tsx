@@ -30,14 +30,15 @@ export function DeliveryCard() {
     )
   }
 
-  const { email, ntfy, sendsMail, ntfyServer, ntfyTopic } = delivery
-  const isSet = ntfy || (email && sendsMail)
+  const { email, ntfy, sendsMail, mailHold, ntfyServer, ntfyTopic } = delivery
+  const isSet = ntfy || (email && sendsMail && (!mailHold || mailHold === 'codes'))
+  const hold = mailHold ? t(`alerts.delivery.mailHold.${mailHold}`) : undefined
   return (
     <Card>
       <DetailRow {...heading} value={t(isSet ? 'alerts.delivery.set' : 'alerts.delivery.unset')}>
         <SwitchRow
           label={t('alerts.delivery.email')}
-          hint={sendsMail ? undefined : t('alerts.delivery.noMailServer')}
+          hint={sendsMail ? hold : t('alerts.delivery.noMailServer')}
           value={email}
           disabled={isLocked}
           onChange={(email) => change({ email })}

@@ -186,3 +186,16 @@ test('Account says that alerts need an open app until ntfy is on, then shows the
   await screen.findByText('homecam-1')
   expect(screen.queryByText(/only while the app is open/)).toBeNull()
 })
+
+test.each([
+  ['alerts', /mails for alerts are used up/, /only while the app is open/],
+  ['failing', /did not take the last mail/, /only while the app is open/],
+  ['codes', /sign-in codes are used up/, /also arrive while the app is closed/],
+])('Account says when mail is held back: %s', async (mailHold, hint, summary) => {
+  const { routes } = await openWith([])
+  const noNtfy = { ntfy: false, ntfyTopic: null, ntfyServer: null }
+  routes['GET /account/delivery'] = () => ({ email: true, sendsMail: true, mailHold, ...noNtfy })
+  fireEvent.press(screen.getByLabelText('Account'))
+  expect(await screen.findByText(hint)).toBeOnTheScreen()
+  expect(screen.getByText(summary)).toBeOnTheScreen()
+})

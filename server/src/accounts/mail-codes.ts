@@ -11,6 +11,7 @@ import type { z } from 'zod'
 import { timestamp, type Context } from '../context'
 import type { Tables } from '../database/tables'
 import { MAX_CODE_TRIES } from '../limits'
+import { sendWithinBudget } from '../mail/budget'
 import { codeMail } from '../mail/code-mail'
 import { Refusal } from '../refusal'
 import { keyedDigest } from '../secrets'
@@ -42,9 +43,9 @@ export async function requestCode(
   const user = await findUser(context, email)
   if (!user) return
   setImmediate(() => {
-    context.mailer
-      .send(codeMail(user, code, locale))
-      .catch((error: Error) => context.log.error(`Could not send a mail: ${error.message}`))
+    sendWithinBudget(context, { userId: user.id, kind: 'codes' }, () =>
+      context.mailer.send(codeMail(user, code, locale))
+    ).catch((error: Error) => context.log.error(`Could not send a mail: ${error.message}`))
   })
 }
 

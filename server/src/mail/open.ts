@@ -4,7 +4,11 @@ import type { Mail, Mailer } from './mailer'
 import { outbox, OUTBOX_FOLDER } from './outbox'
 import { smtpMailer, type SmtpOptions } from './smtp'
 
+/** Gmail allows 500, and its owner may want some. */
+const DEFAULT_MAILS_PER_DAY = 450
+
 export interface MailOptions extends SmtpOptions {
+  mailPerDay?: number
   /** Sees every mail, besides its delivery. */
   onMail?: (mail: Mail) => void
 }
@@ -13,6 +17,8 @@ export function openMailer(options: MailOptions, dataDir: string | undefined, lo
   const box = dataDir === undefined ? undefined : outbox(join(dataDir, OUTBOX_FOLDER), log)
   const carrier = options.smtpUrl ? smtpMailer(options.smtpUrl, options) : box
   return {
+    perDay: options.smtpUrl ? (options.mailPerDay ?? DEFAULT_MAILS_PER_DAY) : undefined,
+    failingFor: new Set(),
     async send(mail) {
       await carrier?.send(mail)
       options.onMail?.(mail)

@@ -5,12 +5,12 @@ import { makeFolder } from '@homecam/protocol/disk'
 import type { Logger } from 'pino'
 import { writePrivateFile } from '../private-file'
 import { digest } from '../secrets'
-import type { Mailer } from './mailer'
+import type { MailCarrier } from './mailer'
 
 export const OUTBOX_FOLDER = 'outbox'
 
 /** A folder for each address, and a text file for each mail. */
-export function outbox(dir: string, log: Logger): Mailer {
+export function outbox(dir: string, log: Logger): MailCarrier {
   const folderOf = (address: string) => join(dir, digest(address).slice(0, 16))
   return {
     async send({ to, subject, text }) {

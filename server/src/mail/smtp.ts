@@ -1,6 +1,7 @@
-import { UserError } from '@homecam/protocol'
+import { parseUrlWithoutLogin, UserError } from '@homecam/protocol'
 import { createTransport } from 'nodemailer'
-import type { Mailer } from './mailer'
+import { AbortError } from 'p-retry'
+import type { MailCarrier } from './mailer'
 
 const THIS_COMPUTER = ['localhost', '127.0.0.1', '::1']
 
@@ -11,7 +12,7 @@ export interface SmtpOptions {
   mailFrom?: string
 }
 
-export function smtpMailer(smtpUrl: string, options: SmtpOptions): Mailer {
+export function smtpMailer(smtpUrl: string, options: SmtpOptions): MailCarrier {
   const user = options.smtpUser?.trim()
   const from = options.mailFrom ?? user
   const endpoint = parseEndpoint(smtpUrl.trim())
@@ -30,20 +31,23 @@ export function smtpMailer(smtpUrl: string, options: SmtpOptions): Mailer {
   return {
     async send({ to, ...mail }) {
       // As a text, the address would be parsed as a list of names and addresses.
-      await transport.sendMail({ ...mail, from, to: { name: '', address: to } })
+      await transport.sendMail({ ...mail, from, to: { name: '', address: to } }).catch(explain)
     },
     forget: async () => {},
   }
+}
+
+/** In SMTP, a reply from 500 up is final, and one from 400 asks for a later try. */
+function explain(error: Error & { responseCode?: number }): never {
+  throw (error.responseCode ?? 0) >= 500 ? new AbortError(error) : error
 }
 
 function parseEndpoint(text: string) {
   if (text.includes('@')) {
     throw new UserError('Give the login with --smtp-user and --smtp-password, not in --smtp-url.')
   }
-  if (!/^smtps?:\/\/[^/]/i.test(text) || !URL.canParse(text)) {
-    throw new UserError('Give --smtp-url as smtp://HOST:587 or smtps://HOST:465.')
-  }
-  const url = new URL(text)
+  const url = /^smtps?:\/\/[^/]/i.test(text) && parseUrlWithoutLogin(text)
+  if (!url) throw new UserError('Give --smtp-url as smtp://HOST:587 or smtps://HOST:465.')
   const port = Number(url.port) || (url.protocol === 'smtps:' ? 465 : 587)
   return {
     host: url.hostname.toLowerCase().replace(/^\[|\]$/g, ''),

@@ -3,13 +3,22 @@ import type { Delivery, deliveryEditSchema } from '@homecam/protocol'
 import type { InferResult } from 'kysely'
 import type { z } from 'zod'
 import type { Context } from '../context'
+import { mailHoldOf } from '../mail/budget'
 import { unauthorized, Refusal } from '../refusal'
 
 export async function describeDelivery(context: Context, userId: string): Promise<Delivery> {
   const { sendsMail, ntfyServer } = context.forwarder
   const recipient = await recipients(context, userId).executeTakeFirstOrThrow(unauthorized)
   const ntfyTopic = ntfyServer && recipient.ntfyTopic
-  return { email: !!recipient.byEmail, ntfy: !!ntfyTopic, sendsMail, ntfyServer, ntfyTopic }
+  const mailHold = await mailHoldOf(context, userId)
+  return {
+    email: !!recipient.byEmail,
+    ntfy: !!ntfyTopic,
+    sendsMail,
+    mailHold,
+    ntfyServer,
+    ntfyTopic,
+  }
 }
 
 /** Switching ntfy off forgets the topic, so whoever knew it hears no more. */

@@ -2,6 +2,7 @@ import type { Alert } from '@homecam/protocol'
 import pRetry from 'p-retry'
 import type { Context } from '../context'
 import { FORWARD_RATES, FORWARD_RETRIES } from '../limits'
+import { sendWithinBudget, type MailKind } from '../mail/budget'
 import { rateMeter } from '../rate-meter'
 import { recipients, type Recipient } from './delivery'
 import { noticeOf, type Notice } from './notice'
@@ -50,7 +51,8 @@ export class Forwarder {
   }
 
   private async deliver(context: Context, owner: Recipient, alert: Alert, carrier: Carrier) {
-    const left = this.count(context, owner.id, alert, carrier)
+    const kind = kindOf(alert)
+    const left = this.count(context, owner.id, kind, carrier)
     if (left < 0) return
     const { timeZone } = await context.db
       .selectFrom('devices')
@@ -58,18 +60,23 @@ export class Forwarder {
       .where('id', '=', alert.deviceId)
       .executeTakeFirstOrThrow()
     const serverUrl = this.options.publicUrl ?? this.ownUrl()
-    const notice = noticeOf(alert, {
-      locale: owner.locale,
-      timeZone,
-      serverUrl,
-      isLast: left === 0,
-    })
-    // Between attempts the owner may switch it off, or delete the account.
+    const send = (isLastToday = false) => {
+      const lastOf = isLastToday ? 'day' : left === 0 ? 'hour' : undefined
+      const notice = noticeOf(alert, { locale: owner.locale, timeZone, serverUrl, lastOf })
+      return this.keepTrying(context, owner.id, carrier, notice)
+    }
+    await (carrier === 'email'
+      ? sendWithinBudget(context, { userId: owner.id, kind }, send)
+      : send())
+  }
+
+  /** Between attempts the owner may switch it off, or delete the account. */
+  private keepTrying(context: Context, ownerId: string, carrier: Carrier, notice: Notice) {
     const attempt = async () => {
-      const current = await recipients(context, owner.id).executeTakeFirst()
+      const current = await recipients(context, ownerId).executeTakeFirst()
       if (current) await this.senderFor(context, current, carrier)?.(notice)
     }
-    await pRetry(attempt, {
+    return pRetry(attempt, {
       ...(this.options.forwardRetries ?? FORWARD_RETRIES),
       signal: AbortSignal.any([this.stop.signal]),
     })
@@ -89,12 +96,15 @@ export class Forwarder {
     return (notice: Notice) => publish(ntfyTopic, notice, stop.signal)
   }
 
-  /** Calls are counted apart, so that a busy street cannot silence the doorbell. */
-  private count({ now }: Context, ownerId: string, { type }: Alert, carrier: Carrier) {
-    const isCall = type === 'doorbell_ring' || type === 'missed_call'
-    const key = `${ownerId} ${carrier} ${isCall}`
+  private count({ now }: Context, ownerId: string, kind: MailKind, carrier: Carrier) {
+    const key = `${ownerId} ${carrier} ${kind}`
     const meter = this.meters.get(key) ?? rateMeter(now, FORWARD_RATES[carrier])
     this.meters.set(key, meter)
     return meter()
   }
+}
+
+/** Rings are counted apart, so that a busy street cannot silence the doorbell. */
+function kindOf({ type }: Alert): MailKind {
+  return type === 'doorbell_ring' || type === 'missed_call' ? 'rings' : 'alerts'
 }

@@ -7,7 +7,7 @@ export interface Notice {
   isUrgent: boolean
 }
 
-const WORDING: Record<Locale, Record<AlertType | 'paused', string>> = {
+const WORDING: Record<Locale, Record<AlertType | 'hour' | 'day', string>> = {
   en: {
     motion: 'Motion detected',
     human: 'Person detected',
@@ -16,7 +16,8 @@ const WORDING: Record<Locale, Record<AlertType | 'paused', string>> = {
     doorbell_ring: 'Someone is at the door',
     missed_call: 'Missed call',
     offline: 'Went offline',
-    paused: 'There have been many alerts. For up to an hour, more like this show only in the app.',
+    hour: 'There have been many alerts. For up to an hour, more like this show only in the app.',
+    day: 'The day’s mails of this kind are used up. For up to a day, more like this show only in the app.',
   },
   es: {
     motion: 'Movimiento detectado',
@@ -26,8 +27,8 @@ const WORDING: Record<Locale, Record<AlertType | 'paused', string>> = {
     doorbell_ring: 'Llaman a la puerta',
     missed_call: 'Llamada perdida',
     offline: 'Se ha desconectado',
-    paused:
-      'Ha habido muchas alertas. Durante una hora como máximo, las demás solo salen en la app.',
+    hour: 'Ha habido muchas alertas. Durante una hora como máximo, las demás solo salen en la app.',
+    day: 'Se han agotado los correos diarios de este tipo. Durante un día como máximo, los demás avisos solo salen en la app.',
   },
 }
 
@@ -35,11 +36,11 @@ interface Setting {
   locale: string
   timeZone: string
   serverUrl: string
-  /** No more go out for now. */
-  isLast: boolean
+  /** No more go out for up to that long. */
+  lastOf?: 'hour' | 'day'
 }
 
-export function noticeOf(alert: Alert, { locale, timeZone, serverUrl, isLast }: Setting): Notice {
+export function noticeOf(alert: Alert, { locale, timeZone, serverUrl, lastOf }: Setting): Notice {
   const language = localeSchema.catch('en').parse(locale)
   const words = WORDING[language]
   const time = new Date(alert.occurredAt).toLocaleString(language, {
@@ -49,7 +50,7 @@ export function noticeOf(alert: Alert, { locale, timeZone, serverUrl, isLast }: 
   })
   return {
     title: `${asHeaderText(alert.deviceName)}: ${words[alert.type]}`,
-    lines: isLast ? [time, words.paused] : [time],
+    lines: lastOf ? [time, words[lastOf]] : [time],
     link: `${serverUrl}/app/alerts/${alert.id}`,
     isUrgent: alert.type === 'doorbell_ring',
   }

@@ -35,6 +35,13 @@ export const alerts = {
     reload: 'Load it again',
     email: 'Send alerts by e-mail',
     noMailServer: 'Your server has no mail server set, so mail stays in its outbox.',
+    mailHold: {
+      rings: 'The day’s mails for rings are used up. They resume within a day.',
+      alerts:
+        'The day’s mails for alerts are used up, and resume within a day. Rings still go out.',
+      codes: 'The day’s mails with sign-in codes are used up. They resume within a day.',
+      failing: 'The mail server did not take the last mail. Your server’s log says why.',
+    },
     ntfy: 'Send alerts to ntfy',
     subscribe:
       'In the ntfy app, add a subscription with this server and topic. Keep the topic to yourself. Switching off and on gives a new one.',

@@ -43,6 +43,15 @@ export const alerts: Texts<typeof english> = {
     email: 'Enviar alertas por correo',
     noMailServer:
       'Tu servidor no tiene servidor de correo: los mensajes se quedan en su bandeja de salida.',
+    mailHold: {
+      rings: 'Se han agotado los correos diarios de llamadas. Vuelven en un día como máximo.',
+      alerts:
+        'Se han agotado los correos diarios de alertas y vuelven en un día como máximo. Las llamadas se siguen enviando.',
+      codes:
+        'Se han agotado los correos diarios con códigos de acceso. Vuelven en un día como máximo.',
+      failing:
+        'El servidor de correo no aceptó el último mensaje. El registro de tu servidor indica el motivo.',
+    },
     ntfy: 'Enviar alertas a ntfy',
     subscribe:
       'En la app ntfy, añade una suscripción con este servidor y este tema. No compartas el tema. Al desactivar y activar se crea otro.',
