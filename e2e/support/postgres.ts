@@ -2,11 +2,11 @@ import { execFileSync } from 'node:child_process'
 import { randomUUID } from 'node:crypto'
 import { realpathSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
-import { findCondaProgram } from '../../scripts/programs'
+import { findCondaProgram, findPgBouncer } from '../../scripts/programs'
 import { LOOPBACK, freePort } from './ports'
 import type { Rig } from './rig'
 
-/** PostgreSQL will not run as root. In a user namespace, root's files are an ordinary user's. */
+/** Neither program will run as root. In a user namespace, root's files are an ordinary user's. */
 const NOT_AS_ROOT =
   process.getuid?.() === 0 ? ['unshare', '--user', '--map-user=1000', '--map-group=1000'] : []
 
@@ -31,7 +31,37 @@ export async function startPostgres(rig: Rig, settings: Record<string, string> =
       ...[...NOT_AS_ROOT, path.join(path.dirname(realpathSync(initdb)), 'postgres'), '-D', data],
       ...Object.entries(all).map(([name, value]) => `--${name}=${value}`),
     ],
-    onStart: (started) => started.waitUntil('its start', () => /ready to accept/.test(started.log)),
+    onStart: (started) => {
+      const from = started.log.length
+      return started.waitUntil('its start', () => /ready to accept/.test(started.log.slice(from)))
+    },
   })
   return `postgres://homecam:${password}@${LOOPBACK}:${port}/postgres`
+}
+
+/** Resolves to the address of that database through the pooler. */
+export async function startPgBouncer(
+  rig: Rig,
+  databaseUrl: string,
+  mode: 'session' | 'transaction'
+) {
+  const pgbouncer = findPgBouncer()
+  if (!pgbouncer) throw new Error('PgBouncer is missing. `npm run test:system` installs it.')
+  const [url, port, folder] = [new URL(databaseUrl), await freePort(), rig.newFolder('pgbouncer')]
+  const [config, users] = [path.join(folder, 'pgbouncer.ini'), path.join(folder, 'users')]
+  writeFileSync(users, `"${url.username}" "${url.password}"\n`)
+  const lines = [
+    ...['[databases]', `* = host=${url.hostname} port=${url.port}`, '[pgbouncer]'],
+    ...[`listen_addr = ${LOOPBACK}`, `listen_port = ${port}`, 'unix_socket_dir ='],
+    ...['auth_type = scram-sha-256', `auth_file = ${users}`, `pool_mode = ${mode}`],
+    // So that one transaction after another lands in different sessions.
+    'server_round_robin = 1',
+  ]
+  writeFileSync(config, `${lines.join('\n')}\n`)
+  await rig.start({
+    name: 'PgBouncer',
+    command: [...NOT_AS_ROOT, pgbouncer, config],
+    onStart: (started) => started.waitUntil('its start', () => /process up/.test(started.log)),
+  })
+  return Object.assign(url, { port }).href
 }

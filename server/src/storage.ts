@@ -13,7 +13,7 @@ import { removeDrafts } from './private-file'
 import { BLOB_FOLDER, connectStores, type StoreOptions } from './stores'
 
 export interface StorageOptions
-  extends Omit<StoreOptions, 'dataDir'>, Omit<InstallationOptions, 'log'> {
+  extends Omit<StoreOptions, 'dataDir' | 'log'>, Omit<InstallationOptions, 'log'> {
   /** Without one, everything lives in memory: that is the stand-in server. */
   dataDir?: string
 }
@@ -26,9 +26,11 @@ export async function openStorage(options: StorageOptions & InstallationOptions)
   const stores = await connectStores({ ...options, dataDir })
   const { db, files, close } = stores
   try {
+    await stores.claim()
     const keys = deriveKeys(await openInstallation(stores, options))
     await removeDrafts(join(dataDir, BLOB_FOLDER))
     await removeDrafts(join(dataDir, OUTBOX_FOLDER), { recursive: true })
+    files.sweepVersions?.(db)
     const { blobs, clipFiles } = files.kind === 'folder' ? leavingRoom(dataDir, files) : files
     return { db, blobs: encryptedStore(blobs, keys.blobs), clipFiles, keys, close }
   } catch (error) {

@@ -9,6 +9,7 @@ import { folderStore } from './blobs/folder-store'
 import { clipFolder, type ClipFiles } from './clips/files'
 import { hasSchema, migrate, type MigrationStep } from './database/migrate'
 import { connectSqlite } from './database/sqlite'
+import type { Database } from './database/tables'
 
 const DATABASE_FILE = 'homecam.db'
 export const BLOB_FOLDER = 'blobs'
@@ -32,7 +33,9 @@ interface FileStore {
   root?: BlobStore
   /** Call it before the first write. */
   prepare?(): Promise<void>
-  close?(): void
+  /** Starts erasing the old versions that a bucket keeps, now and from time to time. */
+  sweepVersions?(db: Database): void
+  close?(): Promise<void>
 }
 
 /** The places that the settings name, as they are: nothing is written, and nothing decrypted. */
@@ -43,9 +46,10 @@ export async function connectStores(options: StoreOptions) {
     throw new UserError(`--database-url would leave ${databaseFile} unused. ${HOW_TO_MOVE}`)
   }
   const files = await connectFiles(options)
-  const db = databaseUrl
+  const postgres = databaseUrl
     ? (await import('./database/postgres')).connectPostgres(databaseUrl)
-    : connectSqlite(databaseFile)
+    : undefined
+  const db = postgres?.db ?? connectSqlite(databaseFile)
   const databaseName = databaseUrl ? 'the database of --database-url' : databaseFile
 
   function explain(error: Error): never {
@@ -60,6 +64,8 @@ export async function connectStores(options: StoreOptions) {
     files,
     databaseName,
     keyFile: join(dataDir, 'master.key'),
+    /** Keeps other servers out until `close`. For SQLite, the folder's lock does that. */
+    claim: async () => postgres?.claim().catch(explain),
     hasDatabase: async () =>
       (!!databaseUrl || existsSync(databaseFile)) && hasSchema(db).catch(explain),
     migrate: (afterEach?: MigrationStep) => migrate(db, afterEach).catch(explain),
@@ -72,9 +78,9 @@ export async function connectStores(options: StoreOptions) {
       for (const suffix of ['', '-wal', '-shm']) await rm(databaseFile + suffix, { force: true })
     },
     async close() {
-      files.close?.()
+      await files.close?.()
       // Rejects only if the database never opened, which has been reported.
-      await db.destroy().catch(() => {})
+      await Promise.all([db.destroy(), postgres?.close()]).catch(() => {})
     },
   }
 }

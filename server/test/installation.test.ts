@@ -9,7 +9,8 @@ import { newFolder, startStage } from './support/stage'
 import { AT_HOME, databaseIn, filesIn, pathsUnder, storageIn } from './support/storage'
 
 test('a missing or wrong key is refused, and the right one then opens everything', async () => {
-  const { dataDir, expectFootageOn } = await startWithFootage()
+  const { dataDir, stage, expectFootageOn } = await startWithFootage()
+  await stage.server.close()
   const [keyFile, storage] = [join(dataDir, 'master.key'), await storageIn(dataDir)]
   const key = readFileSync(keyFile)
   rmSync(keyFile)
@@ -21,7 +22,8 @@ test('a missing or wrong key is refused, and the right one then opens everything
 })
 
 test('a lost key can be replaced, at the cost of clips, pictures and sign-ins', async () => {
-  const { dataDir, owner, device } = await startWithFootage()
+  const { dataDir, owner, device, stage: earlier } = await startWithFootage()
+  await earlier.server.close()
   rmSync(join(dataDir, 'master.key'))
   const stage = await startStage({ dataDir, replaceLostKey: true })
   await stage.pass(0)
@@ -53,7 +55,8 @@ test('a key without its database does not start an empty server', async () => {
 })
 
 test('a database of a later release is refused', async () => {
-  const { dataDir } = await startWithFootage()
+  const { dataDir, stage } = await startWithFootage()
+  await stage.server.close()
   const later = { name: '999-later', timestamp: new Date().toISOString() }
   await ((await databaseIn(dataDir)) as any).insertInto('kysely_migration').values(later).execute()
   await expect(openStorage(await storageIn(dataDir))).rejects.toThrow('a later release')

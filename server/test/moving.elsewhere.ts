@@ -10,7 +10,8 @@ import { AT_HOME, everythingElsewhere, pathsUnder, storageIn } from './support/s
 const NO_BUCKET = { s3Url: undefined, s3AccessKey: undefined, s3SecretKey: undefined }
 
 test('footage outlives the computer, given a copy of the key, which is not stored with it', async () => {
-  const { dataDir, expectFootageOn } = await startWithFootage()
+  const { dataDir, stage, expectFootageOn } = await startWithFootage()
+  await stage.server.close()
   const keyFile = join(dataDir, 'master.key')
   expect(pathsUnder(dataDir)).toEqual([keyFile])
   const [key, stored] = [readFileSync(keyFile), await everythingElsewhere(dataDir)]
@@ -48,6 +49,7 @@ test('a setting that is added, dropped or changed is refused, and harms nothing'
     [{ ...used, s3Url: unused.s3Url }, 'not where this server keeps'],
     [{ ...used, databaseUrl: undefined, dataDir: newFolder() }, 'a server with another database'],
   ]
+  await away.stage.server.close()
   for (const [settings, cause] of cases) await expect(openStorage(settings)).rejects.toThrow(cause)
 
   const file = join(newFolder(), 'home.tar')

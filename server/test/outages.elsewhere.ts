@@ -1,49 +1,15 @@
 import { randomUUID } from 'node:crypto'
-import { once } from 'node:events'
-import { connect, createServer, type Socket } from 'node:net'
 import { OFFLINE_AFTER_MS } from '@homecam/protocol'
 import { pino } from 'pino'
-import { expect, onTestFinished, test } from 'vitest'
+import { expect, test } from 'vitest'
 import { UNFINISHED_UPLOAD_LIFETIME_MS } from '../src/limits'
 import { openStorage } from '../src/storage'
 import { download, makeClip, upload } from './support/clips'
 import { startWithFootage } from './support/footage'
+import { linkTo } from './support/link'
 import { connectApp } from './support/socket'
 import { newFolder, WITH_PICTURE } from './support/stage'
 import { filesIn, pathsUnder, storageIn } from './support/storage'
-
-/** A way to that address that the test can break. */
-async function linkTo(address: string) {
-  const url = new URL(address)
-  const target = { host: url.hostname, port: Number(url.port) }
-  const sockets = new Set<Socket>()
-  const link = {
-    url: '',
-    state: 'up' as 'up' | 'down' | 'silent',
-    /** Goes down at the first reply that holds this text, which is lost. */
-    breakAt: undefined as string | undefined,
-    become(state: typeof link.state) {
-      Object.assign(link, { state, breakAt: undefined })
-      for (const socket of sockets) socket.destroy()
-    },
-  }
-  const server = createServer((near) => {
-    if (link.state === 'down') return near.destroy()
-    const far = connect(target)
-    for (const socket of [near, far]) {
-      sockets.add(socket.on('error', () => {}).on('close', () => [near.destroy(), far.destroy()]))
-    }
-    if (link.state === 'silent') return
-    near.pipe(far).on('data', (reply) => {
-      if (link.breakAt && reply.includes(link.breakAt)) link.become('down')
-      else near.write(reply)
-    })
-  })
-  await once(server.listen(0, '127.0.0.1'), 'listening')
-  onTestFinished(() => void server.close())
-  url.port = String((server.address() as any).port)
-  return Object.assign(link, { url: url.href })
-}
 
 async function startBehind(setting: 'databaseUrl' | 's3Url') {
   const dataDir = newFolder()

@@ -1,11 +1,14 @@
 import { Readable } from 'node:stream'
 import { buffer } from 'node:stream/consumers'
-import { DeleteObjectCommand, GetObjectCommand, NoSuchKey, S3Client } from '@aws-sdk/client-s3'
+import { GetObjectCommand, NoSuchKey, S3Client, type S3ServiceException } from '@aws-sdk/client-s3'
 import { Upload } from '@aws-sdk/lib-storage'
-import { UserError } from '@homecam/protocol'
+import { parseUrlWithoutLogin, UserError } from '@homecam/protocol'
+import type { Logger } from 'pino'
 import type { ClipFiles } from '../clips/files'
+import type { Database } from '../database/tables'
 import { StorageOutage } from '../outage'
 import type { BlobStore } from './blob-store'
+import { Eraser } from './eraser'
 
 const CONNECT_TIMEOUT_MS = 10_000
 const SILENCE_TIMEOUT_MS = 30_000
@@ -27,10 +30,13 @@ export interface BucketOptions {
   s3AccessKey?: string
   s3SecretKey?: string
   s3Region?: string
+  log?: Logger
 }
 
 export function connectBucket(options: BucketOptions) {
-  const { client, Bucket, prefix } = clientFor(options)
+  const place = clientFor(options)
+  const { client, Bucket, prefix } = place
+  const eraser = new Eraser(place, options.log)
 
   function filesUnder(folder: string): ClipFiles {
     const object = (name: string) => ({ Bucket, Key: `${prefix}${folder}${name}` })
@@ -47,7 +53,7 @@ export function connectBucket(options: BucketOptions) {
           throw error
         }
       },
-      delete: async (name) => void (await client.send(new DeleteObjectCommand(object(name)))),
+      delete: (name) => eraser.delete(object(name).Key),
     }
   }
 
@@ -55,7 +61,8 @@ export function connectBucket(options: BucketOptions) {
     clipFiles: filesUnder('clips/'),
     blobs: asBlobs(filesUnder('blobs/')),
     root: asBlobs(filesUnder('')),
-    close: () => client.destroy(),
+    sweepVersions: (db: Database) => eraser.keepSweeping(db),
+    close: () => eraser.close().then(() => client.destroy()),
   }
 }
 
@@ -91,7 +98,7 @@ export function clientFor({ s3Url = '', s3AccessKey, s3SecretKey, s3Region }: Bu
 }
 
 function parseAddress(text: string) {
-  const url = /^\s*https?:\/\/[^@?#]+$/i.test(text) && URL.canParse(text) && new URL(text)
+  const url = /^\s*https?:\/\/[^@?#]+$/i.test(text) && parseUrlWithoutLogin(text)
   const [Bucket, ...folders] = url ? url.pathname.split('/').filter(Boolean) : []
   if (!url || !Bucket || !/^[\w./-]+$/.test(url.pathname)) {
     throw new UserError(
@@ -105,9 +112,9 @@ function parseAddress(text: string) {
 function throwAsOutage(error: NodeJS.ErrnoException): never {
   if (error instanceof NoSuchKey) throw error
   const cause = error.code ?? error.name
-  throw new StorageOutage(
-    `Cannot use the store of --s3-url: ${cause}. ${ADVICE[cause] ?? ''}`.trim()
-  )
+  const message = `Cannot use the store of --s3-url: ${cause}. ${ADVICE[cause] ?? ''}`.trim()
+  const status = (error as Partial<S3ServiceException>).$metadata?.httpStatusCode
+  throw Object.assign(new StorageOutage(message), { status })
 }
 
 function asBlobs(files: ClipFiles): BlobStore {
