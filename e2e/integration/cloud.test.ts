@@ -98,6 +98,19 @@ test("an event's frames reach the app whole and once, though a reply was lost", 
   await expect(framesOf(await footage.piece(0, 0, signal))).rejects.toThrow('damaged')
 })
 
+test('of a long event, just the clips that show a ring are labelled as rings', async () => {
+  const { stage, owner, device, channel, start } = await startWorld()
+  const cloud = await start({ dir: newFolder(), limits: { ...LIMITS, leadMs: 1, tailMs: 200 } })
+  const clips = async () => (await stage.as(owner, 'GET', `/devices/${device.id}/clips`)).body.items
+  const { at } = channel.original.latest
+  detect(cloud, at)
+  detect(cloud, at + 60_000)
+  cloud.film({ channel: 0, type: 'doorbell_ring', at })
+  await expect
+    .poll(async () => (await clips()).map(({ eventType }) => eventType).join(), { timeout: 20_000 })
+    .toMatch(/^(doorbell_ring,)+human/)
+})
+
 test('a clip outlasts a kill, the spool is bounded, and a plan that is off makes none', async () => {
   const { stage, owner, device, channel, start, footage, spans } = await startWorld()
   const { at } = channel.original.latest

@@ -7,10 +7,14 @@ import type { Channel } from '../media/channel'
 import type { CloudLimits } from './limits'
 import type { Spool, SpooledClip } from './spool'
 
+const RING = 'doorbell_ring'
+
 /** One unbroken stretch of activity on a channel, filmed into clips that follow without a gap. */
 export class Episode {
   private filming: Filming
-  private endsAt: number
+  private endsAt = -Infinity
+  private ringEndsAt = -Infinity
+  private detected?: Happening['type']
   private clip?: SpooledClip
 
   constructor(
@@ -19,7 +23,7 @@ export class Episode {
     private spool: Spool,
     private limits: CloudLimits
   ) {
-    this.endsAt = trigger.at + limits.tailMs
+    this.prolong(trigger)
     this.filming = new Filming({
       channel,
       clipMs: limits.clipMs,
@@ -35,8 +39,16 @@ export class Episode {
     return this.filming.stopped
   }
 
-  prolong({ at }: Happening) {
-    this.endsAt = Math.max(this.endsAt, at + this.limits.tailMs)
+  /** A full cloud keeps rings longest, so just the clips that show one are labelled as rings. */
+  prolong({ at, type }: Happening) {
+    const endsAt = at + this.limits.tailMs
+    this.endsAt = Math.max(this.endsAt, endsAt)
+    if (type !== RING) {
+      this.detected ??= type
+      return
+    }
+    this.ringEndsAt = endsAt
+    if (this.clip) this.clip.label.eventType = RING
   }
 
   tick() {
@@ -50,8 +62,10 @@ export class Episode {
   }
 
   private append(record: NewRecord) {
-    const { channel, type } = this.trigger
-    this.clip ??= this.spool.begin({ channel, eventType: type })
+    this.clip ??= this.spool.begin({
+      channel: this.trigger.channel,
+      eventType: record.at < this.ringEndsAt ? RING : (this.detected ?? RING),
+    })
     this.clip.reel.append(record)
     if (record.kind !== 'end') return
     this.spool.finish(this.clip)
