@@ -22,6 +22,10 @@ export const cloudPlanSchema = planChoiceSchema.extend({
   quotaBytes: z.number(),
   /** A clip of this device that the plan would still keep was deleted to make room. */
   quotaFull: z.boolean(),
+  /** The start of this device's oldest clip. Null if it has none. */
+  oldestAt: z.iso.datetime().nullable(),
+  /** The days that fit its share of the quota at the present rates. Null if all the plan's do. */
+  roomForDays: z.number().nullable(),
 })
 export type CloudPlan = z.infer<typeof cloudPlanSchema>
 

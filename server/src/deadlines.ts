@@ -5,6 +5,7 @@ import { expireSessions } from './accounts/sessions'
 import { forgetOldEvents } from './alerts/event-memory'
 import { deleteDiscardedFiles } from './blobs/discarded'
 import { purgeOldClips } from './clips/deletion'
+import { logDroppedClips } from './clips/quota'
 import type { Context } from './context'
 import { expirePairingTokens } from './devices/pairing'
 import { markOverdueDevicesOffline, restartDeadlines } from './devices/presence'
@@ -56,6 +57,7 @@ async function expireRows(context: Context) {
 async function purge(context: Context) {
   await expireRemovedDevices(context)
   await purgeOldClips(context)
+  await logDroppedClips(context)
 }
 
 /** Logs a failure when it begins and when it ends, not every second. */

@@ -2,8 +2,8 @@ import type { ExpressionBuilder, Expression, SqlBool } from 'kysely'
 import { severalAtOnce } from '../blobs/several-at-once'
 import { timestamp, type Context } from '../context'
 import { inAccount } from '../database/in-account'
-import type { ClipRow, Database, Tables } from '../database/tables'
-import { keptSince, nextNight, planOf, usedBytes } from './plan'
+import type { Database, Tables } from '../database/tables'
+import { keptSince, nextNight, planOf } from './plan'
 
 const BATCH_SIZE = 1000
 const AT_ONCE = new Date(0).toISOString()
@@ -57,36 +57,6 @@ function purgeClipsOf(context: Context, plan: DuePlan) {
       .execute()
     return taken
   })
-}
-
-/**
- * Drops the account's oldest clips until the rest fit the quota. On a crowded disk a new clip also
- * takes the place of old ones, but of no more, since something else may be what fills it. Call it
- * within `inAccount`.
- */
-export async function makeRoomFor(context: Context, added: ClipRow) {
-  const { db, clipFiles, cloudQuotaBytes } = context
-  const { ownerId } = added
-  const used = await usedBytes(context, ownerId)
-  const lacking = (await clipFiles.lackingBytes?.()) ?? 0
-  let excess = Math.max(used - cloudQuotaBytes, Math.min(lacking, added.bytes, used - added.bytes))
-  while (excess > 0) {
-    const oldest = await db
-      .selectFrom('clips')
-      .select(['id', 'deviceId', 'storedAt', 'bytes'])
-      .where('ownerId', '=', ownerId)
-      .orderBy('storedAt')
-      .orderBy('endAt')
-      .limit(1)
-      .executeTakeFirstOrThrow()
-    await discardClips(db, (eb) => eb('id', '=', oldest.id))
-    await db
-      .updateTable('cloudPlans')
-      .set({ droppedUntil: oldest.storedAt })
-      .where('deviceId', '=', oldest.deviceId)
-      .execute()
-    excess -= oldest.bytes
-  }
 }
 
 /** Takes one batch, and leaves the rest to the deadlines. */

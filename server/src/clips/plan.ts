@@ -2,6 +2,7 @@ import { TZDate } from '@date-fns/tz'
 import { DEFAULT_PLAN, type CloudPlan, type PlanChoice } from '@homecam/protocol'
 import { timestamp, type Context } from '../context'
 import type { CloudPlanRow, DeviceRow } from '../database/tables'
+import { describeUsage } from './quota-usage'
 
 const DAY_MS = 24 * 60 * 60 * 1000
 const PURGE_HOUR = 3
@@ -17,8 +18,7 @@ export async function describePlan(context: Context, device: DeviceRow): Promise
     ...choice,
     deviceId: device.id,
     expiresAt: null,
-    usedBytes: await usedBytes(context, device.ownerId),
-    quotaBytes: context.cloudQuotaBytes,
+    ...(await describeUsage(context, device)),
     quotaFull: (row?.droppedUntil ?? '') > keptSince(context, choice),
   }
 }
@@ -32,15 +32,6 @@ export async function savePlan(context: Context, device: DeviceRow, edit: Partia
     .values({ ...choice, deviceId: device.id, purgeDueAt: nextNight(context, device.timeZone) })
     .onConflict((conflict) => conflict.column('deviceId').doUpdateSet(choice))
     .execute()
-}
-
-export async function usedBytes({ db }: Context, ownerId: string) {
-  const { total } = await db
-    .selectFrom('clips')
-    .select(({ fn }) => fn.sum('bytes').as('total'))
-    .where('ownerId', '=', ownerId)
-    .executeTakeFirstOrThrow()
-  return Number(total)
 }
 
 /** On the running clock. */

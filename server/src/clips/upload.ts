@@ -3,6 +3,7 @@ import type { IncomingMessage } from 'node:http'
 import { CLIP_KEY_HEADER, clipKeySchema, type ClipUpload } from '@homecam/protocol'
 import { trueTime } from '../alerts/events'
 import { seal } from '../blobs/sealing'
+import { announceChange } from '../bus/bus'
 import { timestamp, type Context } from '../context'
 import { inAccount } from '../database/in-account'
 import type { ClipRow, DeviceRow } from '../database/tables'
@@ -10,9 +11,10 @@ import { existingDevices } from '../devices/devices'
 import { UNFINISHED_UPLOAD_LIFETIME_MS } from '../limits'
 import { StorageOutage } from '../outage'
 import { Refusal, unauthorized } from '../refusal'
-import { deleteClipFiles, makeRoomFor } from './deletion'
+import { deleteClipFiles } from './deletion'
 import { Inspection } from './inspection'
 import { planOf, savePlan } from './plan'
+import { addWithinQuota } from './quota'
 
 /** Replies only once the file and then its row are stored. */
 export async function receiveClip(
@@ -80,18 +82,19 @@ async function admit(context: Context, deviceId: string, uploadId: string) {
 }
 
 /** Admits it again, since the upload took a while. */
-function commit(context: Context, device: DeviceRow, clip: ClipRow) {
-  return inAccount(context, device.ownerId, async (within) => {
+async function commit(context: Context, device: DeviceRow, clip: ClipRow) {
+  // Asked first, so that the transaction waits for no disk.
+  const lackingOnDisk = (await context.clipFiles.lackingBytes?.()) ?? 0
+  const { clipId, isFirst } = await inAccount(context, device.ownerId, async (within) => {
     const { db } = within
     const repeat = await admit(within, device.id, clip.uploadId)
-    if (repeat) return repeat
+    if (repeat) return { ...repeat, isFirst: false }
     await savePlan(within, device, {})
     await db.deleteFrom('discardedClips').where('id', '=', clip.id).execute()
-    await db
-      .insertInto('clips')
-      .values({ ...clip, storedAt: timestamp(context.running) })
-      .execute()
-    await makeRoomFor(within, clip)
-    return { clipId: clip.id }
+    const heldBytes = await addWithinQuota(within, clip, lackingOnDisk)
+    return { clipId: clip.id, isFirst: heldBytes === clip.bytes }
   })
+  // An app that shows "Nothing recorded yet" has to hear of the first clip.
+  if (isFirst) await announceChange(context.bus, device.ownerId, 'plan', device.id)
+  return { clipId }
 }
