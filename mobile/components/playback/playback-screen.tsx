@@ -13,6 +13,7 @@ import { useSaving } from '@/lib/playback/use-saving'
 import { ChannelChoice, FilterChoice, SourceChoice } from './choices'
 import { Controls } from './controls'
 import { DayPicker } from './day-picker'
+import { SourceReach } from './reach'
 import { Stage } from './stage'
 import { Timeline } from './timeline'
 
@@ -56,6 +57,7 @@ export function PlaybackScreen({ device, request }: { device: Device; request: P
           <Timeline playback={playback} />
           <Controls playback={playback} saving={saving} />
           {saving.savedId && <KeepNotice />}
+          <SourceReach playback={playback} />
           <FilterChoice playback={playback} />
         </ScrollView>
       </View>

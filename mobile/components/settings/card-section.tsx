@@ -2,6 +2,7 @@ import type { Device } from '@homecam/protocol'
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { CardReach } from '@/components/playback/reach'
 import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
@@ -30,6 +31,7 @@ export function CardSection({ device, disabled }: { device: Device; disabled: bo
       <Text variant="caption">
         {t(hasCard && !isOnline ? 'card.offline' : `card.hints.${device.cardState}`)}
       </Text>
+      <CardReach device={device} />
       {hasCard && (
         <Button
           variant="secondary"

@@ -1,9 +1,12 @@
-import { planChoiceSchema, type CloudPlan } from '@homecam/protocol'
+import { planChoiceSchema, type CloudPlan, type PlanChoice } from '@homecam/protocol'
 import { useQuery } from '@tanstack/react-query'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { CloudReach } from '@/components/playback/reach'
 import { Banner } from '@/components/ui/banner'
 import { Chip } from '@/components/ui/chip'
+import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { SwitchRow } from '@/components/ui/switch-row'
 import { Text } from '@/components/ui/text'
 import { describeError } from '@/lib/api/request-error'
@@ -13,6 +16,7 @@ import { useInstantSave } from '@/lib/settings/use-instant-save'
 import { SettingsSection } from './settings-section'
 
 const RETENTIONS = [...planChoiceSchema.shape.retentionDays.values]
+const SHORTER = RETENTIONS[0]!
 
 export function CloudSection({ deviceId, disabled }: { deviceId: string; disabled: boolean }) {
   const { t } = useTranslation()
@@ -32,7 +36,14 @@ function PlanControls({ plan, disabled }: { plan: CloudPlan; disabled: boolean }
   const { values, change, failure } = useInstantSave(plan, (changes) =>
     savePlan(plan.deviceId, changes)
   )
+  const [asking, setAsking] = useState(false)
   const sizes = { used: formatBytes(plan.usedBytes), quota: formatBytes(plan.quotaBytes) }
+
+  function keepFor(retentionDays: PlanChoice['retentionDays']) {
+    if (retentionDays < values.retentionDays) setAsking(true)
+    else change({ retentionDays })
+  }
+
   return (
     <SettingsSection title={t('cloud.title')} failure={failure}>
       <SwitchRow
@@ -54,12 +65,20 @@ function PlanControls({ plan, disabled }: { plan: CloudPlan; disabled: boolean }
             selected={values.retentionDays === retentionDays}
             disabled={disabled}
             className="grow px-2"
-            onPress={() => change({ retentionDays })}
+            onPress={() => keepFor(retentionDays)}
           />
         ))}
       </View>
+      <CloudReach plan={plan} />
       <Text variant="caption">{t('cloud.usage', sizes)}</Text>
-      {plan.quotaFull && <Banner text={t('cloud.full')} />}
+      <ConfirmDialog
+        open={asking}
+        title={t('cloud.shorten.question', { days: SHORTER })}
+        message={t('cloud.shorten.warning', { days: SHORTER })}
+        confirmLabel={t('cloud.shorten.confirm')}
+        onConfirm={() => change({ retentionDays: SHORTER })}
+        onClose={() => setAsking(false)}
+      />
     </SettingsSection>
   )
 }

@@ -9,8 +9,10 @@ const STYLES = {
   second: { hour: 'numeric', minute: '2-digit', second: '2-digit' },
   zonedSecond: { hour: 'numeric', minute: '2-digit', second: '2-digit', timeZoneName: 'short' },
   weekday: { weekday: 'short' },
+  longWeekday: { weekday: 'long' },
   month: { year: 'numeric', month: 'long' },
   day: { weekday: 'short', month: 'long', day: 'numeric' },
+  dayOfMonth: { month: 'long', day: 'numeric' },
   dayOfYear: { year: 'numeric', month: 'long', day: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>
 

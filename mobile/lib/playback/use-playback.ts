@@ -81,5 +81,6 @@ export function usePlayback(device: Device, request: PlaybackRequest) {
   return {
     ...{ device, playhead, footage, notice, recorded, spans, day, retry, events: events ?? NONE },
     ...{ source, setSource, channel, setChannel, filter, setFilter, isOpen: isOpen(source) },
+    plan: plan.data,
   }
 }

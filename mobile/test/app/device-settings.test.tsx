@@ -20,8 +20,9 @@ let server, device, settings, plan
 beforeEach(async () => {
   device = makeDevice()
   settings = { ...DEFAULT_SETTINGS, deviceId: device.id }
-  const usage = { usedBytes: 19e9, quotaBytes: 20e9, quotaFull: true }
-  plan = { ...DEFAULT_PLAN, ...usage, deviceId: device.id, expiresAt: null }
+  const usage = { usedBytes: 19e9, quotaBytes: 20e9, quotaFull: true, roomForDays: 3 }
+  const oldestAt = new Date(Date.now() - 3 * 24 * 3_600_000).toISOString()
+  plan = { ...DEFAULT_PLAN, ...usage, oldestAt, deviceId: device.id, expiresAt: null }
   server = fakeServer({
     [`GET ${PATH}/cloud-plan`]: () => plan,
     [`PATCH ${PATH}/cloud-plan`]: ({ body }) => (plan = { ...plan, ...body }),
@@ -68,10 +69,24 @@ test("quick changes are all saved, and another phone's change stays", async () =
 
 test('the cloud plan shows a full quota, and can be lengthened or switched off', async () => {
   await screen.findByText(/oldest clips were deleted early/)
+  expect(screen.getByText(/^Recorded back to \w+day, about 3 days$/)).toBeOnTheScreen()
   await press('30 days')
   flick('Save clips to the cloud', false)
   await waitFor(() => expect(plan).toMatchObject({ active: false, retentionDays: 30 }))
   await screen.findByText(/^No new clips are saved/)
+})
+
+test('a shorter plan says what it deletes, and waits for a yes', async () => {
+  await screen.findByText('30 days')
+  await press('30 days')
+  await press('7 days')
+  await screen.findByText(/older than 7 days are deleted for good/)
+  await press('Cancel')
+  await pass(100)
+  expect([plan.retentionDays, isChosen('30 days')]).toEqual([30, true])
+  await press('7 days')
+  await press('Delete older clips')
+  await waitFor(() => expect(plan.retentionDays).toBe(7))
 })
 
 test('a switch that was not saved springs back and offers a retry', async () => {

@@ -7,13 +7,17 @@ export const card: Texts<typeof english> = {
     ok: 'Graba todo el tiempo. Cuando se llena, se borran las grabaciones más antiguas.',
     full: 'Sigue grabando. Las grabaciones más antiguas dejan sitio a las nuevas.',
     error:
-      'No está grabando. Comprueba que la tarjeta esté puesta, admita escritura y tenga espacio.',
+      'No está grabando. Comprueba que la tarjeta esté puesta, admita escritura y tenga espacio. Si ya no la tienes, al formatear se empieza una nueva.',
   },
+  crowded:
+    'El disco de la tarjeta está lleno, así que solo guarda {{length}}. Libera espacio en ese disco, o dale uno propio a este dispositivo.',
+  diskFull:
+    'El disco de la tarjeta está lleno. Libera espacio, o dale uno propio a este dispositivo.',
   offline: 'Podrás reproducir o formatear la tarjeta cuando el dispositivo esté conectado.',
   format: 'Formatear tarjeta',
   question: '¿Formatear la tarjeta de {{name}}?',
   warning:
-    'Todas las grabaciones de la tarjeta se borran para siempre. Sus otros archivos, los clips de la nube y tu galería se conservan.',
+    'Todas tus grabaciones de la tarjeta se borran para siempre. Sus otros archivos, los clips de la nube y tu galería se conservan.',
   confirm: 'Borrar grabaciones',
   formatted: 'Tarjeta formateada',
   unanswered:

@@ -70,6 +70,7 @@ async function open({ at = NOON, source = '', device = {}, alerts = [], active =
     [`GET /devices/${uuid(100)}/cloud-plan`]: () => ({
       ...{ deviceId: uuid(100), active, retentionDays: 7, expiresAt: null },
       ...{ usedBytes: 0, quotaBytes: 1, quotaFull: false },
+      ...{ oldestAt: new Date(Date.now() - 3 * 24 * 3_600_000).toISOString(), roomForDays: 4 },
     }),
     'GET /alerts': () => ({ items: alerts }),
   })
@@ -105,6 +106,15 @@ beforeEach(async () => {
   })
   mockSources.cloud = footageOf([second(0), second(600)])
   mockSources.card = footageOf([0, 10, 20, 30, 40, 50, 60].map(second))
+})
+
+test('it says how far back the chosen source goes', async () => {
+  await open({ device: { cardOldestAt: new Date(Date.now() - 30 * 3_600_000).toISOString() } })
+  expect(screen.getByText(/^Recorded back to \w+day, about 3 days$/)).toBeVisible()
+  expect(screen.getByText(/cannot hold 7 days.* about 4 days/)).toBeVisible()
+  await press('Memory card')
+  expect(screen.getByText(/^Recorded back to \w+day, about 30 hours$/)).toBeVisible()
+  expect(screen.queryByText(/cannot hold/)).toBeNull()
 })
 
 test('it plays at the event, goes on to the next clip at its speed, and leaves no file', async () => {
