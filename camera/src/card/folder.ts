@@ -161,15 +161,13 @@ export class CardFolder {
     })
   }
 
-  /** The names pass by a few at a time: a list of them all would take hundreds of megabytes. */
   private async readIndex() {
     const unfinished: Segment[] = []
-    for await (const entry of await opendir(this.path, { bufferSize: NAMES_AT_ONCE })) {
-      const segment = entry.isFile() && parseName(entry.name)
-      if (!segment) continue
-      if (segment.finished) this.enter(segment)
-      else unfinished.push(segment)
-    }
+    await forEachFile(this.path, (name) => {
+      const segment = parseName(name)
+      if (segment?.finished) this.enter(segment)
+      else if (segment) unfinished.push(segment)
+    })
     for (const segment of unfinished) {
       const file = await readFile(this.pathOf(segment))
       const end = segment.start + lengthOf(file)
@@ -234,4 +232,17 @@ export class CardFolder {
   private pathOf(segment: Segment) {
     return join(this.path, nameOf(segment))
   }
+}
+
+/** A list of all names would take hundreds of megabytes, and a promise for each would take seconds. */
+async function forEachFile(path: string, visit: (name: string) => void) {
+  const dir = await opendir(path, { bufferSize: NAMES_AT_ONCE })
+  await new Promise<void>((resolve, reject) => {
+    dir.read(function take(error, entry) {
+      if (error) return reject(error)
+      if (!entry) return resolve()
+      if (entry.isFile()) visit(entry.name)
+      dir.read(take)
+    })
+  }).finally(() => dir.close())
 }

@@ -1,6 +1,8 @@
 import type { CardSpan } from '@homecam/protocol'
 
-const NAME = /^(\d+)-([0-9a-f]{8})-(\d+)-(\d+)(?:-(\d+)-(\d+))?\.reel$/
+/** As `nameOf` writes a number: with no leading zero, and small enough to be exact. */
+const WHOLE = '(0|[1-9]\\d{0,14})'
+const NAME = new RegExp(`^${WHOLE}-([0-9a-f]{8})-${WHOLE}-${WHOLE}(?:-${WHOLE}-${WHOLE})?\\.reel$`)
 /** Less than this between two segments is not a gap. */
 const JOIN_MS = 500
 
@@ -38,7 +40,7 @@ export function parseName(name: string): Segment | undefined {
     finished: bytes !== undefined,
   }
   const largest = Math.max(segment.number, segment.end - segment.start, segment.bytes)
-  return largest < 2 ** 32 && nameOf(segment) === name ? segment : undefined
+  return largest < 2 ** 32 ? segment : undefined
 }
 
 export function mergeSpans(segments: CardSpan[], range: CardSpan) {
