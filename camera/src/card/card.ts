@@ -45,6 +45,7 @@ export class Card {
   private inTurn = pLimit(1)
   private timer?: NodeJS.Timeout
   private isTicking = false
+  private isRecording = true
   private isClosed = false
   private retryAt = 0
 
@@ -157,6 +158,7 @@ export class Card {
 
   async close() {
     this.stopRecording()
+    this.isClosed = true
     await this.attempt(async () => {
       for (const tape of this.tapes) tape.pause()
       if (this.mounted) await this.writeTapes()
@@ -167,7 +169,7 @@ export class Card {
 
   private stopRecording() {
     clearInterval(this.timer)
-    this.isClosed = true
+    this.isRecording = false
   }
 
   /** Those of another account stay: they may be the only footage left of a burglary. */
@@ -176,7 +178,7 @@ export class Card {
     mount: () => Promise<CardFolder>,
     { isLast = false } = {}
   ) {
-    const { folder, nextNumber } = await this.inTurn(async () => {
+    const firstKept = await this.inTurn(async () => {
       const folder = await mount()
       if (isLast) this.stopRecording()
       for (const tape of this.tapes) tape.skip()
@@ -185,16 +187,19 @@ export class Card {
         tape.take()
         await folder.finish(channel)
       }
-      return { folder, nextNumber: folder.nextNumber }
+      return folder.nextNumber
     })
     const purged = new PurgeLog(this.options.log, reason)
+    const deleteOldest = async () => {
+      const folder = await this.mountIfThere()
+      const oldest = folder.oldest(this.owner)
+      if (!oldest || oldest.number >= firstKept) return folder.sync().then(() => false)
+      await folder.remove(oldest)
+      purged.add(oldest)
+      return true
+    }
     try {
-      for (const segment of folder.select({ owner: this.owner })) {
-        if (segment.number >= nextNumber) continue
-        await this.inTurn(async () => (await this.mountIfThere()).remove(segment))
-        purged.add(segment)
-      }
-      await folder.sync()
+      while (await this.inTurn(deleteOldest));
     } finally {
       purged.flush()
     }
@@ -224,7 +229,7 @@ export class Card {
   }
 
   private async record() {
-    if (this.isClosed) return
+    if (!this.isRecording) return
     const folder = await this.mountIfThere()
     const wasEmpty = !folder.hasOwn
     await this.dating.apply(folder)
@@ -251,6 +256,7 @@ export class Card {
 
   private async mount() {
     if (this.mounted) return this.mounted.folder
+    if (this.isClosed) throw new Error('The card is closed')
     const { slot, log } = this.options
     const folder = await CardFolder.open({ dir: slot.dir, owner: this.owner, log })
     try {
@@ -267,6 +273,7 @@ export class Card {
   private async unmount() {
     const { mounted } = this
     this.mounted = undefined
+    if (mounted) this.dating.leave(mounted.folder)
     await mounted?.folder.close()
   }
 

@@ -24,6 +24,7 @@ export class Dating {
   private heard?: { offsetMs: number; dueAt: number }
   /** The first segment that a correction moves. */
   private firstNumber?: number
+  private leftAt?: number
   private sleptMs: () => number
   private lastSleptMs: number
 
@@ -47,6 +48,8 @@ export class Dating {
   /** Comes before each write. */
   async apply(folder: CardFolder) {
     const { limits, log, now } = this.options
+    if ((this.leftAt ?? folder.nextNumber) !== folder.nextNumber) this.firstNumber = undefined
+    this.leftAt = undefined
     this.firstNumber ??= folder.nextNumber
     this.allowForSleep(folder)
     const { heard, agreedAt } = this
@@ -62,6 +65,11 @@ export class Dating {
       log.info(`The time changed by ${Math.round(stepMs / 1000)} s. Card segments moved: ${count}`)
     }
     await this.recallStrays(folder, now() + this.offsetMs)
+  }
+
+  /** A card that comes back with other numbers is another, and none of its past is this run's. */
+  leave(folder: CardFolder) {
+    this.leftAt ??= folder.nextNumber
   }
 
   private allowForSleep(folder: CardFolder) {

@@ -73,7 +73,7 @@ export class CardFolder {
   /** When the owner's recordings begin. */
   get oldestAt() {
     const [writer] = this.writers.values()
-    return (this.catalogue.oldest(this.options.owner) ?? writer?.segment)?.start
+    return (this.oldest(this.options.owner) ?? writer?.segment)?.start
   }
 
   spans(channel: number, range: CardSpan) {
@@ -95,8 +95,8 @@ export class CardFolder {
     return this.writers.get(channel)?.segment
   }
 
-  oldest() {
-    return this.catalogue.oldest()
+  oldest(owner?: string) {
+    return this.catalogue.oldest(owner)
   }
 
   async write(channel: number, records: NewRecord[], offsetMs: number) {

@@ -1,5 +1,8 @@
+import { renameSync } from 'node:fs'
+import { join } from 'node:path'
 import { expect, test } from 'vitest'
-import { DAY, HOUR, start, T } from './start'
+import { newFolder } from '../device/support'
+import { DAY, HOUR, oldCard, start, T } from './start'
 
 const YEAR = 365 * DAY
 const span = (start, seconds) => ({ start, end: start + seconds * 1000 })
@@ -80,6 +83,17 @@ test('what was recorded before the computer slept keeps its time', async () => {
   await card.setTrueTime(source.now + DAY)
   await play(3, DAY)
   expect(await spansAfter(run)).toEqual([span(T, 12), span(T + DAY + 12_000, 2)])
+})
+
+test('a card that is put in during a run keeps its own dates', async () => {
+  const { card, source, play, dir, spans, becomes } = await start()
+  await play(2)
+  renameSync(dir, join(newFolder(), 'away'))
+  await becomes('error')
+  renameSync(oldCard(5, 1000), dir)
+  await becomes('ok')
+  await card.setTrueTime(source.now + HOUR)
+  expect(spans()[0]).toEqual(span(0, 5))
 })
 
 async function record(dir, startAt, seconds) {
