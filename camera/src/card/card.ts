@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto'
 import { once } from 'node:events'
-import { join } from 'node:path'
 import { buffer } from 'node:stream/consumers'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { Emitter, UserError, type CardSpan } from '@homecam/protocol'
@@ -14,7 +13,7 @@ import { CARD_LIMITS, type CardLimits } from './limits'
 import { cutPiece } from './piece'
 import { PurgeLog, wordBytes } from './purge-log'
 import { settleSize, type SizeOptions } from './size'
-import { CardSlot } from './slot'
+import type { CardSlot } from './slot'
 import { Space, type Room } from './space'
 import { Tape } from './tape'
 
@@ -59,16 +58,8 @@ export class Card {
   }
 
   /** Rejects only when another program has the folder. Any other fault shows in the status. */
-  static async open(options: CardOptions | (Omit<CardOptions, 'slot'> & { dir: string })) {
-    const slot =
-      'slot' in options
-        ? options.slot
-        : await CardSlot.open({
-            dataDir: join(options.dir, '..'),
-            card: options.dir,
-            isPaired: false,
-          })
-    const card = new Card({ ...options, slot: slot! })
+  static async open(options: CardOptions) {
+    const card = new Card(options)
     try {
       await card.record()
     } catch (error) {

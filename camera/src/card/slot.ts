@@ -49,7 +49,9 @@ export class CardSlot {
   /** Each place that has held a card of this device, whatever its options are today. */
   static async everyUsed(dataDir: string) {
     const used = (await readJsonFile(join(dataDir, USED_FILE), usedSchema)) ?? {}
-    return Object.keys(used).map((name) => new CardSlot({ dataDir }, name, used))
+    const names = new Set(Object.keys(used))
+    if (await diskIdOf(join(dataDir, DEFAULT_CARD, RECORDINGS))) names.add(DEFAULT_CARD)
+    return [...names].map((name) => new CardSlot({ dataDir }, name, used))
   }
 
   /** Throws where opening the card would make it anew, on whatever disk lies beneath its own. */
