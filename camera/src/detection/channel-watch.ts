@@ -1,27 +1,25 @@
 import type { Settings } from '@homecam/protocol'
-import type { Logger } from 'pino'
+import type { ConfigStore } from '../device/config-store'
 import type { Channel } from '../media/channel'
-import { rotationOf } from '../media/rotation'
+import { PICTURE_SIDE } from '../media/picture'
 import { SoundConverter } from '../media/sound-converter'
 import { renderJpeg } from '../media/still'
 import { Hearing } from './hearing'
 import type { Models } from './models/models'
-import { PICTURE_SIDE } from './picture'
-import { PictureDecoder } from './picture-decoder'
 import type { Reporter } from './reporter'
 import { Sight } from './sight'
 import { encodeJpeg } from './thumbnail'
 
 export interface WatchOptions {
   settings(): Settings
+  changes: ConfigStore['changes']
   models: Models
   reporter: Reporter
-  log: Logger
 }
 
-/** Decodes a channel's small stream and its sound, each only while it is needed. Gives its stop. */
+/** Takes a channel's pictures and its sound, each only while it is needed. Gives its stop. */
 export function watchChannel(source: Channel, channel: number, options: WatchOptions) {
-  const { settings, models, reporter, log } = options
+  const { settings, changes, models, reporter } = options
   const small = source.video('sd')
 
   const sight = new Sight({
@@ -31,12 +29,12 @@ export function watchChannel(source: Channel, channel: number, options: WatchOpt
     onFound: (type, picture) =>
       void reporter.report({ channel, type, at: picture.at }, () => encodeJpeg(picture)),
   })
-  const pictures = new PictureDecoder((picture) => void sight.see(picture), log)
-  const stopPictures = small.buffer.arrivals.on((frame) => {
+  function followToggles() {
     const { motion, human, face } = settings()
-    if (motion || human || face) pictures.write(frame, rotationOf(source, frame.format))
-    else void pictures.stop()
-  })
+    source.watchPictures(motion || human || face ? (picture) => void sight.see(picture) : undefined)
+  }
+  followToggles()
+  const unsubscribe = changes.on(followToggles)
 
   async function currentJpeg() {
     const stream = { original: small.buffer, rotation: source.rotation }
@@ -54,9 +52,10 @@ export function watchChannel(source: Channel, channel: number, options: WatchOpt
   })
 
   return async () => {
-    stopPictures()
+    unsubscribe()
+    source.watchPictures(undefined)
     stopSound()
     small.release()
-    await Promise.all([pictures.stop(), sound.stop()])
+    await sound.stop()
   }
 }

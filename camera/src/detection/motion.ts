@@ -1,12 +1,19 @@
-import type { Picture } from './picture'
+import type { Picture } from '../media/picture'
 import type { Thresholds } from './sensitivity'
+import { aboveNoise, brightnessOf, difference, patchesOf, type Spots } from './spots'
 
-/** Brightness is averaged over spots of this many pixels a side, which evens out noise. */
-const SPOT = 3
 /** The picture is cut into this many regions a side. */
 const REGIONS = 7
 const MIN_CHANGED_SPOTS = 3
 const WHOLE_PICTURE_SHARE = 0.6
+const IN_PATCHES_SHARE = 0.7
+/** A shaken camera changes most regions, but only their edges rise above the rest. */
+const SHAKEN_SHARE = 0.25
+/** Of the area that must change, this much must be above the noise. */
+const SURE_SHARE = 0.25
+const MIN_SURE_SPOTS = 5
+/** Slow movement adds up over a few pictures, and noise does not. */
+const KEPT_PICTURES = 5
 /** A camera's exposure takes a moment to follow a lamp or a turn. */
 const SETTLE_MS = 1000
 const FAMILIAR_FOR_MS = 10_000
@@ -21,37 +28,41 @@ export interface Change {
 
 const NO_CHANGE: Change = { isMotion: false, isWholePicture: false, isNew: false }
 
-/** Compares each picture with the one before. */
+/** Compares each picture with the one before, and sets aside what noise explains. */
 export class MotionDetector {
-  private previous?: { spots: Float32Array; width: number }
+  /** The oldest first. */
+  private kept: Spots[] = []
   private wasChanging = false
   private settledAt = -Infinity
   private regionMovedAt = new Float64Array(REGIONS ** 2).fill(-Infinity)
 
   compare(picture: Picture, { contrast, area }: Thresholds): Change {
-    const { previous, wasChanging } = this
-    const spots = brightnessOf(picture)
-    this.previous = { spots, width: picture.width }
-    this.wasChanging = false
-    if (previous?.spots.length !== spots.length || previous.width !== picture.width)
-      return NO_CHANGE
-
-    const counts = changesByRegion(
-      previous.spots,
-      spots,
-      Math.floor(picture.width / SPOT),
-      contrast
+    const { wasChanging } = this
+    const now = brightnessOf(picture)
+    const earlier = this.kept.filter(
+      ({ columns, values }) => columns === now.columns && values.length === now.values.length
     )
-    const regions = [...counts.keys()].filter((region) => counts[region]! >= MIN_CHANGED_SPOTS)
-    if (regions.length > counts.length * WHOLE_PICTURE_SHARE) {
+    this.kept = [...earlier, now].slice(-KEPT_PICTURES)
+    this.wasChanging = false
+    if (earlier.length === 0) return NO_CHANGE
+
+    const change = difference(now, earlier.at(-1)!)
+    const changed = spotsReaching(contrast, change)
+    const needed = now.values.length * area
+    if (changed.length < needed) return NO_CHANGE
+    const tests = [change, difference(now, earlier[0]!)].map(aboveNoise)
+    const sure = changed.filter((spot) => tests.some((isAboveNoise) => isAboveNoise(spot)))
+
+    if (isWholePicture(change, changed, sure, contrast)) {
       this.settledAt = picture.at + SETTLE_MS
       return { ...NO_CHANGE, isWholePicture: true }
     }
-    const changed = counts.reduce((sum, count) => sum + count)
-    this.wasChanging = picture.at >= this.settledAt && changed >= spots.length * area
-    // A burnt-in clock or a keyframe changes one picture. What moves also changes the next.
+    const isSure = sure.length >= Math.max(needed * SURE_SHARE, MIN_SURE_SPOTS)
+    this.wasChanging = isSure && picture.at >= this.settledAt
+    // A burnt-in clock changes one picture. What moves also changes the next.
     if (!wasChanging || !this.wasChanging) return NO_CHANGE
 
+    const regions = regionsOf(sure, now)
     const isNew = regions.some(
       (region) => picture.at - this.regionMovedAt[region]! > FAMILIAR_FOR_MS
     )
@@ -61,38 +72,33 @@ export class MotionDetector {
 
   /** The next picture is compared with nothing. */
   forget() {
-    this.previous = undefined
+    this.kept = []
   }
 }
 
-function brightnessOf({ width, height, rgb }: Picture) {
-  const [columns, rows] = [Math.floor(width / SPOT), Math.floor(height / SPOT)]
-  const spots = new Float32Array(columns * rows)
-  for (let y = 0; y < rows * SPOT; y++) {
-    let byte = y * width * 3
-    const rowStart = Math.floor(y / SPOT) * columns
-    for (let column = 0; column < columns; column++) {
-      let sum = 0
-      for (let x = 0; x < SPOT; x++, byte += 3)
-        sum += rgb[byte]! + 2 * rgb[byte + 1]! + rgb[byte + 2]!
-      spots[rowStart + column]! += sum / (4 * SPOT * SPOT)
-    }
+/** A coarse keyframe also changes most regions, but in single spots, which no patch follows. */
+function isWholePicture(change: Spots, changed: number[], sure: number[], contrast: number) {
+  const shareOfRegions = (spots: number[]) => regionsOf(spots, change).length / REGIONS ** 2
+  if (shareOfRegions(changed) <= WHOLE_PICTURE_SHARE) return false
+  const inPatches = spotsReaching(contrast, patchesOf(change))
+  return inPatches.length > changed.length * IN_PATCHES_SHARE || shareOfRegions(sure) > SHAKEN_SHARE
+}
+
+function spotsReaching(contrast: number, { values }: Spots) {
+  const spots: number[] = []
+  for (let spot = 0; spot < values.length; spot++) {
+    if (Math.abs(values[spot]!) >= contrast) spots.push(spot)
   }
   return spots
 }
 
-function changesByRegion(
-  before: Float32Array,
-  now: Float32Array,
-  columns: number,
-  contrast: number
-) {
+/** The regions that hold several of these spots. */
+function regionsOf(spots: number[], { values, columns }: Spots) {
   const counts = new Uint32Array(REGIONS ** 2)
-  for (let spot = 0; spot < now.length; spot++) {
-    if (Math.abs(now[spot]! - before[spot]!) < contrast) continue
+  for (const spot of spots) {
     const across = Math.floor(((spot % columns) * REGIONS) / columns)
-    const down = Math.floor((spot * REGIONS) / now.length)
+    const down = Math.floor((spot * REGIONS) / values.length)
     counts[down * REGIONS + across]!++
   }
-  return counts
+  return [...counts.keys()].filter((region) => counts[region]! >= MIN_CHANGED_SPOTS)
 }

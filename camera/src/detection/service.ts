@@ -17,7 +17,7 @@ export function startDetection(options: DetectionOptions) {
   const models = new Models((signal) => obtainCryingModel(options, signal), log)
   const reporter = new Reporter(options)
   const stops = channels.map((channel, index) =>
-    watchChannel(channel, index, { settings, models, reporter, log })
+    watchChannel(channel, index, { settings, changes: config.changes, models, reporter })
   )
   models.failures.on((types) => {
     for (const channel of channels) channel.reportFailedDetections(types)

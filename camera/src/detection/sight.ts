@@ -2,7 +2,7 @@ import type { DetectionType, Settings } from '@homecam/protocol'
 import { Attention } from './attention'
 import type { Models } from './models/models'
 import { MotionDetector } from './motion'
-import type { Picture } from './picture'
+import type { Picture } from '../media/picture'
 import { thresholdsAt } from './sensitivity'
 
 const MODELS = ['human', 'face'] as const

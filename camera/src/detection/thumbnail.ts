@@ -1,5 +1,5 @@
 import { createCanvas } from '@napi-rs/canvas'
-import type { Picture } from './picture'
+import type { Picture } from '../media/picture'
 
 const JPEG_QUALITY = 80
 

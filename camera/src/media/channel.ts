@@ -10,6 +10,7 @@ import type { PanTilt } from '../ptz/pan-tilt'
 import type { Address } from '../source/address'
 import type { AudioFrame, VideoFrame } from './frames'
 import type { Damper } from './live-sound'
+import type { Picture } from './picture'
 import type { WarmBuffer } from './warm-buffer'
 
 /** Keeps a stream running. One that is made only on demand stops after its last release. */
@@ -37,6 +38,11 @@ export interface Channel {
   reportFailedDetections(types: DetectionType[]): void
   /** A stream for the live picture, never with B-frames. */
   video(rendition: Rendition): Lease<VideoFrame>
+  /**
+   * Upright pictures of what the camera sent, in its substream if that is alive, for one watcher.
+   * Without one, none are made.
+   */
+  watchPictures(watcher: ((picture: Picture) => void) | undefined): void
   /** 20 ms Opus packets for live sound. */
   opus(): Lease<AudioFrame>
   /** For one talk at a time. Recordings keep their level. */

@@ -4,6 +4,7 @@ import { parseSps } from './sps'
 
 const SD_PIXELS = 640 * 360
 const SD_RATE = '-maxrate 450k -bufsize 225k'
+const EVERY_FRAME = '-fps_mode passthrough -enc_time_base:v 1:1000'
 const SQUARE_PIXELS = 'scale=trunc(iw*sar/2)*2:trunc(ih/2)*2:out_range=tv,setsar=1,format=yuv420p'
 
 export type Size = Pick<VideoFormat, 'width' | 'height'>
@@ -58,7 +59,14 @@ export function mirroring(recipe: Recipe): Recipe {
 
 /** Output options that keep every frame, and its time to the millisecond. */
 export function encoderOptions({ filter, encoder }: Recipe) {
-  return words(`-vf ${filter} ${encoder} -fps_mode passthrough -enc_time_base:v 1:1000`)
+  return words(`-vf ${filter} ${encoder} ${EVERY_FRAME}`)
+}
+
+/** The same, with a copy of what the encoder is given, filtered further and named `[copy]`. */
+export function encoderOptionsWithCopy({ filter, encoder }: Recipe, copyFilter: string) {
+  const graph = `${filter},split[video][spare];[spare]${copyFilter}[copy]`
+  return words(`-filter_complex_threads 1 -filter_complex ${graph}
+    -map [video] ${encoder} ${EVERY_FRAME}`)
 }
 
 /** Options for the scale filter. Chromium shows untagged H.264 as BT.709, and ffmpeg as BT.601. */

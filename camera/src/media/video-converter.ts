@@ -3,7 +3,8 @@ import { runFfmpeg, words, type Ffmpeg } from './ffmpeg'
 import { flvOutput, flvReader } from './flv'
 import type { CodedFrame, VideoFormat, VideoFrame } from './frames'
 import { ivfFrame, ivfHeader, ivfInput, ivfReader } from './ivf'
-import { encoderOptions, type Recipe } from './recipes'
+import { PICTURE_FILTER, pictureOutput, pictureReader, type OnPicture } from './picture'
+import { encoderOptions, encoderOptionsWithCopy, type Recipe } from './recipes'
 
 const MAX_BEHIND_SECONDS = 3
 const MAX_QUEUED_BYTES = 32_000_000
@@ -18,6 +19,8 @@ export interface Conversion {
   from: number
   framesPerSecond: number
   onFrame(frame: VideoFrame): void
+  /** Gets small pictures of the frames, as they are before encoding. */
+  onPicture?: OnPicture
 }
 
 /** One ffmpeg that re-encodes one format. Each frame keeps the `at` of the frame that it shows. */
@@ -29,27 +32,37 @@ export class VideoConverter {
   private maxUnfinished: number
   private skipping = false
 
-  constructor({ recipe, backlog, from, framesPerSecond, onFrame }: Conversion) {
+  constructor({ recipe, backlog, from, framesPerSecond, onFrame, onPicture }: Conversion) {
     const { at, format } = backlog[0]!
     this.origin = at - TIME_MARGIN_MS
     this.maxUnfinished = Math.max(framesPerSecond, 10) * MAX_BEHIND_SECONDS
     const filter = `select=gte(pts\\,${from - this.origin}),${recipe.filter}`
+    const selecting = { ...recipe, filter }
     this.ffmpeg = runFfmpeg([
       // Each frame thread holds one frame back, which only H.265 is slow enough to be worth.
       ...words(`-threads ${format.codec === 'hevc' ? 2 : 1}`),
       ...ivfInput(format.codec),
-      ...encoderOptions({ ...recipe, filter }),
+      ...(onPicture
+        ? encoderOptionsWithCopy(selecting, PICTURE_FILTER)
+        : encoderOptions(selecting)),
       // Without this, x264 takes the millisecond time base for the frame rate, and starves frames.
       ...(recipe.codec === 'h264' ? ['-x264-params', `fps=${framesPerSecond}`] : []),
       ...(recipe.codec === 'h264' ? flvOutput(1) : words('-f ivf -flush_packets 1 pipe:1')),
+      ...(onPicture ? ['-map', '[copy]', ...pictureOutput(3)] : []),
     ])
+    const mirrored = recipe.mirrors || format.mirrored
+    let shownAt = from
+    this.ffmpeg.pipe(3).on(
+      'data',
+      pictureReader((picture) => onPicture?.({ ...picture, at: shownAt }, mirrored))
+    )
     const read = recipe.codec === 'h264' ? h264Reader : vp8Reader
     this.ffmpeg.pipe(1).on(
       'data',
       read((picture, time) => {
-        const shownAt = this.origin + time
+        shownAt = this.origin + time
         this.unfinished = this.unfinished.filter((other) => other > shownAt)
-        if (recipe.mirrors || format.mirrored) picture.format.mirrored = true
+        if (mirrored) picture.format.mirrored = true
         onFrame({ ...picture, at: shownAt, decodeAt: shownAt })
       })
     )
@@ -68,19 +81,19 @@ export class VideoConverter {
   }
 }
 
-type OnPicture = (picture: Pick<VideoFrame, 'key' | 'data' | 'format'>, time: number) => void
+type OnEncoded = (picture: Pick<VideoFrame, 'key' | 'data' | 'format'>, time: number) => void
 
-function h264Reader(onPicture: OnPicture) {
+function h264Reader(onEncoded: OnEncoded) {
   const units = new AccessUnitReader('h264')
   const nalsOf = flvNals()
   return flvReader((packet) => {
     const unit = units.read(nalsOf(packet))
     if (!unit) return
-    onPicture({ key: unit.key, data: unit.data, format: unit.format as VideoFormat }, packet.time)
+    onEncoded({ key: unit.key, data: unit.data, format: unit.format as VideoFormat }, packet.time)
   })
 }
 
-function vp8Reader(onPicture: OnPicture) {
+function vp8Reader(onEncoded: OnEncoded) {
   let format: VideoFormat | undefined
   return ivfReader((data, time) => {
     format ??= {
@@ -90,6 +103,6 @@ function vp8Reader(onPicture: OnPicture) {
       avcC: Buffer.alloc(0),
       parameterSets: [],
     }
-    onPicture({ key: (data[0]! & 1) === 0, data, format }, time)
+    onEncoded({ key: (data[0]! & 1) === 0, data, format }, time)
   })
 }

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino'
 import { lastLine } from './ffmpeg'
 import type { CodedFormat, CodedFrame, VideoFrame } from './frames'
+import type { OnPicture } from './picture'
 import { FULL_SIZE, type Recipe } from './recipes'
 import { VideoConverter } from './video-converter'
 import { WarmBuffer, type BufferBounds } from './warm-buffer'
@@ -17,7 +18,9 @@ type Input = Pick<WarmBuffer<CodedFrame>, 'from'>
  */
 export class VideoStream {
   readonly buffer: WarmBuffer<VideoFrame>
-  private following?: { format: CodedFormat; filter?: string }
+  /** From the next frame on, a conversion also gives pictures of its input to this. */
+  onPicture?: OnPicture
+  private following?: { format: CodedFormat; filter?: string; onPicture?: OnPicture }
   private converter?: VideoConverter
   private converterRate = 0
   private converterFailed = false
@@ -37,16 +40,22 @@ export class VideoStream {
     this.buffer = new WarmBuffer(bounds)
   }
 
+  get isConverting() {
+    return this.following?.filter !== undefined
+  }
+
   /** `frame` is the newest of `input`. Without a recipe it must be usable as it is. */
   take(frame: CodedFrame, input: Input, wanted?: Recipe) {
     if (frame.format !== this.following?.format) void this.stop()
-    this.bridging = !wanted && this.following?.filter !== undefined && !this.converterFailed
+    this.bridging = !wanted && this.isConverting && !this.converterFailed
     const recipe = this.bridging ? FULL_SIZE : wanted
-    if (this.following && recipe?.filter !== this.following.filter) {
+    const { following } = this
+    const onPicture = recipe && this.onPicture
+    if (following && (recipe?.filter !== following.filter || onPicture !== following.onPicture)) {
       void this.stopConverter()
       this.resumeAt = this.last && this.last.decodeAt + 1
     }
-    this.following = { format: frame.format, filter: recipe?.filter }
+    this.following = { format: frame.format, filter: recipe?.filter, onPicture }
     if (!recipe) return this.append(frame as VideoFrame)
     this.recentTimes = [...this.recentTimes.slice(1 - RATE_WINDOW_FRAMES), frame.at]
     if (frame.key && (this.converterFailed || this.rateHasChanged())) void this.stopConverter()
@@ -83,6 +92,7 @@ export class VideoStream {
       from: this.resumeAt ?? Math.max(newestShown.at, (this.last?.decodeAt ?? 0) + 1),
       framesPerSecond: this.converterRate,
       onFrame: (converted) => this.takeConverted(converted, input),
+      onPicture: this.onPicture,
     })
     this.resumeAt = undefined
     this.converter = converter

@@ -13,7 +13,10 @@ import { cameraNow } from '../clock'
 import type { Channel, Lease } from '../media/channel'
 import type { AudioFrame, VideoFrame } from '../media/frames'
 import { LiveSound } from '../media/live-sound'
+import { turnPicture, type OnPicture, type Picture } from '../media/picture'
+import { PictureDecoder } from '../media/picture-decoder'
 import { FULL_SIZE, mirroring, sdRecipe, vp8Recipe, type Size } from '../media/recipes'
+import { rotationOf } from '../media/rotation'
 import { VideoStream } from '../media/video-stream'
 import { WarmBuffer } from '../media/warm-buffer'
 import { PanTilt } from '../ptz/pan-tilt'
@@ -49,6 +52,10 @@ export class SourceChannel implements Channel {
   private opusBuffer = new WarmBuffer<AudioFrame>(LIVE)
   private toOpus = new LiveSound(this.opusBuffer)
   private leases = { vp8: new Set<object>(), opus: new Set<object>() }
+  private watcher?: (picture: Picture) => void
+  private onPicture: OnPicture = (picture, mirrored) =>
+    this.watcher?.(turnPicture(picture, rotationOf(this, { mirrored })))
+  private pictureDecoder: PictureDecoder
 
   constructor(
     private source: Source,
@@ -57,6 +64,7 @@ export class SourceChannel implements Channel {
   ) {
     const stream = () => new VideoStream(LIVE, log)
     this.streams = { hd: stream(), sd: stream(), vp8: stream() }
+    this.pictureDecoder = new PictureDecoder(this.onPicture, log)
     this.main = new Ingest(source, RECORDED, log)
     this.panTilt = new PanTilt(source.motor, log)
     this.original = this.main.video.buffer
@@ -103,6 +111,10 @@ export class SourceChannel implements Channel {
     return lease
   }
 
+  watchPictures(watcher: ((picture: Picture) => void) | undefined) {
+    this.watcher = watcher
+  }
+
   opus() {
     return leaseOn(this.opusBuffer, this.leases.opus, this.toOpus)
   }
@@ -119,7 +131,8 @@ export class SourceChannel implements Channel {
       this.panTilt.close(),
       this.watchingDoorbell,
     ])
-    await Promise.all([...Object.values(this.streams), this.toOpus].map((each) => each.stop()))
+    const makers = [...Object.values(this.streams), this.toOpus, this.pictureDecoder]
+    await Promise.all(makers.map((each) => each.stop()))
   }
 
   private openSubstream(source: Source) {
@@ -138,6 +151,7 @@ export class SourceChannel implements Channel {
   private onHd(frame: VideoFrame) {
     if (this.sdIsFromSubstream()) return
     this.streams.sd.take(frame, this.streams.hd.buffer, sdRecipe(frame.format))
+    this.makePictures(frame, [this.main.video, this.streams.hd, this.streams.sd])
   }
 
   private onSubstream(frame: VideoFrame, { video, hasBFrames }: Ingest) {
@@ -150,6 +164,20 @@ export class SourceChannel implements Channel {
     const unflipped = usable ? undefined : sdRecipe(shape)
     const recipe = this.main.flipped ? mirroring(sdRecipe(shape)) : unflipped
     this.streams.sd.take(frame, video.buffer, recipe)
+    this.makePictures(frame, [video, this.streams.sd])
+  }
+
+  /**
+   * The first conversion on the way to SD decodes what the camera sent, so its pictures cost no
+   * second decoding. Where there is none, `frame` is still the camera's own.
+   */
+  private makePictures(frame: VideoFrame, wayToSd: VideoStream[]) {
+    const first = wayToSd.find((stream) => stream.isConverting)
+    for (const stream of [this.main.video, this.streams.hd, ...wayToSd]) {
+      stream.onPicture = this.watcher && stream === first ? this.onPicture : undefined
+    }
+    if (this.watcher && !first) this.pictureDecoder.write(frame)
+    else void this.pictureDecoder.stop()
   }
 
   private sdIsFromSubstream() {

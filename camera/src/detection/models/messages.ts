@@ -1,4 +1,4 @@
-import type { Picture } from '../picture'
+import type { Picture } from '../../media/picture'
 
 export const MODEL_TYPES = ['human', 'face', 'crying'] as const
 export type ModelType = (typeof MODEL_TYPES)[number]

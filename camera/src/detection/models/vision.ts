@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises'
 import '@tensorflow/tfjs-backend-wasm'
 import { loadGraphModelSync } from '@tensorflow/tfjs-converter'
 import * as tf from '@tensorflow/tfjs-core'
-import { PICTURE_SIDE, type Picture } from '../picture'
+import { PICTURE_SIDE, type Picture } from '../../media/picture'
 
 /** NanoDet scores each place for the 80 classes of COCO, of which the first is "person". */
 const COCO_CLASSES = 80

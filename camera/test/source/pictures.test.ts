@@ -1,0 +1,94 @@
+import { expect, test } from 'vitest'
+import type { Channel } from '../../src/media/channel'
+import { words } from '../../src/media/ffmpeg'
+import type { Picture } from '../../src/media/picture'
+import { CLIP_FPS, makeClip, scratchFile } from '../support/clips'
+import { startMockCamera } from '../support/mock-rtsp'
+import { ffmpegOutput } from '../support/run-ffmpeg'
+import { frozen, STILL_SCENES } from '../support/still-scenes'
+import { nextFrames, openSource } from '../support/watch-channel'
+
+const LIT_TOP_LEFT = 'color=c=black,drawbox=w=iw/2:h=ih/2:c=white:t=fill'
+
+/** With a fixed quantiser every frame decodes alike, which no conversion of ours keeps up. */
+async function stillCamera(size: string, options = '') {
+  const file = scratchFile('still.mp4')
+  const scene = frozen(STILL_SCENES.gravel, size, CLIP_FPS)
+  const encoder = `-c:v libx264 -preset veryfast -qp 12 -g 10 -bf 0 ${options}`
+  await ffmpegOutput([...words(`-f lavfi -i ${scene} -t 1 ${encoder}`), file])
+  return (await startMockCamera(file)).url
+}
+
+async function nextPictures(channel: Channel, count: number) {
+  const pictures: Picture[] = []
+  channel.watchPictures((picture) => pictures.push(picture))
+  await expect.poll(() => pictures.length, { timeout: 30_000 }).toBeGreaterThanOrEqual(count)
+  return pictures
+}
+
+async function cornersOf(channel: Channel) {
+  const { width, height, rgb } = (await nextPictures(channel, 1))[0]
+  const corners = [0, width - 1, (height - 1) * width, height * width - 1]
+  return `${width}x${height} ${corners.map((pixel) => (rgb[3 * pixel] > 128 ? '#' : '.')).join('')}`
+}
+
+test.each([
+  ['no substream', '', undefined],
+  ['B-frames', '-bf 2 -b_strategy 0', undefined],
+  ['a stream that has to be converted', '-pix_fmt yuv422p', undefined],
+  ['a substream', '', '640x360'],
+  ['a squeezed substream', '', '640x480'],
+])('with %s, pictures are as still as what the camera sent', async (_, options, substream) => {
+  const main = await stillCamera('960x540', options)
+  const { channel } = await openSource(main, substream && (await stillCamera(substream)))
+  await nextFrames(channel.video('sd').buffer, 15)
+
+  const pictures = await nextPictures(channel, 8)
+  const { rgb: first } = pictures[0]
+  for (const { width, height, rgb } of pictures) {
+    expect([width, height]).toEqual([416, 234])
+    const change = rgb.reduce((sum, value, index) => sum + Math.abs(value - first[index]), 0)
+    expect(change / rgb.length).toBeLessThan(0.5)
+  }
+  expect(pictures.at(-1).at).toBeGreaterThan(pictures[0].at)
+})
+
+test('pictures come from the substream, and from the main stream once that is lost', async () => {
+  const main = await startMockCamera(await makeClip({ picture: 'color=c=white' }))
+  const sub = await startMockCamera(await makeClip({ picture: 'color=c=black', size: '160x90' }))
+  const { channel } = await openSource(main.url, sub.url)
+  await expect.poll(() => cornersOf(channel)).toBe('416x234 ....')
+  sub.close()
+  await expect.poll(() => cornersOf(channel)).toBe('416x234 ####')
+})
+
+test('pictures are upright at each rotation, flipped too', async () => {
+  const camera = await startMockCamera(await makeClip({ picture: LIT_TOP_LEFT }))
+  const { channel } = await openSource(camera.url)
+  for (const [rotation, flipped, corners] of [
+    [0, false, '416x234 #...'],
+    [90, false, '234x416 .#..'],
+    [180, false, '416x234 ...#'],
+    [270, false, '234x416 ..#.'],
+    [90, true, '234x416 #...'],
+  ] as const) {
+    channel.orient({ rotation, flipped })
+    await expect.poll(() => cornersOf(channel)).toBe(corners)
+  }
+})
+
+test('SD loses no frame when pictures start and stop', async () => {
+  const { channel } = await openSource((await startMockCamera(await makeClip())).url)
+  const { buffer } = channel.video('sd')
+  await nextFrames(buffer, 3)
+  const shown = new Set<number>()
+  const sent: number[] = []
+  buffer.arrivals.on(({ at }) => shown.add(at))
+  channel.original.arrivals.on(({ at }) => sent.push(at))
+
+  await nextPictures(channel, 3)
+  channel.watchPictures(undefined)
+  const { format } = buffer.latest
+  await expect.poll(() => buffer.latest.format !== format).toBe(true)
+  expect(sent.filter((at) => at <= buffer.latest.at && !shown.has(at))).toEqual([])
+})
