@@ -6,6 +6,7 @@ import path from 'node:path'
 import { DEFAULT_SETTINGS, Emitter } from '@homecam/protocol'
 import { pino } from 'pino'
 import { expect, onTestFinished, test } from 'vitest'
+import { TrueClock } from '../../camera/src/clock'
 import { startDetection } from '../../camera/src/detection/service'
 import { ConfigStore } from '../../camera/src/device/config-store'
 import { openChannels } from '../../camera/src/source'
@@ -55,6 +56,7 @@ test(
     const stop = startDetection({
       channels,
       config,
+      clock: new TrueClock(),
       activity: new Emitter(),
       events: { send: (event) => events.set(event.type, event) },
       dataDir,
