@@ -11,7 +11,7 @@ const GB = 1e9
 
 async function startHome(quotaBytes) {
   const lines = []
-  const log = pino({}, { write: (line) => lines.push(JSON.parse(line)) })
+  const log = pino({}, { write: (line) => lines.push(JSON.parse(line).msg) })
   const options = { dataDir: newFolder(), cloudQuota: quotaBytes / GB, log }
   const { stage, owner, device: camera } = await startHousehold(options)
   const doorbell = await stage.pair(owner)
@@ -35,7 +35,7 @@ async function startHome(quotaBytes) {
   const plan = (device) => call('GET', device, '/cloud-plan')
   const held = async () =>
     [...(await ids(camera)), ...(await ids(doorbell))].reduce((sum, id) => sum + sizes.get(id), 0)
-  const drops = () => lines.filter(({ msg }) => msg.startsWith('Deleted cloud clips early'))
+  const drops = () => lines.filter((line) => line.endsWith('needed the room'))
   return { stage, owner, options, camera, doorbell, call, add, pass, ids, plan, held, drops, sizes }
 }
 
@@ -120,17 +120,17 @@ test('the count of bytes follows a drop, the nightly purge and a removal', async
 })
 
 test('drops are logged in sums, the first at once and then hourly', async () => {
-  const { stage, camera, add, drops, sizes } = await startHome(5000)
-  const bytes = sizes.get(await add(camera, -HOUR))
-  for (let minute = -4; minute < 0; minute++) {
-    await add(camera, minute * MINUTE)
+  const { stage, camera, add, drops } = await startHome(150_000)
+  const line = (what) => `Deleted ${what} of device ${camera.id}: new ones needed the room`
+  for (let minute = -5; minute < 0; minute++) {
+    await add(camera, minute * MINUTE, { bytes: 100_000 })
     await stage.pass(0)
   }
-  await expect.poll(drops).toMatchObject([{ deviceId: camera.id, clips: 1, bytes }])
-  await stage.restartAfter(HOUR)
-  await stage.pass(0)
+  await expect.poll(drops).toEqual([line('1 cloud clips (0.1 MB)')])
+  await stage.restartAfter(0)
   await stage.pass(HOUR)
-  await expect.poll(drops).toMatchObject([{ clips: 1 }, { clips: 3, bytes: 3 * bytes }])
+  await stage.pass(HOUR)
+  await expect.poll(drops).toEqual([line('1 cloud clips (0.1 MB)'), line('3 cloud clips (0.3 MB)')])
 })
 
 test("the app hears of a device's first clip, and of no other", async () => {

@@ -41,19 +41,20 @@ export async function logDroppedClips(context: Context) {
       ])
     )
     .execute()
-  for (const { ownerId, ...dropped } of due) {
+  for (const { ownerId, deviceId, clips, bytes } of due) {
     await inAccount(context, ownerId, ({ db }) =>
       db
         .updateTable('cloudPlans')
         .set((eb) => ({
-          unloggedClips: eb('unloggedClips', '-', dropped.clips),
-          unloggedBytes: eb('unloggedBytes', '-', dropped.bytes),
+          unloggedClips: eb('unloggedClips', '-', clips),
+          unloggedBytes: eb('unloggedBytes', '-', bytes),
           dropsLoggedAt: timestamp(context.running),
         }))
-        .where('deviceId', '=', dropped.deviceId)
+        .where('deviceId', '=', deviceId)
         .execute()
     )
-    context.log.info(dropped, 'Deleted cloud clips early, to make room for new ones')
+    const what = `${clips} cloud clips (${(bytes / 1e6).toFixed(1)} MB) of device ${deviceId}`
+    context.log.info(`Deleted ${what}: new ones needed the room`)
   }
 }
 

@@ -8,7 +8,7 @@ export const cloud = {
   keepHint: 'Older clips are deleted each night.',
   days: '{{days}} days',
   usage: 'Your devices use {{used}} of {{quota}}.',
-  full: 'Cloud storage could not hold {{days}} days, so the oldest clips were deleted early. Rings go last.',
+  full: 'Cloud storage could not hold {{days}} days, so the oldest clips were deleted early.',
   tooSmall: 'Cloud storage cannot hold {{days}} days. At this rate it has room for {{length}}.',
   shorten: {
     question: 'Keep clips for only {{days}} days?',

@@ -11,7 +11,7 @@ export const cloud: Texts<typeof english> = {
   keepHint: 'Los clips más antiguos se borran cada noche.',
   days: '{{days}} días',
   usage: 'Tus dispositivos usan {{used}} de {{quota}}.',
-  full: 'En la nube no cupieron {{days}} días, y los clips más antiguos se borraron antes de tiempo. Los timbrazos se borran los últimos.',
+  full: 'En la nube no cupieron {{days}} días, y los clips más antiguos se borraron antes de tiempo.',
   tooSmall: 'En la nube no caben {{days}} días. A este ritmo hay sitio para {{length}}.',
   shorten: {
     question: '¿Conservar los clips solo {{days}} días?',
