@@ -23,6 +23,7 @@ export async function restore(path: string, options: BackupOptions) {
     if (!(await file.stat()).isFile()) throw new UserError(`${path} is not a file.`)
     stores = await connectStores(options)
     await refuseOccupied(stores)
+    await stores.claim()
     const archive = new ArchiveReader(file)
     const contents = await readContents(archive, path)
     return await new Restoration(stores, archive, contents, options.signal).run()
