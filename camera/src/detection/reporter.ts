@@ -10,7 +10,7 @@ const MIN_EVENT_GAP_MS = 3000
 
 export interface ReporterOptions {
   config: { current: DeviceConfig }
-  clock?: Pick<TrueClock, 'timeOf'>
+  clock: Pick<TrueClock, 'timeOf'>
   activity: Emitter<Activity>
   events: Pick<EventSender, 'send'>
   log: Logger
@@ -27,7 +27,7 @@ export class Reporter {
     const { config, clock, activity, events, log } = this.options
     const { settings, timeZone } = config.current
     if (!settings[found.type] || !takeTurn(this.activeAt, found, ACTIVITY_GAP_MS)) return
-    if (!isWithinSchedule(settings.schedule, timeZone, clock?.timeOf(found.at) ?? found.at)) return
+    if (!isWithinSchedule(settings.schedule, timeZone, clock.timeOf(found.at))) return
     activity.emit(found)
 
     const gapMs = Math.max(settings.cooldownSec * 1000, MIN_EVENT_GAP_MS)
