@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { DeleteObjectCommand, ListObjectVersionsCommand, type S3Client } from '@aws-sdk/client-s3'
 import type { Logger } from 'pino'
@@ -27,7 +28,9 @@ export class Eraser {
   constructor(
     private place: Place,
     private log?: Logger
-  ) {}
+  ) {
+    setMaxListeners(0, this.stop.signal)
+  }
 
   /** The plain delete comes first, since it needs no further right. */
   async delete(Key: string) {
@@ -60,14 +63,14 @@ export class Eraser {
   private async sweep(db: Database) {
     const { prefix } = this.place
     const erased = { files: 0, versions: 0, bytes: 0 }
-    const keys = new Set<string>()
+    const hidden: { Key: string; madeAt: number }[] = []
     for (const folder of ['clips/', 'blobs/']) {
-      for await (const { Key, isHidden } of this.versionsUnder(prefix + folder)) {
-        if (isHidden) keys.add(Key)
+      for await (const { Key, madeAt, isHidden } of this.versionsUnder(prefix + folder)) {
+        if (isHidden) hidden.push({ Key, madeAt })
       }
     }
     try {
-      await severalAtOnce([...keys], async (key) => {
+      await severalAtOnce([...new Set(oldestFirst(hidden).map(({ Key }) => Key))], async (key) => {
         const id = FILE_NAME.exec(key.slice(prefix.length))?.[1]
         if (!id) return
         const versions = await this.eraseHidden(key, async (hasCurrent) => {
@@ -89,7 +92,7 @@ export class Eraser {
     const { client, Bucket } = this.place
     const all = []
     for await (const version of this.versionsUnder(Key)) if (version.Key === Key) all.push(version)
-    const hidden = all.filter(({ isHidden }) => isHidden)
+    const hidden = oldestFirst(all.filter(({ isHidden }) => isHidden))
     if (mayErase && !(await mayErase(hidden.length < all.length))) return []
     const sending = { abortSignal: this.stop.signal }
     for (const areMarkers of [false, true]) {
@@ -112,10 +115,11 @@ export class Eraser {
         ...(page.Versions ?? []).map((version) => ({ ...version, isMarker: false })),
         ...(page.DeleteMarkers ?? []).map((marker) => ({ ...marker, Size: 0, isMarker: true })),
       ]
-      for (const { Key, VersionId, IsLatest, Size = 0, isMarker } of entries) {
+      for (const { Key, VersionId, IsLatest, LastModified, Size = 0, isMarker } of entries) {
         if (!Key || !VersionId) continue
         this.isVersioned ||= VersionId !== 'null'
-        yield { Key, VersionId, Size, isMarker, isHidden: isMarker || IsLatest === false }
+        const isHidden = isMarker || IsLatest === false
+        yield { Key, VersionId, Size, isMarker, isHidden, madeAt: Number(LastModified) }
       }
       if (!page.IsTruncated || !page.NextKeyMarker) return
       from = { KeyMarker: page.NextKeyMarker, VersionIdMarker: page.NextVersionIdMarker }
@@ -131,6 +135,11 @@ export class Eraser {
       'The store of --s3-url keeps deleted footage as old versions, and refuses to erase them. Allow the key s3:ListBucketVersions and s3:DeleteObjectVersion, and lift any object lock. They are then erased.'
     )
   }
+}
+
+/** A refusal ends the work, and object locks expire in this order. */
+function oldestFirst<Version extends { madeAt: number }>(versions: Version[]) {
+  return versions.sort((a, b) => a.madeAt - b.madeAt)
 }
 
 async function isListed(db: Database, id: string) {
