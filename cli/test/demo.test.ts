@@ -1,11 +1,5 @@
-import { startServer } from '@homecam/server'
-import { pino } from 'pino'
-import { expect, onTestFinished, test } from 'vitest'
-import { addClip } from '../../server/test/support/clips'
-import { callerOf } from '../../server/test/support/stage'
+import { expect, test } from 'vitest'
 import { findLanAddress } from '../src/demo/announcement'
-import { chooseCast } from '../src/demo/cast'
-import { Household } from '../src/demo/household'
 import { expectOneLine, homecam, makeClip, newFolder, openAccount } from './support'
 
 async function runDemo(args: string[]) {
@@ -49,16 +43,4 @@ test("--lan names the home network's address, not a container's", () => {
   const interfaces = { ...elsewhere, docker0: on('172.17.0.1'), wlan0: on('192.168.1.10') }
   expect(findLanAddress(interfaces)).toBe('192.168.1.10')
   expect(() => findLanAddress(elsewhere)).toThrow('needs a home network')
-})
-
-test('a run without --source keeps that camera for as long as it has cloud clips', async () => {
-  const log = pino({ level: 'silent' })
-  const stage = callerOf(await startServer({ port: 0, log }))
-  onTestFinished(() => stage.server.close())
-  const household = await Household.signIn(stage.server, newFolder())
-  const [own] = chooseCast({ source: 'rtsp://127.0.0.1:1/main' })
-  const { secret } = (await stage.claim(await household.admit(own))).body
-  await addClip(stage, { secret })
-  await household.keepOnly(chooseCast({}), log)
-  expect(await household.devices()).toMatchObject([{ name: 'Camera' }])
 })

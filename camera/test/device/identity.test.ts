@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto'
 import { readFileSync, statSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { json } from 'node:stream/consumers'
@@ -7,7 +6,7 @@ import { Identity } from '../../src/device/identity'
 import { pair } from '../../src/pairing/pair'
 import { acceptClaim, log, newFolder, refuseClaim, serve } from './support'
 
-const accepting = (ownerId?) => serve((_, response) => acceptClaim(response, ownerId))
+const accepting = () => serve((_, response) => acceptClaim(response))
 const refusing = () => serve((_, response) => refuseClaim(response, 'token_invalid', 'Used'))
 const hangingUp = () => serve((request) => request.destroy())
 
