@@ -6,7 +6,7 @@ export default defineConfig({
   root: fileURLToPath(new URL('..', import.meta.url)),
   test: {
     name: 'storage-elsewhere',
-    include: ['server/test/**/*.{test,elsewhere}.ts'],
+    include: ['server/test/**/*.{test,elsewhere}.ts', 'e2e/system/*.elsewhere.ts'],
     globalSetup: 'e2e/support/elsewhere-setup.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
