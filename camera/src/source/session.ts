@@ -64,6 +64,8 @@ export class Session {
     this.order = DecodeOrder.learnedFrom(pictures)
     if (pictures.length <= this.order.depth) return
     this.opening = undefined
+    // This holds until the decoding order is steady, which it may not yet be after these pictures.
+    this.pictureAnchor.observe(time, picture.arrival)
     this.pictureAnchor.restart()
     const decodeTimes = pictures.map((held) => this.observe(held))
     pictures.forEach((held, index) => this.emitPicture(held, decodeTimes[index]!))
