@@ -222,6 +222,7 @@ export class Card {
   private async record() {
     if (!this.isRecording) return
     const folder = await this.mountIfThere()
+    if (this.tapes.length === 0) return
     const wasEmpty = !folder.hasOwn
     await this.dating.apply(folder)
     const room = await this.space.makeRoom(folder, this.mounted!.sizeBytes, this.waitingBytes)

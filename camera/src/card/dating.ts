@@ -27,16 +27,20 @@ export class Dating {
   private leftAt?: number
   private sleptMs: () => number
   private lastSleptMs: number
+  private beganAt: number
 
   constructor(private options: DatingOptions) {
     this.sleptMs = options.sleptMs ?? (() => uptime() * 1000 - performance.now())
     this.lastSleptMs = this.sleptMs()
+    this.beganAt = options.now() - options.limits.segmentMs
   }
 
   /** A leap far from where the run began must last a while, before it is believed. */
   hear(trueNow: number) {
     const { limits, now } = this.options
     const offsetMs = Math.round(trueNow - now())
+    // A clock that started at zero would date this run before 1970, which no name can hold.
+    if (this.beganAt + offsetMs < 0) return
     if (this.heard && isSame(offsetMs, this.heard.offsetMs)) return
     const isLeap =
       this.agreedAt !== undefined &&

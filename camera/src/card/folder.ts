@@ -1,5 +1,5 @@
 import { constants } from 'node:fs'
-import { access, open, opendir, readFile, rename, rm } from 'node:fs/promises'
+import { access, open, opendir, readFile, rename, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import type { CardSpan, NewRecord } from '@homecam/protocol'
 import { diskOf, syncFolder } from '@homecam/protocol/disk'
@@ -12,6 +12,8 @@ import { SegmentWriter } from './segment-writer'
 
 /** The card's own folder, inside the one that the owner named. */
 export const RECORDINGS = 'homecam-recordings'
+/** An empty file, since a full disk has room only for a name. */
+const ADVANCE = 'before-advance-'
 const NAMES_AT_ONCE = 256
 
 export interface FolderOptions {
@@ -26,6 +28,8 @@ export class CardFolder {
   usedBytes = 0
   largestBytes = 0
   nextNumber = 0
+  /** What it held before it deleted in advance, until it has written as much. */
+  bytesBeforeAdvance?: number
 
   private catalogue = new Catalogue()
   private writers = new Map<number, SegmentWriter>()
@@ -126,6 +130,18 @@ export class CardFolder {
     if (this.catalogue.delete(segment)) this.usedBytes -= segment.bytes
   }
 
+  async beginAdvance(bytesBefore: number) {
+    if (this.bytesBeforeAdvance !== undefined) return
+    await writeFile(join(this.path, ADVANCE + bytesBefore), '', { mode: 0o600 })
+    this.bytesBeforeAdvance = bytesBefore
+  }
+
+  async endAdvance() {
+    if (this.bytesBeforeAdvance === undefined) return
+    await rm(join(this.path, ADVANCE + this.bytesBeforeAdvance), { force: true })
+    this.bytesBeforeAdvance = undefined
+  }
+
   /** Makes it the owner's. */
   adopt(segment: Segment) {
     return this.refile(segment, { owner: this.options.owner })
@@ -167,6 +183,9 @@ export class CardFolder {
       const segment = parseName(name)
       if (segment?.finished) this.enter(segment)
       else if (segment) unfinished.push(segment)
+      else if (name.startsWith(ADVANCE)) {
+        this.bytesBeforeAdvance = Number(name.slice(ADVANCE.length)) || 0
+      }
     })
     for (const segment of unfinished) {
       const file = await readFile(this.pathOf(segment))

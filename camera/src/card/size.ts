@@ -39,10 +39,12 @@ export async function settleSize(folder: CardFolder, options: SizeOptions, limit
   const { usedBytes } = folder
   const reachable = (await folder.diskFreeBytes()) + usedBytes
   const defaultBytes = Math.floor(Math.min(limits.defaultBytes, reachable * DEFAULT_SHARE))
-  const known = stored?.bytes ?? (usedBytes > defaultBytes ? usedBytes + defaultBytes : 0)
   const isChosen = stored?.isChosen ?? false
+  // Recordings were copied in, or written by an earlier release. Only a person's size may cut them.
+  const isOutgrown = usedBytes > (stored ? stored.bytes + limits.unwrittenBytes : defaultBytes)
+  const known = isOutgrown && !isChosen ? usedBytes + defaultBytes : (stored?.bytes ?? 0)
   const present = { bytes: isChosen ? known : Math.max(known, defaultBytes), isChosen }
-  const size = choose(present, stored?.asked, usedBytes, options)
+  const size = choose(present, stored?.asked, folder, options)
   if (!isDeepStrictEqual(size, stored)) await writeUnlessFull(path, size)
   if (size.asked) {
     options.log.warn(
@@ -57,13 +59,15 @@ export async function settleSize(folder: CardFolder, options: SizeOptions, limit
 function choose(
   present: Size,
   asked: Size['asked'],
-  usedBytes: number,
+  { usedBytes, largestBytes }: CardFolder,
   options: SizeOptions
 ): Size {
   const { sizeBytes: bytes, confirmation } = options
   if (bytes === undefined) return present
   const code = asked?.bytes === bytes ? asked.code : randomBytes(4).toString('hex')
-  const deletesNothing = bytes >= Math.min(usedBytes, present.bytes)
+  // A full card stops a little above its size, and would drop that segment for the next anyway.
+  const deletesNothing =
+    bytes > usedBytes - largestBytes || bytes >= Math.min(usedBytes, present.bytes)
   if (deletesNothing || confirmation?.trim() === code) return { bytes, isChosen: true }
   return { ...present, asked: { bytes, code } }
 }

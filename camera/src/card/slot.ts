@@ -62,7 +62,9 @@ export class CardSlot {
     const before = this.used[this.name]
     if (!before) return
     if (before.hadOwnDisk ? await this.hasOwnDisk() : await diskIdOf(this.recordings)) return
-    throw new Error('The card is not there. Mount its disk, or format it in the app to start anew.')
+    throw new Error(
+      `The card at ${this.dir} is not there. Mount its disk, or format it in the app to start anew.`
+    )
   }
 
   async noteUse() {

@@ -49,7 +49,11 @@ export class Space {
     const needed = marginBytes + waitingBytes
     if (reachable < needed || (folder.usedBytes === 0 && diskFree() < minFreeBytes)) throw noRoom()
 
+    if (!this.isRecording && folder.bytesBeforeAdvance !== undefined) {
+      this.grownBytes = Math.min(0, folder.usedBytes - folder.bytesBeforeAdvance)
+    }
     if (diskRoom() >= 0) this.grownBytes = 0
+    if (this.grownBytes >= 0) await folder.endAdvance()
     this.isOverwriting ??= room() < folder.largestBytes
     if (room() > 2 * folder.largestBytes || folder.usedBytes === 0) this.isOverwriting = false
     let count = 0
@@ -65,6 +69,7 @@ export class Space {
       await folder.remove(oldest)
       this.purged.add(oldest)
       this.grownBytes -= isForDisk ? oldest.bytes : Math.max(0, this.grownBytes)
+      if (this.grownBytes < 0) await folder.beginAdvance(folder.usedBytes - this.grownBytes)
     }
     const isDue = this.now() >= this.logAt || this.purged.count >= MAX_DELETIONS_AT_ONCE
     if (count > 0 && count < MAX_DELETIONS_AT_ONCE && isDue) this.flushLog()

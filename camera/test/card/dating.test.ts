@@ -61,6 +61,13 @@ test('a leap that lasts is believed, and undone with the clock', async () => {
   expect(await spansAfter(run)).toEqual([span(T, 8)])
 })
 
+test('a clock that starts at zero loses no recording', async () => {
+  const run = await start()
+  await run.play(8)
+  await run.card.setTrueTime(1000)
+  expect(await spansAfter(run)).toEqual([span(T, 8)])
+})
+
 test('dates that have long been right stay where they are at a jump', async () => {
   const run = await start({ limits: { provenMs: 7000 } })
   const { card, source, play, spans } = run

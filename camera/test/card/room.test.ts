@@ -52,6 +52,18 @@ test('an old card that is larger than the default keeps its footage, with room t
   expect(await run(dir)).toMatchObject({ oldestAt: 0, cardFreeMb: 9 })
 })
 
+test('a default size does not cut recordings that were copied in', async () => {
+  const dir = newFolder()
+  await run(dir)
+  fs.cpSync(oldCard(100, 10 * MB), dir, { recursive: true })
+  expect(await run(dir)).toMatchObject({ oldestAt: 0, cardFreeMb: 9 })
+})
+
+test('an old card that stopped just above its size keeps that size without a question', async () => {
+  const full = await run(oldCard(100, MB), { sizeBytes: 100 * MB - 1000 })
+  expect(full).toMatchObject({ code: undefined, oldestAt: 1000 })
+})
+
 test('a size that would delete footage waits for its code, which works once', async () => {
   const dir = oldCard(100, MB)
   expect(await run(dir, { sizeBytes: 200 * MB })).toMatchObject({ code: undefined })
@@ -106,6 +118,23 @@ test('a program that takes each freed byte gets them only once', async () => {
   await expect.poll(() => tries).toBeGreaterThan(20)
   expect(card.status).toMatchObject({ cardState: 'error', cardCrowded: true })
   expect(reels().filter((name) => name.endsWith(`-${MB}.reel`)).length).toBeGreaterThanOrEqual(97)
+})
+
+test('restarts on a disk with no room free nothing more, until the card has written as much', async () => {
+  let freeBytes = 0
+  mockDisk(() => freeBytes)
+  const dir = oldCard(100, MB)
+  const keptAfterStart = async (options = {}) => {
+    const { card, reels } = await start({ dir, ...options })
+    await card.close()
+    return reels().filter((name) => name.endsWith(`-${MB}.reel`)).length
+  }
+  expect(await keptAfterStart({ channels: [] })).toBe(100)
+  for (let turn = 0; turn < 3; turn++) expect(await keptAfterStart()).toBe(98)
+  freeBytes = 2000 * MB
+  expect(await keptAfterStart()).toBe(98)
+  freeBytes = 0
+  expect(await keptAfterStart()).toBe(96)
 })
 
 test('a card that joins a full disk says how little it holds', async () => {
