@@ -26,21 +26,24 @@ export function cloudReach(plan: CloudPlan, now: number): Reach {
   return { backTo: backToLabel(plan.oldestAt, now), shortfall: quotaShortfall(plan) }
 }
 
-export function cardReach({ cardState, cardOldestAt, cardCrowded }: Device, now: number): Reach {
+/** A card's length is taken at the device's last report, since it may have recorded nothing since. */
+export function cardReach(device: Device, now: number): Reach {
+  const { cardState, cardOldestAt: oldestAt, cardCrowded, lastSeenAt } = device
+  const until = Date.parse(lastSeenAt)
   const isRead = cardState === 'ok' || cardState === 'full'
-  const backTo = isRead && cardOldestAt !== undefined ? backToLabel(cardOldestAt, now) : undefined
+  const backTo = isRead && oldestAt !== undefined ? backToLabel(oldestAt, now, until) : undefined
   if (!cardCrowded) return { backTo }
-  if (!isRead || !cardOldestAt) return { backTo, shortfall: i18n.t('card.diskFull') }
-  const length = roughLength(now - Date.parse(cardOldestAt))
+  if (!isRead || !oldestAt) return { backTo, shortfall: i18n.t('card.diskFull') }
+  const length = roughLength(until - Date.parse(oldestAt))
   return { backTo, shortfall: i18n.t('card.crowded', { length }) }
 }
 
-function backToLabel(oldestAt: string | null, now: number) {
+function backToLabel(oldestAt: string | null, now: number, until = now) {
   if (oldestAt === null) return i18n.t('playback.reach.nothing')
-  const oldest = Math.min(Date.parse(oldestAt), now)
+  const oldest = Date.parse(oldestAt)
   return i18n.t('playback.reach.backTo', {
-    start: startLabel(new Date(oldest), new Date(now)),
-    length: roughLength(now - oldest),
+    start: startLabel(new Date(Math.min(oldest, now)), new Date(now)),
+    length: roughLength(until - oldest),
   })
 }
 

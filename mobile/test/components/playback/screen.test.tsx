@@ -109,7 +109,8 @@ beforeEach(async () => {
 })
 
 test('it says how far back the chosen source goes', async () => {
-  await open({ device: { cardOldestAt: new Date(Date.now() - 30 * 3_600_000).toISOString() } })
+  const cardOldestAt = new Date(Date.now() - 30 * 3_600_000).toISOString()
+  await open({ device: { cardOldestAt, lastSeenAt: new Date().toISOString() } })
   expect(screen.getByText(/^Recorded back to \w+day, about 3 days$/)).toBeVisible()
   expect(screen.getByText(/cannot hold 7 days.* about 4 days/)).toBeVisible()
   await press('Memory card')

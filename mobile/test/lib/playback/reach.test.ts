@@ -6,7 +6,7 @@ const MINUTE = 60_000
 const HOUR = 60 * MINUTE
 const DAY = 24 * HOUR
 const ago = (ms) => new Date(FRIDAY - ms).toISOString()
-const card = (fields) => cardReach({ cardState: 'ok', ...fields }, FRIDAY)
+const card = (fields) => cardReach({ cardState: 'ok', lastSeenAt: ago(0), ...fields }, FRIDAY)
 const back = (ms) => card({ cardOldestAt: ago(ms) }).backTo.replace(/\s/g, ' ')
 
 afterEach(() => i18n.changeLanguage('en'))
@@ -42,6 +42,14 @@ test('a card on a full disk says how little it holds', () => {
   expect(card(crowded).shortfall).toMatch(/disk is full, so the card holds only about 20 seconds/)
   expect(card({ ...crowded, cardState: 'error' })).toEqual({
     shortfall: expect.stringMatching(/^The card's disk is full\. Free/),
+  })
+})
+
+test('a card grows no longer while its device is silent', () => {
+  const silent = { cardState: 'full', cardCrowded: true, lastSeenAt: ago(3 * DAY) }
+  expect(card({ ...silent, cardOldestAt: ago(3 * DAY + 20_000) })).toEqual({
+    backTo: 'Recorded back to Tuesday, about 20 seconds',
+    shortfall: expect.stringMatching(/holds only about 20 seconds/),
   })
 })
 
