@@ -65,6 +65,14 @@ test('an only ring stays though it is the largest holding', async () => {
   expect([await ids(doorbell), (await ids(camera)).length]).toEqual([[ring], 2])
 })
 
+test('a stuck button pushes out its own rings, and not the clips of a camera', async () => {
+  const { camera, doorbell, add, ids } = await startHome(18_000)
+  const motion = await add(camera, -DAY)
+  const rings = []
+  for (let minute = -6; minute < 0; minute++) rings.push(await add(doorbell, minute * MINUTE, RING))
+  expect([await ids(camera), await ids(doorbell)]).toEqual([[motion], rings.slice(-3)])
+})
+
 test('rings go last, also inside a clip that began as motion, whichever came first', async () => {
   const { stage, doorbell, add, ids } = await startHome(18_000)
   const press = (ms) => stage.event(doorbell, { type: 'doorbell_ring', ts: stage.timeIn(ms) })
@@ -104,6 +112,14 @@ test('under a quota that has shrunk, no more is deleted than is written', async 
     expect(now).toBeLessThan(before + 9200)
   }
   expect(await plan(camera)).toMatchObject({ usedBytes: await held(), quotaBytes: 10_000 })
+})
+
+test('over a quota that has shrunk, a plan promises the days that the account holds', async () => {
+  const { stage, options, camera, add, plan } = await startHome(GB)
+  for (let day = -5; day < 0; day++) await add(camera, day * DAY)
+  options.cloudQuota = 5000 / GB
+  await stage.restartAfter(0)
+  expect((await plan(camera)).roomForDays).toBeCloseTo(5)
 })
 
 test('the count of bytes follows a drop, the nightly purge and a removal', async () => {

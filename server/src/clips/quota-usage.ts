@@ -34,12 +34,14 @@ export async function describeUsage(context: Context, device: DeviceRow) {
     return { ...row, bytesPerDay, wanted }
   })
   const own = holders.find(({ deviceId }) => deviceId === device.id)
+  const usedBytes = holders.reduce((sum, holder) => sum + holder.usedBytes, 0)
   const share = largestShare(
     holders.map(({ wanted }) => wanted),
-    context.cloudQuotaBytes
+    // An account that is over a shrunk quota keeps the room that it has.
+    Math.max(context.cloudQuotaBytes, usedBytes)
   )
   return {
-    usedBytes: holders.reduce((sum, { usedBytes }) => sum + usedBytes, 0),
+    usedBytes,
     quotaBytes: context.cloudQuotaBytes,
     oldestAt: own?.oldestAt ?? null,
     roomForDays: own && own.wanted > share ? share / own.bytesPerDay : null,
