@@ -49,7 +49,7 @@ export async function openInstallation(stores: Stores, options: InstallationOpti
   if (fileStore === 's3') {
     options.log?.info(`Copy the new ${keyFile} off this computer: no clip opens without it.`)
   }
-  return startWithNewKey(stores)
+  return startWithNewKey(stores, options.log)
 }
 
 export async function readBucketLabel({ files }: Stores) {
@@ -74,13 +74,15 @@ function bucketInUse() {
 }
 
 /** The key is saved last, so that a start that is cut short leaves no key that nothing knows. */
-async function startWithNewKey(stores: Stores) {
+async function startWithNewKey(stores: Stores, log?: Logger) {
   const key = newMasterKey()
-  await stores.db.transaction().execute(async (db) => {
-    await discardAllClips(db)
+  const { clips } = await stores.db.transaction().execute(async (db) => {
+    const lost = await discardAllClips(db)
     await discardAllThumbnails(db)
     await bindToKey(stores, db, key)
+    return lost
   })
+  if (clips > 0) log?.info(`Deleted ${clips} cloud clips, which only the lost key could open`)
   await writeMasterKey(stores.keyFile, key)
   return key
 }

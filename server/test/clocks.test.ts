@@ -1,3 +1,4 @@
+import { rmSync } from 'node:fs'
 import { join } from 'node:path'
 import { OFFLINE_AFTER_MS, RING_DURATION_MS } from '@homecam/protocol'
 import { pino } from 'pino'
@@ -14,11 +15,11 @@ const HOUR = 60 * MINUTE
 const DAY = 24 * HOUR
 const YEAR = 365 * DAY
 
-async function startHome() {
+async function startHome(options = {}) {
   const dataDir = newFolder()
   const logged: string[] = []
   const log = pino({}, { write: (line) => logged.push(JSON.parse(line).msg) })
-  const { stage, owner, device } = await startHousehold({ dataDir, log })
+  const { stage, owner, device } = await startHousehold({ dataDir, log, ...options })
   await stage.restartAfter(0)
   return { dataDir, logged, owner, device, stage, ...readerOf(stage, owner, device) }
 }
@@ -232,4 +233,28 @@ test('what a backup restores, 8 days later, gets its full period', async () => {
   expect(await alerts('motion')).toHaveLength(1)
   await later.pass(DAY + 1000)
   expect([await clips(), await alerts('motion')]).toEqual([[], []])
+})
+
+test('the restore of an old backup revives no token or link from after it', async () => {
+  const { stage, owner, device, dataDir } = await startHome()
+  const clipId = await addClip(stage, device)
+  const [file, copy] = [join(newFolder(), 'home.tar'), newFolder()]
+  await backUp(file, await storageIn(dataDir))
+  for (const days of [25, 25]) await stage.restartAfter(days * DAY)
+  const session = (await stage.post('/auth/refresh', { refreshToken: owner.refreshToken })).body
+  const { url } = (await stage.as(session, 'GET', `/clips/${clipId}/download`)).body
+
+  await restore(file, await storageIn(copy))
+  const later = await startStage({ dataDir: copy })
+  await later.restartAfter(60 * DAY)
+  expect((await later.as(session, 'GET', '/devices')).status).toBe(401)
+  expect((await later.call('GET', url.replace(stage.server.url, ''))).status).toBe(403)
+})
+
+test('the log counts the clips that go with a lost key', async () => {
+  const { stage, device, dataDir, logged } = await startHome({ replaceLostKey: true })
+  await addClip(stage, device)
+  rmSync(join(dataDir, 'master.key'))
+  await stage.restartAfter(0)
+  expect(logged).toContain('Deleted 1 cloud clips, which only the lost key could open')
 })

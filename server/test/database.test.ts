@@ -1,12 +1,15 @@
 import { join } from 'node:path'
 import { Kysely, Migrator, sql, SqliteDialect } from 'kysely'
 import Sqlite from 'libsql'
-import { expect, test } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
+import { spendInvitation } from '../src/accounts/invitations'
+import { openClocks } from '../src/clocks'
 import * as first from '../src/database/migrations/001-accounts-and-devices'
 import { openDatabase } from '../src/database/open'
+import { digest } from '../src/secrets'
 import { newFolder } from './support/stage'
 
-test('devices of the first schema open whole', async () => {
+async function pathOfFirstSchema(fill = async (_old) => {}) {
   const path = join(newFolder(), 'old.db')
   const old = new Kysely({ dialect: new SqliteDialect({ database: new Sqlite(path) }) })
   const provider = { getMigrations: async () => ({ '001-accounts-and-devices': first }) }
@@ -19,13 +22,31 @@ test('devices of the first schema open whole', async () => {
       values (${status}, 'u', 'camera', 'Porch', 'UTC', ${status}, '2026', '', 'none', '[]', ${status}, '')
     `.execute(old)
   }
+  await fill(old)
   await old.destroy()
+  return path
+}
 
-  const db = await openDatabase(path)
+test('devices of the first schema open whole', async () => {
+  const db = await openDatabase(await pathOfFirstSchema())
   const { running } = await db.selectFrom('clocks').selectAll().executeTakeFirstOrThrow()
   expect(await db.selectFrom('devices').selectAll().orderBy('id').execute()).toMatchObject([
     { name: 'Porch', settings: null, unreadAlerts: 0, removedAt: null },
     { removedAt: running },
   ])
   await db.destroy()
+})
+
+test('an upgrade with the clock in 1970 revives no expired invitation', async () => {
+  const expired = { codeHash: digest('CODE'), expiresAt: '2025-06-01T00:00:00.000Z' }
+  const path = await pathOfFirstSchema((old) =>
+    old.insertInto('invitations').values(expired).execute()
+  )
+  const behind = vi.spyOn(Date, 'now').mockReturnValue(60_000)
+  onTestFinished(() => behind.mockRestore())
+  const db = await openDatabase(path)
+  onTestFinished(() => db.destroy())
+  const { elapsed } = await openClocks(db)
+  expect(new Date(elapsed.now()).getUTCFullYear()).toBe(2026)
+  await expect(spendInvitation({ db, elapsed }, 'CODE')).rejects.toThrow('expired')
 })

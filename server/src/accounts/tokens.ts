@@ -7,14 +7,19 @@ export function signAccessToken({ keys, elapsed }: Context, sessionId: string) {
   return new SignJWT()
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(sessionId)
+    .setIssuedAt(new Date(elapsed.now()))
     .setExpirationTime(new Date(elapsed.now() + ACCESS_TOKEN_LIFETIME_MS))
     .sign(keys.accessTokens)
 }
 
-/** Resolves to the session's id. */
+/** Resolves to the session's id. A restore takes the clock back, to before later tokens. */
 export async function readAccessToken({ keys, elapsed }: Context, token: string) {
   try {
-    const options = { algorithms: ['HS256'], currentDate: new Date(elapsed.now()) }
+    const options = {
+      algorithms: ['HS256'],
+      currentDate: new Date(elapsed.now()),
+      maxTokenAge: ACCESS_TOKEN_LIFETIME_MS / 1000,
+    }
     return (await jwtVerify(token, keys.accessTokens, options)).payload.sub
   } catch (error) {
     if (error instanceof errors.JOSEError) return undefined

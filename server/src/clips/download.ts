@@ -22,6 +22,7 @@ export async function grantDownload(
   const expiresAtSec = Math.floor((elapsed.now() + CLIP_LINK_LIFETIME_MS) / 1000)
   const ticket = await new SignJWT({ sub: clip.id, exp: expiresAtSec })
     .setProtectedHeader({ alg: 'HS256' })
+    .setIssuedAt(new Date(elapsed.now()))
     .sign(keys.clipLinks)
   return {
     url: `${origin}${CLIP_FILE_PATH}?ticket=${ticket}`,
@@ -38,6 +39,7 @@ export async function readClipFile(context: Context, ticket: string) {
   const { payload } = await jwtVerify(ticket, context.keys.clipLinks, {
     algorithms: ['HS256'],
     currentDate: new Date(context.elapsed.now()),
+    maxTokenAge: CLIP_LINK_LIFETIME_MS / 1000,
   }).catch(() => {
     throw new Refusal(403, 'link_expired', 'The link is wrong or has expired')
   })

@@ -38,7 +38,7 @@ export async function up(db: Kysely<unknown>) {
 
 /** Either the stored times or today's may come from a wrong clock, so every period starts anew. */
 async function startClocks(db: Kysely<unknown>) {
-  const now = new Date(new Date().setMilliseconds(0)).toISOString()
+  const now = await latestTime(db)
   await db.schema
     .createTable('clocks')
     .addColumn('wall', 'text', key)
@@ -61,6 +61,16 @@ async function startClocks(db: Kysely<unknown>) {
   ]) {
     await statement.execute(db)
   }
+}
+
+/** Begun behind what is stored, as after a boot in 1970, the clocks would revive expired secrets. */
+async function latestTime(db: Kysely<unknown>) {
+  const { rows } = await sql<{ at: string | null }>`
+    select max("rotatedAt") as at from sessions
+    union select max("lastSeenAt") from devices
+  `.execute(db)
+  const latest = Math.max(Date.now(), ...rows.map(({ at }) => Date.parse(at ?? '') || 0))
+  return new Date(new Date(latest).setMilliseconds(0)).toISOString()
 }
 
 /** Sums of bytes are floats, since PostgreSQL's driver gives a bigint as text. */
