@@ -85,6 +85,17 @@ test('the rows are those of one moment, and the server writes on meanwhile', asy
   })
 })
 
+test('a backup waits for no writer', async () => {
+  const { dataDir, stage } = await startWithFootage()
+  await stage.server.close()
+  const { db } = await storesIn(dataDir)
+  const { summary } = await db.transaction().execute(async (writer) => {
+    await writer.deleteFrom('clips').execute()
+    return saved(dataDir)
+  })
+  expect(summary).toMatchObject({ clips: 1 })
+})
+
 test('a backup amid uploads and deletions restores with a file for every row', async () => {
   const { dataDir, stage, owner, device } = await startWithFootage({ cloudQuota: 1e-4 })
   let isBusy = true

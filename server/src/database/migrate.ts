@@ -1,4 +1,4 @@
-import { Migrator, type Kysely, type Migration } from 'kysely'
+import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Kysely, type Migration } from 'kysely'
 import * as accountsAndDevices from './migrations/001-accounts-and-devices'
 import * as codesSettingsAndAlerts from './migrations/002-codes-settings-and-alerts'
 import * as ringsAndPushTokens from './migrations/003-rings-and-push-tokens'
@@ -26,12 +26,22 @@ export type MigrationStep = (schema: string, transaction: Database) => Promise<v
 
 /** All pending migrations share one transaction, and so does `afterEach`. */
 export async function migrate(db: Database, afterEach?: MigrationStep) {
+  // The migrator takes the write lock, for which a backup would have to wait on a busy server.
+  if ((await schemaOf(db)) === LATEST_SCHEMA) return
   const { error } = await migratorOf(db, afterEach).migrateToLatest()
   if (error) throw error
 }
 
 export async function hasSchema(db: Database) {
   return (await migratorOf(db).getMigrations()).some(({ executedAt }) => executedAt)
+}
+
+async function schemaOf(db: Database) {
+  if (!(await hasSchema(db))) return undefined
+  const { rows } = await sql<{ name: string }>`
+    select max(name) as name from ${sql.table(DEFAULT_MIGRATION_TABLE)}
+  `.execute(db)
+  return rows[0]?.name
 }
 
 function migratorOf(db: Database, afterEach?: MigrationStep) {
