@@ -2,7 +2,8 @@ import ipaddr from 'ipaddr.js'
 
 const HOME_RANGES = ['loopback', 'private', 'linkLocal', 'uniqueLocal']
 const HOME_NAME = /^[^.]+$|\.(localhost|local|lan|internal|home\.arpa)$/
-const PLAIN_HOST = /^([\w.-]+|\[[\da-f:.]+\])$/i
+/** A phone's URL leaves a name such as `müller.example` as it is. */
+const PLAIN_HOST = /^([\w.\u00a1-\uffff-]+|\[[\da-f:.]+\])$/i
 const STARTS_WITH_IPV4 = /^(\w+:\/\/)?\d+(\.\d+){3}(?![\w.-])/
 /** As in `http:/nas` or `https//nas`, where the scheme would pass for a host. */
 const MISTYPED_SCHEME = /^https?:?[/\\]/i

@@ -9,6 +9,7 @@ const SURELY_A_HOST = new RegExp(String.raw`^(${HOST}(:\d+|/)|[\w-]+(\.[\w-]+)+(
 const HOST_BEYOND_DOUBT = /^(\d+(\.\d+){3}(:\d+)?\/|[\w-]+(\.[\w-]+)+(:\d+)?\/[\w/.-]*\?\w+=)/
 /** From here on, an `@` is part of a password in the path or the query. */
 const SECRET_PARAMETER = /(pass(word|wd)?|pwd|token)=.*/is
+const STARTS_AS_LOGIN = /^([\w-]+:|[\w.@-]+:\D)/
 const STARTS_AS_PATH = /^(~|\.\.?)?\/(?!\/)/
 const MARKS_OF_ADDRESS = /:\/\/|:.*@|[/?&;].*=|^[\w.-]+:\d+\//s
 const PLAIN_FILE_NAME = /^[\p{L}\p{N} _.()-]+\.\p{L}\w+$/u
@@ -56,11 +57,20 @@ export function hostnameOf(url: URL) {
 }
 
 function findHost(rest: string) {
-  const signs = [...rest.replace(SECRET_PARAMETER, '').matchAll(/@/g)]
-  const starts = [0, ...signs.map(({ index }) => index + 1)]
-  const possible = starts.filter((start) => HOST_AND_PATH.test(rest.slice(start)))
-  const matching = (pattern: RegExp) => possible.filter((start) => pattern.test(rest.slice(start)))
-  return matching(HOST_BEYOND_DOUBT)[0] ?? matching(SURELY_A_HOST).at(-1) ?? possible.at(-1)
+  const matching = (pattern: RegExp, starts: number[]) =>
+    starts.filter((start) => pattern.test(rest.slice(start)))
+  const possibleIn = (text: string) =>
+    matching(HOST_AND_PATH, [0, ...[...text.matchAll(/@/g)].map(({ index }) => index + 1)])
+  const possible = possibleIn(rest.replace(SECRET_PARAMETER, ''))
+  // The login's own password may hold a `pass=`.
+  if (possible.length === 0 && STARTS_AS_LOGIN.test(rest)) {
+    return matching(SURELY_A_HOST, possibleIn(rest)).at(-1)
+  }
+  return (
+    matching(HOST_BEYOND_DOUBT, possible)[0] ??
+    matching(SURELY_A_HOST, possible).at(-1) ??
+    possible.at(-1)
+  )
 }
 
 function loginsIn(text: string): Login[] {

@@ -39,9 +39,16 @@ test.each([
   ['rtsp://admin:secret@cam.local:554/live?user=ana@example.com', 'cam.local'],
   ['rtsp://192.168.1.9:554/user=admin&password=p@ss.word', '192.168.1.9'],
   ['rtsp://ana@example.com:p@ss.word/1@192.168.1.9/live', '192.168.1.9'],
+  ['rtsp://admin:MyPass=2027@192.168.1.9/live', '192.168.1.9'],
+  ['rtsp://ana@example.com:q7/xPwd=@porch:554', 'porch'],
 ])('the host of %s is %s', (text, host) => {
   expect(parseAddress(text).url.hostname).toBe(host)
 })
+
+test.each(['192.168.1.9:554user=admin&password=', 'cam.local:554;pwd=', 'cam.local&token='])(
+  'no host is found in the password after %s',
+  (start) => expect(() => parseAddress(`rtsp://${start}p@ss.word`)).toThrow(UserError)
+)
 
 test('a garbled address has no login left in its URL, or gets a message without the password', () => {
   holds(
