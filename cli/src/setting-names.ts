@@ -43,11 +43,14 @@ function nearestTo(name: string, known: string[]) {
   return byDistance.find((each) => resembles(name, each)) ?? byDistance[0]!
 }
 
-/** As HOMECAM_DTA and HOMECAM_DATA_DIR do HOMECAM_DATA. */
+/** As HOMECAM_DTA and HOMECAM_DATA_DIR do HOMECAM_DATA, and HOMECAM_S3 does HOMECAM_S3_URL. */
 function resembles(name: string, known: string) {
-  const allowed = Math.min(MAX_SLIPS, known.replace(PREFIX, '').length / 2)
-  const [typed, meant] = [lettersOf(name), lettersOf(known)]
-  return distance(name, known) <= allowed || typed.startsWith(meant) || meant.startsWith(typed)
+  const allowed = Math.min(MAX_SLIPS, known.replace(PREFIX, '').length / 3)
+  return (
+    distance(name, known) <= allowed ||
+    lettersOf(name).startsWith(lettersOf(known)) ||
+    known.startsWith(`${name}_`)
+  )
 }
 
 /** Two letters that changed places are one slip. */

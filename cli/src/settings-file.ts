@@ -1,4 +1,4 @@
-import { lstatSync, readFileSync } from 'node:fs'
+import { lstatSync, readdirSync, readFileSync } from 'node:fs'
 import { UserError } from '@homecam/camera/user-error'
 import { parse, populate } from 'dotenv'
 
@@ -44,10 +44,13 @@ export function loadSettingsFile(): Places {
   return places
 }
 
-/** A link whose target is gone counts, as it may lead to a disk that is not mounted. */
+/**
+ * A folder with something in it is another program's, such as Python's. An empty one is what Docker
+ * mounts for a missing file, and a link whose target is gone may lead to a disk that is not mounted.
+ */
 function hasDotEnv() {
   try {
-    return Boolean(lstatSync('.env'))
+    return !lstatSync('.env').isDirectory() || readdirSync('.env').length === 0
   } catch {
     return false
   }

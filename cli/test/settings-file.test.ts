@@ -82,6 +82,10 @@ test('a .env that is there has to be readable', () => {
   expect(() => start((path) => symlinkSync('unmounted/settings', path))).toThrow(/ENOENT.*\.env/)
 })
 
+test("a .env that is Python's folder is passed over", () => {
+  expect(start((path) => mkdirSync(join(path, 'bin'), { recursive: true }))).toEqual({})
+})
+
 test.each(['\n', '\r\n', '\r'])('a file shared with other programs is read, with %j', (end) => {
   const lines = [
     ...[
@@ -121,6 +125,13 @@ test('a name in the environment that is like none of ours is only reported', () 
   onTestFinished(() => warn.mockRestore())
   start('', { HOMECAM_IMAGE_TAG: '1', HOMECAM_IN_NAMESPACE: '1', HOMECAM_JSON: '1', HOME: '/' })
   expect(warn.mock.calls).toEqual([[expect.stringMatching(/IMAGE_TAG .* nearest is HOMECAM_/)]])
+})
+
+test.each(['HOMECAM_BIN', 'HOMECAM_PID', 'HOMECAM_HOME'])("a script's %s stops nothing", (name) => {
+  const warn = vi.spyOn(console, 'warn').mockImplementation(() => {})
+  onTestFinished(() => warn.mockRestore())
+  expect(start('', { [name]: '1' })).toEqual({ [name]: '1' })
+  expect(warn).toHaveBeenCalledOnce()
 })
 
 test('the server makes no folder when its settings are not understood', async () => {
