@@ -89,8 +89,8 @@ test('a start erases what was left hidden, but nothing that is listed or is not 
 
   await stage.restartAfter(0)
   await expect
-    .poll(() => logged('Erased versions').map((line) => JSON.parse(line)))
-    .toMatchObject([{ files: 3, versions: 5 }])
+    .poll(() => logged('Erased').map((line) => JSON.parse(line).msg))
+    .toEqual(["Erased the bucket's old versions of 3 deleted or replaced files (0.0 MB)"])
   const whole = [`clips/${clipId}`, `blobs/thumbnail-${alertId}`, `blobs/thumbnail-${device.id}`]
   expect(await stored()).toEqual(
     [...whole, byMistake, byMistake, foreign, foreign, 'server'].sort()

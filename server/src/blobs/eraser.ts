@@ -62,7 +62,7 @@ export class Eraser {
   /** Takes replaced pictures, and what an earlier release or a key without the right left hidden. */
   private async sweep(db: Database) {
     const { prefix } = this.place
-    const erased = { files: 0, versions: 0, bytes: 0 }
+    const erased = { files: 0, bytes: 0 }
     const hidden: { Key: string; madeAt: number }[] = []
     for (const folder of ['clips/', 'blobs/']) {
       for await (const { Key, madeAt, isHidden } of this.versionsUnder(prefix + folder)) {
@@ -79,11 +79,11 @@ export class Eraser {
           return !(await isListed(db, id))
         })
         erased.files += Math.sign(versions.length)
-        erased.versions += versions.length
         erased.bytes += versions.reduce((sum, { Size }) => sum + Size, 0)
       })
     } finally {
-      if (erased.files > 0) this.log?.info(erased, 'Erased versions of deleted or replaced files')
+      const what = `${erased.files} deleted or replaced files (${(erased.bytes / 1e6).toFixed(1)} MB)`
+      if (erased.files > 0) this.log?.info(`Erased the bucket's old versions of ${what}`)
     }
   }
 
