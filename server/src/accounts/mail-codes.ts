@@ -23,7 +23,7 @@ type CodeForm = z.infer<typeof codeVerifySchema>
 
 /**
  * An address without an account gets a code too, which is never sent, and no reply waits for a
- * mail. So neither this nor a later try takes a time that tells the two apart.
+ * code. So neither this nor a later try takes a time that tells the two apart.
  */
 export async function requestCode(
   context: Context,
@@ -35,17 +35,24 @@ export async function requestCode(
     triesLeft: MAX_CODE_TRIES,
     expiresAt: timestamp(context.elapsed, MAIL_CODE_LIFETIME_MS),
   }
-  await context.db
-    .insertInto('mailCodes')
-    .values({ emailHash: emailHash(context, email), ...fresh })
-    .onConflict((conflict) => conflict.column('emailHash').doUpdateSet(fresh))
-    .execute()
+  async function keep() {
+    await context.db
+      .insertInto('mailCodes')
+      .values({ emailHash: emailHash(context, email), ...fresh })
+      .onConflict((conflict) => conflict.column('emailHash').doUpdateSet(fresh))
+      .execute()
+  }
   const user = await findUser(context, email)
-  if (!user) return
+  async function issue() {
+    if (!user) return keep()
+    // A code that is held back must not replace the last one that was mailed.
+    await sendWithinBudget(context, { userId: user.id, kind: 'codes' }, async () => {
+      await keep()
+      await context.mailer.send(codeMail(user, code, locale))
+    })
+  }
   setImmediate(() => {
-    sendWithinBudget(context, { userId: user.id, kind: 'codes' }, () =>
-      context.mailer.send(codeMail(user, code, locale))
-    ).catch((error: Error) => context.log.error(`Could not send a mail: ${error.message}`))
+    issue().catch((error: Error) => context.log.error(`Could not send a mail: ${error.message}`))
   })
 }
 

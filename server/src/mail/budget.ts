@@ -8,6 +8,8 @@ import type { Tables } from '../database/tables'
 export type MailKind = Tables['sentMails']['kind']
 
 const DAY_MS = 24 * 60 * 60_000
+/** Past half of its codes, an account gets one this often, so a stranger cannot take the day's. */
+const CODE_PACE_MS = DAY_MS / 12
 
 /**
  * Each kind has a part of the day's mails that no other can use. An account may take `most` of what
@@ -39,7 +41,7 @@ export async function sendWithinBudget(
   try {
     await send(left === 1)
     mailer.failingFor.delete(userId)
-    if (left === 1) log.warn({ userId }, `An account has had a day's ${kind} of --mail-per-day`)
+    if (left === 1) log.warn(`--mail-per-day holds back the ${kind} of account ${userId}`)
   } catch (error) {
     mailer.failingFor.add(userId)
     await db.deleteFrom('sentMails').where('id', '=', id).execute()
@@ -67,13 +69,14 @@ async function mailsLeft(context: Context, userId: string, kind: MailKind) {
   const { db, mailer } = context
   const counts = await db
     .selectFrom('sentMails')
-    .select(({ fn }) => ['userId', fn.countAll().as('count')])
+    .select(({ fn }) => ['userId', fn.countAll().as('count'), fn.max('sentAt').as('lastAt')])
     .where('kind', '=', kind)
     .where('sentAt', '>', timestamp(context.elapsed, -DAY_MS))
     .groupBy('userId')
     .execute()
-  const own = Number(counts.find((row) => row.userId === userId)?.count ?? 0)
-  const others = counts.reduce((sum, { count }) => sum + Number(count), -own)
+  const { count = 0, lastAt = '' } = counts.find((row) => row.userId === userId) ?? {}
+  const own = Number(count)
+  const others = counts.reduce((sum, row) => sum + Number(row.count), -own)
   const user = await db
     .selectFrom('users')
     .select('createdAt')
@@ -83,5 +86,9 @@ async function mailsLeft(context: Context, userId: string, kind: MailKind) {
   const { share, most } = PARTS[kind]
   // Where sign-up is open, strangers have as many new accounts as they like.
   const reach = context.openSignUp && user.createdAt > timestamp(context, -DAY_MS) ? 0.5 : 1
-  return Math.ceil((Math.floor(mailer.perDay! * share * reach) - others) * most) - own
+  const allowed = Math.ceil((Math.floor(mailer.perDay! * share * reach) - others) * most)
+  if (kind !== 'codes') return allowed - own
+  const isDue = lastAt <= timestamp(context.elapsed, -CODE_PACE_MS)
+  const unpaced = Math.floor(allowed / 2) + 1 - own
+  return Math.min(allowed - own, Math.max(unpaced, Number(isDue)))
 }

@@ -94,6 +94,34 @@ test('strangers use up the codes of no other account, nor any ring', async () =>
   expect([countFor(owner), countFor(neighbour)]).toEqual([1, 2])
 })
 
+test('after a stranger has asked for many codes, the last one works and the next is two hours away', async () => {
+  const { stage, owner, pass, mails, hold, askForCode } = await startMailing({
+    dataDir: newFolder(),
+    mailPerDay: 120,
+  })
+  await pass(DAY)
+  // Of the account's six codes, four come at once.
+  for (let count = 1; count <= 4; count++) {
+    await askForCode(owner)
+    await eventually(() => mails('Your code').length).toBe(count)
+  }
+  await askForCode(owner)
+  expect(await hold()).toBe('codes')
+  const code = /Your code is (\d+)/.exec(mails('Your code').at(-1)!.text)![1]
+  const { email } = owner.user
+  expect((await stage.post('/auth/code/verify', { email, code })).status).toBe(200)
+
+  for (const count of [5, 6]) {
+    await pass(HOUR)
+    expect(await hold()).toBe('codes')
+    await pass(HOUR)
+    await askForCode(owner)
+    await eventually(() => mails('Your code').length).toBe(count)
+  }
+  await pass(2 * HOUR)
+  expect(await hold()).toBe('codes')
+})
+
 test('a clock that jumps neither renews the budget nor holds mail back for longer', async () => {
   const { stage, owner, hold, askForCode, mails } = await startMailing()
   await stage.step(365 * DAY)

@@ -39,7 +39,7 @@ export const alerts = {
       rings: 'The day’s mails for rings are used up. They resume within a day.',
       alerts:
         'The day’s mails for alerts are used up, and resume within a day. Rings still go out.',
-      codes: 'The day’s mails with sign-in codes are used up. They resume within a day.',
+      codes: 'Mails with sign-in codes are used up for now. They usually resume within two hours.',
       failing: 'The mail server did not take the last mail. Your server’s log says why.',
     },
     ntfy: 'Send alerts to ntfy',

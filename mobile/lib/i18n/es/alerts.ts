@@ -48,7 +48,7 @@ export const alerts: Texts<typeof english> = {
       alerts:
         'Se han agotado los correos diarios de alertas y vuelven en un día como máximo. Las llamadas se siguen enviando.',
       codes:
-        'Se han agotado los correos diarios con códigos de acceso. Vuelven en un día como máximo.',
+        'Por ahora se han agotado los correos con códigos de acceso. Suelen volver en dos horas.',
       failing:
         'El servidor de correo no aceptó el último mensaje. El registro de tu servidor indica el motivo.',
     },
