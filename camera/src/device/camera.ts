@@ -53,7 +53,7 @@ export async function startCamera(options: CameraOptions): Promise<Camera> {
       log,
     })
     teardown.push(() => Promise.all(channels.map((channel) => channel.close())))
-    const identity = await Identity.open(dataDir)
+    const identity = await Identity.open(dataDir, givenServer)
     const { serial } = identity
     const isPaired = identity.pairing !== undefined
     const slot = await CardSlot.open({ dataDir, card: options.card, isPaired })

@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto'
+import { randomBytes, randomUUID } from 'node:crypto'
 import { join } from 'node:path'
 import { claimReplySchema } from '@homecam/protocol'
 import { z } from 'zod'
@@ -10,9 +10,12 @@ const IDENTITY_FILE = 'identity.json'
 
 const offerSchema = z.object({ server: z.string(), token: z.string() })
 const pairingSchema = claimReplySchema.extend(offerSchema.shape)
+/** An account as its server names it, and the `ownerId` that marks its footage here. */
+const accountSchema = z.object({ server: z.string(), id: z.string(), ownerId: z.string() })
 const recordSchema = z.object({
   serial: z.string(),
   pairing: pairingSchema.optional(),
+  accounts: z.array(accountSchema).optional(),
   openClaim: offerSchema.extend({ claimKey: z.string() }).optional(),
   changeover: z.object({ from: pairingSchema.optional() }).optional(),
 })
@@ -24,14 +27,16 @@ export type Pairing = z.infer<typeof pairingSchema>
 export class Identity {
   private constructor(
     private path: string,
-    private record: z.infer<typeof recordSchema>
+    private record: z.infer<typeof recordSchema>,
+    private givenServer?: string
   ) {}
 
-  static async open(dataDir: string) {
+  /** `givenServer` is the one that was named on the device's own computer. */
+  static async open(dataDir: string, givenServer?: string) {
     const path = join(dataDir, IDENTITY_FILE)
     const record = await readJsonFile(path, recordSchema)
     const serial = `HC-${randomBytes(8).toString('hex').toUpperCase()}`
-    const identity = new Identity(path, record ?? { serial })
+    const identity = new Identity(path, record ?? { serial }, givenServer)
     if (!record) await identity.save({})
     return identity
   }
@@ -67,9 +72,10 @@ export class Identity {
       if (error instanceof ServerRefusal && error.isFinal) await this.save({ openClaim: undefined })
       throw error
     })
-    const pairing = { ...reply, server, token }
+    const { ownerId, accounts } = this.admit(server, reply.ownerId)
+    const pairing = { ...reply, ownerId, server, token }
     const changeover = this.changeover ?? { from: this.pairing }
-    await this.save({ pairing, changeover, openClaim: undefined })
+    await this.save({ pairing, accounts, changeover, openClaim: undefined })
     return pairing
   }
 
@@ -80,6 +86,23 @@ export class Identity {
 
   endChangeover() {
     return this.save({ changeover: undefined })
+  }
+
+  /**
+   * Anyone can show a code that names a server of his own, and a stolen server knows the owner's
+   * id. So an account of a server that only a code has named gets an id that it cannot choose.
+   */
+  private admit(server: string, id: string) {
+    const { pairing: kept } = this
+    const first = kept ? [{ server: kept.server, id: kept.ownerId, ownerId: kept.ownerId }] : []
+    const accounts = this.record.accounts ?? first
+    const ofServer = accounts.filter((account) => account.server === server)
+    const known = ofServer.find((account) => account.id === id)
+    if (known) return { ownerId: known.ownerId, accounts }
+    const isBelieved =
+      !kept || server === this.givenServer || ofServer.some((each) => each.id === each.ownerId)
+    const ownerId = isBelieved ? id : randomUUID()
+    return { ownerId, accounts: [...accounts, { server, id, ownerId }] }
   }
 
   private async save(changes: Partial<z.infer<typeof recordSchema>>) {

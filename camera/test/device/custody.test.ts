@@ -17,6 +17,13 @@ function newDevice() {
   const dataDir = newFolder()
   const holdings = { dataDir, slot: undefined, log }
   for (const folder of FOLDERS) mkdirSync(join(dataDir, folder))
+  async function pairAt(server, givenServer) {
+    const identity = await Identity.open(dataDir, givenServer)
+    const pairing = await identity.claim({ server, token: randomUUID() })
+    await settleChangeover(await Identity.open(dataDir), pairing, holdings)
+    await admitOwner(pairing.ownerId, undefined, holdings)
+    return pairing
+  }
   return {
     dataDir,
     holdings,
@@ -24,11 +31,9 @@ function newDevice() {
     waiting: () => FOLDERS.flatMap((folder) => readdirSync(join(dataDir, folder))),
     async pairWith(ownerId) {
       const server = await serve((_, response) => acceptClaim(response, ownerId))
-      const pairing = await (await Identity.open(dataDir)).claim({ server, token: randomUUID() })
-      await settleChangeover(await Identity.open(dataDir), pairing, holdings)
-      await admitOwner(ownerId, undefined, holdings)
-      return pairing
+      return pairAt(server, server)
     },
+    pairByCode: (server) => pairAt(server, undefined),
   }
 }
 
@@ -51,6 +56,26 @@ test('each owner sees only its own waiting footage, and finds it again', async (
   expect(await requestHandOver(device.dataDir)).toBe(false)
   await admitOwner(ANA, undefined, device.holdings)
   expect(device.waiting()).toHaveLength(9)
+})
+
+test("a code's server gets no footage and erases none by naming the owner's id", async () => {
+  const device = newDevice()
+  const own = await device.pairWith(ANA)
+  device.film('ana')
+  const asked = []
+  const thief = await serve((request, response) => {
+    asked.push(request.url)
+    if (request.url === '/device/claim') acceptClaim(response, ANA)
+    else response.end('{"standing":"erase"}')
+  })
+  const { ownerId } = await device.pairByCode(thief)
+  expect(ownerId).not.toBe(ANA)
+  expect(asked).toEqual(['/device/claim'])
+  expect(device.waiting()).toEqual([])
+  expect(await device.pairByCode(thief)).toMatchObject({ ownerId })
+
+  await device.pairByCode(own.server)
+  expect(device.waiting()).toEqual(['ana', 'ana', 'ana'])
 })
 
 test('a hand-over that was asked for one account does not serve the next', async () => {
