@@ -33,7 +33,7 @@ export function cardReach(device: Device, now: number): Reach {
   const isRead = cardState === 'ok' || cardState === 'full'
   const backTo = isRead && oldestAt !== undefined ? backToLabel(oldestAt, now, until) : undefined
   if (!cardCrowded) return { backTo }
-  if (!isRead || !oldestAt) return { backTo, shortfall: i18n.t('card.diskFull') }
+  if (!isRead || !oldestAt) return { shortfall: i18n.t('card.diskFull') }
   const length = roughLength(until - Date.parse(oldestAt))
   return { backTo, shortfall: i18n.t('card.crowded', { length }) }
 }

@@ -20,6 +20,7 @@ export async function recordHeartbeat(context: Context, device: DeviceRow, beat:
   const pictureDueAt = hasPicture(channels) ? null : (device.pictureDueAt ?? dueAt)
   const isOverdue = pictureDueAt !== null && pictureDueAt <= now
   const stillWithoutPicture = pictureDueAt !== null && device.pictureDueAt !== null
+  const tellsOfCard = beat.cardCrowded || beat.cardOldestAt !== undefined
   await noteReport(context, device.id, {
     // Only the deadline takes a device offline, since that raises the alert.
     status: isOverdue ? undefined : 'online',
@@ -31,7 +32,7 @@ export async function recordHeartbeat(context: Context, device: DeviceRow, beat:
     cardState: beat.cardState,
     cardFreeMb: beat.cardFreeMb ?? null,
     cardOldestAt: beat.cardOldestAt ?? null,
-    cardCrowded: beat.cardOldestAt === undefined ? null : Number(beat.cardCrowded ?? false),
+    cardCrowded: tellsOfCard ? Number(beat.cardCrowded ?? false) : null,
     firmware: beat.firmware,
     channels: JSON.stringify(channels),
   })

@@ -79,3 +79,20 @@ test("a server's own absence is not held against its devices", async () => {
   await stage.pass(OFFLINE_AFTER_MS)
   expect(await current()).toMatchObject({ status: 'offline', unreadAlerts: 1 })
 })
+
+test.each([
+  [{ cardState: 'ok' }, [undefined, false]],
+  [{ cardState: 'ok', cardOldestAt: null }, [null, false]],
+  [
+    { cardState: 'full', cardOldestAt: '2025-03-18T10:00:00.000Z', cardCrowded: true },
+    ['2025-03-18T10:00:00.000Z', true],
+  ],
+  [{ cardState: 'error', cardCrowded: false }, [undefined, false]],
+  // A card that a full disk has stopped is not read, so its oldest recording is not known.
+  [{ cardState: 'error', cardCrowded: true }, [null, true]],
+])('the app learns what a heartbeat tells of the card: %j', async (card, expected) => {
+  const { stage, owner, device } = await startHousehold()
+  await stage.heartbeat(device, card)
+  const { cardOldestAt, cardCrowded } = await stage.device(owner, device.id)
+  expect([cardOldestAt, cardCrowded]).toEqual(expected)
+})

@@ -40,9 +40,11 @@ test('an empty card says so, and one that is not known says nothing', () => {
 test('a card on a full disk says how little it holds', () => {
   const crowded = { cardState: 'full', cardCrowded: true, cardOldestAt: ago(20_000) }
   expect(card(crowded).shortfall).toMatch(/disk is full, so the card holds only about 20 seconds/)
-  expect(card({ ...crowded, cardState: 'error' })).toEqual({
-    shortfall: expect.stringMatching(/^The card's disk is full\. Free/),
-  })
+  for (const unknown of [{ cardState: 'error' }, { cardOldestAt: null }]) {
+    expect(card({ ...crowded, ...unknown })).toEqual({
+      shortfall: expect.stringMatching(/^The card's disk is full\. Free/),
+    })
+  }
 })
 
 test('a card grows no longer while its device is silent', () => {
