@@ -1,8 +1,8 @@
 import type { DetectionType, Settings } from '@homecam/protocol'
+import type { Picture } from '../media/picture'
 import { Attention } from './attention'
 import type { Models } from './models/models'
 import { MotionDetector } from './motion'
-import type { Picture } from '../media/picture'
 import { thresholdsAt } from './sensitivity'
 
 const MODELS = ['human', 'face'] as const

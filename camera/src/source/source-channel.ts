@@ -150,8 +150,9 @@ export class SourceChannel implements Channel {
 
   private onHd(frame: VideoFrame) {
     if (this.sdIsFromSubstream()) return
+    this.askForPictures([this.main.video, this.streams.hd, this.streams.sd])
     this.streams.sd.take(frame, this.streams.hd.buffer, sdRecipe(frame.format))
-    this.makePictures(frame, [this.main.video, this.streams.hd, this.streams.sd])
+    void this.pictureDecoder.stop()
   }
 
   private onSubstream(frame: VideoFrame, { video, hasBFrames }: Ingest) {
@@ -164,20 +165,25 @@ export class SourceChannel implements Channel {
     const unflipped = usable ? undefined : sdRecipe(shape)
     const recipe = this.main.flipped ? mirroring(sdRecipe(shape)) : unflipped
     this.streams.sd.take(frame, video.buffer, recipe)
-    this.makePictures(frame, [video, this.streams.sd])
+    // SD comes first, since only its conversion mirrors a substream and gives it the right shape.
+    const streams = [this.streams.sd, video]
+    this.askForPictures(streams)
+    const isDecoded = streams.some((stream) => stream.isConverting)
+    if (this.watcher && !isDecoded) this.pictureDecoder.write(frame)
+    else void this.pictureDecoder.stop()
   }
 
   /**
-   * The first conversion on the way to SD decodes what the camera sent, so its pictures cost no
-   * second decoding. Where there is none, `frame` is still the camera's own.
+   * Pictures come from the first of these that converts, so they cost no second decoding. Those
+   * before it are asked too, since a conversion that is asked only after its start has to restart.
    */
-  private makePictures(frame: VideoFrame, wayToSd: VideoStream[]) {
-    const first = wayToSd.find((stream) => stream.isConverting)
-    for (const stream of [this.main.video, this.streams.hd, ...wayToSd]) {
-      stream.onPicture = this.watcher && stream === first ? this.onPicture : undefined
+  private askForPictures(streams: VideoStream[]) {
+    this.main.video.onPicture = this.streams.hd.onPicture = undefined
+    let onPicture = this.watcher && this.onPicture
+    for (const stream of streams) {
+      stream.onPicture = onPicture
+      if (stream.isConverting) onPicture = undefined
     }
-    if (this.watcher && !first) this.pictureDecoder.write(frame)
-    else void this.pictureDecoder.stop()
   }
 
   private sdIsFromSubstream() {

@@ -1,8 +1,10 @@
-import { expect, test } from 'vitest'
+import { expect, onTestFinished, test } from 'vitest'
 import type { Channel } from '../../src/media/channel'
 import { words } from '../../src/media/ffmpeg'
 import type { Picture } from '../../src/media/picture'
-import { CLIP_FPS, makeClip, scratchFile } from '../support/clips'
+import { sdRecipe } from '../../src/media/recipes'
+import { VideoConverter } from '../../src/media/video-converter'
+import { CAMERA_CLIPS, CLIP_FPS, makeClip, scratchFile } from '../support/clips'
 import { startMockCamera } from '../support/mock-rtsp'
 import { ffmpegOutput } from '../support/run-ffmpeg'
 import { frozen, STILL_SCENES } from '../support/still-scenes'
@@ -53,13 +55,15 @@ test.each([
   expect(pictures.at(-1).at).toBeGreaterThan(pictures[0].at)
 })
 
-test('pictures come from the substream, and from the main stream once that is lost', async () => {
+test('pictures come from the substream, and from the main stream while that is lost', async () => {
   const main = await startMockCamera(await makeClip({ picture: 'color=c=white' }))
   const sub = await startMockCamera(await makeClip({ picture: 'color=c=black', size: '160x90' }))
   const { channel } = await openSource(main.url, sub.url)
   await expect.poll(() => cornersOf(channel)).toBe('416x234 ....')
-  sub.close()
+  sub.silent = true
   await expect.poll(() => cornersOf(channel)).toBe('416x234 ####')
+  sub.silent = false
+  await expect.poll(() => cornersOf(channel)).toBe('416x234 ....')
 })
 
 test('pictures are upright at each rotation, flipped too', async () => {
@@ -77,6 +81,30 @@ test('pictures are upright at each rotation, flipped too', async () => {
   }
 })
 
+test('pictures of a converted substream have the shape of the main stream, and its flip', async () => {
+  const main = await startMockCamera(await makeClip({ picture: 'color=c=white' }))
+  const file = scratchFile('squeezed.mp4')
+  const encoder = '-c:v libx264 -preset ultrafast -g 10 -pix_fmt yuv422p'
+  const scene = frozen(LIT_TOP_LEFT, '320x240', CLIP_FPS)
+  await ffmpegOutput([...words(`-f lavfi -i ${scene} -t 1 ${encoder}`), file])
+  const { channel } = await openSource(main.url, (await startMockCamera(file)).url)
+  await expect.poll(() => cornersOf(channel)).toBe('416x234 #...')
+  channel.orient({ rotation: 0, flipped: true })
+  await expect.poll(() => cornersOf(channel)).toBe('416x234 .#..')
+})
+
+test('pictures go on when the camera changes its format', async () => {
+  const camera = await startMockCamera(await makeClip({ picture: LIT_TOP_LEFT }))
+  const { channel } = await openSource(camera.url)
+  await expect.poll(() => cornersOf(channel)).toBe('416x234 #...')
+  await camera.changeTo(
+    await makeClip({ ...CAMERA_CLIPS['b-frames'], picture: LIT_TOP_LEFT, size: '256x192' })
+  )
+  await expect.poll(() => cornersOf(channel)).toBe('416x312 #...')
+  await camera.changeTo(await makeClip({ ...CAMERA_CLIPS['ten-bit'], picture: 'color=c=white' }))
+  await expect.poll(() => cornersOf(channel)).toBe('416x234 ####')
+})
+
 test('SD loses no frame when pictures start and stop', async () => {
   const { channel } = await openSource((await startMockCamera(await makeClip())).url)
   const { buffer } = channel.video('sd')
@@ -91,4 +119,27 @@ test('SD loses no frame when pictures start and stop', async () => {
   const { format } = buffer.latest
   await expect.poll(() => buffer.latest.format !== format).toBe(true)
   expect(sent.filter((at) => at <= buffer.latest.at && !shown.has(at))).toEqual([])
+})
+
+test('a conversion that gives pictures holds back no frame, and no picture', async () => {
+  const { channel } = await openSource((await startMockCamera(await makeClip())).url)
+  await nextFrames(channel.original, 12)
+  const frames = channel.original.from(0).slice(0, 12)
+  const made = { frames: 0, pictures: 0 }
+  const converter = new VideoConverter({
+    recipe: sdRecipe(frames[0].format),
+    backlog: frames.slice(0, 3),
+    from: frames[0].at,
+    framesPerSecond: CLIP_FPS,
+    onFrame: () => made.frames++,
+    onPicture: () => made.pictures++,
+  })
+  onTestFinished(() => converter.ffmpeg.stop())
+  let [pictures, pictureAt] = [0, -Infinity]
+  for (const [index, frame] of frames.entries()) {
+    if (frame.at - pictureAt >= 115) [pictures, pictureAt] = [pictures + 1, frame.at]
+    if (index < 3) continue
+    converter.write(frame)
+    await expect.poll(() => made, { timeout: 10_000 }).toEqual({ frames: index + 1, pictures })
+  }
 })
