@@ -64,7 +64,7 @@ export function encoderOptions({ filter, encoder }: Recipe) {
 
 /** The same, with a copy of what the encoder is given, filtered further and named `[copy]`. */
 export function encoderOptionsWithCopy({ filter, encoder }: Recipe, copyFilter: string) {
-  // From version 7 on, ffmpeg holds a frame until the output that is furthest behind has one too.
+  // ffmpeg 7 holds a frame until the output that is furthest behind has one too.
   // A copy that leaves frames out is therefore dated ahead.
   const graph = `${filter},split[video][spare];[spare]${copyFilter},setpts=PTS+60/TB[copy]`
   return words(`-filter_complex_threads 1 -filter_complex ${graph}
