@@ -41,6 +41,9 @@ test(
     await second.account.call({ method: 'DELETE', path: '/account', body: { password } })
     await second.demo.printed(/Camera was removed/)
     await expect.poll(() => readdirSync(join(data, 'spares'))).toEqual([])
+    expect(readdirSync(join(data, 'removed-spares'), { recursive: true })).toContainEqual(
+      expect.stringMatching(/^doorbell\..*card.homecam-recordings$/)
+    )
     await second.demo.interrupt()
 
     const third = await start()
