@@ -1,4 +1,4 @@
-import { Emitter, REQUEST_TIMEOUT_MS } from '@homecam/protocol'
+import { Emitter, isClockError } from '@homecam/protocol'
 
 const WATCH_INTERVAL_MS = 1000
 
@@ -13,7 +13,7 @@ export function cameraNow() {
 /** How far this computer's wall clock has been set since the program started. */
 export function wallLeadMs() {
   const leadMs = Math.round(Date.now() - cameraNow())
-  return isSizeable(leadMs) ? leadMs : 0
+  return isClockError(leadMs) ? leadMs : 0
 }
 
 /** The true time: the server's, or this computer's if that has been set since the server spoke. */
@@ -41,7 +41,7 @@ export class TrueClock {
   hear(serverNow: number) {
     this.look()
     const measuredMs = serverNow - this.steady()
-    if (isSizeable(measuredMs - this.offsetMs)) this.offsetMs = measuredMs
+    if (isClockError(measuredMs - this.offsetMs)) this.offsetMs = measuredMs
   }
 
   /** Returns its stop. */
@@ -52,13 +52,8 @@ export class TrueClock {
 
   private look() {
     const leadMs = this.wall() - this.steady()
-    if (!isSizeable(leadMs - this.seenLeadMs)) return
+    if (!isClockError(leadMs - this.seenLeadMs)) return
     this.offsetMs = this.seenLeadMs = leadMs
     this.steps.emit()
   }
-}
-
-/** A smaller difference may be only the time that a request took. */
-function isSizeable(ms: number) {
-  return Math.abs(ms) > REQUEST_TIMEOUT_MS
 }

@@ -1,5 +1,5 @@
 import { uptime } from 'node:os'
-import { REQUEST_TIMEOUT_MS } from '@homecam/protocol'
+import { isClockError, REQUEST_TIMEOUT_MS } from '@homecam/protocol'
 import type { ClocksRow, Database } from './database/tables'
 import { unflushed } from './database/unflushed'
 
@@ -135,13 +135,13 @@ export class Clocks {
   private read() {
     const awake = Math.floor(this.stopwatch.awake())
     const unexplainedMs = () => this.wall() - awake - this.elapsedOrigin - this.offset
-    if (!isSizeable(unexplainedMs())) return awake
+    if (!isClockError(unexplainedMs())) return awake
     const sleptMs = Math.round(this.stopwatch.sinceBoot() - awake - this.sleepMs)
-    if (isSizeable(sleptMs)) {
+    if (isClockError(sleptMs)) {
       this.sleepMs += sleptMs
       this.elapsedOrigin += Math.max(0, sleptMs)
     }
-    if (isSizeable(unexplainedMs())) this.step(awake, unexplainedMs())
+    if (isClockError(unexplainedMs())) this.step(awake, unexplainedMs())
     return awake
   }
 
@@ -183,13 +183,8 @@ export class Clocks {
     const isPlausible =
       Math.abs(this.offset - ownOffset) <= MAX_PLAUSIBLE_STEP_MS ||
       strayOf(this.offset) < strayOf(datedWithOffset)
-    if (!isPlausible || !isSizeable(byMs)) return
+    if (!isPlausible || !isClockError(byMs)) return
     stretch.datedWithOffset = this.offset
     this.misdatings.push({ from, until, byMs })
   }
-}
-
-/** The same margin as a device's clock gets. */
-function isSizeable(ms: number) {
-  return Math.abs(ms) > REQUEST_TIMEOUT_MS
 }

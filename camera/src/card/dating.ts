@@ -1,5 +1,5 @@
 import { uptime } from 'node:os'
-import { REQUEST_TIMEOUT_MS } from '@homecam/protocol'
+import { isClockError, REQUEST_TIMEOUT_MS } from '@homecam/protocol'
 import type { Logger } from 'pino'
 import type { CardFolder } from './folder'
 import type { CardLimits } from './limits'
@@ -107,5 +107,5 @@ export class Dating {
 }
 
 function isSame(offsetMs: number, otherMs: number) {
-  return Math.abs(offsetMs - otherMs) <= REQUEST_TIMEOUT_MS
+  return !isClockError(offsetMs - otherMs)
 }

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import {
   detectionTypeSchema,
   isWithinSchedule,
+  isClockError,
   REQUEST_TIMEOUT_MS,
   type DeviceEvent,
 } from '@homecam/protocol'
@@ -100,7 +101,7 @@ export function trueTime(
 ) {
   const clockError = sentAt ? Date.parse(sentAt) - now() : 0
   // A smaller difference may be only the time that the request took.
-  const time = Date.parse(ts) - (Math.abs(clockError) > REQUEST_TIMEOUT_MS ? clockError : 0)
+  const time = Date.parse(ts) - (isClockError(clockError) ? clockError : 0)
   const isPossible = time >= 0 && time <= now() + (sentAt ? REQUEST_TIMEOUT_MS : MAX_EVENT_LEAD_MS)
   if (isPossible) return new Date(time).toISOString()
   // The device's clock was set while this waited, and a refusal would make it drop the footage.
