@@ -3,7 +3,7 @@ import { request } from '@/lib/api/client'
 import { confirmed, ifHolds } from '@/lib/api/confirmed'
 import type { Call } from '@/lib/api/http'
 import { queryClient } from '@/lib/api/query-client'
-import { RequestError } from '@/lib/api/request-error'
+import { hasCode, RequestError } from '@/lib/api/request-error'
 import { serverLine } from '@/lib/api/server-line'
 
 const FAILED_READING_RETRY_MS = 5000
@@ -55,7 +55,7 @@ export async function saveChanges<State extends object>(
 
 /** The server refused a save, because what it was to replace has changed. */
 export function isOvertaken(error: unknown) {
-  return error instanceof RequestError && error.code === 'changed_meanwhile'
+  return hasCode(error, 'changed_meanwhile')
 }
 
 /** Resolves to undefined if the server has no such thing, as after another phone deleted it. */

@@ -1,4 +1,4 @@
-import { joinBytes } from '@homecam/protocol'
+import { joinBytes, viewOf } from '@homecam/protocol'
 import { format } from 'date-fns/format'
 
 const [START_OF_IMAGE, APP0, APP1, LAST_APP, COMMENT] = [0xffd8, 0xffe0, 0xffe1, 0xffef, 0xfffe]
@@ -149,8 +149,4 @@ function short(value: number) {
 
 function long(value: number) {
   return Uint8Array.of(value >> 24, value >> 16, value >> 8, value)
-}
-
-function viewOf(bytes: Uint8Array) {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length)
 }
