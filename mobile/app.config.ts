@@ -2,7 +2,7 @@ import 'tsx/cjs'
 import type { ExpoConfig } from 'expo/config'
 import { UNUSED_PERMISSIONS, withStorageUpToAndroid10 } from './config/android-permissions'
 import { PLAIN_HTTP_AT_HOME, PROMPTS, withoutPushEntitlement } from './config/ios-permissions'
-import { palettes } from './lib/theme/tokens'
+import { palettes } from './lib/base/theme/tokens'
 import { version } from './package.json'
 
 const VARIANTS = {

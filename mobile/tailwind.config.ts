@@ -1,6 +1,6 @@
 import type { Config } from 'tailwindcss'
 import plugin from 'tailwindcss/plugin'
-import { LOW_WINDOW_HEIGHT, palettes, type Palette } from './lib/theme/tokens'
+import { LOW_WINDOW_HEIGHT, palettes, type Palette } from './lib/base/theme/tokens'
 
 export default {
   content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'],

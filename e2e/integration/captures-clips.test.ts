@@ -2,7 +2,7 @@ import { MAX_CLIP_FRAMES } from '@homecam/protocol'
 import { holds } from '@test/properties'
 import fc from 'fast-check'
 import { beforeAll, describe, expect, it, vi } from 'vitest'
-import { ClipWriter, keyframeTimes, readClip, trimmedBytes, writeTrim } from '@/lib/mp4'
+import { ClipWriter, keyframeTimes, readClip, trimmedBytes, writeTrim } from '@/lib/gallery/mp4'
 import {
   beepsIn,
   blackTimesIn,

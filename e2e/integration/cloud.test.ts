@@ -2,8 +2,8 @@ import { appendFileSync, cpSync, readdirSync, statSync, truncateSync } from 'nod
 import { join } from 'node:path'
 import { ReelReader } from '@homecam/protocol'
 import { expect, onTestFinished, test, vi } from 'vitest'
-import { saveSession } from '@/lib/auth/session'
-import { cloudFootage } from '@/lib/cloud'
+import { saveSession } from '@/lib/base/session'
+import { cloudFootage } from '@/lib/playback/cloud'
 import { startCloud } from '../../camera/src/cloud/service'
 import { callServer } from '../../camera/src/device/server-call'
 import { asStored } from '../../camera/test/card/support'
@@ -12,13 +12,15 @@ import { makeClip } from '../../camera/test/support/clips'
 import { nextFrames, openSource } from '../../camera/test/support/watch-channel'
 import { newFolder, startHousehold } from '../../server/test/support/stage'
 
-vi.mock('@/lib/auth/vault', () => ({ vault: { read: () => '', write() {}, onOutsideChange() {} } }))
-vi.mock('@/lib/api/query-client', () => ({}))
-vi.mock('@/lib/background-timer', () => ({ setTimer: () => () => {} }))
-vi.mock('@/lib/i18n', () => ({}))
-vi.mock('@/lib/sentry', () => ({ noteFailedCall() {} }))
-vi.mock('@/lib/cloud/system-cipher', () => ({}))
-vi.mock('@/lib/cloud/cipher', () => import('@/lib/cloud/cipher.web'))
+vi.mock('@/lib/platform/secure-store', () => ({
+  vault: { read: () => '', write() {}, onOutsideChange() {} },
+}))
+vi.mock('@/lib/base/api/query-client', () => ({}))
+vi.mock('@/lib/platform/background-timer', () => ({ setTimer: () => () => {} }))
+vi.mock('@/lib/base/i18n', () => ({}))
+vi.mock('@/lib/base/sentry', () => ({ noteFailedCall() {} }))
+vi.mock('@/lib/platform/cipher/system-cipher', () => ({}))
+vi.mock('@/lib/platform/cipher', () => import('@/lib/platform/cipher/index.web'))
 vi.stubGlobal('isSecureContext', false)
 
 /** With no ticks, a source that a busy machine holds up does not count as silent. */

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
-import { shownAt } from '@/lib/mp4/clip'
-import { spreadFrames } from '@/lib/mp4/spread-frames'
+import { shownAt } from '@/lib/gallery/mp4/clip'
+import { spreadFrames } from '@/lib/gallery/mp4/spread-frames'
 
 const steady = (from: number, count: number, stepMs = 100) =>
   Array.from({ length: count }, (_, index) => from + index * stepMs)

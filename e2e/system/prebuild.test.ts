@@ -4,7 +4,7 @@ import plist from '@expo/plist'
 import { isHomeNetworkHost } from '@homecam/protocol'
 import { PNG } from 'pngjs'
 import { afterAll, beforeAll, describe, expect, test } from 'vitest'
-import { palettes } from '../../mobile/lib/theme/tokens'
+import { palettes } from '../../mobile/lib/base/theme/tokens'
 import { androidLibraries, androidManifest, mergedPermissions, prebuild } from '../support/prebuild'
 import { Rig } from '../support/rig'
 

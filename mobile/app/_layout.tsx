@@ -1,6 +1,6 @@
 import '@/global.css'
-import '@/lib/sentry'
-import '@/lib/i18n'
+import '@/lib/base/sentry'
+import '@/lib/base/i18n'
 // The router would evaluate Live View's modules only at the first tap, which must be quick too.
 import '@/components/live/live-screen'
 import { StatusBar } from 'expo-status-bar'
@@ -8,7 +8,7 @@ import { useLayoutEffect } from 'react'
 import { SignInScreen } from '@/components/auth/sign-in-screen'
 import { AppStack } from '@/components/shell/app-stack'
 import { Providers } from '@/components/shell/providers'
-import { useSession } from '@/lib/auth/session'
+import { useSession } from '@/lib/base/session'
 import { startApp } from '@/lib/start-app'
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/crash-screen'

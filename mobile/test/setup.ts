@@ -1,5 +1,5 @@
 import { configure } from '@testing-library/react-native'
-import '@/lib/i18n'
+import '@/lib/base/i18n'
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'))
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'))

@@ -17,7 +17,7 @@ test.each([
   ['camera/test/a.ts', "import '../../server/src/index'", 'camera may not import server.'],
   ['camera/test/a.ts', "await import('./../../e2e/support')", 'camera may not import e2e.'],
   ['camera/test/a.ts', "type A = import('@homecam/cli').A", 'camera may not import cli.'],
-  ['server/test/a.ts', "import '@/lib/storage'", 'server may not import mobile.'],
+  ['server/test/a.ts', "import '@/lib/platform/storage'", 'server may not import mobile.'],
   ['mobile/a.js', "require('@homecam/server/package.json')", 'mobile may not import server.'],
   ['mobile/a.ts', "import '@/../camera/src/clock'", 'mobile may not import camera.'],
   ['cli/a.ts', "import '@homecam/protocol'", 'cli may not import protocol.'],
@@ -27,9 +27,9 @@ test.each([
 })
 
 test.each([
-  ['mobile/a.ts', "import '@homecam/protocol'; import '@/lib/storage'; import 'react'"],
+  ['mobile/a.ts', "import '@homecam/protocol'; import '@/lib/platform/storage'; import 'react'"],
   ['cli/test/a.ts', "import '@homecam/server'; import '@homecam/camera'; import '../server/b'"],
-  ['e2e/integration/a.ts', "import '../../camera/src/clock'; import '@/lib/storage'"],
+  ['e2e/integration/a.ts', "import '../../camera/src/clock'; import '@/lib/platform/storage'"],
 ])('allows %s: %s', async (file, code) => {
   expect(await complaints(file, code)).toEqual([])
 })

@@ -1,5 +1,5 @@
 import { asciiBytes, asciiText, CHUNK_DATA_BYTES, encodeChunk } from '@homecam/protocol'
-import { readClip, writeTrim } from '@/lib/mp4'
+import { readClip, writeTrim } from '@/lib/gallery/mp4'
 import { DEVICE, Phone } from './phone'
 
 /** The reel has one character for each byte, and so have the files that are printed. */

@@ -1,5 +1,5 @@
 import { joinBytes } from '@homecam/protocol'
-import type { FileStore } from '@/lib/files/types'
+import type { FileStore } from '@/lib/platform/files/types'
 
 /** A phone's storage, with a size, and with writes that can be made to fail half way. */
 export class MemoryFiles implements FileStore {

@@ -2,12 +2,12 @@ import { encodeRecord, joinBytes } from '@homecam/protocol'
 import { buffers, cutters, damaged, garbled, holds, typists } from '@test/properties'
 import fc from 'fast-check'
 import { expect, test, vi } from 'vitest'
-import { cut, overwrite } from '@/lib/files/pieces'
+import { languageTag } from '@/lib/base/i18n/language-tag'
+import { typedTimeSchema } from '@/lib/devices/settings/typed-time'
 import { readableName } from '@/lib/gallery/readable-name'
-import { languageTag } from '@/lib/i18n/language-tag'
+import { cut, overwrite } from '@/lib/platform/files/pieces'
 import { FootageError } from '@/lib/playback/footage'
 import { recordsOf } from '@/lib/playback/records'
-import { typedTimeSchema } from '@/lib/settings/typed-time'
 
 const phone = vi.hoisted(() => ({ getLocales: vi.fn() }))
 vi.mock('expo-localization', () => phone)

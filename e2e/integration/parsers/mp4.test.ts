@@ -1,10 +1,10 @@
 import { buffers, damaged, holds } from '@test/properties'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { ClipWriter, readClip } from '@/lib/mp4'
-import { describeVideo } from '@/lib/mp4/descriptions'
-import { SideLog } from '@/lib/mp4/side-log'
-import { writeHead } from '@/lib/mp4/write-head'
+import { ClipWriter, readClip } from '@/lib/gallery/mp4'
+import { describeVideo } from '@/lib/gallery/mp4/descriptions'
+import { SideLog } from '@/lib/gallery/mp4/side-log'
+import { writeHead } from '@/lib/gallery/mp4/write-head'
 import { MemoryFiles } from '../captures-support/memory-files'
 
 const ROTATIONS = [0, 90, 180, 270]

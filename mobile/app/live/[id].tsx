@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router'
 import { LiveScreen } from '@/components/live/live-screen'
 import { UnknownDevice } from '@/components/live/unknown-device'
-import { useDevice } from '@/lib/devices'
+import { useDevice } from '@/lib/devices/device-list'
 
 export default function LiveRoute() {
   const { id } = useLocalSearchParams<{ id: string }>()

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router'
 import { UnknownDevice } from '@/components/live/unknown-device'
 import { PlaybackScreen } from '@/components/playback/playback-screen'
-import { useDevice } from '@/lib/devices'
+import { useDevice } from '@/lib/devices/device-list'
 import { playbackRequestSchema } from '@/lib/playback/request'
 
 export default function PlaybackRoute() {

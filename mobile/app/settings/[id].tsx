@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router'
 import { UnknownDevice } from '@/components/live/unknown-device'
 import { SettingsScreen } from '@/components/settings/settings-screen'
-import { useDevice } from '@/lib/devices'
+import { useDevice } from '@/lib/devices/device-list'
 
 export default function SettingsRoute() {
   const { id } = useLocalSearchParams<{ id: string }>()

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Banner } from '@/components/ui/banner'
 import { Chip } from '@/components/ui/chip'
-import { describeError } from '@/lib/api/request-error'
-import { editProfile } from '@/lib/auth/profile'
+import { editProfile } from '@/lib/account/profile'
+import { describeError } from '@/lib/base/api/request-error'
 import { DetailRow } from './detail-row'
 
 /** Each in its own words, so that anyone can find the way back. */

@@ -6,9 +6,9 @@ import { z } from 'zod'
 import { Button } from '@/components/ui/button'
 import { FormError } from '@/components/ui/form-error'
 import { FormField } from '@/components/ui/form-field'
-import { editProfile } from '@/lib/auth/profile'
-import { checkedBy, showRefusal } from '@/lib/forms'
-import { showToast } from '@/lib/toast'
+import { editProfile } from '@/lib/account/profile'
+import { checkedBy, showRefusal } from '@/lib/base/forms'
+import { showToast } from '@/lib/base/toast'
 
 const schema = z.object({
   displayName: z

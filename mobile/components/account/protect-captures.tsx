@@ -4,11 +4,11 @@ import { PasswordForm } from '@/components/auth/password-form'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Text } from '@/components/ui/text'
-import { confirmPassword } from '@/lib/auth/account'
-import type { SignIn } from '@/lib/auth/session'
+import { confirmPassword } from '@/lib/account/account'
+import type { SignIn } from '@/lib/base/session'
+import { showToast } from '@/lib/base/toast'
 import { knowsPassword } from '@/lib/gallery/owner-proof'
 import { useOwnMedia } from '@/lib/gallery/use-own-media'
-import { showToast } from '@/lib/toast'
 
 /** For a sign-in that left no password on this phone, such as one by mailed code. */
 export function ProtectCaptures({ signIn, disabled }: { signIn: SignIn; disabled: boolean }) {

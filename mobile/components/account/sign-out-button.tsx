@@ -4,7 +4,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
-import { signOut } from '@/lib/auth/sign-out'
+import { signOut } from '@/lib/account/sign-out'
 import { countOnCamera } from '@/lib/captures'
 
 export function SignOutButton() {

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { Chip } from '@/components/ui/chip'
 import { ChipRow } from '@/components/ui/chip-row'
 import type { AlertFilter } from '@/lib/alerts/api'
-import { useDevices } from '@/lib/devices'
+import { useDevices } from '@/lib/devices/device-list'
 import { ALERT_ICONS } from './alert-icons'
 
 interface Props {

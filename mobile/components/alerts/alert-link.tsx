@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/screen'
 import { Spinner } from '@/components/ui/spinner'
 import { fetchAlert } from '@/lib/alerts/api'
 import { openAlert } from '@/lib/alerts/open-alert'
-import { describeError, RequestError } from '@/lib/api/request-error'
+import { describeError, RequestError } from '@/lib/base/api/request-error'
 
 /** Where the link in a mail or an ntfy message lands, on its way to what the alert opens. */
 export function AlertLink() {

@@ -4,8 +4,8 @@ import { Spinner } from '@/components/ui/spinner'
 import { Text } from '@/components/ui/text'
 import { listRows } from '@/lib/alerts/listing'
 import type { useAlertList } from '@/lib/alerts/use-alert-list'
+import { useNow } from '@/lib/base/use-now'
 import { dayLabel } from '@/lib/gallery/describe'
-import { useNow } from '@/lib/use-now'
 import { AlertRow } from './alert-row'
 
 const DAY_LABEL_REFRESH_MS = 60_000

@@ -3,8 +3,8 @@ import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ErasureNotice } from '@/components/devices/erasure'
 import { Banner } from '@/components/ui/banner'
-import { checkDeletion, useDeletion } from '@/lib/auth/delete-account'
-import { useSession } from '@/lib/auth/session'
+import { checkDeletion, useDeletion } from '@/lib/account/delete-account'
+import { useSession } from '@/lib/base/session'
 
 const CHECK_INTERVAL_MS = 5000
 

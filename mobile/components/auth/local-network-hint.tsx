@@ -2,7 +2,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert'
 import { useTranslation } from 'react-i18next'
 import { Linking, Platform } from 'react-native'
 import { Banner } from '@/components/ui/banner'
-import { useNetwork } from '@/lib/network'
+import { useNetwork } from '@/lib/platform/network'
 
 /**
  * For when the server does not answer. A refused Local Network permission fails a request as no

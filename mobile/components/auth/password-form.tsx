@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { Form } from '@/components/ui/form'
 import { FormError } from '@/components/ui/form-error'
-import { checkedBy, showRefusal } from '@/lib/forms'
+import { checkedBy, showRefusal } from '@/lib/base/forms'
 import { PasswordField } from './password-field'
 
 const passwordSchema = signInSchema.pick({ password: true })

@@ -1,5 +1,5 @@
 import Svg, { Circle, Path } from 'react-native-svg'
-import { useColors } from '@/lib/theme/use-colors'
+import { useColors } from '@/lib/base/theme/use-colors'
 
 /** A house with a lens. `assets/icon.png` and `assets/mark.png` are this drawing. */
 export function Mark({ size }: { size: number }) {

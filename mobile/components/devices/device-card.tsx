@@ -14,7 +14,7 @@ import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { useCardTexts } from '@/lib/devices/use-card-texts'
 import { startWatching } from '@/lib/live'
-import { useNetwork } from '@/lib/network'
+import { useNetwork } from '@/lib/platform/network'
 import { DEVICE_ICONS } from './device-icons'
 import { DeviceThumbnail } from './device-thumbnail'
 

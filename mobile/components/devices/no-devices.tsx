@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Spinner } from '@/components/ui/spinner'
-import { describeError } from '@/lib/api/request-error'
-import { useDevices } from '@/lib/devices'
-import { useNetwork } from '@/lib/network'
+import { describeError } from '@/lib/base/api/request-error'
+import { useDevices } from '@/lib/devices/device-list'
+import { useNetwork } from '@/lib/platform/network'
 
 /** Why the list is empty: there are no devices, or they have not loaded. */
 export function NoDevices({ onAdd, onRetry }: { onAdd(): void; onRetry(): void }) {

@@ -2,9 +2,9 @@ import Trash from 'lucide-react-native/icons/trash'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
+import { useTask } from '@/lib/base/use-task'
 import { remove } from '@/lib/gallery/actions'
 import { isArriving, type LocalMedia } from '@/lib/gallery/media'
-import { useTask } from '@/lib/gallery/use-task'
 import type { ActionProps } from './action-button'
 
 export function DeleteAction({ items, as: Trigger, onDone }: ActionProps) {

@@ -6,14 +6,14 @@ import { useMMKVBoolean } from 'react-native-mmkv'
 import { Button } from '@/components/ui/button'
 import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
-import { cn } from '@/lib/cn'
-import { files } from '@/lib/files'
+import { cn } from '@/lib/base/theme/cn'
+import { useTask } from '@/lib/base/use-task'
 import { save } from '@/lib/gallery/actions'
 import { useLibrary } from '@/lib/gallery/library'
 import { isFinished } from '@/lib/gallery/media'
 import { useOwnMedia } from '@/lib/gallery/use-own-media'
-import { useTask } from '@/lib/gallery/use-task'
-import { storage } from '@/lib/storage'
+import { files } from '@/lib/platform/files'
+import { storage } from '@/lib/platform/storage'
 
 /** From the first capture until it is dismissed, where a browser may erase the gallery. */
 export function KeepNotice({ className }: { className?: string }) {

@@ -5,7 +5,7 @@ import { memo } from 'react'
 import { Pressable, View } from 'react-native'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
-import { cn } from '@/lib/cn'
+import { cn } from '@/lib/base/theme/cn'
 import {
   accessibleName,
   channelLabel,

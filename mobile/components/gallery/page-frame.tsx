@@ -2,7 +2,7 @@ import { createContext, use, type ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Text } from '@/components/ui/text'
-import { cn } from '@/lib/cn'
+import { cn } from '@/lib/base/theme/cn'
 import { lossNotes } from '@/lib/gallery/describe'
 import type { LocalMedia } from '@/lib/gallery/media'
 

@@ -3,10 +3,10 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Linking } from 'react-native'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
+import { useTask } from '@/lib/base/use-task'
 import { save } from '@/lib/gallery/actions'
 import { isFinished } from '@/lib/gallery/media'
-import { useTask } from '@/lib/gallery/use-task'
-import { photoLibrary } from '@/lib/photo-library'
+import { photoLibrary } from '@/lib/platform/share'
 import type { ActionProps } from './action-button'
 
 export function SaveAction({ items, as: Trigger, onDone }: ActionProps) {

@@ -1,7 +1,7 @@
 import { createContext, use, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
-import { cn } from '@/lib/cn'
+import { cn } from '@/lib/base/theme/cn'
 import { clockLabel } from '@/lib/gallery/describe'
 import type { Gap } from '@/lib/gallery/media'
 import { adjustable, steppedByKeys } from './adjustable'

@@ -6,18 +6,24 @@ import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { Spinner } from '@/components/ui/spinner'
 import { Text } from '@/components/ui/text'
-import { cn } from '@/lib/cn'
-import { formatBytes } from '@/lib/format'
+import { formatBytes } from '@/lib/base/format'
+import { cn } from '@/lib/base/theme/cn'
+import { showToast } from '@/lib/base/toast'
+import { useTask } from '@/lib/base/use-task'
 import { clockLabel } from '@/lib/gallery/describe'
 import type { LocalMedia } from '@/lib/gallery/media'
-import { openClip, trimMedia } from '@/lib/gallery/trim-media'
-import { moveEdge, nearestEdge, nearestStop, type Edge } from '@/lib/gallery/trim-stops'
+import { keyframeTimes, trimmedBytes, type Clip } from '@/lib/gallery/mp4'
+import {
+  moveEdge,
+  nearestEdge,
+  nearestStop,
+  openClip,
+  trimMedia,
+  type Edge,
+} from '@/lib/gallery/trim-media'
 import type { ClipPlayer, Span } from '@/lib/gallery/use-clip-player'
-import { useTask } from '@/lib/gallery/use-task'
-import { keyframeTimes, trimmedBytes, type Clip } from '@/lib/mp4'
-import { stillOf } from '@/lib/playback/grab-still'
-import { POSTER_WIDTH } from '@/lib/playback/still'
-import { showToast } from '@/lib/toast'
+import { stillOf } from '@/lib/platform/still'
+import { POSTER_WIDTH } from '@/lib/platform/still/types'
 import { ViewerBars } from './page-frame'
 import { PlayButton } from './playback-bar'
 import { Track, TrackGaps, TrackHandle, TrackSpan } from './track'

@@ -3,9 +3,8 @@ import Square from 'lucide-react-native/icons/square'
 import Video from 'lucide-react-native/icons/video'
 import { useTranslation } from 'react-i18next'
 import { useRecording } from '@/lib/captures'
-import { useLive } from '@/lib/live-screen/live-context'
-import { useCaptureActions } from '@/lib/live-screen/use-capture-actions'
-import { useLiveState } from '@/lib/live-screen/use-live-state'
+import { useCaptureActions } from '@/lib/captures/use-capture-actions'
+import { useLive, useLiveState } from '@/lib/live/screen/live-context'
 import { RoundControl } from './round-control'
 
 interface Props {

@@ -2,8 +2,7 @@ import VideoOff from 'lucide-react-native/icons/video-off'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Chip } from '@/components/ui/chip'
-import { useLive } from '@/lib/live-screen/live-context'
-import { useLiveState } from '@/lib/live-screen/use-live-state'
+import { useLive, useLiveState } from '@/lib/live/screen/live-context'
 import { RoundControl } from './round-control'
 
 export function ChannelChips() {

@@ -1,8 +1,7 @@
 import { View } from 'react-native'
 import { DeviceThumbnail } from '@/components/devices/device-thumbnail'
-import { useLive } from '@/lib/live-screen/live-context'
-import { stillOf } from '@/lib/live-screen/picture'
-import { useLiveState } from '@/lib/live-screen/use-live-state'
+import { useLive, useLiveState } from '@/lib/live/screen/live-context'
+import { stillOf } from '@/lib/live/screen/picture'
 import { touches } from './touches'
 
 /** Dims whatever is not live. It has no fade, which would only delay the picture. */

@@ -5,8 +5,8 @@ import { useStore } from 'zustand'
 import { Sheet } from '@/components/ui/sheet'
 import { Text } from '@/components/ui/text'
 import type { LiveView } from '@/lib/live'
-import { connectionFacts, deviceFacts } from '@/lib/live-screen/facts'
-import { useLive } from '@/lib/live-screen/live-context'
+import { connectionFacts, deviceFacts } from '@/lib/live/screen/facts'
+import { useLive } from '@/lib/live/screen/live-context'
 import { FactList } from './fact-list'
 
 export function DetailsSheet(props: { open: boolean; onClose(): void }) {

@@ -1,8 +1,8 @@
 import { View } from 'react-native'
 import { Card } from '@/components/ui/card'
 import { Text } from '@/components/ui/text'
-import { cn } from '@/lib/cn'
-import type { Fact } from '@/lib/live-screen/facts'
+import { cn } from '@/lib/base/theme/cn'
+import type { Fact } from '@/lib/live/screen/facts'
 import { Section } from './section'
 
 export function FactList({ title, facts }: { title: string; facts: Fact[] }) {

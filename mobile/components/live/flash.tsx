@@ -1,7 +1,7 @@
 import { useEffect } from 'react'
 import { StyleSheet } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
-import { useColors } from '@/lib/theme/use-colors'
+import { useColors } from '@/lib/base/theme/use-colors'
 import { touches } from './touches'
 
 const BRIGHTEST = 0.7

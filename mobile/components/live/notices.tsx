@@ -3,8 +3,8 @@ import RadioTower from 'lucide-react-native/icons/radio-tower'
 import { useTranslation } from 'react-i18next'
 import { KeepNotice } from '@/components/gallery/keep-notice'
 import { Banner } from '@/components/ui/banner'
-import type { useDataNotice } from '@/lib/live-screen/use-data-notice'
-import { useLiveState } from '@/lib/live-screen/use-live-state'
+import { useLiveState } from '@/lib/live/screen/live-context'
+import type { useDataNotice } from '@/lib/live/screen/use-data-notice'
 
 export function Notices({ dataNotice }: { dataNotice: ReturnType<typeof useDataNotice> }) {
   const { t } = useTranslation()

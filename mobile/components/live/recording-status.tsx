@@ -11,10 +11,9 @@ import { setWifiOnly, useRecording, useTransfer } from '@/lib/captures'
 import type { RecordingState } from '@/lib/captures/types'
 import { isFinished, updateMedia, type LocalMedia } from '@/lib/gallery/library'
 import { useOwnMedia } from '@/lib/gallery/use-own-media'
-import { formatPercent } from '@/lib/live-screen/facts'
-import { useLive } from '@/lib/live-screen/live-context'
-import { useLiveState } from '@/lib/live-screen/use-live-state'
-import { useNetwork } from '@/lib/network'
+import { formatPercent } from '@/lib/live/screen/facts'
+import { useLive, useLiveState } from '@/lib/live/screen/live-context'
+import { useNetwork } from '@/lib/platform/network'
 
 /** The recording under way, or else why the last one stopped and the clip still to arrive. */
 export function RecordingStatus() {

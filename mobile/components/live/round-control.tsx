@@ -3,7 +3,7 @@ import { Pressable, View, type PressableProps } from 'react-native'
 import { buttonContent, buttonSurface, type ButtonVariant } from '@/components/ui/button-variants'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
-import { cn } from '@/lib/cn'
+import { cn } from '@/lib/base/theme/cn'
 import { MAX_FIXED_TEXT_SCALE } from './overlay-text'
 import { touches } from './touches'
 

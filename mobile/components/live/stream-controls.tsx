@@ -2,10 +2,9 @@ import Volume2 from 'lucide-react-native/icons/volume-2'
 import VolumeOff from 'lucide-react-native/icons/volume-off'
 import VolumeX from 'lucide-react-native/icons/volume-x'
 import { useTranslation } from 'react-i18next'
-import { useLive } from '@/lib/live-screen/live-context'
-import { sourceOf } from '@/lib/live-screen/picture'
-import { useLiveState } from '@/lib/live-screen/use-live-state'
-import { showToast } from '@/lib/toast'
+import { showToast } from '@/lib/base/toast'
+import { useLive, useLiveState } from '@/lib/live/screen/live-context'
+import { sourceOf } from '@/lib/live/screen/picture'
 import { RoundControl } from './round-control'
 
 export function SoundControl({ overPicture }: { overPicture?: boolean }) {

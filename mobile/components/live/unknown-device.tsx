@@ -8,8 +8,8 @@ import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Screen } from '@/components/ui/screen'
 import { Spinner } from '@/components/ui/spinner'
-import { useDevices } from '@/lib/devices'
-import { useNetwork } from '@/lib/network'
+import { useDevices } from '@/lib/devices/device-list'
+import { useNetwork } from '@/lib/platform/network'
 
 /** A refused connection fails at once, which would look as if nothing had been tried. */
 const SHORTEST_TRY_MS = 1000

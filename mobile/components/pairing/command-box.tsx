@@ -5,9 +5,9 @@ import { Section } from '@/components/live/section'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Text } from '@/components/ui/text'
-import { copyText } from '@/lib/copy-text'
-import { pairingCommand } from '@/lib/pairing/command'
-import type { Offer } from '@/lib/pairing/offer'
+import { copyText } from '@/lib/base/copy-text'
+import { pairingCommand } from '@/lib/devices/pairing/command'
+import type { Offer } from '@/lib/devices/pairing/offer'
 
 const MONOSPACE = { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) }
 

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { CountdownCircleTimer, type ColorHex } from 'react-native-countdown-circle-timer'
 import { Text } from '@/components/ui/text'
-import { formatDuration } from '@/lib/format'
-import { PAIRING_WAIT_MS } from '@/lib/pairing/offer'
-import { useColors } from '@/lib/theme/use-colors'
+import { formatDuration } from '@/lib/base/format'
+import { useColors } from '@/lib/base/theme/use-colors'
+import { PAIRING_WAIT_MS } from '@/lib/devices/pairing/offer'
 import { StepHeading } from './step-heading'
 
 export function Countdown() {

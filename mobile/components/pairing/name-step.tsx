@@ -6,10 +6,10 @@ import { Button } from '@/components/ui/button'
 import { CopyRow } from '@/components/ui/copy-row'
 import { FormColumn } from '@/components/ui/form-column'
 import { LeaveGuard } from '@/components/ui/leave-guard'
-import { useDevices } from '@/lib/devices'
+import { goBack } from '@/lib/base/navigation'
+import { askForNotifications } from '@/lib/base/notification-permission'
+import { useDevices } from '@/lib/devices/device-list'
 import { useNameForm } from '@/lib/devices/use-name-form'
-import { goBack } from '@/lib/go-back'
-import { askForNotifications } from '@/lib/notifications/permission'
 import { StepHeading } from './step-heading'
 
 export function NameStep({ device }: { device: Device }) {

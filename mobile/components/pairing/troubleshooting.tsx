@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { CopyRow } from '@/components/ui/copy-row'
 import { Text } from '@/components/ui/text'
-import { describeError } from '@/lib/api/request-error'
-import type { Attempt, Pairing } from '@/lib/pairing/use-pairing'
+import { describeError } from '@/lib/base/api/request-error'
+import type { Attempt, Pairing } from '@/lib/devices/pairing/use-pairing'
 import { StepHeading } from './step-heading'
 
 const CHECKS = ['running', 'code', 'wifi', 'server', 'bound'] as const

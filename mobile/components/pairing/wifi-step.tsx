@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/button'
 import { FormColumn } from '@/components/ui/form-column'
 import { FormField } from '@/components/ui/form-field'
 import { Text } from '@/components/ui/text'
-import { describeError } from '@/lib/api/request-error'
-import type { Pairing } from '@/lib/pairing/use-pairing'
+import { describeError } from '@/lib/base/api/request-error'
+import type { Pairing } from '@/lib/devices/pairing/use-pairing'
 import { StepHeading } from './step-heading'
 
 export function WifiStep({ pairing, deviceType }: { pairing: Pairing; deviceType: DeviceType }) {

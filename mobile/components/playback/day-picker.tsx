@@ -13,11 +13,11 @@ import { Chip } from '@/components/ui/chip'
 import { IconButton } from '@/components/ui/icon-button'
 import { Sheet } from '@/components/ui/sheet'
 import { Text } from '@/components/ui/text'
+import { useNow } from '@/lib/base/use-now'
 import { dayLabel, formatted } from '@/lib/gallery/describe'
-import { firstWeekday } from '@/lib/playback/first-weekday'
+import { firstWeekday } from '@/lib/platform/system-settings'
 import type { Span } from '@/lib/playback/footage'
 import { dayAround } from '@/lib/playback/timeline'
-import { useNow } from '@/lib/use-now'
 
 const WEEK = 7
 const COLUMN = { width: '14.28%' } as const

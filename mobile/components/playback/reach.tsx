@@ -1,9 +1,9 @@
 import type { CloudPlan, Device } from '@homecam/protocol'
 import { Banner } from '@/components/ui/banner'
 import { Text } from '@/components/ui/text'
+import { useNow } from '@/lib/base/use-now'
 import { cardReach, cloudReach, type Reach } from '@/lib/playback/reach'
 import type { Playback } from '@/lib/playback/use-playback'
-import { useNow } from '@/lib/use-now'
 
 const RENEW_MS = 10_000
 

@@ -4,11 +4,11 @@ import Svg, { Path, Rect } from 'react-native-svg'
 import { MAX_FIXED_TEXT_SCALE } from '@/components/live/overlay-text'
 import { touches } from '@/components/live/touches'
 import { Text } from '@/components/ui/text'
+import { useColors } from '@/lib/base/theme/use-colors'
 import { formatted } from '@/lib/gallery/describe'
 import type { Span } from '@/lib/playback/footage'
 import { covers, within } from '@/lib/playback/spans'
 import { ticksIn } from '@/lib/playback/timeline'
-import { useColors } from '@/lib/theme/use-colors'
 
 const HEIGHT = 60
 const BAND = { y: 12, height: 28 }

@@ -8,8 +8,8 @@ import { GestureDetector } from 'react-native-gesture-handler'
 import { useStore } from 'zustand'
 import type { ButtonVariant } from '@/components/ui/button-variants'
 import { IconButton } from '@/components/ui/icon-button'
-import type { Hold } from '@/lib/ptz/hold'
-import { useHeldControl } from '@/lib/use-held-control'
+import { useHeldControl } from '@/lib/base/use-held-control'
+import type { Hold } from '@/lib/live/pan-tilt'
 
 const ICONS = { up: ChevronUp, down: ChevronDown, left: ChevronLeft, right: ChevronRight }
 

@@ -2,10 +2,9 @@ import House from 'lucide-react-native/icons/house'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { IconButton } from '@/components/ui/icon-button'
-import { cn } from '@/lib/cn'
-import { useLive } from '@/lib/live-screen/live-context'
-import { useLiveState } from '@/lib/live-screen/use-live-state'
-import { useHold } from '@/lib/ptz/use-hold'
+import { cn } from '@/lib/base/theme/cn'
+import { useHold } from '@/lib/live/pan-tilt'
+import { useLive, useLiveState } from '@/lib/live/screen/live-context'
 import { Arrow } from './arrow'
 
 interface Props {

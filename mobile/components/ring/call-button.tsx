@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import { OverlayText } from '@/components/live/overlay-text'
 import { Icon } from '@/components/ui/icon'
-import { cn } from '@/lib/cn'
+import { cn } from '@/lib/base/theme/cn'
 
 const LOOKS = {
   answer: { icon: Phone, surface: 'bg-video-calm' },

@@ -10,9 +10,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { MAX_FIXED_TEXT_SCALE, OverlayText } from '@/components/live/overlay-text'
 import { Icon } from '@/components/ui/icon'
 import { ToastPlace } from '@/components/ui/toast-host'
-import { describeError } from '@/lib/api/request-error'
-import { answer, decline } from '@/lib/ring/rings'
-import { useSnapshot } from '@/lib/ring/use-snapshot'
+import { answer, decline } from '@/lib/alerts/ring/rings'
+import { useSnapshot } from '@/lib/alerts/ring/use-snapshot'
+import { describeError } from '@/lib/base/api/request-error'
 import { CallButton } from './call-button'
 
 export function CallScreen({ ring }: { ring: Ring }) {

@@ -2,10 +2,10 @@ import type { Ring } from '@homecam/protocol'
 import * as Dialog from '@rn-primitives/dialog'
 import { useEffect } from 'react'
 import { Keyboard } from 'react-native'
-import { useDevice } from '@/lib/devices'
+import { decline, useRings } from '@/lib/alerts/ring/rings'
+import { coverScreens } from '@/lib/base/navigation'
+import { useDevice } from '@/lib/devices/device-list'
 import { usePreconnect } from '@/lib/live'
-import { decline, useRings } from '@/lib/ring/rings'
-import { coverScreens } from '@/lib/use-while-in-front'
 import { CallScreen } from './call-screen'
 
 /** A dialog and no route, so that the screen below it keeps its recording or its form. */

@@ -1,8 +1,8 @@
 import type { DetectionSettings } from '@homecam/protocol'
 import { useTranslation } from 'react-i18next'
 import { SwitchRow } from '@/components/ui/switch-row'
-import { saveSettings } from '@/lib/settings/settings'
-import { useInstantSave } from '@/lib/settings/use-instant-save'
+import { saveSettings } from '@/lib/devices/settings/settings'
+import { useInstantSave } from '@/lib/devices/settings/use-instant-save'
 import { SettingsSection } from './settings-section'
 
 interface Props {

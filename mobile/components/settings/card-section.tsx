@@ -7,10 +7,10 @@ import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { Text } from '@/components/ui/text'
-import { cardFootage } from '@/lib/card'
-import { describeCard } from '@/lib/live-screen/facts'
+import { showToast } from '@/lib/base/toast'
+import { describeCard } from '@/lib/live/screen/facts'
+import { cardFootage } from '@/lib/playback/card'
 import { FootageError } from '@/lib/playback/footage'
-import { showToast } from '@/lib/toast'
 import { SettingsSection } from './settings-section'
 
 export function CardSection({ device, disabled }: { device: Device; disabled: boolean }) {

@@ -9,8 +9,8 @@ import {
 import { useTranslation } from 'react-i18next'
 import { SliderRow } from '@/components/ui/slider-row'
 import { SwitchRow } from '@/components/ui/switch-row'
-import { saveSettings } from '@/lib/settings/settings'
-import { useInstantSave } from '@/lib/settings/use-instant-save'
+import { saveSettings } from '@/lib/devices/settings/settings'
+import { useInstantSave } from '@/lib/devices/settings/use-instant-save'
 import { SettingsSection } from './settings-section'
 
 interface Props {

@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/chip'
 import { SwitchRow } from '@/components/ui/switch-row'
 import { Text } from '@/components/ui/text'
 import { editDevice } from '@/lib/devices/edit-device'
-import { useInstantSave } from '@/lib/settings/use-instant-save'
+import { useInstantSave } from '@/lib/devices/settings/use-instant-save'
 import { SettingsSection } from './settings-section'
 
 const ROTATIONS = [...orientationSchema.shape.rotation.values]

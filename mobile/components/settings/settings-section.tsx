@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next'
 import { Section } from '@/components/live/section'
 import { Banner } from '@/components/ui/banner'
 import { Card } from '@/components/ui/card'
-import { describeUnsaved } from '@/lib/api/request-error'
-import { cn } from '@/lib/cn'
-import type { SaveFailure } from '@/lib/settings/use-instant-save'
+import { describeUnsaved } from '@/lib/base/api/request-error'
+import { cn } from '@/lib/base/theme/cn'
+import type { SaveFailure } from '@/lib/devices/settings/use-instant-save'
 
 interface Props {
   title: string

@@ -5,15 +5,15 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Chip } from '@/components/ui/chip'
 import { Field } from '@/components/ui/field'
-import { describeError } from '@/lib/api/request-error'
+import { describeError } from '@/lib/base/api/request-error'
 import { editDevice } from '@/lib/devices/edit-device'
 import {
   phoneTimeZone,
   searchTimeZones,
   timeZoneLabel,
   timeZonesQuery,
-} from '@/lib/settings/time-zones'
-import { useInstantSave } from '@/lib/settings/use-instant-save'
+} from '@/lib/devices/settings/time-zones'
+import { useInstantSave } from '@/lib/devices/settings/use-instant-save'
 import { SettingsSection } from './settings-section'
 
 export function TimeZoneSection({ device, disabled }: { device: Device; disabled: boolean }) {

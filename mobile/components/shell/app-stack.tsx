@@ -1,11 +1,11 @@
 import { DefaultTheme, Stack, ThemeProvider, type Theme } from 'expo-router'
 import { useEffect, useMemo } from 'react'
 import { IncomingCall } from '@/components/ring/incoming-call'
-import { openSubject } from '@/lib/push/open-subject'
-import { pushService } from '@/lib/push/service'
-import { reportsEnabled } from '@/lib/sentry'
-import type { Palette } from '@/lib/theme/tokens'
-import { useColors } from '@/lib/theme/use-colors'
+import { openSubject } from '@/lib/alerts/open-subject'
+import { pushService } from '@/lib/alerts/push/service'
+import { reportsEnabled } from '@/lib/base/sentry'
+import type { Palette } from '@/lib/base/theme/tokens'
+import { useColors } from '@/lib/base/theme/use-colors'
 import { NavigationTrail } from './navigation-trail'
 
 export function AppStack() {

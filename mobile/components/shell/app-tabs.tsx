@@ -8,8 +8,8 @@ import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '@/components/ui/icon'
 import { useUnreadCount } from '@/lib/alerts/use-unread-count'
-import { LOW_WINDOW_HEIGHT } from '@/lib/theme/tokens'
-import { useColors } from '@/lib/theme/use-colors'
+import { LOW_WINDOW_HEIGHT } from '@/lib/base/theme/tokens'
+import { useColors } from '@/lib/base/theme/use-colors'
 import { TabScene } from './tab-scene'
 
 const BAR_HEIGHT = 60

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Screen } from '@/components/ui/screen'
-import { reportCrash } from '@/lib/sentry'
+import { reportCrash } from '@/lib/base/sentry'
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   const { t } = useTranslation()

@@ -1,6 +1,6 @@
 import { useSegments } from 'expo-router'
 import { useEffect } from 'react'
-import { noteNavigation } from '@/lib/sentry'
+import { noteNavigation } from '@/lib/base/sentry'
 
 export function NavigationTrail() {
   const route = `/${useSegments().join('/')}`

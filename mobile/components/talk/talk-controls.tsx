@@ -3,8 +3,8 @@ import { View, type PressableProps } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { RoundControl } from '@/components/live/round-control'
 import { Button } from '@/components/ui/button'
-import { useTalkActions, type TalkAction } from '@/lib/talk/use-talk-actions'
-import { useHeldControl } from '@/lib/use-held-control'
+import { useHeldControl } from '@/lib/base/use-held-control'
+import { useTalkActions, type TalkAction } from '@/lib/live/talk/use-talk'
 
 const HOLD_MS = 250
 

@@ -2,10 +2,10 @@ import MicOff from 'lucide-react-native/icons/mic-off'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui/banner'
-import { useLiveState } from '@/lib/live-screen/use-live-state'
-import { microphone } from '@/lib/talk/microphone'
-import { useTalk } from '@/lib/talk/talk-context'
-import { useTalkState } from '@/lib/talk/use-talk-state'
+import { useLiveState } from '@/lib/live/screen/live-context'
+import { useTalk } from '@/lib/live/talk/talk-context'
+import { useTalkState } from '@/lib/live/talk/use-talk'
+import { microphone } from '@/lib/platform/rtc'
 
 export function TalkProblem({ className }: { className?: string }) {
   const { t } = useTranslation()

@@ -1,11 +1,11 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router'
 import { useCallback, useMemo, type ReactNode } from 'react'
-import { linkTo } from '@/lib/live/links'
-import { useLive } from '@/lib/live-screen/live-context'
-import { holdCall, LISTENING_MS, setInCall } from '@/lib/ring/call'
-import { canOnlyListen, Talk } from '@/lib/talk/talk'
-import { TalkContext } from '@/lib/talk/talk-context'
-import { useWhileInFront } from '@/lib/use-while-in-front'
+import { holdCall, LISTENING_MS, setInCall } from '@/lib/alerts/ring/call'
+import { useWhileInFront } from '@/lib/base/navigation'
+import { linkTo } from '@/lib/live/link/links'
+import { useLive } from '@/lib/live/screen/live-context'
+import { canOnlyListen, Talk } from '@/lib/live/talk/talk'
+import { TalkContext } from '@/lib/live/talk/talk-context'
 
 /** Gives Live View a talk, which `?talk=1` starts as a call and leaving the screen ends. */
 export function TalkProvider({ children }: { children: ReactNode }) {

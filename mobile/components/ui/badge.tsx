@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
 import { View } from 'react-native'
-import { cn } from '@/lib/cn'
+import { cn } from '@/lib/base/theme/cn'
 import { Icon } from './icon'
 import { Text } from './text'
 

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import { View } from 'react-native'
-import { cn } from '@/lib/cn'
+import { cn } from '@/lib/base/theme/cn'
 import { Button } from './button'
 import { Icon } from './icon'
 import { Text } from './text'

@@ -1,5 +1,5 @@
 import { cva } from 'class-variance-authority'
-import type { ColorName } from '@/lib/theme/tokens'
+import type { ColorName } from '@/lib/base/theme/tokens'
 
 export const buttonSurface = cva('items-center justify-center active:opacity-60', {
   variants: {

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
 import { Pressable, type PressableProps } from 'react-native'
-import { cn } from '@/lib/cn'
+import { cn } from '@/lib/base/theme/cn'
 import { buttonContent, buttonSurface, type ButtonVariant } from './button-variants'
 import { Icon } from './icon'
 import { Spinner } from './spinner'

@@ -1,5 +1,5 @@
 import { View, type ViewProps } from 'react-native'
-import { cn } from '@/lib/cn'
+import { cn } from '@/lib/base/theme/cn'
 
 export function Card({ className, ...props }: ViewProps) {
   return (

@@ -1,6 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react'
 import { FlatList, Platform } from 'react-native'
-import { cn } from '@/lib/cn'
+import { cn } from '@/lib/base/theme/cn'
 
 /** Scrolls sideways, and draws only the chips that are near, since there can be one per device. */
 export function ChipRow({ className, children }: { className?: string; children: ReactNode }) {

@@ -1,7 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { copyText } from '@/lib/copy-text'
+import { copyText } from '@/lib/base/copy-text'
 import { IconButton } from './icon-button'
 import { Text } from './text'
 

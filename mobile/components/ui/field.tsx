@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react'
 import { View } from 'react-native'
-import { keepOutOfReports } from '@/lib/sentry'
+import { keepOutOfReports } from '@/lib/base/sentry'
 import { Input, type InputProps } from './input'
 import { Text } from './text'
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { cn } from '@/lib/cn'
+import { cn } from '@/lib/base/theme/cn'
 
 /** A centred column, inside a Screen, that scrolls and stays above the keyboard. */
 export function FormColumn({ className, children }: { className?: string; children: ReactNode }) {

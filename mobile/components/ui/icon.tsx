@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
-import type { ColorName } from '@/lib/theme/tokens'
-import { useColors } from '@/lib/theme/use-colors'
+import type { ColorName } from '@/lib/base/theme/tokens'
+import { useColors } from '@/lib/base/theme/use-colors'
 
 interface Props {
   as: LucideIcon

@@ -1,7 +1,7 @@
 import type { Ref } from 'react'
 import { TextInput, type TextInputProps } from 'react-native'
-import { cn } from '@/lib/cn'
-import { useColors } from '@/lib/theme/use-colors'
+import { cn } from '@/lib/base/theme/cn'
+import { useColors } from '@/lib/base/theme/use-colors'
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router'
 import type { NavigationAction } from 'expo-router/react-navigation'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { usePreventLeaving } from '@/lib/leaving/use-prevent-leaving'
+import { usePreventLeaving } from '@/lib/base/navigation'
 import { ConfirmDialog } from './confirm-dialog'
 
 /** Asks before the screen closes over unsaved text. A screen has one at most. */

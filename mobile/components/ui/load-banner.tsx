@@ -1,7 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useTranslation } from 'react-i18next'
-import { describeError, RequestError } from '@/lib/api/request-error'
-import { useNetwork } from '@/lib/network'
+import { describeError, RequestError } from '@/lib/base/api/request-error'
+import { useNetwork } from '@/lib/platform/network'
 import { Banner } from './banner'
 
 interface Props {

@@ -1,8 +1,8 @@
 import Mic from 'lucide-react-native/icons/mic'
 import { useTranslation } from 'react-i18next'
 import { View, type ViewProps } from 'react-native'
-import { cn } from '@/lib/cn'
-import { useMicrophoneOpen } from '@/lib/talk/talk-context'
+import { cn } from '@/lib/base/theme/cn'
+import { useMicrophoneOpen } from '@/lib/live/talk/talk-context'
 import { Icon } from './icon'
 import { Text } from './text'
 

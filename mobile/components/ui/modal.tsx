@@ -2,8 +2,8 @@ import * as Dialog from '@rn-primitives/dialog'
 import { useEffect, type ReactNode } from 'react'
 import { KeyboardAvoidingView, Platform, ScrollView, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { cn } from '@/lib/cn'
-import { dialogDismissals } from '@/lib/dialog-dismissals'
+import { dialogDismissals } from '@/lib/base/navigation'
+import { cn } from '@/lib/base/theme/cn'
 import { MicrophoneBadge } from './microphone-badge'
 
 const MAX_HEIGHT_SHARE = 0.9

@@ -3,7 +3,7 @@ import Minus from 'lucide-react-native/icons/minus'
 import Plus from 'lucide-react-native/icons/plus'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useColors } from '@/lib/theme/use-colors'
+import { useColors } from '@/lib/base/theme/use-colors'
 import { IconButton } from './icon-button'
 import { Text } from './text'
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, type ActivityIndicatorProps } from 'react-native'
-import type { ColorName } from '@/lib/theme/tokens'
-import { useColors } from '@/lib/theme/use-colors'
+import type { ColorName } from '@/lib/base/theme/tokens'
+import { useColors } from '@/lib/base/theme/use-colors'
 
 export function Spinner({
   tone = 'muted',

@@ -1,6 +1,6 @@
 import { Platform, Pressable, Switch, View } from 'react-native'
-import { cn } from '@/lib/cn'
-import { useColors } from '@/lib/theme/use-colors'
+import { cn } from '@/lib/base/theme/cn'
+import { useColors } from '@/lib/base/theme/use-colors'
 import { Text } from './text'
 
 interface Props {

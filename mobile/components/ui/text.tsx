@@ -1,6 +1,6 @@
 import { cva, type VariantProps } from 'class-variance-authority'
 import { Text as NativeText, type TextProps } from 'react-native'
-import { cn } from '@/lib/cn'
+import { cn } from '@/lib/base/theme/cn'
 
 const textVariants = cva('text-ink', {
   variants: {

@@ -3,8 +3,8 @@ import { useEffect, useId, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { create } from 'zustand'
-import { cn } from '@/lib/cn'
-import { useToast } from '@/lib/toast'
+import { cn } from '@/lib/base/theme/cn'
+import { useToast } from '@/lib/base/toast'
 import { Text } from './text'
 
 const SHOWN_MS = 2500

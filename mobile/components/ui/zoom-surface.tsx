@@ -3,9 +3,8 @@ import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
-import { useZoomInputs } from '@/lib/zoom/use-zoom-inputs'
-import { panBy, pointAt, toggleZoom, zoomBy } from '@/lib/zoom/zoom'
-import type { ZoomTarget } from '@/lib/zoom/zoom-inputs'
+import { useZoomInputs } from '@/lib/platform/zoom/use-zoom-inputs'
+import { panBy, pointAt, toggleZoom, zoomBy, type ZoomTarget } from '@/lib/platform/zoom/zoom'
 
 const DOUBLE_TAP_GAP_MS = 250
 const TAP_SLOP = 16

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react'
 import { PixelRatio, Platform, StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
-import { fitInside, MAX_SCALE, NO_ZOOM, type Size } from '@/lib/zoom/zoom'
+import { fitInside, MAX_SCALE, NO_ZOOM, type Size } from '@/lib/platform/zoom/zoom'
 import { ZoomSurface, type ZoomSurfaceOptions } from './zoom-surface'
 
 interface ZoomableProps extends ZoomSurfaceOptions {

@@ -1,6 +1,6 @@
 import { alertListSchema, alertSchema, type AlertType } from '@homecam/protocol'
-import { request } from '@/lib/api/client'
-import { json } from '@/lib/api/http'
+import { request } from '@/lib/base/api/client'
+import { json } from '@/lib/base/api/http'
 
 export interface AlertFilter {
   deviceId?: string

@@ -1,7 +1,7 @@
-import { queryClient } from '@/lib/api/query-client'
-import { serverLine } from '@/lib/api/server-line'
-import { pushService } from '@/lib/push/service'
+import { queryClient } from '@/lib/base/api/query-client'
+import { serverLine } from '@/lib/base/api/server-line'
 import { addToLists, changeInLists, holdWholeList, keepOfflineCopy } from './lists'
+import { pushService } from './push/service'
 
 /** Puts new alerts and their pictures into the lists. `followChanges` sees to the rest. */
 export function followAlerts() {

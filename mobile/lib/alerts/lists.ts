@@ -1,9 +1,9 @@
 import { alertListSchema, parseMessage, type Alert } from '@homecam/protocol'
 import { infiniteQueryOptions, type InfiniteData } from '@tanstack/react-query'
 import type { z } from 'zod'
-import { queryClient } from '@/lib/api/query-client'
-import { readAgain } from '@/lib/changes'
-import { cache } from '@/lib/storage'
+import { readAgain } from '@/lib/base/api/changes'
+import { queryClient } from '@/lib/base/api/query-client'
+import { cache } from '@/lib/platform/storage'
 import { fetchAlerts, type AlertFilter } from './api'
 import { isNewer, matches } from './listing'
 

@@ -1,11 +1,11 @@
 import { RING_DURATION_MS, type Alert } from '@homecam/protocol'
 import { router } from 'expo-router'
+import { i18n } from '@/lib/base/i18n'
+import { dialogDismissals } from '@/lib/base/navigation'
+import { showToast } from '@/lib/base/toast'
 import { findDevice, reloadDevices } from '@/lib/devices/device-list'
-import { dialogDismissals } from '@/lib/dialog-dismissals'
-import { i18n } from '@/lib/i18n'
-import { useNetwork } from '@/lib/network'
-import { openLiveView } from '@/lib/push/open-live-view'
-import { showToast } from '@/lib/toast'
+import { openLiveView } from '@/lib/live/open-live-view'
+import { useNetwork } from '@/lib/platform/network'
 import { markRead } from './edits'
 
 /** Where a row, a notification and a link lead. */

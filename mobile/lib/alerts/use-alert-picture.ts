@@ -1,7 +1,7 @@
 import type { Alert } from '@homecam/protocol'
 import { useQuery } from '@tanstack/react-query'
-import { fetchJpeg } from '@/lib/api/fetch-jpeg'
-import { useNetwork } from '@/lib/network'
+import { fetchJpeg } from '@/lib/base/api/client'
+import { useNetwork } from '@/lib/platform/network'
 
 const KEPT_OFF_SCREEN_MS = 30_000
 

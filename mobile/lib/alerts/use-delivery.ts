@@ -1,12 +1,12 @@
 import { deliverySchema, type Delivery } from '@homecam/protocol'
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query'
-import { request } from '@/lib/api/client'
-import { confirmed, ifHolds } from '@/lib/api/confirmed'
-import { json } from '@/lib/api/http'
-import { queryClient } from '@/lib/api/query-client'
-import { describeUnsaved } from '@/lib/api/request-error'
-import { useNetwork } from '@/lib/network'
-import { showToast } from '@/lib/toast'
+import { request } from '@/lib/base/api/client'
+import { confirmed, ifHolds } from '@/lib/base/api/confirmed'
+import { json } from '@/lib/base/api/http'
+import { queryClient } from '@/lib/base/api/query-client'
+import { describeUnsaved } from '@/lib/base/api/request-error'
+import { showToast } from '@/lib/base/toast'
+import { useNetwork } from '@/lib/platform/network'
 
 const CALL = { path: '/account/delivery', read: json(deliverySchema) }
 const deliveryQuery = queryOptions({ queryKey: ['delivery'], queryFn: () => request(CALL) })

@@ -1,6 +1,6 @@
 import { rotatedSize, type ReelRecord, type Rotation } from '@homecam/protocol'
-import type { OpenFile } from '../files/types'
-import { ClipWriter, type Clip } from '../mp4'
+import { ClipWriter, type Clip } from '@/lib/gallery/mp4'
+import type { OpenFile } from '@/lib/platform/files/types'
 import { finishClosing, startClosing } from './closing'
 import type { Environment } from './environment'
 import { fileNamesOf, savePoster, startFileAnew } from './items'

@@ -1,4 +1,4 @@
-import { copyBytes, writeTrim, type Clip } from '../mp4'
+import { copyBytes, writeTrim, type Clip } from '@/lib/gallery/mp4'
 import type { Environment } from './environment'
 import { addItem, fileNamesOf, removeSideFiles, startFileAnew, withFile } from './items'
 import { mediaIdOf, type Job } from './job'

@@ -4,7 +4,7 @@ import {
   RECORDING_CAP_MS,
   UNCONFIRMED_CAPTURE_LIFETIME_MS,
 } from '@homecam/protocol'
-import type { FileStore } from '../files/types'
+import type { FileStore } from '@/lib/platform/files/types'
 import type * as Library from '../gallery/library'
 import type { FileLine } from '../live/types'
 import type { JobStore } from './job'

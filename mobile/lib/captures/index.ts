@@ -1,5 +1,5 @@
 import { AppState } from 'react-native'
-import { useSession } from '@/lib/auth/session'
+import { useSession } from '@/lib/base/session'
 import { deviceRemovals } from '@/lib/devices/device-list'
 import { captures } from './instance'
 

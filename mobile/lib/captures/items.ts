@@ -1,5 +1,5 @@
 import type { ReelRecord } from '@homecam/protocol'
-import type { FileStore, OpenFile } from '../files/types'
+import type { FileStore, OpenFile } from '@/lib/platform/files/types'
 import { isFinished, type LocalMedia } from '../gallery/media'
 import type { Environment } from './environment'
 import { mediaIdOf, type Job } from './job'

@@ -1,12 +1,11 @@
-import { deviceListSchema, Emitter, parseMessage, type Device } from '@homecam/protocol'
-import { queryOptions } from '@tanstack/react-query'
-import { request } from '@/lib/api/client'
-import { json } from '@/lib/api/http'
-import { queryClient } from '@/lib/api/query-client'
-import { serverLine } from '@/lib/api/server-line'
-import { useNetwork } from '@/lib/network'
-import { cache } from '@/lib/storage'
-import { thumbnailKey } from './thumbnail-key'
+import { Emitter, deviceListSchema, parseMessage, type Device } from '@homecam/protocol'
+import { queryOptions, useQuery } from '@tanstack/react-query'
+import { request } from '@/lib/base/api/client'
+import { json } from '@/lib/base/api/http'
+import { queryClient } from '@/lib/base/api/query-client'
+import { serverLine } from '@/lib/base/api/server-line'
+import { useNetwork } from '@/lib/platform/network'
+import { cache } from '@/lib/platform/storage'
 
 const CACHE_KEY = 'devices'
 
@@ -91,4 +90,19 @@ function remember(items: Device[]) {
   }
   cache.set(CACHE_KEY, JSON.stringify({ items }))
   return items
+}
+
+export function useDevices() {
+  return useQuery({ ...deviceListQuery, select: (devices) => devices.filter(isListed) })
+}
+
+export function useDevice(id: string): Device | undefined {
+  return useQuery({
+    ...deviceListQuery,
+    select: (devices) => devices.find((device) => device.id === id && isListed(device)),
+  }).data
+}
+
+export function thumbnailKey(deviceId: string) {
+  return `thumbnail.${deviceId}`
 }

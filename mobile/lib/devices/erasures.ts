@@ -1,7 +1,7 @@
 import { erasuresSchema, type Device } from '@homecam/protocol'
 import { create } from 'zustand'
-import { json, send } from '@/lib/api/http'
-import { onAccountChange } from '@/lib/auth/session'
+import { json, send } from '@/lib/base/api/http'
+import { onAccountChange } from '@/lib/base/session'
 
 /** Only `done` is the device's own word. `skipped` is a removal that another phone made first. */
 export const ERASURE_STATES = ['done', 'ordered', 'skipped', 'unknown'] as const

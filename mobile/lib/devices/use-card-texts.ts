@@ -1,8 +1,8 @@
 import { firstFault, hasPicture, type Device } from '@homecam/protocol'
 import { useTranslation } from 'react-i18next'
-import { formatRelative } from '@/lib/format'
-import { useNetwork } from '@/lib/network'
-import { useNow } from '@/lib/use-now'
+import { formatRelative } from '@/lib/base/format'
+import { useNow } from '@/lib/base/use-now'
+import { useNetwork } from '@/lib/platform/network'
 
 const CLOCK_STEP_MS = 30_000
 

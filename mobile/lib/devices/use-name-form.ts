@@ -2,9 +2,9 @@ import { deviceEditSchema, type Device } from '@homecam/protocol'
 import { useState } from 'react'
 import { useForm, type GlobalError } from 'react-hook-form'
 import type { z } from 'zod'
-import { isOvertaken } from '@/lib/changes'
-import { checkedBy, showRefusal } from '@/lib/forms'
-import { i18n } from '@/lib/i18n'
+import { isOvertaken } from '@/lib/base/api/changes'
+import { checkedBy, showRefusal } from '@/lib/base/forms'
+import { i18n } from '@/lib/base/i18n'
 import { editDevice, readDevice } from './edit-device'
 
 const nameSchema = deviceEditSchema.pick({ name: true, room: true })

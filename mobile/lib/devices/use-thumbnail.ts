@@ -1,10 +1,10 @@
 import type { Device } from '@homecam/protocol'
 import { useQuery } from '@tanstack/react-query'
 import { useMMKVString } from 'react-native-mmkv'
-import { fetchJpeg } from '@/lib/api/fetch-jpeg'
-import { useNetwork } from '@/lib/network'
-import { cache } from '@/lib/storage'
-import { thumbnailKey } from './thumbnail-key'
+import { fetchJpeg } from '@/lib/base/api/client'
+import { useNetwork } from '@/lib/platform/network'
+import { cache } from '@/lib/platform/storage'
+import { thumbnailKey } from './device-list'
 
 /** A browser gives the whole app about 5 million characters, and the gallery's index comes first. */
 const MAX_CACHED_CHARACTERS = 2_000_000

@@ -1,8 +1,7 @@
+import { i18n } from '@/lib/base/i18n'
+import { showToast } from '@/lib/base/toast'
 import { discardCapture } from '@/lib/captures'
-import { i18n } from '@/lib/i18n'
-import { photoLibrary } from '@/lib/photo-library'
-import { shareMedia } from '@/lib/share'
-import { showToast } from '@/lib/toast'
+import { photoLibrary, shareMedia } from '@/lib/platform/share'
 import { removeSeveral } from './library'
 import { isArriving, isFinished, type LocalMedia } from './media'
 

@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
-import { formatBytes, formatDuration } from '@/lib/format'
-import { i18n } from '@/lib/i18n'
+import { formatBytes, formatDuration } from '@/lib/base/format'
+import { i18n } from '@/lib/base/i18n'
 import { totalBytes } from './listing'
 import type { LocalMedia } from './media'
 

@@ -1,9 +1,9 @@
 import { parseMessage } from '@homecam/protocol'
 import { create } from 'zustand'
-import { files } from '@/lib/files'
-import { galleryStorage } from './gallery-storage'
+import { files } from '@/lib/platform/files'
+import { watchOtherTabs } from '@/lib/platform/other-tabs'
+import { galleryStorage } from '@/lib/platform/storage'
 import { localMediaSchema, mediaFileName, posterName, sharedName, type LocalMedia } from './media'
-import { watchOtherTabs } from './other-tabs'
 
 export { isFinished, posterName, type LocalMedia } from './media'
 

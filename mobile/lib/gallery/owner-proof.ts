@@ -2,8 +2,8 @@ import { parseMessage } from '@homecam/protocol'
 import { scrypt } from '@noble/hashes/scrypt'
 import { bytesToHex } from '@noble/hashes/utils'
 import { z } from 'zod'
-import { newId } from './new-id'
-import { proofStore } from './proof-store'
+import { newId } from '@/lib/base/new-id'
+import { proofStore } from '@/lib/platform/secure-store'
 
 export const MAX_TRIES = 5
 export const PAUSE_MS = 60_000

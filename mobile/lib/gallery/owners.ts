@@ -1,7 +1,8 @@
 import { parseMessage, type User } from '@homecam/protocol'
 import { z } from 'zod'
-import { galleryStorage } from './gallery-storage'
-import { allMedia } from './library'
+import { onAccountChange, useSession } from '@/lib/base/session'
+import { galleryStorage } from '@/lib/platform/storage'
+import { allMedia, removeHalfWritten } from './library'
 import type { LocalMedia } from './media'
 import { forgetPassword } from './owner-proof'
 
@@ -38,4 +39,21 @@ export function leftCaptures(items: Iterable<LocalMedia>): LeftGroup[] {
 function hintFor(ownerId: string) {
   const { data } = parseMessage(ownerSchema, galleryStorage.getString(KEY_PREFIX + ownerId) ?? '')
   return data?.email.replace(/^(.).*@/u, '$1•••@')
+}
+
+/** Returns the function that stops it. */
+export function startGallery() {
+  void removeHalfWritten()
+  noteOwner()
+  return onAccountChange(noteOwner)
+}
+
+function noteOwner() {
+  const { user } = useSession.getState()
+  try {
+    if (user) rememberOwner(user)
+  } catch (error) {
+    // Full storage must not keep the user from signing in.
+    console.warn(error)
+  }
 }

@@ -1,12 +1,12 @@
 import { UserError } from '@homecam/protocol'
+import { formatBytes } from '@/lib/base/format'
+import { i18n } from '@/lib/base/i18n'
+import { newId } from '@/lib/base/new-id'
 import { withFile } from '@/lib/captures/items'
-import { files } from '@/lib/files'
-import { formatBytes } from '@/lib/format'
-import { i18n } from '@/lib/i18n'
-import { readClip, trimmedBytes, writeTrim } from '@/lib/mp4'
+import { files } from '@/lib/platform/files'
 import { addOnceWritten } from './library'
 import { posterName, type LocalMedia } from './media'
-import { newId } from './new-id'
+import { readClip, trimmedBytes, writeTrim } from './mp4'
 import type { Span } from './use-clip-player'
 
 /** A gap that ends at the copy's first keyframe may seem to reach this far past it. */
@@ -56,4 +56,24 @@ function lossesIn({ gaps = [], missingStartSec }: LocalMedia, { start, end }: Sp
     missingStartSec: start === 0 ? missingStartSec : undefined,
     stoppedBy: undefined,
   }
+}
+
+export type Edge = 'start' | 'end'
+
+/** Indexes into the times at which a clip can be cut: its keyframes, then its end. */
+export type Cut = Record<Edge, number>
+
+export function nearestStop(stops: number[], seconds: number) {
+  const distances = stops.map((stop) => Math.abs(stop - seconds))
+  return distances.indexOf(Math.min(...distances))
+}
+
+export function nearestEdge(stops: number[], cut: Cut, seconds: number): Edge {
+  return seconds < (stops[cut.start]! + stops[cut.end]!) / 2 ? 'start' : 'end'
+}
+
+/** The edges never meet, so something is always kept. */
+export function moveEdge(stops: number[], cut: Cut, edge: Edge, index: number): Cut {
+  const [lowest, highest] = edge === 'start' ? [0, cut.end - 1] : [cut.start + 1, stops.length - 1]
+  return { ...cut, [edge]: Math.min(Math.max(index, lowest), highest) }
 }

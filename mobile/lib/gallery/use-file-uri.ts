@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react'
-import { files } from '@/lib/files'
+import { files } from '@/lib/platform/files'
 
 interface Located {
   name: string

@@ -1,5 +1,5 @@
-export { fileLine, runLinks } from './links'
+export { fileLine, runLinks } from './link/links'
 export { startWatching } from './sessions'
 export type * from './types'
 export { useLiveView } from './use-live-view'
-export { usePreconnect } from './use-preconnect'
+export { usePreconnect } from './link/links'

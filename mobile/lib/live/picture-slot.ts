@@ -1,4 +1,4 @@
-import type { Picture } from './rtc-types'
+import type { Picture } from '@/lib/platform/rtc/types'
 
 /** The picture on screen. A frozen one stays, to be marked with its age, until its successor shows. */
 export class PictureSlot {

@@ -1,5 +1,5 @@
 import { rotatedSize, type Rotation, type StreamReport, type StreamStart } from '@homecam/protocol'
-import type { Counters } from './counters'
+import type { Counters } from './link/counters'
 import type { LiveMeasures } from './types'
 
 /** With the sampling interval, this marks a picture within 2 s of its last fresh frame. */

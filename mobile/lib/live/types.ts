@@ -8,7 +8,7 @@ import type {
   Rotation,
 } from '@homecam/protocol'
 import type { StoreApi } from 'zustand'
-import type { Picture } from './rtc-types'
+import type { Picture } from '@/lib/platform/rtc/types'
 
 /** A device's data channel for captures. It outlives the connections that carry it. */
 export interface FileLine {

@@ -1,6 +1,6 @@
 import type { Device } from '@homecam/protocol'
 import { useCallback, useEffect } from 'react'
-import { useWhileInFront } from '@/lib/use-while-in-front'
+import { useWhileInFront } from '@/lib/base/navigation'
 import { keepReady, sessionFor, watch } from './sessions'
 import type { LiveView } from './types'
 

@@ -1,3 +1,5 @@
+import type { Device } from '@homecam/protocol'
+
 /** Times are wall-clock milliseconds since 1970. `start` is inside a span, and `end` is not. */
 export interface Span {
   start: number
@@ -41,4 +43,16 @@ export class FootageError extends Error {
   constructor(readonly problem: FootageProblem) {
     super(problem)
   }
+}
+
+export type Problem = FootageProblem | 'phone_offline' | 'failed'
+
+export function problemOf(error: unknown): Problem {
+  return error instanceof FootageError ? error.problem : 'failed'
+}
+
+export function cardProblem({ cardState, status }: Pick<Device, 'cardState' | 'status'>) {
+  if (cardState === 'none') return 'no_card'
+  if (status !== 'online') return 'device_offline'
+  return cardState === 'error' ? 'card_error' : undefined
 }

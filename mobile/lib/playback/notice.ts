@@ -1,8 +1,7 @@
 import type { Device } from '@homecam/protocol'
 import { eventSegments } from './events'
-import type { Source, Span } from './footage'
+import { cardProblem, type Problem, type Source, type Span } from './footage'
 import type { PlayheadState } from './playhead'
-import { cardProblem, type Problem } from './problem'
 import { covers, isRecorded, overlapping } from './spans'
 
 /** A clip is uploaded only once it has ended. The card is some seconds behind at most. */

@@ -1,6 +1,6 @@
 import { AAC_FRAME_SAMPLES, type ReelRecord, type Rotation } from '@homecam/protocol'
-import { files, type OpenFile } from '@/lib/files'
-import { carriesFormat, ClipWriter, type WrittenClip } from '@/lib/mp4'
+import { carriesFormat, ClipWriter, type WrittenClip } from '@/lib/gallery/mp4'
+import { files, type OpenFile } from '@/lib/platform/files'
 import { FootageError, type Span } from './footage'
 import { newTemporaryId } from './temporary'
 

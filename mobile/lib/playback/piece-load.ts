@@ -1,5 +1,5 @@
-import { files } from '@/lib/files'
 import { MIME_TYPES } from '@/lib/gallery/media'
+import { files } from '@/lib/platform/files'
 import { FootageError, type Footage, type Span } from './footage'
 import { removeParts, writeParts, type Part } from './parts'
 import { recordsOf } from './records'

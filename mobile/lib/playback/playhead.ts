@@ -1,8 +1,7 @@
 import type { AlertType } from '@homecam/protocol'
 import { createStore } from 'zustand'
-import type { Footage, Span } from './footage'
+import { problemOf, type Footage, type Problem, type Span } from './footage'
 import { PieceLoad, type PlayablePart } from './piece-load'
-import { problemOf, type Problem } from './problem'
 import { covers, firstRecorded, isRecorded, nearestRecorded, within } from './spans'
 
 /** What may be played. */

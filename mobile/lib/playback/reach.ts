@@ -1,7 +1,7 @@
 import type { CloudPlan, Device } from '@homecam/protocol'
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
+import { i18n } from '@/lib/base/i18n'
 import { formatted } from '@/lib/gallery/describe'
-import { i18n } from '@/lib/i18n'
 
 const HOUR_MS = 3_600_000
 const DAY_MS = 24 * HOUR_MS

@@ -1,6 +1,6 @@
-import { onAccountChange } from '@/lib/auth/session'
-import { files } from '@/lib/files'
-import { newId } from '@/lib/gallery/new-id'
+import { newId } from '@/lib/base/new-id'
+import { onAccountChange } from '@/lib/base/session'
+import { files } from '@/lib/platform/files'
 
 const FOLDER = 'playback/'
 

@@ -3,15 +3,15 @@ import { useQuery } from '@tanstack/react-query'
 import { useFocusEffect, useIsFocused } from 'expo-router'
 import { useCallback, useEffect, useMemo, useState } from 'react'
 import { useStore } from 'zustand'
-import { planQuery } from '@/lib/cloud/plan'
-import { useNetwork } from '@/lib/network'
-import { eventSegments } from './events'
-import type { Source } from './footage'
+import { useAlertsBetween } from '@/lib/alerts/use-alerts-between'
+import { planQuery } from '@/lib/devices/settings/cloud-plan'
+import { useNetwork } from '@/lib/platform/network'
+import { eventSegments, eventTimes } from './events'
+import type { Source, Span } from './footage'
 import { noticeFor, obstacleTo, sourceFor, UNLISTED } from './notice'
 import { Playhead } from './playhead'
 import type { PlaybackRequest } from './request'
-import { dayAround } from './timeline'
-import { useEvents } from './use-events'
+import { dayAround, withLeadIn } from './timeline'
 import { useRecordings } from './use-recordings'
 
 export type Playback = ReturnType<typeof usePlayback>
@@ -83,4 +83,21 @@ export function usePlayback(device: Device, request: PlaybackRequest) {
     ...{ source, setSource, channel, setChannel, filter, setFilter, isOpen: isOpen(source) },
     plan: plan.data,
   }
+}
+
+/** The times of a channel's events on a day and on the next. Undefined until the day's are known. */
+export function useEvents(deviceId: string, channel: number, day: Span, filter?: AlertType) {
+  const [ofDay, ofNext] = [withLeadIn(day), withLeadIn(dayAround(day.end))]
+  const shown = useAlertsBetween(deviceId, ofDay.start, ofDay.end)
+  const next = useAlertsBetween(deviceId, ofNext.start, ofNext.end)
+  const events = useMemo(() => {
+    if (!shown.data) return undefined
+    const alerts = [...shown.data, ...(next.data ?? [])]
+    return eventTimes(
+      alerts.filter((alert) => alert.channel === channel),
+      filter
+    )
+  }, [shown.data, next.data, channel, filter])
+  const refetch = () => Promise.all([shown.refetch(), next.refetch()])
+  return { events, failed: shown.isError, refetch }
 }

@@ -1,10 +1,10 @@
-import { fill, openApp, pass, press } from '@/test/support/app'
 import { parsePairingCode } from '@homecam/protocol'
 import { act, screen } from '@testing-library/react-native'
 import { setStringAsync } from 'expo-clipboard'
 import { requestPermissionsAsync } from 'expo-notifications'
 import QRCode from 'react-native-qrcode-svg'
-import { i18n } from '@/lib/i18n'
+import { i18n } from '@/lib/base/i18n'
+import { fill, openApp, pass, press } from '@/test/support/app'
 import { away, fakeServer, losingReply, refusal } from '@/test/support/fake-server'
 import { makeDevice, SERVER, signInAs, uuid } from '@/test/support/fixtures'
 

@@ -1,13 +1,13 @@
-import { openApp, press } from '@/test/support/app'
 import { DEFAULT_SETTINGS, Emitter } from '@homecam/protocol'
 import { act, screen } from '@testing-library/react-native'
-import { cardFootage } from '@/lib/card'
-import { RemoteCard } from '@/lib/card/remote-card'
-import { newId } from '@/lib/gallery/new-id'
+import { newId } from '@/lib/base/new-id'
+import { cardFootage } from '@/lib/playback/card'
+import { RemoteCard } from '@/lib/playback/card/remote-card'
+import { openApp, press } from '@/test/support/app'
 import { fakeServer } from '@/test/support/fake-server'
 import { makeDevice, signInAs } from '@/test/support/fixtures'
 
-jest.mock('@/lib/card', () => ({ cardFootage: jest.fn() }))
+jest.mock('@/lib/playback/card', () => ({ cardFootage: jest.fn() }))
 
 async function openSettings(fields) {
   const device = { ...makeDevice(), cardState: 'ok', cardFreeMb: 150, ...fields }

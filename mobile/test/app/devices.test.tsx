@@ -1,8 +1,8 @@
-import { openApp, pass, press } from '@/test/support/app'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { queryClient } from '@/lib/api/query-client'
+import { queryClient } from '@/lib/base/api/query-client'
 import { startWatching, usePreconnect } from '@/lib/live'
-import { cache } from '@/lib/storage'
+import { cache } from '@/lib/platform/storage'
+import { openApp, pass, press } from '@/test/support/app'
 import { away, fakeServer, neverAnswers, refusal } from '@/test/support/fake-server'
 import { makeDevice, signInAs, uuid } from '@/test/support/fixtures'
 

@@ -1,19 +1,19 @@
 import { act, screen } from 'expo-router/testing-library'
-import { openApp, pass, press } from '@/test/support/app'
+import { LOCAL_PUSH_TOKEN } from '@/lib/alerts/push/local-push'
+import { pushService } from '@/lib/alerts/push/service'
+import { CALL_SETUP_MS } from '@/lib/alerts/ring/call'
 import { usePreconnect } from '@/lib/live'
-import { LOCAL_PUSH_TOKEN } from '@/lib/push/local-push'
-import { pushService } from '@/lib/push/service'
-import { CALL_SETUP_MS } from '@/lib/ring/call'
-import { startRinger } from '@/lib/ring/ringer'
+import { startRinger } from '@/lib/platform/ringer'
+import { openApp, pass, press } from '@/test/support/app'
 import { away, fakeServer, losingReply, refusal } from '@/test/support/fake-server'
 import { makeDevice, signInAs, uuid } from '@/test/support/fixtures'
 import { alertPush, ringPush } from '@/test/support/pushes'
 
-jest.mock('@/lib/push/service', () => {
-  const { LocalPush } = jest.requireActual('@/lib/push/local-push')
+jest.mock('@/lib/alerts/push/service', () => {
+  const { LocalPush } = jest.requireActual('@/lib/alerts/push/local-push')
   return { pushService: new LocalPush() }
 })
-jest.mock('@/lib/ring/ringer', () => ({ startRinger: jest.fn(() => jest.fn()) }))
+jest.mock('@/lib/platform/ringer', () => ({ startRinger: jest.fn(() => jest.fn()) }))
 
 const doorbell = makeDevice({ type: 'doorbell' })
 const ANSWER = `POST /devices/${doorbell.id}/answer`

@@ -14,7 +14,7 @@ import { Sheet } from '@/components/ui/sheet'
 import { ToastPlace } from '@/components/ui/toast-host'
 import { ZoomSurface } from '@/components/ui/zoom-surface'
 import { Zoomable } from '@/components/ui/zoomable'
-import { showToast, useToast } from '@/lib/toast'
+import { showToast, useToast } from '@/lib/base/toast'
 import { renderWithProviders } from '../support/render'
 
 const layOut = (element, layout) =>

@@ -1,4 +1,4 @@
-import { formatBytes, formatDuration, formatRelative } from '@/lib/format'
+import { formatBytes, formatDuration, formatRelative } from '@/lib/base/format'
 
 test.each([
   [0, '0 B'],

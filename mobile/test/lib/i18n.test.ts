@@ -1,10 +1,10 @@
 import { getLocales } from 'expo-localization'
-import { endSession, saveSession } from '@/lib/auth/session'
-import { formatBytes, formatRelative } from '@/lib/format'
+import { formatBytes, formatRelative } from '@/lib/base/format'
+import { i18n } from '@/lib/base/i18n'
+import { en } from '@/lib/base/i18n/en'
+import { es } from '@/lib/base/i18n/es'
+import { endSession, saveSession } from '@/lib/base/session'
 import { dayLabel } from '@/lib/gallery/describe'
-import { i18n } from '@/lib/i18n'
-import { en } from '@/lib/i18n/en'
-import { es } from '@/lib/i18n/es'
 import { makeSession, SERVER } from '@/test/support/fixtures'
 
 function placeholdersByKey(tree, path = '') {

@@ -6,8 +6,8 @@ import {
   scheduleNotificationAsync,
   setNotificationChannelAsync,
 } from 'expo-notifications'
-import { LocalPush } from '@/lib/push/local-push'
-import { SocketPush } from '@/lib/push/socket-push'
+import { LocalPush } from '@/lib/alerts/push/local-push'
+import { SocketPush } from '@/lib/alerts/push/service'
 import { alertPush, ringPush } from '@/test/support/pushes'
 
 function local() {

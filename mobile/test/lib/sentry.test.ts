@@ -1,7 +1,7 @@
 import { encodePairingCode } from '@homecam/protocol'
 import { close, flush } from '@sentry/react-native'
-import { noteTyped } from '@/lib/sentry/private-texts'
-import { addBreadcrumb, captureException, start } from '@/lib/sentry/sdk'
+import { noteTyped } from '@/lib/base/sentry/private-texts'
+import { addBreadcrumb, captureException, start } from '@/lib/base/sentry/sdk'
 
 const TOKEN = 'Zk3_x9Qm-7TtL0aVb2Nc4Rd6Se8Uf1Wg'
 const WIFI = { name: 'Casa Peña', password: 'tres tristes tigres' }

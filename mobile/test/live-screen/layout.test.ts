@@ -1,4 +1,4 @@
-import { layOut } from '@/lib/live-screen/layout'
+import { layOut } from '@/lib/live/screen/layout'
 
 const insets = { top: 47, bottom: 34, left: 0, right: 0 }
 const layoutOf = (width, height, aspectRatio = 16 / 9, fullScreen = false) =>

@@ -1,8 +1,8 @@
 import { sourceFaultSchema } from '@homecam/protocol'
 import { act, screen } from '@testing-library/react-native'
-import { devices } from '@/lib/i18n/en/devices'
-import { live } from '@/lib/i18n/en/live'
-import { useNetwork } from '@/lib/network'
+import { devices } from '@/lib/base/i18n/en/devices'
+import { live } from '@/lib/base/i18n/en/live'
+import { useNetwork } from '@/lib/platform/network'
 import { makeDevice, uuid } from '../support/fixtures'
 import {
   button,

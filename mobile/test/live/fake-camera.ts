@@ -1,5 +1,5 @@
 import { RTCPeerConnection } from 'react-native-webrtc'
-import { serverLine } from '@/lib/api/server-line'
+import { serverLine } from '@/lib/base/api/server-line'
 
 export const CAMERA_CLOCK_AHEAD_MS = 1_000_000
 export const LAG_MS = 100

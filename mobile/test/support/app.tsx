@@ -10,10 +10,10 @@ import * as root from '@/app/_layout'
 import * as addDevice from '@/app/add-device'
 import * as alertLink from '@/app/alerts/[id]'
 import * as settings from '@/app/settings/[id]'
-import { queryClient } from '@/lib/api/query-client'
-import { endSession } from '@/lib/auth/session'
-import { useNetwork } from '@/lib/network'
-import { cache, storage } from '@/lib/storage'
+import { queryClient } from '@/lib/base/api/query-client'
+import { endSession } from '@/lib/base/session'
+import { useNetwork } from '@/lib/platform/network'
+import { cache, storage } from '@/lib/platform/storage'
 
 jest.mock('@/lib/live', () => ({
   usePreconnect: jest.fn(),
@@ -26,7 +26,7 @@ jest.mock('@/lib/captures', () => ({
 }))
 jest.mock('@/components/live/live-screen', () => ({}))
 jest.mock('@/components/auth/left-captures', () => ({ LeftCaptures: () => null }))
-jest.mock('@/lib/gallery/start', () => ({ startGallery: () => () => {} }))
+jest.mock('@/lib/gallery/owners', () => ({ startGallery: () => () => {} }))
 
 beforeEach(() => {
   endSession()

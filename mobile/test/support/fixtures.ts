@@ -1,5 +1,5 @@
 import type { Device, Session } from '@homecam/protocol'
-import { saveSession } from '@/lib/auth/session'
+import { saveSession } from '@/lib/base/session'
 
 export const SERVER = 'http://127.0.0.1:8080'
 const CREATED_AT = '2026-03-01T12:00:00.000Z'

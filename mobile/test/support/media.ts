@@ -1,6 +1,6 @@
-import { files } from '@/lib/files'
-import { galleryStorage } from '@/lib/gallery/gallery-storage'
 import { addMedia, useLibrary, type NewMedia } from '@/lib/gallery/library'
+import { files } from '@/lib/platform/files'
+import { galleryStorage } from '@/lib/platform/storage'
 import { uuid } from './fixtures'
 
 let count = 0

@@ -1,10 +1,10 @@
 import { AppState } from 'react-native'
 import { mediaDevices } from 'react-native-webrtc'
-import { queryClient } from '@/lib/api/query-client'
+import { queryClient } from '@/lib/base/api/query-client'
 import { runLinks } from '@/lib/live'
-import { linkTo } from '@/lib/live/links'
+import { linkTo } from '@/lib/live/link/links'
 import { sessionFor, watch } from '@/lib/live/sessions'
-import { Talk, UNANSWERED_MS } from '@/lib/talk/talk'
+import { Talk, UNANSWERED_MS } from '@/lib/live/talk/talk'
 import { fakeCamera } from '../live/fake-camera'
 import { makeDevice } from '../support/fixtures'
 

@@ -1,4 +1,12 @@
-import { fitInside, MAX_SCALE, NO_ZOOM, panBy, pointAt, toggleZoom, zoomBy } from '@/lib/zoom/zoom'
+import {
+  fitInside,
+  MAX_SCALE,
+  NO_ZOOM,
+  panBy,
+  pointAt,
+  toggleZoom,
+  zoomBy,
+} from '@/lib/platform/zoom/zoom'
 
 const spotUnder = (zoom, point) => ({
   x: (point.x - zoom.x) / zoom.scale,

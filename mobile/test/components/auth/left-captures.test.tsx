@@ -1,9 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native'
 import { Asset } from 'expo-media-library'
 import { LeftCaptures } from '@/components/auth/left-captures'
-import { endSession, saveSession } from '@/lib/auth/session'
-import { files } from '@/lib/files'
-import { galleryStorage } from '@/lib/gallery/gallery-storage'
+import { endSession, saveSession } from '@/lib/base/session'
 import { findMedia } from '@/lib/gallery/library'
 import {
   checkPassword,
@@ -12,7 +10,9 @@ import {
   PAUSE_MS,
   rememberPassword,
 } from '@/lib/gallery/owner-proof'
-import { startGallery } from '@/lib/gallery/start'
+import { startGallery } from '@/lib/gallery/owners'
+import { files } from '@/lib/platform/files'
+import { galleryStorage } from '@/lib/platform/storage'
 import { makeSession, SERVER, signInAs, uuid } from '../../support/fixtures'
 import { emptyGallery, storeMedia } from '../../support/media'
 import { renderWithProviders } from '../../support/render'

@@ -3,26 +3,26 @@ import { Stack } from 'expo-router'
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library'
 import PlaybackRoute from '@/app/playback/[id]'
 import { Providers } from '@/components/shell/providers'
-import { queryClient } from '@/lib/api/query-client'
-import { endSession } from '@/lib/auth/session'
+import { queryClient } from '@/lib/base/api/query-client'
+import { endSession } from '@/lib/base/session'
 import { withFile } from '@/lib/captures/items'
-import { files } from '@/lib/files'
 import { allMedia, posterName } from '@/lib/gallery/library'
-import { useNetwork } from '@/lib/network'
+import { files } from '@/lib/platform/files'
+import { useNetwork } from '@/lib/platform/network'
+import { stillOf } from '@/lib/platform/still'
+import { cache } from '@/lib/platform/storage'
 import { FootageError } from '@/lib/playback/footage'
-import { stillOf } from '@/lib/playback/grab-still'
 import { sweepPlaybackFiles } from '@/lib/playback/temporary'
-import { cache } from '@/lib/storage'
 import { livePlayers } from '@/test/mocks/expo-video'
 import { fakeServer } from '@/test/support/fake-server'
 import { makeDevice, signInAs, uuid } from '@/test/support/fixtures'
 import { emptyGallery, storeMedia } from '@/test/support/media'
 
 const mockSources = {}
-jest.mock('@/lib/cloud', () => ({ cloudFootage: () => mockSources.cloud }))
-jest.mock('@/lib/card', () => ({ cardFootage: () => mockSources.card }))
+jest.mock('@/lib/playback/cloud', () => ({ cloudFootage: () => mockSources.cloud }))
+jest.mock('@/lib/playback/card', () => ({ cardFootage: () => mockSources.card }))
 jest.mock('@/components/gallery/last-capture', () => ({ LastCapture: () => null }))
-jest.mock('@/lib/playback/grab-still', () => ({ stillOf: jest.fn() }))
+jest.mock('@/lib/platform/still', () => ({ stillOf: jest.fn() }))
 
 const NOON = new Date(2025, 0, 6, 12).getTime()
 const second = (count) => NOON + count * 1000

@@ -1,9 +1,9 @@
 import { REQUEST_TIMEOUT_MS } from '@homecam/protocol'
 import { z } from 'zod'
-import { request } from '@/lib/api/client'
-import { confirmed, ifHolds } from '@/lib/api/confirmed'
-import { json } from '@/lib/api/http'
-import { describeUnsaved } from '@/lib/api/request-error'
+import { request } from '@/lib/base/api/client'
+import { confirmed, ifHolds } from '@/lib/base/api/confirmed'
+import { json } from '@/lib/base/api/http'
+import { describeUnsaved } from '@/lib/base/api/request-error'
 import { away, fakeServer, neverAnswers, refusal } from '@/test/support/fake-server'
 import { signInAs } from '@/test/support/fixtures'
 

@@ -1,8 +1,8 @@
 import { signOutToken } from '@homecam/protocol'
-import { saveSession } from '@/lib/auth/session'
-import { deliverSignOuts, signOut } from '@/lib/auth/sign-out'
-import { networkChanges } from '@/lib/network'
-import { storage } from '@/lib/storage'
+import { deliverSignOuts, signOut } from '@/lib/account/sign-out'
+import { saveSession } from '@/lib/base/session'
+import { networkChanges } from '@/lib/platform/network'
+import { storage } from '@/lib/platform/storage'
 import { away, fakeServer, refusal } from '@/test/support/fake-server'
 import { makeSession, SERVER, uuid } from '@/test/support/fixtures'
 

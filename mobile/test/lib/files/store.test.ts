@@ -1,7 +1,7 @@
 import { resolveObjectURL } from 'node:buffer'
 import { File } from 'expo-file-system'
-import { files as phoneFiles } from '@/lib/files/store'
-import { files as webFiles } from '@/lib/files/store.web'
+import { files as phoneFiles } from '@/lib/platform/files'
+import { files as webFiles } from '@/lib/platform/files/index.web'
 import { installBrowserFiles } from '../../support/browser-files'
 
 const MIB = 1024 * 1024
@@ -27,7 +27,7 @@ test.each([
 ])('whether files are kept in a browser that %s', async (_, storage, expected) => {
   Object.assign(navigator, { storage })
   let files
-  jest.isolateModules(() => ({ files } = jest.requireActual('@/lib/files/store.web')))
+  jest.isolateModules(() => ({ files } = jest.requireActual('@/lib/platform/files/index.web')))
   expect(await files.areKept()).toBe(expected)
 })
 

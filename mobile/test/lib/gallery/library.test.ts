@@ -1,5 +1,3 @@
-import { files } from '@/lib/files'
-import { galleryStorage } from '@/lib/gallery/gallery-storage'
 import {
   addOnceWritten,
   allMedia,
@@ -12,6 +10,8 @@ import {
 } from '@/lib/gallery/library'
 import { gridRows, newestFirst } from '@/lib/gallery/listing'
 import { sharedName } from '@/lib/gallery/media'
+import { files } from '@/lib/platform/files'
+import { galleryStorage } from '@/lib/platform/storage'
 import { emptyGallery, indexMedia, storeMedia } from '../../support/media'
 
 /** As the first release stored it. Every later one must read it whole. */
@@ -24,8 +24,8 @@ afterEach(() => jest.restoreAllMocks())
 function restart(): typeof import('@/lib/gallery/library') {
   let library
   jest.isolateModules(() => {
-    jest.doMock('@/lib/gallery/gallery-storage', () => ({ galleryStorage }))
-    jest.doMock('@/lib/files', () => ({ files }))
+    jest.doMock('@/lib/platform/storage', () => ({ galleryStorage }))
+    jest.doMock('@/lib/platform/files', () => ({ files }))
     library = jest.requireActual('@/lib/gallery/library')
   })
   return library

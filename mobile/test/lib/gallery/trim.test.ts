@@ -1,13 +1,12 @@
-import { files } from '@/lib/files'
-import { galleryStorage } from '@/lib/gallery/gallery-storage'
 import { allMedia, removeHalfWritten } from '@/lib/gallery/library'
 import { sharedName } from '@/lib/gallery/media'
-import { trimMedia } from '@/lib/gallery/trim-media'
-import { moveEdge, nearestEdge, nearestStop } from '@/lib/gallery/trim-stops'
-import { writeTrim } from '@/lib/mp4'
+import { writeTrim } from '@/lib/gallery/mp4'
+import { moveEdge, nearestEdge, nearestStop, trimMedia } from '@/lib/gallery/trim-media'
+import { files } from '@/lib/platform/files'
+import { galleryStorage } from '@/lib/platform/storage'
 import { emptyGallery, storeMedia } from '../../support/media'
 
-jest.mock('@/lib/mp4', () => ({
+jest.mock('@/lib/gallery/mp4', () => ({
   readClip: async () => ({ capturedAt: new Date(2025, 0, 6, 14, 3, 17).getTime() }),
   trimmedBytes: () => 400,
   writeTrim: jest.fn(),

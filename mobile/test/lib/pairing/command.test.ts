@@ -1,4 +1,4 @@
-import { pairingCommand } from '@/lib/pairing/command'
+import { pairingCommand } from '@/lib/devices/pairing/command'
 
 test('words that a shell would interpret are quoted', () => {
   expect(pairingCommand('http://[fd00::1]:8470', 'camera', "a'; b").join(' ')).toBe(

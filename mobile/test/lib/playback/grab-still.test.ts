@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system'
 import { Platform } from 'react-native'
-import { stillOf } from '@/lib/playback/grab-still'
+import { stillOf } from '@/lib/platform/still'
 import { livePlayers } from '@/test/mocks/expo-video'
 
 const mockSaved = new File(Paths.cache, 'still.jpg')

@@ -1,4 +1,4 @@
-import { i18n } from '@/lib/i18n'
+import { i18n } from '@/lib/base/i18n'
 import { cardReach, cloudReach } from '@/lib/playback/reach'
 
 const FRIDAY = new Date(2025, 2, 21, 15, 30).getTime()

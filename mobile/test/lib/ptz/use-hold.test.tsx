@@ -2,8 +2,8 @@ import { act, fireEvent, render, renderHook, screen } from '@testing-library/rea
 import { AppState } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { PanTiltControl } from '@/components/ptz/pan-tilt-control'
-import { LiveContext } from '@/lib/live-screen/live-context'
-import { useHold } from '@/lib/ptz/use-hold'
+import { useHold } from '@/lib/live/pan-tilt'
+import { LiveContext } from '@/lib/live/screen/live-context'
 import { view } from '../../live-screen/stand-ins'
 
 jest.mock('expo-router', () => ({

@@ -1,5 +1,5 @@
-import { files } from '@/lib/files/store.web'
-import { shareMedia } from '@/lib/share/share-media.web'
+import { files } from '@/lib/platform/files/index.web'
+import { shareMedia } from '@/lib/platform/share/index.web'
 import { installBrowserFiles } from '../../support/browser-files'
 import { emptyGallery, indexMedia } from '../../support/media'
 

@@ -1,4 +1,4 @@
-import { palettes } from '@/lib/theme/tokens'
+import { palettes } from '@/lib/base/theme/tokens'
 
 const on = (grounds, texts) => grounds.flatMap((ground) => texts.map((text) => [text, ground]))
 const PAIRS = [

@@ -1,0 +1,98 @@
+import { signInStatusSchema, type Device } from '@homecam/protocol'
+import { router } from 'expo-router'
+import { create } from 'zustand'
+import { request } from '@/lib/base/api/client'
+import { confirmed } from '@/lib/base/api/confirmed'
+import { json, send } from '@/lib/base/api/http'
+import { RequestError } from '@/lib/base/api/request-error'
+import { endSession, onAccountChange, useSession, type SignIn } from '@/lib/base/session'
+import { followErasure } from '@/lib/devices/erasures'
+import { remove } from '@/lib/gallery/actions'
+import type { LocalMedia } from '@/lib/gallery/media'
+import { forgetOwner } from '@/lib/gallery/owners'
+
+interface Asked {
+  signIn: SignIn
+  captures: LocalMedia[]
+  /** The account's devices, if they are to erase their recordings. */
+  erasing?: Device[]
+}
+type Deletion = { state: 'none' | 'asked' | 'done' } | { state: 'unconfirmed'; asked: Asked }
+
+/** Outside the form, since the server ends the sign-in, and so the form, before it replies. */
+export const useDeletion = create<Deletion>(() => ({ state: 'none' }))
+
+onAccountChange(() => {
+  if (!useSession.getState().endedByServer) forgetDeletion()
+})
+
+/** The phone's captures go only once the server has said that the account is gone. */
+export async function deleteAccount(password: string, captures: LocalMedia[], erasing?: Device[]) {
+  const signIn = useSession.getState()
+  if (!signIn.user) return
+  const asked = { signIn, captures, erasing }
+  useDeletion.setState({ state: 'asked' }, true)
+  try {
+    await confirmed(
+      () => deleteOnServer({ password, erase: erasing && true }),
+      () => isDeleted(signIn)
+    )
+  } catch (error) {
+    if (error instanceof RequestError && !error.transient) forgetDeletion()
+    else useDeletion.setState({ state: 'unconfirmed', asked }, true)
+    throw error
+  }
+  await finish(asked)
+}
+
+/** Asks once more what became of a deletion that was never confirmed. */
+export async function checkDeletion() {
+  const deletion = useDeletion.getState()
+  if (deletion.state !== 'unconfirmed') return
+  const deleted = await isDeleted(deletion.asked.signIn).catch(() => false)
+  if (deleted && useDeletion.getState() === deletion) await finish(deletion.asked)
+}
+
+export function forgetDeletion() {
+  useDeletion.setState({ state: 'none' }, true)
+}
+
+async function deleteOnServer(body: { password: string; erase?: boolean }) {
+  let deleted = false
+  try {
+    await request({
+      method: 'DELETE',
+      path: '/account',
+      body,
+      read: async () => (deleted = true),
+    })
+  } catch (error) {
+    // The server also ends the sign-in over the socket, and that news can overtake its reply.
+    if (!deleted) throw error
+  }
+  return true
+}
+
+async function isDeleted({ server, refreshToken }: SignIn) {
+  const { status } = await send(server, {
+    method: 'POST',
+    path: '/auth/status',
+    body: { refreshToken },
+    read: json(signInStatusSchema),
+  })
+  // A deletion starts by ending the sign-ins, but so does a password reset.
+  if (status === 'ended') throw RequestError.local('outcome_unknown')
+  return status === 'erased'
+}
+
+async function finish({ signIn: { user, server }, captures, erasing }: Asked) {
+  await remove(captures)
+  forgetOwner(user.id)
+  if (useSession.getState().user?.id === user.id) {
+    router.replace('/')
+    endSession()
+  }
+  if (useSession.getState().user) return
+  useDeletion.setState({ state: 'done' }, true)
+  if (erasing) followErasure(server, erasing)
+}

@@ -1,7 +1,0 @@
-/** Holds the sign-in as one text, which is empty when signed out. */
-export interface Vault {
-  read(): string
-  write(text: string): void
-  /** Another tab of the browser wrote to it. */
-  onOutsideChange(listener: () => void): void
-}

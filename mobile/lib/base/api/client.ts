@@ -1,0 +1,68 @@
+import { sessionSchema } from '@homecam/protocol'
+import { fromByteArray } from 'base64-js'
+import { endSession, reloadSession, saveSession, useSession } from '@/lib/base/session'
+import { json, send, type Call } from './http'
+import { RequestError } from './request-error'
+
+let renewal: Promise<void> | undefined
+
+/** A request of the signed-in user. A 401 renews the tokens and repeats it once. */
+export async function request<Reply>(call: Call<Reply>): Promise<Reply> {
+  const first = signInOf(useSession.getState().user?.id)
+  const attempt = async () => {
+    const { server, accessToken } = signInOf(first.user.id)
+    const reply = await send(server, call, accessToken)
+    // A reply that outlived its sign-in must not reach the next account's cache.
+    signInOf(first.user.id)
+    return reply
+  }
+  try {
+    return await attempt()
+  } catch (error) {
+    if (!isUnauthorized(error)) throw error
+    await renewTokens(first.accessToken)
+    return attempt()
+  }
+}
+
+/** Concurrent callers share one refresh. Only the server's refusal ends the sign-in. */
+export async function renewTokens(refusedAccessToken: string) {
+  if (reloadSession().accessToken !== refusedAccessToken) return
+  renewal ??= refresh().finally(() => (renewal = undefined))
+  await renewal
+}
+
+async function refresh() {
+  const { user, server, refreshToken } = useSession.getState()
+  if (!user) return
+  // Meanwhile another tab may have renewed the tokens, or the user may have signed out.
+  const stillCurrent = () => reloadSession().refreshToken === refreshToken
+  try {
+    const session = await send(server, {
+      method: 'POST',
+      path: '/auth/refresh',
+      body: { refreshToken },
+      read: json(sessionSchema),
+    })
+    if (stillCurrent()) saveSession({ ...session, server })
+  } catch (error) {
+    if (!isUnauthorized(error)) throw error
+    if (stillCurrent()) endSession({ byServer: true })
+  }
+}
+
+function signInOf(userId: string | undefined) {
+  const session = useSession.getState()
+  if (!session.user || session.user.id !== userId) throw RequestError.local('signed_out')
+  return session
+}
+
+function isUnauthorized(error: unknown) {
+  return error instanceof RequestError && error.status === 401
+}
+
+/** As a data address, since an image in a browser cannot send the token itself. */
+export async function fetchJpeg(path: string) {
+  const jpeg = await request({ path, read: (response) => response.arrayBuffer() })
+  return `data:image/jpeg;base64,${fromByteArray(new Uint8Array(jpeg))}`
+}

@@ -1,1 +1,0 @@
-export { cloudFootage } from './footage'

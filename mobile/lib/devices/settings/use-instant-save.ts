@@ -1,0 +1,51 @@
+import { useMutation, useMutationState } from '@tanstack/react-query'
+import { useId, useState } from 'react'
+import { ifHolds } from '@/lib/base/api/confirmed'
+import { isOutcomeUnknown } from '@/lib/base/api/request-error'
+import { i18n } from '@/lib/base/i18n'
+import { showToast } from '@/lib/base/toast'
+
+/** Changes are saved one after the other, so that quick taps cannot overtake each other. */
+export const SAVE_QUEUE = { id: 'device-settings' }
+
+export interface SaveFailure {
+  error: unknown
+  retry(): void
+}
+
+/** For controls without a Save button: a change shows at once, and springs back if it fails. */
+export function useInstantSave<Values extends object>(
+  saved: Values,
+  save: (changes: Partial<Values>) => Promise<void>
+) {
+  const mutationKey = [useId()]
+  const [failed, setFailed] = useState<{ error: unknown; changes: Partial<Values> }>()
+  // A change whose outcome was unknown has turned out to be saved.
+  if (failed && ifHolds(saved, failed.changes)) setFailed(undefined)
+  const { mutate } = useMutation({
+    mutationKey,
+    scope: SAVE_QUEUE,
+    mutationFn: save,
+    onError(error, changes) {
+      setFailed((earlier) => ({ error, changes: { ...earlier?.changes, ...changes } }))
+      // The user may have left the screen by now.
+      showToast(i18n.t(`devices.settings.${isOutcomeUnknown(error) ? 'notConfirmed' : 'notSaved'}`))
+    },
+  })
+  const pending = useMutationState({
+    filters: { mutationKey, status: 'pending' },
+    select: ({ state }) => state.variables,
+  })
+
+  function change(changes: Partial<Values>) {
+    setFailed(undefined)
+    mutate(changes)
+  }
+
+  const values: Values = Object.assign({}, saved, ...pending)
+  const failure: SaveFailure | undefined = failed && {
+    error: failed.error,
+    retry: () => change(failed.changes),
+  }
+  return { values, change, failure }
+}

@@ -1,3 +1,0 @@
-export function thumbnailKey(deviceId: string) {
-  return `thumbnail.${deviceId}`
-}

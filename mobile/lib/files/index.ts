@@ -1,2 +1,0 @@
-export { files } from './store'
-export type { OpenFile } from './types'

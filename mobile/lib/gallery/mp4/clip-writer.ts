@@ -1,0 +1,240 @@
+import { AAC_FRAME_SAMPLES, joinBytes, type Rotation } from '@homecam/protocol'
+import type { OpenFile } from '@/lib/platform/files/types'
+import { shownAt, VIDEO_TIMESCALE, type Clip, type Sample } from './clip'
+import { delaySound } from './delay-sound'
+import { describeSound, describeVideo, formatIn } from './descriptions'
+import { fillGaps } from './fill-gaps'
+import { SideLog, type Batch } from './side-log'
+import { spreadFrames } from './spread-frames'
+import { writeHead } from './write-head'
+
+/** Holds the index of `MAX_CLIP_FRAMES` frames, however uneven their times. */
+export const INDEX_SPACE = 1_500_000
+const TICKS_PER_MS = VIDEO_TIMESCALE / 1000
+const BATCH_TICKS = VIDEO_TIMESCALE / 2
+const BATCH_BYTES = 1024 * 1024
+const USUAL_FRAME_TICKS = VIDEO_TIMESCALE / 30
+/** Past this many, a format is named only in its keyframes. */
+const MAX_FORMATS = 64
+
+export interface WrittenClip extends Clip {
+  /** Where the picture was lost. */
+  gaps: ReturnType<typeof fillGaps>['gaps']
+}
+
+/** Times are in milliseconds, on any one clock. */
+export interface VideoSample {
+  at: number
+  decodeAt: number
+  key: boolean
+  data: Uint8Array
+}
+
+/**
+ * Writes a plain MP4 in place: samples are appended behind space that is kept for the index.
+ * Samples reach the file before the side log names them, so the log can always rebuild the index.
+ */
+export class ClipWriter {
+  /** The mark of the last sample that is safely stored. */
+  mark?: number
+  /** Where the stored samples end. */
+  size = INDEX_SPACE
+  private clip?: Omit<Clip, 'durationSec'>
+  private startAt?: number
+  private lastShown = 0
+  private lastTime = -Infinity
+  private soundTime = 0
+  /** Each avcC that is stored, as text, and which of them the last stored sample has. */
+  private formats: string[] = []
+  private entry = 0
+  private pending = emptyPending()
+
+  private constructor(
+    private file: OpenFile,
+    private log: SideLog
+  ) {}
+
+  /** Carries on from whatever the two files hold. */
+  static async open(file: OpenFile, logFile: OpenFile) {
+    const writer = new ClipWriter(file, new SideLog(logFile))
+    const fileSize = await file.size()
+    await writer.log.replay((batch) => {
+      const isStored = writer.size + bytesOf(batch) <= fileSize
+      if (isStored) writer.apply(batch)
+      return isStored
+    })
+    return writer
+  }
+
+  get started() {
+    return this.startAt !== undefined
+  }
+
+  get storedSec() {
+    return this.lastShown / VIDEO_TIMESCALE
+  }
+
+  /** Enough is waiting to be worth a write. */
+  get wantsFlush() {
+    const { batch, bytes } = this.pending
+    const firstTime = batch.video[0]?.[1] ?? Infinity
+    return bytes >= BATCH_BYTES || this.lastTime - firstTime >= BATCH_TICKS
+  }
+
+  start(start: {
+    at: number
+    capturedAt: number
+    width: number
+    height: number
+    avcC: Uint8Array
+  }) {
+    this.startAt = start.at
+    this.pending.batch.start = { ...start, avcC: Array.from(start.avcC) }
+  }
+
+  /** Follows `start`, before any sample. */
+  rotate(rotation: Rotation) {
+    this.pending.batch.rotation = rotation
+  }
+
+  /** `at` is when the first frame of sound starts: at the clip's start or just before it. */
+  startSound(sound: { at: number; sampleRate: number; channels: number; config: Uint8Array }) {
+    const { at, sampleRate, channels, config } = sound
+    const time = Math.min(Math.round(((at - this.startAt!) / 1000) * sampleRate), 0)
+    this.pending.batch.sound = { time, sampleRate, channels, config: Array.from(config) }
+  }
+
+  addVideo({ at, decodeAt, key, data }: VideoSample, mark: number) {
+    const time = Math.max(this.ticksAt(Math.min(decodeAt, at)), this.lastTime + 1)
+    const shift = Math.max(this.ticksAt(at) - time, 0)
+    this.lastTime = time
+    const { batch } = this.pending
+    const avcC = key && formatIn(data)
+    if (avcC) (batch.formats ??= []).push([batch.video.length, Array.from(avcC)])
+    batch.video.push([data.length, time, shift, key ? 1 : 0])
+    this.hold(this.pending.video, data, mark)
+  }
+
+  /** Frames of sound follow each other with no gap. */
+  addAudio(data: Uint8Array, mark: number) {
+    this.pending.batch.audio.push(data.length)
+    this.hold(this.pending.audio, data, mark)
+  }
+
+  /** After a failure, only `writeIndex` may still be called. */
+  async flush() {
+    const { batch, video, audio } = this.pending
+    if (video.length === 0 && (audio.length === 0 || !this.clip)) return
+    this.pending = emptyPending()
+    // Real zeros claim the space, so that the index still fits when the disk has filled up.
+    if (!this.clip) await this.file.write(0, new Uint8Array(INDEX_SPACE))
+    await this.file.write(this.size, joinBytes(video.concat(audio)))
+    await this.log.append(batch)
+    this.apply(batch)
+  }
+
+  /** Makes the stored samples playable. Gives nothing while there are none. */
+  async writeIndex(end?: { at?: number }): Promise<WrittenClip | undefined> {
+    if (!this.clip) return undefined
+    const { samples, earlyTicks } = spreadFrames(this.clip.video.samples)
+    const endAt = end?.at === undefined ? undefined : end.at + earlyTicks / TICKS_PER_MS
+    const clip = {
+      ...this.clip,
+      capturedAt: this.clip.capturedAt - earlyTicks / TICKS_PER_MS,
+      durationSec: this.durationTicks(samples, endAt) / VIDEO_TIMESCALE,
+      video: { ...this.clip.video, samples },
+    }
+    const { video, gaps, black } = fillGaps(clip, INDEX_SPACE)
+    const delayed =
+      clip.sound && earlyTicks > 0
+        ? delaySound(clip.sound, earlyTicks / VIDEO_TIMESCALE, INDEX_SPACE - black.length)
+        : { sound: clip.sound, silence: new Uint8Array() }
+    const filled = { ...clip, video, sound: delayed.sound }
+    const filler = joinBytes([delayed.silence, black])
+    const head = writeHead(filled, end && (await this.file.size()))
+    if (head.length + filler.length > INDEX_SPACE)
+      throw new Error('The index has outgrown its space')
+    if (filler.length > 0) await this.file.write(INDEX_SPACE - filler.length, filler)
+    await this.file.write(0, head)
+    return { ...filled, gaps }
+  }
+
+  private durationTicks(samples: Sample[], endAt: number | undefined) {
+    const lastShown = samples.reduce((last, sample) => Math.max(last, shownAt(sample)), 0)
+    const asked = endAt === undefined ? 0 : this.ticksAt(endAt)
+    if (asked > lastShown) return asked
+    const [first, second] = samples
+    return lastShown + (second ? second.time - first!.time : USUAL_FRAME_TICKS)
+  }
+
+  private ticksAt(at: number) {
+    return Math.round((at - this.startAt!) * TICKS_PER_MS)
+  }
+
+  private hold(list: Uint8Array[], data: Uint8Array, mark: number) {
+    list.push(data)
+    this.pending.bytes += data.length
+    this.pending.batch.mark = mark
+  }
+
+  private apply({ mark, start, rotation = 0, sound, formats, video, audio }: Batch) {
+    if (start) {
+      const { at, capturedAt, width, height, avcC } = start
+      const track = { timescale: VIDEO_TIMESCALE, description: new Uint8Array(), samples: [] }
+      this.clip = { capturedAt, width, height, rotation, video: track }
+      this.startAt = at
+      this.formats = []
+      this.useFormat(formats?.[0]?.[0] === 0 ? formats[0][1] : avcC)
+    }
+    const clip = this.clip!
+    if (sound) {
+      const { time, sampleRate, channels, config } = sound
+      const description = describeSound(sampleRate, channels, Uint8Array.from(config))
+      clip.sound = { timescale: sampleRate, description, samples: [] }
+      this.soundTime = time
+    }
+    const formatAt = new Map(formats)
+    for (const [index, [size, time, shift, key]] of video.entries()) {
+      const avcC = formatAt.get(index)
+      if (avcC) this.useFormat(avcC)
+      const sample: Sample = { offset: this.size, size, time, shift, key: key === 1 }
+      if (this.entry > 0) sample.entry = this.entry
+      clip.video.samples.push(sample)
+      this.size += size
+      this.lastShown = Math.max(this.lastShown, shownAt(sample))
+      this.lastTime = Math.max(this.lastTime, time)
+    }
+    for (const size of audio) {
+      clip.sound!.samples.push({
+        offset: this.size,
+        size,
+        time: this.soundTime,
+        shift: 0,
+        key: true,
+      })
+      this.size += size
+      this.soundTime += AAC_FRAME_SAMPLES
+    }
+    this.mark = mark
+  }
+
+  private useFormat(avcC: number[]) {
+    const { width, height, video } = this.clip!
+    const text = avcC.join()
+    if (!this.formats.includes(text) && this.formats.length < MAX_FORMATS) {
+      const description = describeVideo(width, height, Uint8Array.from(avcC))
+      video.description = joinBytes([video.description, description])
+      this.formats.push(text)
+    }
+    if (this.formats.includes(text)) this.entry = this.formats.indexOf(text)
+  }
+}
+
+function emptyPending() {
+  const batch: Batch = { mark: 0, video: [], audio: [] }
+  return { batch, video: [] as Uint8Array[], audio: [] as Uint8Array[], bytes: 0 }
+}
+
+function bytesOf({ video, audio }: Batch) {
+  return video.reduce((sum, [size]) => sum + size, 0) + audio.reduce((sum, size) => sum + size, 0)
+}

@@ -1,2 +1,0 @@
-/** A phone's own ways back all pass through the router. */
-export function useBrowserBack(_isGuarded: boolean) {}

@@ -1,0 +1,86 @@
+import type { Device, IceServer, ServerToApp } from '@homecam/protocol'
+import { useFocusEffect } from 'expo-router'
+import { useCallback } from 'react'
+import { AppState } from 'react-native'
+import { serverLine } from '@/lib/base/api/server-line'
+import { onAccountChange } from '@/lib/base/session'
+import { findDevice } from '@/lib/devices/device-list'
+import { networkChanges } from '@/lib/platform/network'
+import { DeviceLink, type Switchboard } from './device-link'
+
+const links = new Map<string, DeviceLink>()
+let iceServers: IceServer[] = []
+
+const switchboard: Switchboard = {
+  // iOS is "inactive" under a share sheet or a permission prompt.
+  get inForeground() {
+    return AppState.currentState !== 'background'
+  },
+  route(deviceId) {
+    const roomId = findDevice(deviceId)?.streamRoomId
+    if (!roomId || serverLine.state !== 'ready') return null
+    return {
+      iceServers,
+      signal: (peerId, signal) => serverLine.send({ type: 'signal', roomId, peerId, signal }),
+    }
+  },
+  doubt: () => serverLine.check(),
+}
+
+export function linkTo(deviceId: string) {
+  const link = links.get(deviceId) ?? new DeviceLink(deviceId, switchboard)
+  links.set(deviceId, link)
+  return link
+}
+
+export function fileLine(deviceId: string) {
+  return linkTo(deviceId).files
+}
+
+/** Keeps every device's link in step with the server, the network and the app's state. */
+export function runLinks() {
+  const everyLink = (action: (link: DeviceLink) => void) => () => links.forEach(action)
+  const appState = AppState.addEventListener(
+    'change',
+    everyLink((link) => link.foregroundChanged())
+  )
+  const stops = [
+    () => appState.remove(),
+    serverLine.messages.on(receive),
+    serverLine.changes.on(
+      (state) => state === 'ready' && links.forEach((link) => link.reachable())
+    ),
+    networkChanges.on(everyLink((link) => link.replace())),
+    onAccountChange(everyLink((link) => link.replace())),
+  ]
+  return () => stops.forEach((stop) => stop())
+}
+
+function receive(message: ServerToApp) {
+  if (message.type === 'ready') iceServers = message.iceServers
+  if (message.type === 'reachable') links.get(message.deviceId)?.reachable()
+  if (message.type !== 'signal' && message.type !== 'refused') return
+  const link = [...links.values()].find(({ connection }) => connection?.peerId === message.peerId)
+  if (message.type === 'signal') link?.connection?.receiveSignal(message.signal)
+  else if (link?.connection?.state === 'opening') link.refused()
+}
+
+const PRECONNECTED_DEVICES = 4
+/** Hanging up costs time that a tap must not pay, and the user is often back soon. */
+const LINGER_MS = 10_000
+
+/** Holds idle connections to the first visible devices, so that a tap needs one message only. */
+export function usePreconnect(visible: Device[]) {
+  const ids = visible
+    .filter(({ status }) => status === 'online')
+    .slice(0, PRECONNECTED_DEVICES)
+    .map(({ id }) => id)
+    .join()
+
+  useFocusEffect(
+    useCallback(() => {
+      const releases = ids ? ids.split(',').map((id) => linkTo(id).hold('screen')) : []
+      return () => void setTimeout(() => releases.forEach((release) => release()), LINGER_MS)
+    }, [ids])
+  )
+}

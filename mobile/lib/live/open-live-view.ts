@@ -1,0 +1,11 @@
+import { router } from 'expo-router'
+import { dialogDismissals } from '@/lib/base/navigation'
+
+/** Opens on top of the present screen, which keeps its recording or its half-filled form. */
+export function openLiveView(id: string, params: { talk?: '1' } = {}) {
+  dialogDismissals.emit()
+  router.navigate(
+    { pathname: '/live/[id]', params: { id, ...params } },
+    { dangerouslySingular: true }
+  )
+}

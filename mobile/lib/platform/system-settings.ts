@@ -1,0 +1,11 @@
+import { getCalendars } from 'expo-localization'
+import { useColorScheme } from 'react-native'
+
+export function useIsDark() {
+  return useColorScheme() === 'dark'
+}
+
+/** 0 is Sunday. */
+export function firstWeekday() {
+  return (getCalendars()[0]?.firstWeekday ?? 1) - 1
+}

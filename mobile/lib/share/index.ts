@@ -1,1 +1,0 @@
-export { shareMedia } from './share-media'

@@ -1,7 +1,0 @@
-import { createMMKV } from 'react-native-mmkv'
-
-/** Outlives a sign-out: preferences and the captures under way. */
-export const storage = createMMKV({ id: 'homecam' })
-
-/** Copies of what the server holds, for use offline. Emptied at sign-out. */
-export const cache = createMMKV({ id: 'homecam-cache' })

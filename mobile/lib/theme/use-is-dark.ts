@@ -1,5 +1,0 @@
-import { useColorScheme } from 'react-native'
-
-export function useIsDark() {
-  return useColorScheme() === 'dark'
-}
