@@ -7,15 +7,11 @@ const properties = fileURLToPath(new URL('./scripts/test/properties.ts', import.
 
 export const appAlias = [{ find: /^@\//, replacement: appFolder }]
 
-/** Many tests play video in real time, which a stalled machine can spoil. A retry is reported. */
-export const retry = process.env.CI ? 1 : 0
-
 export default defineConfig({
   resolve: { alias: [...appAlias, { find: '@test/properties', replacement: properties }] },
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,
-    retry,
     // The default is one worker on two cores, though the tests mostly wait.
     maxWorkers: Math.max(2, availableParallelism() - 1),
     expect: { poll: { timeout: 20_000 } },

@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config'
-import { appAlias, retry } from './vitest.config.ts'
+import { appAlias } from './vitest.config.ts'
 
 export default defineConfig({
   resolve: { alias: appAlias },
@@ -9,7 +9,6 @@ export default defineConfig({
     fileParallelism: false,
     testTimeout: 180_000,
     hookTimeout: 180_000,
-    retry,
     expect: { poll: { timeout: 30_000 } },
   },
 })

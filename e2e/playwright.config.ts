@@ -11,8 +11,6 @@ export default defineConfig({
   // Live video needs the processor to itself.
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
-  // These tests play video in real time, which a stalled machine can spoil. A retry is reported.
-  retries: process.env.CI ? 1 : 0,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {

@@ -1,5 +1,4 @@
 import { defineConfig } from 'vitest/config'
-import { retry } from '../vitest.config.ts'
 
 export default defineConfig({
   root: import.meta.dirname,
@@ -8,6 +7,5 @@ export default defineConfig({
     include: ['install/*.test.ts'],
     testTimeout: 900_000,
     hookTimeout: 180_000,
-    retry,
   },
 })

@@ -10,7 +10,6 @@ export default defineConfig({
     globalSetup: 'e2e/support/elsewhere-setup.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
-    retry: process.env.CI ? 1 : 0,
     maxWorkers: 2,
     expect: { poll: { timeout: 20_000 } },
   },
