@@ -1,8 +1,8 @@
-import { readFile, rename, rm, unlink, writeFile } from 'node:fs/promises'
+import { readFile, rm, unlink, writeFile } from 'node:fs/promises'
 import { hostname } from 'node:os'
-import { dirname, join } from 'node:path'
+import { join } from 'node:path'
 import { parseMessage, UserError } from '@homecam/protocol'
-import { isDiskFull, makeFolder, syncFolder } from '@homecam/protocol/disk'
+import { isDiskFull, makeFolder, readFileIfPresent, writePrivateFile } from '@homecam/protocol/disk'
 import type { Logger } from 'pino'
 import { lock } from 'proper-lockfile'
 import type { z } from 'zod'
@@ -85,26 +85,16 @@ function isRunning(pid: number) {
 }
 
 export async function readJsonFile<Value>(path: string, schema: z.ZodType<Value>) {
-  const text = await readFile(path, 'utf8').catch((error: NodeJS.ErrnoException) => {
-    if (error.code !== 'ENOENT') throw error
-  })
-  if (text === undefined) return undefined
-  const { data, problem } = parseMessage(schema, text)
+  const bytes = await readFileIfPresent(path)
+  if (!bytes) return undefined
+  const { data, problem } = parseMessage(schema, bytes.toString())
   if (problem) throw new UserError(`${path} is damaged. Restore it, or delete it to start anew.`)
   return data
 }
 
-/** Only its owner can read it. A crash leaves the old file or the new, and once this resolves, the new. */
-export async function writeJsonFile(path: string, value: unknown) {
-  const draft = `${path}.tmp`
-  try {
-    await writeFile(draft, JSON.stringify(value, null, 2), { mode: 0o600, flush: true })
-    await rename(draft, path)
-  } catch (error) {
-    await rm(draft, { force: true })
-    throw error
-  }
-  await syncFolder(dirname(path))
+export function writeJsonFile(path: string, value: unknown) {
+  const bytes = Buffer.from(JSON.stringify(value, null, 2))
+  return writePrivateFile(path, bytes, { draft: `${path}.tmp` })
 }
 
 /** For what the next start writes again, and a full disk must not stop. */

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto'
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises'
+import { readFile } from 'node:fs/promises'
 import { dirname, join, resolve } from 'node:path'
+import { makeFolder, writePrivateFile } from '@homecam/protocol/disk'
 
 const FILE_NAME = 'yamnet.tflite'
 const MAKERS_URL =
@@ -25,9 +26,8 @@ export async function obtainCryingModel(places: CryingModelPlaces, signal: Abort
 
   const bytes = await download(cryingModelUrl, signal)
   if (!isGenuine(bytes)) throw new Error('The downloaded model has the wrong checksum')
-  await mkdir(dirname(file), { recursive: true })
-  await writeFile(`${file}.tmp`, bytes)
-  await rename(`${file}.tmp`, file)
+  await makeFolder(dirname(file))
+  await writePrivateFile(file, bytes, { draft: `${file}.tmp` })
   return file
 }
 
