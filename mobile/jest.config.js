@@ -22,7 +22,7 @@ function project(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     transformIgnorePatterns: [
-      untransformed.replace('(?!(', '(?!(@rn-primitives|'),
+      untransformed.replace('(?!(', '(?!(@rn-primitives|p-limit|yocto-queue|'),
       ...otherIgnored,
     ],
     moduleNameMapper: {
