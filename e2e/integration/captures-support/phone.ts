@@ -60,7 +60,6 @@ export class Phone {
           library.delete(id)
         },
         findMedia: (id) => library.get(id),
-        posterName,
       }),
       jobs: new JobStore({
         getAllKeys: () => [...stored.keys()],

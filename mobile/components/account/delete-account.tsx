@@ -16,7 +16,7 @@ import { deleteAccount, forgetDeletion } from '@/lib/account/delete-account'
 import { checkedBy, showRefusal } from '@/lib/base/forms'
 import { useDevices } from '@/lib/devices/device-list'
 import { summaryLabel } from '@/lib/gallery/describe'
-import { useOwnMedia } from '@/lib/gallery/use-own-media'
+import { useOwnMedia } from '@/lib/gallery/listing'
 
 export function DeleteAccount({ disabled }: { disabled: boolean }) {
   const { t } = useTranslation()

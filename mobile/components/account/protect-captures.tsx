@@ -7,8 +7,8 @@ import { Text } from '@/components/ui/text'
 import { confirmPassword } from '@/lib/account/account'
 import type { SignIn } from '@/lib/base/session'
 import { showToast } from '@/lib/base/toast'
-import { knowsPassword } from '@/lib/gallery/owner-proof'
-import { useOwnMedia } from '@/lib/gallery/use-own-media'
+import { useOwnMedia } from '@/lib/gallery/listing'
+import { knowsPassword } from '@/lib/gallery/owners'
 
 /** For a sign-in that left no password on this phone, such as one by mailed code. */
 export function ProtectCaptures({ signIn, disabled }: { signIn: SignIn; disabled: boolean }) {

@@ -9,8 +9,7 @@ import { Sheet } from '@/components/ui/sheet'
 import { Text } from '@/components/ui/text'
 import { summaryLabel } from '@/lib/gallery/describe'
 import { useLibrary } from '@/lib/gallery/library'
-import { checkPassword, knowsPassword } from '@/lib/gallery/owner-proof'
-import { leftCaptures, type LeftGroup } from '@/lib/gallery/owners'
+import { checkPassword, knowsPassword, leftCaptures, type LeftGroup } from '@/lib/gallery/owners'
 import { PasswordForm } from './password-form'
 
 /** For the Sign-in screen. It never shows a picture or a device's name. */

@@ -3,8 +3,8 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { useTask } from '@/lib/base/use-task'
-import { remove } from '@/lib/gallery/actions'
 import { isArriving, type LocalMedia } from '@/lib/gallery/media'
+import { deleteMedia } from '@/lib/captures/delete-media'
 import type { ActionProps } from './action-button'
 
 export function DeleteAction({ items, as: Trigger, onDone }: ActionProps) {
@@ -28,7 +28,7 @@ export function DeleteAction({ items, as: Trigger, onDone }: ActionProps) {
         title={t('gallery.delete.title', { count: asked.length })}
         message={t(asked.some(isArriving) ? 'gallery.delete.unfinished' : 'gallery.delete.message')}
         confirmLabel={t('gallery.delete.action')}
-        onConfirm={() => void run(() => remove(asked)).then(onDone)}
+        onConfirm={() => void run(() => deleteMedia(asked)).then(onDone)}
       />
     </>
   )

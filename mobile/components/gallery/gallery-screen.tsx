@@ -8,11 +8,15 @@ import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Screen } from '@/components/ui/screen'
 import { summaryLabel } from '@/lib/gallery/describe'
-import { applyFilter, devicesOf, type MediaFilter } from '@/lib/gallery/listing'
+import {
+  applyFilter,
+  devicesOf,
+  useOwnMedia,
+  useSelection,
+  type MediaFilter,
+} from '@/lib/gallery/listing'
 import type { LocalMedia } from '@/lib/gallery/media'
-import { openViewer } from '@/lib/gallery/open-viewer'
-import { useOwnMedia } from '@/lib/gallery/use-own-media'
-import { useSelection } from '@/lib/gallery/use-selection'
+import { openViewer } from '@/lib/gallery/viewer'
 import { PanelButton } from './action-button'
 import { DeleteAction } from './delete-action'
 import { FilterBar } from './filter-bar'

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { Pressable } from 'react-native'
-import { openViewer } from '@/lib/gallery/open-viewer'
-import { useLastCapture } from '@/lib/gallery/use-last-capture'
-import { useOwnMedia } from '@/lib/gallery/use-own-media'
+import { useLastCapture } from '@/lib/captures/store'
+import { useOwnMedia } from '@/lib/gallery/listing'
+import { openViewer } from '@/lib/gallery/viewer'
 import { Poster } from './poster'
 import { TransferBar } from './transfer-bar'
 

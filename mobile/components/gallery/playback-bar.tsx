@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
 import { clockLabel } from '@/lib/gallery/describe'
 import type { LocalMedia } from '@/lib/gallery/media'
-import type { ClipPlayer } from '@/lib/gallery/use-clip-player'
+import type { ClipPlayer } from '@/lib/gallery/viewer'
 import { Track, TrackGaps, TrackHandle, TrackSpan } from './track'
 
 const STEPS_PER_CLIP = 20

@@ -4,7 +4,7 @@ import Picture from 'lucide-react-native/icons/image'
 import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/ui/icon'
 import { isFinished, MIME_TYPES, posterName, type LocalMedia } from '@/lib/gallery/media'
-import { useFileUri } from '@/lib/gallery/use-file-uri'
+import { useFileUri } from '@/lib/platform/files/use-file-uri'
 
 /** Fills its parent. */
 export function Poster({ media, fit = 'cover' }: { media: LocalMedia; fit?: 'cover' | 'contain' }) {

@@ -2,9 +2,9 @@ import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { Text } from '@/components/ui/text'
+import { useOwnMedia } from '@/lib/gallery/listing'
 import type { LocalMedia } from '@/lib/gallery/media'
-import { openViewer } from '@/lib/gallery/open-viewer'
-import { useOwnMedia } from '@/lib/gallery/use-own-media'
+import { openViewer } from '@/lib/gallery/viewer'
 import { MediaTile } from './media-tile'
 
 const MAX_SHOWN = 12

@@ -21,7 +21,7 @@ import {
   trimMedia,
   type Edge,
 } from '@/lib/gallery/trim-media'
-import type { ClipPlayer, Span } from '@/lib/gallery/use-clip-player'
+import type { ClipPlayer, Span } from '@/lib/gallery/viewer'
 import { stillOf } from '@/lib/platform/still'
 import { POSTER_WIDTH } from '@/lib/platform/still/types'
 import { ViewerBars } from './page-frame'

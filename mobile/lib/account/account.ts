@@ -5,7 +5,7 @@ import { hasCode } from '@/lib/base/api/request-error'
 import { rememberServer } from '@/lib/base/api/server-address'
 import { i18n } from '@/lib/base/i18n'
 import { saveSession, type SignIn } from '@/lib/base/session'
-import { rememberPassword } from '@/lib/gallery/owner-proof'
+import { rememberPassword } from '@/lib/gallery/owners'
 import { revoke } from './sign-out'
 
 type Entry = Record<string, string | undefined>

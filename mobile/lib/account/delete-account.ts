@@ -7,9 +7,9 @@ import { json, send } from '@/lib/base/api/http'
 import { RequestError } from '@/lib/base/api/request-error'
 import { endSession, onAccountChange, useSession, type SignIn } from '@/lib/base/session'
 import { followErasure } from '@/lib/devices/erasures'
-import { remove } from '@/lib/gallery/actions'
 import type { LocalMedia } from '@/lib/gallery/media'
 import { forgetOwner } from '@/lib/gallery/owners'
+import { deleteMedia } from '@/lib/captures/delete-media'
 
 interface Asked {
   signIn: SignIn
@@ -86,7 +86,7 @@ async function isDeleted({ server, refreshToken }: SignIn) {
 }
 
 async function finish({ signIn: { user, server }, captures, erasing }: Asked) {
-  await remove(captures)
+  await deleteMedia(captures)
   forgetOwner(user.id)
   if (useSession.getState().user?.id === user.id) {
     router.replace('/')

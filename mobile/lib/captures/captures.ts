@@ -4,7 +4,7 @@ import type { Environment } from './environment'
 import { addItem, removeItem } from './items'
 import { mediaIdOf, type Job } from './job'
 import { Transfer } from './transfer'
-import type { CapturesState } from './types'
+import type { CapturesState } from './store'
 
 type CaptureDevice = Pick<Device, 'id' | 'name' | 'channels'>
 

@@ -1,6 +1,7 @@
 import { copyBytes, writeTrim, type Clip } from '@/lib/gallery/mp4'
+import { withFile } from '@/lib/platform/files/with-file'
 import type { Environment } from './environment'
-import { addItem, fileNamesOf, removeSideFiles, startFileAnew, withFile } from './items'
+import { addItem, fileNamesOf, removeSideFiles, startFileAnew } from './items'
 import { mediaIdOf, type Job } from './job'
 
 type Closing = NonNullable<Job['closing']>

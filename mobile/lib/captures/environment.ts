@@ -36,7 +36,7 @@ export interface Environment {
   files: FileStore
   library: Pick<
     typeof Library,
-    'addMedia' | 'dateMedia' | 'updateMedia' | 'removeMedia' | 'findMedia' | 'posterName'
+    'addMedia' | 'dateMedia' | 'updateMedia' | 'removeMedia' | 'findMedia'
   >
   jobs: JobStore
   fileLine(deviceId: string): FileLine

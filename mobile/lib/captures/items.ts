@@ -1,6 +1,6 @@
 import type { ReelRecord } from '@homecam/protocol'
-import type { FileStore, OpenFile } from '@/lib/platform/files/types'
-import { isFinished, type LocalMedia } from '../gallery/media'
+import { isFinished, posterName, type LocalMedia } from '@/lib/gallery/media'
+import { withFile } from '@/lib/platform/files/with-file'
 import type { Environment } from './environment'
 import { mediaIdOf, type Job } from './job'
 
@@ -46,7 +46,7 @@ export function fileNamesOf({ library }: Environment, job: Job) {
 
 export async function savePoster({ files, library }: Environment, job: Job, { data }: ReelRecord) {
   const id = mediaIdOf(job)
-  await withFile(files, library.posterName(id), (file) => file.write(0, data))
+  await withFile(files, posterName(id), (file) => file.write(0, data))
   library.updateMedia(id, { hasPoster: true })
 }
 
@@ -57,19 +57,6 @@ export async function removeSideFiles({ files }: Environment, mediaId: string) {
 export async function removeItem(env: Environment, mediaId: string) {
   await removeSideFiles(env, mediaId)
   await env.library.removeMedia(mediaId)
-}
-
-export async function withFile<Result>(
-  files: FileStore,
-  name: string,
-  work: (file: OpenFile) => Promise<Result>
-) {
-  const file = await files.open(name)
-  try {
-    return await work(file)
-  } finally {
-    await file.close()
-  }
 }
 
 function unfinishedState({ accepted, stage }: Job) {

@@ -1,7 +1,8 @@
 import type { ReelRecord } from '@homecam/protocol'
 import { withExifDate } from '../gallery/exif'
+import { withFile } from '@/lib/platform/files/with-file'
 import type { Environment } from './environment'
-import { savePoster, startFileAnew, withFile } from './items'
+import { savePoster, startFileAnew } from './items'
 import { phoneTimeOf, type Job } from './job'
 import type { Sink } from './sink'
 

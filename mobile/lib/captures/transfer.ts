@@ -1,5 +1,5 @@
 import { captureRefusalSchema, type CaptureStatus } from '@homecam/protocol'
-import type { LocalMedia, StopReason } from '../gallery/media'
+import type { LocalMedia, StopReason } from '@/lib/gallery/media'
 import { CameraTalk, type TalkEvents } from './camera-talk'
 import { ClipSink } from './clip-sink'
 import { Download } from './download'
@@ -9,7 +9,8 @@ import { mediaIdOf, type Job } from './job'
 import { Pull } from './pull'
 import type { Outcome } from './sink'
 import { SnapshotSink } from './snapshot-sink'
-import type { CaptureNotice, RecordingState, TransferState } from './types'
+import type { RecordingState, TransferState } from './store'
+import type { CaptureNotice } from './types'
 
 /** The camera's word that the cap is reached may take this long. */
 const CAP_GRACE_MS = 2000

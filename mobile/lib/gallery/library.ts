@@ -5,8 +5,6 @@ import { watchOtherTabs } from '@/lib/platform/other-tabs'
 import { galleryStorage } from '@/lib/platform/storage'
 import { localMediaSchema, mediaFileName, posterName, sharedName, type LocalMedia } from './media'
 
-export { isFinished, posterName, type LocalMedia } from './media'
-
 const KEY_PREFIX = 'media.'
 /** Names the file of an item being written, so that a killed app leaves no hidden file. */
 const PENDING_PREFIX = 'pending-'

@@ -2,12 +2,12 @@ import { UserError } from '@homecam/protocol'
 import { formatBytes } from '@/lib/base/format'
 import { i18n } from '@/lib/base/i18n'
 import { newId } from '@/lib/base/new-id'
-import { withFile } from '@/lib/captures/items'
+import { withFile } from '@/lib/platform/files/with-file'
 import { files } from '@/lib/platform/files'
 import { addOnceWritten } from './library'
 import { posterName, type LocalMedia } from './media'
 import { readClip, trimmedBytes, writeTrim } from './mp4'
-import type { Span } from './use-clip-player'
+import type { Span } from './viewer'
 
 /** A gap that ends at the copy's first keyframe may seem to reach this far past it. */
 const ROUNDING_SEC = 0.05

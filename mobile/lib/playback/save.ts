@@ -1,6 +1,6 @@
 import { rotatedSize, type Device } from '@homecam/protocol'
 import { newId } from '@/lib/base/new-id'
-import { withFile } from '@/lib/captures/items'
+import { withFile } from '@/lib/platform/files/with-file'
 import { withExifDate } from '@/lib/gallery/exif'
 import { addOnceWritten } from '@/lib/gallery/library'
 import { localMediaSchema, MIME_TYPES, posterName, type LocalMedia } from '@/lib/gallery/media'

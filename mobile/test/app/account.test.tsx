@@ -4,7 +4,7 @@ import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications
 import { endSession, saveSession } from '@/lib/base/session'
 import { countOnCamera } from '@/lib/captures'
 import { allMedia } from '@/lib/gallery/library'
-import { checkPassword, forgetPassword } from '@/lib/gallery/owner-proof'
+import { checkPassword, forgetPassword } from '@/lib/gallery/owners'
 import { useNetwork } from '@/lib/platform/network'
 import { vault } from '@/lib/platform/secure-store'
 import { cache } from '@/lib/platform/storage'

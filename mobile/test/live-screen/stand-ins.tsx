@@ -3,7 +3,7 @@ import { useEffect } from 'react'
 import { create, createStore } from 'zustand'
 import type { LiveView } from '@/lib/live'
 import type { LiveState } from '@/lib/live/types'
-import type { CapturesState } from '@/lib/captures/types'
+import type { CapturesState } from '@/lib/captures/store'
 
 export const CONNECTING: LiveState = {
   phase: 'connecting',

@@ -26,7 +26,10 @@ jest.mock('@/lib/captures', () => ({
 }))
 jest.mock('@/components/live/live-screen', () => ({}))
 jest.mock('@/components/auth/left-captures', () => ({ LeftCaptures: () => null }))
-jest.mock('@/lib/gallery/owners', () => ({ startGallery: () => () => {} }))
+jest.mock('@/lib/gallery/owners', () => ({
+  ...jest.requireActual('@/lib/gallery/owners'),
+  startGallery: () => () => {},
+}))
 
 beforeEach(() => {
   endSession()

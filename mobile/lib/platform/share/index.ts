@@ -1,15 +1,13 @@
 import { Asset, requestPermissionsAsync } from 'expo-media-library'
 import { shareAsync } from 'expo-sharing'
-import { MIME_TYPES, sharedName } from '@/lib/gallery/media'
 import { files } from '@/lib/platform/files'
-import type { PhotoLibrary, ShareMedia } from './types'
+import type { PhotoLibrary, ShareFile } from './types'
 
-const APPLE_TYPES = { snapshot: 'public.jpeg', clip: 'public.mpeg-4' }
+const APPLE_TYPES = { 'image/jpeg': 'public.jpeg', 'video/mp4': 'public.mpeg-4' }
 
-export const shareMedia: ShareMedia = async (media) => {
-  const mimeType = MIME_TYPES[media.kind]
-  const { uri } = await files.locate(media.fileName, mimeType)
-  await shareAsync(uri, { mimeType, UTI: APPLE_TYPES[media.kind], dialogTitle: sharedName(media) })
+export const shareFile: ShareFile = async ({ fileName, name, mimeType }) => {
+  const { uri } = await files.locate(fileName, mimeType)
+  await shareAsync(uri, { mimeType, UTI: APPLE_TYPES[mimeType], dialogTitle: name })
 }
 
 const WRITE_ONLY = true
@@ -21,9 +19,9 @@ export const photoLibrary: PhotoLibrary = {
     return (await requestPermissionsAsync(WRITE_ONLY, [])).granted
   },
 
-  async add(media) {
-    const { uri } = await files.locate(media.fileName, MIME_TYPES[media.kind])
-    await Asset.create(uri.slice(0, uri.lastIndexOf('/') + 1) + escaped(sharedName(media)))
+  async add({ fileName, name, mimeType }) {
+    const { uri } = await files.locate(fileName, mimeType)
+    await Asset.create(uri.slice(0, uri.lastIndexOf('/') + 1) + escaped(name))
   },
 }
 

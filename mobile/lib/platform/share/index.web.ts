@@ -1,8 +1,13 @@
-import { browserFile, download } from './download'
-import type { PhotoLibrary, ShareMedia } from './types'
+import { readBlob } from '@/lib/platform/files/blocks'
+import type { PhotoLibrary, SharedFile, ShareFile } from './types'
 
-export const shareMedia: ShareMedia = async (media) => {
-  const file = await browserFile(media)
+/** Safari reads the address only once the user has agreed to the download. */
+const ADDRESS_LIFETIME_MS = 5 * 60_000
+/** Chromium silently drops downloads beyond ten in a second. */
+const DOWNLOAD_GAP_MS = 150
+
+export const shareFile: ShareFile = async (shared) => {
+  const file = await browserFile(shared)
   if (!navigator.canShare?.({ files: [file] })) return download(file)
   try {
     await navigator.share({ files: [file] })
@@ -12,9 +17,6 @@ export const shareMedia: ShareMedia = async (media) => {
   }
 }
 
-/** Chromium silently drops downloads beyond ten in a second. */
-const DOWNLOAD_GAP_MS = 150
-
 export const photoLibrary: PhotoLibrary = {
   destination: 'downloads',
 
@@ -22,8 +24,21 @@ export const photoLibrary: PhotoLibrary = {
     return true
   },
 
-  async add(media) {
-    download(await browserFile(media))
+  async add(shared) {
+    download(await browserFile(shared))
     await new Promise((resolve) => setTimeout(resolve, DOWNLOAD_GAP_MS))
   },
+}
+
+async function browserFile({ fileName, name, mimeType, createdAt }: SharedFile) {
+  return new File([await readBlob(fileName)], name, {
+    type: mimeType,
+    lastModified: Date.parse(createdAt),
+  })
+}
+
+function download(file: File) {
+  const href = URL.createObjectURL(file)
+  Object.assign(document.createElement('a'), { href, download: file.name }).click()
+  setTimeout(() => URL.revokeObjectURL(href), ADDRESS_LIFETIME_MS)
 }

@@ -4,13 +4,13 @@ import { LeftCaptures } from '@/components/auth/left-captures'
 import { endSession, saveSession } from '@/lib/base/session'
 import { findMedia } from '@/lib/gallery/library'
 import {
-  checkPassword,
-  forgetPassword,
   MAX_TRIES,
   PAUSE_MS,
+  checkPassword,
+  forgetPassword,
   rememberPassword,
-} from '@/lib/gallery/owner-proof'
-import { startGallery } from '@/lib/gallery/owners'
+  startGallery,
+} from '@/lib/gallery/owners'
 import { files } from '@/lib/platform/files'
 import { galleryStorage } from '@/lib/platform/storage'
 import { makeSession, SERVER, signInAs, uuid } from '../../support/fixtures'

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react'
-import { files } from '@/lib/platform/files'
+import { files } from './index'
 
 interface Located {
   name: string

@@ -1,4 +1,4 @@
-import { readableName } from '@/lib/gallery/readable-name'
+import { readableName } from '@/lib/gallery/media'
 
 const createdAt = new Date(2027, 0, 6, 14, 3, 22).toISOString()
 const nameFor = (deviceName: string) => readableName({ kind: 'clip', deviceName, createdAt })

@@ -2,7 +2,7 @@ import { resolveObjectURL } from 'node:buffer'
 import { File } from 'expo-file-system'
 import { files as phoneFiles } from '@/lib/platform/files'
 import { files as webFiles } from '@/lib/platform/files/index.web'
-import { installBrowserFiles } from '../../support/browser-files'
+import { installBrowserFiles } from '../../../support/browser-files'
 
 const MIB = 1024 * 1024
 const bytes = (...values: number[]) => Uint8Array.from(values)

@@ -1,13 +1,11 @@
 import { files } from '@/lib/platform/files/index.web'
-import { shareMedia } from '@/lib/platform/share/index.web'
-import { installBrowserFiles } from '../../support/browser-files'
-import { emptyGallery, indexMedia } from '../../support/media'
+import { shareFile } from '@/lib/platform/share/index.web'
+import { installBrowserFiles } from '../../../support/browser-files'
 
 const NAME = 'Porch 2025-01-06 14.03.22.mp4'
 let downloads: string[]
 
-beforeEach(async () => {
-  await emptyGallery()
+beforeEach(() => {
   jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] })
   installBrowserFiles()
   downloads = []
@@ -17,9 +15,14 @@ beforeEach(async () => {
 
 async function shareWith(share?: jest.Mock) {
   if (share) Object.assign(navigator, { share, canShare: () => true })
-  const media = indexMedia({ kind: 'clip' })
-  await (await files.open(media.fileName)).write(0, new Uint8Array(3))
-  await shareMedia(media)
+  const fileName = `id/${NAME}`
+  await (await files.open(fileName)).write(0, new Uint8Array(3))
+  await shareFile({
+    fileName,
+    name: NAME,
+    mimeType: 'video/mp4',
+    createdAt: '2025-01-06T14:03:22Z',
+  })
 }
 
 test("the browser's sheet gets the file itself", async () => {
