@@ -281,19 +281,17 @@ describe('a recording', () => {
 
 it('has room in the index for the longest clip, with every frame timed unevenly', async () => {
   const files = new MemoryFiles()
-  const file = await files.open('clip')
-  const writer = await ClipWriter.open(file, await files.open('log'))
-  writer.start({ at: 0, capturedAt: 0, width: 16, height: 16, avcC: Uint8Array.of(1) })
+  const writer = await ClipWriter.open(files, { media: 'clip', log: 'log' })
+  writer.start({ kind: 'clip', at: 0, shape: [16, 16], data: Uint8Array.of(1) })
   const frames = MAX_CLIP_FRAMES + 2000
   for (let index = 0; index < frames; index++) {
     const decodeAt = index * 9 + (index % 2)
-    const frame = { at: decodeAt + (index % 3), decodeAt, key: index % 10 === 0 }
-    writer.addVideo({ ...frame, data: Uint8Array.of(index) }, index)
+    const kind = index % 10 === 0 ? 'keyframe' : 'frame'
+    writer.add({ kind, at: decodeAt + (index % 3), decodeAt, data: Uint8Array.of(index) }, index)
     if (writer.wantsFlush) await writer.flush()
   }
-  await writer.flush()
-  const written = await writer.writeIndex({})
-  const { samples } = (await readClip(file)).video
+  const written = await writer.finish()
+  const { samples } = (await readClip(await files.open('clip'))).video
   expect([samples.length, samples.at(-1)]).toEqual([frames, written.video.samples.at(-1)])
 })
 

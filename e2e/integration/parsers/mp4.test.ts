@@ -115,13 +115,16 @@ test('a side log that was cut anywhere gives its whole lines, and goes on after 
     })
   ))
 
-/** Its samples are all there. */
-const MEDIA = { size: async () => 2_000_000, write: async () => {} }
+async function resume(log: Uint8Array) {
+  const withAllSamples = { size: async () => 2_000_000, write: async () => {} }
+  const open = async (name: string) => (name === 'log' ? fileWith(log) : withAllSamples)
+  return ClipWriter.open({ open }, { media: 'media', log: 'log' })
+}
 
 test('a clip can be taken up again whatever has happened to its side log', () =>
   holds(
     fc.asyncProperty(damaged(batchLists.map((list) => Buffer.from(linesOf(list)))), async (log) => {
-      const writer = await ClipWriter.open(MEDIA, await fileWith(log))
+      const writer = await resume(log)
       const clip = await writer.writeIndex()
       expect(clip === undefined).toBe(writer.mark === undefined)
     }),
@@ -131,5 +134,5 @@ test('a clip can be taken up again whatever has happened to its side log', () =>
 test('a line that is JSON but no batch ends the log', async () => {
   const first = { mark: 5, start: START, video: [[1, 0, 0, 1]], audio: [] }
   const log = Buffer.from(linesOf([first, { mark: 6, vidfo: [], audio: [] }]))
-  expect((await ClipWriter.open(MEDIA, await fileWith(log))).mark).toBe(5)
+  expect((await resume(log)).mark).toBe(5)
 })

@@ -1,6 +1,5 @@
-import { rotatedSize, type ReelRecord, type Rotation } from '@homecam/protocol'
-import { ClipWriter, type Clip } from '@/lib/gallery/mp4'
-import type { OpenFile } from '@/lib/platform/files/types'
+import { rotatedSize, type ReelRecord } from '@homecam/protocol'
+import { ClipWriter, type WrittenClip } from '@/lib/gallery/mp4'
 import { finishClosing, startClosing } from './closing'
 import type { Environment } from './environment'
 import { fileNamesOf, savePoster, startFileAnew } from './items'
@@ -15,9 +14,7 @@ const AT_TAP_SEC = 0.5
 export class ClipSink implements Sink {
   satisfied = false
   private writer?: ClipWriter
-  private openFiles: OpenFile[] = []
   private reachedStop = false
-  private endAt?: number
   private indexedSec = 0
   private outcome?: Outcome
 
@@ -35,39 +32,30 @@ export class ClipSink implements Sink {
       this.satisfied = true
       return job.partOffset
     }
-    const names = fileNamesOf(env, job)
-    for (const name of [names.media, names.log]) this.openFiles.push(await env.files.open(name))
-    this.writer = await ClipWriter.open(this.openFiles[0]!, this.openFiles[1]!)
-    this.endAt = undefined
+    this.writer = await ClipWriter.open(env.files, fileNamesOf(env, job))
     this.indexedSec = 0
     return this.writer.mark ?? job.partOffset
   }
 
   async take(record: ReelRecord, start: number, end: number) {
-    const { kind, at, decodeAt, shape, data } = record
+    const { kind, decodeAt } = record
     if (kind === 'poster') await savePoster(this.env, this.job, record)
     else if (decodeAt >= (this.job.stopAt ?? Infinity)) this.reachedStop = true
     if (this.reachedStop) return this.passStop(record)
     if (kind === 'clip') return this.startClip(record, start)
     const writer = this.writer!
-    if (kind === 'rotation') writer.rotate(shape[0] as Rotation)
-    if (kind === 'end') this.endAt = at
-    if (kind === 'sound') {
-      writer.startSound({ at, sampleRate: shape[0], channels: shape[1], config: data })
-    }
-    if (kind === 'audio') writer.addAudio(data, end)
-    if (kind === 'keyframe' || kind === 'frame') {
-      writer.addVideo({ at, decodeAt, key: kind === 'keyframe', data }, end)
-    }
+    writer.add(record, end)
     if (!writer.wantsFlush) return
     await writer.flush()
-    if (writer.storedSec > this.indexedSec * (1 + INDEX_GROWTH)) await this.publishIndex()
+    if (writer.storedSec > this.indexedSec * (1 + INDEX_GROWTH)) {
+      this.publish(await writer.writeIndex())
+    }
   }
 
   async showPartial() {
     try {
       await this.writer?.flush()
-      await this.publishIndex()
+      this.publish(await this.writer?.writeIndex())
     } finally {
       const id = mediaIdOf(this.job)
       const playable = this.writer && this.env.library.findMedia(id)?.durationSec
@@ -76,26 +64,27 @@ export class ClipSink implements Sink {
   }
 
   async finish(whole: boolean) {
-    const complete = this.reachedStop || (whole && this.endAt !== undefined)
+    const complete = this.reachedStop || (whole && this.writer?.endAt !== undefined)
     this.outcome ??= await this.closeClip(complete ? 'complete' : 'cut_short', null)
     return this.outcome
   }
 
   async close() {
+    const { writer } = this
     this.writer = undefined
-    for (const file of this.openFiles.splice(0)) await file.close()
+    await writer?.close()
   }
 
   /** The clip plays from here on, though after a very short recording its poster is yet to come. */
   private async passStop({ kind }: ReelRecord) {
     const { env, job } = this
-    this.endAt = job.stopAt!
+    if (this.writer) this.writer.endAt = job.stopAt!
     await this.finish(true)
     this.satisfied = kind === 'clip' || env.library.findMedia(mediaIdOf(job))?.hasPoster === true
   }
 
-  private async startClip({ at, shape: [width, height], data }: ReelRecord, offset: number) {
-    const capturedAt = phoneTimeOf(this.job, at)
+  private async startClip(record: ReelRecord, offset: number) {
+    const capturedAt = phoneTimeOf(this.job, record.at)
     if (this.writer!.started) {
       await this.closeClip('complete', { offset, capturedAt })
     } else {
@@ -103,15 +92,15 @@ export class ClipSink implements Sink {
       await startFileAnew(this.env, this.job, capturedAt)
     }
     await this.open()
-    this.writer!.start({ at, capturedAt, width, height, avcC: data })
+    this.writer!.start(record, capturedAt)
   }
 
   private async closeClip(
     state: 'complete' | 'cut_short',
     next: NonNullable<Job['closing']>['next']
   ): Promise<Outcome> {
-    await this.writer!.flush()
-    const clip = await this.publishIndex({ at: this.endAt })
+    const clip = await this.writer!.finish()
+    this.publish(clip)
     await this.close()
     if (!clip) return 'empty'
     await startClosing(this.env, this.job, clip, { state, next })
@@ -119,11 +108,9 @@ export class ClipSink implements Sink {
     return state
   }
 
-  private async publishIndex(end?: { at?: number }): Promise<Clip | undefined> {
-    const writer = this.writer
-    const clip = await writer?.writeIndex(end)
-    if (!writer || !clip) return undefined
-    const { job } = this
+  private publish(clip: WrittenClip | undefined) {
+    const { job, writer } = this
+    if (!writer || !clip) return
     const { durationSec, rotation, gaps, capturedAt } = clip
     const lateSec = (capturedAt - job.tappedAt) / 1000
     this.indexedSec = writer.storedSec
@@ -134,6 +121,5 @@ export class ClipSink implements Sink {
       gaps: gaps.length > 0 ? gaps : undefined,
       missingStartSec: job.part === 1 && lateSec > AT_TAP_SEC ? lateSec : undefined,
     })
-    return clip
   }
 }

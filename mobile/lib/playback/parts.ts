@@ -1,6 +1,6 @@
-import { AAC_FRAME_SAMPLES, type ReelRecord, type Rotation } from '@homecam/protocol'
+import { AAC_FRAME_SAMPLES, type ReelRecord } from '@homecam/protocol'
 import { carriesFormat, ClipWriter, type WrittenClip } from '@/lib/gallery/mp4'
-import { files, type OpenFile } from '@/lib/platform/files'
+import { files } from '@/lib/platform/files'
 import { FootageError, type Span } from './footage'
 import { newTemporaryId } from './temporary'
 
@@ -18,7 +18,7 @@ export interface Part extends Span {
 
 interface Head {
   clip: ReelRecord
-  rotation: Rotation
+  rotation?: ReelRecord
 }
 
 /** Writes records into as few files as can hold them: a gap or a new size starts another. */
@@ -28,8 +28,8 @@ export async function writeParts(records: AsyncIterable<ReelRecord>) {
   let held: ReelRecord[] = []
   try {
     for await (const record of records) {
-      if (record.kind === 'clip') head = { clip: record, rotation: 0 }
-      else if (record.kind === 'rotation' && head) head.rotation = record.shape[0] as Rotation
+      if (record.kind === 'clip') head = { clip: record }
+      else if (record.kind === 'rotation' && head) head.rotation = record
       else held.push(record)
       if (head && record.kind !== 'keyframe') continue
       if (head && !writers[writers.length - 1]?.continueWith(head, record)) {
@@ -57,10 +57,8 @@ class PartWriter {
   private id = newTemporaryId()
   private fileName = `${this.id}.mp4`
   private logName = `${this.id}.log`
-  private openFiles: OpenFile[] = []
   private writer?: ClipWriter
   private lastDecodeAt = -Infinity
-  private endAt?: number
   private joined = false
   private heldBytes = 0
   private sound?: { record: ReelRecord; nextAt: number; fits: boolean }
@@ -70,26 +68,20 @@ class PartWriter {
   continueWith(head: Head, keyframe: ReelRecord) {
     const [clip, before] = [head.clip, this.head.clip]
     const gap = clip.at - this.lastDecodeAt
-    const looksSame =
-      head.rotation === this.head.rotation && clip.shape.join() === before.shape.join()
+    const looksSame = lookOf(head) === lookOf(this.head)
     const decodes = sameData(clip, before) || carriesFormat(keyframe.data)
     if (!looksSame || !decodes || gap <= 0 || gap > JOIN_MS) return false
     this.head = head
     this.joined = true
-    this.endAt = undefined
+    this.writer!.endAt = undefined
     return true
   }
 
   async take(record: ReelRecord) {
-    const { kind, at, decodeAt, data } = record
+    const { kind, decodeAt, data } = record
     const writer = (this.writer ??= await this.open())
-    if (kind === 'end') this.endAt = at
-    if (kind === 'sound') this.startSound(writer, record)
-    if (kind === 'audio') this.addAudio(writer, record)
-    if (kind === 'keyframe' || kind === 'frame') {
-      writer.addVideo({ at, decodeAt, key: kind === 'keyframe', data }, 0)
-      this.lastDecodeAt = decodeAt
-    }
+    if (kind === 'keyframe' || kind === 'frame') this.lastDecodeAt = decodeAt
+    if (this.admit(record)) writer.add(record)
     this.heldBytes += data.length
     if (this.heldBytes < WRITE_BYTES) return
     this.heldBytes = 0
@@ -97,8 +89,7 @@ class PartWriter {
   }
 
   async finish(): Promise<Part> {
-    await this.writer!.flush()
-    const clip = (await this.writer!.writeIndex({ at: this.endAt }))!
+    const clip = (await this.writer!.finish())!
     await this.close()
     const { id, fileName } = this
     const start = clip.capturedAt
@@ -111,35 +102,44 @@ class PartWriter {
   }
 
   private async open() {
-    for (const name of [this.fileName, this.logName]) this.openFiles.push(await files.open(name))
-    const writer = await ClipWriter.open(this.openFiles[0]!, this.openFiles[1]!)
-    const { at, shape, data } = this.head.clip
-    writer.start({ at, capturedAt: at, width: shape[0], height: shape[1], avcC: data })
-    writer.rotate(this.head.rotation)
+    const writer = await ClipWriter.open(files, { media: this.fileName, log: this.logName })
+    writer.start(this.head.clip)
+    if (this.head.rotation) writer.add(this.head.rotation)
     return writer
   }
 
-  private startSound(writer: ClipWriter, record: ReelRecord) {
+  private admit(record: ReelRecord) {
+    if (record.kind === 'sound') return this.admitSound(record)
+    return record.kind !== 'audio' || this.admitAudio(record)
+  }
+
+  /** A file has the sound track of its first piece, or none. */
+  private admitSound(record: ReelRecord) {
     if (this.sound) this.sound.fits = sameData(record, this.sound.record)
-    if (this.sound || this.joined) return
-    const { at, shape, data } = record
-    writer.startSound({ at, sampleRate: shape[0], channels: shape[1], config: data })
-    this.sound = { record, nextAt: at, fits: true }
+    if (this.sound || this.joined) return false
+    this.sound = { record, nextAt: record.at, fits: true }
+    return true
   }
 
   /** Two pieces both hold the frame of sound that spans their seam. */
-  private addAudio(writer: ClipWriter, { at, data }: ReelRecord) {
-    if (!this.sound?.fits) return
+  private admitAudio({ at }: ReelRecord) {
+    if (!this.sound?.fits) return false
     const frameMs = (AAC_FRAME_SAMPLES * 1000) / this.sound.record.shape[0]
-    if (at < this.sound.nextAt - frameMs / 2) return
-    writer.addAudio(data, 0)
+    if (at < this.sound.nextAt - frameMs / 2) return false
     this.sound.nextAt += frameMs
+    return true
   }
 
   private async close() {
-    for (const file of this.openFiles.splice(0)) await file.close()
+    const { writer } = this
+    this.writer = undefined
+    await writer?.close()
     await files.remove(this.logName)
   }
+}
+
+function lookOf({ clip, rotation }: Head) {
+  return [...clip.shape, rotation?.shape[0] ?? 0].join()
 }
 
 function sameData(a: ReelRecord, b: ReelRecord) {

@@ -1,5 +1,5 @@
-import { AAC_FRAME_SAMPLES, joinBytes, type Rotation } from '@homecam/protocol'
-import type { OpenFile } from '@/lib/platform/files/types'
+import { AAC_FRAME_SAMPLES, joinBytes, type ReelRecord, type Rotation } from '@homecam/protocol'
+import type { FileStore, OpenFile } from '@/lib/platform/files/types'
 import { shownAt, VIDEO_TIMESCALE, type Clip, type Sample } from './clip'
 import { delaySound } from './delay-sound'
 import { describeSound, describeVideo, formatIn } from './descriptions'
@@ -22,16 +22,8 @@ export interface WrittenClip extends Clip {
   gaps: ReturnType<typeof fillGaps>['gaps']
 }
 
-/** Times are in milliseconds, on any one clock. */
-export interface VideoSample {
-  at: number
-  decodeAt: number
-  key: boolean
-  data: Uint8Array
-}
-
 /**
- * Writes a plain MP4 in place: samples are appended behind space that is kept for the index.
+ * Turns a reel into a plain MP4 in place: samples go behind space that is kept for the index.
  * Samples reach the file before the side log names them, so the log can always rebuild the index.
  */
 export class ClipWriter {
@@ -39,6 +31,8 @@ export class ClipWriter {
   mark?: number
   /** Where the stored samples end. */
   size = INDEX_SPACE
+  /** On the reel's clock: where its `end` record puts the clip's end, unless the caller moves it. */
+  endAt?: number
   private clip?: Omit<Clip, 'durationSec'>
   private startAt?: number
   private lastShown = 0
@@ -55,15 +49,19 @@ export class ClipWriter {
   ) {}
 
   /** Carries on from whatever the two files hold. */
-  static async open(file: OpenFile, logFile: OpenFile) {
-    const writer = new ClipWriter(file, new SideLog(logFile))
-    const fileSize = await file.size()
-    await writer.log.replay((batch) => {
-      const isStored = writer.size + bytesOf(batch) <= fileSize
-      if (isStored) writer.apply(batch)
-      return isStored
-    })
-    return writer
+  static async open(files: Pick<FileStore, 'open'>, names: { media: string; log: string }) {
+    const file = await files.open(names.media)
+    let log: SideLog | undefined
+    try {
+      log = new SideLog(await files.open(names.log))
+      const writer = new ClipWriter(file, log)
+      await writer.recover()
+      return writer
+    } catch (error) {
+      await file.close()
+      await log?.close()
+      throw error
+    }
   }
 
   get started() {
@@ -81,47 +79,23 @@ export class ClipWriter {
     return bytes >= BATCH_BYTES || this.lastTime - firstTime >= BATCH_TICKS
   }
 
-  start(start: {
-    at: number
-    capturedAt: number
-    width: number
-    height: number
-    avcC: Uint8Array
-  }) {
-    this.startAt = start.at
-    this.pending.batch.start = { ...start, avcC: Array.from(start.avcC) }
+  /** Takes the `clip` record that opens a reel. */
+  start({ at, shape: [width, height], data }: ReelRecord, capturedAt = at) {
+    this.startAt = at
+    this.pending.batch.start = { at, capturedAt, width, height, avcC: Array.from(data) }
   }
 
-  /** Follows `start`, before any sample. */
-  rotate(rotation: Rotation) {
-    this.pending.batch.rotation = rotation
+  /** Takes any later record, and passes over those that are no part of an MP4. */
+  add(record: ReelRecord, mark = 0) {
+    const { kind, at, shape } = record
+    if (kind === 'keyframe' || kind === 'frame') this.addVideo(record, mark)
+    else if (kind === 'audio') this.addAudio(record, mark)
+    else if (kind === 'sound') this.startSound(record)
+    else if (kind === 'rotation') this.pending.batch.rotation = shape[0] as Rotation
+    else if (kind === 'end') this.endAt = at
   }
 
-  /** `at` is when the first frame of sound starts: at the clip's start or just before it. */
-  startSound(sound: { at: number; sampleRate: number; channels: number; config: Uint8Array }) {
-    const { at, sampleRate, channels, config } = sound
-    const time = Math.min(Math.round(((at - this.startAt!) / 1000) * sampleRate), 0)
-    this.pending.batch.sound = { time, sampleRate, channels, config: Array.from(config) }
-  }
-
-  addVideo({ at, decodeAt, key, data }: VideoSample, mark: number) {
-    const time = Math.max(this.ticksAt(Math.min(decodeAt, at)), this.lastTime + 1)
-    const shift = Math.max(this.ticksAt(at) - time, 0)
-    this.lastTime = time
-    const { batch } = this.pending
-    const avcC = key && formatIn(data)
-    if (avcC) (batch.formats ??= []).push([batch.video.length, Array.from(avcC)])
-    batch.video.push([data.length, time, shift, key ? 1 : 0])
-    this.hold(this.pending.video, data, mark)
-  }
-
-  /** Frames of sound follow each other with no gap. */
-  addAudio(data: Uint8Array, mark: number) {
-    this.pending.batch.audio.push(data.length)
-    this.hold(this.pending.audio, data, mark)
-  }
-
-  /** After a failure, only `writeIndex` may still be called. */
+  /** After a failure, only `writeIndex` and `close` may still be called. */
   async flush() {
     const { batch, video, audio } = this.pending
     if (video.length === 0 && (audio.length === 0 || !this.clip)) return
@@ -134,10 +108,59 @@ export class ClipWriter {
   }
 
   /** Makes the stored samples playable. Gives nothing while there are none. */
-  async writeIndex(end?: { at?: number }): Promise<WrittenClip | undefined> {
+  writeIndex() {
+    return this.index({ final: false })
+  }
+
+  /** Stores what is waiting, and gives the clip its end. */
+  async finish() {
+    await this.flush()
+    return this.index({ final: true })
+  }
+
+  async close() {
+    await this.file.close()
+    await this.log.close()
+  }
+
+  private async recover() {
+    const fileSize = await this.file.size()
+    await this.log.replay((batch) => {
+      const isStored = this.size + bytesOf(batch) <= fileSize
+      if (isStored) this.apply(batch)
+      return isStored
+    })
+  }
+
+  /** `at` is when the first frame of sound starts: at the clip's start or just before it. */
+  private startSound({ at, shape: [sampleRate, channels], data }: ReelRecord) {
+    const time = Math.min(Math.round(((at - this.startAt!) / 1000) * sampleRate), 0)
+    this.pending.batch.sound = { time, sampleRate, channels, config: Array.from(data) }
+  }
+
+  private addVideo({ kind, at, decodeAt, data }: ReelRecord, mark: number) {
+    const key = kind === 'keyframe'
+    const time = Math.max(this.ticksAt(Math.min(decodeAt, at)), this.lastTime + 1)
+    const shift = Math.max(this.ticksAt(at) - time, 0)
+    this.lastTime = time
+    const { batch } = this.pending
+    const avcC = key && formatIn(data)
+    if (avcC) (batch.formats ??= []).push([batch.video.length, Array.from(avcC)])
+    batch.video.push([data.length, time, shift, key ? 1 : 0])
+    this.hold(this.pending.video, data, mark)
+  }
+
+  /** Frames of sound follow each other with no gap. */
+  private addAudio({ data }: ReelRecord, mark: number) {
+    this.pending.batch.audio.push(data.length)
+    this.hold(this.pending.audio, data, mark)
+  }
+
+  private async index({ final }: { final: boolean }): Promise<WrittenClip | undefined> {
     if (!this.clip) return undefined
     const { samples, earlyTicks } = spreadFrames(this.clip.video.samples)
-    const endAt = end?.at === undefined ? undefined : end.at + earlyTicks / TICKS_PER_MS
+    const endAt =
+      final && this.endAt !== undefined ? this.endAt + earlyTicks / TICKS_PER_MS : undefined
     const clip = {
       ...this.clip,
       capturedAt: this.clip.capturedAt - earlyTicks / TICKS_PER_MS,
@@ -151,7 +174,7 @@ export class ClipWriter {
         : { sound: clip.sound, silence: new Uint8Array() }
     const filled = { ...clip, video, sound: delayed.sound }
     const filler = joinBytes([delayed.silence, black])
-    const head = writeHead(filled, end && (await this.file.size()))
+    const head = writeHead(filled, final ? await this.file.size() : undefined)
     if (head.length + filler.length > INDEX_SPACE)
       throw new Error('The index has outgrown its space')
     if (filler.length > 0) await this.file.write(INDEX_SPACE - filler.length, filler)

@@ -48,4 +48,8 @@ export class SideLog {
     await this.file.write(this.size, line)
     this.size += line.length
   }
+
+  close() {
+    return this.file.close()
+  }
 }
