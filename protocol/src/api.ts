@@ -107,6 +107,7 @@ export const healthSchema = z.object({
   demo: z.boolean().optional(),
 })
 
+export const deviceQuerySchema = z.object({ withRemoved: z.stringbool().optional() })
 export const deviceListSchema = z.object({ items: z.array(deviceSchema) })
 
 export const deviceEditSchema = z.object({

@@ -13,6 +13,10 @@ export const planChoiceSchema = z.object({ active: z.boolean(), retentionDays: z
 export type PlanChoice = z.infer<typeof planChoiceSchema>
 export const DEFAULT_PLAN: PlanChoice = { active: true, retentionDays: 7 }
 
+export const planEditSchema = planChoiceSchema
+  .partial()
+  .refine((edit) => Object.keys(edit).length > 0, 'Give active or retentionDays')
+
 export const cloudPlanSchema = planChoiceSchema.extend({
   deviceId: z.uuid(),
   /** Nothing is billed, so a plan never ends. */
@@ -64,6 +68,7 @@ export const clipUploadSchema = z.object({
   sentAt: z.iso.datetime({ offset: true }).optional(),
 })
 export type ClipUpload = z.infer<typeof clipUploadSchema>
+export const clipReceiptSchema = z.object({ clipId: z.uuid() })
 
 /** 32 bytes. */
 export const clipKeySchema = z.base64().regex(/^[^=]{43}=$/)
@@ -73,3 +78,4 @@ export const clipDownloadSchema = z.object({
   expiresAt: z.iso.datetime(),
   keyMaterial: clipKeySchema,
 })
+export const clipTicketSchema = z.object({ ticket: z.string().max(1000) })

@@ -1,4 +1,5 @@
 import type { ApiError } from '@homecam/protocol'
+import type { z } from 'zod'
 
 /** A request that the server turns down, and the reply that says why. */
 export class Refusal extends Error {
@@ -14,6 +15,13 @@ export class Refusal extends Error {
   toJSON(): ApiError {
     return { field: this.field, message: this.message, code: this.code }
   }
+}
+
+export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown) {
+  const result = schema.safeParse(input)
+  if (result.success) return result.data
+  const { path, message } = result.error.issues[0]!
+  throw new Refusal(400, 'invalid_input', message, path.join('.') || null)
 }
 
 export function unauthorized() {

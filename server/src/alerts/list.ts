@@ -1,4 +1,4 @@
-import type { Alert, alertQuerySchema } from '@homecam/protocol'
+import { endpointPath, type Alert, type alertQuerySchema } from '@homecam/protocol'
 import { z } from 'zod'
 import { coveringClipId } from '../clips/list'
 import type { Context } from '../context'
@@ -80,7 +80,7 @@ export function describeAlert(row: NamedAlert): Alert {
 }
 
 export function thumbnailPathOf(alertId: string) {
-  return `/alerts/${alertId}/thumbnail`
+  return endpointPath('getAlertThumbnail', { id: alertId })
 }
 
 function cursorAfter({ occurredAt, id }: Alert) {

@@ -1,3 +1,4 @@
+import { endpointPath } from '@homecam/protocol'
 import { jwtVerify, SignJWT } from 'jose'
 import { unseal } from '../blobs/sealing'
 import { timestamp, type Context } from '../context'
@@ -5,8 +6,6 @@ import type { ClipRow } from '../database/tables'
 import type { Keys } from '../keys'
 import { CLIP_LINK_LIFETIME_MS } from '../limits'
 import { forbidden, notFound, Refusal } from '../refusal'
-
-export const CLIP_FILE_PATH = '/clip-file'
 
 export async function requireOwnClip(context: Context, ownerId: string, id: string) {
   const clip = await requireClip(context, id)
@@ -25,7 +24,7 @@ export async function grantDownload(
     .setIssuedAt(new Date(elapsed.now()))
     .sign(keys.clipLinks)
   return {
-    url: `${origin}${CLIP_FILE_PATH}?ticket=${ticket}`,
+    url: origin + endpointPath('getClipFile', { query: { ticket } }),
     expiresAt: timestamp({ now }, expiresAtSec * 1000 - elapsed.now()),
     keyMaterial: unwrapKey(keys, clip).toString('base64'),
   }

@@ -1,4 +1,5 @@
 import { finished } from 'node:stream'
+import type { EndpointName } from '@homecam/protocol'
 import type { Request, RequestHandler, Response } from 'express'
 import { MemoryStore, rateLimit, type Options } from 'express-rate-limit'
 import { addressSchema } from '../accounts/address'
@@ -29,10 +30,11 @@ const WRONG_GUESSES = {
   requestWasSuccessful: (_, { statusCode }) => statusCode !== 401 && statusCode !== 403,
 } satisfies Partial<Options>
 
-export type ThrottleName = keyof ReturnType<typeof routeThrottles>
-
 /** The narrowest count comes first, so that what it refuses uses up no wider one. */
-export function routeThrottles(context: Context, senders: Senders) {
+export function endpointThrottles(
+  context: Context,
+  senders: Senders
+): Partial<Record<EndpointName, RequestHandler[]>> {
   /** One address cannot try many passwords or codes, nor many addresses one account's. */
   const guesses = [
     ...senderThrottle(senders, PASSWORD_RATE),
@@ -45,18 +47,21 @@ export function routeThrottles(context: Context, senders: Senders) {
     throttle({ ...GUESS_RATE_PER_EMAIL, ...WRONG_GUESSES, keyGenerator: accountOf }),
   ]
   return {
-    guesses,
-    signUps: [...senderThrottle(senders, SIGN_UP_RATE), ...guesses],
-    mails: [
+    signIn: guesses,
+    verifyCode: guesses,
+    resetPassword: guesses,
+    deleteAccount: guesses,
+    signUp: [...senderThrottle(senders, SIGN_UP_RATE), ...guesses],
+    requestCode: [
       ...senderThrottle(senders, MAIL_RATE_PER_ADDRESS),
       throttle({ ...MAIL_RATE_PER_EMAIL, keyGenerator: accountOf }),
     ],
-    events: [
+    sendEvent: [
       throttle({ ...EVENT_RATE, keyGenerator: (_, { locals }) => locals.caller.id }),
       pictureBudget(context),
     ],
-    uploads: [uploadsAtOnce()],
-    thumbnails: [thumbnailBudget(context)],
+    uploadClip: [uploadsAtOnce()],
+    uploadThumbnail: [thumbnailBudget(context)],
   }
 }
 

@@ -1,13 +1,13 @@
-import { apiErrorSchema, MAX_THUMBNAIL_BYTES } from '@homecam/protocol'
+import { apiErrorSchema, endpoints, MAX_THUMBNAIL_BYTES } from '@homecam/protocol'
 import { expect, test } from 'vitest'
-import { routes } from '../../src/http/routes'
 import { MAX_EVENT_BYTES, MAX_JSON_BYTES } from '../../src/limits'
 import { startHousehold, startStage } from '../support/stage'
 
 test('every route with a body refuses a malformed one, in the error format', async () => {
   const { stage, owner, device } = await startHousehold()
   const ids = { owner: device.id, alertOwner: (await stage.event(device)).body.alertId }
-  for (const { method, path, access } of routes.filter(({ body }) => body)) {
+  const withBody = Object.values(endpoints).filter(({ body, upload }) => body || upload === 'jpeg')
+  for (const { method, path, access } of withBody) {
     const token = access === 'device' ? device.secret : owner.accessToken
     for (const body of ['{"password":hunter2', '[]', 'null', '{"name":7,"type":7,"locale":7}']) {
       const reply = await stage.call(method, path.replace(':id', ids[access]), { token, body })

@@ -4,10 +4,11 @@ import {
   CLIP_KEY_HEADER,
   DEFAULT_SETTINGS,
   deviceToServerSchema,
+  endpoints,
   signalSchema,
 } from '@homecam/protocol'
 import { describe, expect, test } from 'vitest'
-import { routes } from '../../src/http/routes'
+import { handlers } from '../../src/http/handlers'
 import { household, OFFER, PEER, signal } from '../sockets/household'
 import { addClip, makeClip } from '../support/clips'
 import { JPEG, newFolder, PASSWORD, startStage, WITH_PICTURE } from '../support/stage'
@@ -19,37 +20,37 @@ const OWNED_BY = { owner: 'deviceId', alertOwner: 'alertId', clipOwner: 'clipId'
 
 /** Each takes a secret of its own in place of a token, and has its own tests. */
 const OPEN_ROUTES = [
-  'get /health',
-  'post /auth/signup',
-  'post /auth/signin',
-  'post /auth/refresh',
-  'post /auth/signout',
-  'post /auth/status',
-  'post /auth/code/request',
-  'post /auth/code/verify',
-  'post /auth/reset',
-  'post /erasures/status',
-  'post /device/claim',
-  'post /device/standing',
-  'get /clip-file',
+  'GET /health',
+  'POST /auth/signup',
+  'POST /auth/signin',
+  'POST /auth/refresh',
+  'POST /auth/signout',
+  'POST /auth/status',
+  'POST /auth/code/request',
+  'POST /auth/code/verify',
+  'POST /auth/reset',
+  'POST /erasures/status',
+  'POST /device/claim',
+  'POST /device/standing',
+  'GET /clip-file',
 ]
 
 /** Valid input for each route that needs any. The test fails for a route that is missing here. */
 const INPUTS = {
-  'delete /account': () => ({ body: { password: `not ${PASSWORD}` } }),
-  'post /devices/pairing-token': () => ({ body: { deviceType: 'camera', timeZone: 'UTC' } }),
-  'put /devices/:id/settings': () => ({ body: { ...DEFAULT_SETTINGS, cooldownSec: 7 } }),
-  'post /demo/stand-in': () => ({ body: { token: 'a'.repeat(32), deviceType: 'camera' } }),
-  'post /device/heartbeat': ({ serial, ts }) => ({
+  'DELETE /account': () => ({ body: { password: `not ${PASSWORD}` } }),
+  'POST /devices/pairing-token': () => ({ body: { deviceType: 'camera', timeZone: 'UTC' } }),
+  'PUT /devices/:id/settings': () => ({ body: { ...DEFAULT_SETTINGS, cooldownSec: 7 } }),
+  'POST /demo/stand-in': () => ({ body: { token: 'a'.repeat(32), deviceType: 'camera' } }),
+  'POST /device/heartbeat': ({ serial, ts }) => ({
     body: { serial, ts, status: 'online', cardState: 'none', firmware: '2.0' },
   }),
-  'put /device/thumbnail': () => ({ bytes: Buffer.from('ffd8ffe0', 'hex') }),
-  'post /device/events': ({ serial, ts }) => ({ body: { serial, ts, type: 'human' } }),
-  'patch /alerts/:id': () => ({ body: { read: true } }),
-  'post /devices/:id/answer': ({ ringId }) => ({ body: { ringId, phoneId: 'phone-0001' } }),
-  'post /push-tokens': () => ({ body: { token: 'push', platform: 'ios' } }),
-  'patch /devices/:id/cloud-plan': () => ({ body: { retentionDays: 30 } }),
-  'post /device/clips': ({ clip }) => ({
+  'PUT /device/thumbnail': () => ({ bytes: Buffer.from('ffd8ffe0', 'hex') }),
+  'POST /device/events': ({ serial, ts }) => ({ body: { serial, ts, type: 'human' } }),
+  'PATCH /alerts/:id': () => ({ body: { read: true } }),
+  'POST /devices/:id/answer': ({ ringId }) => ({ body: { ringId, phoneId: 'phone-0001' } }),
+  'POST /push-tokens': () => ({ body: { token: 'push', platform: 'ios' } }),
+  'PATCH /devices/:id/cloud-plan': () => ({ body: { retentionDays: 30 } }),
+  'POST /device/clips': ({ clip }) => ({
     query: { id: randomUUID() },
     bytes: clip.body,
     headers: { [CLIP_KEY_HEADER]: clip.key },
@@ -60,14 +61,15 @@ const INPUTS = {
 const SIGNAL_FIELDS = { ...OFFER, channel: 0, replayed: 0, candidate: 'c', mid: '0' }
 
 const nameOf = ({ method, path }) => `${method} ${path}`
+const routes = Object.values(endpoints)
 const guarded = routes.filter(({ access }) => access !== 'anyone')
 
 describe('some routes skipped the owner check', () => {
   test('a route is closed unless listed, and sees only the input that it declares', () => {
     expect(routes.filter((route) => !guarded.includes(route)).map(nameOf)).toEqual(OPEN_ROUTES)
-    for (const { path, access, handle } of routes) {
+    for (const [name, { path, access }] of Object.entries(endpoints)) {
       expect(path.match(/[:*{]\w*/g), path).toEqual(access in OWNED_BY ? [':id'] : null)
-      expect(String(handle), path).not.toMatch(/request\.(params|query|body|url)/)
+      expect(String(handlers[name]), path).not.toMatch(/request\.(params|query|body|url)/)
     }
   })
 
@@ -196,18 +198,18 @@ function call(stage, route, caller, changes) {
 /** Every field that the route declares, whatever its name or type. */
 function fieldsOf(route) {
   return ['query', 'body'].flatMap((part) => {
-    if (!route[part] || (part === 'body' && route.format === 'jpeg')) return []
+    if (!route[part]) return []
     return Object.keys(route[part].shape).map((field) => [part, field])
   })
 }
 
 /** What ends the intruder's own things goes last, from the alert to the account. */
 function ending({ method, path }) {
-  return method === 'delete' ? ['/alerts/:id', '/devices/:id', '/account'].indexOf(path) + 2 : 0
+  return method === 'DELETE' ? ['/alerts/:id', '/devices/:id', '/account'].indexOf(path) + 2 : 0
 }
 
 /** The reply to every GET that the owner can make. */
 async function viewOf(stage, home) {
-  const readable = guarded.filter(({ method }) => method === 'get')
+  const readable = guarded.filter(({ method }) => method === 'GET')
   return Promise.all(readable.map(async (route) => (await call(stage, route, home, {})).body))
 }
