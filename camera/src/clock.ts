@@ -38,7 +38,7 @@ export class TrueClock {
     return at + this.offsetMs
   }
 
-  hear(serverNow: number) {
+  sync(serverNow: number) {
     this.look()
     const measuredMs = serverNow - this.steady()
     if (isClockError(measuredMs - this.offsetMs)) this.offsetMs = measuredMs

@@ -8,7 +8,7 @@ export {
   sessionSchema,
   type DeviceType,
 } from '@homecam/protocol'
-export { startCamera, type Camera, type CameraOptions } from './device/camera'
-export { lockFolder, readJsonFile, writeJsonFile } from './device/data-folder'
+export { startCamera, type Camera, type CameraOptions } from './core/camera'
+export { lockFolder, readJsonFile, writeJsonFile } from './disk/data-folder'
 export { requestHandOver } from './device/hand-over'
-export { callServer, ServerRefusal, type Call } from './device/server-call'
+export { callServer, ServerRefusal, type Call } from './api/call'

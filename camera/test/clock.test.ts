@@ -17,7 +17,7 @@ function bootSlow() {
 
 test("follows a step of this computer's clock at once, and says so once", () => {
   const { time, clock, stepped } = bootSlow()
-  clock.hear(time.wall)
+  clock.sync(time.wall)
   time.wall = NOON
   expect([clock.now(), clock.timeOf(time.steady - 1000)]).toEqual([NOON, NOON - 1000])
   expect(stepped).toHaveBeenCalledOnce()
@@ -25,13 +25,13 @@ test("follows a step of this computer's clock at once, and says so once", () => 
 
 test("takes the server's time, and does not count the same correction twice", () => {
   const { time, clock } = bootSlow()
-  clock.hear(NOON)
+  clock.sync(NOON)
   expect(clock.now()).toBe(NOON)
   time.wall = NOON
   expect(clock.now()).toBe(NOON)
-  clock.hear(NOON + 3000)
+  clock.sync(NOON + 3000)
   expect(clock.now()).toBe(NOON)
   time.wall += 1000 * HOUR
-  clock.hear(NOON)
+  clock.sync(NOON)
   expect(clock.now()).toBe(NOON)
 })

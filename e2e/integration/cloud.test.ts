@@ -4,8 +4,8 @@ import { ReelReader } from '@homecam/protocol'
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { saveSession } from '@/lib/base/session'
 import { cloudFootage } from '@/lib/playback/cloud'
+import { callServer } from '../../camera/src/api/call'
 import { startCloud } from '../../camera/src/cloud/service'
-import { callServer } from '../../camera/src/device/server-call'
 import { asStored } from '../../camera/test/card/support'
 import { log } from '../../camera/test/device/support'
 import { makeClip } from '../../camera/test/support/clips'
@@ -65,7 +65,7 @@ async function framesOf(piece) {
   return records.filter(({ kind }) => kind.endsWith('frame'))
 }
 
-const detect = (cloud, at) => cloud.film({ channel: 0, type: 'human', at })
+const detect = (cloud, at) => cloud.record({ channel: 0, type: 'human', at })
 const away = () => Promise.reject(new Error('The server is away'))
 const fingerprint = ({ decodeAt, data }) => [decodeAt, Buffer.from(data).toString('base64')]
 
@@ -107,13 +107,13 @@ test('of a long event, just the clips that show a ring are labelled as rings', a
   const { at } = channel.original.latest
   detect(cloud, at)
   detect(cloud, at + 60_000)
-  cloud.film({ channel: 0, type: 'doorbell_ring', at })
+  cloud.record({ channel: 0, type: 'doorbell_ring', at })
   await expect
     .poll(async () => (await clips()).map(({ eventType }) => eventType).join(), { timeout: 20_000 })
     .toMatch(/^(doorbell_ring,)+human/)
 })
 
-test('a clip outlasts a kill, the spool is bounded, and a plan that is off makes none', async () => {
+test('a clip outlasts a kill, the queue is bounded, and a plan that is off makes none', async () => {
   const { stage, owner, device, channel, start, footage, spans } = await startWorld()
   const { at } = channel.original.latest
   const [dir, killed, small] = [newFolder(), newFolder(), newFolder()]
@@ -125,7 +125,7 @@ test('a clip outlasts a kill, the spool is bounded, and a plan that is off makes
   await idle.close()
   expect(readdirSync(dir)).toEqual([])
 
-  const limits = { ...LIMITS, leadMs: 5000, spoolBytes: 1 }
+  const limits = { ...LIMITS, leadMs: 5000, queuedBytes: 1 }
   const bounded = await start({ dir: small, call: away, limits })
   detect(bounded, at)
   await bounded.close()

@@ -2,11 +2,11 @@ import { readdirSync } from 'node:fs'
 import path from 'node:path'
 import { DEFAULT_SETTINGS } from '@homecam/protocol'
 import { describe, expect, test } from 'vitest'
-import { Hearing } from '../../camera/src/detection/hearing'
+import { CryDetector } from '../../camera/src/detection/cry-detector'
 import { loadCryingModel } from '../../camera/src/detection/models/crying'
 import { visionModelFile } from '../../camera/src/detection/models/files'
 import { loadFaceModel, loadPersonModel } from '../../camera/src/detection/models/vision'
-import { Sight } from '../../camera/src/detection/sight'
+import { VideoDetector } from '../../camera/src/detection/video-detector'
 import { ffmpeg, rawPieces } from '../support/ffmpeg'
 import { SHARED_MODELS, sharedMedia } from '../support/shared-media'
 
@@ -63,7 +63,7 @@ async function watch(clip: string, rate: number) {
     face: await loadFaceModel(visionModelFile('face')),
   }
   const found: Record<string, number[]> = { motion: [], human: [], face: [] }
-  const sight = new Sight({
+  const detector = new VideoDetector({
     settings,
     isTurning: () => false,
     models: {
@@ -77,7 +77,7 @@ async function watch(clip: string, rate: number) {
   const { file } = sharedMedia(`video/${clip}.mp4`)
   const { stdout } = await ffmpeg(['-i', file, '-vf', filter, '-f', 'rawvideo', '-'])
   for (const [index, rgb] of rawPieces(stdout, SIZE.width * SIZE.height * 3).entries()) {
-    await sight.see({ ...SIZE, rgb, at: (index * 1000) / rate })
+    await detector.analyse({ ...SIZE, rgb, at: (index * 1000) / rate })
   }
   return found
 }
@@ -88,7 +88,7 @@ async function listen(folder: string, score: (window: Uint8Array) => Promise<num
   const results = []
   for (const name of readdirSync(dir)) {
     let hasAlerted = false
-    const hearing = new Hearing({
+    const cryDetector = new CryDetector({
       settings,
       models: { score: (_, window: any) => score(window) },
       onCrying: () => (hasAlerted = true),
@@ -105,7 +105,7 @@ async function listen(folder: string, score: (window: Uint8Array) => Promise<num
       '-',
     ])
     for (const [index, samples] of rawPieces(stdout, HALF_WINDOW_BYTES).entries()) {
-      await hearing.hear(samples, index * 487.5)
+      await cryDetector.analyse(samples, index * 487.5)
     }
     results.push(hasAlerted)
   }

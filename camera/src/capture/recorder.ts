@@ -1,9 +1,9 @@
 import type { CaptureEnd } from '@homecam/protocol'
 import type { Logger } from 'pino'
 import type { Channel } from '../media/channel'
-import { Filming } from './filming'
+import { sinceGap, type Backfill, type CardFrames } from './backfill'
 import type { CaptureLimits } from './limits'
-import { sinceGap, type Past, type Stretch } from './past'
+import { Muxer } from './muxer'
 import type { Reel } from './reel'
 import { addPoster } from './stills'
 
@@ -13,9 +13,9 @@ export const LATE_FRAMES_MS = 1500
 export interface RecorderOptions {
   reel: Reel
   channel: Channel
-  past: Past
+  backfill: Backfill
   /** The recording's opening, when that has left the buffer. */
-  stretch?: Stretch
+  fromCard?: CardFrames
   at: number
   stopAt: number | null
   log: Logger
@@ -27,32 +27,32 @@ export interface RecorderOptions {
 export class Recorder {
   private abandonedAt = Infinity
   private deadline: { at: number; end: CaptureEnd }
-  private filming: Filming
+  private muxer: Muxer
   /** What was last taken from the card, until the recording has caught up with the buffer. */
-  private stretch?: Stretch
+  private fromCard?: CardFrames
 
   constructor(private options: RecorderOptions) {
-    const { reel, channel, stretch, at, stopAt, log, limits } = options
-    const frames = openingFrames(channel, stretch, at - limits.leadMs)
+    const { reel, channel, fromCard, at, stopAt, log, limits } = options
+    const frames = openingFrames(channel, fromCard, at - limits.leadMs)
     reel.startAt = frames[0]!.at
     this.deadline = { at: Math.min(reel.startAt, at) + limits.capMs, end: 'cap' }
     if (stopAt !== null) this.stopAt(stopAt)
 
-    this.filming = new Filming({
+    this.muxer = new Muxer({
       channel,
       append: (record) => reel.append(record),
       addPoster: (clipAt) =>
-        addPoster({ reel, channel, stretch: this.stretch, at: Math.max(at, clipAt), log }),
+        addPoster({ reel, channel, fromCard: this.fromCard, at: Math.max(at, clipAt), log }),
       beforeFrame: ({ decodeAt }) => {
         if (decodeAt >= this.deadline.at) this.close(this.deadline.end, this.deadline.at)
       },
     })
-    if (stretch) void this.catchUp(stretch)
-    else this.filming.start(frames)
+    if (fromCard) void this.catchUp(fromCard)
+    else this.muxer.start(frames)
   }
 
   get finished() {
-    return this.filming.stopped
+    return this.muxer.stopped
   }
 
   /** An app in the background may be put to sleep, so then only Stop and the cap count. */
@@ -74,40 +74,40 @@ export class Recorder {
   tick() {
     const { reel, now } = this.options
     if (reel.end) return this.finish(reel.end)
-    if (this.stretch) return reel.sync()
+    if (this.fromCard) return reel.sync()
     if (now() > this.deadline.at + LATE_FRAMES_MS) return this.finish(this.deadline.end)
     if (now() > this.abandonedAt) return this.finish('abandoned')
     reel.sync()
   }
 
   finish(end: CaptureEnd) {
-    this.filming.flush()
-    this.close(end, Math.min(this.stretch?.end ?? this.options.now(), this.deadline.at))
+    this.muxer.flush()
+    this.close(end, Math.min(this.fromCard?.end ?? this.options.now(), this.deadline.at))
   }
 
-  /** One stretch at a time, so that a long recording is never held in memory. */
-  private async catchUp(first: Stretch) {
-    const { reel, channel, past } = this.options
-    for (let next: Stretch | undefined = first; next && !this.finished;) {
-      this.stretch = next
-      this.filming.add(next.video, next.audio)
+  /** One piece at a time, so that a long recording is never held in memory. */
+  private async catchUp(first: CardFrames) {
+    const { reel, channel, backfill } = this.options
+    for (let next: CardFrames | undefined = first; next && !this.finished;) {
+      this.fromCard = next
+      this.muxer.add(next.video, next.audio)
       await reel.settle()
-      next = await past.after(next)
+      next = await backfill.after(next)
     }
     if (this.finished) return
-    const { end } = this.stretch!
-    this.stretch = undefined
-    this.filming.start(channel.original.from(end))
+    const { end } = this.fromCard!
+    this.fromCard = undefined
+    this.muxer.start(channel.original.from(end))
   }
 
   private close(end: CaptureEnd, at: number) {
     if (this.finished) return
-    this.filming.stop(at)
+    this.muxer.stop(at)
     this.options.reel.finish(end)
   }
 }
 
 /** From the last keyframe at or before `at`, or else the first that the camera has. */
-export function openingFrames(channel: Channel, stretch: Stretch | undefined, at: number) {
-  return stretch?.video ?? sinceGap(channel.original.from(at), at)
+export function openingFrames(channel: Channel, fromCard: CardFrames | undefined, at: number) {
+  return fromCard?.video ?? sinceGap(channel.original.from(at), at)
 }

@@ -8,10 +8,17 @@ import {
   type NewRecord,
 } from '@homecam/protocol'
 import { syncFolder } from '@homecam/protocol/disk'
-import type { StoreOptions } from './store'
+import pLimit from 'p-limit'
+import type { Logger } from 'pino'
 
 /** A disk that falls this far behind would otherwise fill the memory. */
 const MAX_UNWRITTEN_BYTES = 128 * 1024 * 1024
+
+export interface ReelOptions {
+  dir: string
+  log: Logger
+  now(): number
+}
 
 export function endPath(dir: string, id: string) {
   return join(dir, `${id}.end`)
@@ -29,7 +36,7 @@ export class Reel {
 
   private path: string
   private file?: FileHandle
-  private queue = Promise.resolve()
+  private inTurn = pLimit(1)
   private batch?: Uint8Array[]
   private unwritten = 0
   private syncing = false
@@ -37,7 +44,7 @@ export class Reel {
   constructor(
     readonly id: string,
     readonly kind: CaptureKind,
-    private options: StoreOptions,
+    private options: ReelOptions,
     stored?: Pick<Reel, 'bytes' | 'end' | 'endedAt'>
   ) {
     this.path = join(options.dir, `${id}.${kind}`)
@@ -96,11 +103,11 @@ export class Reel {
   }
 
   settle() {
-    return this.queue
+    return this.inTurn(() => {})
   }
 
   async erase() {
-    await this.queue
+    await this.settle()
     try {
       await rm(endPath(this.options.dir, this.id), { force: true })
       await rm(this.path, { force: true })
@@ -117,12 +124,15 @@ export class Reel {
 
   private enqueue(step: () => Promise<void>) {
     this.batch = undefined
-    this.queue = this.queue
-      .then(() => (this.end ? undefined : step()))
-      .catch((err: NodeJS.ErrnoException) => {
+    void this.inTurn(async () => {
+      try {
+        if (!this.end) await step()
+      } catch (err) {
         this.options.log.warn({ err }, 'A capture could not be written')
-        return this.seal(err.code === 'ENOSPC' ? 'store_full' : 'interrupted')
-      })
+        const isFull = (err as NodeJS.ErrnoException).code === 'ENOSPC'
+        await this.seal(isFull ? 'store_full' : 'interrupted')
+      }
+    })
   }
 
   /** The end is noted only after the sync, so a reel that has one is whole. */

@@ -12,8 +12,8 @@ import { cameraNow } from '../clock'
 import type { FileLink } from '../live/file-link'
 import type { Channel } from '../media/channel'
 import type { VideoFrame } from '../media/frames'
+import { Backfill, type ReadCard, type CardFrames } from './backfill'
 import { CAPTURE_LIMITS, type CaptureLimits } from './limits'
-import { Past, type Recall, type Stretch } from './past'
 import { openingFrames, Recorder } from './recorder'
 import { Sender } from './sender'
 import { takeSnapshot } from './stills'
@@ -25,7 +25,7 @@ const SNAPSHOT_TOLERANCE_MS = 250
 export interface CaptureServiceOptions {
   channels: Channel[]
   /** Without a card, only the buffers' last seconds can be captured. */
-  recall?: (channel: number, at: number) => ReturnType<Recall>
+  readCard?: (channel: number, at: number) => ReturnType<ReadCard>
   dir: string
   log: Logger
   now?: () => number
@@ -39,7 +39,7 @@ export interface CaptureService {
 
 /** Makes snapshots and recordings, and keeps each on disk until a phone has it. */
 export async function startCaptureService(options: CaptureServiceOptions): Promise<CaptureService> {
-  const { channels, recall, dir, log, now = cameraNow } = options
+  const { channels, readCard, dir, log, now = cameraNow } = options
   const limits = { ...CAPTURE_LIMITS, ...options.limits }
   const store = await ReelStore.open({ dir, log, now, limits })
   const recorders = new Map<string, Recorder>()
@@ -91,21 +91,25 @@ export async function startCaptureService(options: CaptureServiceOptions): Promi
     if (request.accepted || store.isRemoving(id)) return refuse('gone')
     const channel = channels[request.channel]
     if (!channel) return refuse('no_picture')
-    const past = new Past(channel, async (time) => recall?.(request.channel, time))
+    const backfill = new Backfill(channel, async (time) => readCard?.(request.channel, time))
     const from = kind === 'snapshot' ? at : at - limits.leadMs
 
-    const begin = (stretch?: Stretch) => {
+    const begin = (fromCard?: CardFrames) => {
       sought.delete(id)
       if (closed) return
-      const reason = refusalOf(request, openingFrames(channel, stretch, from))
+      const reason = refusalOf(request, openingFrames(channel, fromCard, from))
       if (reason) return refuse(reason)
-      const making = { reel: store.create(id, kind), channel, stretch, at, log }
+      const making = { reel: store.create(id, kind), channel, fromCard, at, log }
       if (kind === 'snapshot') takeSnapshot(making)
-      else recorders.set(id, new Recorder({ ...making, past, stopAt: request.stopAt, now, limits }))
+      else
+        recorders.set(
+          id,
+          new Recorder({ ...making, backfill, stopAt: request.stopAt, now, limits })
+        )
       follow(sender, request)
     }
-    if (!recall || !past.holds(from)) return begin()
-    sought.set(id, (kind === 'snapshot' ? past.upTo(at) : past.from(from)).then(begin))
+    if (!readCard || !backfill.holds(from)) return begin()
+    sought.set(id, (kind === 'snapshot' ? backfill.upTo(at) : backfill.from(from)).then(begin))
   }
 
   function follow(sender: Sender, { id, stopAt, inBackground }: CaptureRequest) {

@@ -2,7 +2,7 @@ import type { NewRecord } from '@homecam/protocol'
 import type { Logger } from 'pino'
 import type { Channel } from '../media/channel'
 import { renderJpeg, type Still, type StillOptions, type StillSource } from '../media/still'
-import type { Stretch } from './past'
+import type { CardFrames } from './backfill'
 import type { Reel } from './reel'
 
 const POSTER_WIDTH = 320
@@ -11,7 +11,7 @@ interface StillRequest {
   reel: Reel
   channel: Channel
   /** In place of the channel's buffer. */
-  stretch?: Stretch
+  fromCard?: CardFrames
   at: number
   log: Logger
 }
@@ -44,9 +44,9 @@ export function addPoster(request: StillRequest) {
   return place
 }
 
-function render({ channel, stretch, at, log }: StillRequest, options: StillOptions) {
-  const source: StillSource = stretch
-    ? { rotation: channel.rotation, original: { from: () => stretch.video } }
+function render({ channel, fromCard, at, log }: StillRequest, options: StillOptions) {
+  const source: StillSource = fromCard
+    ? { rotation: channel.rotation, original: { from: () => fromCard.video } }
     : channel
   return renderJpeg(source, at, options).catch((err) => {
     log.warn({ err }, "A capture's picture could not be made")

@@ -7,19 +7,16 @@ import {
   type CaptureKind,
 } from '@homecam/protocol'
 import { diskOf, makeFolder } from '@homecam/protocol/disk'
-import type { Logger } from 'pino'
+import pLimit from 'p-limit'
 import { z } from 'zod'
-import { readJsonFile, writeJsonFile } from '../device/data-folder'
+import { readJsonFile, writeJsonFile } from '../disk/data-folder'
 import type { CaptureLimits } from './limits'
-import { endPath, Reel } from './reel'
+import { endPath, Reel, type ReelOptions } from './reel'
 
 const AGES_FILE = 'ages.json'
 const agesSchema = z.record(z.string(), z.number())
 
-export interface StoreOptions {
-  dir: string
-  log: Logger
-  now(): number
+export interface StoreOptions extends ReelOptions {
   limits: CaptureLimits
 }
 
@@ -33,7 +30,7 @@ export class ReelStore {
   private removals = new Map<string, Promise<void>>()
 
   private agesSavedAt: number
-  private savingAges = Promise.resolve()
+  private inTurn = pLimit(1)
 
   private constructor(private options: StoreOptions) {
     this.agesSavedAt = options.now()
@@ -93,9 +90,9 @@ export class ReelStore {
     if (expired.length > 0) log.info(`Deleted ${expired.length} captures that no phone had fetched`)
     if (expired.length > 0 || now() - this.agesSavedAt >= limits.ageSavingMs) {
       this.agesSavedAt = now()
-      this.savingAges = this.savingAges
-        .then(() => this.saveAges())
-        .catch((err: unknown) => log.debug({ err }, 'Could not save the ages of the captures'))
+      void this.inTurn(() => this.saveAges()).catch((err: unknown) =>
+        log.debug({ err }, 'Could not save the ages of the captures')
+      )
     }
     try {
       this.diskIsLow = (await diskOf(dir)).freeBytes < limits.minFreeBytes
@@ -107,7 +104,7 @@ export class ReelStore {
 
   async settle() {
     await Promise.all([...this.reels.values()].map((reel) => reel.settle()))
-    await Promise.all([...this.removals.values(), this.savingAges])
+    await Promise.all([...this.removals.values(), this.inTurn(() => {})])
   }
 
   private ages() {

@@ -6,20 +6,20 @@ import { Emitter, UserError, type CardSpan } from '@homecam/protocol'
 import { isDiskFull } from '@homecam/protocol/disk'
 import pLimit from 'p-limit'
 import { cameraNow } from '../clock'
+import { formatBytes } from '../disk/purge-log'
 import type { Channel } from '../media/channel'
-import { Dating, type DatingOptions } from './dating'
+import { ContinuousRecorder } from './continuous-recorder'
 import { CardFolder } from './folder'
 import { CARD_LIMITS, type CardLimits } from './limits'
 import { cutPiece } from './piece'
-import { PurgeLog, wordBytes } from './purge-log'
 import { settleSize, type SizeOptions } from './size'
 import type { CardSlot } from './slot'
-import { Space, type Room } from './space'
-import { Tape } from './tape'
+import { segmentPurgeLog, Space, type Room } from './space'
+import { TimeCorrection, type TimeCorrectionOptions } from './time-correction'
 
 const READ_BYTES = 1024 * 1024
 
-export interface CardOptions extends SizeOptions, Pick<DatingOptions, 'sleptMs'> {
+export interface CardOptions extends SizeOptions, Pick<TimeCorrectionOptions, 'sleptMs'> {
   slot: CardSlot
   ownerId: string
   channels: Channel[]
@@ -37,9 +37,9 @@ export class Card {
   private owner: string
   private limits: CardLimits
   private now: () => number
-  private tapes: Tape[]
+  private recorders: ContinuousRecorder[]
   private space: Space
-  private dating: Dating
+  private correction: TimeCorrection
   private mounted?: { folder: CardFolder; sizeBytes: number }
   private inTurn = pLimit(1)
   private timer?: NodeJS.Timeout
@@ -51,9 +51,11 @@ export class Card {
   private constructor(private options: CardOptions) {
     this.limits = { ...CARD_LIMITS, ...options.limits }
     this.now = options.now ?? cameraNow
-    this.tapes = options.channels.map((channel) => new Tape(channel, this.limits, this.now))
-    this.space = new Space(this.limits, options.log, this.now)
-    this.dating = new Dating({ ...options, limits: this.limits, now: this.now })
+    this.recorders = options.channels.map(
+      (channel) => new ContinuousRecorder(channel, this.limits, this.now)
+    )
+    this.space = new Space(this.limits, options.log)
+    this.correction = new TimeCorrection({ ...options, limits: this.limits, now: this.now })
     this.owner = createHash('sha256').update(options.ownerId).digest('hex').slice(0, 8)
   }
 
@@ -81,13 +83,13 @@ export class Card {
 
   /** Whether it holds recordings of another account. */
   get hasHidden() {
-    return (this.mounted?.folder.strangers.length ?? 0) > 0
+    return (this.mounted?.folder.otherOwners.length ?? 0) > 0
   }
 
   /** The server corrects an alert's time by the same rule, so an alert finds its recording. */
   setTrueTime(trueNow: number) {
-    this.dating.hear(trueNow)
-    return this.attempt(async () => this.mounted && this.dating.apply(this.mounted.folder))
+    this.correction.sync(trueNow)
+    return this.attempt(async () => this.mounted && this.correction.apply(this.mounted.folder))
   }
 
   spans(channel: number, range: CardSpan) {
@@ -110,8 +112,8 @@ export class Card {
   }
 
   /** As `piece`, but on the camera's clock. A card that fails or hangs has nothing. */
-  async recall(channel: number, at: number) {
-    const { offsetMs } = this.dating
+  async pieceByCameraClock(channel: number, at: number) {
+    const { offsetMs } = this.correction
     const signal = AbortSignal.timeout(this.limits.liveEdgeMs)
     const piece = await Promise.race([
       this.piece(channel, at + offsetMs, signal).catch(() => undefined),
@@ -136,7 +138,7 @@ export class Card {
   async handOver() {
     const folder = await this.inTurn(() => this.mountIfThere())
     let count = 0
-    for (const owner of folder.strangers) {
+    for (const owner of folder.otherOwners) {
       for (const segment of folder.select({ owner })) {
         await this.inTurn(() => this.folder.adopt(segment))
         count++
@@ -151,8 +153,8 @@ export class Card {
     this.stopRecording()
     this.isClosed = true
     await this.attempt(async () => {
-      for (const tape of this.tapes) tape.pause()
-      if (this.mounted) await this.writeTapes()
+      for (const recorder of this.recorders) recorder.pause()
+      if (this.mounted) await this.writeRecords()
       await this.unmount()
     })
     this.space.flushLog()
@@ -172,15 +174,15 @@ export class Card {
     const firstKept = await this.inTurn(async () => {
       const folder = await mount()
       if (isLast) this.stopRecording()
-      for (const tape of this.tapes) tape.skip()
+      for (const recorder of this.recorders) recorder.skip()
       // What was waiting is not written, which a full disk would refuse.
-      for (const [channel, tape] of this.tapes.entries()) {
-        tape.take()
+      for (const [channel, recorder] of this.recorders.entries()) {
+        recorder.take()
         await folder.finish(channel)
       }
       return folder.nextNumber
     })
-    const purged = new PurgeLog(this.options.log, reason)
+    const purged = segmentPurgeLog(this.options.log, reason)
     const deleteOldest = async () => {
       const folder = await this.mountIfThere()
       const oldest = folder.oldest(this.owner)
@@ -202,12 +204,12 @@ export class Card {
   }
 
   private get waitingBytes() {
-    return this.tapes.reduce((sum, tape) => sum + tape.waitingBytes, 0)
+    return this.recorders.reduce((sum, recorder) => sum + recorder.waitingBytes, 0)
   }
 
   private tick() {
     if (this.waitingBytes > this.limits.unwrittenBytes) {
-      for (const tape of this.tapes) tape.pause()
+      for (const recorder of this.recorders) recorder.pause()
       this.reportFault(new Error('The disk does not keep up'))
     }
     if (this.isTicking || (!this.mounted && this.now() < this.retryAt)) return
@@ -222,21 +224,21 @@ export class Card {
   private async record() {
     if (!this.isRecording) return
     const folder = await this.mountIfThere()
-    if (this.tapes.length === 0) return
+    if (this.recorders.length === 0) return
     const wasEmpty = !folder.hasOwn
-    await this.dating.apply(folder)
+    await this.correction.apply(folder)
     const room = await this.space.makeRoom(folder, this.mounted!.sizeBytes, this.waitingBytes)
-    for (const tape of this.tapes) tape.run()
-    await this.writeTapes()
+    for (const recorder of this.recorders) recorder.run()
+    await this.writeRecords()
     this.report(room)
     if (wasEmpty && folder.hasOwn) this.changes.emit()
   }
 
-  private async writeTapes() {
+  private async writeRecords() {
     const { folder } = this
     const before = folder.usedBytes
-    for (const [channel, tape] of this.tapes.entries()) {
-      await folder.write(channel, tape.take(), this.dating.offsetMs)
+    for (const [channel, recorder] of this.recorders.entries()) {
+      await folder.write(channel, recorder.take(), this.correction.offsetMs)
     }
     this.space.noteWritten(folder.usedBytes - before)
   }
@@ -265,14 +267,14 @@ export class Card {
   private async unmount() {
     const { mounted } = this
     this.mounted = undefined
-    if (mounted) this.dating.leave(mounted.folder)
+    if (mounted) this.correction.leave(mounted.folder)
     await mounted?.folder.close()
   }
 
   private async fail(error: unknown) {
-    for (const tape of this.tapes) {
-      tape.pause()
-      tape.take()
+    for (const recorder of this.recorders) {
+      recorder.pause()
+      recorder.take()
     }
     this.reportFault(error)
     const { retryMs, segmentsPerRetry } = this.limits
@@ -293,7 +295,7 @@ export class Card {
     if (err) log.warn({ err }, `Cannot record to the card at ${slot.dir}. Still trying.`)
     else if (before.cardState === 'error') log.info('The card records again')
     if (!err && room.cardCrowded) {
-      const held = wordBytes(this.folder.usedBytes)
+      const held = formatBytes(this.folder.usedBytes)
       log.warn(`The card's disk is full, so the card holds only ${held} and cannot grow`)
     }
     this.changes.emit()

@@ -4,10 +4,10 @@ import { join } from 'node:path'
 import type { CardSpan, NewRecord } from '@homecam/protocol'
 import { diskOf, syncFolder } from '@homecam/protocol/disk'
 import type { Logger } from 'pino'
-import { lockFolder } from '../device/data-folder'
-import { Catalogue, type Selection } from './catalogue'
+import { lockFolder } from '../disk/data-folder'
 import { lengthOf } from './piece'
 import { mergeSpans, nameOf, parseName, segmentAt, type Segment } from './segment'
+import { SegmentIndex, type Selection } from './segment-index'
 import { SegmentWriter } from './segment-writer'
 
 /** The card's own folder, inside the one that the owner named. */
@@ -31,7 +31,7 @@ export class CardFolder {
   /** What it held before it deleted in advance, until it has written as much. */
   bytesBeforeAdvance?: number
 
-  private catalogue = new Catalogue()
+  private index = new SegmentIndex()
   private writers = new Map<number, SegmentWriter>()
   private closings = new Set<Promise<unknown>>()
   private unlock?: () => Promise<void>
@@ -62,16 +62,16 @@ export class CardFolder {
   }
 
   get count() {
-    return this.catalogue.count
+    return this.index.count
   }
 
   /** Other accounts, whose recordings take up room but are never shown. */
-  get strangers() {
-    return [...this.catalogue.owners].filter((owner) => owner !== this.options.owner)
+  get otherOwners() {
+    return [...this.index.owners].filter((owner) => owner !== this.options.owner)
   }
 
   get hasOwn() {
-    return this.writers.size > 0 || this.catalogue.owners.has(this.options.owner)
+    return this.writers.size > 0 || this.index.owners.has(this.options.owner)
   }
 
   /** When the owner's recordings begin. */
@@ -81,18 +81,18 @@ export class CardFolder {
   }
 
   spans(channel: number, range: CardSpan) {
-    const finished = this.catalogue.spans({ owner: this.options.owner, channel }, range)
+    const finished = this.index.spans({ owner: this.options.owner, channel }, range)
     return mergeSpans(finished.concat(this.growingOf(channel) ?? []), range)
   }
 
   segmentAt(channel: number, at: number) {
-    const finished = this.catalogue.around({ owner: this.options.owner, channel }, at)
+    const finished = this.index.around({ owner: this.options.owner, channel }, at)
     return segmentAt(finished.concat(this.growingOf(channel) ?? []), at)
   }
 
   /** Finished segments only. */
   select(selection: Selection) {
-    return this.catalogue.select(selection)
+    return this.index.select(selection)
   }
 
   growingOf(channel: number) {
@@ -100,7 +100,7 @@ export class CardFolder {
   }
 
   oldest(owner?: string) {
-    return this.catalogue.oldest(owner)
+    return this.index.oldest(owner)
   }
 
   async write(channel: number, records: NewRecord[], offsetMs: number) {
@@ -117,7 +117,7 @@ export class CardFolder {
     if (!writer) return
     await this.flush(channel)
     await this.change(writer.segment, { finished: true })
-    this.catalogue.add(writer.segment)
+    this.index.add(writer.segment)
     this.closeWriter(writer)
   }
 
@@ -127,7 +127,7 @@ export class CardFolder {
 
   async remove(segment: Segment) {
     await rm(this.pathOf(segment), { force: true })
-    if (this.catalogue.delete(segment)) this.usedBytes -= segment.bytes
+    if (this.index.delete(segment)) this.usedBytes -= segment.bytes
   }
 
   async beginAdvance(bytesBefore: number) {
@@ -196,7 +196,7 @@ export class CardFolder {
   }
 
   private enter(segment: Segment) {
-    this.catalogue.add(segment)
+    this.index.add(segment)
     this.usedBytes += segment.bytes
     this.largestBytes = Math.max(this.largestBytes, segment.bytes)
     this.nextNumber = Math.max(this.nextNumber, segment.number + 1)
@@ -239,8 +239,8 @@ export class CardFolder {
       if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error
       return this.remove(segment)
     }
-    this.catalogue.delete(segment)
-    this.catalogue.add(changed)
+    this.index.delete(segment)
+    this.index.add(changed)
   }
 
   private async change(segment: Segment, changes: Partial<Segment>) {

@@ -15,8 +15,6 @@ export const CARD_LIMITS = {
   minFreeBytes: 1_000_000_000,
   /** Not written to even on a full disk: more than the data folder's reserve gives back at once. */
   marginBytes: 2_000_000,
-  /** Overwriting is logged this often. */
-  purgeLogMs: 3_600_000,
   /** A change of the time by more than this is believed only once it has lasted. */
   leapMs: 30 * 86_400_000,
   leapLastsMs: 120_000,

@@ -4,10 +4,10 @@ import { isDeepStrictEqual } from 'node:util'
 import { UserError } from '@homecam/protocol'
 import type { Logger } from 'pino'
 import { z } from 'zod'
-import { readJsonFile, writeUnlessFull } from '../device/data-folder'
+import { readJsonFile, writeUnlessFull } from '../disk/data-folder'
+import { formatBytes } from '../disk/purge-log'
 import type { CardFolder } from './folder'
 import type { CardLimits } from './limits'
-import { wordBytes } from './purge-log'
 
 export const SIZE_FILE = 'size.json'
 const DEFAULT_SHARE = 0.1
@@ -48,8 +48,8 @@ export async function settleSize(folder: CardFolder, options: SizeOptions, limit
   if (!isDeepStrictEqual(size, stored)) await writeUnlessFull(path, size)
   if (size.asked) {
     options.log.warn(
-      `The card keeps its size of ${wordBytes(size.bytes)}: ${wordBytes(size.asked.bytes)} would ` +
-        `delete ${wordBytes(usedBytes - size.asked.bytes)} of recordings. To agree, start again ` +
+      `The card keeps its size of ${formatBytes(size.bytes)}: ${formatBytes(size.asked.bytes)} would ` +
+        `delete ${formatBytes(usedBytes - size.asked.bytes)} of recordings. To agree, start again ` +
         `with --confirm-card-size ${size.asked.code}`
     )
   }

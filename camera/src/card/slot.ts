@@ -1,7 +1,7 @@
 import { readFile, realpath, stat } from 'node:fs/promises'
 import { join, resolve, sep } from 'node:path'
 import { z } from 'zod'
-import { readJsonFile, writeUnlessFull } from '../device/data-folder'
+import { readJsonFile, writeUnlessFull } from '../disk/data-folder'
 import { RECORDINGS } from './folder'
 import { SIZE_FILE } from './size'
 

@@ -1,9 +1,9 @@
 import type { CardState } from '@homecam/protocol'
 import { TooLittleRoom } from '@homecam/protocol/disk'
 import type { Logger } from 'pino'
+import { formatBytes, PurgeLog } from '../disk/purge-log'
 import type { CardFolder } from './folder'
 import type { CardLimits } from './limits'
-import { PurgeLog } from './purge-log'
 
 const BYTES_PER_MB = 1_000_000
 /** Of what it holds, a card leaves this much more of its disk free, for one that joins later. */
@@ -27,14 +27,12 @@ export class Space {
   /** Written less deleted, while the disk has been short. It outlasts the folder's failures. */
   private grownBytes = 0
   private purged: PurgeLog
-  private logAt = -Infinity
 
   constructor(
     private limits: CardLimits,
-    log: Logger,
-    private now: () => number
+    log: Logger
   ) {
-    this.purged = new PurgeLog(log, 'to make room')
+    this.purged = segmentPurgeLog(log, 'to make room')
   }
 
   /** Throws when the disk cannot take the next write. */
@@ -71,8 +69,10 @@ export class Space {
       this.grownBytes -= isForDisk ? oldest.bytes : Math.max(0, this.grownBytes)
       if (this.grownBytes < 0) await folder.beginAdvance(folder.usedBytes - this.grownBytes)
     }
-    const isDue = this.now() >= this.logAt || this.purged.count >= MAX_DELETIONS_AT_ONCE
-    if (count > 0 && count < MAX_DELETIONS_AT_ONCE && isDue) this.flushLog()
+    if (count > 0 && count < MAX_DELETIONS_AT_ONCE) {
+      if (this.purged.count >= MAX_DELETIONS_AT_ONCE) this.purged.flush()
+      else this.purged.flushHourly()
+    }
     if (diskFree() < needed) throw noRoom()
 
     if (!this.isOverwriting) {
@@ -89,8 +89,15 @@ export class Space {
 
   flushLog() {
     this.purged.flush()
-    this.logAt = this.now() + this.limits.purgeLogMs
   }
+}
+
+export function segmentPurgeLog(log: Logger, reason: string) {
+  return new PurgeLog(({ count, bytes, start, end }) => {
+    const [from, to] = [start, end].map((time) => new Date(time).toJSON())
+    const what = `${count} ${count === 1 ? 'segment' : 'segments'} (${formatBytes(bytes)})`
+    log.info(`Deleted ${what} from the card ${reason}: ${from} to ${to}`)
+  })
 }
 
 function noRoom() {

@@ -6,10 +6,10 @@ export const CLOUD_LIMITS = {
   tailMs: CLIP_TAIL_MS,
   /** A longer event is split, since a clip plays only once it is uploaded and downloaded whole. */
   clipMs: 30_000,
-  spoolBytes: 1_000_000_000,
-  spooledClips: 2000,
+  queuedBytes: 1_000_000_000,
+  queuedClips: 2000,
   minFreeBytes: CAPTURE_LIMITS.minFreeBytes,
-  /** Below this nothing is filmed, which leaves the rest to rings and settings. */
+  /** Below this nothing is recorded, which leaves the rest to rings and settings. */
   lastFreeBytes: 10_000_000,
   /** Doubles at each failure in a row. */
   firstRetryMs: 2000,

@@ -1,45 +1,47 @@
-import type { Happening } from '../events/sender'
+import type { Trigger } from '../events/sender'
 import type { Channel } from '../media/channel'
-import { Episode } from './episode'
+import { EventRecorder } from './event-recorder'
 import { CLOUD_LIMITS, type CloudLimits } from './limits'
-import { Spool, type SpoolOptions } from './spool'
-import { Uploader, type UploaderOptions } from './uploader'
+import { UploadQueue, type UploadQueueOptions } from './upload-queue'
+import { createUploader, type UploaderOptions } from './uploader'
 
-export interface CloudOptions extends Omit<SpoolOptions, 'limits'>, Pick<UploaderOptions, 'call'> {
+export interface CloudOptions
+  extends Omit<UploadQueueOptions, 'limits'>, Pick<UploaderOptions, 'call'> {
   channels: Channel[]
   isPlanOn(): boolean
   limits?: Partial<CloudLimits>
 }
 
-/** Films each detection and ring, and gets the clips to the server. */
+/** Records each detection and ring, and gets the clips to the server. */
 export async function startCloud(options: CloudOptions) {
   const { channels, dir, isPlanOn, call, log } = options
   const limits = { ...CLOUD_LIMITS, ...options.limits }
-  const spool = await Spool.open({ dir, limits, log })
-  const uploader = new Uploader({ spool, call, limits, log })
-  const episodes = new Map<number, Episode>()
+  const queue = await UploadQueue.open({ dir, limits, log })
+  const uploader = createUploader({ queue, call, limits, log })
+  const recorders = new Map<number, EventRecorder>()
   const flush = () => void uploader.flush()
   const timer = setInterval(tick, limits.tickMs)
-  const mayFilm = () => isPlanOn() && !spool.diskIsFull
+  const mayRecord = () => isPlanOn() && !queue.diskIsFull
   let closed = false
-  spool.arrivals.on(flush)
+  queue.arrivals.on(flush)
   flush()
 
-  function film(trigger: Happening) {
-    if (closed || !mayFilm()) return
-    const episode = episodes.get(trigger.channel)
-    if (episode && !episode.isOver) return episode.prolong(trigger)
+  function record(trigger: Trigger) {
+    if (closed || !mayRecord()) return
+    const recorder = recorders.get(trigger.channel)
+    if (recorder && !recorder.isOver) return recorder.prolong(trigger)
     const channel = channels[trigger.channel]!
     const hasPicture = (channel.original.latest?.at ?? -Infinity) > trigger.at - limits.leadMs
-    if (hasPicture) episodes.set(trigger.channel, new Episode(channel, trigger, spool, limits))
+    if (hasPicture)
+      recorders.set(trigger.channel, new EventRecorder(channel, trigger, queue, limits))
   }
 
   function tick() {
-    void spool.checkDisk()
-    for (const [channel, episode] of episodes) {
-      if (mayFilm()) episode.tick()
-      else episode.stop()
-      if (episode.isOver) episodes.delete(channel)
+    void queue.checkDisk()
+    for (const [channel, recorder] of recorders) {
+      if (mayRecord()) recorder.tick()
+      else recorder.stop()
+      if (recorder.isOver) recorders.delete(channel)
     }
   }
 
@@ -47,9 +49,9 @@ export async function startCloud(options: CloudOptions) {
     closed = true
     clearInterval(timer)
     uploader.stop()
-    for (const episode of episodes.values()) episode.stop()
-    await spool.settle()
+    for (const recorder of recorders.values()) recorder.stop()
+    await queue.settle()
   }
 
-  return { film, flush, close }
+  return { record, flush, close }
 }

@@ -4,11 +4,11 @@ import type { Channel } from '../media/channel'
 import { PICTURE_SIDE } from '../media/picture'
 import { SoundConverter } from '../media/sound-converter'
 import { renderJpeg } from '../media/still'
-import { Hearing } from './hearing'
+import { CryDetector } from './cry-detector'
 import type { Models } from './models/models'
 import type { Reporter } from './reporter'
-import { Sight } from './sight'
 import { encodeJpeg } from './thumbnail'
+import { VideoDetector } from './video-detector'
 
 export interface WatchOptions {
   settings(): Settings
@@ -22,7 +22,7 @@ export function watchChannel(source: Channel, channel: number, options: WatchOpt
   const { settings, changes, models, reporter } = options
   const small = source.video('sd')
 
-  const sight = new Sight({
+  const detector = new VideoDetector({
     settings,
     models,
     isTurning: () => source.panTilt.isTurning,
@@ -31,7 +31,9 @@ export function watchChannel(source: Channel, channel: number, options: WatchOpt
   })
   function followToggles() {
     const { motion, human, face } = settings()
-    source.watchPictures(motion || human || face ? (picture) => void sight.see(picture) : undefined)
+    source.watchPictures(
+      motion || human || face ? (picture) => void detector.analyse(picture) : undefined
+    )
   }
   followToggles()
   const unsubscribe = changes.on(followToggles)
@@ -40,12 +42,12 @@ export function watchChannel(source: Channel, channel: number, options: WatchOpt
     const stream = { original: small.buffer, rotation: source.rotation }
     return (await renderJpeg(stream, Infinity, { maxWidth: PICTURE_SIDE })).jpeg
   }
-  const hearing = new Hearing({
+  const cryDetector = new CryDetector({
     settings,
     models,
     onCrying: (at) => void reporter.report({ channel, type: 'crying', at }, currentJpeg),
   })
-  const sound = new SoundConverter('samples', ({ data, at }) => void hearing.hear(data, at))
+  const sound = new SoundConverter('samples', ({ data, at }) => void cryDetector.analyse(data, at))
   const stopSound = source.aac.arrivals.on((frame) => {
     if (models.isReady('crying')) sound.write(frame)
     else void sound.stop()

@@ -1,8 +1,20 @@
-import { isWithinSchedule, type DeviceConfig, type Emitter } from '@homecam/protocol'
+import {
+  isWithinSchedule,
+  type DetectionType,
+  type DeviceConfig,
+  type Emitter,
+} from '@homecam/protocol'
 import type { Logger } from 'pino'
 import type { TrueClock } from '../clock'
 import type { EventSender } from '../events/sender'
-import type { Activity } from './activity'
+
+/** A detection within the toggles and the schedule, whatever the cooldown and the alert switch. */
+export interface Activity {
+  channel: number
+  type: DetectionType
+  /** On the camera's clock. */
+  at: number
+}
 
 const ACTIVITY_GAP_MS = 400
 /** Holds with no cooldown too, or one visitor would raise several alerts a second. */

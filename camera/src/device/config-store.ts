@@ -9,8 +9,8 @@ import {
   type DeviceConfig,
 } from '@homecam/protocol'
 import type { Logger } from 'pino'
-import { readJsonFile, writeJsonFile } from './data-folder'
-import { PatientSaver } from './patient-saver'
+import { readJsonFile, writeJsonFile } from '../disk/data-folder'
+import { RetryingWriter } from '../disk/retrying-writer'
 
 export const CONFIG_FILE = 'config.json'
 const DEFAULT_CONFIG = {
@@ -27,7 +27,7 @@ export class ConfigStore {
   private constructor(
     private path: string,
     private config: DeviceConfig,
-    private saver: PatientSaver
+    private writer: RetryingWriter
   ) {}
 
   static async open(dataDir: string, log: Logger) {
@@ -35,8 +35,8 @@ export class ConfigStore {
     const kept = await readJsonFile(path, deviceConfigSchema).catch(() => {
       log.warn(`${path} cannot be read. The server will send the settings again.`)
     })
-    const saver = new PatientSaver('Could not save the settings', log)
-    return new ConfigStore(path, kept ?? DEFAULT_CONFIG, saver)
+    const writer = new RetryingWriter('Could not save the settings', log)
+    return new ConfigStore(path, kept ?? DEFAULT_CONFIG, writer)
   }
 
   get current() {
@@ -47,11 +47,11 @@ export class ConfigStore {
     const config = { settings, orientation, timeZone, plan }
     if (isDeepStrictEqual(config, this.config)) return
     this.config = config
-    void this.saver.save(this.path, () => writeJsonFile(this.path, this.config))
+    void this.writer.save(this.path, () => writeJsonFile(this.path, this.config))
     this.changes.emit(config)
   }
 
   close() {
-    return this.saver.close()
+    return this.writer.close()
   }
 }

@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { UserError } from '@homecam/protocol'
 import { check } from 'proper-lockfile'
 import { z } from 'zod'
-import { readJsonFile, writeJsonFile } from './data-folder'
+import { readJsonFile, writeJsonFile } from '../disk/data-folder'
 import { keptPairing } from './identity'
 
 const REQUEST_FILE = 'hand-over.json'

@@ -2,9 +2,9 @@ import { randomBytes, randomUUID } from 'node:crypto'
 import { join } from 'node:path'
 import { claimReplySchema } from '@homecam/protocol'
 import { z } from 'zod'
-import { readJsonFile, writeJsonFile } from './data-folder'
+import { callServer, ServerRefusal } from '../api/call'
+import { readJsonFile, writeJsonFile } from '../disk/data-folder'
 import { FIRMWARE } from './firmware'
-import { callServer, ServerRefusal } from './server-call'
 
 const IDENTITY_FILE = 'identity.json'
 

@@ -4,7 +4,7 @@ import { connect, createServer } from 'node:net'
 import { tmpdir } from 'node:os'
 import { join, resolve } from 'node:path'
 import { text } from 'node:stream/consumers'
-import { UserError } from '../device/user-error'
+import { UserError } from '../user-error'
 
 const FOLDER = 'button'
 const SOCKET = 'socket'

@@ -3,7 +3,7 @@ import { cameraNow } from '../clock'
 import type { Channel } from '../media/channel'
 import { renderJpeg } from '../media/still'
 import { listenForButton, type PressOutcome } from './button-socket'
-import type { EventSender, Happening } from './sender'
+import type { EventSender, Trigger } from './sender'
 
 const SNAPSHOT_WIDTH = 960
 
@@ -11,7 +11,7 @@ export interface DoorbellOptions {
   /** Undefined for any other type of device, which tells the command so. */
   doorbell: Channel | undefined
   events: EventSender
-  onRing(ring: Happening): void
+  onRing(ring: Trigger): void
   dataDir: string
   log: Logger
 }
@@ -30,7 +30,7 @@ export async function startDoorbell(options: DoorbellOptions) {
         .then(({ jpeg }) => jpeg)
         .finally(() => (picture = undefined))
     }
-    const ring: Happening = { type: 'doorbell_ring', channel: 0, at, picture }
+    const ring: Trigger = { type: 'doorbell_ring', channel: 0, at, picture }
     const isKept = events.send(ring)
     onRing(ring)
     return (await isKept) ? 'rang' : 'not kept'

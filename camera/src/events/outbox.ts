@@ -5,9 +5,9 @@ import { makeFolder } from '@homecam/protocol/disk'
 import type { Logger } from 'pino'
 import { z } from 'zod'
 import { wallLeadMs } from '../clock'
-import { readJsonFile, writeJsonFile } from '../device/data-folder'
-import { PatientSaver } from '../device/patient-saver'
-import { Tally } from '../tally'
+import { readJsonFile, writeJsonFile } from '../disk/data-folder'
+import { PurgeLog } from '../disk/purge-log'
+import { RetryingWriter } from '../disk/retrying-writer'
 
 const MAX_EVENTS = 200
 
@@ -31,12 +31,12 @@ export class Outbox {
   readonly recovered = new WeakSet<WaitingEvent>()
   /** In the order in which they came. */
   private events = new Map<string, WaitingEvent>()
-  private saver: PatientSaver
-  private losses: Tally
+  private writer: RetryingWriter
+  private losses: PurgeLog
 
   private constructor(private options: OutboxOptions) {
-    this.saver = new PatientSaver('Could not keep an event on disk', options.log)
-    this.losses = new Tally((count) =>
+    this.writer = new RetryingWriter('Could not keep an event on disk', options.log)
+    this.losses = new PurgeLog(({ count }) =>
       options.log.warn(
         `Dropped the ${count} oldest events that waited for the server, for new ones`
       )
@@ -75,6 +75,7 @@ export class Outbox {
       const { waiting } = this
       this.remove(waiting.find((each) => !isRing(each)) ?? waiting[0]!)
       this.losses.add()
+      this.losses.flushHourly()
     }
     return this.save(event.id)
   }
@@ -88,11 +89,11 @@ export class Outbox {
 
   close() {
     this.losses.flush()
-    return this.saver.close()
+    return this.writer.close()
   }
 
   private save(id: string) {
-    return this.saver.save(id, () => {
+    return this.writer.save(id, () => {
       const event = this.events.get(id)
       if (!event) return rm(this.pathOf(id), { force: true })
       const ts = new Date(Date.parse(event.ts) + wallLeadMs()).toISOString()

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto'
 import type { DeviceEvent } from '@homecam/protocol'
 import type { Logger } from 'pino'
+import { ServerRefusal } from '../api/call'
+import { DeliveryLoop } from '../api/delivery-loop'
 import { cameraNow } from '../clock'
-import { ServerRefusal } from '../device/server-call'
 import { isRing, type Outbox, type WaitingEvent } from './outbox'
 
 const RETRY_MS = 3000
 
-export interface Happening {
+export interface Trigger {
   type: DeviceEvent['type']
   channel: number
   /** On the camera's clock. */
@@ -23,16 +24,19 @@ export interface EventSenderOptions {
   log: Logger
 }
 
-/** Sends each event until the server has it. The server counts an id once. */
+/** Keeps each event in the outbox until the server has it. A ring waits for no other. */
 export class EventSender {
-  private isFlushing = false
-  private isStopped = false
-  private retry?: NodeJS.Timeout
+  private loop = new DeliveryLoop<WaitingEvent>({
+    next: () => this.options.outbox.waiting[0],
+    deliver: (event) => this.deliver(event),
+    firstRetryMs: RETRY_MS,
+    longestRetryMs: RETRY_MS,
+  })
 
   constructor(private options: EventSenderOptions) {}
 
   /** Resolves to whether the event is on the disk, or with the server already. */
-  send({ type, channel, at, picture }: Happening) {
+  send({ type, channel, at, picture }: Trigger) {
     const event = { id: randomUUID(), type, channel, ts: new Date(at).toISOString() }
     const enqueueWith = (jpeg: Buffer) =>
       this.enqueue({ ...event, thumbnailJpegBase64: jpeg.toString('base64') })
@@ -44,35 +48,22 @@ export class EventSender {
     return isKept
   }
 
-  /** Sends what waits, one at a time. Call it when the server is back. */
-  async flush() {
-    if (this.isFlushing) return
-    this.isFlushing = true
-    clearTimeout(this.retry)
-    while (!this.isStopped) {
-      const [next] = this.options.outbox.waiting
-      if (!next) break
-      if (await this.deliver(next)) continue
-      this.retry = setTimeout(() => void this.flush(), RETRY_MS).unref()
-      break
-    }
-    this.isFlushing = false
+  flush() {
+    return this.loop.flush()
   }
 
   stop() {
-    this.isStopped = true
-    clearTimeout(this.retry)
+    this.loop.stop()
   }
 
   private async enqueue(event: WaitingEvent) {
-    if (this.isStopped) return false
+    if (this.loop.isStopped) return false
     const isKept = this.options.outbox.put(event)
-    const mustOvertake = this.isFlushing && isRing(event)
+    const mustOvertake = this.loop.isFlushing && isRing(event)
     void (mustOvertake ? this.deliver(event) : this.flush())
     return isKept
   }
 
-  /** Resolves to false if it is worth another try. */
   private async deliver(event: WaitingEvent) {
     const { serial, outbox, post, log } = this.options
     const now = outbox.recovered.has(event) ? Date.now() : cameraNow()

@@ -1,7 +1,7 @@
 import { cameraNow } from '../clock'
 import type { Channel } from '../media/channel'
 import type { AudioFrame } from '../media/frames'
-import { RtpStream } from './rtp/stream'
+import { RtpStream } from '../rtp/stream'
 
 const TICKS_PER_MS = 48
 const PACKET_TICKS = 20 * TICKS_PER_MS

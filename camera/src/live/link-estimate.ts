@@ -1,4 +1,4 @@
-import type { Arrival } from './rtp/feedback'
+import type { Arrival } from '../rtp/feedback'
 
 const MAX_UNANSWERED_PACKETS = 4096
 const SAMPLE_BYTES = 6000

@@ -1,13 +1,13 @@
 import { Emitter, type PlayRequest, type StreamStart, UserError } from '@homecam/protocol'
 import type { Track } from 'node-datachannel'
 import type { Channel } from '../media/channel'
+import { readFeedback } from '../rtp/feedback'
 import { AudioSender } from './audio-sender'
-import { Broadcast } from './broadcast'
 import type { AudioTerms, VideoTerms } from './offer'
 import { type Peer, sendOn } from './peer'
 import { QualityGovernor } from './quality-governor'
-import { readFeedback } from './rtp/feedback'
 import { VideoSender } from './video-sender'
+import { ViewerStream } from './viewer-stream'
 
 const MAX_LINK_SHARE = 0.85
 /** Captures never stop altogether, or a snapshot could wait for ever on a full link. */
@@ -24,7 +24,7 @@ export class ViewerMedia {
   private video: VideoSender
   private audio?: AudioSender
   private governor = new QualityGovernor()
-  private broadcast?: Broadcast
+  private stream?: ViewerStream
   private request?: PlayRequest
   private videoBps = 0
 
@@ -41,17 +41,17 @@ export class ViewerMedia {
 
   /** The one that is playing. */
   get channel() {
-    return this.broadcast?.channel
+    return this.stream?.channel
   }
 
   get report() {
-    return this.broadcast?.report
+    return this.stream?.report
   }
 
   /** What is left of the link beside the picture. Null when nothing limits it. */
   get spareBps() {
     const { capacityBps, queueMs } = this.video.link
-    if (!this.broadcast || capacityBps === null) return null
+    if (!this.stream || capacityBps === null) return null
     const busy = !this.video.isIdle || queueMs > BUSY_QUEUE_MS
     const spare = busy ? 0 : capacityBps * MAX_LINK_SHARE - this.videoBps
     return Math.max(spare, capacityBps * MIN_CAPTURE_SHARE)
@@ -64,18 +64,18 @@ export class ViewerMedia {
     if (rendition === 'vp8' && !vp8) throw new UserError('The viewer did not offer VP8')
     this.request = { channel: index, rendition: h264 ? rendition : 'vp8' }
     if (!this.track.isOpen()) return
-    if (this.broadcast?.channel === channel) return this.broadcast.change(this.request)
+    if (this.stream?.channel === channel) return this.stream.change(this.request)
 
-    this.broadcast?.stop()
-    this.broadcast = new Broadcast(channel, this.request, this.video, this.governor)
-    this.broadcast.started.on((start) => this.started.emit(start))
-    this.broadcast.start()
+    this.stream?.stop()
+    this.stream = new ViewerStream(channel, this.request, this.video, this.governor)
+    this.stream.started.on((start) => this.started.emit(start))
+    this.stream.start()
     this.routeSound()
   }
 
   pause() {
-    this.broadcast?.stop()
-    this.broadcast = this.request = undefined
+    this.stream?.stop()
+    this.stream = this.request = undefined
     this.routeSound()
   }
 
@@ -92,10 +92,10 @@ export class ViewerMedia {
   }
 
   tick() {
-    if (!this.broadcast) return
-    this.broadcast.resumeInSd()
-    this.broadcast.steer()
-    this.videoBps = this.broadcast.bitsPerSecond
+    if (!this.stream) return
+    this.stream.resumeInSd()
+    this.stream.steer()
+    this.videoBps = this.stream.bitsPerSecond
     this.video.report()
     this.audio?.report()
     this.video.playout.soundLagMs = this.audio?.lagMs ?? 0
@@ -107,13 +107,13 @@ export class ViewerMedia {
   }
 
   private routeSound() {
-    this.audio?.play(this.video.playout.withSound ? this.broadcast?.channel : undefined)
+    this.audio?.play(this.video.playout.withSound ? this.stream?.channel : undefined)
   }
 
   private receive(packet: Buffer) {
     const feedback = readFeedback(packet)
     this.heard.emit()
     this.video.receive(feedback)
-    if (feedback.wantsKeyframe) this.broadcast?.answerKeyframeRequest()
+    if (feedback.wantsKeyframe) this.stream?.answerKeyframeRequest()
   }
 }

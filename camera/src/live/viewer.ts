@@ -16,13 +16,13 @@ import {
 import type { DataChannel } from 'node-datachannel'
 import { cameraNow } from '../clock'
 import type { Channel } from '../media/channel'
-import { Steering } from '../ptz/steering'
 import type { TalkService } from '../talk/service'
 import type { Caller } from '../talk/talk'
 import type { FileLink } from './file-link'
 import { readOffer } from './offer'
 import { PacedFileLink } from './paced-file-link'
 import { Peer, type PeerOptions, sendOn } from './peer'
+import { PtzControl } from './ptz-control'
 import { ViewerMedia } from './viewer-media'
 
 const TICK_MS = 250
@@ -50,7 +50,7 @@ export class Viewer implements Caller {
   private peer: Peer
   private media?: ViewerMedia
   private control: DataChannel
-  private steering = new Steering((fault) => this.send({ type: 'ptz_refused', fault }))
+  private ptz = new PtzControl((fault) => this.send({ type: 'ptz_refused', fault }))
   private silentTicks = 0
   private messagesThisTick = 0
   private speaker?: { channel: Channel; exists?: boolean; ticks: number }
@@ -65,7 +65,7 @@ export class Viewer implements Caller {
     const timer = setInterval(() => this.tick(), TICK_MS)
     this.peer.closed.on(() => {
       clearInterval(timer)
-      this.steering.letGo()
+      this.ptz.release()
       this.media?.close()
       this.closed.emit()
     })
@@ -143,7 +143,7 @@ export class Viewer implements Caller {
 
   private follow(message: ViewerMessage) {
     try {
-      this.obey(message)
+      this.handle(message)
     } catch (error) {
       const isMissing = 'channel' in message && !this.options.channels[message.channel]
       const why = isMissing
@@ -153,13 +153,13 @@ export class Viewer implements Caller {
     }
   }
 
-  private obey(message: ViewerMessage) {
-    if ('cmd' in message) return this.steering.obey(message, this.media?.channel)
+  private handle(message: ViewerMessage) {
+    if ('cmd' in message) return this.ptz.handle(message, this.media?.channel)
     switch (message.type) {
       case 'play':
         return this.media?.play(message)
       case 'pause':
-        this.steering.letGo()
+        this.ptz.release()
         return this.media?.pause()
       case 'ping':
         return this.send({ type: 'pong', sentAt: message.sentAt, now: cameraNow() })

@@ -6,10 +6,10 @@ import type {
   Rendition,
   Rotation,
 } from '@homecam/protocol'
+import type { Address } from '../address'
 import type { PanTilt } from '../ptz/pan-tilt'
-import type { Address } from '../source/address'
 import type { AudioFrame, VideoFrame } from './frames'
-import type { Damper } from './live-sound'
+import type { Ducker } from './live-sound'
 import type { Picture } from './picture'
 import type { WarmBuffer } from './warm-buffer'
 
@@ -46,7 +46,7 @@ export interface Channel {
   /** 20 ms Opus packets for live sound. */
   opus(): Lease<AudioFrame>
   /** For one talk at a time. Recordings keep their level. */
-  damper(): Damper
+  ducker(): Ducker
   /** The main stream, with its login. An ONVIF source has none until it has answered. */
   rtspAddress(): Address | undefined
   close(): Promise<void>

@@ -5,7 +5,7 @@ import type { WarmBuffer } from './warm-buffer'
 const HALF_A_PACKET_MS = 10
 
 /** Lowers the live sound while a voice plays beside the microphone. */
-export interface Damper {
+export interface Ducker {
   /** Takes a time on the camera's clock. */
   lowerUntil(at: number): void
   release(): void
@@ -27,7 +27,7 @@ export class LiveSound {
     if (this.talk) this.lowered.write(frame)
   }
 
-  damper(): Damper {
+  ducker(): Ducker {
     const talk = { lowerUntil: 0, hasCopy: false }
     this.talk = talk
     return {

@@ -1,6 +1,6 @@
 import { rotatedSize, type Rotation } from '@homecam/protocol'
+import type { Size } from './encodings'
 import { words } from './ffmpeg'
-import type { Size } from './recipes'
 import { recordReader } from './records'
 
 /** The side of the person model's square input. */

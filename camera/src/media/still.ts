@@ -2,10 +2,10 @@ import { buffer as readAll } from 'node:stream/consumers'
 import { rotatedSize, type Rotation } from '@homecam/protocol'
 import pLimit from 'p-limit'
 import type { Channel } from './channel'
+import { toBt601, type Size } from './encodings'
 import { lastLine, runFfmpeg, words } from './ffmpeg'
 import type { VideoFrame } from './frames'
 import { ivfFrame, ivfHeader, ivfInput } from './ivf'
-import { toBt601, type Size } from './recipes'
 import { rotationOf, turnFilters } from './rotation'
 
 const TIMEOUT_MS = 30_000

@@ -1,10 +1,10 @@
 import { AccessUnitReader, flvNals } from './access-units'
+import { encoderOptions, encoderOptionsWithCopy, type Encoding } from './encodings'
 import { runFfmpeg, words, type Ffmpeg } from './ffmpeg'
 import { flvOutput, flvReader } from './flv'
 import type { CodedFrame, VideoFormat, VideoFrame } from './frames'
 import { ivfFrame, ivfHeader, ivfInput, ivfReader } from './ivf'
 import { PICTURE_FILTER, pictureOutput, pictureReader, type OnPicture } from './picture'
-import { encoderOptions, encoderOptionsWithCopy, type Recipe } from './recipes'
 
 const MAX_BEHIND_SECONDS = 3
 const MAX_QUEUED_BYTES = 32_000_000
@@ -12,7 +12,7 @@ const MAX_QUEUED_BYTES = 32_000_000
 const TIME_MARGIN_MS = 1000
 
 export interface Conversion {
-  recipe: Recipe
+  encoding: Encoding
   /** The stream so far, from a keyframe. */
   backlog: CodedFrame[]
   /** Frames before this are decoded and not encoded. */
@@ -32,12 +32,12 @@ export class VideoConverter {
   private maxUnfinished: number
   private skipping = false
 
-  constructor({ recipe, backlog, from, framesPerSecond, onFrame, onPicture }: Conversion) {
+  constructor({ encoding, backlog, from, framesPerSecond, onFrame, onPicture }: Conversion) {
     const { at, format } = backlog[0]!
     this.origin = at - TIME_MARGIN_MS
     this.maxUnfinished = Math.max(framesPerSecond, 10) * MAX_BEHIND_SECONDS
-    const filter = `select=gte(pts\\,${from - this.origin}),${recipe.filter}`
-    const selecting = { ...recipe, filter }
+    const filter = `select=gte(pts\\,${from - this.origin}),${encoding.filter}`
+    const selecting = { ...encoding, filter }
     this.ffmpeg = runFfmpeg([
       // Each frame thread holds one frame back, which only H.265 is slow enough to be worth.
       ...words(`-threads ${format.codec === 'hevc' ? 2 : 1}`),
@@ -46,17 +46,17 @@ export class VideoConverter {
         ? encoderOptionsWithCopy(selecting, PICTURE_FILTER)
         : encoderOptions(selecting)),
       // Without this, x264 takes the millisecond time base for the frame rate, and starves frames.
-      ...(recipe.codec === 'h264' ? ['-x264-params', `fps=${framesPerSecond}`] : []),
-      ...(recipe.codec === 'h264' ? flvOutput(1) : words('-f ivf -flush_packets 1 pipe:1')),
+      ...(encoding.codec === 'h264' ? ['-x264-params', `fps=${framesPerSecond}`] : []),
+      ...(encoding.codec === 'h264' ? flvOutput(1) : words('-f ivf -flush_packets 1 pipe:1')),
       ...(onPicture ? ['-map', '[copy]', ...pictureOutput(3)] : []),
     ])
-    const mirrored = recipe.mirrors || format.mirrored
+    const mirrored = encoding.mirrors || format.mirrored
     let shownAt = from
     this.ffmpeg.pipe(3).on(
       'data',
       pictureReader((picture) => onPicture?.({ ...picture, at: shownAt }, mirrored))
     )
-    const read = recipe.codec === 'h264' ? h264Reader : vp8Reader
+    const read = encoding.codec === 'h264' ? h264Reader : vp8Reader
     this.ffmpeg.pipe(1).on(
       'data',
       read((picture, time) => {

@@ -1,8 +1,8 @@
 import type { Logger } from 'pino'
+import { FULL_SIZE, type Encoding } from './encodings'
 import { lastLine } from './ffmpeg'
 import type { CodedFormat, CodedFrame, VideoFrame } from './frames'
 import type { OnPicture } from './picture'
-import { FULL_SIZE, type Recipe } from './recipes'
 import { VideoConverter } from './video-converter'
 import { WarmBuffer, type BufferBounds } from './warm-buffer'
 
@@ -28,7 +28,7 @@ export class VideoStream {
   private recentTimes: number[] = []
   private last?: VideoFrame
   private awaitingKey = true
-  /** Where the next converter takes over, when only the recipe has changed. */
+  /** Where the next converter takes over, when only the encoding has changed. */
   private resumeAt?: number
   /** No conversion is wanted any more, but the input can take over only at a keyframe. */
   private bridging = false
@@ -44,23 +44,23 @@ export class VideoStream {
     return this.following?.filter !== undefined
   }
 
-  /** `frame` is the newest of `input`. Without a recipe it must be usable as it is. */
-  take(frame: CodedFrame, input: Input, wanted?: Recipe) {
+  /** `frame` is the newest of `input`. Without an encoding it must be usable as it is. */
+  take(frame: CodedFrame, input: Input, wanted?: Encoding) {
     if (frame.format !== this.following?.format) void this.stop()
     this.bridging = !wanted && this.isConverting && !this.converterFailed
-    const recipe = this.bridging ? FULL_SIZE : wanted
+    const encoding = this.bridging ? FULL_SIZE : wanted
     const { following } = this
-    const onPicture = recipe && this.onPicture
-    if (following && (recipe?.filter !== following.filter || onPicture !== following.onPicture)) {
+    const onPicture = encoding && this.onPicture
+    if (following && (encoding?.filter !== following.filter || onPicture !== following.onPicture)) {
       void this.stopConverter()
       this.resumeAt = this.last && this.last.decodeAt + 1
     }
-    this.following = { format: frame.format, filter: recipe?.filter, onPicture }
-    if (!recipe) return this.append(frame as VideoFrame)
+    this.following = { format: frame.format, filter: encoding?.filter, onPicture }
+    if (!encoding) return this.append(frame as VideoFrame)
     this.recentTimes = [...this.recentTimes.slice(1 - RATE_WINDOW_FRAMES), frame.at]
     if (frame.key && (this.converterFailed || this.rateHasChanged())) void this.stopConverter()
     if (this.converter) this.converter.write(frame)
-    else this.startConverter(frame, input, recipe)
+    else this.startConverter(frame, input, encoding)
   }
 
   stop() {
@@ -77,7 +77,7 @@ export class VideoStream {
     await converter?.ffmpeg.stop()
   }
 
-  private startConverter(frame: CodedFrame, input: Input, recipe: Recipe) {
+  private startConverter(frame: CodedFrame, input: Input, encoding: Encoding) {
     const backlog = input
       .from(this.resumeAt ?? Infinity)
       .filter(({ format }) => format === frame.format)
@@ -87,7 +87,7 @@ export class VideoStream {
     this.converterRate = frameRate(times)
     const newestShown = backlog.findLast(({ at }) => at <= frame.decodeAt) ?? backlog[0]
     const converter = new VideoConverter({
-      recipe,
+      encoding,
       backlog,
       from: this.resumeAt ?? Math.max(newestShown.at, (this.last?.decodeAt ?? 0) + 1),
       framesPerSecond: this.converterRate,

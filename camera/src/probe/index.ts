@@ -1,5 +1,5 @@
 export { pairedServer } from '../device/identity'
-export { serverOrigin } from '../device/server-origin'
+export { serverOrigin } from '../api/origin'
 export { certificateExpiry, probeHealth, probeSocket } from './server'
 export { openSource, surveySource, type Survey } from './source'
 export { SourceError, type Source } from '../source/feed'

@@ -3,8 +3,8 @@ import { isIP } from 'node:net'
 import { connect } from 'node:tls'
 import { APP_SOCKET_PATH, healthSchema, REQUEST_TIMEOUT_MS } from '@homecam/protocol'
 import { WebSocket } from 'ws'
-import { callServer } from '../device/server-call'
-import { hostnameOf } from '../source/address'
+import { hostnameOf } from '../address'
+import { callServer } from '../api/call'
 
 /** `skewMs` is how far this computer's clock is ahead of the server's. */
 export async function probeHealth(server: string) {

@@ -1,8 +1,7 @@
 import type { Orientation, PtzCommand, PtzFault } from '@homecam/protocol'
 import type { Logger } from 'pino'
 import { cameraNow } from '../clock'
-import { Unsupported, type Motor } from './motor'
-import { velocityOf } from './velocity'
+import { Unsupported, velocityOf, type Motor } from './motor'
 
 /** Outlasts one lost repeat, and leaves the motor time to stop within a second. */
 const STOP_AFTER_MS = 750

@@ -1,9 +1,9 @@
 import type { SourceFault } from '@homecam/protocol'
 import type { Logger } from 'pino'
+import type { Address } from '../address'
 import type { NalCodec } from '../media/access-units'
 import type { SoundFormat } from '../media/sound-converter'
 import type { Motor } from '../ptz/motor'
-import type { Address } from './address'
 
 /** Times are milliseconds on the source's own clock. */
 export interface PicturePacket {

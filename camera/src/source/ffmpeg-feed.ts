@@ -1,9 +1,9 @@
 import { once } from 'node:events'
 import { Emitter } from '@homecam/protocol'
 import { flvNals } from '../media/access-units'
+import { encoderOptions, FULL_SIZE } from '../media/encodings'
 import { runFfmpeg, words, type Ffmpeg } from '../media/ffmpeg'
 import { flvOutput, flvReader, type FlvPacket } from '../media/flv'
-import { encoderOptions, FULL_SIZE } from '../media/recipes'
 import { AAC_ENCODER, aacReader } from '../media/sound-converter'
 import type { FeedSink, Source } from './feed'
 

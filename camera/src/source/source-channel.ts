@@ -11,11 +11,11 @@ import {
 import type { Logger } from 'pino'
 import { cameraNow } from '../clock'
 import type { Channel, Lease } from '../media/channel'
+import { FULL_SIZE, mirroring, sdEncoding, vp8Encoding, type Size } from '../media/encodings'
 import type { AudioFrame, VideoFrame } from '../media/frames'
 import { LiveSound } from '../media/live-sound'
 import { turnPicture, type OnPicture, type Picture } from '../media/picture'
 import { PictureDecoder } from '../media/picture-decoder'
-import { FULL_SIZE, mirroring, sdRecipe, vp8Recipe, type Size } from '../media/recipes'
 import { rotationOf } from '../media/rotation'
 import { VideoStream } from '../media/video-stream'
 import { WarmBuffer } from '../media/warm-buffer'
@@ -119,8 +119,8 @@ export class SourceChannel implements Channel {
     return leaseOn(this.opusBuffer, this.leases.opus, this.toOpus)
   }
 
-  damper() {
-    return this.toOpus.damper()
+  ducker() {
+    return this.toOpus.ducker()
   }
 
   async close() {
@@ -151,7 +151,7 @@ export class SourceChannel implements Channel {
   private onHd(frame: VideoFrame) {
     if (this.sdIsFromSubstream()) return
     this.askForPictures([this.main.video, this.streams.hd, this.streams.sd])
-    this.streams.sd.take(frame, this.streams.hd.buffer, sdRecipe(frame.format))
+    this.streams.sd.take(frame, this.streams.hd.buffer, sdEncoding(frame.format))
     void this.pictureDecoder.stop()
   }
 
@@ -162,9 +162,9 @@ export class SourceChannel implements Channel {
     const shape = this.codedSize ?? frame.format
     const small = frame.format.width * frame.format.height <= MAX_SUBSTREAM_PIXELS
     const usable = small && !hasBFrames && sameShape(shape, frame.format)
-    const unflipped = usable ? undefined : sdRecipe(shape)
-    const recipe = this.main.flipped ? mirroring(sdRecipe(shape)) : unflipped
-    this.streams.sd.take(frame, video.buffer, recipe)
+    const unflipped = usable ? undefined : sdEncoding(shape)
+    const encoding = this.main.flipped ? mirroring(sdEncoding(shape)) : unflipped
+    this.streams.sd.take(frame, video.buffer, encoding)
     // SD comes first, since only its conversion mirrors a substream and gives it the right shape.
     const streams = [this.streams.sd, video]
     this.askForPictures(streams)
@@ -192,7 +192,7 @@ export class SourceChannel implements Channel {
 
   private makeVp8(frame: VideoFrame) {
     if (this.leases.vp8.size === 0) return
-    this.streams.vp8.take(frame, this.streams.sd.buffer, vp8Recipe(frame.format))
+    this.streams.vp8.take(frame, this.streams.sd.buffer, vp8Encoding(frame.format))
   }
 
   private onSound(frame: AudioFrame) {

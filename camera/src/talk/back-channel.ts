@@ -1,6 +1,6 @@
 import { parse as parseSdp } from 'sdp-transform'
-import { RtpStream } from '../live/rtp/stream'
-import type { Address } from '../source/address'
+import type { Address } from '../address'
+import { RtpStream } from '../rtp/stream'
 import { RtspConnection } from '../source/rtsp/connection'
 import { describe, keepAlive, play, setUp } from '../source/rtsp/requests'
 import { formatsOf, resolveControl } from '../source/rtsp/tracks'

@@ -51,14 +51,14 @@ export class Talk {
   }
 
   playOn(output: VoiceOutput) {
-    const damper = this.channel.damper()
-    this.signal.addEventListener('abort', () => damper.release())
+    const ducker = this.channel.ducker()
+    this.signal.addEventListener('abort', () => ducker.release())
     let dueAt = cameraNow()
     const tick = () => {
       const now = cameraNow()
       if (now - dueAt > MAX_CATCH_UP_MS) dueAt = now
       const frame = this.buffer.next()
-      if (isAudible(frame)) damper.lowerUntil(now + ECHO_MS)
+      if (isAudible(frame)) ducker.lowerUntil(now + ECHO_MS)
       output.play(frame)
       dueAt += FRAME_MS
       this.pacer = setTimeout(tick, Math.max(dueAt - now, 0))

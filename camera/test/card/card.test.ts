@@ -121,7 +121,7 @@ test('a capture does not wait for ever for a disk that hangs', async () => {
     open.mockRestore()
     wake()
   })
-  expect(await card.recall(0, T)).toBeUndefined()
+  expect(await card.pieceByCameraClock(0, T)).toBeUndefined()
 })
 
 test('a card serves one program at a time, and shows no other account its past', async () => {

@@ -4,7 +4,7 @@ import { damaged, holds } from '@test/properties'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { z } from 'zod'
-import { readJsonFile } from '../../src/device/data-folder'
+import { readJsonFile } from '../../src/disk/data-folder'
 import { scratchFile } from '../support/clips'
 
 const schema = z.object({ name: z.string(), count: z.int() })

@@ -19,12 +19,12 @@ it('takes the lowered copy only while a voice plays, with no packet lost or doub
   buffer.arrivals.on(({ data }) => taken.push(data))
   const sound = new LiveSound(buffer)
 
-  const damper = sound.damper()
+  const ducker = sound.ducker()
   sound.write({ at: 0 })
-  damper.lowerUntil(50)
+  ducker.lowerUntil(50)
   for (const at of [20, 40, 60]) sound.write({ at })
-  damper.lowerUntil(500)
-  damper.release()
+  ducker.lowerUntil(500)
+  ducker.release()
   sound.write({ at: 80 })
 
   expect(taken).toEqual(['opus', 'loweredOpus', 'loweredOpus', 'opus', 'opus'])

@@ -1,7 +1,7 @@
 import pino from 'pino'
 import { afterEach, beforeEach, expect, test, vi } from 'vitest'
+import { velocityOf } from '../../src/ptz/motor'
 import { PanTilt } from '../../src/ptz/pan-tilt'
-import { velocityOf } from '../../src/ptz/velocity'
 
 beforeEach(() => void vi.useFakeTimers())
 afterEach(() => void vi.useRealTimers())

@@ -1,9 +1,9 @@
 import pino from 'pino'
 import { expect, onTestFinished, test, vi } from 'vitest'
-import { parseAddress } from '../../src/source/address'
+import { parseAddress } from '../../src/address'
+import { openChannels } from '../../src/source'
 import { findCamera } from '../../src/source/onvif/camera'
 import { watchDoorbell } from '../../src/source/onvif/doorbell'
-import { openChannels } from '../../src/source'
 import { notification, PASSWORD, startOnvifCamera } from '../support/mock-onvif'
 import { nextFrames, openSource } from '../support/watch-channel'
 

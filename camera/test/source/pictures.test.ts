@@ -1,8 +1,8 @@
 import { expect, onTestFinished, test } from 'vitest'
 import type { Channel } from '../../src/media/channel'
+import { sdEncoding } from '../../src/media/encodings'
 import { words } from '../../src/media/ffmpeg'
 import type { Picture } from '../../src/media/picture'
-import { sdRecipe } from '../../src/media/recipes'
 import { VideoConverter } from '../../src/media/video-converter'
 import { CAMERA_CLIPS, CLIP_FPS, makeClip, scratchFile } from '../support/clips'
 import { startMockCamera } from '../support/mock-rtsp'
@@ -127,7 +127,7 @@ test('a conversion that gives pictures holds back no frame, and no picture', asy
   const frames = channel.original.from(0).slice(0, 12)
   const made = { frames: 0, pictures: 0 }
   const converter = new VideoConverter({
-    recipe: sdRecipe(frames[0].format),
+    encoding: sdEncoding(frames[0].format),
     backlog: frames.slice(0, 3),
     from: frames[0].at,
     framesPerSecond: CLIP_FPS,

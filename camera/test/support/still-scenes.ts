@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS } from '@homecam/protocol'
-import { Sight } from '../../src/detection/sight'
+import { VideoDetector } from '../../src/detection/video-detector'
 import { runFfmpeg, words } from '../../src/media/ffmpeg'
 import { PICTURE_FILTER, pictureOutput, pictureReader } from '../../src/media/picture'
 
@@ -43,9 +43,9 @@ export function frozen(scene: string, size: string, fps: number) {
  */
 export async function detectIn(footage: Footage, sensitivities: number[]) {
   const counts = sensitivities.map(() => ({ motion: 0, looks: 0 }))
-  const sights = counts.map(
+  const detectors = counts.map(
     (count, index) =>
-      new Sight({
+      new VideoDetector({
         settings: () => ({ ...DEFAULT_SETTINGS, sensitivity: sensitivities[index]! }),
         isTurning: () => false,
         models: {
@@ -65,7 +65,7 @@ export async function detectIn(footage: Footage, sensitivities: number[]) {
   let pictures = 0
   const read = pictureReader((picture) => {
     const at = pictures++ * PICTURE_GAP_MS
-    for (const sight of sights) void sight.see({ ...picture, at })
+    for (const detector of detectors) void detector.analyse({ ...picture, at })
   })
   decoder.pipe(1).on('data', read)
   const errors = (await Promise.all([camera.ended, decoder.ended])).join('')

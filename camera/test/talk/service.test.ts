@@ -3,8 +3,8 @@ import { createServer, type AddressInfo } from 'node:net'
 import { Emitter } from '@homecam/protocol'
 import pino from 'pino'
 import { describe, expect, it, onTestFinished, vi } from 'vitest'
+import { parseAddress } from '../../src/address'
 import { recordReader } from '../../src/media/records'
-import { parseAddress } from '../../src/source/address'
 import { TalkService } from '../../src/talk/service'
 import { parseSpeaker } from '../../src/talk/speaker'
 import { rtpPacket } from '../support/mock-rtsp'
@@ -13,8 +13,8 @@ const REQUIRE = 'Require: www.onvif.org/ver20/backchannel'
 const LOUDEST = { mulaw: 0x80, alaw: 0xaa }
 
 function serve({ speaker = 'muted', url = '' } = {}) {
-  const damper = { lowerUntil: vi.fn(), release: vi.fn() }
-  const channel = { rtspAddress: () => (url ? parseAddress(url) : undefined), damper: () => damper }
+  const ducker = { lowerUntil: vi.fn(), release: vi.fn() }
+  const channel = { rtspAddress: () => (url ? parseAddress(url) : undefined), ducker: () => ducker }
   const log = pino({ enabled: false })
   const service = new TalkService({ channels: [channel], speaker: parseSpeaker(speaker), log })
   onTestFinished(() => service.close())
@@ -27,7 +27,7 @@ function serve({ speaker = 'muted', url = '' } = {}) {
     const say = () => caller.voice.emit(rtpPacket(Buffer.alloc(160, LOUDEST.mulaw), 0, 0, true))
     return { ...caller, told, say, hangUp: () => service.hangUp(caller, id) }
   }
-  return { call, damper, mayHaveSpeaker: () => service.mayHaveSpeaker(channel) }
+  return { call, ducker, mayHaveSpeaker: () => service.mayHaveSpeaker(channel) }
 }
 
 /** After section 5.3 of the ONVIF streaming specification. With no formats it has no speaker. */
@@ -66,7 +66,7 @@ async function mockCamera(formats?: string, pictureDirection = 'recvonly') {
 
 describe('one talk at a time', () => {
   it('resumes by id for the same sign-in only, and is free after a hang-up', () => {
-    const { call, damper } = serve()
+    const { call, ducker } = serve()
     expect(call('a').told).toEqual(['on'])
     expect(call('b').told).toEqual(['busy'])
     const stranger = call('a', 'other')
@@ -74,23 +74,23 @@ describe('one talk at a time', () => {
     expect(stranger.told).toEqual(['busy'])
     const resumed = call('a')
     expect(resumed.told).toEqual(['on'])
-    expect(damper.release).not.toHaveBeenCalled()
+    expect(ducker.release).not.toHaveBeenCalled()
     resumed.hangUp()
-    expect(damper.release).toHaveBeenCalledOnce()
+    expect(ducker.release).toHaveBeenCalledOnce()
     expect(call('b').told).toEqual(['on'])
   })
 
   it('lets go of a vanished phone within 5 s, and lowers the sound only for a voice', () => {
     vi.useFakeTimers()
     onTestFinished(() => void vi.useRealTimers())
-    const { call, damper } = serve()
+    const { call, ducker } = serve()
     const phone = call('a')
     vi.advanceTimersByTime(3000)
-    expect(damper.lowerUntil).not.toHaveBeenCalled()
+    expect(ducker.lowerUntil).not.toHaveBeenCalled()
     phone.heard.emit()
     phone.say()
     vi.advanceTimersByTime(3000)
-    expect(damper.lowerUntil).toHaveBeenCalled()
+    expect(ducker.lowerUntil).toHaveBeenCalled()
     expect(call('b').told).toEqual(['busy'])
     vi.advanceTimersByTime(1999)
     expect(phone.told).toEqual(['on', 'dropped'])

@@ -81,7 +81,7 @@ export class World {
   async startCamera() {
     this.service = await startCaptureService({
       channels: [this.channel],
-      recall: this.card?.recall.bind(this.card),
+      readCard: this.card?.pieceByCameraClock.bind(this.card),
       dir: this.dir,
       log: pino({ level: 'silent' }),
       now: () => this.cameraNow(),

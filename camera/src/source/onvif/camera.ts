@@ -1,6 +1,6 @@
 import { Cam } from 'onvif/promises/index.js'
 import { z } from 'zod'
-import { hostnameOf, type Address, type Login } from '../address'
+import { hostnameOf, type Address, type Login } from '../../address'
 import { SourceError } from '../feed'
 
 const REQUEST_TIMEOUT_MS = 4000

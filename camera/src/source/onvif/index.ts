@@ -1,4 +1,4 @@
-import { labelOf, type Address } from '../address'
+import { labelOf, type Address } from '../../address'
 import type { Source } from '../feed'
 import { readRtsp } from '../rtsp/feed'
 import { findCamera, type OnvifCamera } from './camera'

@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto'
-import type { Login } from '../address'
+import type { Login } from '../../address'
 
 /** A scheme's name, or a field with its value. */
 const TOKEN = /([\w-]+)(?:\s*=\s*(?:"((?:\\.|[^"\\])*)"?|([^,\s]*)))?/g

@@ -1,6 +1,6 @@
 import { connect as connectTcp, type Socket } from 'node:net'
 import { connect as connectTls } from 'node:tls'
-import { hostnameOf, type Address, type Login } from '../address'
+import { hostnameOf, type Address, type Login } from '../../address'
 import { SourceError } from '../feed'
 import { authorizer, type Authorize } from './authorization'
 import { messageReader, packetMessage, type Reply } from './messages'

@@ -1,5 +1,5 @@
+import type { Address, Login } from '../../address'
 import { words } from '../../media/ffmpeg'
-import type { Address, Login } from '../address'
 import { SourceError, type FeedSink } from '../feed'
 import { CONVERT_VIDEO, COPY_VIDEO, readWithFfmpeg } from '../ffmpeg-feed'
 import { RtspConnection } from './connection'

@@ -1,5 +1,5 @@
 import type { SourceFault } from '@homecam/protocol'
-import type { Address } from '../address'
+import type { Address } from '../../address'
 import { SourceError } from '../feed'
 import type { RtspConnection } from './connection'
 import type { Reply } from './messages'

@@ -1,0 +1,93 @@
+import { once } from 'node:events'
+import { request as httpRequest, type ClientRequest, type IncomingMessage } from 'node:http'
+import { request as httpsRequest } from 'node:https'
+import { pipeline, Readable } from 'node:stream'
+import { text as readText } from 'node:stream/consumers'
+import { apiErrorSchema, parseMessage, REQUEST_TIMEOUT_MS, UserError } from '@homecam/protocol'
+import type { z } from 'zod'
+import { whyUnreachable } from './origin'
+
+const STALLED_UPLOAD_MS = 60_000
+
+/** The server itself said no, as opposed to being away or being something else. */
+export class ServerRefusal extends UserError {
+  constructor(
+    readonly code: string,
+    message: string,
+    /** False when the server is busy, failing or not the caller's own, so a later try may pass. */
+    readonly isFinal: boolean
+  ) {
+    super(message)
+  }
+}
+
+export interface Call<Reply> {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'
+  path: string
+  token?: string
+  headers?: Record<string, string>
+  /** A Buffer goes as a JPEG, a stream as it is, and anything else as JSON. */
+  body?: object
+  reply?: z.ZodType<Reply>
+  signal?: AbortSignal
+  /** Gets the server's clock, which a reply tells to the second. */
+  onServerTime?(now: number): void
+}
+
+export async function callServer<Reply = void>(server: string, call: Call<Reply>): Promise<Reply> {
+  const { status, text, date } = await exchange(server, call)
+  const ok = status < 300
+  if (ok && date) call.onServerTime?.(date + 500)
+  if (ok && !call.reply) return undefined as Reply
+  const reply = ok && call.reply ? parseMessage(call.reply, text).data : undefined
+  if (reply) return reply
+  const refusal = parseMessage(apiErrorSchema, text).data
+  if (refusal)
+    throw new ServerRefusal(
+      refusal.code,
+      refusal.message,
+      status < 500 && ![401, 429].includes(status)
+    )
+  throw new UserError(`${server} does not answer like a Home Camera server`)
+}
+
+/** Not `fetch`, which adds about 15 MB to a camera's memory. */
+async function exchange(server: string, call: Call<unknown>) {
+  const { method, path, token, headers, body, signal } = call
+  const request = (server.startsWith('https:') ? httpsRequest : httpRequest)(server + path, {
+    method,
+    headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
+    agent: false,
+    signal,
+  })
+  const patienceMs = body instanceof Readable ? STALLED_UPLOAD_MS : REQUEST_TIMEOUT_MS
+  const timeout = setTimeout(() => request.destroy(new Error('no answer')), patienceMs)
+  // Once the reply has begun, reading it reports the same error.
+  request.on('error', () => {}).on('drain', () => timeout.refresh())
+  sendBody(request, body)
+  try {
+    const [response] = (await once(request, 'response')) as [IncomingMessage]
+    const date = Date.parse(response.headers.date ?? '')
+    return { date, status: response.statusCode!, text: await readText(response) }
+  } catch (error) {
+    throw new UserError(whyUnreachable(server, error as Error))
+  } finally {
+    clearTimeout(timeout)
+    request.destroy()
+  }
+}
+
+function sendBody(request: ClientRequest, body: object | undefined) {
+  if (body instanceof Readable) {
+    // Else a server that refuses it early hangs up, and its refusal is lost.
+    request.setHeader('Connection', 'keep-alive')
+    request.setHeader('Content-Type', 'application/octet-stream')
+    return void pipeline(body, request, () => {})
+  }
+  const isJpeg = Buffer.isBuffer(body)
+  const payload = isJpeg ? body : (JSON.stringify(body) ?? '')
+  request.setHeader('Content-Type', isJpeg ? 'image/jpeg' : 'application/json')
+  // Node leaves it out of a DELETE, whose body the server then cannot read.
+  request.setHeader('Content-Length', Buffer.byteLength(payload))
+  request.end(payload)
+}
