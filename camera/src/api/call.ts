@@ -60,8 +60,8 @@ async function exchange(server: string, call: Call<unknown>) {
     agent: false,
     signal,
   })
-  const patienceMs = body instanceof Readable ? STALLED_UPLOAD_MS : REQUEST_TIMEOUT_MS
-  const timeout = setTimeout(() => request.destroy(new Error('no answer')), patienceMs)
+  const timeoutMs = body instanceof Readable ? STALLED_UPLOAD_MS : REQUEST_TIMEOUT_MS
+  const timeout = setTimeout(() => request.destroy(new Error('no answer')), timeoutMs)
   // Once the reply has begun, reading it reports the same error.
   request.on('error', () => {}).on('drain', () => timeout.refresh())
   sendBody(request, body)

@@ -29,7 +29,7 @@ export interface Camera {
   close(): Promise<void>
 }
 
-/** Why a run of the services ends. After `again` the next one starts: the pairing or the footage has changed. */
+/** Why the services stop. After `again` they restart: the pairing or the footage has changed. */
 type Ending = 'closed' | 'again' | 'removed' | 'erase'
 
 export async function startCamera(options: CameraOptions): Promise<Camera> {

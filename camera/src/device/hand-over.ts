@@ -12,7 +12,7 @@ const REQUEST_FILE = 'hand-over.json'
 const FAILURE_FILE = 'hand-over-failure.json'
 const LOOK_EVERY_MS = 1000
 /** A device that waits for a pairing code holds its folder, and takes no request. */
-const PATIENCE_MS = 30_000
+const TIMEOUT_MS = 30_000
 
 const requestSchema = z.object({ ownerId: z.string() })
 const failureSchema = z.object({ message: z.string() })
@@ -35,10 +35,10 @@ export async function requestHandOver(dataDir: string) {
   const [request, failure] = [join(dataDir, REQUEST_FILE), join(dataDir, FAILURE_FILE)]
   await rm(failure, { force: true })
   await writeJsonFile(request, { ownerId: pairing.ownerId })
-  const patience = AbortSignal.timeout(PATIENCE_MS)
+  const timeout = AbortSignal.timeout(TIMEOUT_MS)
   while (existsSync(request)) {
     const isRunning = await check(dataDir, { lockfilePath: join(dataDir, 'lock') })
-    if (!isRunning || patience.aborted) return false
+    if (!isRunning || timeout.aborted) return false
     await sleep(LOOK_EVERY_MS / 4)
   }
   const failed = await readJsonFile(failure, failureSchema)

@@ -34,7 +34,10 @@ interface Outgoing extends RtpPacket {
   rotation?: Rotation
 }
 
-/** Sends one viewer's frames no faster than its link carries them, and resends what it loses. */
+/**
+ * Sends one viewer's frames no faster than its link carries them, and resends what it loses.
+ * node-datachannel's PacingHandler keeps one rate for good, and its queue cannot be dropped.
+ */
 export class VideoSender {
   readonly media = new RtpStream()
   readonly repair = new RtpStream()

@@ -1,3 +1,5 @@
+// node-datachannel reads no arrival times and has no handler for keyframe requests. Its
+// RtcpNackResponder resends past the pacing, and tells nobody of the loss.
 const TRANSPORT_FEEDBACK = 205
 const PAYLOAD_FEEDBACK = 206
 const NACK = 1

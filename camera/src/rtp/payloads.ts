@@ -1,3 +1,5 @@
+// node-datachannel has no packetizer for VP8, and its others send a whole frame at once, so that
+// no packet can be numbered for the link's estimate, or held back by it.
 import type { VideoFrame } from '../media/frames'
 import { splitNals } from '../media/nal'
 

@@ -1,3 +1,5 @@
+// Not node-datachannel's packetizer, which writes no transport-wide number and can be given no
+// rotation, nor its RtcpSrReporter, which dates a frame by its sending and so loses lip sync.
 import { randomInt } from 'node:crypto'
 import type { Payload } from './payloads'
 

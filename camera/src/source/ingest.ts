@@ -36,7 +36,7 @@ export class Ingest {
   private connection = new AbortController()
   private logged = new Set<SourceFault>()
   /** Counted down by ticks, not read from a clock, so a stall of our own is not taken for one. */
-  private patience = { packet: 0, picture: SLOW_START_MS, sound: 0 }
+  private timeLeftMs = { packet: 0, picture: SLOW_START_MS, sound: 0 }
   private startAllowance = SILENT_AFTER_MS
   private ticker = setInterval(() => this.tick(), TICK_MS)
   private running: Promise<void>
@@ -77,11 +77,11 @@ export class Ingest {
     const session = new Session(this.output())
     const sink: FeedSink = {
       picture: (packet) => {
-        this.patience.packet = SILENT_AFTER_MS
+        this.timeLeftMs.packet = SILENT_AFTER_MS
         session.picture(packet)
       },
       sound: (packet) => session.sound(packet),
-      allow: (ms = this.startAllowance) => (this.patience.packet = ms),
+      allow: (ms = this.startAllowance) => (this.timeLeftMs.packet = ms),
       offerSubstream: (substream) => this.substreamOffers.emit(substream),
     }
     this.connection = new AbortController()
@@ -105,7 +105,7 @@ export class Ingest {
         this.video.take(frame, this.coded, this.flipped ? mirroring(FULL_SIZE) : unflipped)
       },
       sound: (frame) => {
-        this.patience.sound = SILENT_AFTER_MS
+        this.timeLeftMs.sound = SILENT_AFTER_MS
         this.setHasSound(true)
         if (frame.format.codec === 'aac') this.sounds.emit(frame as AudioFrame)
         else this.toAac.write(frame)
@@ -114,9 +114,10 @@ export class Ingest {
   }
 
   private tick() {
-    if ((this.patience.packet -= TICK_MS) <= 0) this.connection.abort()
-    if ((this.patience.picture -= TICK_MS) <= 0 && !this.fault) this.fail(new SourceError('silent'))
-    if (!this.fault && (this.patience.sound -= TICK_MS) < 0) this.setHasSound(false)
+    if ((this.timeLeftMs.packet -= TICK_MS) <= 0) this.connection.abort()
+    if ((this.timeLeftMs.picture -= TICK_MS) <= 0 && !this.fault)
+      this.fail(new SourceError('silent'))
+    if (!this.fault && (this.timeLeftMs.sound -= TICK_MS) < 0) this.setHasSound(false)
   }
 
   private setHasSound(hasSound: boolean) {
@@ -133,12 +134,12 @@ export class Ingest {
   }
 
   private recover() {
-    this.patience.picture = SILENT_AFTER_MS
+    this.timeLeftMs.picture = SILENT_AFTER_MS
     if (!this.fault) return
     this.log.info(`The source ${this.source.label} is sending a picture`)
     this.logged.clear()
     this.fault = null
-    this.patience.sound = SILENT_AFTER_MS
+    this.timeLeftMs.sound = SILENT_AFTER_MS
     this.changes.emit()
   }
 }

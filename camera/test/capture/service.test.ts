@@ -27,6 +27,7 @@ function makeFolder() {
 
 async function startCamera(limits = {}, dir = makeFolder()) {
   const clock = { now: Date.now() }
+  const now = vi.fn(() => clock.now)
   const bounds = { keepMs: 20_000, maxBytes: Infinity }
   const channel = {
     status: { hasSound: false },
@@ -40,7 +41,7 @@ async function startCamera(limits = {}, dir = makeFolder()) {
     channels: [channel],
     dir,
     log: pino({ level: 'silent' }),
-    now: () => clock.now,
+    now,
     limits: { tickMs: 10, minFreeBytes: 0, ...limits },
   })
   onTestFinished(() => service.close())
@@ -67,7 +68,12 @@ async function startCamera(limits = {}, dir = makeFolder()) {
     await expect.poll(() => lastAbout(id).end).toBeTruthy()
     return lastAbout(id)
   }
-  return { dir, clock, service, link, replies, chunks, send, ask, ended }
+  const pass = async (ms) => {
+    clock.now += ms
+    now.mockClear()
+    await expect.poll(() => now).toHaveBeenCalled()
+  }
+  return { dir, clock, pass, service, link, replies, chunks, send, ask, ended }
 }
 
 describe('the capture service', () => {
@@ -131,10 +137,9 @@ describe('the capture service', () => {
   })
 
   it('ends a recording 60 s after it last heard of the phone', async () => {
-    const { ask, ended, clock } = await startCamera()
+    const { ask, ended, clock, pass } = await startCamera()
     const { id } = ask('recording')
-    clock.now += 59_000
-    await sleep(50)
+    await pass(59_000)
     expect(ask('recording', { id }).end).toBeNull()
     clock.now += 60_001
     expect((await ended(id)).end).toBe('abandoned')
@@ -147,9 +152,8 @@ describe('the capture service', () => {
     writeFileSync(join(before.dir, 'notes.txt'), 'Not ours')
     expect(statSync(join(before.dir, `${id}.snapshot`)).mode & 0o077).toBe(0)
 
-    const { ask, clock, dir } = await startCamera({}, before.dir)
-    clock.now += UNCONFIRMED_CAPTURE_LIFETIME_MS - 120_000
-    await sleep(50)
+    const { ask, clock, pass, dir } = await startCamera({}, before.dir)
+    await pass(UNCONFIRMED_CAPTURE_LIFETIME_MS - 120_000)
     expect(ask('snapshot', { id, accepted: true })).toMatchObject({ bytes, end: 'done' })
     clock.now += 240_000
     await expect.poll(() => readdirSync(dir)).toEqual(['notes.txt'])

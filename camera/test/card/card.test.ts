@@ -127,7 +127,12 @@ test('a capture does not wait for ever for a disk that hangs', async () => {
 test('a card serves one program at a time, and shows no other account its past', async () => {
   const { dir, card, play } = await start()
   await play(2)
-  await expect(start({ dir })).rejects.toThrow(/in use by another homecam.*--card/)
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] })
+  let outcome
+  void Promise.allSettled([start({ dir })]).then(([settled]) => (outcome = settled))
+  while (!outcome) await vi.advanceTimersByTimeAsync(50)
+  vi.useRealTimers()
+  expect(outcome.reason?.message).toMatch(/in use by another homecam.*--card/)
   await card.close()
   const next = await start({ dir, ownerId: 'another' })
   expect([next.spans(), await next.card.piece(0, T, signal)]).toEqual([[], undefined])

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
 import { cameraNow } from '../../src/clock'
 import { CAMERA_CLIPS, makeClip } from '../support/clips'
 import { startMockCamera } from '../support/mock-rtsp'
@@ -38,9 +38,9 @@ test('each fault has its own code and one line, without the password', async () 
     openSource(camera.url.replace('/live', '/password=p@ss')),
     openSource(gone.url.replace('//', `//admin:${PASSWORD}@`)),
   ])
+  const faults = () => opened.map(({ channel }) => channel.status.fault)
+  await expect.poll(faults).toEqual(['wrong_password', 'wrong_path', 'unreachable'])
   await expect.poll(camera.connections).toBeGreaterThan(4)
-  const faults = opened.map(({ channel }) => channel.status.fault)
-  expect(faults).toEqual(['wrong_password', 'wrong_path', 'unreachable'])
   expect(opened.map(({ lines }) => lines)).toEqual([
     [expect.stringContaining('refused the user name or password')],
     [expect.stringContaining('has no stream at that path')],
@@ -51,10 +51,12 @@ test('each fault has its own code and one line, without the password', async () 
 
 test('a camera that goes silent, then returns with sound only, recovers', async () => {
   const camera = await startMockCamera(await makeClip())
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] })
+  onTestFinished(() => void vi.useRealTimers())
   const { channel } = await openSource(camera.url)
   await nextFrames(channel.original, 3)
   camera.silent = true
-  await expect.poll(() => channel.status.fault).toBe('silent')
+  await expect.poll(() => vi.advanceTimersByTime(1000) && channel.status.fault).toBe('silent')
   camera.soundOnly = true
   camera.hangUp()
   await expect.poll(() => channel.status.fault).toBe('not_video')

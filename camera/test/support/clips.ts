@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs'
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { onTestFinished } from 'vitest'
@@ -7,6 +7,8 @@ import { ffmpegOutput } from './run-ffmpeg'
 
 export const CLIP_FPS = 10
 const H264 = '-c:v libx264 -preset veryfast -pix_fmt yuv420p -sc_threshold 0 -g 10 -bf 0'
+
+const madeClips = new Map<string, Buffer>()
 
 export interface ClipOptions {
   size?: string
@@ -46,6 +48,11 @@ export function scratchFile(name: string) {
 export async function makeClip(clip: ClipOptions = {}) {
   const { size = '320x180', seconds = 2, picture = 'testsrc2', options = '' } = clip
   const file = scratchFile(`clip.${clip.extension ?? 'mp4'}`)
+  const key = JSON.stringify(clip)
+  if (madeClips.has(key)) {
+    writeFileSync(file, madeClips.get(key)!)
+    return file
+  }
   const source = picture.replace(/^\w+=?/, (name) => {
     const start = `${name.replace('=', '')}=s=${size}:r=${CLIP_FPS}`
     return name.endsWith('=') ? `${start}:` : start
@@ -55,5 +62,6 @@ export async function makeClip(clip: ClipOptions = {}) {
     ...words(`-f lavfi -i sine=440 -t ${seconds} ${H264} -c:a aac ${options}`),
     file,
   ])
+  madeClips.set(key, readFileSync(file))
   return file
 }
