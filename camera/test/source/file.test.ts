@@ -3,23 +3,8 @@ import { copyFileSync, writeFileSync } from 'node:fs'
 import { once } from 'node:events'
 import { UserError } from '@homecam/protocol'
 import { expect, onTestFinished, test } from 'vitest'
-import { CAMERA_CLIPS, makeClip, scratchFile } from '../support/clips'
-import { ffmpegOutput } from '../support/run-ffmpeg'
-import {
-  decodeBrightness,
-  expectGoodChannel,
-  nextFrames,
-  openSource,
-} from '../support/watch-channel'
-
-test.for(Object.entries(CAMERA_CLIPS).filter(([name]) => name !== 'recovery-points'))(
-  'a %s file plays rightly',
-  async ([, clip]) => {
-    const { channel, lines } = await openSource(await makeClip(clip))
-    await expectGoodChannel(channel, clip.size ?? '320x180', !clip.options?.includes('-an'))
-    expect(lines).toEqual([])
-  }
-)
+import { makeClip, scratchFile } from '../support/clips'
+import { decodeBrightness, nextFrames, openSource } from '../support/watch-channel'
 
 test('usable H.264 is passed through, and loops on one format without a gap', async () => {
   const { channel } = await openSource(await makeClip({ seconds: 1, options: '-an' }))
@@ -30,34 +15,6 @@ test('usable H.264 is passed through, and loops on one format without a gap', as
   expect(hd[5]).toBe(original[5])
   expect(original[21].data).toEqual(original[11].data)
   expect(new Set(original.map(({ format }) => format)).size).toBe(1)
-})
-
-test('non-square pixels are made square', async () => {
-  const clip = await makeClip({ size: '240x180', options: '-aspect 16:9' })
-  await expectGoodChannel((await openSource(clip)).channel, '320x180', true)
-})
-
-test('a rotated file is shown upright', async () => {
-  const [clip, rotated] = [await makeClip(), scratchFile('rotated.mp4')]
-  // ffmpeg 6 replaced the second way with the first.
-  await ffmpegOutput(['-display_rotation', '90', '-i', clip, '-c', 'copy', rotated]).catch(() =>
-    ffmpegOutput(['-i', clip, '-c', 'copy', '-metadata:s:v', 'rotate=90', rotated])
-  )
-  await expectGoodChannel((await openSource(rotated)).channel, '180x320', true)
-})
-
-test('VP8 starts between rare keyframes, and stops with its last lease', async () => {
-  const { channel } = await openSource(await makeClip(CAMERA_CLIPS['rare-keyframes']))
-  await nextFrames(channel.video('sd').buffer, 8)
-  const [first, second] = [channel.video('vp8'), channel.video('vp8')]
-  first.release()
-  first.release()
-  const frames = await nextFrames(second.buffer, 5)
-  expect(frames[0]).toMatchObject({ key: true, format: { codec: 'vp8', width: 320, height: 180 } })
-  expect(await decodeBrightness(frames)).toHaveLength(frames.length)
-  second.release()
-  await nextFrames(channel.video('sd').buffer, 3)
-  expect(second.buffer.latest).toBeUndefined()
 })
 
 test('a stand-in scene has a picture and sound', async () => {

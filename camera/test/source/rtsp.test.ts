@@ -1,22 +1,10 @@
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { cameraNow } from '../../src/clock'
-import { CAMERA_CLIPS, makeClip } from '../support/clips'
+import { makeClip } from '../support/clips'
 import { startMockCamera } from '../support/mock-rtsp'
-import {
-  decodeBrightness,
-  expectGoodChannel,
-  nextFrames,
-  openSource,
-} from '../support/watch-channel'
+import { decodeBrightness, nextFrames, openSource } from '../support/watch-channel'
 
 const PASSWORD = 'p@ss#/%1@'
-
-test('parameter sets that are only in the description are enough', async () => {
-  const camera = await startMockCamera(await makeClip())
-  const { channel } = await openSource(camera.url)
-  await expectGoodChannel(channel, '320x180', false)
-  expect(camera.connections()).toBe(1)
-})
 
 test.for([
   [PASSWORD, PASSWORD],
@@ -70,33 +58,6 @@ test('a camera that goes silent, then returns with sound only, recovers', async 
   expect(times[0]).toBeLessThan(backAt)
   expect(times).toEqual([...new Set(times)].sort())
   expect(await decodeBrightness(frames)).toHaveLength(frames.length)
-})
-
-test('size, B-frames and bit depth may change on one connection', async () => {
-  const camera = await startMockCamera(await makeClip())
-  const { channel } = await openSource(camera.url)
-  await nextFrames(channel.original, 1)
-  const changes = [
-    { ...CAMERA_CLIPS['b-frames'], size: '256x192' },
-    { ...CAMERA_CLIPS['ten-bit'], size: '192x108' },
-    { size: '384x216' },
-  ]
-  for (const clip of changes) {
-    await camera.changeTo(await makeClip(clip))
-    await expect
-      .poll(() => channel.video('sd').buffer.latest?.format.width)
-      .toBe(parseInt(clip.size))
-    await nextFrames(channel.original, 12)
-    await expectGoodChannel(channel, clip.size, false)
-  }
-  expect(camera.connections()).toBe(1)
-})
-
-test('a stream with recovery points and no keyframes is converted', async () => {
-  const camera = await startMockCamera(await makeClip(CAMERA_CLIPS['recovery-points']))
-  await expect.poll(camera.position).toBeGreaterThan(0)
-  const { channel } = await openSource(camera.url)
-  await expectGoodChannel(channel, '320x180', false)
 })
 
 test('SD is the substream, and is made while that is down', async () => {

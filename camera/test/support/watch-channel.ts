@@ -7,10 +7,11 @@ import { words } from '../../src/media/ffmpeg'
 import { FLV_SOUND_HEADER, flvAacConfigTag, flvReader, flvSoundTag } from '../../src/media/flv'
 import type { AudioFrame, Frame, VideoFrame } from '../../src/media/frames'
 import { ivfFrame, ivfHeader, ivfInput } from '../../src/media/ivf'
+import type { Picture } from '../../src/media/picture'
 import { renderJpeg } from '../../src/media/still'
 import type { WarmBuffer } from '../../src/media/warm-buffer'
 import { openChannels } from '../../src/source'
-import { CLIP_FPS } from './clips'
+import { CLIP_FPS, makeClip, type ClipOptions } from './clips'
 import { ffmpegOutput } from './run-ffmpeg'
 
 /** Opens one source until the test ends. `lines` fills with what it logs. */
@@ -30,6 +31,13 @@ export async function nextFrames<F extends Frame<unknown>>(buffer: WarmBuffer<F>
   await expect.poll(() => frames.length, { timeout: 30_000 }).toBeGreaterThanOrEqual(wanted)
   stop()
   return frames
+}
+
+export async function nextPictures(channel: Channel, count: number) {
+  const pictures: Picture[] = []
+  channel.watchPictures((picture) => pictures.push(picture))
+  await expect.poll(() => pictures.length, { timeout: 30_000 }).toBeGreaterThanOrEqual(count)
+  return pictures
 }
 
 /** The mean brightness of each decoded picture. Fails on any decoding error. */
@@ -75,6 +83,12 @@ export async function readPictures(file: string) {
   const pictures: { nals: Buffer[]; time: number }[] = []
   flvReader((packet) => pictures.push({ nals: nalsOf(packet), time: packet.time }))(flv)
   return pictures
+}
+
+export async function expectGoodFile(clip: ClipOptions) {
+  const { channel, lines } = await openSource(await makeClip(clip))
+  await expectGoodChannel(channel, clip.size ?? '320x180', !clip.options?.includes('-an'))
+  expect(lines).toEqual([])
 }
 
 /** What must hold for every camera stream, whatever it was sent as. */

@@ -1,0 +1,37 @@
+import { expect, test } from 'vitest'
+import { words } from '../../src/media/ffmpeg'
+import { CLIP_FPS, scratchFile } from '../support/clips'
+import { startMockCamera } from '../support/mock-rtsp'
+import { ffmpegOutput } from '../support/run-ffmpeg'
+import { frozen, STILL_SCENES } from '../support/still-scenes'
+import { nextFrames, nextPictures, openSource } from '../support/watch-channel'
+
+/** With a fixed quantiser every frame decodes alike, which no conversion of ours keeps up. */
+async function stillCamera(size: string, options = '') {
+  const file = scratchFile('still.mp4')
+  const scene = frozen(STILL_SCENES.gravel, size, CLIP_FPS)
+  const encoder = `-c:v libx264 -preset veryfast -qp 12 -g 10 -bf 0 ${options}`
+  await ffmpegOutput([...words(`-f lavfi -i ${scene} -t 1 ${encoder}`), file])
+  return (await startMockCamera(file)).url
+}
+
+test.each([
+  ['no substream', '', undefined],
+  ['B-frames', '-bf 2 -b_strategy 0', undefined],
+  ['a stream that has to be converted', '-pix_fmt yuv422p', undefined],
+  ['a substream', '', '640x360'],
+  ['a squeezed substream', '', '640x480'],
+])('with %s, pictures are as still as what the camera sent', async (_, options, substream) => {
+  const main = await stillCamera('960x540', options)
+  const { channel } = await openSource(main, substream && (await stillCamera(substream)))
+  await nextFrames(channel.video('sd').buffer, 15)
+
+  const pictures = await nextPictures(channel, 8)
+  const { rgb: first } = pictures[0]
+  for (const { width, height, rgb } of pictures) {
+    expect([width, height]).toEqual([416, 234])
+    const change = rgb.reduce((sum, value, index) => sum + Math.abs(value - first[index]), 0)
+    expect(change / rgb.length).toBeLessThan(0.5)
+  }
+  expect(pictures.at(-1).at).toBeGreaterThan(pictures[0].at)
+})
