@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { readdirSync, rmSync, writeFileSync } from 'node:fs'
 import { CreateBucketCommand, PutObjectCommand } from '@aws-sdk/client-s3'
 import { findCondaProgram } from '../../scripts/programs'
-import { clientFor } from '../../server/src/blobs/bucket'
+import { clientFor } from '../../server/src/storage/bucket'
 import { LOOPBACK, freePort } from './ports'
 import type { Rig } from './rig'
 

@@ -1,10 +1,9 @@
 import { uptime } from 'node:os'
-import { isClockError, REQUEST_TIMEOUT_MS } from '@homecam/protocol'
+import { DAY_MS, isClockError, MINUTE_MS, REQUEST_TIMEOUT_MS } from '@homecam/protocol'
 import type { ClocksRow, Database } from './database/tables'
 import { unflushed } from './database/unflushed'
 
-const DAY_MS = 24 * 60 * 60 * 1000
-const CLOCK_SAVE_INTERVAL_MS = 60_000
+const CLOCK_SAVE_INTERVAL_MS = MINUTE_MS
 /** Past the life of every secret, and so little that a wild clock cannot run the count over. */
 const LONGEST_COUNTED_BREAK_MS = 30 * DAY_MS
 /** What was dated by a wall clock that stood this long keeps its dates at a step. */

@@ -1,6 +1,6 @@
 export { startServer, type Server, type ServerOptions } from './server'
 export type { Mail } from './mail/mailer'
-export { createInvitationIn } from './operator'
-export type { StoreOptions } from './stores'
+export { createInvitationIn } from './installation/operator'
+export type { StoreOptions } from './storage/stores'
 export { backUp } from './backup/backup'
 export { restore } from './backup/restore'

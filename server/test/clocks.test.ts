@@ -1,6 +1,6 @@
 import { rmSync } from 'node:fs'
 import { join } from 'node:path'
-import { OFFLINE_AFTER_MS, RING_DURATION_MS } from '@homecam/protocol'
+import { DAY_MS, HOUR_MS, MINUTE_MS, OFFLINE_AFTER_MS, RING_DURATION_MS } from '@homecam/protocol'
 import { pino } from 'pino'
 import { describe, expect, onTestFinished, test, vi } from 'vitest'
 import { backUp, restore } from '../src'
@@ -10,10 +10,7 @@ import { connectDevice } from './support/socket'
 import { newFolder, startHousehold, startStage } from './support/stage'
 import { filesIn, storageIn } from './support/storage'
 
-const MINUTE = 60_000
-const HOUR = 60 * MINUTE
-const DAY = 24 * HOUR
-const YEAR = 365 * DAY
+const YEAR = 365 * DAY_MS
 
 async function startHome(options = {}) {
   const dataDir = newFolder()
@@ -46,9 +43,9 @@ describe.each(Object.keys(WAYS))('a clock that jumps %s', (way) => {
 
   test.each([
     [YEAR, 3000],
-    [YEAR, 3 * DAY],
+    [YEAR, 3 * DAY_MS],
     [-5 * YEAR, 3000],
-    [-5 * YEAR, 3 * DAY],
+    [-5 * YEAR, 3 * DAY_MS],
   ])('by %d ms, for %d ms, deletes nothing early and nothing late', async (byMs, forMs) => {
     const { stage, owner, device, dataDir, clips, alerts, logged } = await startHome()
     const removed = await stage.pair(owner)
@@ -60,7 +57,7 @@ describe.each(Object.keys(WAYS))('a clock that jumps %s', (way) => {
     await addClip(stage, device)
     await stage.pass(forMs)
     await jump(stage, -byMs)
-    await stage.pass(7 * DAY - forMs - 1000)
+    await stage.pass(7 * DAY_MS - forMs - 1000)
     expect(await clips()).toContainEqual(expect.objectContaining(before))
     const errors = (await clips()).map(
       ({ startAt }) => Date.parse(startAt) - Date.parse(before.startAt)
@@ -70,7 +67,7 @@ describe.each(Object.keys(WAYS))('a clock that jumps %s', (way) => {
     const { refreshToken } = owner
     expect((await stage.post('/auth/refresh', { refreshToken })).status).toBe(200)
 
-    await stage.pass(DAY + 1000)
+    await stage.pass(DAY_MS + 1000)
     expect([await clips(), await filesIn(dataDir, 'clips')]).toEqual([[], []])
     expect(await alerts('motion')).toEqual([])
     expect(logged).toContainEqual(expect.stringMatching(/^Deleted 2 cloud clips .* of 1 devices/))
@@ -94,9 +91,9 @@ describe.each(Object.keys(WAYS))('a clock that jumps %s', (way) => {
     await jump(stage, byMs)
     const late = await secrets()
     await jump(stage, -byMs)
-    await stage.pass(15 * MINUTE)
+    await stage.pass(15 * MINUTE_MS)
     for (const use of [early, late]) expect(await use()).toEqual([401, 403, undefined])
-    await jump(stage, byMs - 15 * MINUTE)
+    await jump(stage, byMs - 15 * MINUTE_MS)
     expect(await late()).toEqual([401, 403, undefined])
   })
 
@@ -119,12 +116,12 @@ test('a slow clock that is stepped raises no alert, and what it dated gets true 
   const [earlierAlert, earlierClip] = [stage.timeIn(0), stage.timeIn(-5000)]
   await stage.pass(1000)
 
-  await stage.restartAfter(HOUR - 5 * HOUR)
+  await stage.restartAfter(HOUR_MS - 5 * HOUR_MS)
   const camera = await connectDevice(stage, device)
   await stage.event(device)
   await stage.event(device, { type: 'doorbell_ring' })
   const clipId = await addClip(stage, device)
-  await stage.step(5 * HOUR)
+  await stage.step(5 * HOUR_MS)
   const now = stage.timeIn(0)
 
   expect(await camera.drain()).toEqual([{ type: 'clock' }])
@@ -157,11 +154,11 @@ test('a computer that always boots in 1970 does not take the right dates back th
   const start = stage.timeIn(0)
   const bootIn1970 = () => stage.restartAfter(-Date.parse(stage.timeIn(0)))
   await bootIn1970()
-  await stage.pass(MINUTE)
+  await stage.pass(MINUTE_MS)
   await bootIn1970()
   await stage.step(Date.parse(start))
   await stage.event(device)
-  await stage.pass(MINUTE)
+  await stage.pass(MINUTE_MS)
   await bootIn1970()
   await stage.pass(0)
   expect(await alerts('motion')).toMatchObject([{ occurredAt: start }])
@@ -183,13 +180,13 @@ test('sleep and a break end secrets, and neither moves a date nor raises an aler
   const { stage, owner, device, alerts } = await startHome()
   const start = stage.timeIn(0)
   await stage.event(device)
-  await stage.sleep(HOUR)
+  await stage.sleep(HOUR_MS)
   expect((await stage.as(owner, 'GET', '/devices')).status).toBe(401)
   expect(await alerts('motion')).toMatchObject([{ occurredAt: start }])
   expect(await alerts('offline')).toEqual([])
 
   const session = await stage.signIn(owner)
-  await stage.restartAfter(HOUR)
+  await stage.restartAfter(HOUR_MS)
   expect((await stage.as(session, 'GET', '/devices')).status).toBe(401)
 })
 
@@ -197,19 +194,19 @@ test('the days of a clip add up over many runs', async () => {
   const { stage, device, clips } = await startHome()
   await addClip(stage, device)
   for (let day = 1; day <= 7; day++) {
-    await stage.pass(DAY - 1000)
-    await stage.restartAfter(DAY)
+    await stage.pass(DAY_MS - 1000)
+    await stage.restartAfter(DAY_MS)
   }
   expect(await clips()).toHaveLength(1)
-  await stage.pass(DAY + 1000)
+  await stage.pass(DAY_MS + 1000)
   expect(await clips()).toEqual([])
 })
 
 test("a clip is taken though the device's clock was set while it waited", async () => {
   const { stage, device, clips } = await startHome()
-  const clip = await makeClip(stage.timeIn(-HOUR))
+  const clip = await makeClip(stage.timeIn(-HOUR_MS))
   await upload(stage, device, clip, { sentAt: '1970-01-01T00:01:00.000Z' })
-  expect(await clips()).toMatchObject([{ startAt: stage.timeIn(-HOUR) }])
+  expect(await clips()).toMatchObject([{ startAt: stage.timeIn(-HOUR_MS) }])
 })
 
 test('what a backup restores, 8 days later, gets its full period', async () => {
@@ -219,19 +216,19 @@ test('what a backup restores, 8 days later, gets its full period', async () => {
   await stage.as(owner, 'DELETE', `/devices/${removed.id}`)
   const clip = await makeClip(stage.timeIn(-5000))
   const { clipId } = (await upload(stage, device, clip)).body
-  await stage.pass(7 * DAY - HOUR)
+  await stage.pass(7 * DAY_MS - HOUR_MS)
   const [file, copy] = [join(newFolder(), 'home.tar'), newFolder()]
   await backUp(file, await storageIn(dataDir))
   await restore(file, await storageIn(copy))
 
   const later = await startStage({ dataDir: copy })
   const { clips, alerts } = readerOf(later, owner, device)
-  await later.restartAfter(15 * DAY)
-  await later.pass(7 * DAY - 1000)
+  await later.restartAfter(15 * DAY_MS)
+  await later.pass(7 * DAY_MS - 1000)
   expect(await clips()).toMatchObject([{ id: clipId }])
   expect(await download(later, await later.signIn(owner), clipId)).toEqual(clip)
   expect(await alerts('motion')).toHaveLength(1)
-  await later.pass(DAY + 1000)
+  await later.pass(DAY_MS + 1000)
   expect([await clips(), await alerts('motion')]).toEqual([[], []])
 })
 
@@ -240,13 +237,13 @@ test('the restore of an old backup revives no token or link from after it', asyn
   const clipId = await addClip(stage, device)
   const [file, copy] = [join(newFolder(), 'home.tar'), newFolder()]
   await backUp(file, await storageIn(dataDir))
-  for (const days of [25, 25]) await stage.restartAfter(days * DAY)
+  for (const days of [25, 25]) await stage.restartAfter(days * DAY_MS)
   const session = (await stage.post('/auth/refresh', { refreshToken: owner.refreshToken })).body
   const { url } = (await stage.as(session, 'GET', `/clips/${clipId}/download`)).body
 
   await restore(file, await storageIn(copy))
   const later = await startStage({ dataDir: copy })
-  await later.restartAfter(60 * DAY)
+  await later.restartAfter(60 * DAY_MS)
   expect((await later.as(session, 'GET', '/devices')).status).toBe(401)
   expect((await later.call('GET', url.replace(stage.server.url, ''))).status).toBe(403)
 })

@@ -1,7 +1,7 @@
 import { domainToASCII, domainToUnicode } from 'node:url'
 import { emailSchema } from '@homecam/protocol'
 import { z } from 'zod'
-import { parseInput } from '../refusal'
+import { parseInput } from '../base/errors'
 
 /** An address in the one form that is stored, counted and mailed to: its domain in punycode. */
 export const addressSchema = emailSchema.transform(toStored).pipe(emailSchema)

@@ -1,9 +1,9 @@
 import { randomInt } from 'node:crypto'
 import { codeSchema } from '@homecam/protocol'
-import { timestamp, type Context } from '../context'
+import { digest } from '../base/crypto'
+import { Refusal } from '../base/errors'
+import { type Context, timestamp } from '../context'
 import { INVITATION_LIFETIME_MS } from '../limits'
-import { Refusal } from '../refusal'
-import { digest } from '../secrets'
 
 const UNAMBIGUOUS_CHARACTERS = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789'
 

@@ -1,20 +1,20 @@
 import { randomInt, randomUUID } from 'node:crypto'
 import {
-  MAIL_CODE_LENGTH,
-  MAIL_CODE_LIFETIME_MS,
   type codeRequestSchema,
   type codeVerifySchema,
+  MAIL_CODE_LENGTH,
+  MAIL_CODE_LIFETIME_MS,
   type resetSchema,
 } from '@homecam/protocol'
 import type { ExpressionBuilder } from 'kysely'
 import type { z } from 'zod'
-import { timestamp, type Context } from '../context'
+import { keyedDigest } from '../base/crypto'
+import { Refusal } from '../base/errors'
+import { type Context, timestamp } from '../context'
 import type { Tables } from '../database/tables'
 import { MAX_CODE_TRIES } from '../limits'
-import { sendWithinBudget } from '../mail/budget'
-import { codeMail } from '../mail/code-mail'
-import { Refusal } from '../refusal'
-import { keyedDigest } from '../secrets'
+import { sendWithinBudget } from '../push/mail-budget'
+import { codeMail } from './code-mail'
 import { hashPassword } from './passwords'
 import { endAllSessions, startSession } from './sessions'
 import { findUser } from './users'

@@ -1,9 +1,9 @@
-import { userSchema, type profileEditSchema } from '@homecam/protocol'
+import { type profileEditSchema, userSchema } from '@homecam/protocol'
 import type { z } from 'zod'
-import { announceChange } from '../bus/bus'
+import { announceChange } from '../base/bus'
+import { unauthorized } from '../base/errors'
 import type { Context } from '../context'
 import type { UserRow } from '../database/tables'
-import { unauthorized } from '../refusal'
 import { readableAddress } from './address'
 
 export async function editProfile(

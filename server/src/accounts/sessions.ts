@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto'
-import { signOutToken, type Session } from '@homecam/protocol'
+import { type Session, signOutToken } from '@homecam/protocol'
 import { isDiskFull } from '@homecam/protocol/disk'
-import { timestamp, type Context } from '../context'
+import { unauthorized } from '../base/errors'
+import { type Context, timestamp } from '../context'
 import type { SessionRow } from '../database/tables'
 import {
   ENDED_SESSION_MEMORY_MS,
@@ -10,8 +11,7 @@ import {
   REFRESH_REPEAT_WINDOW_MS,
   SESSION_IDLE_LIFETIME_MS,
 } from '../limits'
-import { forgetPushToken } from '../push/tokens'
-import { unauthorized } from '../refusal'
+import { forgetPushToken } from '../push/push'
 import { describeUser } from './profile'
 import { readAccessToken, readRefreshToken, signAccessToken, signRefreshToken } from './tokens'
 

@@ -1,14 +1,13 @@
 import type { alertFilterSchema } from '@homecam/protocol'
 import type { z } from 'zod'
-import { tidyUp } from '../blobs/discarded'
-import { announceChange } from '../bus/bus'
-import type { Context } from '../context'
-import { inAccount } from '../database/in-account'
+import { announceChange } from '../base/bus'
+import { tidyUp } from '../clips/discarded-files'
+import { type Context, inAccount } from '../context'
 import type { AlertRow, Database, DeviceRow } from '../database/tables'
+import { discardThumbnails } from '../devices/thumbnails'
 import { DELETE_BATCH_SIZE, MARK_BATCH_SIZE } from '../limits'
-import { discardThumbnails } from '../thumbnail-files'
-import { describeAlert, refuseForeignDevice, type NamedAlert } from './list'
-import { announceUnread, shiftUnread } from './unread'
+import { describeAlert, type NamedAlert, refuseForeignDevice } from './list'
+import { announceUnread, shiftUnread } from './raise'
 
 export async function markAlert(context: Context, alert: NamedAlert, isRead: boolean) {
   const read = isRead ? 1 : 0

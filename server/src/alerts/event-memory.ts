@@ -1,4 +1,4 @@
-import { timestamp, type Context } from '../context'
+import { type Context, timestamp } from '../context'
 import type { Database, DeviceRow } from '../database/tables'
 import { EVENT_MEMORY_MS } from '../limits'
 import type { Occurrence } from './raise'

@@ -1,10 +1,10 @@
-import { endpointPath, type Alert, type alertQuerySchema } from '@homecam/protocol'
+import { type Alert, type alertQuerySchema, endpointPath } from '@homecam/protocol'
 import { z } from 'zod'
+import { forbidden, notFound, Refusal } from '../base/errors'
 import { coveringClipId } from '../clips/list'
 import type { Context } from '../context'
 import type { AlertRow } from '../database/tables'
 import { ALERT_PAGE_SIZE } from '../limits'
-import { forbidden, notFound, Refusal } from '../refusal'
 
 export type NamedAlert = AlertRow & { deviceName: string; clipId: string | null }
 

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto'
-import { timestamp, type Context } from '../context'
-import type { AlertRow, DeviceRow } from '../database/tables'
-import { settingsOf } from '../devices/config'
+import { type Context, timestamp } from '../context'
+import type { AlertRow, Database, DeviceRow } from '../database/tables'
+import { announceDevice, settingsOf } from '../devices/devices'
+import { deleteThumbnail, writeThumbnail } from '../devices/thumbnails'
 import { push } from '../push/push'
-import { deleteThumbnail, writeThumbnail } from '../thumbnail-files'
 import { describeAlert, namedAlerts, thumbnailPathOf } from './list'
-import { announceUnread, shiftUnread } from './unread'
 
 export type Occurrence = Pick<AlertRow, 'type' | 'channel' | 'occurredAt'>
 
@@ -61,4 +60,22 @@ export async function announceAlert(context: Context, id: string) {
 export async function announcePicture({ bus }: Context, ownerId: string, alertId: string) {
   const thumbnailPath = thumbnailPathOf(alertId)
   await bus.publish('apps', ownerId, { type: 'alert_picture', alertId, thumbnailPath })
+}
+
+/** The count is kept on the device's row, since every heartbeat sends it to the apps. */
+export async function shiftUnread(transaction: Database, deviceId: string, by: number) {
+  await transaction
+    .updateTable('devices')
+    .set((row) => ({ unreadAlerts: row('unreadAlerts', '+', by) }))
+    .where('id', '=', deviceId)
+    .execute()
+}
+
+export async function announceUnread(context: Context, deviceId: string) {
+  const row = await context.db
+    .selectFrom('devices')
+    .selectAll()
+    .where('id', '=', deviceId)
+    .executeTakeFirst()
+  if (row) await announceDevice(context, row)
 }

@@ -3,15 +3,15 @@ import { open } from 'node:fs/promises'
 import { dirname } from 'node:path'
 import { Readable } from 'node:stream'
 import { UserError } from '@homecam/protocol'
-import { FILES_AT_ONCE } from '../blobs/several-at-once'
+import { writePrivateFile } from '@homecam/protocol/disk'
+import { FILES_AT_ONCE } from '../base/concurrency'
 import { LATEST_SCHEMA } from '../database/migrate'
 import type { ClipRow } from '../database/tables'
-import { besideServer } from '../operator'
-import { writePrivateFile } from '../private-file'
-import type { StoreOptions, Stores } from '../stores'
-import { blobName } from '../thumbnail-files'
+import { besideServer } from '../installation/operator'
+import { blobName } from '../storage/blob-store'
+import type { StoreOptions, Stores } from '../storage/stores'
 import { ArchiveReader, entryOf, packArchive } from './archive'
-import { FORMAT, isBackup, NAMES, type LeftOut } from './contents'
+import { FORMAT, isBackup, type LeftOut, NAMES } from './contents'
 import { snapshotOf } from './snapshot'
 
 export interface BackupOptions extends StoreOptions {
@@ -25,7 +25,7 @@ export function backUp(path: string, options: BackupOptions) {
   return besideServer(options, async (stores, key) => {
     await checkTarget(path)
     const backup = new Backup(stores)
-    await writePrivateFile(path, packArchive(backup.entries(key)), options.signal)
+    await writePrivateFile(path, packArchive(backup.entries(key)), { signal: options.signal })
     return backup.summary()
   })
 }

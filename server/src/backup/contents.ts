@@ -1,7 +1,7 @@
 import { UserError } from '@homecam/protocol'
 import { z } from 'zod'
 import { SCHEMAS } from '../database/migrate'
-import { KEY_BYTES } from '../keys'
+import { KEY_BYTES } from '../storage/keys'
 import type { ArchiveReader, Entry } from './archive'
 
 /** Raise it only when an earlier release could not read the archive, and keep reading the old. */

@@ -1,9 +1,8 @@
-import type { ExpressionBuilder, Expression, SqlBool } from 'kysely'
-import { severalAtOnce } from '../blobs/several-at-once'
-import { timestamp, type Context } from '../context'
-import { inAccount } from '../database/in-account'
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely'
+import { severalAtOnce } from '../base/concurrency'
+import { type Context, inAccount, timestamp } from '../context'
 import type { Database, Tables } from '../database/tables'
-import { keptSince, nextNight, planOf } from './plan'
+import { keptSince, nextNight, planOf } from '../devices/cloud-plan'
 
 const BATCH_SIZE = 1000
 const AT_ONCE = new Date(0).toISOString()

@@ -1,11 +1,11 @@
 import { endpointPath } from '@homecam/protocol'
 import { jwtVerify, SignJWT } from 'jose'
-import { unseal } from '../blobs/sealing'
-import { timestamp, type Context } from '../context'
+import { unseal } from '../base/crypto'
+import { forbidden, notFound, Refusal } from '../base/errors'
+import { type Context, timestamp } from '../context'
 import type { ClipRow } from '../database/tables'
-import type { Keys } from '../keys'
 import { CLIP_LINK_LIFETIME_MS } from '../limits'
-import { forbidden, notFound, Refusal } from '../refusal'
+import type { Keys } from '../storage/keys'
 
 export async function requireOwnClip(context: Context, ownerId: string, id: string) {
   const clip = await requireClip(context, id)

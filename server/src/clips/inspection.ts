@@ -1,7 +1,7 @@
 import { DamagedClip, MAX_UPLOAD_BYTES, openClip, ReelReader } from '@homecam/protocol'
-import { unseal } from '../blobs/sealing'
+import { unseal } from '../base/crypto'
+import { Refusal } from '../base/errors'
 import { MAX_CLIP_MS } from '../limits'
-import { Refusal } from '../refusal'
 
 /** Learns an upload's size and times as it passes, and refuses one that would not play. */
 export class Inspection {

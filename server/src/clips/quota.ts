@@ -1,10 +1,10 @@
-import { timestamp, type Context } from '../context'
-import { inAccount } from '../database/in-account'
+import { HOUR_MS } from '@homecam/protocol'
+import { type Context, inAccount, timestamp } from '../context'
 import type { ClipRow, Database } from '../database/tables'
+import { holdersIn } from '../devices/cloud-plan'
 import { discardClips } from './deletion'
-import { holdersIn } from './quota-usage'
 
-const LOG_INTERVAL_MS = 60 * 60 * 1000
+const LOG_INTERVAL_MS = HOUR_MS
 
 type Candidate = NonNullable<Awaited<ReturnType<typeof firstToGoOf>>>
 

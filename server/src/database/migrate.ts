@@ -1,4 +1,4 @@
-import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Kysely, type Migration } from 'kysely'
+import { DEFAULT_MIGRATION_TABLE, type Kysely, type Migration, Migrator, sql } from 'kysely'
 import * as accountsAndDevices from './migrations/001-accounts-and-devices'
 import * as codesSettingsAndAlerts from './migrations/002-codes-settings-and-alerts'
 import * as ringsAndPushTokens from './migrations/003-rings-and-push-tokens'

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import type pg from 'pg'
-import { StorageOutage } from '../outage'
+import { StorageOutage } from '../base/errors'
 
 export const CLAIM_TIMES = {
   pulseMs: 1000,

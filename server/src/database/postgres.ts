@@ -1,6 +1,6 @@
-import { Kysely, PostgresAdapter, PostgresDialect, sql, type PostgresPoolClient } from 'kysely'
+import { Kysely, PostgresAdapter, PostgresDialect, type PostgresPoolClient, sql } from 'kysely'
 import pg from 'pg'
-import { StorageOutage } from '../outage'
+import { StorageOutage } from '../base/errors'
 import { NO_TLS, readAddress, withAdvice } from './postgres-address'
 import { Claim, type CLAIM_TIMES } from './postgres-claim'
 import type { Database } from './tables'

@@ -2,13 +2,13 @@ import { existsSync } from 'node:fs'
 import { appendFile } from 'node:fs/promises'
 import {
   CompiledQuery,
+  type DatabaseConnection,
   Kysely,
+  type SelectModifierNode,
   SqliteAdapter,
   SqliteDriver,
   SqliteIntrospector,
   SqliteQueryCompiler,
-  type DatabaseConnection,
-  type SelectModifierNode,
   type TransactionSettings,
 } from 'kysely'
 import Sqlite from 'libsql'

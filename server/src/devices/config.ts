@@ -1,25 +1,23 @@
 import { isDeepStrictEqual } from 'node:util'
-import {
-  DEFAULT_SETTINGS,
-  type DetectionSettings,
-  type deviceEditSchema,
-  type PlanChoice,
-  type ServerToDevice,
-  type Settings,
-  type settingsSaveSchema,
+import type {
+  DetectionSettings,
+  deviceEditSchema,
+  PlanChoice,
+  ServerToDevice,
+  settingsSaveSchema,
 } from '@homecam/protocol'
 import type { z } from 'zod'
-import { announceChange } from '../bus/bus'
-import { describePlan, planOf, savePlan } from '../clips/plan'
-import type { Context } from '../context'
-import { inAccount } from '../database/in-account'
+import { announceChange } from '../base/bus'
+import { Refusal } from '../base/errors'
+import { type Context, inAccount } from '../context'
 import type { DeviceRow } from '../database/tables'
-import { Refusal } from '../refusal'
+import { describePlan, planOf, savePlan } from './cloud-plan'
 import {
   announceDevice,
   describeDevice,
   existingDevices,
   requireOwnDevice,
+  settingsOf,
   updateDevice,
 } from './devices'
 
@@ -33,10 +31,6 @@ const UNLISTED_ZONES = [
   'Europe/Kyiv',
   'UTC',
 ]
-
-export function settingsOf(row: DeviceRow): Settings {
-  return row.settings === null ? DEFAULT_SETTINGS : (JSON.parse(row.settings) as Settings)
-}
 
 export function describeSettings(row: DeviceRow): DetectionSettings {
   return { deviceId: row.id, ...settingsOf(row) }

@@ -1,9 +1,16 @@
-import { UPRIGHT, type ChannelStatus, type Device, type Orientation } from '@homecam/protocol'
+import {
+  type ChannelStatus,
+  DEFAULT_SETTINGS,
+  type Device,
+  type Orientation,
+  type Settings,
+  UPRIGHT,
+} from '@homecam/protocol'
+import { digest } from '../base/crypto'
+import { forbidden, notFound, Refusal, unauthorized } from '../base/errors'
 import type { Context } from '../context'
 import type { Database, DeviceRow } from '../database/tables'
 import { unflushed } from '../database/unflushed'
-import { forbidden, notFound, Refusal, unauthorized } from '../refusal'
-import { digest } from '../secrets'
 
 /** A removed device is kept for as long as its alerts are, and counts the unread ones. */
 export async function listDevices({ db }: Context, ownerId: string, withRemoved = false) {
@@ -85,6 +92,10 @@ export function describeDevice(row: DeviceRow): Device {
     timeZone: row.timeZone,
     orientation: row.orientation === null ? UPRIGHT : (JSON.parse(row.orientation) as Orientation),
   }
+}
+
+export function settingsOf(row: DeviceRow): Settings {
+  return row.settings === null ? DEFAULT_SETTINGS : (JSON.parse(row.settings) as Settings)
 }
 
 export function existingDevices({ db }: Pick<Context, 'db'>) {

@@ -1,23 +1,22 @@
 import { randomBytes, randomUUID } from 'node:crypto'
 import {
-  OFFLINE_AFTER_MS,
-  PAIRING_TOKEN_LENGTH,
-  PAIRING_TOKEN_LIFETIME_MS,
   type claimSchema,
   type DeviceType,
   type Locale,
   localeSchema,
+  OFFLINE_AFTER_MS,
+  PAIRING_TOKEN_LENGTH,
+  PAIRING_TOKEN_LIFETIME_MS,
   type pairingRequestSchema,
   type StandInRequest,
   UserError,
 } from '@homecam/protocol'
 import type { z } from 'zod'
-import { timestamp, type Context } from '../context'
-import { inAccount } from '../database/in-account'
+import { digest, keyedDigest } from '../base/crypto'
+import { notFound, Refusal } from '../base/errors'
+import { type Context, inAccount, timestamp } from '../context'
 import type { Database } from '../database/tables'
 import { MAX_DEVICES_PER_ACCOUNT } from '../limits'
-import { notFound, Refusal } from '../refusal'
-import { digest, keyedDigest } from '../secrets'
 import { announceDevice, existingDevices } from './devices'
 
 const UNIQUE_VIOLATION = '23505'

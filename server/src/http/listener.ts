@@ -1,7 +1,7 @@
 import { once } from 'node:events'
 import { createServer, type Server } from 'node:http'
 import { createServer as createSecureServer } from 'node:https'
-import { isIPv6, type AddressInfo, type Socket } from 'node:net'
+import { type AddressInfo, isIPv6, type Socket } from 'node:net'
 import { UserError } from '@homecam/protocol'
 import type { Express } from 'express'
 import { ipKeyGenerator } from 'express-rate-limit'
@@ -14,10 +14,10 @@ import {
   UPLOAD_TIMEOUT_MS,
 } from '../limits'
 import {
+  type CertificateOptions,
   certifiedHost,
   followRenewals,
   loadCertificate,
-  type CertificateOptions,
 } from './certificate'
 import { messageClasses } from './messages'
 import { Occupancy } from './occupancy'

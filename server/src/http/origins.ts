@@ -2,7 +2,7 @@ import type { IncomingMessage } from 'node:http'
 import { isIP } from 'node:net'
 import { isHomeNetworkHost } from '@homecam/protocol'
 import type { RequestHandler } from 'express'
-import { Refusal } from '../refusal'
+import { Refusal } from '../base/errors'
 
 /** Only browsers must send an origin, and they cannot forge it. */
 export function originRefusal({ headers: { origin, host } }: IncomingMessage, allowed: string[]) {

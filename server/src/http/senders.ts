@@ -4,8 +4,8 @@ import { UserError } from '@homecam/protocol'
 import { ipKeyGenerator } from 'express-rate-limit'
 import type { Logger } from 'pino'
 import proxyAddress from 'proxy-addr'
+import { digest } from '../base/crypto'
 import { UNTRUSTED_PROXY_SHARES } from '../limits'
-import { digest } from '../secrets'
 
 /** One of the counts that a request goes into, and where that count is full. */
 export interface Quota {

@@ -1,9 +1,11 @@
 import { finished } from 'node:stream'
 import type { EndpointName } from '@homecam/protocol'
 import type { Request, RequestHandler, Response } from 'express'
-import { MemoryStore, rateLimit, type Options } from 'express-rate-limit'
+import { MemoryStore, type Options, rateLimit } from 'express-rate-limit'
 import { addressSchema } from '../accounts/address'
-import { timestamp, type Context } from '../context'
+import { Refusal } from '../base/errors'
+import { rateMeter } from '../base/rate-meter'
+import { type Context, timestamp } from '../context'
 import {
   ALERT_PICTURE_BYTE_RATE,
   EVENT_RATE,
@@ -18,8 +20,6 @@ import {
   THUMBNAIL_RENEWAL_RATE,
   THUMBNAIL_STALE_AFTER_MS,
 } from '../limits'
-import { rateMeter } from '../rate-meter'
-import { Refusal } from '../refusal'
 import { Occupancy } from './occupancy'
 import type { Senders } from './senders'
 

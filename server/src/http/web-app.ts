@@ -1,7 +1,7 @@
 import { extname } from 'node:path'
 import compression from 'compression'
 import express, { Router } from 'express'
-import { Refusal } from '../refusal'
+import { Refusal } from '../base/errors'
 
 const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/
 

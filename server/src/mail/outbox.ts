@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import { rm } from 'node:fs/promises'
 import { join } from 'node:path'
-import { makeFolder } from '@homecam/protocol/disk'
+import { makeFolder, writePrivateFile } from '@homecam/protocol/disk'
 import type { Logger } from 'pino'
-import { writePrivateFile } from '../private-file'
-import { digest } from '../secrets'
+import { digest } from '../base/crypto'
 import type { MailCarrier } from './mailer'
 
 export const OUTBOX_FOLDER = 'outbox'

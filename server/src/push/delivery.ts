@@ -2,9 +2,10 @@ import { randomBytes } from 'node:crypto'
 import type { Delivery, deliveryEditSchema } from '@homecam/protocol'
 import type { InferResult } from 'kysely'
 import type { z } from 'zod'
+import { announceChange } from '../base/bus'
+import { Refusal, unauthorized } from '../base/errors'
 import type { Context } from '../context'
-import { mailHoldOf } from '../mail/budget'
-import { unauthorized, Refusal } from '../refusal'
+import { mailHoldOf } from './mail-budget'
 
 export async function describeDelivery(context: Context, userId: string): Promise<Delivery> {
   const { sendsMail, ntfyServer } = context.forwarder
@@ -46,6 +47,7 @@ export async function editDelivery(
       }))
     )
     .execute()
+  await announceChange(context.bus, userId, 'delivery')
   return describeDelivery(context, userId)
 }
 

@@ -1,12 +1,12 @@
 import type { Alert } from '@homecam/protocol'
 import pRetry from 'p-retry'
-import type { Context } from '../context'
+import { rateMeter } from '../base/rate-meter'
+import type { AlertForwarder, Context } from '../context'
 import { FORWARD_RATES, FORWARD_RETRIES } from '../limits'
-import { sendWithinBudget, type MailKind } from '../mail/budget'
-import { rateMeter } from '../rate-meter'
-import { recipients, type Recipient } from './delivery'
-import { noticeOf, type Notice } from './notice'
-import { openNtfy, type NtfyOptions } from './ntfy'
+import { type Recipient, recipients } from './delivery'
+import { type MailKind, sendWithinBudget } from './mail-budget'
+import { type Notice, noticeOf } from './notice'
+import { type NtfyOptions, openNtfy } from './ntfy'
 
 type Carrier = keyof typeof FORWARD_RATES
 
@@ -17,8 +17,7 @@ export interface ForwardingOptions extends NtfyOptions {
   forwardRetries?: typeof FORWARD_RETRIES
 }
 
-/** Sends alerts on by e-mail and ntfy, which reach an owner whose app is closed. */
-export class Forwarder {
+export class Forwarder implements AlertForwarder {
   readonly sendsMail: boolean
   readonly ntfyServer: string | null
   private publish: ReturnType<typeof openNtfy>
@@ -34,7 +33,6 @@ export class Forwarder {
     this.publish = openNtfy(options)
   }
 
-  /** Resolves once it knows the owner's choice, without waiting for any delivery. */
   async forward(context: Context, ownerId: string, alert: Alert) {
     const owner = await recipients(context, ownerId).executeTakeFirst()
     if (!owner) return

@@ -1,4 +1,4 @@
-import { localeSchema, type Alert, type AlertType, type Locale } from '@homecam/protocol'
+import { type Alert, type AlertType, type Locale, localeSchema } from '@homecam/protocol'
 
 export interface Notice {
   title: string

@@ -5,7 +5,7 @@ import { connect, createServer } from 'node:net'
 import { resolve } from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { UserError } from '@homecam/protocol'
-import { removeDrafts, writePrivateFile } from '../private-file'
+import { removeDrafts, writePrivateFile } from '@homecam/protocol/disk'
 
 const START_TIMEOUT_MS = 10_000
 const START_POLL_MS = 25

@@ -1,7 +1,7 @@
 import { stat } from 'node:fs/promises'
 import { UserError } from '@homecam/protocol'
-import { readFileIfPresent } from '../private-file'
-import { relayAccess, type AccessOptions } from './access'
+import { readFileIfPresent } from '@homecam/protocol/disk'
+import { type AccessOptions, relayAccess } from './access'
 import type { Relay } from './relay'
 
 const OTHER_USERS = 0o077

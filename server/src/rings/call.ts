@@ -1,10 +1,10 @@
 import type { CallPress, Unsubscribe } from '@homecam/protocol'
-import type { Bus } from '../bus/bus'
+import type { Bus } from '../base/bus'
 import type { DeviceRow } from '../database/tables'
 import { CALL_PATIENCE_MS } from '../limits'
 
 /** The call that one app's socket is in. It ends with that socket, and so needs no deadline. */
-export class CallSeat {
+export class CallSubscription {
   private unsubscribe?: Unsubscribe
 
   constructor(

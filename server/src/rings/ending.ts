@@ -1,13 +1,13 @@
 import { RING_DURATION_MS, type RingAnswer } from '@homecam/protocol'
 import { announceAlert, attachThumbnail, insertAlert } from '../alerts/raise'
-import { endsSoon } from '../blobs/patience'
-import { timestamp, type Context } from '../context'
-import { inAccount } from '../database/in-account'
+import { endsSoon } from '../base/concurrency'
+import { Refusal } from '../base/errors'
+import { type Context, inAccount, timestamp } from '../context'
 import type { DeviceRow } from '../database/tables'
 import { existingDevices } from '../devices/devices'
+import { findThumbnail } from '../devices/thumbnails'
 import { push } from '../push/push'
-import { Refusal } from '../refusal'
-import { findThumbnail } from '../thumbnail-files'
+import { announceRing } from './state'
 
 /**
  * One statement picks the winner, so racing phones cannot both pass. The outcome is kept for as
@@ -28,7 +28,7 @@ export async function answerRing(context: Context, device: DeviceRow, answer: Ri
   if (ring.answeredBy !== phoneId) {
     throw new Refusal(409, 'ring_answered', 'Another phone has answered')
   }
-  await push(context, device.ownerId, { type: 'ring_ended', ringId, answeredBy: phoneId })
+  await announceRing(context, device.ownerId, ringId)
 }
 
 export async function expireRings(context: Context) {

@@ -1,7 +1,7 @@
 import { RING_DURATION_MS } from '@homecam/protocol'
 import { hasEventNear } from '../alerts/event-memory'
 import { insertAlert, type Occurrence } from '../alerts/raise'
-import { timestamp, type Context } from '../context'
+import { type Context, timestamp } from '../context'
 import type { DeviceRow } from '../database/tables'
 import { SAME_VISIT_MS } from '../limits'
 

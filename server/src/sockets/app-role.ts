@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto'
-import { appToServerSchema, type AppToServer, type ServerToApp } from '@homecam/protocol'
+import { type AppToServer, appToServerSchema, type ServerToApp } from '@homecam/protocol'
 import { authenticateUser } from '../accounts/sessions'
 import type { SessionRow } from '../database/tables'
 import { findOwnDeviceByRoom } from '../devices/devices'
 import { MAX_PEERS_PER_SOCKET, RELAY_LOGIN_RENEWAL_MS } from '../limits'
-import { CallSeat } from '../rings/call'
-import { ringNews } from '../rings/news'
+import { CallSubscription } from '../rings/call'
+import { ringStates } from '../rings/state'
 import type { Role } from './connection'
 import { peerAlias } from './peer-alias'
 
@@ -31,9 +31,9 @@ export const appRole: Role<SessionRow, AppMessage, ServerToApp> = {
         if (peer?.deviceId === deviceId) app.send({ type: 'signal', peerId: peer.peerId, signal })
       })
     )
-    const call = new CallSeat(bus, session.userId, app.send)
+    const call = new CallSubscription(bus, session.userId, app.send)
     app.hold(call.leave)
-    for (const news of await ringNews(context, session.userId)) app.send(news)
+    for (const news of await ringStates(context, session.userId)) app.send(news)
 
     return async (message) => {
       if (message.type === 'call') return call.take(message.deviceId)

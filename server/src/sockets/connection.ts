@@ -1,6 +1,9 @@
 import { parseMessage, SOCKET_UNAUTHORIZED, type Unsubscribe } from '@homecam/protocol'
+import pLimit from 'p-limit'
 import type { WebSocket } from 'ws'
 import type { z } from 'zod'
+import { Refusal } from '../base/errors'
+import { rateMeter } from '../base/rate-meter'
 import type { Context } from '../context'
 import {
   HELLO_TIMEOUT_MS,
@@ -9,9 +12,7 @@ import {
   SOCKET_MESSAGE_RATE,
   SOCKET_PROBE_INTERVAL_MS,
 } from '../limits'
-import { rateMeter } from '../rate-meter'
-import { Refusal } from '../refusal'
-import type { Roster } from './roster'
+import type { OpenSockets } from './open-sockets'
 
 const POLICY_VIOLATION = 1008
 const SERVER_ERROR = 1011
@@ -49,7 +50,7 @@ export interface Role<Caller extends { id: string }, Message extends Routed, Out
 /** Runs one socket: the hello, pings, limits, and its messages strictly in order. */
 export function serveConnection<Caller extends { id: string }, Message extends Routed, Outbound>(
   context: Context,
-  roster: Roster,
+  openSockets: OpenSockets,
   { socket, address, onGreeted }: Arrival,
   role: Role<Caller, Message, Outbound>
 ) {
@@ -60,13 +61,13 @@ export function serveConnection<Caller extends { id: string }, Message extends R
   peer.hold(dropWhenDead(socket))
 
   let onMessage: ((message: Message) => Promise<unknown>) | undefined
-  let queue: Promise<unknown> = Promise.resolve()
+  const inOrder = pLimit(1)
   let messagesBeforeHello = 0
 
   socket.on('error', (err) => context.log.debug({ err }, 'A socket failed'))
   socket.on('message', (data) => {
     if (messagesLeft() < 0) return refuseFlood()
-    queue = queue.then(() => receive(String(data))).catch(fail)
+    void inOrder(() => receive(String(data)).catch(fail))
   })
 
   function refuseFlood() {
@@ -81,7 +82,7 @@ export function serveConnection<Caller extends { id: string }, Message extends R
     if (message.type === 'ping') return peer.send({ type: 'pong' })
     if (message.type !== 'hello') return onMessage ? onMessage(message) : dismiss()
     if (onMessage) return peer.send({ type: 'error', message: 'Say hello only once' })
-    return roster.admit(socket, () => greet(message.token))
+    return openSockets.admit(socket, () => greet(message.token))
   }
 
   async function greet(token: string) {
@@ -91,7 +92,7 @@ export function serveConnection<Caller extends { id: string }, Message extends R
     const caller = await role.authenticate(context, token)
     clearTimeout(helloTimer)
     onGreeted()
-    peer.hold(roster.add(id, socket))
+    peer.hold(openSockets.add(id, socket))
     onMessage = await role.welcome(context, caller, peer)
   }
 

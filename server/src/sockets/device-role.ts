@@ -1,4 +1,4 @@
-import { deviceToServerSchema, type DeviceToServer, type ServerToDevice } from '@homecam/protocol'
+import { type DeviceToServer, deviceToServerSchema, type ServerToDevice } from '@homecam/protocol'
 import { recentlyEndedSessionIds } from '../accounts/sessions'
 import type { DeviceRow } from '../database/tables'
 import { currentConfig } from '../devices/config'

@@ -1,4 +1,4 @@
-import { digest } from '../secrets'
+import { digest } from '../base/crypto'
 
 /**
  * A device never sees the peer id that an app chose, only this alias. It starts with the id of

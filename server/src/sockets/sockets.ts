@@ -1,4 +1,4 @@
-import { STATUS_CODES, type IncomingMessage, type Server } from 'node:http'
+import { type IncomingMessage, type Server, STATUS_CODES } from 'node:http'
 import type { Duplex } from 'node:stream'
 import { APP_SOCKET_PATH, DEVICE_SOCKET_PATH, MAX_SOCKET_MESSAGE_BYTES } from '@homecam/protocol'
 import { MemoryStore, type Options } from 'express-rate-limit'
@@ -9,21 +9,21 @@ import { Occupancy } from '../http/occupancy'
 import { originRefusal } from '../http/origins'
 import { DIAL_RATE, MAX_UNGREETED_SOCKETS_PER_ADDRESS } from '../limits'
 import { appRole } from './app-role'
-import { serveConnection, type Arrival } from './connection'
+import { type Arrival, serveConnection } from './connection'
 import { deviceRole } from './device-role'
-import { Roster } from './roster'
+import { OpenSockets } from './open-sockets'
 
 /** Serves the app's and the device's socket. Returns the function that ends them all. */
 export function serveSockets(context: Context, server: Server, { senders, origins }: Gate) {
   const sockets = new WebSocketServer({ noServer: true, maxPayload: MAX_SOCKET_MESSAGE_BYTES })
-  const roster = new Roster()
+  const openSockets = new OpenSockets()
   const ungreeted = new Occupancy()
   const dials = new MemoryStore()
   dials.init(DIAL_RATE as Options)
 
   const handlers = new Map<string | undefined, (arrival: Arrival) => void>([
-    [APP_SOCKET_PATH, (arrival) => serveConnection(context, roster, arrival, appRole)],
-    [DEVICE_SOCKET_PATH, (arrival) => serveConnection(context, roster, arrival, deviceRole)],
+    [APP_SOCKET_PATH, (arrival) => serveConnection(context, openSockets, arrival, appRole)],
+    [DEVICE_SOCKET_PATH, (arrival) => serveConnection(context, openSockets, arrival, deviceRole)],
   ])
 
   server.on('upgrade', (request, stream, head) => void upgrade(request, stream, head))

@@ -1,7 +1,7 @@
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs'
 import { join } from 'node:path'
 import { inject, onTestFinished } from 'vitest'
-import { connectStores } from '../../src/stores'
+import { connectStores } from '../../src/storage/stores'
 
 /** Set when the tests run on PostgreSQL and an S3 store. */
 export const elsewhere: any = inject('elsewhere' as never)
@@ -72,7 +72,7 @@ export async function everythingStoredIn(dataDir: string) {
 
 async function objectsIn(dataDir: string, folder = '') {
   const { ListObjectsV2Command } = await import('@aws-sdk/client-s3')
-  const { clientFor } = await import('../../src/blobs/bucket')
+  const { clientFor } = await import('../../src/storage/bucket')
   const { client, Bucket, prefix } = clientFor(await storageIn(dataDir))
   const Prefix = prefix + folder
   const { Contents = [] } = await client.send(new ListObjectsV2Command({ Bucket, Prefix }))

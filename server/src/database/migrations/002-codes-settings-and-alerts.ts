@@ -1,4 +1,4 @@
-import { sql, type Kysely } from 'kysely'
+import { type Kysely, sql } from 'kysely'
 import { createIndexes, key, partOf, required } from './columns'
 
 export async function up(db: Kysely<unknown>) {

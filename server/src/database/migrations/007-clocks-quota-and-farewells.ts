@@ -1,4 +1,4 @@
-import { sql, type ColumnDefinitionBuilder as Column, type Kysely } from 'kysely'
+import { type ColumnDefinitionBuilder as Column, type Kysely, sql } from 'kysely'
 import { createIndexes, key, required, unique } from './columns'
 
 const counter = (column: Column) => column.notNull().defaultTo(0)
