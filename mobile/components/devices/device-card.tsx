@@ -1,5 +1,4 @@
 import type { Device } from '@homecam/protocol'
-import { router } from 'expo-router'
 import BatteryFull from 'lucide-react-native/icons/battery-full'
 import BatteryLow from 'lucide-react-native/icons/battery-low'
 import BatteryMedium from 'lucide-react-native/icons/battery-medium'
@@ -13,7 +12,7 @@ import { Card } from '@/components/ui/card'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { useCardTexts } from '@/lib/devices/use-card-texts'
-import { startWatching } from '@/lib/live'
+import { openLiveView } from '@/lib/live/open-live-view'
 import { useNetwork } from '@/lib/platform/network'
 import { DEVICE_ICONS } from './device-icons'
 import { DeviceThumbnail } from './device-thumbnail'
@@ -30,7 +29,7 @@ export const DeviceCard = memo(function DeviceCard({ device }: { device: Device 
       aria-label={[device.name, place, status, trouble, battery, unread].filter(Boolean).join(', ')}
       disabled={phoneOffline}
       className="grow rounded-lg active:opacity-80"
-      onPress={() => openLiveView(device)}>
+      onPress={() => openLiveView(device.id)}>
       <Card className="grow web:hover:border-muted">
         <View className="aspect-video w-full">
           <DeviceThumbnail
@@ -83,12 +82,6 @@ export const DeviceCard = memo(function DeviceCard({ device }: { device: Device 
     </Pressable>
   )
 })
-
-/** The picture is asked for first, so that it travels while the screen mounts. */
-function openLiveView(device: Device) {
-  startWatching(device)
-  router.push(`/live/${device.id}`, { dangerouslySingular: true })
-}
 
 function batteryIcon(percent: number) {
   if (percent <= 25) return BatteryLow

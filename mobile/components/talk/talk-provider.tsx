@@ -1,16 +1,19 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router'
 import { useCallback, useMemo, type ReactNode } from 'react'
 import { holdCall, LISTENING_MS, setInCall } from '@/lib/alerts/ring/call'
+import { isRinging, useRings } from '@/lib/alerts/ring/rings'
 import { useWhileInFront } from '@/lib/base/navigation'
 import { linkTo } from '@/lib/live/link/links'
 import { useLive } from '@/lib/live/screen/live-context'
 import { canOnlyListen, Talk } from '@/lib/live/talk/talk'
 import { TalkContext } from '@/lib/live/talk/talk-context'
 
+const rings = { isRinging, subscribe: useRings.subscribe }
+
 /** Gives Live View a talk, which `?talk=1` starts as a call and leaving the screen ends. */
 export function TalkProvider({ children }: { children: ReactNode }) {
   const { device, view } = useLive()
-  const talk = useMemo(() => new Talk(linkTo(device.id), view), [device.id, view])
+  const talk = useMemo(() => new Talk(linkTo(device.id), view, rings), [device.id, view])
   const isAnswered = useLocalSearchParams<{ talk?: string }>().talk === '1'
 
   useFocusEffect(

@@ -2,7 +2,7 @@ import Mic from 'lucide-react-native/icons/mic'
 import { useTranslation } from 'react-i18next'
 import { View, type ViewProps } from 'react-native'
 import { cn } from '@/lib/base/theme/cn'
-import { useMicrophoneOpen } from '@/lib/live/talk/talk-context'
+import { useMicrophoneOpen } from '@/lib/live/talk/talk'
 import { Icon } from './icon'
 import { Text } from './text'
 

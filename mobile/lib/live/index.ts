@@ -1,5 +1,3 @@
-export { fileLine, runLinks } from './link/links'
-export { startWatching } from './sessions'
+export { fileLine, runLinks, usePreconnect } from './link/links'
+export { useLiveView } from './live-view'
 export type * from './types'
-export { useLiveView } from './use-live-view'
-export { usePreconnect } from './link/links'

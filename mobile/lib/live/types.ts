@@ -53,26 +53,33 @@ export interface LiveMeasures {
   relayed: boolean
 }
 
-export interface LiveState {
+/** What a watcher wants of a channel. */
+export interface Preferences {
+  quality: Quality
+  muted: boolean
+}
+
+/** What has really arrived of a channel. */
+export interface SessionState {
   phase: LivePhase
-  /** Changes only with the connection. Give it to `VideoView`. */
+  /** Changes only with the connection or the channel. Give it to `VideoView`. */
   picture: Picture | null
   /** How far `VideoView` has to turn it, where the receiver does not. */
   turn: Rotation
   /** When the picture on screen was last fresh, by `Date.now()`. Null while there is none. */
   freshAt: number | null
-  channel: number
-  /** What the user chose. */
-  quality: Quality
   /** What is arriving. */
   rendition: Rendition | null
   /** Why SD is arriving though HD was chosen. Null during the brief SD start, too. */
   steppedDown: 'slow_link' | 'cannot_decode' | null
   source: ChannelStatus | null
-  muted: boolean
   /** False only while the device says that this channel has none. */
   hasSpeaker: boolean
   measures: LiveMeasures | null
+}
+
+export interface LiveState extends SessionState, Preferences {
+  channel: number
 }
 
 export interface LiveView {

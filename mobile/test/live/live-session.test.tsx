@@ -8,21 +8,22 @@ import { VideoView } from '@/components/live/video-view'
 import { queryClient } from '@/lib/base/api/query-client'
 import { serverLine } from '@/lib/base/api/server-line'
 import { useToast } from '@/lib/base/toast'
-import { fileLine, runLinks, startWatching, useLiveView } from '@/lib/live'
+import { fileLine, runLinks, useLiveView } from '@/lib/live'
 import { linkTo } from '@/lib/live/link/links'
-import { sessionFor, watch } from '@/lib/live/sessions'
+import { viewFor } from '@/lib/live/live-view'
+import { sessionFor } from '@/lib/live/session/session'
 import { networkChanges, useNetwork } from '@/lib/platform/network'
 import { makeDevice, uuid } from '../support/fixtures'
 import { CAMERA_CLOCK_AHEAD_MS, fakeCamera, LAG_MS } from './fake-camera'
 
-let camera, device, session, stops, setAppState
+let camera, device, view, stops, setAppState
 let devices = 0
 
 const wait = (ms: number) => jest.advanceTimersByTimeAsync(ms)
-const state = () => session.store.getState()
+const state = () => view.store.getState()
 
 async function watchLive() {
-  stops.push(watch(device.id))
+  stops.push(view.show())
   await wait(1500)
   expect(state().phase).toBe('live')
 }
@@ -40,7 +41,7 @@ beforeEach(() => {
   device = makeDevice({ id: uuid(++devices) })
   queryClient.setQueryData(['devices'], [device])
   camera = fakeCamera()
-  session = sessionFor(device.id)
+  view = viewFor(device.id)
   stops = [runLinks(), camera.stop]
 })
 
@@ -57,7 +58,7 @@ describe('the start', () => {
     await wait(1000)
     expect(camera.request).toBeUndefined()
     expect(camera.peer.candidates).toHaveLength(1)
-    startWatching(device)
+    view.preload()
     expect(camera.request).toEqual({ type: 'play', channel: 0, rendition: 'hd' })
     await watchLive()
     expect(camera.offers).toHaveLength(1)
@@ -72,25 +73,25 @@ describe('the start', () => {
 
   it('mounts the view only once there is a track, and is live at its first frame', async () => {
     camera.flowing = false
-    stops.push(watch(device.id))
+    stops.push(view.show())
     render(<VideoView {...state()} />)
     expect(screen.queryByTestId('rtc-view')).toBeNull()
     await wait(100)
     screen.rerender(<VideoView {...state()} />)
-    const view = screen.getByTestId('rtc-view')
-    expect(view.props).toMatchObject({ streamURL: 'stream-0', objectFit: 'contain', zOrder: 0 })
+    const shown = screen.getByTestId('rtc-view')
+    expect(shown.props).toMatchObject({ streamURL: 'stream-0', objectFit: 'contain', zOrder: 0 })
     expect(state().phase).toBe('connecting')
-    fireEvent(view, 'dimensionsChange')
+    fireEvent(shown, 'dimensionsChange')
     expect(state().phase).toBe('live')
   })
 
   it('is not live while a long replay is still being decoded', async () => {
     camera.replayed = 250
-    stops.push(watch(device.id))
+    stops.push(view.show())
     await wait(500)
     state().picture.painted.emit()
     expect(state().phase).toBe('connecting')
-    expect(session.moment()).toBeNull()
+    expect(view.moment()).toBeNull()
     camera.peer.video.framesDecoded += 250
     await wait(100)
     expect(state().phase).toBe('live')
@@ -98,7 +99,7 @@ describe('the start', () => {
 
   it('is live after a replay of which the decoder dropped the most', async () => {
     camera.replayed = 250
-    stops.push(watch(device.id))
+    stops.push(view.show())
     await wait(500)
     camera.peer.video.framesDecoded += 10
     camera.peer.video.framesDropped += 240
@@ -117,7 +118,7 @@ describe('the start', () => {
   })
 
   it('stops a stream whose screen never opened', async () => {
-    startWatching(device)
+    view.preload()
     await wait(6000)
     expect(camera.peer.connectionState).toBe('closed')
   })
@@ -137,7 +138,7 @@ describe('the status', () => {
 
   it("names the frame on screen by the camera's clock, less the delay", async () => {
     await watchLive()
-    const behindMs = performance.now() + CAMERA_CLOCK_AHEAD_MS - session.moment().at
+    const behindMs = performance.now() + CAMERA_CLOCK_AHEAD_MS - view.moment().at
     expect(behindMs).toBeGreaterThanOrEqual(LAG_MS)
     expect(behindMs).toBeLessThan(LAG_MS + 50)
   })
@@ -149,7 +150,7 @@ describe('the status', () => {
     await wait(2000)
     expect(state()).toMatchObject({ phase: 'reconnecting', picture, measures: null })
     expect(Math.abs(Date.now() - state().freshAt - 2000)).toBeLessThan(350)
-    expect(session.moment()).toBeNull()
+    expect(view.moment()).toBeNull()
     camera.fault = 'silent'
     await wait(100)
     expect(state()).toMatchObject({ phase: 'source_fault', source: { fault: 'silent' } })
@@ -171,7 +172,7 @@ describe('the status', () => {
 
   it('calls a camera offline that the server cannot reach, and dials when it returns', async () => {
     camera.registered = false
-    stops.push(watch(device.id))
+    stops.push(view.show())
     await wait(4500)
     expect(state().phase).toBe('device_offline')
     camera.registered = true
@@ -186,10 +187,10 @@ describe('the status', () => {
       queryClient.setQueryData(['devices'], [{ ...device, status: 'offline' }])
       camera.registered = false
       useNetwork.setState({ offline: phase === 'phone_offline' })
-      stops.push(watch(device.id))
+      stops.push(view.show())
       await wait(4500)
       expect(state().phase).toBe(phase)
-      session.retry()
+      view.retry()
       await wait(1000)
       expect(state().phase).toBe('connecting')
       await wait(3500)
@@ -200,7 +201,7 @@ describe('the status', () => {
   it('blames a camera that dies, and never the phone', async () => {
     await watchLive()
     const phases = new Set()
-    stops.push(session.store.subscribe(({ phase }) => phases.add(phase)))
+    stops.push(view.store.subscribe(({ phase }) => phases.add(phase)))
     Object.assign(camera, { reachable: false, registered: false })
     await wait(3000)
     camera.reachable = true
@@ -210,7 +211,7 @@ describe('the status', () => {
 
   it('says that a new source has yet to give a picture', async () => {
     Object.assign(camera, { size: null, flowing: false })
-    stops.push(watch(device.id))
+    stops.push(view.show())
     await wait(500)
     expect(state().phase).toBe('source_starting')
   })
@@ -256,7 +257,7 @@ describe('a channel', () => {
     camera.deadChannels = [1]
     await watchLive()
     const playOne = holdFrames(5)
-    session.setChannel(1)
+    view.setChannel(1)
     for (let frame = 0; frame < 5; frame++) {
       await playOne()
       expect(state()).toMatchObject({ phase: 'source_fault', freshAt: null })
@@ -270,7 +271,8 @@ describe('a channel', () => {
     await watchLive()
     Object.assign(camera, { replayed: 0, flowing: false })
     const playOne = holdFrames(5)
-    session.setChannel(1)
+    view.setChannel(1)
+    state().picture.painted.emit()
     for (let frame = 0; frame < 5; frame++) {
       await playOne()
       expect(state()).toMatchObject({ phase: 'connecting', freshAt: null })
@@ -280,17 +282,71 @@ describe('a channel', () => {
     expect(state().phase).toBe('live')
   })
 
+  it('is switched by one message, with the sound left on', async () => {
+    await watchLive()
+    view.setMuted(false)
+    await wait(100)
+    camera.commands.length = 0
+    view.setChannel(1)
+    await wait(2000)
+    expect(camera.commands).toEqual([{ type: 'play', channel: 1, rendition: 'hd' }])
+    expect(state()).toMatchObject({ phase: 'live', muted: false })
+    expect(InCallManager.stop).not.toHaveBeenCalled()
+  })
+
   it('that a restarted recorder no longer has is said to be gone', async () => {
     await watchLive()
-    session.setChannel(1)
+    view.setChannel(1)
     await wait(500)
     camera.channels = 1
     networkChanges.emit()
     await wait(500)
     expect(state().phase).toBe('no_channel')
-    session.setChannel(0)
+    view.setChannel(0)
     await wait(500)
     expect(state().phase).toBe('live')
+  })
+})
+
+describe('many at once', () => {
+  const TILE = { quality: 'sd', muted: true } as const
+
+  function watchTile(channel: number) {
+    const [tile, session] = [{}, sessionFor(device.id, channel)]
+    session.watch(tile, TILE)
+    stops.push(() => session.leave(tile))
+  }
+
+  it('plays each channel on a connection of its own', async () => {
+    await watchLive()
+    watchTile(1)
+    await wait(100)
+    expect(camera.offers.map(({ play }) => play)).toEqual([
+      { channel: 0, rendition: 'hd' },
+      { channel: 1, rendition: 'sd' },
+    ])
+    stops.pop()()
+    await wait(800)
+    expect(RTCPeerConnection.all.map((peer) => peer.connectionState)).toEqual(['new', 'closed'])
+  })
+
+  it('shares one stream of a channel, at the most that any watcher wants', async () => {
+    watchTile(0)
+    await watchLive()
+    expect([camera.offers.length, camera.request.rendition]).toEqual([1, 'hd'])
+    stops.pop()()
+    expect([camera.request.rendition, state().quality]).toEqual(['sd', 'hd'])
+  })
+
+  it('keeps the loudspeaker until the last view is muted', async () => {
+    const other = viewFor(uuid(++devices))
+    stops.push(view.show(), other.show())
+    view.setMuted(false)
+    other.setMuted(false)
+    view.setMuted(true)
+    expect(InCallManager.stop).not.toHaveBeenCalled()
+    other.setMuted(true)
+    expect(InCallManager.stop).toHaveBeenCalledTimes(1)
   })
 })
 
@@ -310,7 +366,7 @@ test('a covered screen gets no stream, and returns on its connection and channel
   stops.push(camera.stop)
   act(() => router.push('/live'))
   await pass(1000)
-  session.setChannel(1)
+  view.setChannel(1)
   act(() => router.push('/settings'))
   await pass(60_000)
   expect(camera.request).toBeUndefined()
@@ -322,7 +378,7 @@ test('a covered screen gets no stream, and returns on its connection and channel
   expect(state().phase).toBe('live')
   expect(camera.offers).toHaveLength(1)
 
-  session.setMuted(false)
+  view.setMuted(false)
   act(() => router.push('/settings'))
   expect(state().muted).toBe(true)
   expect(InCallManager.stop).toHaveBeenCalledTimes(1)
@@ -348,19 +404,19 @@ describe('recovery', () => {
   })
 
   it('keeps a connection that has had sound for as long as no other could be made', async () => {
-    await watchLive()
     stops.push(fileLine(device.id).hold())
+    await watchLive()
     const { peer } = camera
-    session.setMuted(false)
+    view.setMuted(false)
     serverLine.state = 'down'
-    session.pause()
+    stops.pop()()
     await wait(10_000)
     expect(fileLine(device.id).isOpen).toBe(true)
-    session.start()
+    stops.push(view.show())
     await wait(500)
     expect(state().phase).toBe('live')
 
-    session.pause()
+    stops.pop()()
     await wait(1000)
     serverLine.state = 'ready'
     serverLine.changes.emit('ready')
@@ -403,7 +459,7 @@ describe('recovery', () => {
 describe('choices', () => {
   it('steps down to SD, then to VP8, when packets come and nothing decodes', async () => {
     camera.undecodable = ['hd', 'sd']
-    stops.push(watch(device.id))
+    stops.push(view.show())
     await wait(5500)
     expect(camera.commands.map(({ rendition }) => rendition)).toEqual(['hd', 'sd', 'vp8'])
     expect(state()).toMatchObject({ phase: 'live', steppedDown: 'cannot_decode' })
@@ -442,7 +498,7 @@ describe('choices', () => {
     camera.slowLink = true
     await wait(100)
     expect(state().steppedDown).toBe('slow_link')
-    session.setQuality('sd')
+    view.setQuality('sd')
     stops.pop()()
     await watchLive()
     expect(camera.request.rendition).toBe('sd')
@@ -451,16 +507,16 @@ describe('choices', () => {
 
   it('is not live on a new channel until that channel shows', async () => {
     await watchLive()
-    session.setChannel(1)
-    expect(session.moment()).toBeNull()
+    view.setChannel(1)
+    expect(view.moment()).toBeNull()
     await wait(500)
-    expect(session.moment().channel).toBe(1)
+    expect(view.moment().channel).toBe(1)
   })
 
   it('gives the sound back in the background and while the device is offline', async () => {
     const holds = () => InCallManager.start.mock.calls.length > InCallManager.stop.mock.calls.length
     await watchLive()
-    session.setMuted(false)
+    view.setMuted(false)
     expect(holds()).toBe(true)
     setAppState('background')
     expect(holds()).toBe(false)
@@ -474,12 +530,12 @@ describe('choices', () => {
 
   it('negotiates sound only when unmuted, on the loudspeaker, and gives it back', async () => {
     await watchLive()
-    session.setMuted(false)
-    session.setMuted(true)
+    view.setMuted(false)
+    view.setMuted(true)
     await wait(100)
     const offers = camera.commands.filter(({ type }) => type === 'offer').map(({ sdp }) => sdp)
     expect(offers.at(-1)).toBe('video recvonly,audio inactive')
-    session.setMuted(false)
+    view.setMuted(false)
     await wait(100)
     expect(camera.commands.at(-1).sdp).toBe('video recvonly,audio recvonly')
     expect(InCallManager.start).toHaveBeenLastCalledWith({ media: 'video' })

@@ -3,7 +3,7 @@ import { mediaDevices } from 'react-native-webrtc'
 import { queryClient } from '@/lib/base/api/query-client'
 import { runLinks } from '@/lib/live'
 import { linkTo } from '@/lib/live/link/links'
-import { sessionFor, watch } from '@/lib/live/sessions'
+import { viewFor } from '@/lib/live/live-view'
 import { Talk, UNANSWERED_MS } from '@/lib/live/talk/talk'
 import { fakeCamera } from '../live/fake-camera'
 import { makeDevice } from '../support/fixtures'
@@ -34,8 +34,8 @@ beforeEach(async () => {
   })
   queryClient.setQueryData(['devices'], [device])
   camera = fakeCamera()
-  talk = new Talk(linkTo(device.id), sessionFor(device.id))
-  stops = [() => talk.stop(), watch(device.id), runLinks(), camera.stop]
+  talk = new Talk(linkTo(device.id), viewFor(device.id), { isRinging: () => false })
+  stops = [() => talk.stop(), viewFor(device.id).show(), runLinks(), camera.stop]
   await wait(1500)
 })
 
@@ -57,7 +57,7 @@ it('talks and listens after one offer, resumes by id, and releases the microphon
   expect(talk.store.getState().accepted).toBe(true)
   expect(audio().sender.track).toBe(track)
 
-  sessionFor(device.id).setMuted(true)
+  viewFor(device.id).setMuted(true)
   await wait(100)
   expect(audio().direction).toBe('sendonly')
   talk.stop()

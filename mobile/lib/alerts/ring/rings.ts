@@ -9,8 +9,6 @@ import { i18n } from '@/lib/base/i18n'
 import { newId } from '@/lib/base/new-id'
 import { onAccountChange } from '@/lib/base/session'
 import { showToast } from '@/lib/base/toast'
-import { findDevice } from '@/lib/devices/device-list'
-import { startWatching } from '@/lib/live'
 import { openLiveView } from '@/lib/live/open-live-view'
 import { setTimer } from '@/lib/platform/background-timer'
 import { notifier } from '@/lib/platform/notifications/notifier'
@@ -118,8 +116,6 @@ function settle(id: string, outcome: Outcome) {
   if (!ring) return
   if (outcome !== 'won') return showToast(i18n.t(`ring.${outcome}`))
   holdCall(ring.deviceId, CALL_SETUP_MS)
-  const device = findDevice(ring.deviceId)
-  if (device) startWatching(device)
   openLiveView(ring.deviceId, { talk: '1' })
 }
 

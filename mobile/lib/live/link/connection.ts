@@ -21,10 +21,17 @@ const UNANSWERED_TICKS = 8
 const PLAYING = { pingTicks: 2, quietTicks: 4, deadTicks: 9 }
 const IDLE = { pingTicks: 8, quietTicks: 14, deadTicks: 25 }
 
-export interface ConnectionOptions {
+/** The owner of a play request. Links and connections read it, and keep no copy. */
+export interface Player {
+  readonly request: PlayRequest
+  readonly wantsSound: boolean
+}
+
+interface ConnectionOptions {
   peerId: string
   iceServers: IceServer[]
-  play: PlayRequest | undefined
+  /** Undefined while nothing is to be sent. */
+  player: () => Player | undefined
   /** How long it may take to open. */
   patienceMs: number
   signal: (signal: Signal) => void
@@ -49,8 +56,7 @@ export class Connection {
   private fileChannel: RTCDataChannel
   private stream?: MediaStream
   private sparePicture?: Picture
-  private request: PlayRequest | undefined
-  private soundOn = false
+  private pace = IDLE
   private timer = setInterval(() => this.tick(), TICK_MS)
   private ticks = 0
   private silentTicks = 0
@@ -58,7 +64,6 @@ export class Connection {
 
   constructor(private options: ConnectionOptions) {
     this.peerId = options.peerId
-    this.request = options.play
     this.peer = rtc.createPeerConnection({
       iceServers: options.iceServers.map((server) => ({ ...server })),
       bundlePolicy: 'max-bundle',
@@ -76,7 +81,7 @@ export class Connection {
     this.fileChannel = this.openChannel(FILES_CHANNEL, (data) => {
       this.files.emit(typeof data === 'string' ? data : new Uint8Array(data))
     })
-    this.negotiation.begin(options.play)
+    this.negotiation.begin(this.request)
   }
 
   get hasHadSound() {
@@ -96,15 +101,20 @@ export class Connection {
     }
   }
 
-  play(request: PlayRequest | undefined) {
-    if (!this.request) this.silentTicks = 0
-    this.request = request
+  ask() {
+    this.askForPicture()
+    this.askForSound()
+  }
+
+  askForPicture() {
+    const { request } = this
+    if (this.pace === IDLE) this.silentTicks = 0
+    this.pace = request ? PLAYING : IDLE
     this.send(request ? { type: 'play', ...request } : { type: 'pause' })
   }
 
-  setSound(on: boolean) {
-    this.soundOn = on
-    if (this.state === 'open') this.negotiation.setSound(on)
+  askForSound() {
+    if (this.state === 'open') this.negotiation.setSound(this.options.player()?.wantsSound ?? false)
   }
 
   /** For an open connection. Resolves with whether it worked. */
@@ -146,8 +156,8 @@ export class Connection {
     this.peer.close()
   }
 
-  private get pace() {
-    return this.request ? PLAYING : IDLE
+  private get request() {
+    return this.options.player()?.request
   }
 
   private openChannel(
@@ -171,8 +181,7 @@ export class Connection {
     this.state = 'open'
     this.silentTicks = 0
     this.ping()
-    this.play(this.request)
-    this.setSound(this.soundOn)
+    this.ask()
     this.opened.emit()
   }
 
@@ -223,7 +232,7 @@ function sendOn(channel: RTCDataChannel, text: string) {
 const SAMPLES = 16
 
 /** The camera's clock as seen from here. The quickest recent round trip gives the best reading. */
-export class CameraClock {
+class CameraClock {
   private samples: { offset: number; roundTripMs: number }[] = []
 
   add(sentAt: number, cameraAt: number) {

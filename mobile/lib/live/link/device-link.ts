@@ -1,6 +1,6 @@
-import { Emitter, type IceServer, type PlayRequest, type Signal } from '@homecam/protocol'
+import { Emitter, type IceServer, type Signal } from '@homecam/protocol'
 import type { FileLine } from '@/lib/live/types'
-import { Connection } from './connection'
+import { Connection, type Player } from './connection'
 
 const REDIAL_MS = 500
 const MAX_IDLE_REDIAL_MS = 30_000
@@ -11,8 +11,8 @@ const DRAIN_MS = 700
 /** Silence this soon after a new line to the server means a restart, or a move to another network. */
 const NEW_LINE_MS = 1500
 
-export interface Switchboard {
-  readonly inForeground: boolean
+export interface Signalling {
+  isInForeground(): boolean
   /** Null while no offer can be sent to this device. */
   route(deviceId: string): {
     iceServers: IceServer[]
@@ -22,24 +22,25 @@ export interface Switchboard {
   doubt(): void
 }
 
-/** Keeps one connection to a device for as long as anything needs it. */
+/** Keeps one connection to a device for as long as anything needs it. It plays one channel. */
 export class DeviceLink {
   /** Fires with each new attempt, before it opens. */
   readonly dialled = new Emitter<Connection>()
-  readonly foregroundChanges = new Emitter()
   readonly files: FileLine
   connection?: Connection
+  player?: Player
+  /** The channel that has just stopped, whose last frames may still arrive. */
+  drainingChannel?: number
   unreachableSince: number | null = null
 
   private holds = { screen: 0, captures: 0 }
-  private request?: PlayRequest
   private failures = 0
   private reachableAt = -Infinity
   private redial?: ReturnType<typeof setTimeout>
 
   constructor(
     private deviceId: string,
-    private switchboard: Switchboard
+    private signalling: Signalling
   ) {
     const isOpen = () => this.connection?.state === 'open'
     this.files = {
@@ -54,11 +55,6 @@ export class DeviceLink {
     }
   }
 
-  /** What the camera is asked to send. */
-  get playing() {
-    return this.switchboard.inForeground ? this.request : undefined
-  }
-
   hold(holder: keyof DeviceLink['holds']) {
     let released = false
     this.holds[holder]++
@@ -71,11 +67,17 @@ export class DeviceLink {
     }
   }
 
-  play(request: PlayRequest | undefined) {
-    this.request = request
-    this.connection?.play(this.playing)
-    if (request) this.refresh()
-    else this.drain()
+  /** Keeps the device connected and sending what `player` wants, until the returned function is called. */
+  play(player: Player) {
+    this.player = player
+    this.connection?.ask()
+    const release = this.hold('screen')
+    this.refresh()
+    return () => {
+      this.player = undefined
+      this.drain(player.request.channel)
+      release()
+    }
   }
 
   /** Dials or hangs up at once, as the present need says. */
@@ -94,9 +96,8 @@ export class DeviceLink {
 
   /** A transfer keeps its connection in the background, but no picture is sent there. */
   foregroundChanged() {
-    this.connection?.play(this.playing)
+    this.connection?.ask()
     this.refresh()
-    this.foregroundChanges.emit()
   }
 
   /** The camera has a new line to the server. An offer sent before that is lost. */
@@ -113,35 +114,39 @@ export class DeviceLink {
   }
 
   /** Closing at once would drop the last commands, such as a hang-up or a pan-tilt stop. */
-  private drain() {
+  private drain(channel: number) {
     if (!this.connection) return
+    this.drainingChannel = channel
+    // A switch of channel brings the next player at once, and needs no pause between them.
+    void Promise.resolve().then(() => this.player ?? this.connection?.ask())
     const release = this.hold('screen')
     setTimeout(() => {
       release()
-      if (this.request) return
+      if (this.drainingChannel === channel) this.drainingChannel = undefined
+      if (this.player) return
       // Without the server there would be no successor, so `reachable` replaces it later.
-      if (this.holdsUnusedSound && this.switchboard.route(this.deviceId)) this.replace()
+      if (this.holdsUnusedSound && this.signalling.route(this.deviceId)) this.replace()
       else this.connection?.prepareNextPicture()
     }, DRAIN_MS)
   }
 
   /** On iOS a connection that has carried sound keeps hold of the audio session. */
   private get holdsUnusedSound() {
-    return !this.request && this.connection?.hasHadSound
+    return !this.player && this.connection?.hasHadSound
   }
 
   private get isWanted() {
-    return this.holds.captures > 0 || (this.holds.screen > 0 && this.switchboard.inForeground)
+    return this.holds.captures > 0 || (this.holds.screen > 0 && this.signalling.isInForeground())
   }
 
   private dial() {
-    const route = this.switchboard.route(this.deviceId)
+    const route = this.signalling.route(this.deviceId)
     if (!route) return this.redialIn(REDIAL_MS)
     const peerId = `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`
     const connection = new Connection({
       peerId,
       iceServers: route.iceServers,
-      play: this.playing,
+      player: () => (this.signalling.isInForeground() ? this.player : undefined),
       patienceMs: PATIENCE_MS[Math.min(this.failures, PATIENCE_MS.length - 1)]!,
       signal: (signal) => route.signal(peerId, signal),
     })
@@ -160,14 +165,14 @@ export class DeviceLink {
 
   private wentQuiet() {
     if (Date.now() - this.reachableAt < NEW_LINE_MS) this.replace()
-    else this.switchboard.doubt()
+    else this.signalling.doubt()
   }
 
   private lost() {
     this.connection = undefined
-    this.switchboard.doubt()
+    this.signalling.doubt()
     const backOffMs = Math.min(REDIAL_MS * 2 ** this.failures, MAX_IDLE_REDIAL_MS)
-    this.redialIn(this.failures === 0 ? 0 : this.request ? REDIAL_MS : backOffMs)
+    this.redialIn(this.failures === 0 ? 0 : this.player ? REDIAL_MS : backOffMs)
     this.failures++
   }
 

@@ -1,4 +1,4 @@
-import type { Device, IceServer, ServerToApp } from '@homecam/protocol'
+import { Emitter, type Device, type IceServer, type ServerToApp } from '@homecam/protocol'
 import { useFocusEffect } from 'expo-router'
 import { useCallback } from 'react'
 import { AppState } from 'react-native'
@@ -6,16 +6,16 @@ import { serverLine } from '@/lib/base/api/server-line'
 import { onAccountChange } from '@/lib/base/session'
 import { findDevice } from '@/lib/devices/device-list'
 import { networkChanges } from '@/lib/platform/network'
-import { DeviceLink, type Switchboard } from './device-link'
+import { DeviceLink, type Signalling } from './device-link'
 
-const links = new Map<string, DeviceLink>()
+export const foregroundChanges = new Emitter()
+
+/** By device. The first carries its captures and talk, and the others only play further channels. */
+const links = new Map<string, [DeviceLink, ...DeviceLink[]]>()
 let iceServers: IceServer[] = []
 
-const switchboard: Switchboard = {
-  // iOS is "inactive" under a share sheet or a permission prompt.
-  get inForeground() {
-    return AppState.currentState !== 'background'
-  },
+const signalling: Signalling = {
+  isInForeground,
   route(deviceId) {
     const roomId = findDevice(deviceId)?.streamRoomId
     if (!roomId || serverLine.state !== 'ready') return null
@@ -27,10 +27,20 @@ const switchboard: Switchboard = {
   doubt: () => serverLine.check(),
 }
 
+/** iOS is "inactive" under a share sheet or a permission prompt. */
+export function isInForeground() {
+  return AppState.currentState !== 'background'
+}
+
 export function linkTo(deviceId: string) {
-  const link = links.get(deviceId) ?? new DeviceLink(deviceId, switchboard)
-  links.set(deviceId, link)
-  return link
+  return linksTo(deviceId)[0]
+}
+
+/** The first link on which nothing plays. */
+export function idleLinkTo(deviceId: string) {
+  const known = linksTo(deviceId)
+  if (known.every(({ player }) => player)) known.push(new DeviceLink(deviceId, signalling))
+  return known.find(({ player }) => !player)!
 }
 
 export function fileLine(deviceId: string) {
@@ -39,16 +49,14 @@ export function fileLine(deviceId: string) {
 
 /** Keeps every device's link in step with the server, the network and the app's state. */
 export function runLinks() {
-  const everyLink = (action: (link: DeviceLink) => void) => () => links.forEach(action)
-  const appState = AppState.addEventListener(
-    'change',
-    everyLink((link) => link.foregroundChanged())
-  )
+  const everyLink = (action: (link: DeviceLink) => void) => () => allLinks().forEach(action)
+  const appState = AppState.addEventListener('change', () => foregroundChanges.emit())
   const stops = [
     () => appState.remove(),
+    foregroundChanges.on(everyLink((link) => link.foregroundChanged())),
     serverLine.messages.on(receive),
     serverLine.changes.on(
-      (state) => state === 'ready' && links.forEach((link) => link.reachable())
+      (state) => state === 'ready' && allLinks().forEach((link) => link.reachable())
     ),
     networkChanges.on(everyLink((link) => link.replace())),
     onAccountChange(everyLink((link) => link.replace())),
@@ -56,11 +64,21 @@ export function runLinks() {
   return () => stops.forEach((stop) => stop())
 }
 
+function linksTo(deviceId: string) {
+  const known = links.get(deviceId) ?? [new DeviceLink(deviceId, signalling)]
+  links.set(deviceId, known)
+  return known
+}
+
+function allLinks() {
+  return [...links.values()].flat()
+}
+
 function receive(message: ServerToApp) {
   if (message.type === 'ready') iceServers = message.iceServers
-  if (message.type === 'reachable') links.get(message.deviceId)?.reachable()
+  if (message.type === 'reachable') links.get(message.deviceId)?.forEach((link) => link.reachable())
   if (message.type !== 'signal' && message.type !== 'refused') return
-  const link = [...links.values()].find(({ connection }) => connection?.peerId === message.peerId)
+  const link = allLinks().find(({ connection }) => connection?.peerId === message.peerId)
   if (message.type === 'signal') link?.connection?.receiveSignal(message.signal)
   else if (link?.connection?.state === 'opening') link.refused()
 }

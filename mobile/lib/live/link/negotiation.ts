@@ -1,9 +1,10 @@
 import type { PlayRequest, Signal } from '@homecam/protocol'
+import pLimit from 'p-limit'
 
 /** The offers and answers of one connection, one step at a time. */
 export class Negotiation {
   answered = false
-  private steps = Promise.resolve()
+  private inTurn = pLimit(1)
   private early: RTCIceCandidateInit[] = []
   private audio?: RTCRtpTransceiver
   private awaitingAnswer = false
@@ -90,6 +91,6 @@ export class Negotiation {
   }
 
   private enqueue(step: () => void | Promise<void>) {
-    this.steps = this.steps.then(step).catch(() => this.ways.fail())
+    this.inTurn(step).catch(() => this.ways.fail())
   }
 }

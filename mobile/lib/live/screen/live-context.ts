@@ -1,8 +1,7 @@
 import type { Device } from '@homecam/protocol'
 import { createContext, useContext } from 'react'
 import { useStore } from 'zustand'
-import type { LiveView } from '@/lib/live'
-import type { LiveState } from '@/lib/live/types'
+import type { LiveState, LiveView } from '@/lib/live/types'
 
 export const LiveContext = createContext<{ device: Device; view: LiveView } | null>(null)
 

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react'
-import type { LiveView } from '@/lib/live'
+import type { LiveView } from '@/lib/live/types'
 
 /** How long the rest of the screen waits for a picture that is slow to come. */
 export const PICTURE_HEAD_START_MS = 250

@@ -1,14 +1,12 @@
 import type { CameraMessage, TalkStatus, Unsubscribe } from '@homecam/protocol'
 import { AppState } from 'react-native'
-import { createStore } from 'zustand'
-import { isRinging, useRings } from '@/lib/alerts/ring/rings'
+import { create, createStore } from 'zustand'
 import { newId } from '@/lib/base/new-id'
-import type { LiveView } from '@/lib/live'
 import type { Connection } from '@/lib/live/link/connection'
 import type { DeviceLink } from '@/lib/live/link/device-link'
+import type { LiveView } from '@/lib/live/types'
 import { microphone } from '@/lib/platform/rtc'
 import type { MicrophoneProblem, OpenMicrophone } from '@/lib/platform/rtc/types'
-import { useMicrophoneOpen } from './talk-context'
 
 /** A microphone must not stay open for a device that may come back an hour later. */
 export const UNANSWERED_MS = 15_000
@@ -30,6 +28,14 @@ export function canOnlyListen({ problem }: TalkState) {
   return ['denied', 'insecure', 'no_microphone', 'no_speaker', 'failed'].includes(problem ?? '')
 }
 
+/** For whatever covers Live View, and so is outside its context. */
+export const useMicrophoneOpen = create(() => false)
+
+interface Rings {
+  isRinging(): boolean
+  subscribe(listener: () => void): Unsubscribe
+}
+
 interface Attempt {
   id: string
   microphone?: OpenMicrophone
@@ -44,11 +50,12 @@ export class Talk {
 
   constructor(
     private link: DeviceLink,
-    private view: LiveView
+    private view: LiveView,
+    private rings: Rings
   ) {}
 
   async start(mode: TalkMode) {
-    if (isRinging()) return
+    if (this.rings.isRinging()) return
     this.store.setState({ mode, problem: null })
     if (mode === 'call') this.view.setMuted(false)
     if (!this.view.store.getState().hasSpeaker) return this.stop('no_speaker')
@@ -84,9 +91,11 @@ export class Talk {
    */
   yieldToRings(): Unsubscribe {
     let hadSound = false
-    return useRings.subscribe((now, before) => {
-      if (isRinging(now) === isRinging(before)) return
-      if (!isRinging(now)) return hadSound && this.view.setMuted(false)
+    let isRinging = this.rings.isRinging()
+    return this.rings.subscribe(() => {
+      if (isRinging === this.rings.isRinging()) return
+      isRinging = !isRinging
+      if (!isRinging) return hadSound && this.view.setMuted(false)
       if (this.attempt) this.stop('interrupted')
       hadSound = !this.view.store.getState().muted
       this.view.setMuted(true)

@@ -1,5 +1,5 @@
 import type { ChannelStatus, Device } from '@homecam/protocol'
-import type { LivePhase } from './types'
+import type { LivePhase } from '@/lib/live/types'
 
 export interface Evidence {
   fresh: boolean

@@ -1,6 +1,6 @@
 import { rotatedSize, type Rotation, type StreamReport, type StreamStart } from '@homecam/protocol'
-import type { Counters } from './link/counters'
-import type { LiveMeasures } from './types'
+import type { Counters } from '@/lib/live/link/counters'
+import type { LiveMeasures } from '@/lib/live/types'
 
 /** With the sampling interval, this marks a picture within 2 s of its last fresh frame. */
 const STALE_MS = 1500
@@ -31,6 +31,7 @@ export class Reception {
   private replayed: number | null = null
   /** The count of frames at which the last one of the channel before has gone by. */
   private foreignUntil: number | null
+  private afterSwitch: boolean
   private hasStarted = false
   private isPainted = false
   private undecodedSince: Counters | null = null
@@ -38,6 +39,7 @@ export class Reception {
 
   /** After a switch, the receiver still holds frames of the channel before, and plays them first. */
   constructor({ afterSwitch = false } = {}) {
+    this.afterSwitch = afterSwitch
     this.foreignUntil = afterSwitch ? null : 0
   }
 
@@ -75,7 +77,8 @@ export class Reception {
   }
 
   painted(now: number) {
-    this.isPainted = true
+    // After a switch, the first frame painted may be of the channel before.
+    this.isPainted = !this.afterSwitch
     this.showShortReplay(now)
   }
 
