@@ -17,9 +17,12 @@ import { cache, storage } from '@/lib/platform/storage'
 
 jest.mock('@/lib/live', () => ({
   usePreconnect: jest.fn(),
-  startWatching: jest.fn(),
   runLinks: () => () => {},
 }))
+jest.mock('@/lib/live/live-view', () => {
+  const view = { preload: jest.fn() }
+  return { viewFor: jest.fn(() => view) }
+})
 jest.mock('@/lib/captures', () => ({
   startCaptures: () => () => {},
   countOnCamera: jest.fn(() => 0),

@@ -9,7 +9,7 @@ import { PICTURE_HEAD_START_MS } from '@/lib/live/screen/use-after-first-picture
 import { useDataNoticeSeen } from '@/lib/live/screen/use-data-notice'
 import type { LiveMeasures, LiveState } from '@/lib/live/types'
 import { useNetwork } from '@/lib/platform/network'
-import { makeDevice, signInAs } from '../support/fixtures'
+import { makeDevice, signInAs } from '../../support/fixtures'
 import { CONNECTING, useCaptures, view } from './stand-ins'
 
 jest.mock('@/lib/live', () => ({ useLiveView: () => jest.requireActual('./stand-ins').view }))

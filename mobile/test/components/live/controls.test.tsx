@@ -4,7 +4,7 @@ import { captures as texts } from '@/lib/base/i18n/en/captures'
 import { live } from '@/lib/base/i18n/en/live'
 import { addMedia } from '@/lib/gallery/library'
 import { useNetwork } from '@/lib/platform/network'
-import { makeDevice, uuid } from '../support/fixtures'
+import { makeDevice, uuid } from '../../support/fixtures'
 import { button, openLive, openScreen, pass, press, resize, update } from './harness'
 import { captures, MOMENT, useCaptures, video, view } from './stand-ins'
 

@@ -6,9 +6,9 @@ import { mediaDevices } from 'react-native-webrtc'
 import { isInCall, LISTENING_MS } from '@/lib/alerts/ring/call'
 import { useRings } from '@/lib/alerts/ring/rings'
 import { i18n } from '@/lib/base/i18n'
-import { button, openLive, pass, press, resize, update } from '../live-screen/harness'
-import { view } from '../live-screen/stand-ins'
-import { ringPush } from '../support/pushes'
+import { ringPush } from '../../support/pushes'
+import { button, openLive, pass, press, resize, update } from '../live/harness'
+import { view } from '../live/stand-ins'
 
 /** Returns the function that releases it. */
 function giveMicrophone() {

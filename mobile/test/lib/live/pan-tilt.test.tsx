@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler'
 import { PanTiltControl } from '@/components/ptz/pan-tilt-control'
 import { useHold } from '@/lib/live/pan-tilt'
 import { LiveContext } from '@/lib/live/screen/live-context'
-import { view } from '../../live-screen/stand-ins'
+import { view } from '../../components/live/stand-ins'
 
 jest.mock('expo-router', () => ({
   useFocusEffect: (effect) => jest.requireActual('react').useEffect(effect, [effect]),

@@ -13,7 +13,7 @@ import { linkTo } from '@/lib/live/link/links'
 import { viewFor } from '@/lib/live/live-view'
 import { sessionFor } from '@/lib/live/session/session'
 import { networkChanges, useNetwork } from '@/lib/platform/network'
-import { makeDevice, uuid } from '../support/fixtures'
+import { makeDevice, uuid } from '../../support/fixtures'
 import { CAMERA_CLOCK_AHEAD_MS, fakeCamera, LAG_MS } from './fake-camera'
 
 let camera, device, view, stops, setAppState

@@ -5,8 +5,8 @@ import { runLinks } from '@/lib/live'
 import { linkTo } from '@/lib/live/link/links'
 import { viewFor } from '@/lib/live/live-view'
 import { Talk, UNANSWERED_MS } from '@/lib/live/talk/talk'
-import { fakeCamera } from '../live/fake-camera'
-import { makeDevice } from '../support/fixtures'
+import { makeDevice } from '../../../support/fixtures'
+import { fakeCamera } from '../fake-camera'
 
 const device = makeDevice()
 const track = { addEventListener() {} }

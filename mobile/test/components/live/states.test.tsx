@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native'
 import { devices } from '@/lib/base/i18n/en/devices'
 import { live } from '@/lib/base/i18n/en/live'
 import { useNetwork } from '@/lib/platform/network'
-import { makeDevice, uuid } from '../support/fixtures'
+import { makeDevice, uuid } from '../../support/fixtures'
 import {
   button,
   goLive,
