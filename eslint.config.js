@@ -1,9 +1,10 @@
 import js from '@eslint/js'
+import { createNodeResolver, importX } from 'eslint-plugin-import-x'
 import reactHooks from 'eslint-plugin-react-hooks'
 import { defineConfig, globalIgnores } from 'eslint/config'
 import globals from 'globals'
 import typescript from 'typescript-eslint'
-import { workspaceImports } from './scripts/workspace-imports.js'
+import { importZones } from './scripts/import-zones.js'
 
 const SOURCE = [
   '{protocol,server,camera,cli}/src/**/*.ts',
@@ -22,15 +23,30 @@ export default defineConfig(
   typescript.configs.recommended,
   {
     languageOptions: { globals: globals.node },
-    plugins: { homecam: { rules: { 'workspace-imports': workspaceImports } } },
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/resolver-next': [
+        createNodeResolver({
+          extensions: ['.ts', '.tsx', '.js'],
+          alias: { '@': [`${import.meta.dirname}/mobile`] },
+        }),
+      ],
+    },
     rules: {
       eqeqeq: ['error', 'always', { null: 'ignore' }],
-      'homecam/workspace-imports': 'error',
+      'import-x/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: importZones },
+      ],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
       ],
     },
+  },
+  {
+    files: ['{protocol,server,camera,cli,mobile}/**/*.{js,ts,tsx}'],
+    rules: { 'import-x/no-relative-packages': 'error' },
   },
   {
     files: SOURCE,

@@ -1,0 +1,53 @@
+import { readdirSync } from 'node:fs'
+import path from 'node:path'
+
+const ROOT = path.join(import.meta.dirname, '..')
+
+const MAY_IMPORT = {
+  protocol: [],
+  mobile: ['protocol'],
+  server: ['protocol'],
+  camera: ['protocol'],
+  cli: ['server', 'camera'],
+}
+
+/** Each folder's entries, lowest first. What a list leaves out comes last, in the alphabet's order. */
+const LAYERS = {
+  'mobile/lib': 'platform base devices live gallery captures alerts playback account start-app.ts',
+  'mobile/lib/base': 'i18n sentry api',
+  'mobile/lib/devices': 'settings pairing',
+  'camera/src': `clock.ts address.ts user-error.ts disk api device ptz media rtp stand-in source talk
+    live capture card events cloud detection pairing probe uplink core index.ts`,
+  'camera/src/source': 'rtsp onvif',
+  'camera/src/stand-in': 'draw actors places',
+  'server/src': `limits.ts base database clocks.ts storage mail relay context.ts push accounts devices
+    clips alerts rings reports removal upkeep installation backup http sockets server.ts index.ts`,
+}
+
+/** Who may not import whom, for ESLint's `import-x/no-restricted-paths`. */
+export const importZones = [
+  ...Object.entries(MAY_IMPORT).map(([target, allowed]) => ({
+    target,
+    from: [...Object.keys(MAY_IMPORT), 'e2e', 'scripts'].filter(
+      (name) => name !== target && !allowed.includes(name)
+    ),
+    message: `${target} may import ${allowed.join(' and ') || 'no workspace'}.`,
+  })),
+  ...['mobile/lib', 'camera/src', 'server/src'].flatMap(zonesIn),
+]
+
+/** Orders the folders and the listed files, at every depth, so that none imports a later one. */
+function zonesIn(folder) {
+  const folders = readdirSync(path.join(ROOT, folder), { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map(({ name }) => name)
+  const order = [...new Set([...(LAYERS[folder]?.split(/\s+/) ?? []), ...folders])]
+  return [
+    ...order.slice(0, -1).map((name, index) => ({
+      target: `${folder}/${name}`,
+      from: order.slice(index + 1).map((later) => `${folder}/${later}`),
+      message: `It lies above ${name} in scripts/import-zones.js.`,
+    })),
+    ...folders.flatMap((name) => zonesIn(`${folder}/${name}`)),
+  ]
+}
