@@ -2,8 +2,8 @@ import Bell from 'lucide-react-native/icons/bell'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { Text } from '@/components/ui/text'
-import { askForNotifications, useNotificationStatus } from '@/lib/base/notification-permission'
-import { systemPermission } from '@/lib/platform/notifications/system-permission'
+import { askForNotifications, useNotificationStatus } from '@/lib/alerts/push/permission'
+import { systemPermission } from '@/lib/platform/notifications'
 import { DetailRow } from './detail-row'
 
 export function NotificationsRow() {

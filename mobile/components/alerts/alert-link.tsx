@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Screen } from '@/components/ui/screen'
 import { Spinner } from '@/components/ui/spinner'
-import { fetchAlert } from '@/lib/alerts/api'
 import { openAlert } from '@/lib/alerts/open-alert'
+import { fetchAlert } from '@/lib/alerts/queries'
 import { describeError, RequestError } from '@/lib/base/api/request-error'
 
 /** Where the link in a mail or an ntfy message lands, on its way to what the alert opens. */

@@ -2,7 +2,7 @@ import type { Device } from '@homecam/protocol'
 import { Image } from 'expo-image'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useThumbnail } from '@/lib/devices/use-thumbnail'
+import { useThumbnail } from '@/lib/devices/thumbnails'
 
 interface Props {
   device: Device

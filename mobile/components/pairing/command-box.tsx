@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/card'
 import { Text } from '@/components/ui/text'
 import { copyText } from '@/lib/base/copy-text'
 import { pairingCommand } from '@/lib/devices/pairing/command'
-import type { Offer } from '@/lib/devices/pairing/offer'
+import type { Offer } from '@/lib/devices/pairing/token'
 
 const MONOSPACE = { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) }
 

@@ -4,7 +4,7 @@ import { CountdownCircleTimer, type ColorHex } from 'react-native-countdown-circ
 import { Text } from '@/components/ui/text'
 import { formatDuration } from '@/lib/base/format'
 import { useColors } from '@/lib/base/theme/use-colors'
-import { PAIRING_WAIT_MS } from '@/lib/devices/pairing/offer'
+import { PAIRING_WAIT_MS } from '@/lib/devices/pairing/token'
 import { StepHeading } from './step-heading'
 
 export function Countdown() {

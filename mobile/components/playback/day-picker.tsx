@@ -66,10 +66,10 @@ export function DayPicker({ day, onChange }: Props) {
 }
 
 function Month({ day, now, onChange }: Props & { now: number }) {
-  const { t } = useTranslation()
+  const { t, i18n } = useTranslation()
   const [month, setMonth] = useState(() => startOfMonth(day.start))
   const dates = eachDayOfInterval({ start: month, end: endOfMonth(month) })
-  const blanks = (month.getDay() - firstWeekday() + WEEK) % WEEK
+  const blanks = (month.getDay() - firstWeekday(i18n.language) + WEEK) % WEEK
   return (
     <>
       <View className="flex-row items-center justify-between">

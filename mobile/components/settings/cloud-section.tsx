@@ -11,7 +11,7 @@ import { SwitchRow } from '@/components/ui/switch-row'
 import { Text } from '@/components/ui/text'
 import { describeError } from '@/lib/base/api/request-error'
 import { formatBytes } from '@/lib/base/format'
-import { planQuery, savePlan } from '@/lib/devices/settings/cloud-plan'
+import { planQuery, savePlan } from '@/lib/devices/settings/settings'
 import { useInstantSave } from '@/lib/devices/settings/use-instant-save'
 import { SettingsSection } from './settings-section'
 

@@ -1,8 +1,7 @@
 import { userSchema, type profileEditSchema, type User } from '@homecam/protocol'
 import type { z } from 'zod'
-import { request } from '@/lib/base/api/client'
+import { json, request } from '@/lib/base/api/client'
 import { confirmed, ifHolds } from '@/lib/base/api/confirmed'
-import { json } from '@/lib/base/api/http'
 import { serverLine } from '@/lib/base/api/server-line'
 import { reloadSession, saveSession } from '@/lib/base/session'
 

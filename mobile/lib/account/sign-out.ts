@@ -1,7 +1,7 @@
 import { parseMessage, signOutToken } from '@homecam/protocol'
 import { AppState } from 'react-native'
 import { z } from 'zod'
-import { send } from '@/lib/base/api/http'
+import { send } from '@/lib/base/api/client'
 import { serverLine } from '@/lib/base/api/server-line'
 import { endSession, useSession, type SignIn } from '@/lib/base/session'
 import { networkChanges } from '@/lib/platform/network'

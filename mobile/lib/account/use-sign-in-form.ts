@@ -12,11 +12,10 @@ import { useEffect, useState } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { z } from 'zod'
 import { RequestError } from '@/lib/base/api/request-error'
-import { suggestedServer } from '@/lib/base/api/server-address'
 import { checkedBy, showRefusal } from '@/lib/base/forms'
 import { i18n } from '@/lib/base/i18n'
 import { newId } from '@/lib/base/new-id'
-import { enter, fetchHealth, requestCode, type WayIn } from './account'
+import { enter, fetchHealth, requestCode, suggestedServer, type WayIn } from './sign-in'
 
 interface Values {
   server: string

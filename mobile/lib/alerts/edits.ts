@@ -1,15 +1,14 @@
 import type { Alert } from '@homecam/protocol'
 import { create } from 'zustand'
 import { readAgain, unlessGone } from '@/lib/base/api/changes'
-import { request } from '@/lib/base/api/client'
+import { ignoreReply, request, type Call } from '@/lib/base/api/client'
 import { confirmed } from '@/lib/base/api/confirmed'
-import { ignoreReply, type Call } from '@/lib/base/api/http'
 import { describeError, isOutcomeUnknown } from '@/lib/base/api/request-error'
 import { i18n } from '@/lib/base/i18n'
 import { showToast } from '@/lib/base/toast'
-import { fetchAlert, fetchAlerts, type AlertFilter } from './api'
 import { isNewer, matches } from './listing'
 import { changeInLists } from './lists'
+import { fetchAlert, fetchAlerts, type AlertFilter } from './queries'
 
 type Edit = (alerts: Alert[]) => Alert[]
 

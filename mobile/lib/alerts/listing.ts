@@ -1,6 +1,6 @@
 import type { Alert } from '@homecam/protocol'
 import { startOfDay } from 'date-fns/startOfDay'
-import type { AlertFilter } from './api'
+import type { AlertFilter } from './queries'
 
 export type ListRow = { key: string } & ({ day: number } | { alert: Alert })
 

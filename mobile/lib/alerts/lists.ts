@@ -3,9 +3,34 @@ import { infiniteQueryOptions, type InfiniteData } from '@tanstack/react-query'
 import type { z } from 'zod'
 import { readAgain } from '@/lib/base/api/changes'
 import { queryClient } from '@/lib/base/api/query-client'
+import { serverLine } from '@/lib/base/api/server-line'
 import { cache } from '@/lib/platform/storage'
-import { fetchAlerts, type AlertFilter } from './api'
 import { isNewer, matches } from './listing'
+import { pushService } from './push/service'
+import { fetchAlerts, type AlertFilter } from './queries'
+
+/** Puts new alerts and their pictures into the lists. `followChanges` sees to the rest. */
+export function followAlerts() {
+  const stops = [
+    keepOfflineCopy(),
+    pushService.onReceive((push) => {
+      if (push.type !== 'alert') return
+      addToLists(push.alert)
+      void queryClient.invalidateQueries({ queryKey: ['alerts', 'between', push.alert.deviceId] })
+    }),
+    serverLine.messages.on((message) => {
+      if (message.type !== 'alert_picture') return
+      const { alertId, thumbnailPath } = message
+      changeInLists((alerts) =>
+        alerts.map((alert) => (alert.id === alertId ? { ...alert, thumbnailPath } : alert))
+      )
+    }),
+    serverLine.changes.on((state) => {
+      if (state === 'ready') holdWholeList()
+    }),
+  ]
+  return () => stops.forEach((stop) => stop())
+}
 
 type Pages = InfiniteData<z.infer<typeof alertListSchema>>
 

@@ -1,7 +1,6 @@
 import { Emitter, deviceListSchema, parseMessage, type Device } from '@homecam/protocol'
 import { queryOptions, useQuery } from '@tanstack/react-query'
-import { request } from '@/lib/base/api/client'
-import { json } from '@/lib/base/api/http'
+import { json, request } from '@/lib/base/api/client'
 import { queryClient } from '@/lib/base/api/query-client'
 import { serverLine } from '@/lib/base/api/server-line'
 import { useNetwork } from '@/lib/platform/network'

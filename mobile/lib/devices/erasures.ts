@@ -1,6 +1,6 @@
 import { erasuresSchema, type Device } from '@homecam/protocol'
 import { create } from 'zustand'
-import { json, send } from '@/lib/base/api/http'
+import { json, send } from '@/lib/base/api/client'
 import { onAccountChange } from '@/lib/base/session'
 
 /** Only `done` is the device's own word. `skipped` is a removal that another phone made first. */

@@ -6,6 +6,5 @@ export function useIsDark() {
 }
 
 /** 0 is Sunday. */
-export function firstWeekday() {
-  return (getCalendars()[0]?.firstWeekday ?? 1) - 1
-}
+export const firstWeekday: (languageTag: string) => number = () =>
+  (getCalendars()[0]?.firstWeekday ?? 1) - 1

@@ -1,5 +1,4 @@
 import { create } from 'zustand'
-import { i18n } from '@/lib/base/i18n'
 import type { firstWeekday as native } from './system-settings'
 
 // Chromium drops a query's change event if anyone reads its `matches` first, as each render of
@@ -15,9 +14,9 @@ export function useIsDark() {
 const MONDAY = 1
 
 /** expo-localization gives a browser none. Intl counts from Monday as 1 to Sunday as 7. */
-export const firstWeekday: typeof native = () => {
+export const firstWeekday: typeof native = (languageTag) => {
   const locale: Intl.Locale & { getWeekInfo?(): { firstDay: number } } = new Intl.Locale(
-    i18n.language
+    languageTag
   )
   return (locale.getWeekInfo?.().firstDay ?? MONDAY) % 7
 }

@@ -9,8 +9,7 @@ import {
   type Device,
 } from '@homecam/protocol'
 import { toByteArray } from 'base64-js'
-import { request } from '@/lib/base/api/client'
-import { json } from '@/lib/base/api/http'
+import { json, request } from '@/lib/base/api/client'
 import { RequestError } from '@/lib/base/api/request-error'
 import { useSession } from '@/lib/base/session'
 import { decrypterFor } from '@/lib/platform/cipher'

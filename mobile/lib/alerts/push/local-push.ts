@@ -1,5 +1,5 @@
 import { Emitter, type Push } from '@homecam/protocol'
-import type { PushService } from './types'
+import type { PushService } from './service'
 
 export const LOCAL_PUSH_TOKEN = 'local-push-token'
 

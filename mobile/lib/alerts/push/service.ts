@@ -1,11 +1,24 @@
-import { Emitter, pushSchema, type Push, type ServerToApp } from '@homecam/protocol'
+import {
+  Emitter,
+  pushSchema,
+  type Push,
+  type ServerToApp,
+  type Unsubscribe,
+} from '@homecam/protocol'
 import { serverLine } from '@/lib/base/api/server-line'
 import { i18n } from '@/lib/base/i18n'
 import { newId } from '@/lib/base/new-id'
-import { notifier } from '@/lib/platform/notifications/notifier'
+import { notifier } from '@/lib/platform/notifications'
 import type { Notice } from '@/lib/platform/notifications/types'
 import { storage } from '@/lib/platform/storage'
-import type { PushService } from './types'
+
+export interface PushService {
+  /** Resolves to the token for the server. It needs no permission. */
+  register(): Promise<string>
+  onReceive(handler: (push: Push) => void): Unsubscribe
+  /** The user has opened the push's notification. */
+  onOpen(handler: (push: Push) => void): Unsubscribe
+}
 
 const TOKEN_KEY = 'push.token'
 
@@ -38,11 +51,14 @@ export class SocketPush implements PushService {
 
   private receive(push: Push) {
     const notice = this.noticeOf(push)
-    if (notice) notifier.show({ ...notice, data: push }).catch(console.warn)
+    if (notice) {
+      const channelName = i18n.t(`ring.channels.${notice.channel}`)
+      notifier.show({ ...notice, channelName, data: push }).catch(console.warn)
+    }
     this.received.emit(push)
   }
 
-  private noticeOf(push: Push): Omit<Notice, 'data'> | undefined {
+  private noticeOf(push: Push): Omit<Notice, 'channelName' | 'data'> | undefined {
     if (push.type === 'alert') {
       const { id, type, deviceName } = push.alert
       if (type === 'doorbell_ring') return undefined

@@ -1,9 +1,8 @@
 import { Platform } from 'react-native'
-import { request } from '@/lib/base/api/client'
-import { ignoreReply } from '@/lib/base/api/http'
+import { ignoreReply, request } from '@/lib/base/api/client'
 import { serverLine } from '@/lib/base/api/server-line'
 import { onAccountChange } from '@/lib/base/session'
-import { notifier } from '@/lib/platform/notifications/notifier'
+import { notifier } from '@/lib/platform/notifications'
 import { pushService } from './service'
 
 /** Gives the server this sign-in's token, and leaves no notification to the next account. */

@@ -1,7 +1,6 @@
 import { subjectSchema, type Subject } from '@homecam/protocol'
-import { request } from './client'
+import { request, type Call } from './client'
 import { confirmed, ifHolds } from './confirmed'
-import type { Call } from './http'
 import { queryClient } from './query-client'
 import { hasCode, RequestError } from './request-error'
 import { serverLine } from './server-line'

@@ -1,7 +1,9 @@
-import { sessionSchema } from '@homecam/protocol'
+import { REQUEST_TIMEOUT_MS, apiErrorSchema, parseMessage, sessionSchema } from '@homecam/protocol'
 import { fromByteArray } from 'base64-js'
+import type { z } from 'zod'
+import { noteFailedCall } from '@/lib/base/sentry'
 import { endSession, reloadSession, saveSession, useSession } from '@/lib/base/session'
-import { json, send, type Call } from './http'
+import { setTimer } from '@/lib/platform/background-timer'
 import { RequestError } from './request-error'
 
 let renewal: Promise<void> | undefined
@@ -66,3 +68,48 @@ export async function fetchJpeg(path: string) {
   const jpeg = await request({ path, read: (response) => response.arrayBuffer() })
   return `data:image/jpeg;base64,${fromByteArray(new Uint8Array(jpeg))}`
 }
+
+export interface Call<Reply> {
+  path: string
+  method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'
+  body?: unknown
+  read(response: Response): Promise<Reply>
+}
+
+/** One request. The timeout covers the reply's body too. */
+export async function send<Reply>(server: string, call: Call<Reply>, accessToken?: string) {
+  const method = call.method ?? 'GET'
+  const abort = new AbortController()
+  const cancelTimeout = setTimer(() => abort.abort(), REQUEST_TIMEOUT_MS)
+  try {
+    const response = await fetch(server + call.path, {
+      method,
+      headers: {
+        ...(call.body !== undefined && { 'Content-Type': 'application/json' }),
+        ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+      },
+      body: JSON.stringify(call.body),
+      signal: abort.signal,
+    })
+    if (!response.ok) throw new RequestError(await json(apiErrorSchema)(response), response.status)
+    return await call.read(response)
+  } catch (error) {
+    const cause = abort.signal.aborted ? 'timeout' : 'unreachable'
+    const failure = error instanceof RequestError ? error : RequestError.local(cause)
+    noteFailedCall(method, call.path, failure)
+    throw failure
+  } finally {
+    cancelTimeout()
+  }
+}
+
+export function json<Reply>(schema: z.ZodType<Reply>) {
+  return async (response: Response) => {
+    const { data } = parseMessage(schema, await response.text())
+    if (data !== undefined) return data
+    // A proxy answers with a page of its own when the server behind it is away.
+    throw RequestError.local(response.status >= 500 ? 'unreachable' : 'bad_reply')
+  }
+}
+
+export async function ignoreReply() {}

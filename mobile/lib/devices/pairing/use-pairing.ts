@@ -6,7 +6,7 @@ import { z } from 'zod'
 import { checkedBy } from '@/lib/base/forms'
 import { i18n } from '@/lib/base/i18n'
 import { useDevice } from '@/lib/devices/device-list'
-import { offerFor, type Offer } from './offer'
+import { offerFor, type Offer } from './token'
 
 export interface Attempt {
   offer: Offer

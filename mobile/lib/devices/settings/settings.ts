@@ -1,8 +1,12 @@
-import { detectionSettingsSchema, type Settings } from '@homecam/protocol'
+import {
+  cloudPlanSchema,
+  detectionSettingsSchema,
+  type PlanChoice,
+  type Settings,
+} from '@homecam/protocol'
 import { queryOptions } from '@tanstack/react-query'
 import { saveChanges } from '@/lib/base/api/changes'
-import { request } from '@/lib/base/api/client'
-import { json } from '@/lib/base/api/http'
+import { json, request } from '@/lib/base/api/client'
 
 export function settingsQuery(deviceId: string) {
   return queryOptions({ queryKey: ['settings', deviceId], queryFn: () => request(call(deviceId)) })
@@ -24,4 +28,16 @@ export async function saveSettings(
 
 function call(deviceId: string) {
   return { path: `/devices/${deviceId}/settings`, read: json(detectionSettingsSchema) }
+}
+
+export function planQuery(deviceId: string) {
+  return queryOptions({ queryKey: ['plan', deviceId], queryFn: () => request(call(deviceId)) })
+}
+
+export function savePlan(deviceId: string, body: Partial<PlanChoice>) {
+  return saveChanges(['plan', deviceId], { ...call(deviceId), method: 'PATCH', body }, body)
+}
+
+function call(deviceId: string) {
+  return { path: `/devices/${deviceId}/cloud-plan`, read: json(cloudPlanSchema) }
 }

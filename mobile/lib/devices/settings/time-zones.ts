@@ -1,7 +1,6 @@
 import { timeZoneListSchema } from '@homecam/protocol'
 import { queryOptions } from '@tanstack/react-query'
-import { request } from '@/lib/base/api/client'
-import { json } from '@/lib/base/api/http'
+import { json, request } from '@/lib/base/api/client'
 
 const MAX_MATCHES = 8
 

@@ -5,7 +5,7 @@ export type NotificationStatus = 'allowed' | 'askable' | 'refused' | 'unavailabl
 
 export interface SystemPermission {
   read(): Promise<NotificationStatus>
-  ask(): Promise<unknown>
+  ask(alertsChannelName: string): Promise<unknown>
   /** A page cannot open its browser's settings. */
   openSettings?(): Promise<void>
 }
@@ -13,6 +13,8 @@ export interface SystemPermission {
 export interface Notice {
   id: string
   channel: 'alerts' | 'rings'
+  /** What Android's settings call the channel. */
+  channelName: string
   title: string
   body: string
   /** Comes back when the notification is opened. */

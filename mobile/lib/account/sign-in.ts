@@ -1,11 +1,12 @@
 import { healthSchema, sessionSchema } from '@homecam/protocol'
+import { Platform } from 'react-native'
+import { ignoreReply, json, send } from '@/lib/base/api/client'
 import { repeated } from '@/lib/base/api/confirmed'
-import { ignoreReply, json, send } from '@/lib/base/api/http'
 import { hasCode } from '@/lib/base/api/request-error'
-import { rememberServer } from '@/lib/base/api/server-address'
 import { i18n } from '@/lib/base/i18n'
 import { saveSession, type SignIn } from '@/lib/base/session'
 import { rememberPassword } from '@/lib/gallery/owners'
+import { storage } from '@/lib/platform/storage'
 import { revoke } from './sign-out'
 
 type Entry = Record<string, string | undefined>
@@ -66,4 +67,19 @@ async function signUp(server: string, body: Entry) {
 
 function ask(server: string, path: string, body: Entry) {
   return send(server, { method: 'POST', path, body, read: json(sessionSchema) })
+}
+
+const LAST_SERVER_KEY = 'last-server'
+
+/** The address that this build comes with. Without one, Sign-in asks for it. */
+export function builtInServer(): string | undefined {
+  return process.env.EXPO_PUBLIC_SERVER_URL || (Platform.OS === 'web' ? location.origin : undefined)
+}
+
+export function suggestedServer() {
+  return builtInServer() ?? storage.getString(LAST_SERVER_KEY) ?? ''
+}
+
+export function rememberServer(url: string) {
+  storage.set(LAST_SERVER_KEY, url)
 }

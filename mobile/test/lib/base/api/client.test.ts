@@ -1,6 +1,5 @@
 import { healthSchema, REQUEST_TIMEOUT_MS } from '@homecam/protocol'
-import { request } from '@/lib/base/api/client'
-import { json } from '@/lib/base/api/http'
+import { json, request } from '@/lib/base/api/client'
 import { describeError } from '@/lib/base/api/request-error'
 import { endSession, reloadSession, useSession } from '@/lib/base/session'
 import { vault } from '@/lib/platform/secure-store'

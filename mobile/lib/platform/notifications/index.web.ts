@@ -1,8 +1,13 @@
-import { serviceWorker } from './service-worker'
-import { systemPermission } from './system-permission'
-import type { Notifier } from './types'
+import type { Notifier, SystemPermission } from './types'
 
 const PICTURES = { icon: '/app/icon-192.png', badge: '/app/badge.png' }
+const STATUSES = { granted: 'allowed', default: 'askable', denied: 'refused' } as const
+
+/**
+ * `public/service-worker.js`, once it is active. Undefined where the browser allows
+ * none, as on plain HTTP or with a certificate that it does not trust.
+ */
+const serviceWorker = register().catch(() => undefined)
 
 /** A phone's browser raises notifications only through a service worker. */
 export const notifier: Notifier = {
@@ -28,8 +33,22 @@ export const notifier: Notifier = {
   },
 }
 
+export const systemPermission: SystemPermission = {
+  async read() {
+    if (!('Notification' in window) || !(await serviceWorker)) return 'unavailable'
+    return STATUSES[Notification.permission]
+  },
+
+  ask: () => Notification.requestPermission(),
+}
+
 async function close(filter: GetNotificationOptions) {
   if ((await systemPermission.read()) !== 'allowed') return
   const worker = await serviceWorker
   for (const notification of (await worker?.getNotifications(filter)) ?? []) notification.close()
+}
+
+async function register() {
+  await navigator.serviceWorker.register('/app/service-worker.js')
+  return navigator.serviceWorker.ready
 }

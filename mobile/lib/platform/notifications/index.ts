@@ -1,17 +1,21 @@
 import {
+  AndroidImportance,
   addNotificationResponseReceivedListener,
   clearLastNotificationResponse,
   dismissAllNotificationsAsync,
   dismissNotificationAsync,
   getLastNotificationResponse,
+  getPermissionsAsync,
+  requestPermissionsAsync,
   scheduleNotificationAsync,
+  setNotificationChannelAsync,
   setNotificationHandler,
   type NotificationResponse,
 } from 'expo-notifications'
-import { Platform } from 'react-native'
-import { prepareChannel } from './channels'
-import { systemPermission } from './system-permission'
-import type { Notifier } from './types'
+import { Linking, Platform } from 'react-native'
+import type { Notice, Notifier, SystemPermission } from './types'
+
+const IMPORTANCE = { alerts: AndroidImportance.HIGH, rings: AndroidImportance.MAX }
 
 // Asked only while the app is in front, where the call itself shows a ring.
 setNotificationHandler({
@@ -28,9 +32,9 @@ setNotificationHandler({
 })
 
 export const notifier: Notifier = {
-  async show({ id, channel, ...content }) {
+  async show({ id, channel, channelName, ...content }) {
     if ((await systemPermission.read()) !== 'allowed') return
-    await prepareChannel(channel)
+    await prepareChannel(channel, channelName)
     await scheduleNotificationAsync({
       identifier: id,
       content: {
@@ -55,4 +59,25 @@ export const notifier: Notifier = {
     const subscription = addNotificationResponseReceivedListener(open)
     return () => subscription.remove()
   },
+}
+
+export const systemPermission: SystemPermission = {
+  async read() {
+    const { granted, canAskAgain } = await getPermissionsAsync()
+    if (granted) return 'allowed'
+    return canAskAgain ? 'askable' : 'refused'
+  },
+
+  async ask(alertsChannelName) {
+    // Android shows its prompt only to an app that has a channel.
+    await prepareChannel('alerts', alertsChannelName)
+    await requestPermissionsAsync()
+  },
+
+  openSettings: () => Linking.openSettings(),
+}
+
+/** Android only. It can be repeated, and then renames the channel in the present language. */
+function prepareChannel(channel: Notice['channel'], name: string) {
+  return setNotificationChannelAsync(channel, { name, importance: IMPORTANCE[channel] })
 }

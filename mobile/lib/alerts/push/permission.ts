@@ -1,7 +1,8 @@
 import { useEffect } from 'react'
 import { AppState } from 'react-native'
 import { create } from 'zustand'
-import { systemPermission } from '@/lib/platform/notifications/system-permission'
+import { i18n } from '@/lib/base/i18n'
+import { systemPermission } from '@/lib/platform/notifications'
 import type { NotificationStatus } from '@/lib/platform/notifications/types'
 
 const usePermission = create<{ status?: NotificationStatus }>(() => ({}))
@@ -9,7 +10,7 @@ const usePermission = create<{ status?: NotificationStatus }>(() => ({}))
 /** Prompts only if the system still allows it. Never rejects: the app works without. */
 export async function askForNotifications() {
   if ((await readStatus()) !== 'askable') return
-  await systemPermission.ask().catch(console.warn)
+  await systemPermission.ask(i18n.t('ring.channels.alerts')).catch(console.warn)
   await readStatus()
 }
 
