@@ -7,13 +7,12 @@ import { followAlerts } from './alerts/lists'
 import { startPush } from './alerts/push/start'
 import { followRings } from './alerts/ring/rings'
 import { followChanges } from './base/api/changes'
-import { queryClient } from './base/api/query-client'
+import { forgetServerData } from './base/api/offline-cache'
 import { keepConnected } from './base/api/server-line'
 import { onAccountChange } from './base/session'
 import { followDevices } from './devices/device-list'
 import { startGallery } from './gallery/owners'
 import { watchNetwork } from './platform/network'
-import { cache } from './platform/storage'
 
 /** Starts what runs behind every screen, and returns the function that stops it. */
 export function startApp() {
@@ -34,9 +33,4 @@ export function startApp() {
     runLinks(),
   ]
   return () => stops.forEach((stop) => stop())
-}
-
-function forgetServerData() {
-  cache.clearAll()
-  queryClient.clear()
 }

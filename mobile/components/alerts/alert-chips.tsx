@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Chip } from '@/components/ui/chip'
 import { ChipRow } from '@/components/ui/chip-row'
-import type { AlertFilter } from '@/lib/alerts/queries'
+import type { AlertFilter } from '@/lib/alerts/listing'
 import { useDevices } from '@/lib/devices/device-list'
 import { ALERT_ICONS } from './alert-icons'
 

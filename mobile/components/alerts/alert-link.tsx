@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query'
 import { router, useLocalSearchParams } from 'expo-router'
 import BellOff from 'lucide-react-native/icons/bell-off'
 import { useEffect } from 'react'
@@ -8,22 +7,14 @@ import { EmptyState } from '@/components/ui/empty-state'
 import { Screen } from '@/components/ui/screen'
 import { Spinner } from '@/components/ui/spinner'
 import { openAlert } from '@/lib/alerts/open-alert'
-import { fetchAlert } from '@/lib/alerts/queries'
+import { useLinkedAlert } from '@/lib/alerts/queries'
 import { describeError, RequestError } from '@/lib/base/api/request-error'
 
 /** Where the link in a mail or an ntfy message lands, on its way to what the alert opens. */
 export function AlertLink() {
   const { t } = useTranslation()
   const { id } = useLocalSearchParams<{ id: string }>()
-  const {
-    data: alert,
-    error,
-    refetch,
-  } = useQuery({
-    queryKey: ['linked-alert', id],
-    queryFn: () => fetchAlert(id),
-    gcTime: 0,
-  })
+  const { data: alert, error, refetch } = useLinkedAlert(id)
   useEffect(() => {
     if (!alert) return
     router.dismissTo('/alerts')

@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/button'
 import { LoadBanner } from '@/components/ui/load-banner'
 import { Screen } from '@/components/ui/screen'
 import { markAllRead } from '@/lib/alerts/edits'
+import { isFiltered } from '@/lib/alerts/listing'
 import { useUnreadCount } from '@/lib/alerts/queries'
 import { useAlertFilter, useAlertList } from '@/lib/alerts/use-alert-list'
 import { readAgain } from '@/lib/base/api/changes'
@@ -35,7 +36,7 @@ export function AlertsScreen({ back }: { back?: boolean }) {
     <NoAlerts
       isComplete={isComplete}
       hasFailed={offline || !!error}
-      onShowAll={Object.values(filter).some(Boolean) ? () => setFilter({}) : undefined}
+      onShowAll={isFiltered(filter) ? () => setFilter({}) : undefined}
     />
   )
 

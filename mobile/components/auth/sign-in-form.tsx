@@ -5,7 +5,7 @@ import { Form } from '@/components/ui/form'
 import { FormError } from '@/components/ui/form-error'
 import { FormField } from '@/components/ui/form-field'
 import { Text } from '@/components/ui/text'
-import { builtInServer, type WayIn } from '@/lib/account/sign-in'
+import { builtInServer, type SignInMethod } from '@/lib/account/sign-in'
 import { useSignInForm } from '@/lib/account/use-sign-in-form'
 import { LocalNetworkHint } from './local-network-hint'
 import { PasswordField } from './password-field'
@@ -21,10 +21,10 @@ const FIELDS = {
 
 type FieldName = 'server' | 'email' | 'code' | 'password' | 'invitation'
 
-export function SignInForm({ way }: { way: WayIn }) {
+export function SignInForm({ method }: { method: SignInMethod }) {
   const { t } = useTranslation()
   const { form, step, sent, attempt, mail, needsInvitation, submit, renewCode, finishAddress } =
-    useSignInForm(way)
+    useSignInForm(method)
   const { errors } = form.formState
 
   const shown: FieldName[] = [...FIELDS[step]]

@@ -6,16 +6,16 @@ import { Button } from '@/components/ui/button'
 import { FormColumn } from '@/components/ui/form-column'
 import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
-import type { WayIn } from '@/lib/account/sign-in'
+import type { SignInMethod } from '@/lib/account/sign-in'
 import { EndNotice } from './end-notice'
 import { LeftCaptures } from './left-captures'
 import { SignInForm } from './sign-in-form'
 
-const OTHER_WAYS = ['code', 'reset', 'signUp'] as const
+const OTHER_METHODS = ['code', 'reset', 'signUp'] as const
 
 export function SignInScreen() {
   const { t } = useTranslation()
-  const [way, setWay] = useState<WayIn>('signIn')
+  const [method, setMethod] = useState<SignInMethod>('signIn')
   return (
     <Screen>
       <FormColumn className="justify-center py-10">
@@ -24,17 +24,17 @@ export function SignInScreen() {
           <Text variant="title" className="mt-3">
             {t('common.appName')}
           </Text>
-          <Text className="text-muted">{t(`auth.taglines.${way}`)}</Text>
+          <Text className="text-muted">{t(`auth.taglines.${method}`)}</Text>
         </View>
         <EndNotice />
-        <SignInForm way={way} />
+        <SignInForm method={method} />
         <View>
-          {(way === 'signIn' ? OTHER_WAYS : (['signIn'] as const)).map((other) => (
+          {(method === 'signIn' ? OTHER_METHODS : (['signIn'] as const)).map((other) => (
             <Button
               key={other}
               variant="link"
               label={t(`auth.ways.${other}`)}
-              onPress={() => setWay(other)}
+              onPress={() => setMethod(other)}
             />
           ))}
           <LeftCaptures />

@@ -17,9 +17,9 @@ import { Troubleshooting } from './troubleshooting'
 /** Steps 3 and 4 share the screen, since the device must see the code during the wait. */
 export function CodeStep({ pairing, attempt }: { pairing: Pairing; attempt: Attempt }) {
   const { t } = useTranslation()
-  const { offer, wifi } = attempt
-  const { server, token } = offer
-  const { timedOut, unchecked, error } = useClaimWait(offer)
+  const { pairingToken, wifi } = attempt
+  const { server, token } = pairingToken
+  const { timedOut, unchecked, error } = useClaimWait(pairingToken)
   const loopback = isLoopback(server) && <Banner text={t('devices.pairing.loopback', { server })} />
 
   if (timedOut) {
@@ -37,9 +37,9 @@ export function CodeStep({ pairing, attempt }: { pairing: Pairing; attempt: Atte
       {error && <Banner text={describeError(error)} />}
       <QrCode text={encodePairingCode({ server, token, wifi })} />
       <Countdown />
-      <DemoStandIn offer={offer} />
+      <DemoStandIn pairingToken={pairingToken} />
       {loopback}
-      {!wifi && <CommandBox offer={offer} />}
+      {!wifi && <CommandBox pairingToken={pairingToken} />}
     </FormColumn>
   )
 }

@@ -7,13 +7,13 @@ import { Card } from '@/components/ui/card'
 import { Text } from '@/components/ui/text'
 import { copyText } from '@/lib/base/copy-text'
 import { pairingCommand } from '@/lib/devices/pairing/command'
-import type { Offer } from '@/lib/devices/pairing/token'
+import type { PairingToken } from '@/lib/devices/pairing/token'
 
 const MONOSPACE = { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) }
 
-export function CommandBox({ offer }: { offer: Offer }) {
+export function CommandBox({ pairingToken }: { pairingToken: PairingToken }) {
   const { t } = useTranslation()
-  const command = pairingCommand(offer.server, offer.deviceType, offer.token)
+  const command = pairingCommand(pairingToken.server, pairingToken.deviceType, pairingToken.token)
   return (
     <Section title={t('devices.pairing.commandTitle')}>
       <Card className="bg-video p-3">

@@ -20,7 +20,7 @@ interface Props {
 
 export function Troubleshooting({ pairing, attempt, unchecked }: Props) {
   const { t } = useTranslation()
-  const { offer, wifi } = attempt
+  const { pairingToken, wifi } = attempt
   const checks = CHECKS.filter((check) => wifi || check !== 'wifi')
   return (
     <>
@@ -35,7 +35,7 @@ export function Troubleshooting({ pairing, attempt, unchecked }: Props) {
               {index + 1}
             </Text>
             <Text className="flex-1 text-sm">
-              {t(`devices.pairing.timeout.checks.${check}`, { server: offer.server })}
+              {t(`devices.pairing.timeout.checks.${check}`, { server: pairingToken.server })}
             </Text>
           </View>
         ))}
@@ -44,9 +44,9 @@ export function Troubleshooting({ pairing, attempt, unchecked }: Props) {
       <Button
         label={t('common.retry')}
         busy={pairing.busy}
-        onPress={() => pairing.showCode(offer.deviceType, wifi)}
+        onPress={() => pairing.showCode(pairingToken.deviceType, wifi)}
       />
-      <CopyRow label={t('devices.pairing.token')} value={offer.token} />
+      <CopyRow label={t('devices.pairing.token')} value={pairingToken.token} />
     </>
   )
 }

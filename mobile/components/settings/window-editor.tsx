@@ -6,7 +6,8 @@ import { Chip } from '@/components/ui/chip'
 import { FormField } from '@/components/ui/form-field'
 import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
-import { typedTimeSchema, type ScheduleForm } from '@/lib/devices/settings/use-schedule-form'
+import { typedTimeSchema } from '@/lib/devices/settings/typed-time'
+import type { ScheduleForm } from '@/lib/devices/settings/use-schedule-form'
 
 const DAY_NAMES = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const
 const MONDAY_TO_SUNDAY = [1, 2, 3, 4, 5, 6, 0] as const

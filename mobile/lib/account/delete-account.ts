@@ -1,7 +1,7 @@
-import { signInStatusSchema, type Device } from '@homecam/protocol'
+import type { Device } from '@homecam/protocol'
 import { router } from 'expo-router'
 import { create } from 'zustand'
-import { json, request, send } from '@/lib/base/api/client'
+import { request, send } from '@/lib/base/api/client'
 import { confirmed } from '@/lib/base/api/confirmed'
 import { RequestError } from '@/lib/base/api/request-error'
 import { endSession, onAccountChange, useSession, type SignIn } from '@/lib/base/session'
@@ -29,12 +29,13 @@ onAccountChange(() => {
 export async function deleteAccount(password: string, captures: LocalMedia[], erasing?: Device[]) {
   const signIn = useSession.getState()
   if (!signIn.user) return
+  const body = { password, erase: erasing && true }
   const asked = { signIn, captures, erasing }
   useDeletion.setState({ state: 'asked' }, true)
   try {
     await confirmed(
-      () => deleteOnServer({ password, erase: erasing && true }),
-      () => isDeleted(signIn)
+      () => request('deleteAccount', { body, endsSignIn: true }),
+      async () => ((await isDeleted(signIn)) ? undefined : false)
     )
   } catch (error) {
     if (error instanceof RequestError && !error.transient) forgetDeletion()
@@ -56,29 +57,8 @@ export function forgetDeletion() {
   useDeletion.setState({ state: 'none' }, true)
 }
 
-async function deleteOnServer(body: { password: string; erase?: boolean }) {
-  let deleted = false
-  try {
-    await request({
-      method: 'DELETE',
-      path: '/account',
-      body,
-      read: async () => (deleted = true),
-    })
-  } catch (error) {
-    // The server also ends the sign-in over the socket, and that news can overtake its reply.
-    if (!deleted) throw error
-  }
-  return true
-}
-
 async function isDeleted({ server, refreshToken }: SignIn) {
-  const { status } = await send(server, {
-    method: 'POST',
-    path: '/auth/status',
-    body: { refreshToken },
-    read: json(signInStatusSchema),
-  })
+  const { status } = await send(server, 'signInStatus', { body: { refreshToken } })
   // A deletion starts by ending the sign-ins, but so does a password reset.
   if (status === 'ended') throw RequestError.local('outcome_unknown')
   return status === 'erased'

@@ -1,18 +1,15 @@
-import { userSchema, type profileEditSchema, type User } from '@homecam/protocol'
-import type { z } from 'zod'
-import { json, request } from '@/lib/base/api/client'
+import type { EndpointInput, User } from '@homecam/protocol'
+import { request } from '@/lib/base/api/client'
 import { confirmed, ifHolds } from '@/lib/base/api/confirmed'
 import { serverLine } from '@/lib/base/api/server-line'
 import { reloadSession, saveSession } from '@/lib/base/session'
 
-const CALL = { path: '/account', read: json(userSchema) }
-
 let lastCall = 0
 
-export async function editProfile(body: z.infer<typeof profileEditSchema>) {
+export async function editProfile(body: EndpointInput<'editAccount'>['body']) {
   const user = await confirmed(
-    () => request({ ...CALL, method: 'PATCH', body }),
-    async () => ifHolds(await request(CALL), body)
+    () => request('editAccount', { body }),
+    async () => ifHolds(await request('getAccount'), body)
   )
   lastCall += 1
   saveUser(user)
@@ -32,7 +29,7 @@ export function followProfile() {
 /** Without an answer, or with one that a later call has outdated, the stored profile stays. */
 function refreshProfile() {
   const call = ++lastCall
-  request(CALL)
+  request('getAccount')
     .then((user) => call === lastCall && saveUser(user))
     .catch(() => {})
 }

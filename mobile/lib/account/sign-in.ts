@@ -1,27 +1,31 @@
-import { healthSchema, sessionSchema } from '@homecam/protocol'
+import type { EndpointInput } from '@homecam/protocol'
 import { Platform } from 'react-native'
-import { ignoreReply, json, send } from '@/lib/base/api/client'
+import { send } from '@/lib/base/api/client'
 import { repeated } from '@/lib/base/api/confirmed'
 import { hasCode } from '@/lib/base/api/request-error'
-import { i18n } from '@/lib/base/i18n'
+import { currentLocale } from '@/lib/base/i18n'
 import { saveSession, type SignIn } from '@/lib/base/session'
 import { rememberPassword } from '@/lib/gallery/owners'
 import { storage } from '@/lib/platform/storage'
 import { revoke } from './sign-out'
 
-type Entry = Record<string, string | undefined>
+/** What the form holds. Its schema has checked the fields that the method needs. */
+type Credentials = EndpointInput<'signUp'>['body'] & EndpointInput<'resetPassword'>['body']
 
-const WAYS = {
+const LAST_SERVER_KEY = 'last-server'
+
+const METHODS = {
   signIn,
-  signUp: (server: string, body: Entry) => repeated(() => signUp(server, body)),
-  code: (server: string, body: Entry) => repeated(() => ask(server, '/auth/code/verify', body)),
-  reset: (server: string, body: Entry) => repeated(() => ask(server, '/auth/reset', body)),
+  signUp: (server: string, body: Credentials) => repeated(() => signUp(server, body)),
+  code: (server: string, body: Credentials) => repeated(() => send(server, 'verifyCode', { body })),
+  reset: (server: string, body: Credentials) =>
+    repeated(() => send(server, 'resetPassword', { body })),
 }
-export type WayIn = keyof typeof WAYS
+export type SignInMethod = keyof typeof METHODS
 
-export async function enter(server: string, way: WayIn, body: Entry) {
-  const session = await WAYS[way](server, body)
-  rememberServer(server)
+export async function signInBy(server: string, method: SignInMethod, body: Partial<Credentials>) {
+  const session = await METHODS[method](server, body as Credentials)
+  storage.set(LAST_SERVER_KEY, server)
   try {
     if (body.password) rememberPassword(session.user.id, body.password)
   } catch (error) {
@@ -39,37 +43,9 @@ export async function confirmPassword({ server, user }: SignIn, password: string
 }
 
 export function requestCode(server: string, email: string) {
-  const body = { email, locale: i18n.resolvedLanguage }
-  return repeated(() =>
-    send(server, { method: 'POST', path: '/auth/code/request', body, read: ignoreReply })
-  )
+  const body = { email, locale: currentLocale() }
+  return repeated(() => send(server, 'requestCode', { body }))
 }
-
-export function fetchHealth(server: string) {
-  return send(server, { path: '/health', read: json(healthSchema) })
-}
-
-function signIn(server: string, { email, password }: Entry) {
-  return ask(server, '/auth/signin', { email, password })
-}
-
-/** An earlier try whose reply was lost may be what took the address and spent the invitation. */
-async function signUp(server: string, body: Entry) {
-  try {
-    return await ask(server, '/auth/signup', body)
-  } catch (refusal) {
-    if (!hasCode(refusal, 'email_taken', 'invitation_invalid')) throw refusal
-    return signIn(server, body).catch((error: unknown) => {
-      throw hasCode(error, 'wrong_credentials') ? refusal : error
-    })
-  }
-}
-
-function ask(server: string, path: string, body: Entry) {
-  return send(server, { method: 'POST', path, body, read: json(sessionSchema) })
-}
-
-const LAST_SERVER_KEY = 'last-server'
 
 /** The address that this build comes with. Without one, Sign-in asks for it. */
 export function builtInServer(): string | undefined {
@@ -80,6 +56,18 @@ export function suggestedServer() {
   return builtInServer() ?? storage.getString(LAST_SERVER_KEY) ?? ''
 }
 
-export function rememberServer(url: string) {
-  storage.set(LAST_SERVER_KEY, url)
+function signIn(server: string, { email, password }: EndpointInput<'signIn'>['body']) {
+  return send(server, 'signIn', { body: { email, password } })
+}
+
+/** An earlier try whose reply was lost may be what took the address and spent the invitation. */
+async function signUp(server: string, body: Credentials) {
+  try {
+    return await send(server, 'signUp', { body })
+  } catch (refusal) {
+    if (!hasCode(refusal, 'email_taken', 'invitation_invalid')) throw refusal
+    return signIn(server, body).catch((error: unknown) => {
+      throw hasCode(error, 'wrong_credentials') ? refusal : error
+    })
+  }
 }

@@ -13,8 +13,8 @@ const LONGEST_PAUSE_MS = 5 * 60_000
 /** By then the server has ended an unused sign-in by itself. */
 const GIVE_UP_AFTER_MS = 180 * 24 * 60 * 60_000
 
-const owedSchema = z.object({ server: z.string(), token: z.string(), since: z.number() })
-type Owed = z.infer<typeof owedSchema>
+const pendingSchema = z.object({ server: z.string(), token: z.string(), since: z.number() })
+type PendingSignOut = z.infer<typeof pendingSchema>
 
 let retry: ReturnType<typeof setTimeout> | undefined
 let running = false
@@ -28,13 +28,13 @@ export function signOut() {
 
 /** Ends that sign-in on its server, now or at the next contact. */
 export function revoke({ server, refreshToken }: Pick<SignIn, 'server' | 'refreshToken'>) {
-  const owed = { server, token: signOutToken(refreshToken), since: Date.now() }
+  const pending = { server, token: signOutToken(refreshToken), since: Date.now() }
   try {
-    storage.set(KEY_PREFIX + owed.token, JSON.stringify(owed))
+    storage.set(KEY_PREFIX + pending.token, JSON.stringify(pending))
     void deliverAll()
   } catch {
     // Full storage must not keep the user from signing out.
-    void deliver(owed)
+    void deliver(pending)
   }
 }
 
@@ -64,18 +64,17 @@ async function deliverAll(pause = FIRST_PAUSE_MS) {
 }
 
 async function settle(key: string) {
-  const { data: owed } = parseMessage(owedSchema, storage.getString(key) ?? '')
-  const settled = !owed || (await deliver(owed)) || Date.now() - owed.since > GIVE_UP_AFTER_MS
+  const { data: pending } = parseMessage(pendingSchema, storage.getString(key) ?? '')
+  const settled =
+    !pending || (await deliver(pending)) || Date.now() - pending.since > GIVE_UP_AFTER_MS
   if (settled) storage.remove(key)
   return settled
 }
 
 /** On another network the same address may be a portal, or another server that refuses it. */
-function deliver({ server, token }: Owed) {
-  return send(server, {
-    method: 'POST',
-    path: '/auth/signout',
-    body: { refreshToken: token },
-    read: async ({ status }) => status === 204,
-  }).catch(() => false)
+function deliver({ server, token }: PendingSignOut) {
+  return send(server, 'signOut', { body: { refreshToken: token } }).then(
+    () => true,
+    () => false
+  )
 }

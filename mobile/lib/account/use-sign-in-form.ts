@@ -11,11 +11,12 @@ import { skipToken, useQuery } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { z } from 'zod'
+import { send } from '@/lib/base/api/client'
 import { RequestError } from '@/lib/base/api/request-error'
 import { checkedBy, showRefusal } from '@/lib/base/forms'
 import { i18n } from '@/lib/base/i18n'
 import { newId } from '@/lib/base/new-id'
-import { enter, fetchHealth, requestCode, suggestedServer, type WayIn } from './sign-in'
+import { requestCode, signInBy, suggestedServer, type SignInMethod } from './sign-in'
 
 interface Values {
   server: string
@@ -33,16 +34,16 @@ interface SentCode {
   isRenewed: boolean
 }
 
-export function useSignInForm(way: WayIn) {
+export function useSignInForm(method: SignInMethod) {
   const [lastSent, setLastSent] = useState<SentCode>()
   const form = useForm<Values>({
     resolver: (values, ...rest) =>
-      checkedBy<Values, Values>(SIGN_IN_SCHEMAS[stepOf(way, values, lastSent)])(values, ...rest),
+      checkedBy<Values, Values>(SIGN_IN_SCHEMAS[stepOf(method, values, lastSent)])(values, ...rest),
     defaultValues: { server: suggestedServer(), email: '', password: '', code: '', invitation: '' },
   })
   const { control, clearErrors, setValue } = form
   const [server, email] = useWatch({ control, name: ['server', 'email'] })
-  const step = stepOf(way, { server, email }, lastSent)
+  const step = stepOf(method, { server, email }, lastSent)
   const sent = step === 'code' || step === 'reset' ? lastSent : undefined
   useEffect(() => {
     clearErrors()
@@ -56,7 +57,7 @@ export function useSignInForm(way: WayIn) {
   const url = sent?.server ?? parseServerAddress(finishedAddress).url
   const { data: health } = useQuery({
     queryKey: ['health', url],
-    queryFn: (way === 'signUp' || sent) && url ? () => fetchHealth(url) : skipToken,
+    queryFn: (method === 'signUp' || sent) && url ? () => send(url, 'health') : skipToken,
   })
 
   const [repeatKey] = useState(newId)
@@ -85,11 +86,11 @@ export function useSignInForm(way: WayIn) {
 
   const submit = form.handleSubmit(({ server, invitation, ...typed }) => {
     if (step === 'askForCode') {
-      const asking = askingOf(way, form.getValues())
+      const asking = askingOf(method, form.getValues())
       return perform(() => sendCode({ server, email: typed.email, asking, isRenewed: false }))
     }
     const body = { ...typed, invitation: invitation || undefined, repeatKey: sent && repeatKey }
-    return perform(() => enter(server, step, body))
+    return perform(() => signInBy(server, step, body))
   })
 
   function renewCode() {
@@ -102,20 +103,24 @@ export function useSignInForm(way: WayIn) {
     sent,
     attempt,
     mail: health?.mail,
-    needsInvitation: way === 'signUp' && (health?.signUp === 'invitation' || invitationRefused),
+    needsInvitation: method === 'signUp' && (health?.signUp === 'invitation' || invitationRefused),
     submit: () => void submit(),
     renewCode,
     finishAddress,
   }
 }
 
-function stepOf(way: WayIn, values: Values, lastSent?: SentCode): WayIn | 'askForCode' {
-  const needsCode = way === 'code' || way === 'reset'
-  return needsCode && lastSent?.asking !== askingOf(way, values) ? 'askForCode' : way
+function stepOf(
+  method: SignInMethod,
+  values: Values,
+  lastSent?: SentCode
+): SignInMethod | 'askForCode' {
+  const needsCode = method === 'code' || method === 'reset'
+  return needsCode && lastSent?.asking !== askingOf(method, values) ? 'askForCode' : method
 }
 
-function askingOf(way: WayIn, { server, email }: Values) {
-  return JSON.stringify([way, server, email])
+function askingOf(method: SignInMethod, { server, email }: Values) {
+  return JSON.stringify([method, server, email])
 }
 
 const server = z.string().transform((text, context) => {

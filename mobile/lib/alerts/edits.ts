@@ -1,33 +1,29 @@
 import type { Alert } from '@homecam/protocol'
-import { create } from 'zustand'
-import { readAgain, unlessGone } from '@/lib/base/api/changes'
-import { ignoreReply, request, type Call } from '@/lib/base/api/client'
+import { readAgain } from '@/lib/base/api/changes'
+import { request } from '@/lib/base/api/client'
 import { confirmed } from '@/lib/base/api/confirmed'
-import { describeError, isOutcomeUnknown } from '@/lib/base/api/request-error'
+import { saveOptimistically, type Edit } from '@/lib/base/api/optimistic'
+import { describeError, isOutcomeUnknown, unlessGone } from '@/lib/base/api/request-error'
 import { i18n } from '@/lib/base/i18n'
 import { showToast } from '@/lib/base/toast'
-import { isNewer, matches } from './listing'
+import { isNewer, matches, type AlertFilter } from './listing'
 import { changeInLists } from './lists'
-import { fetchAlert, fetchAlerts, type AlertFilter } from './queries'
-
-type Edit = (alerts: Alert[]) => Alert[]
 
 interface Change {
-  call: Omit<Call<void>, 'read'>
-  edit: Edit
+  send(): Promise<unknown>
+  edit: Edit<Alert[]>
   /** Asks the server, after a lost reply. */
   wasMade(): Promise<boolean>
   failure: 'notMarked' | 'notDeleted'
 }
 
-/** Shown over the lists until the server has answered, so one that fails is simply dropped. */
-export const usePendingEdits = create<{ edits: Edit[] }>(() => ({ edits: [] }))
+export const ALERT_EDITS = ['alerts']
 
 export function markRead({ id }: Alert) {
   return save({
-    call: { method: 'PATCH', path: `/alerts/${id}`, body: { read: true } },
+    send: () => request('editAlert', { id, body: { read: true } }),
     edit: markWhere((alert) => alert.id === id),
-    wasMade: async () => (await unlessGone(fetchAlert(id)))?.read ?? true,
+    wasMade: async () => (await unlessGone(request('getAlert', { id })))?.read ?? true,
     failure: 'notMarked',
   })
 }
@@ -36,10 +32,10 @@ export function markRead({ id }: Alert) {
 export async function markAllRead({ deviceId, type }: AlertFilter, newest: Alert | undefined) {
   const body = { deviceId, type }
   await save({
-    call: { method: 'POST', path: '/alerts/read', body },
+    send: () => request('markAlertsRead', { body }),
     edit: markWhere((alert) => matches(alert, body)),
     async wasMade() {
-      const { items } = await fetchAlerts({ ...body, unread: true })
+      const { items } = await request('listAlerts', { query: { ...body, unread: true } })
       return items.every((unread) => newest && isNewer(unread, newest))
     },
     failure: 'notMarked',
@@ -49,28 +45,24 @@ export async function markAllRead({ deviceId, type }: AlertFilter, newest: Alert
 
 export function deleteAlert({ id }: Alert) {
   return save({
-    call: { method: 'DELETE', path: `/alerts/${id}` },
+    send: () => request('deleteAlert', { id }),
     edit: (alerts) => alerts.filter((alert) => alert.id !== id),
-    wasMade: async () => !(await unlessGone(fetchAlert(id))),
+    wasMade: async () => !(await unlessGone(request('getAlert', { id }))),
     failure: 'notDeleted',
   })
 }
 
-function markWhere(isMeant: (alert: Alert) => boolean): Edit {
+function markWhere(isMeant: (alert: Alert) => boolean): Edit<Alert[]> {
   return (alerts) => alerts.map((alert) => (isMeant(alert) ? { ...alert, read: true } : alert))
 }
 
-async function save({ call, edit, wasMade, failure }: Change) {
-  usePendingEdits.setState(({ edits }) => ({ edits: [...edits, edit] }))
-  try {
-    await confirmed(
-      () => unlessGone(request({ ...call, read: ignoreReply })),
-      async () => ((await wasMade()) ? undefined : false)
-    )
-    changeInLists(edit)
-  } catch (error) {
+async function save({ send, edit, wasMade, failure }: Change) {
+  await saveOptimistically({
+    mutationKey: ALERT_EDITS,
+    edit,
+    save: () => confirmed(() => unlessGone(send()), wasMade).then(() => changeInLists(edit)),
+  }).catch((error: unknown) => {
     const cause = describeError(error)
     showToast(isOutcomeUnknown(error) ? cause : i18n.t(`alerts.${failure}`, { cause }))
-  }
-  usePendingEdits.setState(({ edits }) => ({ edits: edits.filter((other) => other !== edit) }))
+  })
 }

@@ -1,8 +1,17 @@
-import type { Alert } from '@homecam/protocol'
+import type { Alert, AlertType } from '@homecam/protocol'
 import { startOfDay } from 'date-fns/startOfDay'
-import type { AlertFilter } from './queries'
+
+export interface AlertFilter {
+  deviceId?: string
+  type?: AlertType
+  unread?: true
+}
 
 export type ListRow = { key: string } & ({ day: number } | { alert: Alert })
+
+export function isFiltered(filter: AlertFilter) {
+  return Object.values(filter).some(Boolean)
+}
 
 export function matches(alert: Alert, { deviceId, type, unread }: AlertFilter) {
   return (

@@ -1,18 +1,16 @@
-import { alertListSchema, parseMessage, type Alert } from '@homecam/protocol'
+import { alertSchema, type Alert, type EndpointReply } from '@homecam/protocol'
 import { infiniteQueryOptions, type InfiniteData } from '@tanstack/react-query'
-import type { z } from 'zod'
 import { readAgain } from '@/lib/base/api/changes'
+import { request } from '@/lib/base/api/client'
+import { offlineCache } from '@/lib/base/api/offline-cache'
 import { queryClient } from '@/lib/base/api/query-client'
 import { serverLine } from '@/lib/base/api/server-line'
-import { cache } from '@/lib/platform/storage'
-import { isNewer, matches } from './listing'
+import { isFiltered, isNewer, matches, type AlertFilter } from './listing'
 import { pushService } from './push/service'
-import { fetchAlerts, type AlertFilter } from './queries'
 
 /** Puts new alerts and their pictures into the lists. `followChanges` sees to the rest. */
 export function followAlerts() {
   const stops = [
-    keepOfflineCopy(),
     pushService.onReceive((push) => {
       if (push.type !== 'alert') return
       addToLists(push.alert)
@@ -32,11 +30,14 @@ export function followAlerts() {
   return () => stops.forEach((stop) => stop())
 }
 
-type Pages = InfiniteData<z.infer<typeof alertListSchema>>
+type Pages = InfiniteData<EndpointReply<'listAlerts'>>
 
 const LISTS = { queryKey: ['alerts', 'list'] }
-const CACHE_KEY = 'alerts'
 const CACHED_ALERTS = 50
+
+const offlineList = offlineCache(alertSchema.array(), {
+  select: ({ pages }: Pages) => pages.flatMap(({ items }) => items).slice(0, CACHED_ALERTS),
+})
 
 export function alertListQuery(filter: AlertFilter) {
   return infiniteQueryOptions({
@@ -44,32 +45,11 @@ export function alertListQuery(filter: AlertFilter) {
     queryFn(context) {
       // Unless its signal is looked at, a cancelled reading goes on through every loaded page.
       void context.signal
-      return fetchAlerts({ ...filter, cursor: context.pageParam })
+      return request('listAlerts', { query: { ...filter, cursor: context.pageParam } })
     },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor,
-  })
-}
-
-/** The whole list is held even if no screen shows it, so that there is a copy for offline. */
-export function holdWholeList() {
-  void queryClient.prefetchInfiniteQuery({
-    ...alertListQuery({}),
-    gcTime: Infinity,
-    staleTime: 'static',
-  })
-}
-
-/** A late alert that is older than all loaded ones is left to its own page. */
-export function addToLists(alert: Alert) {
-  updateLists((data, filter) => {
-    const isKnown = data.pages.some(({ items }) => items.some(({ id }) => id === alert.id))
-    if (isKnown || !matches(alert, filter)) return data
-    const home = data.pages.find(
-      ({ items, nextCursor }) => !nextCursor || items.some((other) => isNewer(alert, other))
-    )
-    const items = [...(home?.items ?? []), alert].sort((a, b) => (isNewer(a, b) ? -1 : 1))
-    return { ...data, pages: data.pages.map((page) => (page === home ? { ...page, items } : page)) }
+    meta: isFiltered(filter) ? undefined : offlineList.meta,
   })
 }
 
@@ -80,19 +60,30 @@ export function changeInLists(change: (alerts: Alert[]) => Alert[]) {
   }))
 }
 
-export function keepOfflineCopy() {
-  const { queryKey } = alertListQuery({})
-  return queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated' || event.action.type !== 'success') return
-    const data = queryClient.getQueryData(queryKey)
-    if (!data || data !== event.query.state.data) return
-    const items = data.pages.flatMap((page) => page.items).slice(0, CACHED_ALERTS)
-    cache.set(CACHE_KEY, JSON.stringify({ items }))
+export function readOfflineCopy() {
+  return offlineList.read(alertListQuery({}).queryKey) ?? []
+}
+
+/** The whole list is held even if no screen shows it, so that there is a copy for offline. */
+function holdWholeList() {
+  void queryClient.prefetchInfiniteQuery({
+    ...alertListQuery({}),
+    gcTime: Infinity,
+    staleTime: 'static',
   })
 }
 
-export function readOfflineCopy() {
-  return parseMessage(alertListSchema, cache.getString(CACHE_KEY) ?? '').data?.items ?? []
+/** A late alert that is older than all loaded ones is left to its own page. */
+function addToLists(alert: Alert) {
+  updateLists((data, filter) => {
+    const isKnown = data.pages.some(({ items }) => items.some(({ id }) => id === alert.id))
+    if (isKnown || !matches(alert, filter)) return data
+    const home = data.pages.find(
+      ({ items, nextCursor }) => !nextCursor || items.some((other) => isNewer(alert, other))
+    )
+    const items = [...(home?.items ?? []), alert].sort((a, b) => (isNewer(a, b) ? -1 : 1))
+    return { ...data, pages: data.pages.map((page) => (page === home ? { ...page, items } : page)) }
+  })
 }
 
 function updateLists(update: (data: Pages, filter: AlertFilter) => Pages) {

@@ -1,29 +1,17 @@
-import {
-  alertListSchema,
-  alertSchema,
-  type Alert,
-  type AlertType,
-  type Ring,
-} from '@homecam/protocol'
-import { skipToken, useQuery } from '@tanstack/react-query'
-import { fetchJpeg, json, request } from '@/lib/base/api/client'
+import type { Alert, Ring } from '@homecam/protocol'
+import { queryOptions, skipToken, useQuery } from '@tanstack/react-query'
+import { jpegUri, request } from '@/lib/base/api/client'
 import { deviceListQuery } from '@/lib/devices/device-list'
 import { useNetwork } from '@/lib/platform/network'
 
-export interface AlertFilter {
-  deviceId?: string
-  type?: AlertType
-  unread?: true
-}
+const KEPT_OFF_SCREEN_MS = 30_000
 
-export function fetchAlerts(query: AlertFilter & { from?: string; to?: string; cursor?: string }) {
-  const given = Object.entries(query).filter(([, value]) => value !== undefined)
-  const search = new URLSearchParams(given.map(([name, value]) => [name, String(value)]))
-  return request({ path: `/alerts?${search}`, read: json(alertListSchema) })
-}
-
-export function fetchAlert(id: string) {
-  return request({ path: `/alerts/${encodeURIComponent(id)}`, read: json(alertSchema) })
+export function useLinkedAlert(id: string) {
+  return useQuery({
+    queryKey: ['linked-alert', id],
+    queryFn: () => request('getAlert', { id }),
+    gcTime: 0,
+  })
 }
 
 /** Every alert of the device from `fromMs` until before `toMs`, newest first. */
@@ -35,7 +23,7 @@ export function useAlertsBetween(deviceId: string, fromMs: number, toMs: number)
       const alerts: Alert[] = []
       let cursor: string | undefined
       do {
-        const page = await fetchAlerts({ deviceId, from, to, cursor })
+        const page = await request('listAlerts', { query: { deviceId, from, to, cursor } })
         alerts.push(...page.items)
         cursor = page.nextCursor
       } while (cursor && !signal.aborted)
@@ -46,33 +34,32 @@ export function useAlertsBetween(deviceId: string, fromMs: number, toMs: number)
   })
 }
 
-const KEPT_OFF_SCREEN_MS = 30_000
-
-export function useAlertPicture({ thumbnailPath }: Alert) {
-  const offline = useNetwork((network) => network.offline)
-  return useQuery({
-    queryKey: ['alert-picture', thumbnailPath],
-    queryFn: () => fetchJpeg(thumbnailPath!),
-    enabled: thumbnailPath !== null && !offline,
-    staleTime: Infinity,
-    gcTime: KEPT_OFF_SCREEN_MS,
-  }).data
-}
-
-export function useSnapshot({ thumbnailPath }: Ring) {
-  return useQuery({
-    queryKey: ['snapshot', thumbnailPath],
-    queryFn: thumbnailPath ? () => fetchJpeg(thumbnailPath) : skipToken,
-    retry: 2,
-    staleTime: Infinity,
-    gcTime: 0,
-  }).data
-}
-
 export function useUnreadCount() {
   const { data = 0 } = useQuery({
     ...deviceListQuery,
     select: (devices) => devices.reduce((sum, { unreadAlerts }) => sum + unreadAlerts, 0),
   })
   return data
+}
+
+export function useAlertPicture(alert: Alert) {
+  const offline = useNetwork((network) => network.offline)
+  return useQuery({
+    ...pictureQuery('alert-picture', alert),
+    enabled: !offline,
+    gcTime: KEPT_OFF_SCREEN_MS,
+  }).data
+}
+
+/** A ring has the id of its alert. */
+export function useSnapshot(ring: Ring) {
+  return useQuery({ ...pictureQuery('snapshot', ring), retry: 2, gcTime: 0 }).data
+}
+
+function pictureQuery(use: string, { id, thumbnailPath }: Alert | Ring) {
+  return queryOptions({
+    queryKey: [use, thumbnailPath],
+    queryFn: thumbnailPath ? () => request('getAlertThumbnail', { id }).then(jpegUri) : skipToken,
+    staleTime: Infinity,
+  })
 }

@@ -1,12 +1,13 @@
-import { Emitter, deviceListSchema, parseMessage, type Device } from '@homecam/protocol'
+import { Emitter, deviceSchema, type Device } from '@homecam/protocol'
 import { queryOptions, useQuery } from '@tanstack/react-query'
-import { json, request } from '@/lib/base/api/client'
+import { request } from '@/lib/base/api/client'
+import { offlineCache } from '@/lib/base/api/offline-cache'
 import { queryClient } from '@/lib/base/api/query-client'
 import { serverLine } from '@/lib/base/api/server-line'
 import { useNetwork } from '@/lib/platform/network'
-import { cache } from '@/lib/platform/storage'
+import { forgetThumbnail } from './thumbnails'
 
-const CACHE_KEY = 'devices'
+const offlineList = offlineCache(deviceSchema.array())
 
 /** The id of each device that its owner removes, on this phone or another. */
 export const deviceRemovals = new Emitter<string>()
@@ -18,10 +19,22 @@ export const deviceRemovals = new Emitter<string>()
 export const deviceListQuery = queryOptions({
   queryKey: ['devices'],
   queryFn: fetchDevices,
-  initialData: readCache,
+  initialData: () => offlineList.read(['devices']),
+  meta: offlineList.meta,
   staleTime: Infinity,
   gcTime: Infinity,
 })
+
+export function useDevices() {
+  return useQuery({ ...deviceListQuery, select: (devices) => devices.filter(isListed) })
+}
+
+export function useDevice(id: string): Device | undefined {
+  return useQuery({
+    ...deviceListQuery,
+    select: (devices) => devices.find((device) => device.id === id && isListed(device)),
+  }).data
+}
 
 export function findDevice(id: string): Device | undefined {
   return currentDevices()?.find((device) => device.id === id && isListed(device))
@@ -49,7 +62,8 @@ export function followDevices() {
 
 export function storeDevice(device: Device) {
   const devices = currentDevices()
-  if (devices) queryClient.setQueryData(deviceListQuery.queryKey, remember(merge(devices, device)))
+  noteIfRemoved(device)
+  if (devices) queryClient.setQueryData(deviceListQuery.queryKey, merge(devices, device))
   // A list that is on its way may be older than this news.
   if (!devices || queryClient.isFetching(deviceListQuery)) void reloadDevices()
 }
@@ -60,11 +74,9 @@ export async function reloadDevices() {
 }
 
 async function fetchDevices({ signal }: { signal: AbortSignal }) {
-  const { items } = await request({
-    path: '/devices?withRemoved=true',
-    read: json(deviceListSchema),
-  })
-  return signal.aborted ? items : remember(items)
+  const { items } = await request('listDevices', { query: { withRemoved: true } })
+  if (!signal.aborted) items.forEach(noteIfRemoved)
+  return items
 }
 
 function merge(devices: Device[], changed: Device) {
@@ -73,35 +85,14 @@ function merge(devices: Device[], changed: Device) {
     : [...devices, changed]
 }
 
+/** Also before any screen has asked for the list. */
 function currentDevices() {
-  return queryClient.getQueryData(deviceListQuery.queryKey) ?? readCache()
+  const options = queryClient.defaultQueryOptions(deviceListQuery)
+  return queryClient.getQueryCache().build(queryClient, options).state.data
 }
 
-function readCache() {
-  return parseMessage(deviceListSchema, cache.getString(CACHE_KEY) ?? '').data?.items
-}
-
-function remember(items: Device[]) {
-  for (const { id, status } of items) {
-    if (status !== 'removed' || !findDevice(id)) continue
-    cache.remove(thumbnailKey(id))
-    deviceRemovals.emit(id)
-  }
-  cache.set(CACHE_KEY, JSON.stringify({ items }))
-  return items
-}
-
-export function useDevices() {
-  return useQuery({ ...deviceListQuery, select: (devices) => devices.filter(isListed) })
-}
-
-export function useDevice(id: string): Device | undefined {
-  return useQuery({
-    ...deviceListQuery,
-    select: (devices) => devices.find((device) => device.id === id && isListed(device)),
-  }).data
-}
-
-export function thumbnailKey(deviceId: string) {
-  return `thumbnail.${deviceId}`
+function noteIfRemoved({ id, status }: Device) {
+  if (status !== 'removed' || !findDevice(id)) return
+  forgetThumbnail(id)
+  deviceRemovals.emit(id)
 }

@@ -1,6 +1,6 @@
-import { erasuresSchema, type Device } from '@homecam/protocol'
+import type { Device } from '@homecam/protocol'
 import { create } from 'zustand'
-import { json, send } from '@/lib/base/api/client'
+import { send } from '@/lib/base/api/client'
 import { onAccountChange } from '@/lib/base/session'
 
 /** Only `done` is the device's own word. `skipped` is a removal that another phone made first. */
@@ -34,8 +34,7 @@ export async function checkErasures() {
   const { server, items } = useErasures.getState()
   const deviceIds = items.filter(isOpen).map(({ id }) => id)
   if (!server || deviceIds.length === 0) return
-  const call = { path: '/erasures/status', body: { deviceIds }, read: json(erasuresSchema) }
-  const reply = await send(server, { method: 'POST', ...call }).catch(() => undefined)
+  const reply = await send(server, 'erasureStatus', { body: { deviceIds } }).catch(() => undefined)
   if (!reply) return
   const stateOf = (id: string) =>
     (['done', 'ordered'] as const).find((state) => reply[state].includes(id)) ?? 'skipped'

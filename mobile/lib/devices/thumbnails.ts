@@ -1,40 +1,40 @@
 import type { Device } from '@homecam/protocol'
-import { useQuery } from '@tanstack/react-query'
-import { useMMKVString } from 'react-native-mmkv'
-import { fetchJpeg } from '@/lib/base/api/client'
+import { skipToken, useQuery } from '@tanstack/react-query'
+import { z } from 'zod'
+import { jpegUri, request } from '@/lib/base/api/client'
+import { offlineCache } from '@/lib/base/api/offline-cache'
+import { queryClient } from '@/lib/base/api/query-client'
 import { useNetwork } from '@/lib/platform/network'
-import { cache } from '@/lib/platform/storage'
-import { thumbnailKey } from './device-list'
 
 /** A browser gives the whole app about 5 million characters, and the gallery's index comes first. */
-const MAX_CACHED_CHARACTERS = 2_000_000
+export const MAX_CACHED_CHARACTERS = 2_000_000
+
+const offlineThumbnails = offlineCache(z.string(), { maxCharacters: MAX_CACHED_CHARACTERS })
 
 /** The newest picture at hand as a data address: the last one stays until the next has come. */
 export function useThumbnail({ id, thumbnailAt }: Device): string | undefined {
   const offline = useNetwork((network) => network.offline)
-  const [cached] = useMMKVString(thumbnailKey(id), cache)
-  const { data } = useQuery({
-    queryKey: ['thumbnail', id, thumbnailAt],
-    queryFn: () => fetchThumbnail(id),
+  const queryKey = ['thumbnail', id]
+  useQuery({
+    queryKey: [...queryKey, thumbnailAt],
+    async queryFn({ signal }) {
+      const uri = jpegUri(await request('getDeviceThumbnail', { id }))
+      if (!signal.aborted) queryClient.setQueryData(queryKey, uri)
+      return uri
+    },
     enabled: thumbnailAt !== null && !offline,
-    placeholderData: (previous, query) => (query?.queryKey[1] === id ? previous : undefined),
     staleTime: Infinity,
     gcTime: 0,
   })
-  return data ?? cached
+  return useQuery({
+    queryKey,
+    queryFn: skipToken,
+    initialData: () => offlineThumbnails.read(queryKey),
+    meta: offlineThumbnails.meta,
+    gcTime: Infinity,
+  }).data
 }
 
-async function fetchThumbnail(deviceId: string) {
-  const uri = await fetchJpeg(`/devices/${deviceId}/thumbnail`)
-  const key = thumbnailKey(deviceId)
-  if (charactersBeside(key) + uri.length <= MAX_CACHED_CHARACTERS) cache.set(key, uri)
-  else cache.remove(key)
-  return uri
-}
-
-function charactersBeside(ownKey: string) {
-  return cache
-    .getAllKeys()
-    .filter((key) => key !== ownKey)
-    .reduce((sum, key) => sum + (cache.getString(key)?.length ?? 0), 0)
+export function forgetThumbnail(deviceId: string) {
+  offlineThumbnails.remove(['thumbnail', deviceId])
 }

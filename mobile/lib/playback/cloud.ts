@@ -1,25 +1,21 @@
 import {
   DamagedClip,
   REQUEST_TIMEOUT_MS,
-  apiErrorSchema,
-  clipDownloadSchema,
-  clipListSchema,
   openClip,
   type CloudClip,
   type Device,
 } from '@homecam/protocol'
 import { toByteArray } from 'base64-js'
-import { json, request } from '@/lib/base/api/client'
+import { refusalOf, request } from '@/lib/base/api/client'
 import { RequestError } from '@/lib/base/api/request-error'
 import { useSession } from '@/lib/base/session'
 import { decrypterFor } from '@/lib/platform/cipher'
 import { FootageError, type Footage } from './footage'
 
 export function cloudFootage({ id }: Pick<Device, 'id'>): Footage {
-  async function list(channel: number, from: number, rest: Record<string, string>) {
-    const query = new URLSearchParams({ channel: String(channel), from: isoTime(from), ...rest })
-    const path = `/devices/${id}/clips?${query}`
-    const { items } = await request({ path, read: json(clipListSchema) }).catch(fail)
+  async function list(channel: number, from: number, rest: { to?: string; limit?: number }) {
+    const query = { channel, from: isoTime(from), ...rest }
+    const { items } = await request('listClips', { id, query }).catch(fail)
     return items
   }
 
@@ -29,7 +25,7 @@ export function cloudFootage({ id }: Pick<Device, 'id'>): Footage {
     },
 
     async piece(channel, at, signal) {
-      const [clip] = await list(channel, at, { limit: '1' })
+      const [clip] = await list(channel, at, { limit: 1 })
       if (!clip) throw new FootageError('gone')
       return { ...spanOf(clip), reel: reelOf(clip, signal) }
     },
@@ -61,7 +57,7 @@ function isoTime(time: number) {
 
 /** The clip's reel, decrypted a chunk at a time as it arrives. */
 export async function* downloadClip(id: string, signal: AbortSignal) {
-  const grant = await request({ path: `/clips/${id}/download`, read: json(clipDownloadSchema) })
+  const grant = await request('getClipDownload', { id })
   const decrypt = await decrypterFor(toByteArray(grant.keyMaterial))
   // Behind a proxy, the server may not know the address at which this phone reaches it.
   const { pathname, search } = new URL(grant.url)
@@ -80,9 +76,7 @@ async function* fetchPieces(url: string, signal: AbortSignal) {
   signal.addEventListener('abort', abort)
   try {
     const response = await inTime(fetch(url, { signal: controller.signal }))
-    if (!response.ok) {
-      throw new RequestError(await inTime(json(apiErrorSchema)(response)), response.status)
-    }
+    if (!response.ok) throw await inTime(refusalOf(response))
     const reader = response.body!.getReader()
     for (let read = await inTime(reader.read()); !read.done; read = await inTime(reader.read())) {
       yield read.value

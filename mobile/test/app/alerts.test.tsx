@@ -16,7 +16,7 @@ async function openWith(items, url = '/alerts') {
     'GET /devices': () => ({ items: [makeDevice()] }),
     'GET /alerts': () => ({ items }),
     [`GET /alerts/${motion.id}`]: () => motion,
-    [`PATCH /alerts/${motion.id}`]: () => ({}),
+    [`PATCH /alerts/${motion.id}`]: () => ({ ...motion, read: true }),
   })
   signInAs()
   await openApp(url)
@@ -49,20 +49,22 @@ test('a new alert shows at once, a missed one after reconnecting, and both offli
 
 test('an edit that fails is undone with a message, and one that succeeds stays', async () => {
   const { routes } = await openWith([person, motion])
-  const remove = async () => {
+  const remove = async (reply) => {
+    routes[`DELETE /alerts/${motion.id}`] = (request) =>
+      new Promise((resolve) => setTimeout(resolve, 50)).then(() => reply(request))
     fireEvent(row(/^Motion detected/), 'accessibilityAction')
+    await pass(0)
     expect(row(/^Motion detected/)).toBeNull()
     await pass(100)
   }
-  routes['POST /alerts/read'] = routes[`DELETE /alerts/${motion.id}`] = away
+  routes['POST /alerts/read'] = away
   await press('Mark all read')
   await screen.findByText(/^Not marked as read/)
-  await remove()
+  await remove(away)
   await screen.findByText(/^The alert was not deleted/)
   expect(row(/^Motion detected.*unread$/)).toBeOnTheScreen()
 
-  routes[`DELETE /alerts/${motion.id}`] = () => ({})
-  await remove()
+  await remove(() => {})
   expect(row(/^Motion detected/)).toBeNull()
 })
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { migrateOfflineCache } from '@/lib/base/api/offline-cache'
 import { queryClient } from '@/lib/base/api/query-client'
 import { startWatching, usePreconnect } from '@/lib/live'
 import { cache } from '@/lib/platform/storage'
@@ -140,6 +141,7 @@ test("the server's own reason goes before that of a dropped socket", async () =>
 
 test('a cache of an older shape gives way to the server', async () => {
   cache.set('devices', JSON.stringify({ items: [{ id: garden.id, name: 'Old' }] }))
+  migrateOfflineCache()
   await openApp()
   expect(await card(/^Garden/)).toBeOnTheScreen()
   expect(screen.queryByText('Old')).toBeNull()

@@ -26,7 +26,7 @@ export function losingReply(handler: Handler): Handler {
 export const neverAnswers: Handler = ({ signal }) =>
   new Promise((_, reject) => signal.addEventListener('abort', () => reject(new Error('Aborted'))))
 
-/** Replaces `fetch` and `WebSocket`. Routes are named like "GET /devices". */
+/** Replaces `fetch` and `WebSocket`. Routes are named like "GET /devices". No reply is a 204. */
 export function fakeServer(routes: Record<string, Handler> = {}) {
   const received: Received[] = []
   const sockets: FakeSocket[] = []
@@ -42,7 +42,8 @@ export function fakeServer(routes: Record<string, Handler> = {}) {
     }
     received.push(request)
     const reply = await (routes[request.route] ?? (() => refusal(404, 'not_found')))(request)
-    return reply instanceof Response ? reply : new Response(JSON.stringify(reply))
+    if (reply instanceof Response) return reply
+    return reply ? new Response(JSON.stringify(reply)) : new Response(null, { status: 204 })
   }
   globalThis.WebSocket = function (url: string) {
     const socket = new FakeSocket(url)

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native'
-import { ignoreReply, request } from '@/lib/base/api/client'
+import { request } from '@/lib/base/api/client'
 import { serverLine } from '@/lib/base/api/server-line'
 import { onAccountChange } from '@/lib/base/session'
 import { notifier } from '@/lib/platform/notifications'
@@ -24,5 +24,5 @@ export function startPush() {
 
 async function sendToken() {
   const body = { token: await pushService.register(), platform: Platform.OS }
-  await request({ method: 'POST', path: '/push-tokens', body, read: ignoreReply })
+  await request('savePushToken', { body })
 }

@@ -1,7 +1,7 @@
 import type { Push, Ring, Unsubscribe } from '@homecam/protocol'
 import { create } from 'zustand'
 import { pushService } from '@/lib/alerts/push/service'
-import { ignoreReply, request } from '@/lib/base/api/client'
+import { request } from '@/lib/base/api/client'
 import { repeated } from '@/lib/base/api/confirmed'
 import { RequestError } from '@/lib/base/api/request-error'
 import { i18n } from '@/lib/base/i18n'
@@ -63,16 +63,21 @@ export async function answer(ring: Ring) {
 
 /** The server is not told, so the other phones ring on. */
 export function decline(ring: Ring) {
-  cache.set(declinedKey(ring), ring.pressedAt)
   answering.delete(ring.id)
   end(ring.id)
+  try {
+    cache.set(declinedKey(ring), ring.pressedAt)
+  } catch (error) {
+    // With a full store, the ring may come back at a reconnection.
+    console.warn(error)
+  }
 }
 
 async function claim({ id, deviceId }: Ring): Promise<Outcome> {
   phoneId ??= newId()
   const body = { ringId: id, phoneId }
   try {
-    await request({ method: 'POST', path: `/devices/${deviceId}/answer`, body, read: ignoreReply })
+    await request('answerRing', { id: deviceId, body })
     return 'won'
   } catch (error) {
     const outcome = error instanceof RequestError && REFUSALS[error.code]

@@ -1,8 +1,6 @@
 import { subjectSchema, type Subject } from '@homecam/protocol'
-import { request, type Call } from './client'
-import { confirmed, ifHolds } from './confirmed'
 import { queryClient } from './query-client'
-import { hasCode, RequestError } from './request-error'
+import { RequestError } from './request-error'
 import { serverLine } from './server-line'
 
 const FAILED_READING_RETRY_MS = 5000
@@ -34,34 +32,12 @@ export async function readAgain(subject: Subject, deviceId?: string) {
   await queryClient.invalidateQueries({ queryKey, refetchType: 'all' })
 }
 
-/** Sends `changes` by a call whose path also gives the state, and keeps the state under `key`. */
-export async function saveChanges<State extends object>(
-  key: readonly [Subject, string],
-  call: Call<State>,
-  changes: Partial<NoInfer<State>>
-) {
+/** Keeps the state that a save confirms under `key`. */
+export async function storeSaved(key: readonly [Subject, string], saving: Promise<object>) {
   try {
-    const saved = await confirmed(
-      () => request(call),
-      async () => ifHolds<State>(await request({ path: call.path, read: call.read }), changes)
-    )
-    queryClient.setQueryData(key, saved)
+    queryClient.setQueryData(key, await saving)
   } finally {
     // Also after a reply, which another phone's change may have overtaken.
     void readAgain(...key)
-  }
-}
-
-/** The server refused a save, because what it was to replace has changed. */
-export function isOvertaken(error: unknown) {
-  return hasCode(error, 'changed_meanwhile')
-}
-
-/** Resolves to undefined if the server has no such thing, as after another phone deleted it. */
-export async function unlessGone<Reply>(reply: Promise<Reply>) {
-  try {
-    return await reply
-  } catch (error) {
-    if (!(error instanceof RequestError && error.status === 404)) throw error
   }
 }

@@ -50,6 +50,20 @@ export function isOutcomeUnknown(error: unknown) {
   return hasCode(error, 'outcome_unknown')
 }
 
+/** The server refused a save, because what it was to replace has changed. */
+export function isOvertaken(error: unknown) {
+  return hasCode(error, 'changed_meanwhile')
+}
+
+/** Resolves to undefined if the server has no such thing, as after another phone deleted it. */
+export async function unlessGone<Reply>(reply: Promise<Reply>) {
+  try {
+    return await reply
+  } catch (error) {
+    if (!(error instanceof RequestError && error.status === 404)) throw error
+  }
+}
+
 export function hasCode(error: unknown, ...codes: string[]) {
   return error instanceof RequestError && codes.includes(error.code)
 }

@@ -11,20 +11,16 @@ import { setTimer } from '@/lib/platform/background-timer'
 import { networkChanges, useNetwork } from '@/lib/platform/network'
 import { renewTokens } from './client'
 
-let presented = ''
+/** The token of the last hello. A request may have renewed the session's since. */
+let presentedToken = ''
 
 /** Open while signed in: see `keepConnected`. */
 export const serverLine = new ServerLine<ServerToApp, AppToServer>({
   schema: serverToAppSchema,
   dial: () => new WebSocket(useSession.getState().server?.replace(/^http/, 'ws') + APP_SOCKET_PATH),
-  token: () => (presented = useSession.getState().accessToken ?? ''),
+  token: () => (presentedToken = useSession.getState().accessToken ?? ''),
   setTimer,
 })
-
-/** The token of the last hello. A request may have renewed the session's since. */
-export function presentedToken() {
-  return presented
-}
 
 /** Runs the server's socket, and from its state says whether the phone is offline. */
 export function keepConnected() {
@@ -64,5 +60,5 @@ function checkOnReturn(state: AppStateStatus) {
 
 function renew() {
   // The line keeps dialling, so a refresh that fails is tried again at the next refusal.
-  renewTokens(presentedToken()).catch(() => {})
+  renewTokens(presentedToken).catch(() => {})
 }

@@ -1,11 +1,11 @@
 import { localeSchema } from '@homecam/protocol'
-import { getLocales } from 'expo-localization'
 import { createInstance } from 'i18next'
 import { initReactI18next } from 'react-i18next'
 import { Platform } from 'react-native'
 import { useSession } from '@/lib/base/session'
 import { en } from './en'
 import { es } from './es'
+import { languageTag } from './language-tag'
 import type { Texts } from './texts'
 
 declare module 'i18next' {
@@ -36,11 +36,7 @@ useSession.subscribe(({ user }) => {
   if (tag !== i18n.language) void i18n.changeLanguage(tag)
 })
 
-/** The profile's language, or else the phone's first that we have, with the phone's region. */
-export function languageTag(profileLanguage: string | undefined) {
-  const locales = getLocales()
-  const wishes = [profileLanguage, ...locales.map(({ languageCode }) => languageCode)]
-  const language = wishes.find((wish) => localeSchema.safeParse(wish).success) ?? 'en'
-  const region = locales[0].regionCode
-  return region ? `${language}-${region}` : language
+/** The language in use, as the server names it. */
+export function currentLocale() {
+  return localeSchema.parse(i18n.resolvedLanguage)
 }

@@ -1,24 +1,19 @@
-import {
-  PAIRING_TOKEN_LIFETIME_MS,
-  healthSchema,
-  pairingTokenSchema,
-  type DeviceType,
-} from '@homecam/protocol'
+import { PAIRING_TOKEN_LIFETIME_MS, type DeviceType } from '@homecam/protocol'
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
-import { unlessGone } from '@/lib/base/api/changes'
-import { ignoreReply, json, request } from '@/lib/base/api/client'
+import { request } from '@/lib/base/api/client'
 import { confirmed } from '@/lib/base/api/confirmed'
-import { RequestError } from '@/lib/base/api/request-error'
+import { RequestError, unlessGone } from '@/lib/base/api/request-error'
 import { serverLine } from '@/lib/base/api/server-line'
-import { i18n } from '@/lib/base/i18n'
+import { currentLocale } from '@/lib/base/i18n'
 import { useSession } from '@/lib/base/session'
 import { readDevice } from '@/lib/devices/edit-device'
 import { phoneTimeZone } from '@/lib/devices/settings/time-zones'
 
 export const PAIRING_WAIT_MS = 120_000
+const POLL_INTERVAL_MS = 2000
 
-export interface Offer {
+export interface PairingToken {
   server: string
   token: string
   deviceId: string
@@ -28,39 +23,34 @@ export interface Offer {
 }
 
 /** The last token stays while it outlasts a wait, since the user may have copied it already. */
-export async function offerFor(deviceType: DeviceType, last?: Offer): Promise<Offer> {
+export async function tokenFor(deviceType: DeviceType, last?: PairingToken): Promise<PairingToken> {
   if (
     last?.deviceType === deviceType &&
     outlastsWait(last) &&
-    (await checkOffer(last)) !== 'gone'
+    (await checkToken(last)) !== 'gone'
   ) {
     return last
   }
-  const { token, deviceId } = await request({
-    method: 'POST',
-    path: '/devices/pairing-token',
-    body: { deviceType, timeZone: phoneTimeZone(), locale: i18n.resolvedLanguage },
-    read: json(pairingTokenSchema),
+  const { token, deviceId } = await request('createPairingToken', {
+    body: { deviceType, timeZone: phoneTimeZone(), locale: currentLocale() },
   })
   const server = useSession.getState().server ?? ''
   return { server, token, deviceId, deviceType, madeAt: Date.now() }
 }
 
-/** A device that has claimed the offer joins the list. */
-export async function checkOffer({ deviceId }: Offer) {
+/** A device that has claimed the token joins the list. */
+export async function checkToken({ deviceId }: PairingToken) {
   const device = await unlessGone(readDevice(deviceId))
   if (!device) return 'gone'
   return device.status === 'pairing' ? 'open' : 'claimed'
 }
 
-function outlastsWait({ madeAt }: Offer) {
+function outlastsWait({ madeAt }: PairingToken) {
   return Date.now() + PAIRING_WAIT_MS < madeAt + PAIRING_TOKEN_LIFETIME_MS
 }
 
-const POLL_INTERVAL_MS = 2000
-
 /** One wait, from the moment of mounting. */
-export function useClaimWait(offer: Offer) {
+export function useClaimWait(pairingToken: PairingToken) {
   const [waited, setWaited] = useState(false)
   useEffect(() => {
     const timer = setTimeout(() => setWaited(true), PAIRING_WAIT_MS)
@@ -71,15 +61,15 @@ export function useClaimWait(offer: Offer) {
   useEffect(
     () =>
       serverLine.messages.on((message) => {
-        if (message.type !== 'claim_refused' || message.deviceId !== offer.deviceId) return
+        if (message.type !== 'claim_refused' || message.deviceId !== pairingToken.deviceId) return
         setRefusal(new RequestError(message.error, 409))
       }),
-    [offer.deviceId]
+    [pairingToken.deviceId]
   )
 
   const { data, error } = useQuery({
-    queryKey: ['pairing', offer.deviceId],
-    queryFn: () => checkOffer(offer),
+    queryKey: ['pairing', pairingToken.deviceId],
+    queryFn: () => checkToken(pairingToken),
     enabled: ({ state }) => !waited && state.data !== 'gone',
     refetchInterval: POLL_INTERVAL_MS,
     gcTime: 0,
@@ -88,17 +78,17 @@ export function useClaimWait(offer: Offer) {
 }
 
 /** Only the demo has a spare stand-in, which claims the token as a real device would. */
-export function useDemoStandIn(offer: Offer) {
-  const body = { token: offer.token, deviceType: offer.deviceType }
+export function useDemoStandIn(pairingToken: PairingToken) {
+  const body = { token: pairingToken.token, deviceType: pairingToken.deviceType }
   const health = useQuery({
     queryKey: ['health'],
-    queryFn: () => request({ path: '/health', read: json(healthSchema) }),
+    queryFn: () => request('health'),
   })
   const { mutate, error, isPending, isSuccess } = useMutation({
     mutationFn: () =>
       confirmed(
-        () => request({ method: 'POST', path: '/demo/stand-in', body, read: ignoreReply }),
-        async () => ((await checkOffer(offer)) === 'claimed' ? undefined : false)
+        () => request('pairStandIn', { body }),
+        async () => ((await checkToken(pairingToken)) === 'claimed' ? undefined : false)
       ),
   })
   return {

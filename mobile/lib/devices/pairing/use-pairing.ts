@@ -6,10 +6,14 @@ import { z } from 'zod'
 import { checkedBy } from '@/lib/base/forms'
 import { i18n } from '@/lib/base/i18n'
 import { useDevice } from '@/lib/devices/device-list'
-import { offerFor, type Offer } from './token'
+import { tokenFor, type PairingToken } from './token'
+
+const MAX_NAME_BYTES = 32
+const MIN_PASSWORD_BYTES = 8
+const MAX_PASSWORD_BYTES = 64
 
 export interface Attempt {
-  offer: Offer
+  pairingToken: PairingToken
   wifi?: WifiNetwork
 }
 
@@ -23,25 +27,25 @@ export type Pairing = ReturnType<typeof usePairing>
 /** Holds what was typed in every step, so that going back loses nothing. */
 export function usePairing() {
   const [step, setStep] = useState<Step>({ name: 'type' })
-  const [offer, setOffer] = useState<Offer>()
+  const [pairingToken, setPairingToken] = useState<PairingToken>()
   const wifiForm = useForm({
     resolver: checkedBy(wifiSchema),
     defaultValues: { name: '', password: '' },
   })
-  const offering = useMutation({
-    mutationFn: (deviceType: DeviceType) => offerFor(deviceType, offer),
-    onSuccess: setOffer,
+  const tokenRequest = useMutation({
+    mutationFn: (deviceType: DeviceType) => tokenFor(deviceType, pairingToken),
+    onSuccess: setPairingToken,
   })
 
   function goTo(next: Step) {
-    offering.reset()
+    tokenRequest.reset()
     setStep(next)
   }
 
   function showCode(deviceType: DeviceType, wifi?: WifiNetwork) {
-    offering.mutate(deviceType, {
+    tokenRequest.mutate(deviceType, {
       onSuccess: (made) =>
-        goTo({ name: 'code', attempt: { offer: made, wifi }, startedAt: Date.now() }),
+        goTo({ name: 'code', attempt: { pairingToken: made, wifi }, startedAt: Date.now() }),
     })
   }
 
@@ -50,19 +54,17 @@ export function usePairing() {
   return {
     step,
     wifiForm,
-    claimed: useDevice(offer?.deviceId ?? ''),
-    busy: offering.isPending,
-    error: offering.error,
+    claimed: useDevice(pairingToken?.deviceId ?? ''),
+    busy: tokenRequest.isPending,
+    error: tokenRequest.error,
     askForWifi,
     showCode,
     stepBack: () =>
-      step.name === 'code' ? askForWifi(step.attempt.offer.deviceType) : goTo({ name: 'type' }),
+      step.name === 'code'
+        ? askForWifi(step.attempt.pairingToken.deviceType)
+        : goTo({ name: 'type' }),
   }
 }
-
-const MAX_NAME_BYTES = 32
-const MIN_PASSWORD_BYTES = 8
-const MAX_PASSWORD_BYTES = 64
 
 /** Nothing is trimmed: a space at the end is part of a network's name or password. */
 export const wifiSchema = z.object({

@@ -1,15 +1,11 @@
-import {
-  cloudPlanSchema,
-  detectionSettingsSchema,
-  type PlanChoice,
-  type Settings,
-} from '@homecam/protocol'
+import type { PlanChoice, Settings } from '@homecam/protocol'
 import { queryOptions } from '@tanstack/react-query'
-import { saveChanges } from '@/lib/base/api/changes'
-import { json, request } from '@/lib/base/api/client'
+import { storeSaved } from '@/lib/base/api/changes'
+import { request } from '@/lib/base/api/client'
+import { confirmed, ifHolds } from '@/lib/base/api/confirmed'
 
-export function settingsQuery(deviceId: string) {
-  return queryOptions({ queryKey: ['settings', deviceId], queryFn: () => request(call(deviceId)) })
+export function settingsQuery(id: string) {
+  return queryOptions({ queryKey: ['settings', id], queryFn: () => request('getSettings', { id }) })
 }
 
 /**
@@ -17,27 +13,27 @@ export function settingsQuery(deviceId: string) {
  * A form gives the values that it `startedFrom`, and is refused if they have changed.
  */
 export async function saveSettings(
-  deviceId: string,
+  id: string,
   changes: Partial<Settings>,
   startedFrom?: Partial<Settings>
 ) {
-  const current = await request(call(deviceId))
+  const current = await request('getSettings', { id })
   const body = { ...current, ...changes, replaces: { ...current, ...startedFrom } }
-  await saveChanges(['settings', deviceId], { ...call(deviceId), method: 'PUT', body }, changes)
+  const saving = confirmed(
+    () => request('saveSettings', { id, body }),
+    async () => ifHolds(await request('getSettings', { id }), changes)
+  )
+  await storeSaved(['settings', id], saving)
 }
 
-function call(deviceId: string) {
-  return { path: `/devices/${deviceId}/settings`, read: json(detectionSettingsSchema) }
+export function planQuery(id: string) {
+  return queryOptions({ queryKey: ['plan', id], queryFn: () => request('getCloudPlan', { id }) })
 }
 
-export function planQuery(deviceId: string) {
-  return queryOptions({ queryKey: ['plan', deviceId], queryFn: () => request(call(deviceId)) })
-}
-
-export function savePlan(deviceId: string, body: Partial<PlanChoice>) {
-  return saveChanges(['plan', deviceId], { ...call(deviceId), method: 'PATCH', body }, body)
-}
-
-function call(deviceId: string) {
-  return { path: `/devices/${deviceId}/cloud-plan`, read: json(cloudPlanSchema) }
+export async function savePlan(id: string, body: Partial<PlanChoice>) {
+  const saving = confirmed(
+    () => request('editCloudPlan', { id, body }),
+    async () => ifHolds(await request('getCloudPlan', { id }), body)
+  )
+  await storeSaved(['plan', id], saving)
 }

@@ -1,13 +1,12 @@
-import { timeZoneListSchema } from '@homecam/protocol'
 import { queryOptions } from '@tanstack/react-query'
-import { json, request } from '@/lib/base/api/client'
+import { request } from '@/lib/base/api/client'
 
 const MAX_MATCHES = 8
 
 /** From the server, since Hermes has no `Intl.supportedValuesOf`. */
 export const timeZonesQuery = queryOptions({
   queryKey: ['time-zones'],
-  queryFn: () => request({ path: '/time-zones', read: json(timeZoneListSchema) }),
+  queryFn: () => request('listTimeZones'),
   staleTime: Infinity,
 })
 

@@ -1,6 +1,6 @@
-import { useMutation, useMutationState } from '@tanstack/react-query'
 import { useId, useState } from 'react'
 import { ifHolds } from '@/lib/base/api/confirmed'
+import { saveOptimistically, useOptimistic } from '@/lib/base/api/optimistic'
 import { isOutcomeUnknown } from '@/lib/base/api/request-error'
 import { i18n } from '@/lib/base/i18n'
 import { showToast } from '@/lib/base/toast'
@@ -22,27 +22,22 @@ export function useInstantSave<Values extends object>(
   const [failed, setFailed] = useState<{ error: unknown; changes: Partial<Values> }>()
   // A change whose outcome was unknown has turned out to be saved.
   if (failed && ifHolds(saved, failed.changes)) setFailed(undefined)
-  const { mutate } = useMutation({
-    mutationKey,
-    scope: SAVE_QUEUE,
-    mutationFn: save,
-    onError(error, changes) {
-      setFailed((earlier) => ({ error, changes: { ...earlier?.changes, ...changes } }))
-      // The user may have left the screen by now.
-      showToast(i18n.t(`devices.settings.${isOutcomeUnknown(error) ? 'notConfirmed' : 'notSaved'}`))
-    },
-  })
-  const pending = useMutationState({
-    filters: { mutationKey, status: 'pending' },
-    select: ({ state }) => state.variables,
-  })
 
   function change(changes: Partial<Values>) {
     setFailed(undefined)
-    mutate(changes)
+    saveOptimistically<Values>({
+      mutationKey,
+      scope: SAVE_QUEUE,
+      edit: (values) => ({ ...values, ...changes }),
+      save: () => save(changes),
+    }).catch((error: unknown) => {
+      setFailed((earlier) => ({ error, changes: { ...earlier?.changes, ...changes } }))
+      // The user may have left the screen by now.
+      showToast(i18n.t(`devices.settings.${isOutcomeUnknown(error) ? 'notConfirmed' : 'notSaved'}`))
+    })
   }
 
-  const values: Values = Object.assign({}, saved, ...pending)
+  const values = useOptimistic(mutationKey, saved)
   const failure: SaveFailure | undefined = failed && {
     error: failed.error,
     retry: () => change(failed.changes),

@@ -1,14 +1,16 @@
-import { scheduleWindowSchema, timeOfDaySchema, type ScheduleWindow } from '@homecam/protocol'
+import { scheduleWindowSchema, type ScheduleWindow } from '@homecam/protocol'
 import { useMutation } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { useForm } from 'react-hook-form'
 import { z } from 'zod'
-import { isOvertaken, readAgain } from '@/lib/base/api/changes'
+import { readAgain } from '@/lib/base/api/changes'
 import { queryClient } from '@/lib/base/api/query-client'
+import { isOvertaken } from '@/lib/base/api/request-error'
 import { checkedBy, showRefusal } from '@/lib/base/forms'
 import { i18n } from '@/lib/base/i18n'
 import { showToast } from '@/lib/base/toast'
 import { saveSettings, settingsQuery } from './settings'
+import { typedTimeSchema } from './typed-time'
 import { SAVE_QUEUE } from './use-instant-save'
 
 const formSchema = z.object({
@@ -69,19 +71,4 @@ function merge(start: ScheduleWindow[], mine: ScheduleWindow[], theirs: Schedule
 
 function isSame(a: unknown, b: unknown) {
   return JSON.stringify(a) === JSON.stringify(b)
-}
-
-const TYPED_TIME = /^(\d{1,2}?)(?:[:.,h]?(\d\d))?h?(?:([ap])\.?(?:m\.?)?)?$/
-
-/** Also takes "9", "18h30", "6:30 p.m." and "24:00". */
-export const typedTimeSchema = z.string().overwrite(toClockTime).pipe(timeOfDaySchema)
-
-function toClockTime(text: string) {
-  const match = TYPED_TIME.exec(text.normalize('NFKC').replace(/\s/g, '').toLowerCase())
-  if (!match) return text
-  const [, hours, minutes = '00', half] = match
-  const hour = Number(hours)
-  if (!half) return hour === 24 && minutes === '00' ? '00:00' : `${hour}:${minutes}`
-  if (hour < 1 || hour > 12) return text
-  return `${(hour % 12) + (half === 'p' ? 12 : 0)}:${minutes}`
 }

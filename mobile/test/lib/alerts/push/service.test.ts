@@ -31,7 +31,7 @@ function onSocket() {
   }
 }
 
-const settled = () => new Promise((resolve) => setTimeout(resolve))
+const settled = () => new Promise(setImmediate)
 
 test.each([
   ['local', local],

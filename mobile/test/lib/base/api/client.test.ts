@@ -1,5 +1,5 @@
-import { healthSchema, REQUEST_TIMEOUT_MS } from '@homecam/protocol'
-import { json, request } from '@/lib/base/api/client'
+import { REQUEST_TIMEOUT_MS } from '@homecam/protocol'
+import { request } from '@/lib/base/api/client'
 import { describeError } from '@/lib/base/api/request-error'
 import { endSession, reloadSession, useSession } from '@/lib/base/session'
 import { vault } from '@/lib/platform/secure-store'
@@ -7,7 +7,7 @@ import { away, fakeServer, neverAnswers, refusal } from '@/test/support/fake-ser
 import { makeSession, SERVER, signInAs, uuid } from '@/test/support/fixtures'
 
 const HEALTH = { status: 'ok', signUp: 'open' }
-const ask = () => request({ path: '/health', read: json(healthSchema) })
+const ask = () => request('health')
 const renewed = makeSession(uuid(1), 2)
 const renewInAnotherTab = () => vault.write(JSON.stringify({ ...renewed, server: SERVER }))
 
@@ -103,6 +103,17 @@ test('a request gives up after ten seconds', async () => {
 test('a reply of the wrong shape is refused', async () => {
   fakeServer({ 'GET /health': () => ({ status: 'fine' }) })
   await expect(ask()).rejects.toMatchObject({ code: 'bad_reply' })
+})
+
+test("a portal's page does not pass for an empty reply", async () => {
+  fakeServer({ 'DELETE /alerts/1': () => new Response('<h1>Hotel Wi-Fi</h1>') })
+  await expect(request('deleteAlert', { id: '1' })).rejects.toMatchObject({ code: 'bad_reply' })
+})
+
+test('an id from a link stays one segment of the path', async () => {
+  const server = fakeServer()
+  await expect(request('getAlert', { id: '../account' })).rejects.toMatchObject({ status: 404 })
+  expect(server.received).toMatchObject([{ route: 'GET /alerts/..%2Faccount' }])
 })
 
 test("a refusal that the app has no text for is shown in the server's words", async () => {

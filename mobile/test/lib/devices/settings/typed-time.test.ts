@@ -1,4 +1,4 @@
-import { typedTimeSchema } from '@/lib/devices/settings/use-schedule-form'
+import { typedTimeSchema } from '@/lib/devices/settings/typed-time'
 
 test.each([
   ['09:00', ['9', '09', '9:00', ' 9.00 ', '900', '0900', '9am', '9 A.M.', '9h', '９：００']],
