@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { alertListQuery } from '@/lib/alerts/lists'
 import { queryClient } from '@/lib/base/api/query-client'
+import { viewFor } from '@/lib/live/live-view'
 import { openApp, pass, press } from '@/test/support/app'
 import { away, fakeServer, losingReply, refusal } from '@/test/support/fake-server'
 import { makeDevice, signInAs, uuid } from '@/test/support/fixtures'
@@ -169,6 +170,8 @@ test("a removed device's alert says so, and an offline alert opens Live View", a
   await screen.findByText(/no longer among your devices/)
   await press(/^Went offline/)
   expect(screen).toHavePathname(`/live/${motion.deviceId}`)
+  expect(viewFor).toHaveBeenCalledWith(motion.deviceId)
+  expect(viewFor(motion.deviceId).preload).toHaveBeenCalled()
 })
 
 test('Account says that alerts need an open app until ntfy is on, then shows the topic', async () => {

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { migrateOfflineCache } from '@/lib/base/api/offline-cache'
 import { queryClient } from '@/lib/base/api/query-client'
-import { startWatching, usePreconnect } from '@/lib/live'
+import { usePreconnect } from '@/lib/live'
+import { viewFor } from '@/lib/live/live-view'
 import { cache } from '@/lib/platform/storage'
 import { openApp, pass, press } from '@/test/support/app'
 import { away, fakeServer, neverAnswers, refusal } from '@/test/support/fake-server'
@@ -50,7 +51,8 @@ test('a tap asks for the picture and opens Live View, with no request on the way
   await pass(100)
   const before = server.received.length
   await press(/^Garden/)
-  expect(startWatching).toHaveBeenCalledWith(garden)
+  expect(viewFor).toHaveBeenCalledWith(garden.id)
+  expect(viewFor(garden.id).preload).toHaveBeenCalled()
   expect(screen.getByText(`Watching ${garden.id}`)).toBeOnTheScreen()
   expect(server.received).toHaveLength(before)
 })
