@@ -2,9 +2,9 @@ import { buffers, damaged, holds } from '@test/properties'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { ClipWriter, readClip } from '@/lib/gallery/mp4'
-import { describeVideo } from '@/lib/gallery/mp4/descriptions'
+import { writeHead } from '@/lib/gallery/mp4/movie-box'
+import { describeVideo } from '@/lib/gallery/mp4/sample-entries'
 import { SideLog } from '@/lib/gallery/mp4/side-log'
-import { writeHead } from '@/lib/gallery/mp4/write-head'
 import { MemoryFiles } from '../captures-support/memory-files'
 
 const ROTATIONS = [0, 90, 180, 270]

@@ -4,8 +4,7 @@ import { withFile } from '@/lib/platform/files/with-file'
 import { withExifDate } from '@/lib/gallery/exif'
 import { addOnceWritten } from '@/lib/gallery/library'
 import { localMediaSchema, MIME_TYPES, posterName, type LocalMedia } from '@/lib/gallery/media'
-import { keyframeTimes, type Clip } from '@/lib/gallery/mp4'
-import { shownAt } from '@/lib/gallery/mp4/clip'
+import { frameTimes, keyframeTimes } from '@/lib/gallery/mp4'
 import { trimMedia } from '@/lib/gallery/trim-media'
 import { files } from '@/lib/platform/files'
 import { stillOf } from '@/lib/platform/still'
@@ -83,10 +82,6 @@ async function addPart(part: Part, request: Export) {
 async function posterOf({ fileName }: Part, frameSec: number) {
   const { uri, release } = await files.locate(fileName, MIME_TYPES.clip)
   return (await stillOf(uri, frameSec + INTO_FRAME_SEC, POSTER_WIDTH).finally(release)).jpeg
-}
-
-function frameTimes({ video }: Clip) {
-  return video.samples.map((sample) => shownAt(sample) / video.timescale).sort((a, b) => a - b)
 }
 
 function mediaOf({ device, channel }: Origin, at: number, fields: Partial<LocalMedia>) {

@@ -1,26 +1,15 @@
 import { AAC_FRAME_SAMPLES, joinBytes, type ReelRecord, type Rotation } from '@homecam/protocol'
 import type { FileStore, OpenFile } from '@/lib/platform/files/types'
-import { shownAt, VIDEO_TIMESCALE, type Clip, type Sample } from './clip'
-import { delaySound } from './delay-sound'
-import { describeSound, describeVideo, formatIn } from './descriptions'
-import { fillGaps } from './fill-gaps'
+import { INDEX_SPACE, shownAt, TICKS_PER_MS, VIDEO_TIMESCALE, type Sample } from './clip'
+import { writeHead } from './movie-box'
+import { repair, type StoredClip } from './repair'
+import { describeSound, describeVideo, formatIn } from './sample-entries'
 import { SideLog, type Batch } from './side-log'
-import { spreadFrames } from './spread-frames'
-import { writeHead } from './write-head'
 
-/** Holds the index of `MAX_CLIP_FRAMES` frames, however uneven their times. */
-export const INDEX_SPACE = 1_500_000
-const TICKS_PER_MS = VIDEO_TIMESCALE / 1000
 const BATCH_TICKS = VIDEO_TIMESCALE / 2
 const BATCH_BYTES = 1024 * 1024
-const USUAL_FRAME_TICKS = VIDEO_TIMESCALE / 30
 /** Past this many, a format is named only in its keyframes. */
 const MAX_FORMATS = 64
-
-export interface WrittenClip extends Clip {
-  /** Where the picture was lost. */
-  gaps: ReturnType<typeof fillGaps>['gaps']
-}
 
 /**
  * Turns a reel into a plain MP4 in place: samples go behind space that is kept for the index.
@@ -33,7 +22,7 @@ export class ClipWriter {
   size = INDEX_SPACE
   /** On the reel's clock: where its `end` record puts the clip's end, unless the caller moves it. */
   endAt?: number
-  private clip?: Omit<Clip, 'durationSec'>
+  private clip?: StoredClip
   private startAt?: number
   private lastShown = 0
   private lastTime = -Infinity
@@ -156,38 +145,17 @@ export class ClipWriter {
     this.hold(this.pending.audio, data, mark)
   }
 
-  private async index({ final }: { final: boolean }): Promise<WrittenClip | undefined> {
+  private async index({ final }: { final: boolean }) {
     if (!this.clip) return undefined
-    const { samples, earlyTicks } = spreadFrames(this.clip.video.samples)
-    const endAt =
-      final && this.endAt !== undefined ? this.endAt + earlyTicks / TICKS_PER_MS : undefined
-    const clip = {
-      ...this.clip,
-      capturedAt: this.clip.capturedAt - earlyTicks / TICKS_PER_MS,
-      durationSec: this.durationTicks(samples, endAt) / VIDEO_TIMESCALE,
-      video: { ...this.clip.video, samples },
-    }
-    const { video, gaps, black } = fillGaps(clip, INDEX_SPACE)
-    const delayed =
-      clip.sound && earlyTicks > 0
-        ? delaySound(clip.sound, earlyTicks / VIDEO_TIMESCALE, INDEX_SPACE - black.length)
-        : { sound: clip.sound, silence: new Uint8Array() }
-    const filled = { ...clip, video, sound: delayed.sound }
-    const filler = joinBytes([delayed.silence, black])
-    const head = writeHead(filled, final ? await this.file.size() : undefined)
-    if (head.length + filler.length > INDEX_SPACE)
+    const endTicks = final && this.endAt !== undefined ? this.ticksAt(this.endAt) : undefined
+    const { clip, filler } = repair(this.clip, endTicks)
+    const head = writeHead(clip, final ? await this.file.size() : undefined)
+    if (head.length + filler.length > INDEX_SPACE) {
       throw new Error('The index has outgrown its space')
+    }
     if (filler.length > 0) await this.file.write(INDEX_SPACE - filler.length, filler)
     await this.file.write(0, head)
-    return { ...filled, gaps }
-  }
-
-  private durationTicks(samples: Sample[], endAt: number | undefined) {
-    const lastShown = samples.reduce((last, sample) => Math.max(last, shownAt(sample)), 0)
-    const asked = endAt === undefined ? 0 : this.ticksAt(endAt)
-    if (asked > lastShown) return asked
-    const [first, second] = samples
-    return lastShown + (second ? second.time - first!.time : USUAL_FRAME_TICKS)
+    return clip
   }
 
   private ticksAt(at: number) {

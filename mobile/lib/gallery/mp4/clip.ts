@@ -1,6 +1,9 @@
 import type { Rotation } from '@homecam/protocol'
 
 export const VIDEO_TIMESCALE = 90_000
+export const TICKS_PER_MS = VIDEO_TIMESCALE / 1000
+/** Holds the index of `MAX_CLIP_FRAMES` frames, however uneven their times. */
+export const INDEX_SPACE = 1_500_000
 
 export interface Sample {
   offset: number
@@ -36,4 +39,14 @@ export interface Clip {
 
 export function shownAt({ time, shift }: Sample) {
   return time + shift
+}
+
+/** In seconds, in the order in which they are shown. */
+export function frameTimes({ video }: Clip) {
+  return video.samples.map((sample) => shownAt(sample) / video.timescale).sort((a, b) => a - b)
+}
+
+/** In seconds. The first is 0. */
+export function keyframeTimes({ video }: Clip) {
+  return video.samples.filter(({ key }) => key).map((key) => shownAt(key) / video.timescale)
 }

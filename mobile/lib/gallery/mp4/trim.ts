@@ -1,23 +1,18 @@
 import { AAC_FRAME_SAMPLES, joinBytes, silentAacFrame } from '@homecam/protocol'
 import type { OpenFile } from '@/lib/platform/files/types'
-import { shownAt, type Clip, type Sample, type Track } from './clip'
-import { copyBytes } from './copy'
-import { channelsOf } from './descriptions'
+import { keyframeTimes, shownAt, type Clip, type Sample, type Track } from './clip'
+import { writeHead } from './movie-box'
+import { channelsOf } from './sample-entries'
 import { chunksOf } from './sample-table'
-import { writeHead } from './write-head'
 
 /** Lets a time that was rounded on its way through a slider still name its keyframe. */
 const SNAP_SLACK_SEC = 0.002
+const BLOCK_BYTES = 1024 * 1024
 
 /** The start snaps back to a keyframe, and the end forward to one or to the clip's end. */
 export interface TrimRange {
   startSec: number
   endSec: number
-}
-
-/** In seconds. The first is 0. */
-export function keyframeTimes({ video }: Clip) {
-  return video.samples.filter(({ key }) => key).map((key) => shownAt(key) / video.timescale)
 }
 
 export function trimmedBytes(clip: Clip, range: TrimRange) {
@@ -98,4 +93,33 @@ function ticksOf({ timescale }: Track, seconds: number) {
 
 function samplesOf({ video, sound }: Clip) {
   return video.samples.concat(sound?.samples ?? [])
+}
+
+/** Writes the source's ranges one after another, holding little more than a block at a time. */
+export async function copyBytes(
+  source: OpenFile,
+  ranges: { offset: number; size: number }[],
+  target: OpenFile,
+  targetOffset: number
+) {
+  let written = targetOffset
+  let held: Uint8Array[] = []
+  let heldBytes = 0
+  const flush = async () => {
+    await target.write(written, joinBytes(held))
+    written += heldBytes
+    held = []
+    heldBytes = 0
+  }
+  for (const { offset, size } of ranges) {
+    for (let done = 0; done < size; done += BLOCK_BYTES) {
+      const length = Math.min(BLOCK_BYTES, size - done)
+      const block = await source.read(offset + done, length)
+      if (block.length < length) throw new Error('The clip is shorter than its index says')
+      held.push(block)
+      heldBytes += length
+      if (heldBytes >= BLOCK_BYTES) await flush()
+    }
+  }
+  if (heldBytes > 0) await flush()
 }
