@@ -1,7 +1,12 @@
 import { afterAll, beforeAll, expect, it, vi } from 'vitest'
-import { exportChoices } from '../../mobile/lib/playback/export-choices'
 import { firstRecorded, mergeSpans, within } from '../../mobile/lib/playback/spans'
-import { dayAround, viewAround, withLeadIn, ZOOM_STEPS } from '../../mobile/lib/playback/timeline'
+import {
+  ZOOM_STEPS,
+  dayAround,
+  exportChoices,
+  viewAround,
+  withLeadIn,
+} from '../../mobile/lib/playback/timeline'
 
 const HOUR_MS = 3_600_000
 

@@ -1,6 +1,5 @@
 import { startCaptures } from '@/lib/captures'
 import { runLinks } from '@/lib/live'
-import { sweepPlaybackFiles } from '@/lib/playback/temporary'
 import { followProfile } from './account/profile'
 import { deliverSignOuts } from './account/sign-out'
 import { followAlerts } from './alerts/lists'
@@ -13,6 +12,7 @@ import { onAccountChange } from './base/session'
 import { followDevices } from './devices/device-list'
 import { startGallery } from './gallery/owners'
 import { watchNetwork } from './platform/network'
+import { sweepPlaybackFiles } from './playback/parts'
 
 /** Starts what runs behind every screen, and returns the function that stops it. */
 export function startApp() {

@@ -6,8 +6,7 @@ import { languageTag } from '@/lib/base/i18n/language-tag'
 import { typedTimeSchema } from '@/lib/devices/settings/typed-time'
 import { readableName } from '@/lib/gallery/media'
 import { cut, overwrite } from '@/lib/platform/files/pieces'
-import { FootageError } from '@/lib/playback/footage'
-import { recordsOf } from '@/lib/playback/records'
+import { FootageError, recordsOf } from '@/lib/playback/footage'
 
 const phone = vi.hoisted(() => ({ getLocales: vi.fn() }))
 vi.mock('expo-localization', () => phone)

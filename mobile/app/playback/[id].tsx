@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router'
 import { UnknownDevice } from '@/components/live/unknown-device'
 import { PlaybackScreen } from '@/components/playback/playback-screen'
 import { useDevice } from '@/lib/devices/device-list'
-import { playbackRequestSchema } from '@/lib/playback/request'
+import { playbackRequestSchema } from '@/lib/playback/use-playback'
 
 export default function PlaybackRoute() {
   const params = useLocalSearchParams<{ id: string }>()

@@ -5,9 +5,9 @@ import { Sheet } from '@/components/ui/sheet'
 import { Spinner } from '@/components/ui/spinner'
 import { Text } from '@/components/ui/text'
 import { formatDuration } from '@/lib/base/format'
-import { exportChoices } from '@/lib/playback/export-choices'
 import type { Span } from '@/lib/playback/footage'
 import { secondLabel } from '@/lib/playback/labels'
+import { exportChoices } from '@/lib/playback/timeline'
 import type { Saving } from '@/lib/playback/use-saving'
 
 interface Props {

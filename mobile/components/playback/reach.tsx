@@ -2,7 +2,7 @@ import type { CloudPlan, Device } from '@homecam/protocol'
 import { Banner } from '@/components/ui/banner'
 import { Text } from '@/components/ui/text'
 import { useNow } from '@/lib/base/use-now'
-import { cardReach, cloudReach, type Reach } from '@/lib/playback/reach'
+import { cardReach, cloudReach, type Reach } from '@/lib/playback/labels'
 import type { Playback } from '@/lib/playback/use-playback'
 
 const RENEW_MS = 10_000

@@ -1,4 +1,4 @@
-import type { Device } from '@homecam/protocol'
+import { ReelReader, type Device, type ReelRecord } from '@homecam/protocol'
 
 /** Times are wall-clock milliseconds since 1970. `start` is inside a span, and `end` is not. */
 export interface Span {
@@ -55,4 +55,20 @@ export function cardProblem({ cardState, status }: Pick<Device, 'cardState' | 's
   if (cardState === 'none') return 'no_card'
   if (status !== 'online') return 'device_offline'
   return cardState === 'error' ? 'card_error' : undefined
+}
+
+/** A piece's records, with their times on the wall clock. */
+export async function* recordsOf(piece: Piece, signal: AbortSignal): AsyncGenerator<ReelRecord> {
+  const reader = new ReelReader(0)
+  let shift: number | undefined
+  for await (const bytes of piece.reel) {
+    if (signal.aborted) throw new Error('The piece is no longer wanted')
+    reader.push(bytes)
+    for (let record = reader.next(); record; record = reader.next()) {
+      if (record.kind === 'clip') shift ??= piece.start - record.at
+      if (shift === undefined) continue
+      yield { ...record, at: record.at + shift, decodeAt: record.decodeAt + shift }
+    }
+    if (reader.damaged) throw new FootageError('damaged')
+  }
 }

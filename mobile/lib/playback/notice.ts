@@ -1,8 +1,8 @@
 import type { Device } from '@homecam/protocol'
-import { eventSegments } from './events'
 import { cardProblem, type Problem, type Source, type Span } from './footage'
 import type { PlayheadState } from './playhead'
 import { covers, isRecorded, overlapping } from './spans'
+import { eventSegments } from './timeline'
 
 /** A clip is uploaded only once it has ended. The card is some seconds behind at most. */
 const AWAITED_MS = { cloud: 3 * 60_000, card: 20_000 }

@@ -1,9 +1,12 @@
 import { AAC_FRAME_SAMPLES, type ReelRecord } from '@homecam/protocol'
+import { newId } from '@/lib/base/new-id'
+import { onAccountChange } from '@/lib/base/session'
 import { carriesFormat, ClipWriter, type WrittenClip } from '@/lib/gallery/mp4'
 import { files } from '@/lib/platform/files'
 import { FootageError, type Span } from './footage'
-import { newTemporaryId } from './temporary'
 
+/** Holds every file that is only there to be played. */
+const FOLDER = 'playback/'
 /** Pieces with no more than this between them are joined. */
 const JOIN_MS = 1000
 /** Nothing here has to survive a kill, and few large writes make a seek quicker. */
@@ -53,8 +56,21 @@ export async function removeParts(parts: Part[]) {
   for (const { fileName } of parts) await files.remove(fileName)
 }
 
+/** Clears away what a killed app left, and what an account leaves. Returns what stops it. */
+export function sweepPlaybackFiles() {
+  const sweep = () => void removeTemporaryFiles().catch(console.warn)
+  sweep()
+  return onAccountChange(sweep)
+}
+
+async function removeTemporaryFiles() {
+  for (const name of await files.list()) {
+    if (name.startsWith(FOLDER)) await files.remove(name)
+  }
+}
+
 class PartWriter {
-  private id = newTemporaryId()
+  private id = FOLDER + newId()
   private fileName = `${this.id}.mp4`
   private logName = `${this.id}.log`
   private writer?: ClipWriter

@@ -1,8 +1,7 @@
 import { MIME_TYPES } from '@/lib/gallery/media'
 import { files } from '@/lib/platform/files'
-import { FootageError, type Footage, type Span } from './footage'
+import { FootageError, recordsOf, type Footage, type Span } from './footage'
 import { removeParts, writeParts, type Part } from './parts'
-import { recordsOf } from './records'
 import { covers } from './spans'
 
 export type PlayablePart = Part & Awaited<ReturnType<typeof files.locate>>

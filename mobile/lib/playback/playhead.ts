@@ -5,7 +5,7 @@ import { PieceLoad, type PlayablePart } from './piece-load'
 import { covers, firstRecorded, isRecorded, nearestRecorded, within } from './spans'
 
 /** What may be played. */
-export interface Programme {
+export interface Playlist {
   footage: Footage
   channel: number
   /** The day that is shown. It follows the playhead, a moment later. */
@@ -44,7 +44,7 @@ type Loads = Partial<Record<'cued' | 'current' | 'ahead', PieceLoad>>
 /** Decides which file plays from where, and keeps the next one ready. */
 export class Playhead {
   readonly store
-  private programme?: Programme
+  private playlist?: Playlist
   private loads: Loads = {}
   private onScreen?: () => Position
   private turn = 0
@@ -65,12 +65,12 @@ export class Playhead {
   }
 
   private get spans() {
-    return this.programme?.spans ?? []
+    return this.playlist?.spans ?? []
   }
 
-  show(programme: Programme) {
-    const before = this.programme
-    const { footage, channel, filter, only, spans } = (this.programme = programme)
+  show(playlist: Playlist) {
+    const before = this.playlist
+    const { footage, channel, filter, only, spans } = (this.playlist = playlist)
     const { phase, at, event } = this.state
     if (only && !only.includes(event!)) this.store.setState({ event: undefined })
     const same = footage === before?.footage && channel === before.channel
@@ -138,7 +138,7 @@ export class Playhead {
 
   private settle() {
     const { at, event } = this.state
-    const day = this.programme?.day
+    const day = this.playlist?.day
     if (!day || !covers(day, at)) return this.clear()
     if (firstRecorded(this.spans, at) === at) return void this.open(at)
     const target = event ?? nearestRecorded(within(this.spans, day), at)
@@ -184,7 +184,7 @@ export class Playhead {
   }
 
   private loadFor(at: number) {
-    const { footage, channel } = this.programme!
+    const { footage, channel } = this.playlist!
     const held = Object.values(this.loads).find((load) => load?.serves(at))
     return held ?? new PieceLoad(footage, channel, at)
   }

@@ -1,10 +1,16 @@
+import { CLIP_LEAD_MS, CLIP_TAIL_MS, type Alert, type AlertType } from '@homecam/protocol'
 import { addDays } from 'date-fns/addDays'
 import { startOfDay } from 'date-fns/startOfDay'
-import type { Span } from './footage'
+import type { Source, Span } from './footage'
+import { mergeSpans, overlapping, within } from './spans'
 
 const MINUTE_MS = 60_000
 const HOUR_MS = 60 * MINUTE_MS
 const STEPS_IN_VIEW = 4
+/** So that "previous" passes the event that has just begun to play. */
+const JUST_PLAYED_MS = 3000
+const EXPORT_LENGTHS_MS = [10_000, 30_000, 60_000, 300_000]
+const LONGEST_EXPORT_MS = Math.max(...EXPORT_LENGTHS_MS)
 
 /** What runs over midnight began no earlier: a clip, an event's segment or an export. */
 export const LEAD_IN_MS = 5 * MINUTE_MS
@@ -44,4 +50,38 @@ export function nearestWithin(times: number[], at: number, reachMs: number) {
   return times
     .filter((time) => distance(time) <= reachMs)
     .sort((a, b) => distance(a) - distance(b))[0]
+}
+
+/** In order. Going offline is an alert, but nothing to watch. */
+export function eventTimes(alerts: Alert[], filter?: AlertType) {
+  const times = alerts
+    .filter(({ type }) => (filter ? type === filter : type !== 'offline'))
+    .map(({ occurredAt }) => Date.parse(occurredAt))
+  return [...new Set(times)].sort((a, b) => a - b)
+}
+
+/** A cloud clip is its event from start to end. Of the card, the time around each event counts. */
+export function eventSegments(recorded: Span[], events: number[], source: Source) {
+  const cut = source === 'cloud' ? overlapping : within
+  const around = events.map((at) => ({ start: at - CLIP_LEAD_MS, end: at + CLIP_TAIL_MS }))
+  return mergeSpans(mergeSpans(around).flatMap((range) => cut(recorded, range)))
+}
+
+export function eventBefore(events: number[], at: number) {
+  return events.filter((time) => time < at - JUST_PLAYED_MS).pop()
+}
+
+export function eventAfter(events: number[], at: number) {
+  return events.find((time) => time > at + 1)
+}
+
+/** The ranges that can be exported at `at`. None reaches past the end of its recording. */
+export function exportChoices(recorded: Span[], at: number) {
+  const span = recorded.filter(({ start }) => start <= at).pop()
+  if (!span) return []
+  const start = Math.max(span.start, Math.min(at, span.end - EXPORT_LENGTHS_MS[0]!))
+  const ends = new Set(EXPORT_LENGTHS_MS.map((length) => Math.min(start + length, span.end)))
+  const choices = [...ends].map((end) => ({ kind: 'from' as const, range: { start, end } }))
+  if (span.end - span.start > LONGEST_EXPORT_MS) return choices
+  return [{ kind: 'whole' as const, range: span }, ...choices]
 }

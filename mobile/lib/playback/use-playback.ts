@@ -1,18 +1,25 @@
-import type { AlertType, Device } from '@homecam/protocol'
+import { channelIndexSchema, type AlertType, type Device } from '@homecam/protocol'
 import { useQuery } from '@tanstack/react-query'
 import { useFocusEffect, useIsFocused } from 'expo-router'
 import { useCallback, useEffect, useMemo, useState } from 'react'
+import { z } from 'zod'
 import { useStore } from 'zustand'
 import { useAlertsBetween } from '@/lib/alerts/queries'
 import { planQuery } from '@/lib/devices/settings/settings'
 import { useNetwork } from '@/lib/platform/network'
-import { eventSegments, eventTimes } from './events'
 import type { Source, Span } from './footage'
 import { noticeFor, obstacleTo, sourceFor, UNLISTED } from './notice'
 import { Playhead } from './playhead'
-import type { PlaybackRequest } from './request'
-import { dayAround, withLeadIn } from './timeline'
+import { dayAround, eventSegments, eventTimes, withLeadIn } from './timeline'
 import { useRecordings } from './use-recordings'
+
+/** What a link asks of Playback. A part that makes no sense is left out. */
+export const playbackRequestSchema = z.object({
+  at: z.iso.datetime({ offset: true }).transform(Date.parse).optional().catch(undefined),
+  channel: z.coerce.number().pipe(channelIndexSchema).catch(0),
+  source: z.enum(['cloud', 'card']).optional().catch(undefined),
+})
+export type PlaybackRequest = z.infer<typeof playbackRequestSchema>
 
 export type Playback = ReturnType<typeof usePlayback>
 

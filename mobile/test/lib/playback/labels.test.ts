@@ -1,5 +1,5 @@
 import { i18n } from '@/lib/base/i18n'
-import { cardReach, cloudReach } from '@/lib/playback/reach'
+import { cardReach, cloudReach } from '@/lib/playback/labels'
 
 const FRIDAY = new Date(2025, 2, 21, 15, 30).getTime()
 const MINUTE = 60_000

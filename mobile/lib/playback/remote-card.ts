@@ -1,12 +1,15 @@
 import {
+  MAX_CARD_SPANS,
   cardReplySchema,
   decodeChunk,
+  joinBytes,
   parseMessage,
   type CardReply,
   type CardRequest,
+  type Device,
 } from '@homecam/protocol'
 import type { FileLine } from '@/lib/live/types'
-import { FootageError } from '@/lib/playback/footage'
+import { FootageError, cardProblem, type Footage, type Span } from './footage'
 
 const PATIENCE_MS = 15_000
 /** Keeps the connection between one piece and the next. */
@@ -17,15 +20,48 @@ type Answer<Asked extends Question> = Extract<CardReply, { type: Asked['type'] }
   chunks: Uint8Array[]
 }
 
+/** A device's memory card, at the far end of its live channel. */
+export class RemoteCard implements Footage {
+  constructor(
+    private device: Pick<Device, 'status' | 'cardState'>,
+    private line: FileLine,
+    private newId: () => string
+  ) {}
+
+  async spans(channel: number, { start, end }: Span, signal: AbortSignal): Promise<Span[]> {
+    this.requirePlayable()
+    const question = { type: 'card_spans', id: this.newId(), channel, start, end } as const
+    const { spans } = await askCard(this.line, question, signal)
+    if (spans.length < MAX_CARD_SPANS) return spans
+    return [...spans, ...(await this.spans(channel, { start: spans.at(-1)!.end, end }, signal))]
+  }
+
+  async piece(channel: number, at: number, signal: AbortSignal) {
+    this.requirePlayable()
+    const question = { type: 'card_piece', id: this.newId(), channel, at } as const
+    const { start, end, chunks } = await askCard(this.line, question, signal)
+    return { start, end, reel: streamOf(joinBytes(chunks)) }
+  }
+
+  async format() {
+    await askCard(this.line, { type: 'card_format', id: this.newId() })
+  }
+
+  private requirePlayable() {
+    const problem = cardProblem(this.device)
+    if (problem) throw new FootageError(problem)
+  }
+}
+
+async function* streamOf(bytes: Uint8Array) {
+  yield await Promise.resolve(bytes)
+}
+
 /**
  * Asks anew on each new connection, and gives up only when nothing arrives for a long while.
  * A format is sent once: a second would erase what was recorded since the first.
  */
-export function askCard<Asked extends Question>(
-  line: FileLine,
-  question: Asked,
-  signal?: AbortSignal
-) {
+function askCard<Asked extends Question>(line: FileLine, question: Asked, signal?: AbortSignal) {
   return new Promise<Answer<Asked>>((resolve, reject) => {
     const { id } = question
     let piece: Extract<CardReply, { type: 'card_piece' }> | undefined
