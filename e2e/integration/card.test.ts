@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { Emitter, FILES_CHANNEL } from '@homecam/protocol'
+import { CHUNK_DATA_BYTES, Emitter, FILES_CHANNEL } from '@homecam/protocol'
 import rtc from 'node-datachannel'
 import { expect, onTestFinished, test } from 'vitest'
 import { RemoteCard } from '@/lib/playback/remote-card'
@@ -9,23 +9,25 @@ import { PacedFileLink } from '../../camera/src/live/paced-file-link'
 import { Peer } from '../../camera/src/live/peer'
 import { asStored, recordsOf, slotAt } from '../../camera/test/card/support'
 import { log, newFolder } from '../../camera/test/device/support'
-import { CAMERA_CLIPS, makeClip } from '../../camera/test/support/clips'
-import { openSource } from '../../camera/test/support/watch-channel'
+import { steppedChannel } from './playback-support/stepped-channel'
 
+/** In bytes a picture. The link can then drop in the middle of a piece. */
+const SEVERAL_CHUNKS_A_PIECE = Math.ceil(CHUNK_DATA_BYTES / 4)
 const bindAddress = '127.0.0.1'
 const { signal } = new AbortController()
 
 test("a channel's frames reach the app from the card, across a new connection", async () => {
-  const { channel } = await openSource(await makeClip(CAMERA_CLIPS['b-frames']))
+  const { channel, now, play } = steppedChannel(SEVERAL_CHUNKS_A_PIECE)
   const filmed = []
   channel.original.arrivals.on((frame) => filmed.push(frame))
-  const limits = { segmentMs: 1500, pieceMs: 500, minFreeBytes: 0, gapMs: 30_000 }
+  const limits = { segmentMs: 1500, pieceMs: 500, minFreeBytes: 0, tickMs: 5 }
   const dir = newFolder()
   const card = await Card.open({
     slot: await slotAt(dir),
     ownerId: 'owner',
     channels: [channel],
     log,
+    now,
     limits,
   })
   onTestFinished(() => card.close())
@@ -33,7 +35,9 @@ test("a channel's frames reach the app from the card, across a new connection", 
   const remote = new RemoteCard({ status: 'online', cardState: 'ok' }, line, randomUUID)
 
   const list = () => remote.spans(0, { start: 0, end: Date.now() + 60_000 }, signal)
-  await expect.poll(async () => (await list()).length).toBe(1)
+  play(5)
+  await expect.poll(async () => (await list())[0]?.end).toBeGreaterThan(now() - 1000)
+  expect(await list()).toHaveLength(1)
   const [{ start }] = await list()
   const stopDropping = line.messages.on((message) => {
     if (typeof message === 'string') return

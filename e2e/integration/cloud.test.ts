@@ -1,6 +1,7 @@
+import { hash } from 'node:crypto'
 import { appendFileSync, cpSync, readdirSync, statSync, truncateSync } from 'node:fs'
 import { join } from 'node:path'
-import { ReelReader } from '@homecam/protocol'
+import { CLIP_CHUNK_BYTES, ReelReader } from '@homecam/protocol'
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { saveSession } from '@/lib/base/session'
 import { cloudFootage } from '@/lib/playback/cloud'
@@ -8,9 +9,8 @@ import { callServer } from '../../camera/src/api/call'
 import { startCloud } from '../../camera/src/cloud/service'
 import { asStored } from '../../camera/test/card/support'
 import { log } from '../../camera/test/device/support'
-import { makeClip } from '../../camera/test/support/clips'
-import { nextFrames, openSource } from '../../camera/test/support/watch-channel'
 import { newFolder, startHousehold } from '../../server/test/support/stage'
+import { steppedChannel } from './playback-support/stepped-channel'
 
 vi.mock('@/lib/platform/secure-store', () => ({
   vault: { read: () => '', write() {}, onOutsideChange() {} },
@@ -32,15 +32,15 @@ const LIMITS = {
   minFreeBytes: 0,
   tickMs: 600_000,
 }
-/** Noise does not compress, so a clip spans several chunks. */
-const NOISE = { options: '-vf noise=alls=100:allf=t -qp 1 -preset ultrafast', size: '480x270' }
+/** In bytes a picture. */
+const SEVERAL_CHUNKS_A_CLIP = CLIP_CHUNK_BYTES / 8
 const { signal } = new AbortController()
 
-async function startWorld(clip = {}) {
+async function startWorld(pictureBytes?: number) {
   const dataDir = newFolder()
   const { stage, owner, device } = await startHousehold({ dataDir, now: Date.now })
-  const { channel } = await openSource(await makeClip(clip))
-  await nextFrames(channel.original, 12)
+  const { channel, play } = steppedChannel(pictureBytes)
+  play(2)
   saveSession({ ...owner, server: stage.server.url })
   const send = (call) => callServer(stage.server.url, { ...call, token: device.secret })
   async function start(options) {
@@ -51,7 +51,7 @@ async function startWorld(clip = {}) {
   }
   const footage = cloudFootage(device)
   const spans = () => footage.spans(0, { start: 0, end: Date.now() + 60_000 }, signal)
-  return { dataDir, stage, owner, device, channel, send, start, footage, spans }
+  return { dataDir, stage, owner, device, channel, play, send, start, footage, spans }
 }
 
 async function framesOf(piece) {
@@ -67,21 +67,22 @@ async function framesOf(piece) {
 
 const detect = (cloud, at) => cloud.record({ channel: 0, type: 'human', at })
 const away = () => Promise.reject(new Error('The server is away'))
-const fingerprint = ({ decodeAt, data }) => [decodeAt, Buffer.from(data).toString('base64')]
+const fingerprint = ({ decodeAt, data }) => [decodeAt, hash('sha256', data)]
 
 test("an event's frames reach the app whole and once, though a reply was lost", async () => {
-  const { dataDir, channel, send, start, footage, spans } = await startWorld(NOISE)
+  const { dataDir, channel, play, send, start, footage, spans } =
+    await startWorld(SEVERAL_CHUNKS_A_CLIP)
   const dir = newFolder()
   const call = vi.fn(send).mockImplementationOnce((first) => send(first).then(away))
   const cloud = await start({ dir, call })
   const { at } = channel.original.latest
   const filmed = channel.original.from(at - LIMITS.leadMs)
-  const stop = channel.original.arrivals.on((frame) => filmed.push(frame))
+  channel.original.arrivals.on((frame) => filmed.push(frame))
   detect(cloud, at)
   detect(cloud, at + 500)
   const endsAt = at + 500 + LIMITS.tailMs
-  await expect.poll(() => channel.original.latest.at).toBeGreaterThan(endsAt)
-  stop()
+  play(3)
+  await expect.poll(() => call).toHaveBeenCalled()
   await expect.poll(() => readdirSync(dir)).toEqual([])
 
   const clips = await spans()
@@ -101,15 +102,16 @@ test("an event's frames reach the app whole and once, though a reply was lost", 
 })
 
 test('of a long event, just the clips that show a ring are labelled as rings', async () => {
-  const { stage, owner, device, channel, start } = await startWorld()
+  const { stage, owner, device, channel, play, start } = await startWorld()
   const cloud = await start({ dir: newFolder(), limits: { ...LIMITS, leadMs: 1, tailMs: 200 } })
   const clips = async () => (await stage.as(owner, 'GET', `/devices/${device.id}/clips`)).body.items
   const { at } = channel.original.latest
   detect(cloud, at)
   detect(cloud, at + 60_000)
   cloud.record({ channel: 0, type: 'doorbell_ring', at })
+  play(3)
   await expect
-    .poll(async () => (await clips()).map(({ eventType }) => eventType).join(), { timeout: 20_000 })
+    .poll(async () => (await clips()).map(({ eventType }) => eventType).join())
     .toMatch(/^(doorbell_ring,)+human/)
 })
 
@@ -137,7 +139,7 @@ test('a clip outlasts a kill, the queue is bounded, and a plan that is off makes
   expect(await spans()).toEqual([])
   await setPlan(true)
 
-  detect(await start({ dir, call: away, limits: { tailMs: 60_000, minFreeBytes: 0 } }), at)
+  detect(await start({ dir, call: away, limits: { tailMs: 600_000, minFreeBytes: 0 } }), at)
   await expect.poll(() => statSync(join(dir, readdirSync(dir)[0])).size).toBeGreaterThan(10_000)
   cpSync(dir, killed, { recursive: true })
   // As a power cut can leave it.
