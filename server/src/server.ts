@@ -15,7 +15,7 @@ import { Forwarder, type ForwardingOptions } from './push/forwarder'
 import { openRelay, type RelayOptions } from './relay/open'
 import { restartDeadlines } from './reports/heartbeats'
 import { serveSockets } from './sockets/sockets'
-import { applyDeadlines, watchDeadlines } from './upkeep/deadlines'
+import { watchDeadlines } from './upkeep/deadlines'
 
 export interface ServerOptions
   extends ForwardingOptions, ListenerOptions, MailOptions, RelayOptions, StorageOptions {
@@ -79,7 +79,7 @@ export async function startServer(options: ServerOptions) {
     throw error
   }
   const closeSockets = serveSockets(context, listener.http, gate)
-  const stopDeadlines = watchDeadlines(context)
+  const deadlines = watchDeadlines(context)
 
   return {
     /** Where this computer reaches it. */
@@ -93,11 +93,11 @@ export async function startServer(options: ServerOptions) {
       return user && startSession(context, user.id)
     },
     /** Runs by itself every second. Call it after moving an injected clock. */
-    applyDeadlines: () => applyDeadlines(context),
+    applyDeadlines: deadlines.apply,
     async close() {
       closeSockets()
       forwarder.close()
-      await Promise.all([listener.close(), stopDeadlines(), relay.close()])
+      await Promise.all([listener.close(), deadlines.stop(), relay.close()])
       await underWay.settle()
       await saveClocks()
       await closeStorage()

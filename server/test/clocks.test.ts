@@ -22,13 +22,14 @@ async function startHome(options = {}) {
 }
 
 function readerOf(stage, owner, device) {
+  const signIn = () => stage.server.signInAs(owner.user.email)
   return {
     async clips() {
       const path = `/devices/${device.id}/clips`
-      return (await stage.as(await stage.signIn(owner), 'GET', path)).body.items
+      return (await stage.as(await signIn(), 'GET', path)).body.items
     },
     async alerts(type) {
-      return stage.alerts(await stage.signIn(owner), `type=${type}`)
+      return stage.alerts(await signIn(), `type=${type}`)
     },
   }
 }

@@ -42,7 +42,7 @@ test('deleting an account takes its password, and leaves no file, and no row but
   await stage.call('PUT', '/device/thumbnail', { token: device.secret, body: JPEG })
   await addClip(stage, device)
   await stage.post('/auth/code/request', { email: owner.user.email })
-  await expect.poll(() => onMail, { timeout: 10_000 }).toHaveBeenCalled()
+  await expect.poll(() => onMail).toHaveBeenCalled()
   const camera = await connectDevice(stage, device)
   const mails = () => readdirSync(join(dataDir, 'outbox'))
   const remove = (password) => stage.as(owner, 'DELETE', '/account', { password })

@@ -1,9 +1,15 @@
-import { RING_DURATION_MS } from '@homecam/protocol'
-import { expect, test } from 'vitest'
-import { SAME_VISIT_MS } from '../src/limits'
+import { HOUR_MS, RING_DURATION_MS } from '@homecam/protocol'
+import { beforeEach, expect, test, vi } from 'vitest'
+import * as limits from '../src/limits'
 import { connectApp } from './support/socket'
 import { JPEG, newFolder, startHousehold, WITH_PICTURE } from './support/stage'
 import { databaseIn } from './support/storage'
+
+vi.mock('../src/limits', async (actual) => ({ ...(await actual()) }))
+
+/** A real time, which must run out only in the test that is about it. */
+const setCallPatience = (CALL_PATIENCE_MS) => void Object.assign(limits, { CALL_PATIENCE_MS })
+beforeEach(() => setCallPatience(HOUR_MS))
 
 async function atTheDoor(options?) {
   const { stage, owner, device } = await startHousehold(options)
@@ -107,7 +113,7 @@ test('a press joins a call, however long, and one much later is logged without r
   expect((await caller.drain()).map(({ type }) => type)).not.toContain('call_press')
   expect(await alertTypes()).toEqual(['doorbell_ring'])
 
-  await stage.pass(SAME_VISIT_MS)
+  await stage.pass(limits.SAME_VISIT_MS)
   expect(await pressAndTake('d')).not.toBeNull()
   await stage.pass(RING_DURATION_MS)
   expect(await ringsOf(other)).toEqual([])
@@ -116,8 +122,8 @@ test('a press joins a call, however long, and one much later is logged without r
 
 test.each([
   ['has ended it', ({ say, caller }) => (say(null), caller.drain())],
-  ['has closed', ({ caller }) => (caller.socket.close(), caller.closeCode)],
-  ['has vanished with its socket open', () => {}],
+  ['has closed', ({ caller }) => (setCallPatience(10), caller.socket.close(), caller.closeCode)],
+  ['has vanished with its socket open', () => setCallPatience(10)],
 ])('a press rings when the phone of a call %s', async (_, leave) => {
   const call = await inACall()
   await leave(call)

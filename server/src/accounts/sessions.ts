@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { type Session, signOutToken } from '@homecam/protocol'
+import { type EndpointReply, type Session, signOutToken } from '@homecam/protocol'
 import { isDiskFull } from '@homecam/protocol/disk'
 import { unauthorized } from '../base/errors'
 import { type Context, timestamp } from '../context'
@@ -82,7 +82,10 @@ export async function signOut(context: Context, refreshToken: string) {
 }
 
 /** Unlike a refresh it changes nothing, and it tells a deleted account from an ended sign-in. */
-export async function sessionStatus(context: Context, refreshToken: string) {
+export async function sessionStatus(
+  context: Context,
+  refreshToken: string
+): Promise<EndpointReply<'signInStatus'>> {
   const token = readRefreshToken(context, refreshToken)
   if (!token) throw unauthorized()
   const session = await context.db

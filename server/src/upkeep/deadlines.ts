@@ -16,27 +16,25 @@ import { followWallClock } from './redating'
 
 const CHECK_INTERVAL_MS = 1000
 
-export async function applyDeadlines(context: Context) {
-  await keepClocks(context)
-  await expireRows(context)
-  await purge(context)
-  await deleteDiscardedFiles(context)
-}
-
-/** Returns the function that stops it. What may take long goes apart, and so delays no alert. */
+/** What may take long goes apart, and so delays no alert. */
 export function watchDeadlines(context: Context) {
-  const stops = [
+  const jobs = [
+    repeat(context, 'keep the clocks', () => keepClocks(context)),
     repeat(context, 'apply the deadlines', async (lastFailure) => {
       // No heartbeat could be noted while the database was away or its disk full.
       const wasOut = lastFailure instanceof StorageOutage || isDiskFull(lastFailure)
       if (wasOut) await restartDeadlines(context)
       await expireRows(context)
     }),
-    repeat(context, 'keep the clocks', () => keepClocks(context)),
     repeat(context, 'purge old alerts and clips', () => purge(context)),
     repeat(context, 'delete discarded files', () => deleteDiscardedFiles(context)),
   ]
-  return () => Promise.all(stops.map((stop) => stop()))
+  return {
+    async apply() {
+      for (const job of jobs) await job.runNow()
+    },
+    stop: () => Promise.all(jobs.map((job) => job.stop())),
+  }
 }
 
 async function keepClocks(context: Context) {
@@ -77,8 +75,15 @@ function repeat({ log }: Context, what: string, work: (lastFailure?: Error) => P
   const timer = setInterval(() => {
     running ??= run().finally(() => (running = undefined))
   }, CHECK_INTERVAL_MS)
-  return async () => {
-    clearInterval(timer)
-    await running
+  return {
+    async runNow() {
+      await work()
+      // The timer's run may have taken some of what was due, and not yet announced it.
+      await running
+    },
+    async stop() {
+      clearInterval(timer)
+      await running
+    },
   }
 }

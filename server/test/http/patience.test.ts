@@ -24,6 +24,11 @@ beforeEach(() => {
   set({ ...real, ...Object.fromEntries(times.map((name) => [name, NEVER_MS])) })
 })
 
+function holdTimeouts() {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] })
+  onTestFinished(() => void vi.useRealTimers())
+}
+
 async function open({ server }, text = '') {
   const socket = connect(server.port, '127.0.0.1').on('error', () => {})
   onTestFinished(() => void socket.destroy())
@@ -71,7 +76,8 @@ test('headers may be neither large nor slow, and nor may a TLS handshake', async
 
 test('a slow body is cut off, refused or not, but a slow upload is let through', async () => {
   const { stage, device } = await startHousehold()
-  set({ BODY_TIMEOUT_MS: 1500 })
+  set({ BODY_TIMEOUT_MS: SHORT_MS })
+  holdTimeouts()
   const clip = await makeClip(stage.timeIn(-5000))
   const upload = await startUpload(stage, device, clip)
   const slow = await Promise.all(
@@ -80,6 +86,9 @@ test('a slow body is cut off, refused or not, but a slow upload is let through',
     )
   )
   for (const line of slow) trickle(line)
+  await once(slow[1].socket, 'data')
+  vi.advanceTimersByTime(SHORT_MS)
+  vi.useRealTimers()
   for (const line of slow) await line.closed
   expect(slow.map(({ reply }) => reply.slice(9, 12))).toEqual(['', '401'])
   upload.socket.write(clip.body)
@@ -112,8 +121,7 @@ test('an address holds only so many connections, unless it is a trusted proxy', 
 
 test('a socket that says no hello is dropped, and one that did is kept', async () => {
   const { stage, owner } = await startHousehold()
-  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] })
-  onTestFinished(() => void vi.useRealTimers())
+  holdTimeouts()
   set({ HELLO_TIMEOUT_MS: real.HELLO_TIMEOUT_MS })
   const [app, stranger] = [await connectApp(stage, owner), await dial(stage, APP_SOCKET_PATH)]
   vi.advanceTimersByTime(real.HELLO_TIMEOUT_MS - 1)

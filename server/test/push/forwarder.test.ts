@@ -9,6 +9,12 @@ import { expect, onTestFinished, test, vi } from 'vitest'
 import { FORWARD_RATES } from '../../src/limits'
 import { newFolder, startHousehold } from '../support/stage'
 
+vi.mock('../../src/limits', async (original) => {
+  const real: any = await original()
+  const email = { ...real.FORWARD_RATES.email, limit: 4 }
+  return { ...real, FORWARD_RATES: { ...real.FORWARD_RATES, email } }
+})
+
 const DELIVERY = '/account/delivery'
 const eventually = (check) => vi.waitFor(check, { timeout: 20_000 })
 
@@ -91,7 +97,11 @@ test('mail stops at its limit and says so, but not for a ring or in the next hou
   await stage.configure(owner, device, { cooldownSec: 0 })
   expect((await stage.as(owner, 'PATCH', DELIVERY, { ntfy: true })).body.field).toBe('ntfy')
   await stage.as(owner, 'PATCH', DELIVERY, { email: true })
-  for (let id = 0; id < limit + 2; id++) await stage.event(device, { id: `${id}` })
+  for (let count = 1; count <= limit + 2; count++) {
+    await stage.event(device, { id: `${count}` })
+    // Mails go out after the reply, and so could overtake each other.
+    await expect.poll(() => mails.length).toBe(Math.min(count, limit))
+  }
   await stage.event(device, { type: 'doorbell_ring' })
 
   await eventually(() => expect(mails.at(-1).subject).toMatch(/at the door$/))

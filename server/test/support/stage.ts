@@ -5,7 +5,7 @@ import { join } from 'node:path'
 import { DEFAULT_SETTINGS } from '@homecam/protocol'
 import { pino } from 'pino'
 import { onTestFinished } from 'vitest'
-import { startServer } from '../../src'
+import { startServer } from '../../src/server'
 import { elsewhere, storageIn } from './storage'
 
 export const PASSWORD = 'correct horse'

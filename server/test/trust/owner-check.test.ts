@@ -107,9 +107,10 @@ describe('some routes skipped the owner check', () => {
           expect(status, where).toBeLessThan(500)
           expect(status, where).not.toBe(429)
           const unknown = Object.values(victim.ids).filter((each) => each !== id)
-          for (const secret of [PRIVATE_NAME, PRIVATE_PICTURE, ...unknown]) {
-            expect(told, where).not.toContain(secret)
-          }
+          const leaked = [PRIVATE_NAME, PRIVATE_PICTURE, ...unknown].filter((secret) =>
+            told.includes(secret)
+          )
+          expect(leaked, where).toEqual([])
         }
       }
       const own = await attempt()
