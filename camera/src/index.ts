@@ -1,12 +1,10 @@
 export {
-  clipListSchema,
-  deviceListSchema,
   deviceTypeSchema,
   encodePairingCode,
   isHomeNetworkHost,
-  pairingTokenSchema,
-  sessionSchema,
   type DeviceType,
+  type EndpointName,
+  type Session,
 } from '@homecam/protocol'
 export { startCamera, type Camera, type CameraOptions } from './core/camera'
 export { lockFolder, readJsonFile, writeJsonFile } from './disk/data-folder'

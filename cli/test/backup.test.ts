@@ -9,7 +9,7 @@ test('a server locks its folder, and is backed up as it runs', { timeout: 240_00
   const [first, second, file] = [newFolder(), newFolder(), join(newFolder(), 'my home.tar')]
   const serve = (data) => ['server', '--port', '0', '--open-sign-up', '--data', data]
   const server = homecam(serve(first))
-  await openAccount(await server.printed(ADDRESS), '/auth/signup', FORM)
+  await openAccount(await server.printed(ADDRESS), 'signUp', FORM)
 
   const backup = homecam(['backup', file, '--data', first])
   await expectOneLine(serve(first), /is in use by another homecam/)
@@ -19,5 +19,5 @@ test('a server locks its folder, and is backed up as it runs', { timeout: 240_00
   const restore = homecam(['restore', file, '--data', second])
   await expectOneLine(['restore', file, '--data', first], /a restore overwrites nothing/)
   expect(await restore.exitCode, restore.stderr).toBe(0)
-  await openAccount(await homecam(serve(second)).printed(ADDRESS), '/auth/signin', FORM)
+  await openAccount(await homecam(serve(second)).printed(ADDRESS), 'signIn', FORM)
 })

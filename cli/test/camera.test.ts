@@ -7,7 +7,7 @@ test("a camera's life: paired, killed, left alone, removed", { timeout: 300_000 
   const options = { dataDir: newFolder(), openSignUp: true, log: pino({ level: 'silent' }) }
   let server = await startServer({ ...options, port: 0 })
   onTestFinished(() => server.close())
-  const account = await openAccount(server.url, '/auth/signup', {
+  const account = await openAccount(server.url, 'signUp', {
     email: 'a@example.com',
     password: 'correct horse',
   })

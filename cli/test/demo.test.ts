@@ -6,7 +6,7 @@ async function runDemo(args: string[]) {
   const demo = homecam(['demo', '--port', '0', '--json', ...args], { HOMECAM_LAN: 'false' })
   await demo.printed(/\}\n/)
   const { url, ...signIn } = JSON.parse(demo.stdout)
-  const devices = await (await openAccount(url, '/auth/signin', signIn)).devices()
+  const devices = await (await openAccount(url, 'signIn', signIn)).devices()
   await demo.interrupt()
   expect(url).toMatch(/^http:\/\/127\.0\.0\.1:/)
   return { signIn, devices }

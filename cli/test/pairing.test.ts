@@ -17,7 +17,7 @@ test(
     const server = await startServer({ port: 0, openSignUp: true, log: pino({ level: 'silent' }) })
     onTestFinished(() => server.close())
     const signUp = (email) =>
-      openAccount(server.url, '/auth/signup', { email, password: 'correct horse' })
+      openAccount(server.url, 'signUp', { email, password: 'correct horse' })
     const [first, second] = [await signUp('a@example.com'), await signUp('b@example.com')]
     const code = (token, wifi?, address = server.url) =>
       encodePairingCode({ server: address, token, wifi })
@@ -58,7 +58,7 @@ test(
     expect(readdirSync(data)).not.toContain('wifi-password')
     const [device] = await first.devices()
     const orientation = { rotation: 180, flipped: false }
-    await first.call({ method: 'PATCH', path: `/devices/${device.id}`, body: { orientation } })
+    await first.call('editDevice', { id: device.id, body: { orientation } })
     await expect
       .poll(() => JSON.parse(readFileSync(join(data, 'config.json'), 'utf8')))
       .toMatchObject({ orientation })

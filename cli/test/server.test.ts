@@ -11,7 +11,7 @@ test('the server invites at its first start and on request', { timeout: 180_000 
   const server = homecam(['server'], env)
   const url = await server.printed(/http:\/\/127\.0\.0\.1:\d+/)
   const signUp = (email, invitation?) =>
-    openAccount(url, '/auth/signup', { email, password: 'correct horse', invitation })
+    openAccount(url, 'signUp', { email, password: 'correct horse', invitation })
 
   await expect(signUp('a@example.com')).rejects.toThrow('needs an invitation code')
   await signUp('a@example.com', await server.printed(/\w{4}-\w{4}-\w{4}/))

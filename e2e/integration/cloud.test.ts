@@ -42,7 +42,7 @@ async function startWorld(pictureBytes?: number) {
   const { channel, play } = steppedChannel(pictureBytes)
   play(2)
   saveSession({ ...owner, server: stage.server.url })
-  const send = (call) => callServer(stage.server.url, { ...call, token: device.secret })
+  const send = (name, call) => callServer(stage.server.url, name, { ...call, token: device.secret })
   async function start(options) {
     const defaults = { channels: [channel], isPlanOn: () => true, call: send, limits: LIMITS, log }
     const cloud = await startCloud({ ...defaults, ...options })
@@ -73,7 +73,7 @@ test("an event's frames reach the app whole and once, though a reply was lost", 
   const { dataDir, channel, play, send, start, footage, spans } =
     await startWorld(SEVERAL_CHUNKS_A_CLIP)
   const dir = newFolder()
-  const call = vi.fn(send).mockImplementationOnce((first) => send(first).then(away))
+  const call = vi.fn(send).mockImplementationOnce((...first) => send(...first).then(away))
   const cloud = await start({ dir, call })
   const { at } = channel.original.latest
   const filmed = channel.original.from(at - LIMITS.leadMs)

@@ -1,10 +1,18 @@
 import { once } from 'node:events'
-import { request as httpRequest, type ClientRequest, type IncomingMessage } from 'node:http'
+import { type ClientRequest, type IncomingMessage, request as httpRequest } from 'node:http'
 import { request as httpsRequest } from 'node:https'
 import { pipeline, Readable } from 'node:stream'
 import { text as readText } from 'node:stream/consumers'
-import { apiErrorSchema, parseMessage, REQUEST_TIMEOUT_MS, UserError } from '@homecam/protocol'
-import type { z } from 'zod'
+import {
+  apiErrorSchema,
+  type EndpointInput,
+  type EndpointName,
+  type EndpointReply,
+  endpointRequest,
+  parseMessage,
+  REQUEST_TIMEOUT_MS,
+  UserError,
+} from '@homecam/protocol'
 import { whyUnreachable } from './origin'
 
 const STALLED_UPLOAD_MS = 60_000
@@ -21,26 +29,27 @@ export class ServerRefusal extends UserError {
   }
 }
 
-export interface Call<Reply> {
-  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'
-  path: string
+export type Call<Name extends EndpointName> = EndpointInput<Name> & CallOptions
+
+interface CallOptions {
   token?: string
   headers?: Record<string, string>
-  /** A Buffer goes as a JPEG, a stream as it is, and anything else as JSON. */
-  body?: object
-  reply?: z.ZodType<Reply>
   signal?: AbortSignal
   /** Gets the server's clock, which a reply tells to the second. */
   onServerTime?(now: number): void
 }
 
-export async function callServer<Reply = void>(server: string, call: Call<Reply>): Promise<Reply> {
-  const { status, text, date } = await exchange(server, call)
+export async function callServer<Name extends EndpointName>(
+  server: string,
+  name: Name,
+  call: Call<Name>
+) {
+  const request = endpointRequest(name, call)
+  const { status, text, date } = await exchange(server, request, call)
   const ok = status < 300
   if (ok && date) call.onServerTime?.(date + 500)
-  if (ok && !call.reply) return undefined as Reply
-  const reply = ok && call.reply ? parseMessage(call.reply, text).data : undefined
-  if (reply) return reply
+  const reply = request.reply && parseMessage(request.reply, text).data
+  if (ok && (reply || !request.reply)) return reply as EndpointReply<Name, never>
   const refusal = parseMessage(apiErrorSchema, text).data
   if (refusal)
     throw new ServerRefusal(
@@ -52,8 +61,11 @@ export async function callServer<Reply = void>(server: string, call: Call<Reply>
 }
 
 /** Not `fetch`, which adds about 15 MB to a camera's memory. */
-async function exchange(server: string, call: Call<unknown>) {
-  const { method, path, token, headers, body, signal } = call
+async function exchange(
+  server: string,
+  { method, path, body }: ReturnType<typeof endpointRequest>,
+  { token, headers, signal }: CallOptions
+) {
   const request = (server.startsWith('https:') ? httpsRequest : httpRequest)(server + path, {
     method,
     headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
@@ -77,14 +89,14 @@ async function exchange(server: string, call: Call<unknown>) {
   }
 }
 
-function sendBody(request: ClientRequest, body: object | undefined) {
+function sendBody(request: ClientRequest, body: unknown) {
   if (body instanceof Readable) {
     // Else a server that refuses it early hangs up, and its refusal is lost.
     request.setHeader('Connection', 'keep-alive')
     request.setHeader('Content-Type', 'application/octet-stream')
     return void pipeline(body, request, () => {})
   }
-  const isJpeg = Buffer.isBuffer(body)
+  const isJpeg = body instanceof Uint8Array
   const payload = isJpeg ? body : (JSON.stringify(body) ?? '')
   request.setHeader('Content-Type', isJpeg ? 'image/jpeg' : 'application/json')
   // Node leaves it out of a DELETE, whose body the server then cannot read.

@@ -13,7 +13,7 @@ const REASONS_TO_DROP = ['plan_off', 'invalid_input', 'too_large']
 
 export interface UploaderOptions {
   queue: UploadQueue
-  call(call: Call<void>): Promise<void>
+  call(name: 'uploadClip', call: Call<'uploadClip'>): Promise<void>
   limits: CloudLimits
   log: Logger
 }
@@ -29,7 +29,7 @@ export function createUploader({ queue, call, limits, log }: UploaderOptions) {
 
   async function deliver(clip: QueuedClip) {
     try {
-      await call(uploadOf(clip))
+      await call('uploadClip', uploadOf(clip))
     } catch (err) {
       if (!(err instanceof ServerRefusal && REASONS_TO_DROP.includes(err.code))) {
         lastFailed = clip
@@ -46,17 +46,14 @@ export function createUploader({ queue, call, limits, log }: UploaderOptions) {
 }
 
 /** Each attempt has a new key, so none is stored here and no nonce is used twice. */
-function uploadOf({ label, reel, now }: QueuedClip): Call<void> {
+function uploadOf({ label, reel, now }: QueuedClip): Call<'uploadClip'> {
   const key = randomBytes(CLIP_KEY_BYTES)
   const sealed = sealClip(bytesOf(reel), (nonce, chunk) => {
     const cipher = createCipheriv('aes-256-gcm', key, nonce)
     return Buffer.concat([cipher.update(chunk), cipher.final(), cipher.getAuthTag()])
   })
-  const sentAt = new Date(now()).toISOString()
-  const query = new URLSearchParams({ ...label, channel: String(label.channel), sentAt })
   return {
-    method: 'POST',
-    path: `/device/clips?${query}`,
+    query: { ...label, sentAt: new Date(now()).toISOString() },
     headers: { [CLIP_KEY_HEADER]: key.toString('base64') },
     body: Readable.from(sealed, { objectMode: false }),
   }

@@ -62,11 +62,8 @@ export class Identity {
     if (!isRepeat || openClaim.server !== server) {
       await this.save({ openClaim: { server, token, claimKey } })
     }
-    const reply = await callServer(server, {
-      method: 'POST',
-      path: '/device/claim',
+    const reply = await callServer(server, 'claimDevice', {
       body: { token, serial, firmware: FIRMWARE, claimKey },
-      reply: claimReplySchema,
       signal,
     }).catch(async (error: unknown) => {
       if (error instanceof ServerRefusal && error.isFinal) await this.save({ openClaim: undefined })

@@ -1,7 +1,7 @@
 import { once } from 'node:events'
 import { isIP } from 'node:net'
 import { connect } from 'node:tls'
-import { APP_SOCKET_PATH, healthSchema, REQUEST_TIMEOUT_MS } from '@homecam/protocol'
+import { APP_SOCKET_PATH, REQUEST_TIMEOUT_MS } from '@homecam/protocol'
 import { WebSocket } from 'ws'
 import { hostnameOf } from '../address'
 import { callServer } from '../api/call'
@@ -9,10 +9,7 @@ import { callServer } from '../api/call'
 /** `skewMs` is how far this computer's clock is ahead of the server's. */
 export async function probeHealth(server: string) {
   let skewMs = 0
-  const { signUp } = await callServer(server, {
-    method: 'GET',
-    path: '/health',
-    reply: healthSchema,
+  const { signUp } = await callServer(server, 'health', {
     onServerTime: (now) => (skewMs = Date.now() - now),
   })
   return { signUp, skewMs }

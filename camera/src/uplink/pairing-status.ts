@@ -1,4 +1,4 @@
-import { standingSchema, type Standing } from '@homecam/protocol'
+import type { Standing } from '@homecam/protocol'
 import type { Logger } from 'pino'
 import { callServer, ServerRefusal } from '../api/call'
 import type { Pairing } from '../device/identity'
@@ -65,8 +65,7 @@ export function fetchPairingStatus(
   { server, secret }: Credentials,
   { erased, signal }: { erased?: true; signal?: AbortSignal } = {}
 ): Promise<Standing | undefined> {
-  const call = { path: '/device/standing', body: { secret, erased }, reply: standingSchema, signal }
-  return callServer(server, { method: 'POST', ...call }).then(
+  return callServer(server, 'deviceStanding', { body: { secret, erased }, signal }).then(
     ({ standing }) => standing,
     (error: unknown) => (error instanceof ServerRefusal && error.isFinal ? 'unknown' : undefined)
   )

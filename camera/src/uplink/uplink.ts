@@ -1,15 +1,17 @@
 import {
   DEVICE_SOCKET_PATH,
+  type DeviceToServer,
   Emitter,
+  type EndpointName,
+  endpoints,
   MAX_SOCKET_MESSAGE_BYTES,
   ServerLine,
-  serverToDeviceSchema,
-  type DeviceToServer,
   type ServerToDevice,
+  serverToDeviceSchema,
 } from '@homecam/protocol'
 import type { Logger } from 'pino'
 import { WebSocket } from 'ws'
-import { callServer, ServerRefusal, type Call } from '../api/call'
+import { type Call, callServer, ServerRefusal } from '../api/call'
 import { whyUnreachable } from '../api/origin'
 import type { Card } from '../card/card'
 import type { TrueClock } from '../clock'
@@ -46,19 +48,20 @@ export function startUplink(options: UplinkOptions) {
     token: () => identity.secret,
   })
 
-  function callAsDevice(call: Call<void>) {
-    return callServer(server, { ...call, token: identity.secret, signal: stopped.signal })
+  async function callAsDevice<Name extends EndpointName>(name: Name, call: Call<Name>) {
+    await callServer(server, name, { ...call, token: identity.secret, signal: stopped.signal })
   }
 
-  async function send(call: Call<void>) {
+  async function send<Name extends EndpointName>(name: Name, call: Call<Name>) {
     try {
-      await callAsDevice(call)
+      await callAsDevice(name, call)
       return true
     } catch (err) {
       if (!(err instanceof ServerRefusal)) return false
       if (err.code === 'unauthorized') refused.emit()
       // The server's own log tells of its full disk.
-      else if (err.code !== 'storage_full') log.warn({ err }, `The server refused ${call.path}`)
+      else if (err.code !== 'storage_full')
+        log.warn({ err }, `The server refused ${endpoints[name].path}`)
       return false
     }
   }
@@ -75,20 +78,19 @@ export function startUplink(options: UplinkOptions) {
     card,
     batteryPct,
     async send(body) {
-      if (await send({ method: 'POST', path: '/device/heartbeat', body, onServerTime }))
-        hasReported = true
+      if (await send('sendHeartbeat', { body, onServerTime })) hasReported = true
     },
   })
   const thumbnails = startThumbnails({
     channels,
     isConnected: () => line.state === 'ready',
-    send: (body) => send({ method: 'PUT', path: '/device/thumbnail', body }),
+    send: (body) => send('uploadThumbnail', { body }),
     log,
   })
   const events = new EventSender({
     serial: identity.serial,
     outbox,
-    post: (body) => callAsDevice({ method: 'POST', path: '/device/events', body }),
+    post: (body) => callAsDevice('sendEvent', { body }),
     log,
   })
 
