@@ -212,7 +212,7 @@ describe('the app', () => {
     world.record()
     await world.play(2)
     phone.inBackground = true
-    phone.app.foregroundChanged()
+    phone.app.conditionsChanged()
     await new Promise(setImmediate)
     phone.line.drop()
     await world.play(30)

@@ -1,41 +1,37 @@
 import { Emitter, type CaptureKind, type Device } from '@homecam/protocol'
-import type { Moment } from '../live/types'
+import type { Moment } from '@/lib/live/types'
+import {
+  isReceiving,
+  mediaIdOf,
+  newCapture,
+  partIdOf,
+  recordingStateOf,
+  transferStateOf,
+  type Capture,
+} from './capture'
 import type { Environment } from './environment'
 import { addItem, removeItem } from './items'
-import { mediaIdOf, type Job } from './job'
-import { Transfer } from './transfer'
+import { captureOf, type Job } from './job'
 import type { CapturesState } from './store'
+import { Transfer } from './transfer'
 
 type CaptureDevice = Pick<Device, 'id' | 'name' | 'channels'>
 
 /** The signed-in account's captures that are under way. They belong to no screen. */
 export class Captures {
   readonly changes = new Emitter<CapturesState>()
+  private readonly transfers = new Set<Transfer>()
   private ownerId: string | null = null
-  private transfers = new Map<string, Transfer>()
-  /** Stored jobs that the last run of the app, or another tab, may still be working on. */
-  private leased = new Set<string>()
-  private runner: string
-  private timer?: ReturnType<typeof setTimeout>
-  private tickedAt = 0
+  private leaseTimer?: ReturnType<typeof setTimeout>
 
-  constructor(private env: Environment) {
-    this.runner = env.newId()
-  }
+  constructor(private readonly env: Environment) {}
 
-  /** Puts the last account's transfers aside, and takes up this one's. */
+  /** Puts the last account's captures aside, and takes up this one's. */
   async setOwner(ownerId: string | null) {
     if (ownerId === this.ownerId) return
-    const { jobs } = this.env
-    const closing = this.running().map((transfer) => {
-      transfer.stop()
-      jobs.note(transfer.job, { touchedAt: 0 })
-      return transfer.close()
-    })
+    const closing = [...this.transfers].map((transfer) => transfer.dispatch({ type: 'hand_over' }))
     this.ownerId = ownerId
-    this.leased = new Set(this.ownJobs().map(({ id }) => id))
-    this.adoptUnattended()
-    this.publish()
+    this.adoptWhenFree(this.ownJobs().map(({ id }) => id))
     await Promise.all(closing)
   }
 
@@ -48,148 +44,142 @@ export class Captures {
   }
 
   stopRecording(deviceId: string) {
-    this.recordingOf(deviceId)?.stop()
-  }
-
-  /** The cameras hear of it at once, since an app in the background may get no further tick. */
-  foregroundChanged() {
-    for (const transfer of this.running()) transfer.ask()
+    this.recordingOf(deviceId)?.send({ type: 'stop' })
   }
 
   setWifiOnly(mediaId: string, wifiOnly: boolean) {
-    this.transferOf(mediaId)?.setWifiOnly(wifiOnly)
+    this.transferOf(mediaId)?.send({ type: 'wifi_only', wifiOnly })
   }
 
   /** Deletes an item, and whatever the camera still holds of it. */
   async discard(mediaId: string) {
     const transfer = this.transferOf(mediaId)
-    await (transfer ? transfer.discard() : removeItem(this.env, mediaId))
+    await (transfer ? transfer.dispatch({ type: 'discard' }) : removeItem(this.env, mediaId))
   }
 
   /** For a removed device. What has reached the phone is kept. */
   endForDevice(deviceId: string) {
-    for (const transfer of this.running()) {
-      if (transfer.job.deviceId === deviceId) transfer.cameraRemoved = true
+    for (const transfer of this.where(({ tap }) => tap.deviceId === deviceId)) {
+      transfer.send({ type: 'device_removed' })
     }
+  }
+
+  /** For a change of network, or a move to the background, where no timer may fire again. */
+  conditionsChanged() {
+    for (const transfer of this.transfers) transfer.send({ type: 'heartbeat' })
+  }
+
+  /** Ends the captures whose item is gone, as when another tab has deleted it. */
+  galleryChanged() {
+    const isDeleted = (capture: Capture) =>
+      isReceiving(capture) && !this.env.library.findMedia(mediaIdOf(capture))
+    for (const transfer of this.where(isDeleted)) transfer.send({ type: 'discard' })
   }
 
   countOnCamera(deviceId?: string) {
     return this.ownJobs().filter((job) => {
       if (!job.accepted || job.stage === 'releasing') return false
       if (deviceId && job.deviceId !== deviceId) return false
-      const item = this.env.library.findMedia(mediaIdOf(job))
+      const item = this.itemOf(job)
       return item !== undefined && item.state !== 'complete'
     }).length
   }
 
   private begin(kind: CaptureKind, device: CaptureDevice, { channel, at }: Moment) {
-    const { env, ownerId, runner } = this
+    const { env, ownerId } = this
     if (ownerId === null) return
-    const job: Job = {
+    const tap = {
       id: env.newId(),
       kind,
-      channel,
-      at,
-      stopAt: null,
-      accepted: false,
       ownerId,
       deviceId: device.id,
       deviceName: device.name,
+      channel,
       namesChannel: device.channels.length > 1,
+      at,
       tappedAt: env.now(),
-      stage: kind === 'recording' ? 'recording' : 'fetching',
-      wifiOnly: false,
-      part: 1,
-      partOffset: 0,
-      closing: null,
-      runner,
-      touchedAt: env.now(),
     }
+    const capture = newCapture(tap, this.newLease())
     try {
-      env.jobs.save(job)
-      addItem(env, job, job.tappedAt)
+      env.jobs.save(capture)
+      addItem(env, capture, tap.tappedAt)
     } catch {
-      env.jobs.remove(job.id)
+      env.jobs.remove(tap.id)
       return env.notify('not_started', device.name)
     }
-    this.run(job)
+    this.run(capture)
   }
 
-  private run(job: Job) {
-    const transfer = new Transfer(this.env, job, () => this.publish())
-    this.transfers.set(job.id, transfer)
-    this.publish()
-    return transfer
-  }
-
-  /** A recording that outlived its app ends now, unless the camera has ended it already. */
-  private adoptUnattended() {
-    const { jobs, library, limits, now } = this.env
-    for (const id of this.leased) {
-      const job = jobs.find(id)
-      if (job && Math.abs(now() - job.touchedAt) < limits.leaseMs) continue
-      this.leased.delete(id)
-      if (!job) continue
-      const deleted = !library.findMedia(mediaIdOf(job))
-      const stage = deleted ? 'releasing' : job.stage
-      jobs.note(job, { runner: this.runner, touchedAt: now(), stage })
-      this.run(job).stop('app_closed')
+  /** The last run of the app, or another tab, may be working on a job until its lease runs out. */
+  private adoptWhenFree(ids: string[]) {
+    const { jobs, limits, now } = this.env
+    const waits = new Map<string, number>()
+    for (const job of ids.flatMap((id) => jobs.find(id) ?? [])) {
+      const ageMs = now() - job.touchedAt
+      if (Math.abs(ageMs) < limits.leaseMs) waits.set(job.id, limits.leaseMs - ageMs)
+      else if (!this.adopt(job)) waits.set(job.id, limits.retryMs)
     }
+    clearTimeout(this.leaseTimer)
+    if (waits.size === 0) return
+    const tryAgain = () => this.adoptWhenFree([...waits.keys()])
+    this.leaseTimer = setTimeout(tryAgain, Math.min(...waits.values()))
   }
 
-  private async tick() {
-    const { files, now } = this.env
-    const freeBytes = await files.freeBytes().catch(() => Infinity)
-    const elapsedMs = Math.max(now() - this.tickedAt, 0)
-    this.tickedAt = now()
+  /** A recording that outlived its app ends now. False when there is no room to store the lease. */
+  private adopt(job: Job) {
+    const capture = captureOf({ ...job, ...this.newLease() }, this.itemOf(job))
     try {
-      for (const transfer of this.running()) this.attend(transfer, elapsedMs, freeBytes)
-      this.adoptUnattended()
-    } finally {
-      this.timer = undefined
-      this.publish()
+      this.env.jobs.save(capture)
+    } catch {
+      return false
     }
+    this.run(capture).send({ type: 'stop', reason: 'app_closed' })
+    return true
   }
 
-  private attend(transfer: Transfer, elapsedMs: number, freeBytes: number) {
-    const { jobs, library, now } = this.env
-    const { job } = transfer
-    if (jobs.find(job.id)?.runner !== this.runner) return void transfer.close()
-    jobs.note(job, { touchedAt: now() })
-    const deleted = job.stage !== 'releasing' && !library.findMedia(mediaIdOf(job))
-    if (deleted) transfer.discard().catch(() => this.env.notify('write_failed', job.deviceName))
-    else transfer.tick(elapsedMs, freeBytes)
+  private run(capture: Capture) {
+    const transfer: Transfer = new Transfer(this.env, capture, () => {
+      if (transfer.closed) this.transfers.delete(transfer)
+      this.publish()
+    })
+    this.transfers.add(transfer)
+    transfer.send({ type: 'start' })
+    return transfer
   }
 
   private publish() {
     const state: CapturesState = { recordings: {}, transfers: {} }
-    for (const [id, transfer] of this.transfers) {
-      const { job, recording } = transfer
-      if (transfer.closed) this.transfers.delete(id)
-      if (transfer.closed || job.stage === 'releasing') continue
-      state.transfers[mediaIdOf(job)] = transfer.state
-      if (recording) state.recordings[job.deviceId] = recording
-    }
-    if (this.timer === undefined && this.transfers.size + this.leased.size > 0) {
-      this.tickedAt = this.env.now()
-      this.timer = setTimeout(() => void this.tick(), this.env.limits.tickMs)
+    for (const { capture, link } of this.transfers) {
+      if (!isReceiving(capture)) continue
+      state.transfers[mediaIdOf(capture)] = transferStateOf(capture, link)
+      if (capture.stage === 'recording') {
+        state.recordings[capture.tap.deviceId] = recordingStateOf(capture)
+      }
     }
     this.changes.emit(state)
+  }
+
+  private newLease() {
+    return { runner: this.env.newId(), touchedAt: this.env.now() }
   }
 
   private ownJobs() {
     return this.env.jobs.all().filter((job) => job.ownerId === this.ownerId)
   }
 
-  private running() {
-    return [...this.transfers.values()].filter((transfer) => !transfer.closed)
+  private itemOf({ id, part }: Job) {
+    return this.env.library.findMedia(partIdOf(id, part))
   }
 
   private recordingOf(deviceId: string) {
-    return this.running().find(({ job }) => job.deviceId === deviceId && job.stage === 'recording')
+    return this.where(({ tap, stage }) => tap.deviceId === deviceId && stage === 'recording')[0]
   }
 
   private transferOf(mediaId: string) {
-    return this.running().find(({ job }) => mediaIdOf(job) === mediaId)
+    return this.where((capture) => mediaIdOf(capture) === mediaId)[0]
+  }
+
+  private where(matches: (capture: Capture) => boolean) {
+    return [...this.transfers].filter(({ capture }) => matches(capture))
   }
 }

@@ -1,5 +1,34 @@
-import { ReelReader, type Chunk } from '@homecam/protocol'
-import type { Outcome, Sink } from './sink'
+import { ReelReader, type Chunk, type ReelRecord } from '@homecam/protocol'
+import pLimit from 'p-limit'
+import type { Capture } from './capture'
+import type { FileEvent, Outcome } from './transitions'
+
+/** Turns a reel's records into gallery items. One call at a time. */
+export interface Sink {
+  /** It has all that the user asked for, though the reel may go on. */
+  readonly satisfied: boolean
+  /** Gives the place in the reel to fetch from. */
+  open(): Promise<number>
+  /** `start` and `end` are the record's place in the reel. */
+  take(record: ReelRecord, start: number, end: number): Promise<void>
+  /** Shows what has arrived as cut short. More can follow. */
+  showPartial(): Promise<void>
+  /** No more will come. `whole` is false when the camera lost the end. */
+  finish(whole: boolean): Promise<Outcome>
+  close(): Promise<void>
+}
+
+export interface SinkOwner {
+  readonly capture: Capture
+  /** Stores the step before the sink goes on from it. Throws when it cannot. */
+  commit(event: FileEvent): void
+}
+
+/** How far into the reel a download has received, and how far its sink has taken. */
+export interface Place {
+  received: number
+  taken: number
+}
 
 export interface DownloadEvents {
   /** The sink is open, or has taken more bytes. */
@@ -10,10 +39,10 @@ export interface DownloadEvents {
 
 /** One try at feeding a sink. It keeps the sink's calls in order, and ends at the first failure. */
 export class Download {
-  /** How far into the reel it has received, and how far the sink has taken. Null until open. */
-  place: { received: number; taken: number } | null = null
+  /** Undefined until the sink is open. */
+  place?: Place
   private reader!: ReelReader
-  private queue = Promise.resolve()
+  private readonly inTurn = pLimit(1)
   private over = false
 
   constructor(
@@ -63,8 +92,7 @@ export class Download {
   /** Resolves when the files are closed. */
   async abort() {
     this.over = true
-    await this.queue
-    await this.sink.close().catch(ignore)
+    await this.inTurn(() => this.sink.close()).catch(ignore)
   }
 
   private async drain() {
@@ -88,15 +116,15 @@ export class Download {
   }
 
   private run(step: () => Promise<void>) {
-    this.queue = this.queue
-      .then(() => (this.over ? undefined : step()))
-      .catch(async () => {
-        await this.sink.showPartial().catch(ignore)
-        await this.sink.close().catch(ignore)
-        if (this.over) return
-        this.over = true
-        this.events.failed()
-      })
+    void this.inTurn(() => (this.over ? undefined : step().catch(() => this.salvage())))
+  }
+
+  private async salvage() {
+    await this.sink.showPartial().catch(ignore)
+    await this.sink.close().catch(ignore)
+    if (this.over) return
+    this.over = true
+    this.events.failed()
   }
 }
 

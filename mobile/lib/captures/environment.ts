@@ -5,10 +5,10 @@ import {
   UNCONFIRMED_CAPTURE_LIFETIME_MS,
 } from '@homecam/protocol'
 import type { FileStore } from '@/lib/platform/files/types'
-import type * as Library from '../gallery/library'
-import type { FileLine } from '../live/types'
+import type * as Library from '@/lib/gallery/library'
+import type { FileLine } from '@/lib/live/types'
+import type { CaptureNotice } from './capture'
 import type { JobStore } from './job'
-import type { CaptureNotice } from './types'
 
 export const TRANSFER_LIMITS = {
   capMs: RECORDING_CAP_MS,
@@ -28,8 +28,10 @@ export const TRANSFER_LIMITS = {
   leaseMs: 4000,
   /** A capture that comes to nothing later than this stays in the gallery, to say so. */
   promptAnswerMs: 3000,
-  tickMs: 1000,
+  /** How often a capture repeats its request and renews its lease. */
+  heartbeatMs: 1000,
 }
+export type TransferLimits = typeof TRANSFER_LIMITS
 
 /** All that the transfers need of the platform. */
 export interface Environment {
@@ -45,5 +47,5 @@ export interface Environment {
   notify(notice: CaptureNotice, deviceName: string): void
   newId(): string
   now(): number
-  limits: typeof TRANSFER_LIMITS
+  limits: TransferLimits
 }

@@ -42,10 +42,13 @@ export const countOnCamera = captures.countOnCamera.bind(captures)
 export function startCaptures() {
   const follow = () => void captures.setOwner(useSession.getState().user?.id ?? null)
   follow()
-  const appState = AppState.addEventListener('change', () => captures.foregroundChanged())
+  const appState = AppState.addEventListener('change', () => captures.conditionsChanged())
   const stops = [
     () => appState.remove(),
     useSession.subscribe(follow),
+    useNetwork.subscribe(() => captures.conditionsChanged()),
+    // Captures change the gallery too, and must finish one event before they get the next.
+    library.useLibrary.subscribe(() => queueMicrotask(() => captures.galleryChanged())),
     deviceRemovals.on((deviceId) => captures.endForDevice(deviceId)),
   ]
   return () => stops.forEach((stop) => stop())

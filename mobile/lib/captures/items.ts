@@ -1,51 +1,55 @@
 import type { ReelRecord } from '@homecam/protocol'
-import { isFinished, posterName, type LocalMedia } from '@/lib/gallery/media'
+import { posterName } from '@/lib/gallery/media'
 import { withFile } from '@/lib/platform/files/with-file'
+import { itemStateOf, mediaIdOf, mediaStateOf, type Capture, type Receiving } from './capture'
 import type { Environment } from './environment'
-import { mediaIdOf, type Job } from './job'
 
-export function addItem({ library }: Environment, job: Job, capturedAt: number) {
-  const { ownerId, deviceId, deviceName, kind } = job
+export function addItem({ library }: Environment, capture: Receiving, capturedAt: number) {
+  const { ownerId, deviceId, deviceName, kind, channel, namesChannel } = capture.tap
   library.addMedia({
-    id: mediaIdOf(job),
+    id: mediaIdOf(capture),
     ownerId,
     deviceId,
     deviceName,
-    channel: job.namesChannel ? job.channel : undefined,
+    channel: namesChannel ? channel : undefined,
     kind: kind === 'snapshot' ? 'snapshot' : 'clip',
     createdAt: new Date(capturedAt).toISOString(),
-    state: unfinishedState(job),
+    state: mediaStateOf(capture),
   })
 }
 
-/** Brings the item in step with its job. One that plays already keeps its state. */
-export function showStage(
-  { library }: Environment,
-  job: Job,
-  changes: Pick<LocalMedia, 'stoppedBy'>
-) {
-  const id = mediaIdOf(job)
-  const item = library.findMedia(id)
-  if (!item) return
-  library.updateMedia(id, isFinished(item) ? changes : { ...changes, state: unfinishedState(job) })
+/** The one place where a capture changes its item's state. Throws when the storage is full. */
+export function showInGallery({ library }: Environment, capture: Capture) {
+  const [item, wanted] = [library.findMedia(mediaIdOf(capture)), itemStateOf(capture)]
+  if (!item || !wanted) return
+  if (item.state === wanted.state && item.stoppedBy === wanted.stoppedBy) return
+  library.updateMedia(item.id, wanted)
 }
 
 /** A file is named by its date, so this drops whatever it holds. Gives the new name. */
-export async function startFileAnew(env: Environment, job: Job, capturedAt: number | undefined) {
-  await env.files.remove(fileNamesOf(env, job).media)
-  if (capturedAt) env.library.dateMedia(mediaIdOf(job), new Date(capturedAt).toISOString())
-  return fileNamesOf(env, job).media
+export async function startFileAnew(
+  env: Environment,
+  capture: Capture,
+  capturedAt: number | undefined
+) {
+  await env.files.remove(fileNamesOf(env, capture).media)
+  if (capturedAt) env.library.dateMedia(mediaIdOf(capture), new Date(capturedAt).toISOString())
+  return fileNamesOf(env, capture).media
 }
 
-export function fileNamesOf({ library }: Environment, job: Job) {
-  const id = mediaIdOf(job)
+export function fileNamesOf({ library }: Environment, capture: Capture) {
+  const id = mediaIdOf(capture)
   const item = library.findMedia(id)
   if (!item) throw new Error('The capture was deleted')
   return { media: item.fileName, ...sideFilesOf(id) }
 }
 
-export async function savePoster({ files, library }: Environment, job: Job, { data }: ReelRecord) {
-  const id = mediaIdOf(job)
+export async function savePoster(
+  { files, library }: Environment,
+  capture: Capture,
+  { data }: ReelRecord
+) {
+  const id = mediaIdOf(capture)
   await withFile(files, posterName(id), (file) => file.write(0, data))
   library.updateMedia(id, { hasPoster: true })
 }
@@ -54,14 +58,16 @@ export async function removeSideFiles({ files }: Environment, mediaId: string) {
   for (const name of Object.values(sideFilesOf(mediaId))) await files.remove(name)
 }
 
+/** The item stays, to say that it came to nothing. */
+export async function removeFiles(env: Environment, capture: Capture) {
+  const { media } = fileNamesOf(env, capture)
+  await removeSideFiles(env, mediaIdOf(capture))
+  await env.files.remove(media)
+}
+
 export async function removeItem(env: Environment, mediaId: string) {
   await removeSideFiles(env, mediaId)
   await env.library.removeMedia(mediaId)
-}
-
-function unfinishedState({ accepted, stage }: Job) {
-  if (!accepted) return 'asked'
-  return stage === 'recording' ? 'recording' : 'on_camera'
 }
 
 function sideFilesOf(mediaId: string) {

@@ -1,5 +1,7 @@
 import { captureRequestSchema, parseMessage } from '@homecam/protocol'
 import { z } from 'zod'
+import { isFinished, type LocalMedia } from '@/lib/gallery/media'
+import { newCapture, stopAtOf, type Capture, type FileState } from './capture'
 
 const KEY_PREFIX = 'capture.'
 
@@ -7,31 +9,25 @@ const jobSchema = captureRequestSchema.omit({ inBackground: true }).extend({
   ownerId: z.string(),
   deviceId: z.string(),
   deviceName: z.string(),
-  /** The device has several channels, so the capture says which it shows. */
   namesChannel: z.boolean().default(false),
-  /** The phone's time at the moment `at`. */
   tappedAt: z.number(),
   stage: z.enum(['recording', 'fetching', 'releasing']),
   wifiOnly: z.boolean(),
-  /** The clip being fetched, from 1, and where in the reel it starts. */
   part: z.int(),
   partOffset: z.int(),
-  /** Set while a whole clip is being put away, so that a killed app can finish that. */
   closing: z
     .object({
       state: z.enum(['complete', 'cut_short']),
       tightened: z.boolean(),
-      /** Its first frame, which only the whole clip gives for sure. */
       capturedAt: z.number().optional(),
       next: z.object({ offset: z.int(), capturedAt: z.number() }).nullable(),
     })
     .nullable(),
-  /** The run of the app that works on it, and when it last did. */
   runner: z.string(),
   touchedAt: z.number(),
 })
 
-/** A capture, from the tap until the camera has let go of it. */
+/** What is stored of a capture, for the next run of the app. `Capture` explains the fields. */
 export type Job = z.infer<typeof jobSchema>
 
 export interface KeyValueStore {
@@ -53,19 +49,27 @@ export class JobStore {
     return parseMessage(jobSchema, this.store.getString(KEY_PREFIX + id) ?? '').data
   }
 
-  /** Throws, and leaves the job as it was, when it cannot be stored. */
-  save(job: Job, changes: Partial<Job> = {}) {
-    this.store.set(KEY_PREFIX + job.id, JSON.stringify({ ...job, ...changes }))
-    Object.assign(job, changes)
+  /** Throws when the storage is full. */
+  save(capture: Capture) {
+    const { tap, stage, accepted, wifiOnly, part, file, lease } = capture
+    if (stage === 'released') return this.remove(tap.id)
+    const place = { part: part.number, partOffset: part.offset, closing: closingOf(file) }
+    const job: Job = {
+      ...tap,
+      stage,
+      stopAt: stopAtOf(capture),
+      accepted,
+      wifiOnly,
+      ...place,
+      ...lease,
+    }
+    const [key, text] = [KEY_PREFIX + tap.id, JSON.stringify(job)]
+    if (this.store.getString(key) !== text) this.store.set(key, text)
   }
 
-  /** For a change that must take effect though the storage is full. The next save stores it. */
-  note(job: Job, changes: Partial<Job>) {
-    try {
-      this.save(job, changes)
-    } catch {
-      Object.assign(job, changes)
-    }
+  /** False once another tab has taken the capture over, as it does while this one is frozen. */
+  holdsLease({ tap, lease }: Capture) {
+    return this.find(tap.id)?.runner === lease.runner
   }
 
   remove(id: string) {
@@ -73,11 +77,35 @@ export class JobStore {
   }
 }
 
-/** The phone's time for a moment on the camera's clock. */
-export function phoneTimeOf(job: Job, at: number) {
-  return job.tappedAt + at - job.at
+/** Takes a capture up where it was stored. One whose item was deleted has only to be released. */
+export function captureOf(job: Job, item: LocalMedia | undefined): Capture {
+  const { stage, stopAt, accepted, wifiOnly, part, partOffset, closing, ...rest } = job
+  const { runner, touchedAt, ...tap } = rest
+  const capture = {
+    ...newCapture(tap, { runner, touchedAt }),
+    accepted,
+    wifiOnly,
+    part: { number: part, offset: partOffset },
+    file: fileOf(closing, item),
+  }
+  if (!item || stage === 'releasing')
+    return { ...capture, stage: 'releasing', cameToNothing: false }
+  if (stage === 'recording') return { ...capture, stage }
+  return { ...capture, stage, stopAt, stoppedBy: item.stoppedBy }
 }
 
-export function mediaIdOf({ id, part }: Job) {
-  return part === 1 ? id : `${id}-${part}`
+function fileOf(closing: Job['closing'], item: LocalMedia | undefined): FileState {
+  if (closing) {
+    const { tightened, capturedAt, ...ending } = closing
+    return tightened ? { step: 'tightening', capturedAt, ...ending } : { step: 'whole', ...ending }
+  }
+  if (!item || !isFinished(item)) return { step: 'writing' }
+  const isPicture = item.kind === 'snapshot' && item.state === 'complete'
+  return isPicture ? { step: 'whole', state: 'complete', next: null } : { step: 'partial' }
+}
+
+function closingOf(file: FileState): Job['closing'] {
+  if (file.step === 'writing' || file.step === 'partial') return null
+  const { step, ...ending } = file
+  return { ...ending, tightened: step === 'tightening' }
 }

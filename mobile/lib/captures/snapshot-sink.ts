@@ -1,17 +1,20 @@
 import type { ReelRecord } from '@homecam/protocol'
-import { withExifDate } from '../gallery/exif'
+import { withExifDate } from '@/lib/gallery/exif'
 import { withFile } from '@/lib/platform/files/with-file'
+import { mediaIdOf, phoneTimeOf } from './capture'
+import type { Sink, SinkOwner } from './download'
 import type { Environment } from './environment'
 import { savePoster, startFileAnew } from './items'
-import { phoneTimeOf, type Job } from './job'
-import type { Sink } from './sink'
+import type { FileEvent } from './transitions'
+
+const STORED: FileEvent = { type: 'file', file: { step: 'whole', state: 'complete', next: null } }
 
 export class SnapshotSink implements Sink {
   readonly satisfied = false
 
   constructor(
     private env: Environment,
-    private job: Job
+    private owner: SinkOwner
   ) {}
 
   async open() {
@@ -19,26 +22,27 @@ export class SnapshotSink implements Sink {
   }
 
   async take(record: ReelRecord) {
-    const { env, job } = this
-    if (record.kind === 'poster') return savePoster(env, job, record)
-    if (record.kind !== 'picture' || this.isStored) return
-    const capturedAt = phoneTimeOf(job, record.at)
+    const { env, owner } = this
+    const { capture } = owner
+    if (record.kind === 'poster') return savePoster(env, capture, record)
+    if (record.kind !== 'picture' || capture.file.step === 'whole') return
+    const capturedAt = phoneTimeOf(capture, record.at)
     const data = withExifDate(record.data, capturedAt)
-    const name = await startFileAnew(env, job, capturedAt)
+    const name = await startFileAnew(env, capture, capturedAt)
     await withFile(env.files, name, (file) => file.write(0, data))
     const [width, height] = record.shape
-    env.library.updateMedia(job.id, { state: 'complete', bytes: data.length, width, height })
+    env.library.updateMedia(mediaIdOf(capture), { bytes: data.length, width, height })
+    owner.commit(STORED)
   }
 
   async showPartial() {}
 
   async finish() {
-    return this.isStored ? 'complete' : 'empty'
+    if (this.owner.capture.file.step !== 'whole') return 'empty'
+    // An earlier try may have failed before the gallery showed it.
+    this.owner.commit(STORED)
+    return 'complete'
   }
 
   async close() {}
-
-  private get isStored() {
-    return this.env.library.findMedia(this.job.id)?.state === 'complete'
-  }
 }
