@@ -152,11 +152,11 @@ describe('a tap that reaches the camera after its moment has left the buffer', (
   }
 
   it.each([
-    ['that is still running', {}, 42],
-    ['that was stopped meanwhile', {}, 7],
+    ['that is still running', undefined, 42],
+    ['that was stopped meanwhile', undefined, 7],
     ['with B-frames', { bFrames: 2, sampleRate: 44_100 }, 42],
   ])('gets a picture, and a recording %s, from the card', async (_, kind, stopAfter) => {
-    const source = await makeFootage(scratch, kind)
+    const source = kind ? await makeFootage(scratch, kind) : footage
     const { world, phone, tappedAt } = await tapLate(source, { card: true, stopAfter })
     const clip = await world.inspect()
     const pictures = await picturesIn(clip.file, source)
@@ -270,6 +270,28 @@ describe('the app', () => {
     await expectWhole(world, 240)
   })
 
+  it('has its item deleted in another tab, and the camera drops it', async () => {
+    const { world, phone, item } = await underWay()
+    phone.library.delete(item.id)
+    phone.app.galleryChanged()
+    expect(phone.state).toEqual({ recordings: {}, transfers: {} })
+    await world.finish()
+  })
+
+  it('finds that another tab has taken over, and touches the capture no more', async () => {
+    const { world, phone, item } = await underWay()
+    const [[key, text]] = phone.stored
+    const takenOver = JSON.stringify({ ...JSON.parse(text), runner: 'another tab' })
+    phone.stored.set(key, takenOver)
+    world.stop()
+    await world.play(2)
+    expect([phone.stored.get(key), item.state, phone.line.holds]).toEqual([
+      takenOver,
+      'recording',
+      0,
+    ])
+  })
+
   it('signs out, and finishes the clip only for the same account', async () => {
     const { world, phone, item } = await underWay()
     await phone.app.setOwner('other')
@@ -360,7 +382,7 @@ describe('the camera', () => {
     await world.play(3)
     world.connect()
     await world.play(3)
-    await vi.waitFor(() => expect(item.state).toBe('complete'), 30_000)
+    await world.playUntil(() => item.state === 'complete')
     expect(item.hasPoster).toBeFalsy()
     release()
     await world.finish()
@@ -386,6 +408,19 @@ describe("the phone's storage", () => {
     expect([phone.items[0].state, phone.notices]).toEqual(['complete', ['low_storage']])
     expect(phone.items[0].bytes - INDEX_SPACE).toBeGreaterThan(await phone.files.freeBytes())
     await expectPlaysFromStart(world, 10)
+  })
+
+  it('has no room for the job: Stop still counts, and the clip is finished later', async () => {
+    const { world, phone } = await underWay()
+    const full = vi.spyOn(phone.stored, 'set').mockImplementation(() => {
+      throw new Error('No space left')
+    })
+    world.stop()
+    await world.playUntil(() => phone.notices.includes('write_failed'))
+    expect(world.onCamera).not.toEqual([])
+    full.mockRestore()
+    await world.finish()
+    await expectWhole(world, 140)
   })
 
   it('fails every write: what was written plays, and the rest comes later', async () => {

@@ -16,6 +16,13 @@ const HERMES_FOLDER = { 'linux-x64': 'linux64-bin', 'darwin-x64': 'osx-bin' }[
   `${process.platform}-${process.arch}`
 ]
 
+/** The app uses none of them, and Babel would lower them all. */
+const WITHOUT_ZOD_LOCALES = {
+  name: 'without-zod-locales',
+  setup: ({ onLoad }) =>
+    onLoad({ filter: /zod.*locales.index\.js$/ }, () => ({ contents: 'export {}' })),
+}
+
 it.skipIf(!HERMES_FOLDER)(
   'fetches and trims a clip in a Hermes VM, which npm has only for x64',
   async () => {
@@ -54,6 +61,7 @@ async function lowerForHermes() {
     entryPoints: [pathOf('./captures-support/hermes-entry.ts')],
     alias: { '@': pathOf('../../mobile') },
     target: 'es2017',
+    plugins: [WITHOUT_ZOD_LOCALES],
   })
   return fromApp('@babel/core').transformSync(modern.outputFiles[0].text, {
     configFile: false,

@@ -7,13 +7,20 @@ export class FakeLine {
   readonly closed = new Emitter()
   readonly messages = new Emitter<string | Uint8Array>()
   holds = 0
-  /** How many more chunks the link will carry. */
-  allowance = Infinity
+  inFlight = 0
   chunkBytes = 0
+  private chunksLeft = Infinity
+  private unblock?: () => void
   private link?: { messages: Emitter<string>; closed: Emitter }
 
   get isOpen() {
     return this.link !== undefined
+  }
+
+  /** How many more chunks the link will carry. */
+  set allowance(chunks: number) {
+    this.chunksLeft = chunks
+    this.unblock?.()
   }
 
   connect(service: CaptureService) {
@@ -24,11 +31,13 @@ export class FakeLine {
       closed: new Emitter(),
       send: (message: string | Uint8Array) => {
         if (typeof message !== 'string') this.chunkBytes += message.length
-        setImmediate(() => this.link === link && this.messages.emit(message))
+        this.carry(() => this.link === link && this.messages.emit(message))
       },
       writable: async () => {
-        while (this.link === link && this.allowance < 1) await new Promise(setImmediate)
-        this.allowance -= 1
+        while (this.link === link && this.chunksLeft < 1) {
+          await new Promise<void>((resolve) => (this.unblock = resolve))
+        }
+        this.chunksLeft -= 1
       },
     }
     this.link = link
@@ -39,18 +48,27 @@ export class FakeLine {
   drop() {
     const { link } = this
     this.link = undefined
+    this.unblock?.()
     link?.closed.emit()
     if (link) this.closed.emit()
   }
 
   send(text: string) {
     const { link } = this
-    setImmediate(() => link && this.link === link && link.messages.emit(text))
+    this.carry(() => link && this.link === link && link.messages.emit(text))
     return this.isOpen
   }
 
   hold() {
     this.holds += 1
     return () => void (this.holds -= 1)
+  }
+
+  private carry(deliver: () => unknown) {
+    this.inFlight += 1
+    setImmediate(() => {
+      this.inFlight -= 1
+      deliver()
+    })
   }
 }

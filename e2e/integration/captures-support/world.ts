@@ -9,10 +9,13 @@ import { Card } from '../../../camera/src/card/card'
 import { slotAt } from '../../../camera/test/card/support'
 import { WarmBuffer } from '../../../camera/src/media/warm-buffer'
 import { decodeWarnings, probe } from '../../support/ffmpeg'
+import type { FakeLine } from './fake-line'
 import { FOOTAGE_SEC, type Footage } from './footage'
 import { DEVICE, Phone } from './phone'
 
 const STEP_MS = 100
+/** How far the clock may run ahead of the disk, however busy the machine is. */
+const STEPS_AHEAD = 10
 /** The two clocks need not agree. */
 const CAMERA_AHEAD_MS = 3_600_000
 const SOUND_LAG_MS = 300
@@ -109,7 +112,7 @@ export class World {
       if (this.gives.video) this.feed(this.channel.original, video, from)
       if (this.gives.audio) this.feed(this.channel.aac, audio, from - SOUND_LAG_MS)
       vi.advanceTimersByTime(STEP_MS)
-      await new Promise(setImmediate)
+      await (step % STEPS_AHEAD === 0 ? settled(this.phone.line) : new Promise(setImmediate))
       // This waits in line behind the card's writes, which must keep up with the clock.
       await this.card?.setTrueTime(Date.now())
     }
@@ -125,7 +128,7 @@ export class World {
   }
 
   playUntil(isDone: () => unknown) {
-    return this.until(isDone, () => this.play(0.1).then(() => sleep(2)))
+    return this.until(isDone, () => this.play(0.1))
   }
 
   /** Runs until the phone has everything and the camera has nothing. */
@@ -159,6 +162,16 @@ export class World {
       if (frame.at >= FOOTAGE_SEC * 1000) return
       buffer.push({ ...frame, at: frame.at + this.epoch, decodeAt: frame.decodeAt + this.epoch })
     }
+  }
+}
+
+/** Resolves when nothing is on its way to the disk or over the link. */
+async function settled(line: FakeLine) {
+  for (;;) {
+    await new Promise(setImmediate)
+    const pending = process.getActiveResourcesInfo()
+    if (pending.some((name) => /^(FSReq|CloseReq|FileHandle\w+Req)/.test(name))) await sleep(1)
+    else if (line.inFlight === 0) return
   }
 }
 
