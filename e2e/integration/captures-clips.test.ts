@@ -19,9 +19,9 @@ vi.mock('../../camera/src/media/still', () => import('./captures-support/still')
 
 let plain, reordered, larger
 beforeAll(async () => {
-  plain = await makeFootage(scratch)
-  reordered = await makeFootage(scratch, { bFrames: 2, sampleRate: 44_100, channels: 2 })
-  larger = await makeFootage(scratch, { size: '192x144', sampleRate: 8000 })
+  plain = await makeFootage(scratch, 38)
+  reordered = await makeFootage(scratch, 38, { bFrames: 2, sampleRate: 44_100, channels: 2 })
+  larger = await makeFootage(scratch, 38, { size: '192x144', sampleRate: 8000 })
 })
 
 async function recordFor(world: World, seconds: number) {
@@ -171,8 +171,8 @@ describe('a recording', () => {
   })
 
   it('stays one clip when the camera slows down, with other parameter sets', async () => {
-    const fast = await makeFootage(scratch, { fps: 30 })
-    const slow = await makeFootage(scratch, { fps: 8, x264: '-profile:v baseline -refs 3' })
+    const fast = await makeFootage(scratch, 22, { fps: 30 })
+    const slow = await makeFootage(scratch, 22, { fps: 8, x264: '-profile:v baseline -refs 3' })
     const world = await World.start(fast)
     world.record()
     await world.play(3)

@@ -26,7 +26,7 @@ const WITHOUT_ZOD_LOCALES = {
 it.skipIf(!HERMES_FOLDER)(
   'fetches and trims a clip in a Hermes VM, which npm has only for x64',
   async () => {
-    const footage = await makeFootage(scratch, { bFrames: 2 })
+    const footage = await makeFootage(scratch, 16, { bFrames: 2 })
     const world = await World.start(footage)
     const { at } = world.moment
     world.phone.line.allowance = 0

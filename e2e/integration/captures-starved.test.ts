@@ -10,7 +10,7 @@ const STARVED_MS = 6400
 
 let footage: Footage
 beforeAll(async () => {
-  footage = await makeFootage(scratch)
+  footage = await makeFootage(scratch, 16)
 })
 
 /** Times the frames as the camera does when a source opens late, and catches up at once. */

@@ -5,21 +5,24 @@ import { parameterSetsIn } from '../../../camera/src/media/access-units'
 import { ffmpeg } from '../../support/ffmpeg'
 
 const FPS = 10
-export const FOOTAGE_SEC = 64
+const QUICK_AAC = '-c:a aac -aac_coder fast -q:a 1 -aac_tns 0 -aac_pns 0 -aac_is 0 -aac_ms 0'
+
+const decoded = new Map<string, ReturnType<typeof ffmpeg>>()
 
 export type Footage = Awaited<ReturnType<typeof makeFootage>>
 
 /** Every picture differs, a keyframe comes each 2 s, and a beep starts with each even second. */
 export async function makeFootage(
   dir: string,
+  seconds: number,
   { size = '160x120', bFrames = 0, sampleRate = 16_000, channels = 1, fps = FPS, x264 = '' } = {}
 ) {
-  const file = join(dir, `${size}-${bFrames}-${sampleRate}-${channels}-${fps}.mp4`)
+  const file = join(dir, `${seconds}-${size}-${bFrames}-${sampleRate}-${channels}-${fps}.mp4`)
   await ffmpeg(
     `-v error -y -f lavfi -i testsrc2=s=${size}:r=${fps}
     -f lavfi -i aevalsrc=sin(5000*t)*lt(mod(t\\,2)\\,0.3):s=${sampleRate}
-    -t ${FOOTAGE_SEC} -c:v libx264 -preset veryfast -pix_fmt yuv420p -sc_threshold 0 -threads 1
-    -bf ${bFrames} -g ${2 * fps} ${x264} -c:a aac -aac_coder fast -ac ${channels}`
+    -t ${seconds} -c:v libx264 -preset veryfast -pix_fmt yuv420p -sc_threshold 0 -threads 1
+    -bf ${bFrames} -g ${2 * fps} ${x264} ${QUICK_AAC} -ac ${channels}`
       .split(/\s+/)
       .concat(file)
   )
@@ -47,7 +50,7 @@ export async function makeFootage(
       parameterSets: parameterSetsIn(avcC),
     }),
     audio: framesOf('a', { codec: 'aac', sampleRate, channels, config }),
-    hashes: await pictureHashes(file),
+    hashes: (await decode(file)).hashes,
   }
 }
 
@@ -58,7 +61,7 @@ export function packetsOf(file: string, stream: string) {
 
 /** Which of the footage's pictures the file shows, in order. One that is none of them is -1. */
 export async function picturesIn(file: string, { hashes }: Footage) {
-  return (await pictureHashes(file)).map((hash) => hashes.indexOf(hash))
+  return (await decode(file)).hashes.map((hash) => hashes.indexOf(hash))
 }
 
 /** When the file shows a picture that is all black, in seconds. */
@@ -89,8 +92,13 @@ export function range(from: number, to: number) {
   return Array.from({ length: to - from }, (_, index) => from + index)
 }
 
-async function pictureHashes(file: string) {
-  const output = '-an -fps_mode passthrough -f framemd5 -'.split(' ')
-  const { stdout } = await ffmpeg(['-v', 'error', '-i', file, ...output])
-  return stdout.toString().match(/[0-9a-f]{32}$/gm) ?? []
+/** The hash of each picture, and what ffmpeg complains of. A file is decoded only once. */
+export async function decode(file: string) {
+  const output = '-fps_mode passthrough -enc_time_base:v 1/90000 -f framemd5 -'.split(' ')
+  if (!decoded.has(file)) {
+    decoded.set(file, ffmpeg(['-v', 'warning', '-threads', '1', '-i', file, ...output]))
+  }
+  const { stdout, stderr } = await decoded.get(file)
+  const hashes = [...stdout.toString().matchAll(/^0,.* ([0-9a-f]{32})$/gm)].map(([, hash]) => hash)
+  return { hashes, warnings: stderr }
 }

@@ -8,9 +8,9 @@ import { startCaptureService, type CaptureService } from '../../../camera/src/ca
 import { Card } from '../../../camera/src/card/card'
 import { slotAt } from '../../../camera/test/card/support'
 import { WarmBuffer } from '../../../camera/src/media/warm-buffer'
-import { decodeWarnings, probe } from '../../support/ffmpeg'
+import { probe } from '../../support/ffmpeg'
 import type { FakeLine } from './fake-line'
-import { FOOTAGE_SEC, type Footage } from './footage'
+import { decode, type Footage } from './footage'
 import { DEVICE, Phone } from './phone'
 
 const STEP_MS = 100
@@ -159,7 +159,6 @@ export class World {
   private feed(buffer, frames: Footage['video'], from: number) {
     for (const frame of frames) {
       if (frame.decodeAt < from || frame.decodeAt >= from + STEP_MS) continue
-      if (frame.at >= FOOTAGE_SEC * 1000) return
       buffer.push({ ...frame, at: frame.at + this.epoch, decodeAt: frame.decodeAt + this.epoch })
     }
   }
@@ -178,6 +177,7 @@ async function settled(line: FakeLine) {
 export async function inspect(bytes: Uint8Array) {
   const file = join(mkdtempSync(join(scratch, 'file-')), 'capture')
   writeFileSync(file, bytes)
-  expect(await decodeWarnings(file)).toBe('')
-  return { file, bytes: Buffer.from(bytes), ...(await probe(file)) }
+  const [{ warnings }, facts] = await Promise.all([decode(file), probe(file)])
+  expect(warnings).toBe('')
+  return { file, bytes: Buffer.from(bytes), ...facts }
 }
