@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os'
 import { defineConfig } from 'vitest/config'
 import { appAlias } from './vitest.config.ts'
 
@@ -6,7 +7,8 @@ export default defineConfig({
   test: {
     name: 'system',
     include: ['e2e/system/**/*.test.ts'],
-    fileParallelism: false,
+    globalSetup: 'e2e/support/network/isolate-workers.ts',
+    maxWorkers: Math.ceil(availableParallelism() / 2),
     testTimeout: 180_000,
     hookTimeout: 180_000,
     expect: { poll: { timeout: 30_000 } },
