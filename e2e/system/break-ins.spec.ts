@@ -14,6 +14,7 @@ import { expect, test } from '../support/fixtures'
 import { startCamera } from '../support/homecam'
 import { mailedCodes } from '../support/outbox'
 import { countConnected, trackConnections } from '../support/page-connections'
+import { smallSource } from './support/small-source'
 
 test("a second account on one phone saw the first one's alerts: signing out leaves nothing", async ({
   page,
@@ -24,7 +25,10 @@ test("a second account on one phone saw the first one's alerts: signing out leav
   const sockets = []
   page.on('websocket', (socket) => sockets.push(socket))
   await trackConnections(page)
-  const camera = await startCamera(rig, account, { name: 'Nursery' })
+  const camera = await startCamera(rig, account, {
+    name: 'Nursery',
+    source: await smallSource(rig),
+  })
   const sensor = await pairBareDevice(account, Date.now)
   await account.rename(sensor.deviceId, 'Nursery door')
   await sensor.event('motion')
@@ -74,7 +78,7 @@ test('passwords were guessed in bulk: a reset ends the live view of an app that 
   // The app never hears that its sign-in has ended, so only the camera can end the picture.
   await page.routeWebSocket(/socket/, (app) => app.connectToServer().onClose(() => {}))
   await page.route('**/auth/refresh', (route) => route.abort())
-  const camera = await startCamera(rig, account)
+  const camera = await startCamera(rig, account, { source: await smallSource(rig) })
   await signIn(page, account)
   await deviceCard(page, camera.name).click()
   await expectMovingVideo(page)

@@ -16,9 +16,9 @@ import {
   expectTrueSnapshot,
   record,
 } from '../support/stream-checks'
+import { EXTENT } from './support/extent'
 
 const PASSWORD = 'p@ss#/%1@'
-const SILENCE_MS = 20_000
 
 test('three faults get three messages, and the password is in none', async ({
   page,
@@ -65,7 +65,7 @@ test('three faults get three messages, and the password is in none', async ({
   expect(seen.join()).not.toMatch(/p@ss|p%40ss/)
 })
 
-test('a recording outlasts a silence and a return with sound only, and a new format plays', async ({
+test('a recording outlasts a silence and a return with sound only, and a new format plays @outage', async ({
   page,
   rig,
   account,
@@ -81,7 +81,7 @@ test('a recording outlasts a silence and a return with sound only, and a new for
     source.freeze()
     await Promise.all([
       expectFault(page, 'The camera is sending no video'),
-      page.waitForTimeout(SILENCE_MS),
+      page.waitForTimeout(EXTENT.silenceMs),
     ])
     source.resume()
     await expectTruePicture(page, SMALL)

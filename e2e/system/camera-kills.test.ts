@@ -11,10 +11,11 @@ import { seededRandom } from '../../camera/src/stand-in/random'
 import { Account } from '../support/account'
 import { startServer } from '../support/homecam'
 import { rigForTest } from '../support/vitest-rig'
-import { DoorbellLedger, startDoorbell, watch } from './faults-support/doorbell'
-import { expectToPlay, reelsIn } from './faults-support/reels'
+import { DoorbellLedger, startDoorbell, watch } from './support/doorbell'
+import { EXTENT } from './support/extent'
+import { expectToPlay, reelsIn } from './support/reels'
 
-const KILLS = 50
+const KILLS = EXTENT.cameraKills
 /** Of each ten runs, the server misses these, and a phone records in that one. */
 const [AWAY_FROM, AWAY_UNTIL, RECORDS_IN] = [4, 7, 1]
 const random = seededRandom(8)

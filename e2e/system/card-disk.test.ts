@@ -6,8 +6,8 @@ import { nameOf } from '../../camera/src/card/segment'
 import { Account } from '../support/account'
 import { startServer } from '../support/homecam'
 import { rigForTest } from '../support/vitest-rig'
-import { startDoorbell } from './faults-support/doorbell'
-import { smallDisk } from './faults-support/small-disk'
+import { startDoorbell } from './support/doorbell'
+import { smallDisk } from './support/small-disk'
 
 const MB = 1_000_000
 const OLD = { count: 30, owner: '0a1b2c3d', bytes: MB }

@@ -26,10 +26,11 @@ import { expect, test } from '../support/network/page-on-host'
 import { FAR_LINK, farPhone } from '../support/network/shaped-link'
 import { readPictureTime } from '../support/read-file-clock'
 import { ageOf, watchFrames } from '../support/read-page-clock'
+import { EXTENT } from './support/extent'
 
 const SOURCE = { ...SMALL_SOURCE, width: 960, height: 540, substream: true }
 
-test('a link that drops for 30 s and a server that restarts leave one clip with no gap', async ({
+test('a link that drops and a server that restarts leave one clip with no gap @outage', async ({
   rig,
   pageOn,
 }) => {
@@ -38,7 +39,7 @@ test('a link that drops for 30 s and a server that restarts leave one clip with 
   await page.waitForTimeout(1000)
 
   link.set({ loss: 1 })
-  await page.waitForTimeout(30_000)
+  await page.waitForTimeout(EXTENT.outageMs)
   await expect(page.getByText('Live', { exact: true })).toBeHidden()
   link.set({ loss: 0 })
   await expect(page.getByText('Live', { exact: true })).toBeVisible()

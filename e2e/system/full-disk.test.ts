@@ -7,9 +7,9 @@ import { callerOf, WITH_PICTURE } from '../../server/test/support/stage'
 import { Account } from '../support/account'
 import { homecam, startServer } from '../support/homecam'
 import { rigForTest } from '../support/vitest-rig'
-import { accepted } from './faults-support/clients'
-import { DoorbellLedger, startDoorbell, watch } from './faults-support/doorbell'
-import { smallDisk } from './faults-support/small-disk'
+import { accepted } from './support/clients'
+import { DoorbellLedger, startDoorbell, watch } from './support/doorbell'
+import { smallDisk } from './support/small-disk'
 
 const MB = 1_000_000
 const FULL = { status: 507, body: { code: 'storage_full', message: expect.stringMatching(/full/) } }

@@ -10,6 +10,7 @@ import { chromiumOptions } from '../support/chromium'
 import { ringByCommand } from '../support/doorbell'
 import { expect, test } from '../support/fixtures'
 import { claimWithCamera, startCamera, startServer } from '../support/homecam'
+import { smallSource } from './support/small-source'
 
 test.use({ launchOptions: chromiumOptions(['--ignore-certificate-errors']) })
 
@@ -28,9 +29,13 @@ test('a household turns on HTTPS with a certificate of its own', async ({
   expect(server.stdout).toContain(url)
 
   const env = { NODE_EXTRA_CA_CERTS: authority.file }
-  const doubting = await claimWithCamera(rig, url, token)
-  const misled = await claimWithCamera(rig, url.replace('localhost', '127.0.0.1'), token, { env })
-  const camera = await claimWithCamera(rig, url, token, { env })
+  const source = await smallSource(rig)
+  const doubting = await claimWithCamera(rig, url, token, { source })
+  const misled = await claimWithCamera(rig, url.replace('localhost', '127.0.0.1'), token, {
+    source,
+    env,
+  })
+  const camera = await claimWithCamera(rig, url, token, { source, env })
   await signIn(page, { ...account, url })
   await deviceCard(page, 'Camera').click()
   await expectMovingVideo(page)
@@ -61,6 +66,7 @@ test('behind Caddy, everything works and each caller has a limit of its own', as
 
   const camera = await startCamera(rig, account, {
     type: 'doorbell',
+    source: await smallSource(rig),
     serverUrl: caddy.url,
     env: { NODE_EXTRA_CA_CERTS: caddy.authority },
   })

@@ -3,6 +3,7 @@ import { button, deviceCard, expectMovingVideo, openSignedIn } from '../support/
 import { PHONE } from '../support/chromium'
 import { test as base, expect } from '../support/fixtures'
 import { startCamera } from '../support/homecam'
+import { smallSource } from './support/small-source'
 
 const WINDOWS = {
   'small phone': { width: 320, height: 568 },
@@ -14,9 +15,12 @@ const WINDOWS = {
 
 type Point = { x: number; y: number }
 
-const test = base.extend<{ picture: Locator }>({
-  async picture({ page, rig, account }, use) {
-    await startCamera(rig, account, { type: 'doorbell', name: 'A doorbell with a lengthy name' })
+const test = base.extend<{ standIn: string; picture: Locator }>({
+  standIn: ['', { option: true }],
+  async picture({ page, rig, account, standIn }, use) {
+    const name = 'A doorbell with a lengthy name'
+    const source = standIn || (await smallSource(rig, { width: 960, height: 540, sound: true }))
+    await startCamera(rig, account, { type: 'doorbell', name, source })
     await openSignedIn(page, account)
     await deviceCard(page, 'A doorbell').click()
     await expect(page.getByTestId('live-resolution')).toBeVisible()
@@ -24,34 +28,38 @@ const test = base.extend<{ picture: Locator }>({
   },
 })
 
-test('every layout keeps the same picture, and controls that a thumb can hit', async ({
-  page,
-  picture,
-}) => {
-  const element = await picture.elementHandle()
-  await untilAccepted(() => button(page, 'Snapshot').click(), button(page, 'Last capture'))
+test.describe('with a battery, which makes the status longest', () => {
+  test.use({ standIn: 'stand-in:porch' })
 
-  for (const [name, size] of Object.entries(WINDOWS)) {
-    await test.step(name, async () => {
-      await page.setViewportSize(size)
-      await expect(async () => {
-        await page.keyboard.press('Shift')
-        await expect(picture).toBeInViewport({ ratio: 1, timeout: 500 })
-        const controls = ['Back', 'Status details', 'Full screen', 'Unmute', 'Quality: HD']
-        for (const label of [...controls, 'Snapshot', 'Record', 'Last capture']) {
-          const control = button(page, label)
-          await expect(control, label).toBeInViewport({ ratio: 0.99, timeout: 500 })
-          await control.click({ trial: true, timeout: 2000 })
-          const { width, height } = (await control.boundingBox())!
-          expect(Math.min(width, height), label).toBeGreaterThanOrEqual(44)
-        }
-      }).toPass()
-    })
-  }
+  test('every layout keeps the same picture, and controls that a thumb can hit', async ({
+    page,
+    picture,
+  }) => {
+    const element = await picture.elementHandle()
+    await untilAccepted(() => button(page, 'Snapshot').click(), button(page, 'Last capture'))
 
-  await expect(picture).toHaveCSS('object-fit', 'contain')
-  expect(await element!.evaluate((node) => node.isConnected)).toBe(true)
-  await expectMovingVideo(page)
+    for (const [name, size] of Object.entries(WINDOWS)) {
+      await test.step(name, async () => {
+        await page.setViewportSize(size)
+        await expect(async () => {
+          await page.keyboard.press('Shift')
+          await expect(picture).toBeInViewport({ ratio: 1, timeout: 500 })
+          const controls = ['Back', 'Status details', 'Full screen', 'Unmute', 'Quality: HD']
+          for (const label of [...controls, 'Snapshot', 'Record', 'Last capture']) {
+            const control = button(page, label)
+            await expect(control, label).toBeInViewport({ ratio: 0.99, timeout: 500 })
+            await control.click({ trial: true, timeout: 2000 })
+            const { width, height } = (await control.boundingBox())!
+            expect(Math.min(width, height), label).toBeGreaterThanOrEqual(44)
+          }
+        }).toPass()
+      })
+    }
+
+    await expect(picture).toHaveCSS('object-fit', 'contain')
+    expect(await element!.evaluate((node) => node.isConnected)).toBe(true)
+    await expectMovingVideo(page)
+  })
 })
 
 test('zoom stays put, by wheel, double tap and pinch', async ({ page, picture }) => {

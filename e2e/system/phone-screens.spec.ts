@@ -1,10 +1,10 @@
 import { button, deviceCard, galleryItems, openSignedIn, tab } from '../support/app'
-import { openLiveView, SMALL_SOURCE } from '../support/captures'
-import { writeClockFile } from '../support/clock-source'
+import { openLiveView } from '../support/captures'
 import { ringByCommand } from '../support/doorbell'
 import { expect, test } from '../support/fixtures'
 import { startCamera } from '../support/homecam'
 import { expectFitsEveryPhone } from '../support/layout'
+import { smallSource } from './support/small-source'
 
 test("a new account's screens fit every phone, upright and on its side", async ({
   page,
@@ -34,7 +34,7 @@ test("a device's screens fit every phone, and no toast covers anything", async (
   account,
 }) => {
   const name = 'A doorbell with a lengthy name'
-  const source = await writeClockFile(rig.file('source.mp4'), { ...SMALL_SOURCE, seconds: 2 })
+  const source = await smallSource(rig)
   const door = await startCamera(rig, account, { type: 'doorbell', name, source })
   await openSignedIn(page, account)
   await expectFitsEveryPhone(deviceCard(page, name))

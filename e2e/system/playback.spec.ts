@@ -1,4 +1,5 @@
 import { RING_DURATION_MS } from '@homecam/protocol'
+import { setClocks } from '../releases/shifted-clock'
 import { button, expectMovingVideo, openSignedIn, shareAsDownload } from '../support/app'
 import { openLiveView, shareUnbrokenClip, SMALL_SOURCE, TAP_SLACK_MS } from '../support/captures'
 import { startClockSource } from '../support/clock-source'
@@ -6,6 +7,7 @@ import { ringByCommand } from '../support/doorbell'
 import { probe } from '../support/ffmpeg'
 import { expect, test } from '../support/fixtures'
 import { startCamera } from '../support/homecam'
+import { test as hurriedTest } from '../support/hurried-server'
 import { startMediaMtx } from '../support/mediamtx'
 import { openAlert, shownPlayer, waitForAlertWithClip, waitForPlaying } from '../support/playback'
 import { readPictureTime } from '../support/read-file-clock'
@@ -14,28 +16,28 @@ import { sharedMedia } from '../support/shared-media'
 
 const people = sharedMedia('video/one-by-one-person-detection.mp4')
 
-test('with a cloud plan and a clip, an alert plays within the clip at the event time', async ({
-  page,
-  rig,
-  account,
-}) => {
-  const { url } = await startClockSource(rig, await startMediaMtx(rig), SMALL_SOURCE)
-  const door = await startCamera(rig, account, { type: 'doorbell', name: 'Door', source: url })
-  // The clip then starts well before the event, so that playing from its start would be noticed.
-  await page.waitForTimeout(2 * TAP_SLACK_MS)
-  await ringByCommand(door)
-  const { at } = await waitForAlertWithClip(account, 'doorbell_ring')
-  // While it still rings, the alert leads to Live View.
-  await page.waitForTimeout(Math.max(at + RING_DURATION_MS - Date.now(), 0))
-  await openSignedIn(page, account)
+hurriedTest(
+  'with a cloud plan and a clip, an alert plays within the clip at the event time',
+  async ({ page, rig, hurried, account }) => {
+    const { url } = await startClockSource(rig, await startMediaMtx(rig), SMALL_SOURCE)
+    const door = await startCamera(rig, account, { type: 'doorbell', name: 'Door', source: url })
+    // The clip then starts well before the event, so that playing from its start would be noticed.
+    await page.waitForTimeout(2 * TAP_SLACK_MS)
+    await ringByCommand(door)
+    const { at } = await waitForAlertWithClip(account, 'doorbell_ring')
+    // While it still rings, the alert leads to Live View.
+    await hurried.skip(RING_DURATION_MS)
+    await setClocks(page.context(), hurried.now())
+    await openSignedIn(page, account)
 
-  const watcher = await watchFrames(page)
-  await openAlert(page, 'Someone is at the door')
-  const { time } = await watcher.waitForFrame(() => true)
-  expect(Math.abs(time - at)).toBeLessThan(TAP_SLACK_MS)
-  await watcher.waitForFrame((frame) => frame.time > time + 500)
-  await expect(button(page, 'Cloud')).toHaveAttribute('aria-pressed', 'true')
-})
+    const watcher = await watchFrames(page)
+    await openAlert(page, 'Someone is at the door')
+    const { time } = await watcher.waitForFrame(() => true)
+    expect(Math.abs(time - at)).toBeLessThan(TAP_SLACK_MS)
+    await watcher.waitForFrame((frame) => frame.time > time + 500)
+    await expect(button(page, 'Cloud')).toHaveAttribute('aria-pressed', 'true')
+  }
+)
 
 test('a person leads to an alert that plays from the cloud and from the card', async ({
   page,

@@ -7,9 +7,12 @@ import { databaseIn, elsewhere, filesIn, storageIn } from '../../server/test/sup
 import { variablesFor } from '../support/elsewhere'
 import { startServer } from '../support/homecam'
 import { rigForTest } from '../support/vitest-rig'
-import { householdClients, type Client } from './faults-support/clients'
+import { householdClients, type Client } from './support/clients'
+import { EXTENT } from './support/extent'
 
-const KILLS = 50
+const KILLS = EXTENT.serverKills
+/** How much each client gets done between two kills is chance. */
+const SPARE_KILLS = 40
 const random = seededRandom(8)
 
 test(`${KILLS} kills of the server lose nothing that it acknowledged`, async () => {
@@ -19,7 +22,9 @@ test(`${KILLS} kills of the server lose nothing that it acknowledged`, async () 
   const stage = callerOf(server)
   const clients = [...(await householdClients(stage)), ...(await householdClients(stage))]
 
-  for (let kill = 0; kill < KILLS; kill++) {
+  const needsMore = () => clients.some((client) => client.hasTooLittle?.())
+  for (let kill = 0; kill < KILLS || needsMore(); kill++) {
+    expect(kill, 'the kills hit no load').toBeLessThan(KILLS + SPARE_KILLS)
     await killUnderLoad(server, clients)
     await server.start()
     await Promise.all(clients.map((client) => client.checkAfterKill?.()))
