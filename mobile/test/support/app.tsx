@@ -15,6 +15,7 @@ import { endSession } from '@/lib/base/session'
 import { useNetwork } from '@/lib/platform/network'
 import { cache, storage } from '@/lib/platform/storage'
 
+// A test imports this file before the app's modules, or it gets the real ones in place of these.
 jest.mock('@/lib/live', () => ({
   usePreconnect: jest.fn(),
   runLinks: () => () => {},
