@@ -12,18 +12,17 @@ export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,
-    // The default is one worker on two cores, though the tests mostly wait.
-    maxWorkers: Math.max(2, availableParallelism() - 1),
+    // The long tests mostly wait for video, which plays in real time.
+    maxWorkers: Math.ceil(availableParallelism() * 1.5),
     expect: { poll: { timeout: 20_000 } },
     projects: [
-      ...['protocol', 'server', 'camera', 'cli', 'scripts'].map((name) =>
-        project(name, `${name}/test`)
-      ),
+      ...['protocol', 'server', 'camera', 'scripts'].map((name) => project(name, `${name}/test`)),
+      project('cli', 'cli/test', { globalSetup: 'scripts/test/built-program.ts' }),
       project('integration', 'e2e/integration'),
     ],
   },
 })
 
-function project(name: string, folder: string) {
-  return { extends: true as const, test: { name, include: [`${folder}/**/*.test.ts`] } }
+function project(name: string, folder: string, options = {}) {
+  return { extends: true as const, test: { name, include: [`${folder}/**/*.test.ts`], ...options } }
 }

@@ -1,5 +1,5 @@
-import { existsSync } from 'node:fs'
-import { copyFile, mkdir, readFile, readdir, rename, rm, writeFile } from 'node:fs/promises'
+import { existsSync, readFileSync } from 'node:fs'
+import { copyFile, mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import { UserError } from '@homecam/protocol'
 import esbuild from 'esbuild'
@@ -53,6 +53,9 @@ export async function build(names: string[] = []) {
   const unknown = names.find((name) => !PARTS.some((part) => part.name === name))
   if (unknown) throw new UserError(`There is no part named "${unknown}": use program or web.`)
 
+  const wanted = PARTS.filter(({ name }) => names.length === 0 || names.includes(name))
+  if (wanted.every(isCurrent)) return
+
   await mkdir(DIST, { recursive: true })
   const lockfilePath = path.join(DIST, '.lock')
   if (existsSync(lockfilePath)) announce('Waiting for another build')
@@ -62,8 +65,8 @@ export async function build(names: string[] = []) {
     retries: { retries: 3600, factor: 1, minTimeout: 500 },
   })
   try {
-    for (const part of PARTS) {
-      if (names.length === 0 || names.includes(part.name)) await buildIfChanged(part)
+    for (const part of wanted) {
+      if (!isCurrent(part)) await rebuild(part)
     }
   } finally {
     await remove(STAGING)
@@ -71,15 +74,26 @@ export async function build(names: string[] = []) {
   }
 }
 
-async function buildIfChanged(part: Part) {
-  const stamp = path.join(DIST, `.${part.name}.hash`)
-  const hash = contentHash(ROOT, [...COMMON_INPUTS, ...part.inputs], part.settings)
+function isCurrent(part: Part) {
+  const stamp = stampOf(part)
   const isBuilt = existsSync(part.output) && existsSync(stamp)
-  if (isBuilt && (await readFile(stamp, 'utf8')) === hash) return
-  await remove(stamp)
+  return isBuilt && readFileSync(stamp, 'utf8') === hashOf(part)
+}
+
+async function rebuild(part: Part) {
+  const hash = hashOf(part)
+  await remove(stampOf(part))
   await remove(STAGING)
   await part.make()
-  await writeFile(stamp, hash)
+  await writeFile(stampOf(part), hash)
+}
+
+function stampOf({ name }: Part) {
+  return path.join(DIST, `.${name}.hash`)
+}
+
+function hashOf({ inputs, settings }: Part) {
+  return contentHash(ROOT, [...COMMON_INPUTS, ...inputs], settings)
 }
 
 async function bundleProgram() {

@@ -1,8 +1,7 @@
 import { readdirSync } from 'node:fs'
 import { join } from 'node:path'
-import { callServer } from '@homecam/camera'
 import { expect, test } from 'vitest'
-import { homecam, makeClip, newFolder, openAccount } from './support'
+import { ask, homecam, makeClip, newFolder, openAccount } from './support'
 
 test(
   'the demo pairs a spare, and outlives a reset and a deletion',
@@ -25,7 +24,7 @@ test(
       first.account.call({ method: 'POST', path: '/demo/stand-in', body: request })
     await askForSpare()
     await expect(askForSpare()).rejects.toThrow('used or expired')
-    await callServer(url, { method: 'POST', path: '/auth/code/request', body: { email } })
+    await ask(url, { method: 'POST', path: '/auth/code/request', body: { email } })
     const code = (await first.demo.printed(/Mail to .*\d{8}/)).slice(-8)
     const password = 'my own password'
     await openAccount(url, '/auth/reset', { email, code, password })

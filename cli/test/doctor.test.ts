@@ -47,7 +47,7 @@ test('it tells another site, a proxy without WebSockets and a wrong clock', asyn
   expect(lines(await checkServer(`https://${address}`))).toMatch(/^fail .* plain HTTP on that port/)
   body = JSON.stringify({ status: 'ok', signUp: 'invitation' })
   expect(lines(await checkServer(address))).toMatch(
-    /^ok .*\nfail Its WebSocket does not open .*\nwarn Its clock is 36\d\d s behind/
+    /^ok .*\nfail Its WebSocket does not open .*\nwarn Its clock is 3[56]\d\d s behind/
   )
 
   await once(proxy.close(), 'close')

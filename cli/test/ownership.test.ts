@@ -1,11 +1,10 @@
 import { existsSync, readdirSync, statSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
-import { callServer, encodePairingCode } from '@homecam/camera'
+import { encodePairingCode } from '@homecam/camera'
 import { startServer } from '@homecam/server'
 import { pino } from 'pino'
 import { expect, onTestFinished, test } from 'vitest'
-import { z } from 'zod'
-import { expectOneLine, filmOf, homecam, makeClip, newFolder, openAccount } from './support'
+import { ask, expectOneLine, filmOf, homecam, makeClip, newFolder, openAccount } from './support'
 
 const LONG = { timeout: 300_000 }
 const PATIENT = { timeout: 90_000 }
@@ -75,7 +74,7 @@ test('a server on an empty folder unpairs nothing', LONG, async () => {
 
   await serverOn(real, first.port)
   await camera.printed(/Connected[^]*Connected/)
-  const get = (path) => account.call({ method: 'GET', path, reply: z.any() })
+  const get = (path) => account.call({ method: 'GET', path })
   const [{ id }] = await account.devices()
   await expect
     .poll(async () => (await get('/alerts?type=doorbell_ring')).items, PATIENT)
@@ -141,16 +140,11 @@ test(
       await expectRecording(device)
       const [{ id }] = await account.devices()
       const body = { deviceIds: [id] }
-      const call = {
-        method: 'POST',
-        path: '/erasures/status',
-        body,
-        reply: z.any(),
-      } as const
+      const call = { method: 'POST', path: '/erasures/status', body }
       return {
         camera,
         remove: (query = '') => account.remove(id + query),
-        isErased: async () => (await callServer(server.url, call)).done.includes(id),
+        isErased: async () => (await ask(server.url, call)).done.includes(id),
       }
     }
 

@@ -3,12 +3,8 @@ import { once } from 'node:events'
 import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import { fileURLToPath } from 'node:url'
-import { callServer, deviceListSchema, pairingTokenSchema, sessionSchema } from '@homecam/camera'
 import QRCode from 'qrcode'
-import { expect, onTestFinished } from 'vitest'
-
-const MAIN = fileURLToPath(new URL('../src/main.ts', import.meta.url))
+import { expect, inject, onTestFinished } from 'vitest'
 
 export function newFolder() {
   const dir = mkdtempSync(join(tmpdir(), 'homecam-cli-'))
@@ -41,7 +37,7 @@ export async function filmOf(texts: string[]) {
 
 /** Runs the command in a process group of its own, as a terminal would. */
 export function homecam(args: string[], env = {}) {
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN, ...args], {
+  const child = spawn(process.execPath, [inject('homecam'), ...args], {
     env: { ...process.env, ...env },
     detached: true,
   })
@@ -84,28 +80,31 @@ export async function expectOneLine(args: string[], cause: RegExp, env?) {
 }
 
 export async function openAccount(url: string, path: string, form: object) {
-  const { accessToken: token } = await callServer(url, {
-    method: 'POST',
-    path,
-    body: form,
-    reply: sessionSchema,
-  })
-  const call = (request): any => callServer(url, { ...request, token })
+  const { accessToken: token } = await ask(url, { method: 'POST', path, body: form })
+  const call = (request) => ask(url, { ...request, token })
   return {
     call,
-    devices: async () =>
-      (await call({ method: 'GET', path: '/devices', reply: deviceListSchema })).items,
+    devices: async () => (await call({ method: 'GET', path: '/devices' })).items,
     remove: (id) => call({ method: 'DELETE', path: `/devices/${id}` }),
     async pairingToken(deviceType = 'camera') {
       const body = { deviceType, timeZone: 'UTC' }
-      return (
-        await call({
-          method: 'POST',
-          path: '/devices/pairing-token',
-          body,
-          reply: pairingTokenSchema,
-        })
-      ).token
+      return (await call({ method: 'POST', path: '/devices/pairing-token', body })).token
     },
   }
+}
+
+/** Not the camera's client, whose deadline a busy machine can miss as the demo paints a scene. */
+export async function ask(url: string, { method, path, body, token }: any) {
+  const response = await fetch(url + path, {
+    method,
+    body: JSON.stringify(body),
+    headers: {
+      'Content-Type': 'application/json',
+      Connection: 'close',
+      ...(token && { Authorization: `Bearer ${token}` }),
+    },
+  })
+  const text = await response.text()
+  if (!response.ok) throw new Error(`${method} ${path}: ${text}`)
+  return text && JSON.parse(text)
 }
