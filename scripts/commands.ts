@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { constants } from 'node:os'
+import { createInterface } from 'node:readline'
 import { UserError } from '@homecam/protocol'
 import { ROOT } from './paths'
 
@@ -13,6 +14,8 @@ export interface RunOptions {
   env?: Record<string, string>
   /** Sends the command's output to stderr, which keeps stdout for the product's own. */
   aside?: boolean
+  /** Goes before each line of output, for a command that runs beside others. */
+  label?: string
 }
 
 /** The user stopped a command. Nothing more is started. */
@@ -27,15 +30,21 @@ export async function run([command, ...args]: string[], options: RunOptions = {}
   const child = spawn(command!, args, {
     cwd: options.cwd ?? ROOT,
     env: { ...process.env, ...options.env },
-    stdio: ['inherit', options.aside ? process.stderr : 'inherit', 'inherit'],
+    stdio: options.label
+      ? ['ignore', 'pipe', 'pipe']
+      : ['inherit', options.aside ? process.stderr : 'inherit', 'inherit'],
   })
+  for (const input of [child.stdout, child.stderr]) {
+    if (input)
+      createInterface({ input }).on('line', (line) => console.log(`[${options.label}]`, line))
+  }
   let interrupted = false
   const passOn = (signal: NodeJS.Signals) => {
     if (!interrupted) child.kill(signal)
     interrupted = true
   }
   for (const signal of STOP_SIGNALS) process.on(signal, passOn)
-  const [code, signal] = (await once(child, 'exit')) as [number | null, NodeJS.Signals]
+  const [code, signal] = (await once(child, 'close')) as [number | null, NodeJS.Signals]
   for (const signal of STOP_SIGNALS) process.off(signal, passOn)
 
   const exitCode = code ?? 128 + constants.signals[signal]

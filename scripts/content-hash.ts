@@ -2,7 +2,8 @@ import { createHash } from 'node:crypto'
 import { readFileSync, readdirSync, statSync } from 'node:fs'
 import path from 'node:path'
 
-const NOT_BUILT_FROM = /^(node_modules|test|__mocks__|dist|ios|android|\.(?!env).*|.*\.d\.ts)$/
+const NOT_BUILT_FROM =
+  /^(node_modules|test|__mocks__|dist|ios|android|\.(?!env).*|.*\.(d\.ts|tsbuildinfo))$/
 
 /** A hash of the settings, and of the names and contents of the source files at these paths. */
 export function contentHash(root: string, paths: string[], settings: unknown = null) {

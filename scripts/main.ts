@@ -1,14 +1,13 @@
 import path from 'node:path'
 import { UserError } from '@homecam/protocol'
 import { build } from './build'
-import { EXPO_ENV, Interrupted, announce, run } from './commands'
+import { EXPO_ENV, Interrupted, run } from './commands'
 import { installFromConda, installPackages, type PackageName } from './install'
 import { CACHE, HOMECAM, IN_NAMESPACE, MOBILE, ROOT, USER_FOLDER, tool } from './paths'
 import { CONDA_PROGRAMS, type CondaPackage } from './programs'
 import { EVERYDAY_SUITES, SYSTEM_SUITES, runSuites, totalOfAllSuites } from './suites'
 
 const TEST_PACKAGES: PackageName[] = ['ffmpeg', 'chromium', 'procps', 'openssl']
-const TYPED_FOLDERS = ['protocol', 'server', 'camera', 'cli', 'mobile', 'e2e', 'scripts']
 const DEV_SERVER_PORT = '8470'
 const DEV_APP_PORT = '8081'
 
@@ -29,7 +28,7 @@ const TASKS: Record<string, (args: string[]) => Promise<number>> = {
 
   async test() {
     await installPackages(TEST_PACKAGES)
-    await build()
+    await build(['program'])
     return runSuites(EVERYDAY_SUITES)
   },
 
@@ -70,19 +69,6 @@ const TASKS: Record<string, (args: string[]) => Promise<number>> = {
         EXPO_PUBLIC_SERVER_URL: `http://127.0.0.1:${DEV_SERVER_PORT}`,
       },
     })
-  },
-
-  lint: (args) => run([tool('eslint'), '--max-warnings=0', ...args]),
-  format: () => run([tool('prettier'), '--write', '--log-level=warn', '.']),
-  'format:check': () => run([tool('prettier'), '--check', '.']),
-
-  async typecheck() {
-    let exitCode = 0
-    for (const folder of TYPED_FOLDERS) {
-      announce(`Checking the types in ${folder}`)
-      exitCode = Math.max(exitCode, await run([tool('tsc'), '--project', folder]))
-    }
-    return exitCode
   },
 
   'build:phones'() {

@@ -1,60 +1,92 @@
 import { existsSync, mkdirSync, readFileSync, readdirSync, rmSync, writeFileSync } from 'node:fs'
+import { availableParallelism } from 'node:os'
 import path from 'node:path'
-import { announce, run, type RunOptions } from './commands'
+import pLimit from 'p-limit'
+import { Interrupted, run, type RunOptions } from './commands'
 import { DIST, IN_NAMESPACE, MOBILE, tool } from './paths'
 import { countResults, sum, type Tally } from './tally'
 
 const REPORTS = path.join(DIST, '.reports')
 const TALLIES = path.join(DIST, '.tallies')
+const SUITES_AT_ONCE = Math.max(1, availableParallelism() - 1)
+/** For work that only computes, so that it gives way to video, which plays in real time. */
+const NICE = ['nice', '-n', '19']
 
 /** Gives the command that runs the suite and writes a JSON report to `report`. */
-type Suite = (report: string) => RunOptions & { command: string[] }
+type Suite = (report: string) => RunOptions & { command: string[]; first?: string[] }
+
+interface Result extends Tally {
+  name: string
+  seconds: number
+}
 
 export const EVERYDAY_SUITES: Record<string, Suite> = {
+  browser: afterBuild(playwright('e2e/playwright.config.ts')),
   unit: vitest('vitest.config.ts'),
-  app: (report) => ({ command: [tool('jest'), '--json', `--outputFile=${report}`], cwd: MOBILE }),
-  browser: playwright('e2e/playwright.config.ts'),
+  app: under(NICE, jest()),
 }
 
 export const SYSTEM_SUITES: Record<string, Suite> = {
-  system: inNamespace(vitest('vitest.system.config.ts')),
-  'storage-elsewhere': inNamespace(vitest('server/vitest.elsewhere.config.ts')),
-  'system-browser': inNamespace(playwright('e2e/playwright.system.config.ts')),
+  'system-browser': under(IN_NAMESPACE, playwright('e2e/playwright.system.config.ts')),
+  system: under(IN_NAMESPACE, vitest('vitest.system.config.ts')),
+  'storage-elsewhere': under(
+    [...NICE, ...IN_NAMESPACE],
+    vitest('server/vitest.elsewhere.config.ts')
+  ),
   // Outside the namespace, because npm needs its registry.
-  install: vitest('e2e/vitest.install.config.ts'),
+  install: under(NICE, vitest('e2e/vitest.install.config.ts')),
 }
 
-/** Runs every suite, also after a failure, and resolves with the exit code. */
+/** Runs every suite, as many at once as the cores allow, and resolves with the exit code. */
 export async function runSuites(suites: Record<string, Suite>) {
-  const tallies: Tally[] = []
-  for (const [name, suite] of Object.entries(suites)) tallies.push(await runSuite(name, suite))
-  return printTotal(tallies)
+  const limit = pLimit(SUITES_AT_ONCE)
+  let interruption: Interrupted | undefined
+  const results: Result[] = []
+  async function runUnlessInterrupted(name: string, suite: Suite) {
+    try {
+      if (!interruption) results.push(await runSuite(name, suite))
+    } catch (error) {
+      if (!(error instanceof Interrupted)) throw error
+      interruption = error
+    }
+  }
+  await Promise.all(Object.entries(suites).map((entry) => limit(runUnlessInterrupted, ...entry)))
+  if (interruption) throw interruption
+  return printTotal(results)
 }
 
 /** Totals the suites that ran in this build folder, and the failed checks that have no report. */
 export function totalOfAllSuites(failedChecks: number) {
   const files = existsSync(TALLIES) ? readdirSync(TALLIES) : []
-  const tallies = files.map((name) => readJson(path.join(TALLIES, name)) as Tally)
-  const { failed } = sum(tallies)
-  return printTotal([...tallies, { passed: 0, failed: failed > 0 ? 0 : failedChecks }])
+  const results = files.map((name) => readJson(path.join(TALLIES, name)) as Result)
+  return printTotal(results, failedChecks)
 }
 
-async function runSuite(name: string, suite: Suite) {
+async function runSuite(name: string, suite: Suite): Promise<Result> {
   const report = path.join(REPORTS, `${name}.json`)
   for (const folder of [REPORTS, TALLIES]) mkdirSync(folder, { recursive: true })
   rmSync(report, { force: true })
 
-  announce(`Running the ${name} tests`)
-  const { command, ...options } = suite(report)
-  const exitCode = await run(command, options)
-  const tally = countResults(existsSync(report) ? readJson(report) : undefined, exitCode)
-  writeFileSync(path.join(TALLIES, `${name}.json`), JSON.stringify(tally))
-  return tally
+  const started = performance.now()
+  const { first, command, ...options } = { ...suite(report), label: name }
+  const exitCode = (first && (await run(first, options))) || (await run(command, options))
+  const result = {
+    name,
+    seconds: Math.round((performance.now() - started) / 1000),
+    ...countResults(existsSync(report) ? readJson(report) : undefined, exitCode),
+  }
+  writeFileSync(path.join(TALLIES, `${name}.json`), JSON.stringify(result))
+  return result
 }
 
-function printTotal(tallies: Tally[]) {
-  const { passed, failed } = sum(tallies)
-  console.log(`${passed} passed, ${failed} failed`)
+function printTotal(results: Result[], failedChecks = 0) {
+  for (const { name, passed, failed, seconds } of results) {
+    const outcome = failed > 0 ? `FAILED ${failed} of ${passed + failed}` : `passed all ${passed}`
+    console.log(`${name}: ${outcome} tests in ${seconds} s`)
+  }
+  const total = sum(results)
+  const failed = total.failed || failedChecks
+  console.log(`${total.passed} passed, ${failed} failed`)
   return failed > 0 ? 1 : 0
 }
 
@@ -65,6 +97,15 @@ function vitest(config: string): Suite {
   })
 }
 
+function jest(): Suite {
+  return (report) => ({
+    command: [tool('jest'), '--json', `--outputFile=${report}`],
+    cwd: MOBILE,
+    // Rendering makes much short-lived garbage.
+    env: { NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=64` },
+  })
+}
+
 function playwright(config: string): Suite {
   return (report) => ({
     command: [tool('playwright'), 'test', '-c', config, '--reporter=list,json'],
@@ -72,10 +113,14 @@ function playwright(config: string): Suite {
   })
 }
 
-function inNamespace(suite: Suite): Suite {
+function afterBuild(suite: Suite): Suite {
+  return (report) => ({ ...suite(report), first: [process.execPath, 'scripts/run.js', 'build'] })
+}
+
+function under(prefix: string[], suite: Suite): Suite {
   return (report) => {
     const { command, ...options } = suite(report)
-    return { ...options, command: [...IN_NAMESPACE, ...command] }
+    return { ...options, command: [...prefix, ...command] }
   }
 }
 

@@ -4,7 +4,7 @@ export interface Tally {
 }
 
 type JestOrVitestReport = { numPassedTests: number; numFailedTests: number }
-type PlaywrightReport = { stats: { expected: number; unexpected: number; flaky: number } }
+type PlaywrightReport = { stats: { expected: number; unexpected: number } }
 type Report = JestOrVitestReport | PlaywrightReport
 
 /** A runner that fails with no failed test, say on a file that does not load, counts as one. */
@@ -12,7 +12,7 @@ export function countResults(report: Report | undefined, exitCode: number): Tall
   if (!report) return { passed: 0, failed: 1 }
   const [passed, failed] =
     'stats' in report
-      ? [report.stats.expected + report.stats.flaky, report.stats.unexpected]
+      ? [report.stats.expected, report.stats.unexpected]
       : [report.numPassedTests, report.numFailedTests]
   return { passed, failed: exitCode === 0 ? failed : Math.max(failed, 1) }
 }

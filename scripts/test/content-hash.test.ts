@@ -16,7 +16,13 @@ test('the hash follows sources, their names and the settings, and nothing else',
   write('app/lib/a.ts', 'one')
   const first = hash()
   write('app/lib/a.ts', 'one')
-  for (const file of ['test/a.ts', 'node_modules/b.js', '.expo/c', 'expo-env.d.ts']) {
+  for (const file of [
+    'test/a.ts',
+    'node_modules/b.js',
+    '.expo/c',
+    'expo-env.d.ts',
+    'a.tsbuildinfo',
+  ]) {
     write(`app/${file}`, 'ignored')
   }
   expect(hash()).toBe(first)
