@@ -13,6 +13,7 @@ import { pairBareDevice } from '../support/bare-device'
 import { expect } from '../support/fixtures'
 import { claimWithCamera, startCamera } from '../support/homecam'
 import { test } from '../support/hurried-server'
+import { toneFile } from '../support/tone-file'
 
 const HOUR_MS = 3_600_000
 const DAY_MS = 24 * HOUR_MS
@@ -51,7 +52,7 @@ test('a device that claims the token appears online with the chosen name', async
   await button(page, 'Skip Wi-Fi').click()
   const [, token] = /--pair (\S+)/.exec(await page.getByText(/--pair/).innerText())
 
-  await claimWithCamera(rig, account.url, token, { type: 'doorbell' })
+  await claimWithCamera(rig, account.url, token, { type: 'doorbell', source: await toneFile(rig) })
   await page.getByRole('textbox', { name: 'Name', exact: true }).fill(name)
   await expect(page.getByRole('switch', { name: 'Send alerts by e-mail' })).toBeVisible()
   await button(page, 'Save').click()
@@ -124,7 +125,10 @@ test('a snapshot appears in the gallery, outlives a reload, and opens the share 
   account,
 }) => {
   const sharedFiles = await standInForShareSheet(page)
-  const camera = await startCamera(rig, account, { name: 'Front door' })
+  const camera = await startCamera(rig, account, {
+    name: 'Front door',
+    source: await toneFile(rig),
+  })
   await openSignedIn(page, account)
   await deviceCard(page, camera.name).click()
   await expectMovingVideo(page)

@@ -8,6 +8,7 @@ import { expect, test as withProgram } from '../support/fixtures'
 import { startCamera } from '../support/homecam'
 import { test } from '../support/hurried-server'
 import { shownNotifications } from '../support/page-notifications'
+import { toneFile } from '../support/tone-file'
 
 const rows = (page: Page, what: string) =>
   page.getByRole('button', { name: new RegExp(`^${what},`) })
@@ -73,7 +74,10 @@ test('motion gives an alert and a notification, and a second event within 60 s n
 withProgram(
   'an event made while the server is away arrives once, with its true time',
   async ({ page, rig, server, account }) => {
-    const doorbell = await startCamera(rig, account, { type: 'doorbell' })
+    const doorbell = await startCamera(rig, account, {
+      type: 'doorbell',
+      source: await toneFile(rig),
+    })
     await openSignedIn(page, account)
     await tab(page, 'Alerts').click()
     await server.stop()

@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs'
 import { join } from 'node:path'
 import { Account } from '../support/account'
 import { button, deviceCard, expectMovingVideo, openSignedIn, tab } from '../support/app'
-import { chromiumOptions, PHONE } from '../support/chromium'
+import { leanChromium, PHONE } from '../support/chromium'
 import { writeClockFile } from '../support/clock-source'
 import { ringByCommand } from '../support/doorbell'
 import { expect, test } from '../support/fixtures'
@@ -12,7 +12,7 @@ import { openMicrophones, speakTone } from '../support/voice'
 const SMALL = { width: 640, height: 360, kbps: 300, keyframeSeconds: 1, seconds: 2 }
 const permissions = ['microphone']
 
-test.use({ permissions, launchOptions: chromiumOptions(['--use-fake-device-for-media-stream']) })
+test.use({ permissions, launchOptions: leanChromium(['--use-fake-device-for-media-stream']) })
 
 test('a press rings two phones over their screens, and one of them gets the call', async ({
   rig,

@@ -5,7 +5,7 @@ import { DIST } from '../../scripts/paths'
 import { Account } from '../support/account'
 import { deviceCard, openSignedIn, tab } from '../support/app'
 import { pairBareDevice } from '../support/bare-device'
-import { PHONE, chromiumOptions } from '../support/chromium'
+import { PHONE, leanChromium } from '../support/chromium'
 import { expect, test as base } from '../support/fixtures'
 import { startServer } from '../support/homecam'
 import { shownNotifications } from '../support/page-notifications'
@@ -15,7 +15,7 @@ const test = base.extend({
   async context({ rig }, use) {
     const context = await chromium.launchPersistentContext(rig.newFolder('profile'), {
       ...PHONE,
-      ...chromiumOptions(['--host-resolver-rules=MAP camera.lan 127.0.0.1']),
+      ...leanChromium(['--host-resolver-rules=MAP camera.lan 127.0.0.1']),
       permissions: ['notifications'],
     })
     await use(context)

@@ -3,13 +3,15 @@ import { join } from 'node:path'
 import { button, openSignedIn, tab } from '../support/app'
 import { expect, test } from '../support/fixtures'
 import { startCamera } from '../support/homecam'
+import { toneFile } from '../support/tone-file'
 
 const recordingsOf = ({ data }) =>
   readdirSync(join(data, 'card'), { recursive: true }).filter((name) => /\d{13}/.test(String(name)))
 
 test('cards are called erased only once they are', async ({ page, rig, account }) => {
-  const porch = await startCamera(rig, account, { name: 'Porch', card: true })
-  const shed = await startCamera(rig, account, { name: 'Shed', card: true })
+  const source = await toneFile(rig)
+  const porch = await startCamera(rig, account, { name: 'Porch', card: true, source })
+  const shed = await startCamera(rig, account, { name: 'Shed', card: true, source })
   for (const camera of [porch, shed]) await expect.poll(() => recordingsOf(camera)).not.toEqual([])
   await openSignedIn(page, account)
 

@@ -2,25 +2,20 @@ import { statSync } from 'node:fs'
 import type { Page } from '@playwright/test'
 import { Account } from '../support/account'
 import { button, deviceCard, expectMovingVideo, openSignedIn } from '../support/app'
-import { chromiumOptions, PHONE } from '../support/chromium'
-import { ffmpeg } from '../support/ffmpeg'
+import { leanChromium, PHONE } from '../support/chromium'
 import { expect, test } from '../support/fixtures'
 import { startCamera } from '../support/homecam'
 import { countConnected, trackConnections } from '../support/page-connections'
 import { listen } from '../support/page-sound'
-import type { Rig } from '../support/rig'
+import { TONE_HZ, toneFile } from '../support/tone-file'
 import { touch } from '../support/touch'
 import { lastSamples, levelAt, openMicrophones, speakTone } from '../support/voice'
 
-const DEVICE_HZ = 440
 const FIRST_HZ = 700
 const SECOND_HZ = 1200
 
 test.use({
-  launchOptions: chromiumOptions([
-    '--use-fake-device-for-media-stream',
-    '--deny-permission-prompts',
-  ]),
+  launchOptions: leanChromium(['--use-fake-device-for-media-stream', '--deny-permission-prompts']),
 })
 
 test('11: a denied microphone is explained, and so is a device with no speaker', async ({
@@ -69,7 +64,7 @@ test('a call goes both ways, for one phone at a time, until that phone vanishes'
     await expect(first).not.toHaveURL(/talk=1/)
     await expectVoice(FIRST_HZ)
     await expect
-      .poll(async () => Math.abs(((await listen(first, 400)).pitch ?? 0) - DEVICE_HZ))
+      .poll(async () => Math.abs(((await listen(first, 400)).pitch ?? 0) - TONE_HZ))
       .toBeLessThan(20)
   })
 
@@ -125,14 +120,6 @@ test('a call goes both ways, for one phone at a time, until that phone vanishes'
     }
   })
 })
-
-async function toneFile(rig: Rig) {
-  const file = rig.file('tone.mp4')
-  const inputs = `-f lavfi -i testsrc2=s=320x180:r=10 -f lavfi -i sine=${DEVICE_HZ}:r=48000`
-  const output = '-t 20 -pix_fmt yuv420p -preset ultrafast -g 10'
-  await ffmpeg([...`${inputs} ${output}`.split(' '), file])
-  return file
-}
 
 async function giveMicrophone(page: Page, hertz: number) {
   await page.context().grantPermissions(['microphone'])

@@ -9,6 +9,22 @@ export const PHONE = {
   locale: 'en-US',
 } satisfies BrowserContextOptions
 
+const MULTICAST = ['WebRtcHideLocalIpsWithMdns', 'MediaRouter', 'DialMediaRouteProvider']
+/** Each starts a process for every window, though a headless one shows no toolbar. */
+const IDLE_RENDERERS = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+]
+
+/** For tests. Drawing in plain software costs less than the GPU that Chromium would emulate. */
+export function leanChromium(extraArgs: string[] = []) {
+  return chromiumOptions(['--disable-gpu', '--disable-software-rasterizer', ...extraArgs])
+}
+
 /** The system's browser, since Playwright's own is a download and has no H.264. */
 export function chromiumOptions(extraArgs: string[] = []): LaunchOptions {
   const executablePath = findChromium()
@@ -17,7 +33,7 @@ export function chromiumOptions(extraArgs: string[] = []): LaunchOptions {
   return {
     executablePath,
     args: [
-      '--disable-features=WebRtcHideLocalIpsWithMdns,MediaRouter,DialMediaRouteProvider',
+      `--disable-features=${[...MULTICAST, ...IDLE_RENDERERS].join()}`,
       '--allow-loopback-in-peer-connection',
       '--disable-background-networking',
       '--disable-component-update',

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto'
 import { writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { findCondaProgram } from '../../scripts/programs'
-import { LOOPBACK, freePort, freeUdpPort } from './ports'
+import { LOOPBACK, freePort } from './ports'
 import type { Program } from './program'
 import type { Rig } from './rig'
 
@@ -32,7 +32,7 @@ export async function startMediaMtx(rig: Rig, { password, whepAt }: MediaMtxOpti
     readTimeout: '60s',
     webrtc: whepAt !== undefined,
     webrtcAddress,
-    webrtcLocalUDPAddress: `${webrtcHost}:${await freeUdpPort()}`,
+    webrtcLocalUDPAddress: `${webrtcHost}:${await freePort()}`,
     webrtcIPsFromInterfaces: false,
     webrtcAdditionalHosts: [webrtcHost],
     webrtcICEServers2: [],

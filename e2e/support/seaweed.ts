@@ -14,13 +14,12 @@ export async function startSeaweed(rig: Rig) {
   const identity = { name: 'homecam', credentials: [{ accessKey, secretKey }], actions: ['Admin'] }
   writeFileSync(config, JSON.stringify({ identities: [identity] }))
 
-  const ports = new Set<number>()
-  while (ports.size < 8) ports.add(await freePort())
+  const ports = await Promise.all(Array.from({ length: 8 }, freePort))
   const portFlags = ['s3', 'master', 'volume', 'filer']
     .flatMap((part) => [`${part}.port`, `${part}.port.grpc`])
-    .map((flag, index) => `-${flag}=${[...ports][index]}`)
+    .map((flag, index) => `-${flag}=${ports[index]}`)
   const settings = {
-    s3Url: `http://${LOOPBACK}:${[...ports][0]}/homecam`,
+    s3Url: `http://${LOOPBACK}:${ports[0]}/homecam`,
     s3AccessKey: accessKey,
     s3SecretKey: secretKey,
   }
@@ -52,7 +51,7 @@ export async function startSeaweed(rig: Rig) {
     await stop('SIGKILL')
     for (const name of readdirSync('/tmp')) {
       const port = /^seaweedfs-.*-(\d+)\.sock$/.exec(name)?.[1]
-      if (ports.has(Number(port))) rmSync(`/tmp/${name}`)
+      if (ports.includes(Number(port))) rmSync(`/tmp/${name}`)
     }
   }
   return settings

@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url'
-import { freeUdpPort, LOOPBACK } from '../ports'
+import { freePort, LOOPBACK } from '../ports'
 import type { Rig } from '../rig'
 import { homeHost, interfaceName, newHost, type Host } from './hosts'
 
@@ -21,11 +21,7 @@ export async function shapedLink(rig: Rig, hosts: [Host, Host], conditions: Cond
   const ports: string[] = []
   const interfaces: string[] = []
   for (const host of hosts) {
-    const [name, shaperPort, tunnelPort] = [
-      interfaceName(),
-      await freeUdpPort(),
-      await freeUdpPort(),
-    ]
+    const [name, shaperPort, tunnelPort] = [interfaceName(), await freePort(), await freePort()]
     const udp = `UDP4-DATAGRAM:${LOOPBACK}:${shaperPort},bind=${LOOPBACK}:${tunnelPort},rcvbuf=4000000`
     await rig.start({
       name: `tunnel ${name}`,
