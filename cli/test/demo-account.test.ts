@@ -1,7 +1,8 @@
 import { readdirSync } from 'node:fs'
 import { join } from 'node:path'
+import { callServer } from '@homecam/camera'
 import { expect, test } from 'vitest'
-import { ask, homecam, makeClip, newFolder, openAccount } from './support'
+import { homecam, makeClip, newFolder, openAccount } from './support'
 
 test(
   'the demo pairs a spare, and outlives a reset and a deletion',
@@ -14,20 +15,23 @@ test(
       await demo.printed(/\}\n/)
       const { url, email, password } = JSON.parse(demo.stdout)
       const form = { email, password: chosenPassword ?? password }
-      return { demo, url, email, password, account: await openAccount(url, '/auth/signin', form) }
+      return { demo, url, email, password, account: await openAccount(url, 'signIn', form) }
     }
 
     const first = await start()
     const { url, email } = first
     const request = { token: await first.account.pairingToken('doorbell'), deviceType: 'doorbell' }
-    const askForSpare = () =>
-      first.account.call({ method: 'POST', path: '/demo/stand-in', body: request })
-    await askForSpare()
+    const askForSpare = () => first.account.call('pairStandIn', { body: request })
+    // Painting its scene can outlast a call's deadline, after which the app too reads the state.
+    await askForSpare().catch((error) => expect(error.message).toContain('no answer'))
+    await expect
+      .poll(first.account.devices, { timeout: 90_000 })
+      .toMatchObject([{ name: 'Camera' }, { type: 'doorbell', status: 'online' }])
     await expect(askForSpare()).rejects.toThrow('used or expired')
-    await ask(url, { method: 'POST', path: '/auth/code/request', body: { email } })
+    await callServer(url, 'requestCode', { body: { email } })
     const code = (await first.demo.printed(/Mail to .*\d{8}/)).slice(-8)
     const password = 'my own password'
-    await openAccount(url, '/auth/reset', { email, code, password })
+    await openAccount(url, 'resetPassword', { email, code, password })
     await first.demo.interrupt()
     expect(first.demo.stdout.trim().split('\n')).toHaveLength(1)
 
@@ -37,7 +41,7 @@ test(
     const returned = async () =>
       (await second.account.devices()).filter(({ lastSeenAt }) => lastSeenAt > restartedAt)
     await expect.poll(returned).toMatchObject([{ name: 'Camera' }, { type: 'doorbell' }])
-    await second.account.call({ method: 'DELETE', path: '/account', body: { password } })
+    await second.account.call('deleteAccount', { body: { password } })
     await second.demo.printed(/Camera was removed/)
     await expect.poll(() => readdirSync(join(data, 'spares'))).toEqual([])
     expect(readdirSync(join(data, 'removed-spares'), { recursive: true })).toContainEqual(

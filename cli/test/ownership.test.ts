@@ -1,10 +1,10 @@
 import { existsSync, readdirSync, statSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
-import { encodePairingCode } from '@homecam/camera'
+import { callServer, encodePairingCode } from '@homecam/camera'
 import { startServer } from '@homecam/server'
 import { pino } from 'pino'
 import { expect, onTestFinished, test } from 'vitest'
-import { ask, expectOneLine, filmOf, homecam, makeClip, newFolder, openAccount } from './support'
+import { expectOneLine, filmOf, homecam, makeClip, newFolder, openAccount } from './support'
 
 const LONG = { timeout: 300_000 }
 const PATIENT = { timeout: 90_000 }
@@ -21,7 +21,7 @@ async function serverOn(dataDir: string, port = 0) {
 }
 
 const signUp = ({ url }) =>
-  openAccount(url, '/auth/signup', { email: 'a@example.com', password: 'correct horse' })
+  openAccount(url, 'signUp', { email: 'a@example.com', password: 'correct horse' })
 
 function deviceOn(source: string) {
   const data = newFolder()
@@ -74,12 +74,16 @@ test('a server on an empty folder unpairs nothing', LONG, async () => {
 
   await serverOn(real, first.port)
   await camera.printed(/Connected[^]*Connected/)
-  const get = (path) => account.call({ method: 'GET', path })
   const [{ id }] = await account.devices()
   await expect
-    .poll(async () => (await get('/alerts?type=doorbell_ring')).items, PATIENT)
+    .poll(
+      async () => (await account.call('listAlerts', { query: { type: 'doorbell_ring' } })).items,
+      PATIENT
+    )
     .toHaveLength(1)
-  await expect.poll(async () => (await get(`/devices/${id}/clips`)).items, PATIENT).not.toEqual([])
+  await expect
+    .poll(async () => (await account.call('listClips', { id })).items, PATIENT)
+    .not.toEqual([])
   expect(camera.stdout.match(/is running/g)).toHaveLength(1)
   await camera.interrupt()
 })
@@ -140,11 +144,11 @@ test(
       await expectRecording(device)
       const [{ id }] = await account.devices()
       const body = { deviceIds: [id] }
-      const call = { method: 'POST', path: '/erasures/status', body }
       return {
         camera,
-        remove: (query = '') => account.remove(id + query),
-        isErased: async () => (await ask(server.url, call)).done.includes(id),
+        remove: (query?) => account.remove(id, query),
+        isErased: async () =>
+          (await callServer(server.url, 'erasureStatus', { body })).done.includes(id),
       }
     }
 
@@ -156,7 +160,7 @@ test(
 
     const second = await pairAndRecord()
     await second.camera.interrupt()
-    await second.remove('?erase=true')
+    await second.remove({ erase: true })
     const before = device.recordings()
     expect(await second.isErased()).toBe(false)
 
@@ -166,7 +170,7 @@ test(
     await third.camera.interrupt()
     const cardless = device.start('--card', 'none')
     await cardless.printed(/Connected/)
-    await third.remove('?erase=true')
+    await third.remove({ erase: true })
     await expect.poll(third.isErased, PATIENT).toBe(true)
     expect(device.recordings()).toEqual([])
     await cardless.printed(/was removed/)

@@ -3,6 +3,7 @@ import { once } from 'node:events'
 import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+import { callServer } from '@homecam/camera'
 import QRCode from 'qrcode'
 import { expect, inject, onTestFinished } from 'vitest'
 
@@ -79,32 +80,14 @@ export async function expectOneLine(args: string[], cause: RegExp, env?) {
   expect(run.stderr.trim().split('\n')).toEqual([expect.stringMatching(cause)])
 }
 
-export async function openAccount(url: string, path: string, form: object) {
-  const { accessToken: token } = await ask(url, { method: 'POST', path, body: form })
-  const call = (request) => ask(url, { ...request, token })
+export async function openAccount(url: string, entry, form: object) {
+  const { accessToken: token }: any = await callServer(url, entry, { body: form })
+  const call = (name, input = {}): any => callServer(url, name, { ...input, token })
   return {
     call,
-    devices: async () => (await call({ method: 'GET', path: '/devices' })).items,
-    remove: (id) => call({ method: 'DELETE', path: `/devices/${id}` }),
-    async pairingToken(deviceType = 'camera') {
-      const body = { deviceType, timeZone: 'UTC' }
-      return (await call({ method: 'POST', path: '/devices/pairing-token', body })).token
-    },
+    devices: async () => (await call('listDevices')).items,
+    remove: (id, query?) => call('removeDevice', { id, query }),
+    pairingToken: async (deviceType = 'camera') =>
+      (await call('createPairingToken', { body: { deviceType, timeZone: 'UTC' } })).token,
   }
-}
-
-/** Not the camera's client, whose deadline a busy machine can miss as the demo paints a scene. */
-export async function ask(url: string, { method, path, body, token }: any) {
-  const response = await fetch(url + path, {
-    method,
-    body: JSON.stringify(body),
-    headers: {
-      'Content-Type': 'application/json',
-      Connection: 'close',
-      ...(token && { Authorization: `Bearer ${token}` }),
-    },
-  })
-  const text = await response.text()
-  if (!response.ok) throw new Error(`${method} ${path}: ${text}`)
-  return text && JSON.parse(text)
 }
