@@ -178,7 +178,7 @@ export interface ClocksRow {
 }
 
 /** Outlives its device and account, so that a device can tell its removal from a strange server. */
-export interface FarewellRow {
+export interface TombstoneRow {
   secretHash: string
   deviceId: string
   erasure: 'none' | 'ordered' | 'done'
@@ -200,7 +200,7 @@ export interface Tables {
   clocks: ClocksRow
   users: UserRow & { clipBalanceBytes: Generated<number> }
   sentMails: SentMailRow
-  farewells: FarewellRow
+  farewells: TombstoneRow
   invitations: InvitationRow
   sessions: SessionRow
   devices: DeviceRow

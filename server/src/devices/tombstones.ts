@@ -34,13 +34,13 @@ export async function standingOf(
     .where('secretHash', '=', secretHash)
     .executeTakeFirst()
   if (device) return { standing: 'paired' }
-  const farewell = await db
+  const tombstone = await db
     .selectFrom('farewells')
     .select('erasure')
     .where('secretHash', '=', secretHash)
     .executeTakeFirst()
-  if (!farewell) return { standing: 'unknown' }
-  if (farewell.erasure === 'none') return { standing: 'removed' }
+  if (!tombstone) return { standing: 'unknown' }
+  if (tombstone.erasure === 'none') return { standing: 'removed' }
   if (erased) {
     await db
       .updateTable('farewells')
