@@ -3,13 +3,12 @@ import {
   allMedia,
   dateMedia,
   findMedia,
-  posterName,
   removeMedia,
   removeSeveral,
   updateMedia,
 } from '@/lib/gallery/library'
 import { gridRows, newestFirst } from '@/lib/gallery/listing'
-import { sharedName } from '@/lib/gallery/media'
+import { posterName, sharedName } from '@/lib/gallery/media'
 import { files } from '@/lib/platform/files'
 import { galleryStorage } from '@/lib/platform/storage'
 import { emptyGallery, indexMedia, storeMedia } from '../../support/media'
