@@ -4,8 +4,7 @@ import { expect, test } from 'vitest'
 import { AccessUnitReader, nalType } from '../../src/media/access-units'
 import { joinNals, splitNals } from '../../src/media/nal'
 import { parseSps } from '../../src/media/sps'
-import { makeClip } from '../support/clips'
-import { readPictures } from '../support/watch-channel'
+import { makePictures } from '../support/clips'
 
 const units = fc.array(buffers(80, 1))
 
@@ -36,13 +35,13 @@ test.for([
   ['-flags +ildct', { height: 180, usable: false }],
   ['-vf setsar=12/11', { usable: false }],
 ])('the SPS of %s is read', async ([options, expected]) => {
-  const [{ nals }] = await readPictures(await makeClip({ size: '322x180', seconds: 0.3, options }))
+  const [{ nals }] = await makePictures({ size: '322x180', seconds: 0.3, options })
   expect(parseSps(nals.find((nal) => nalType('h264', nal) === 7))).toMatchObject(expected)
 })
 
 test('a format lasts while its parameter sets are only repeated', async () => {
   const [[first], [other]] = await Promise.all(
-    ['320x180', '160x90'].map(async (size) => readPictures(await makeClip({ size })))
+    ['320x180', '160x90'].map((size) => makePictures({ size }))
   )
   const reader = new AccessUnitReader('h264')
   const { format, data } = reader.read(first.nals)

@@ -2,7 +2,8 @@ import { expect, test } from 'vitest'
 import { renderJpeg } from '../../src/media/still'
 import { WarmBuffer } from '../../src/media/warm-buffer'
 import { CAMERA_CLIPS, makeClip } from '../support/clips'
-import { decodeBrightness, meanColour, nextFrames, openSource } from '../support/watch-channel'
+import { colourAt } from '../support/jpeg'
+import { decodeBrightness, nextFrames, openSource } from '../support/watch-channel'
 
 /** Frame n is a grey of 10 n. */
 const COUNTING = 'color,format=rgb24,geq=r=10*N:g=10*N:b=10*N'
@@ -23,7 +24,7 @@ test.for(['-bf 0', '-bf 3 -b_strategy 0'])(
     channel.original.clear()
     for (const [index, { jpeg, at }] of (await Promise.all(stills)).entries()) {
       expect(at).toBe(times[index])
-      expect(Math.round((await meanColour(jpeg))[0] / 10)).toBe(index + 5)
+      expect(Math.round((await colourAt(jpeg))[0] / 10)).toBe(index + 5)
     }
   }
 )
@@ -33,7 +34,7 @@ test('a made rendition shows the frame whose time it has', async () => {
   const { channel } = await openSource(clip)
   const sd = await nextFrames(channel.video('sd').buffer, 6)
   const { jpeg } = await renderJpeg(channel, sd[5].at)
-  expect((await decodeBrightness(sd))[5] / 10).toBeCloseTo((await meanColour(jpeg))[0] / 10, 0)
+  expect((await decodeBrightness(sd))[5] / 10).toBeCloseTo((await colourAt(jpeg))[0] / 10, 0)
 })
 
 test.for([
@@ -76,6 +77,6 @@ test('it is refused before the first frame', async () => {
 })
 
 async function colourError(original) {
-  const colour = await meanColour((await renderJpeg({ original }, Infinity)).jpeg)
+  const colour = await colourAt((await renderJpeg({ original }, Infinity)).jpeg)
   return Math.max(...colour.map((value, index) => Math.abs(value - ORANGE[index])))
 }

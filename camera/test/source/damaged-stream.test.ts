@@ -5,9 +5,8 @@ import { ivfFrame } from '../../src/media/ivf'
 import { splitFrame } from '../../src/rtp/payloads'
 import { rtpReader, videoDepacketizer } from '../../src/source/rtsp/rtp'
 import { Session } from '../../src/source/session'
-import { makeClip } from '../support/clips'
+import { makePictures } from '../support/clips'
 import { packetize, rtpPacket } from '../support/mock-rtsp'
-import { readPictures } from '../support/watch-channel'
 
 function framesFrom(packets: Buffer[]) {
   const frames = []
@@ -22,7 +21,7 @@ function framesFrom(packets: Buffer[]) {
 }
 
 test('real video with damaged packets gives frames in order, which can be sent on', async () => {
-  const pictures = await readPictures(await makeClip({ size: '32x32', options: '-bf 2 -g 5' }))
+  const pictures = await makePictures({ size: '32x32', options: '-bf 2 -g 5' })
   let sequence = 0
   const packets = pictures.flatMap(({ nals, time }) =>
     packetize(nals, 200).map((payload, at, all) =>

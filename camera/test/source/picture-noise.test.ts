@@ -1,18 +1,13 @@
 import { expect, test } from 'vitest'
-import { words } from '../../src/media/ffmpeg'
-import { CLIP_FPS, scratchFile } from '../support/clips'
+import { CLIP_FPS } from '../support/clips'
 import { startMockCamera } from '../support/mock-rtsp'
-import { ffmpegOutput } from '../support/run-ffmpeg'
 import { frozen, STILL_SCENES } from '../support/still-scenes'
 import { nextFrames, nextPictures, openSource } from '../support/watch-channel'
 
 /** With a fixed quantiser every frame decodes alike, which no conversion of ours keeps up. */
 async function stillCamera(size: string, options = '') {
-  const file = scratchFile('still.mp4')
-  const scene = frozen(STILL_SCENES.gravel, size, CLIP_FPS)
-  const encoder = `-c:v libx264 -preset veryfast -qp 12 -g 10 -bf 0 ${options}`
-  await ffmpegOutput([...words(`-f lavfi -i ${scene} -t 1 ${encoder}`), file])
-  return (await startMockCamera(file)).url
+  const graph = frozen(STILL_SCENES.gravel, size, CLIP_FPS)
+  return (await startMockCamera({ graph, seconds: 1, options: `-qp 12 ${options}` })).url
 }
 
 test.each([

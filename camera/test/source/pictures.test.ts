@@ -1,12 +1,9 @@
 import { expect, onTestFinished, test } from 'vitest'
 import type { Channel } from '../../src/media/channel'
 import { sdEncoding } from '../../src/media/encodings'
-import { words } from '../../src/media/ffmpeg'
-import type { Picture } from '../../src/media/picture'
 import { VideoConverter } from '../../src/media/video-converter'
-import { CAMERA_CLIPS, CLIP_FPS, makeClip, scratchFile } from '../support/clips'
+import { CAMERA_CLIPS, CLIP_FPS } from '../support/clips'
 import { startMockCamera } from '../support/mock-rtsp'
-import { ffmpegOutput } from '../support/run-ffmpeg'
 import { frozen } from '../support/still-scenes'
 import { nextFrames, nextPictures, openSource } from '../support/watch-channel'
 
@@ -19,8 +16,8 @@ async function cornersOf(channel: Channel) {
 }
 
 test('pictures come from the substream, and from the main stream while that is lost', async () => {
-  const main = await startMockCamera(await makeClip({ picture: 'color=c=white' }))
-  const sub = await startMockCamera(await makeClip({ picture: 'color=c=black', size: '160x90' }))
+  const main = await startMockCamera({ picture: 'color=c=white' })
+  const sub = await startMockCamera({ picture: 'color=c=black', size: '160x90' })
   const { channel } = await openSource(main.url, sub.url)
   await expect.poll(() => cornersOf(channel)).toBe('416x234 ....')
   sub.silent = true
@@ -30,7 +27,7 @@ test('pictures come from the substream, and from the main stream while that is l
 })
 
 test('pictures are upright at each rotation, flipped too', async () => {
-  const camera = await startMockCamera(await makeClip({ picture: LIT_TOP_LEFT }))
+  const camera = await startMockCamera({ picture: LIT_TOP_LEFT })
   const { channel } = await openSource(camera.url)
   for (const [rotation, flipped, corners] of [
     [0, false, '416x234 #...'],
@@ -45,31 +42,27 @@ test('pictures are upright at each rotation, flipped too', async () => {
 })
 
 test('pictures of a converted substream have the shape of the main stream, and its flip', async () => {
-  const main = await startMockCamera(await makeClip({ picture: 'color=c=white' }))
-  const file = scratchFile('squeezed.mp4')
-  const encoder = '-c:v libx264 -preset ultrafast -g 10 -pix_fmt yuv422p'
-  const scene = frozen(LIT_TOP_LEFT, '320x240', CLIP_FPS)
-  await ffmpegOutput([...words(`-f lavfi -i ${scene} -t 1 ${encoder}`), file])
-  const { channel } = await openSource(main.url, (await startMockCamera(file)).url)
+  const main = await startMockCamera({ picture: 'color=c=white' })
+  const graph = frozen(LIT_TOP_LEFT, '320x240', CLIP_FPS)
+  const sub = await startMockCamera({ graph, seconds: 1, options: '-pix_fmt yuv422p' })
+  const { channel } = await openSource(main.url, sub.url)
   await expect.poll(() => cornersOf(channel)).toBe('416x234 #...')
   channel.orient({ rotation: 0, flipped: true })
   await expect.poll(() => cornersOf(channel)).toBe('416x234 .#..')
 })
 
 test('pictures go on when the camera changes its format', async () => {
-  const camera = await startMockCamera(await makeClip({ picture: LIT_TOP_LEFT }))
+  const camera = await startMockCamera({ picture: LIT_TOP_LEFT })
   const { channel } = await openSource(camera.url)
   await expect.poll(() => cornersOf(channel)).toBe('416x234 #...')
-  await camera.changeTo(
-    await makeClip({ ...CAMERA_CLIPS['b-frames'], picture: LIT_TOP_LEFT, size: '256x192' })
-  )
+  await camera.changeTo({ ...CAMERA_CLIPS['b-frames'], picture: LIT_TOP_LEFT, size: '256x192' })
   await expect.poll(() => cornersOf(channel)).toBe('416x312 #...')
-  await camera.changeTo(await makeClip({ ...CAMERA_CLIPS['ten-bit'], picture: 'color=c=white' }))
+  await camera.changeTo({ ...CAMERA_CLIPS['ten-bit'], picture: 'color=c=white' })
   await expect.poll(() => cornersOf(channel)).toBe('416x234 ####')
 })
 
 test('SD loses no frame when pictures start and stop', async () => {
-  const { channel } = await openSource((await startMockCamera(await makeClip())).url)
+  const { channel } = await openSource((await startMockCamera()).url)
   const { buffer } = channel.video('sd')
   await nextFrames(buffer, 3)
   const shown = new Set<number>()
@@ -85,7 +78,7 @@ test('SD loses no frame when pictures start and stop', async () => {
 })
 
 test('a conversion that gives pictures holds back no frame, and no picture', async () => {
-  const { channel } = await openSource((await startMockCamera(await makeClip())).url)
+  const { channel } = await openSource((await startMockCamera()).url)
   await nextFrames(channel.original, 12)
   const frames = channel.original.from(0).slice(0, 12)
   const made = { frames: 0, pictures: 0 }

@@ -1,6 +1,5 @@
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { cameraNow } from '../../src/clock'
-import { makeClip } from '../support/clips'
 import { startMockCamera } from '../support/mock-rtsp'
 import { decodeBrightness, nextFrames, openSource } from '../support/watch-channel'
 
@@ -11,15 +10,14 @@ test.for([
   [PASSWORD, encodeURIComponent(PASSWORD)],
   ['100%41', '100%41'],
 ])('the password %s connects when typed as %s', async ([password, typed]) => {
-  const { port } = await startMockCamera(await makeClip(), password)
+  const { port } = await startMockCamera({}, password)
   const { channel, lines } = await openSource(`rtsp://admin:${typed}@127.0.0.1:${port}/live`)
   await nextFrames(channel.original, 1)
   expect(lines).toEqual([])
 })
 
 test('each fault has its own code and one line, without the password', async () => {
-  const clip = await makeClip()
-  const [camera, gone] = [await startMockCamera(clip, PASSWORD), await startMockCamera(clip)]
+  const [camera, gone] = [await startMockCamera({}, PASSWORD), await startMockCamera()]
   gone.close()
   const opened = await Promise.all([
     openSource(camera.url.replace(PASSWORD, `${PASSWORD}x`)),
@@ -38,7 +36,7 @@ test('each fault has its own code and one line, without the password', async () 
 })
 
 test('a camera that goes silent, then returns with sound only, recovers', async () => {
-  const camera = await startMockCamera(await makeClip())
+  const camera = await startMockCamera()
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] })
   onTestFinished(() => void vi.useRealTimers())
   const { channel } = await openSource(camera.url)
@@ -61,8 +59,8 @@ test('a camera that goes silent, then returns with sound only, recovers', async 
 })
 
 test('SD is the substream, and is made while that is down', async () => {
-  const main = await startMockCamera(await makeClip({ size: '480x270' }))
-  const substream = await startMockCamera(await makeClip({ size: '256x144' }))
+  const main = await startMockCamera({ size: '480x270' })
+  const substream = await startMockCamera({ size: '256x144' })
   const { channel } = await openSource(main.url, substream.url)
   const width = () => channel.video('sd').buffer.latest?.format.width
   await expect.poll(width).toBe(256)
@@ -74,10 +72,8 @@ test('SD is the substream, and is made while that is down', async () => {
 })
 
 test('a squeezed substream gets the shape of the main stream', async () => {
-  const main = await startMockCamera(await makeClip({ picture: 'color=c=black' }))
-  const substream = await startMockCamera(
-    await makeClip({ size: '160x120', picture: 'color=c=white' })
-  )
+  const main = await startMockCamera({ picture: 'color=c=black' })
+  const substream = await startMockCamera({ size: '160x120', picture: 'color=c=white' })
   const { channel } = await openSource(main.url, substream.url)
   const { buffer } = channel.video('sd')
   await expect

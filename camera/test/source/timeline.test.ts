@@ -3,8 +3,7 @@ import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { Session } from '../../src/source/session'
 import { Anchor, DecodeOrder } from '../../src/source/timeline'
-import { CAMERA_CLIPS, makeClip } from '../support/clips'
-import { readPictures } from '../support/watch-channel'
+import { CAMERA_CLIPS, makePictures } from '../support/clips'
 
 const FRAME_MS = 40
 const jitters = fc.sample(fc.integer({ min: 0, max: 60 }), { seed: 1, numRuns: 997 })
@@ -87,7 +86,7 @@ test.for([
   ['b-frames', 0],
   ['b-frames', 8],
 ])('%s video that opens with a burst of %i is timed evenly, up to now', async ([name, burst]) => {
-  const pictures = await readPictures(await makeClip(CAMERA_CLIPS[name]))
+  const pictures = await makePictures(CAMERA_CLIPS[name])
   const frames = []
   let now = 0
   const session = new Session({ picture: (frame) => frames.push(frame), sound() {} }, () => now)

@@ -2,7 +2,9 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { onTestFinished } from 'vitest'
+import { flvNals } from '../../src/media/access-units'
 import { words } from '../../src/media/ffmpeg'
+import { flvReader } from '../../src/media/flv'
 import { ffmpegOutput } from './run-ffmpeg'
 
 export const CLIP_FPS = 10
@@ -15,6 +17,8 @@ export interface ClipOptions {
   seconds?: number
   /** A lavfi source in place of the test picture. */
   picture?: string
+  /** A whole lavfi graph, which sets its own size and rate. */
+  graph?: string
   /** Output options that override plain H.264 with a 440 Hz tone in AAC. */
   options?: string
   extension?: string
@@ -58,10 +62,20 @@ export async function makeClip(clip: ClipOptions = {}) {
     return name.endsWith('=') ? `${start}:` : start
   })
   await ffmpegOutput([
-    ...['-f', 'lavfi', '-i', source],
+    ...['-f', 'lavfi', '-i', clip.graph ?? source],
     ...words(`-f lavfi -i sine=440 -t ${seconds} ${H264} -c:a aac ${options}`),
     file,
   ])
   madeClips.set(key, readFileSync(file))
   return file
+}
+
+/** The NAL units of each frame of an H.264 clip, with the parameter sets in the first. */
+export async function makePictures(clip: ClipOptions = {}) {
+  const file = await makeClip({ ...clip, options: `${clip.options ?? ''} -an`, extension: 'flv' })
+  const nalsOf = flvNals()
+  const pictures: { nals: Buffer[]; time: number }[] = []
+  const read = flvReader((packet) => pictures.push({ nals: nalsOf(packet), time: packet.time }))
+  read(readFileSync(file))
+  return pictures
 }

@@ -3,7 +3,6 @@ import { once } from 'node:events'
 import { createServer } from 'node:http'
 import { text } from 'node:stream/consumers'
 import { onTestFinished } from 'vitest'
-import { makeClip } from './clips'
 import { startMockCamera } from './mock-rtsp'
 
 export const PASSWORD = 'p@ss#/%1@'
@@ -18,7 +17,7 @@ const SERVICES = { media: 'ver10', events: 'ver10', ptz: 'ver20' }
 export async function startOnvifCamera(sizes: Record<string, string>, { turns = false } = {}) {
   const ports = {}
   for (const [token, size] of Object.entries(sizes)) {
-    ports[token] = (await startMockCamera(await makeClip({ size }), PASSWORD)).port
+    ports[token] = (await startMockCamera({ size }, PASSWORD)).port
   }
   const subscriptions = new Map()
   const answers = {

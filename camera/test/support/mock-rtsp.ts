@@ -2,8 +2,9 @@ import { createHash } from 'node:crypto'
 import { once } from 'node:events'
 import { createServer, type AddressInfo, type Socket } from 'node:net'
 import { onTestFinished } from 'vitest'
-import { CLIP_FPS } from './clips'
-import { readPictures } from './watch-channel'
+import { CLIP_FPS, makePictures, type ClipOptions } from './clips'
+
+const TICK_MS = 20
 
 const isParameterSet = (nal: Buffer) => [7, 8].includes(nal[0] & 0x1f)
 const md5 = (text: string) => createHash('md5').update(text).digest('hex')
@@ -16,7 +17,7 @@ export function packetize(nals: Buffer[], size: number) {
     for (let start = 1; start < nal.length; start += size - 2) {
       const end = start + size - 2
       const flags = (start === 1 ? 0x80 : 0) | (end >= nal.length ? 0x40 : 0) | (nal[0] & 0x1f)
-      parts.push(Buffer.from([(nal[0] & 0xe0) | 28, flags, ...nal.subarray(start, end)]))
+      parts.push(Buffer.concat([Buffer.of((nal[0] & 0xe0) | 28, flags), nal.subarray(start, end)]))
     }
     return parts
   })
@@ -30,8 +31,8 @@ export function rtpPacket(payload: Buffer, sequence: number, timestamp: number, 
 }
 
 /** A camera at `/live` that loops an H.264 clip, with parameter sets only in its description. */
-export async function startMockCamera(clip: string, password?: string) {
-  let pictures = await readPictures(clip)
+export async function startMockCamera(clip: ClipOptions = {}, password?: string) {
+  let pictures = await makePictures(clip)
   let position = 0
   let loopStart = 0
   let sequence = 0
@@ -74,7 +75,7 @@ export async function startMockCamera(clip: string, password?: string) {
     for (const [index, payload] of camera.silent ? [] : payloads.entries()) {
       const last = index === payloads.length - 1
       const packet = rtpPacket(payload, sequence++, (loopStart + time) * 90, last)
-      const frame = Buffer.from([0x24, 0, packet.length >> 8, packet.length & 0xff, ...packet])
+      const frame = Buffer.concat([Buffer.of(0x24, 0, packet.length >> 8, packet.length), packet])
       for (const player of players) player.write(frame)
     }
     if (++position === pictures.length) startLoop()
@@ -83,7 +84,11 @@ export async function startMockCamera(clip: string, password?: string) {
     loopStart += (position * 1000) / CLIP_FPS
     position = 0
   }
-  const timer = setInterval(sendPicture, 1000 / CLIP_FPS)
+  // A real camera's clock runs on while this computer stalls, so late pictures are caught up.
+  let dueAt = performance.now()
+  const timer = setInterval(() => {
+    for (; dueAt <= performance.now(); dueAt += 1000 / CLIP_FPS) sendPicture()
+  }, TICK_MS)
 
   const { port } = server.address() as AddressInfo
   const camera = {
@@ -95,8 +100,8 @@ export async function startMockCamera(clip: string, password?: string) {
     connections: () => sockets.size,
     hangUp: () => sockets.forEach((socket) => socket.destroy()),
     /** Goes on with another clip on the same connection, with its parameter sets in the stream. */
-    async changeTo(other: string) {
-      pictures = await readPictures(other)
+    async changeTo(other: ClipOptions) {
+      pictures = await makePictures(other)
       setsInStream = true
       startLoop()
     },
