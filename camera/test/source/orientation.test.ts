@@ -3,7 +3,7 @@ import { renderJpeg } from '../../src/media/still'
 import { CLIP_FPS } from '../support/clips'
 import { colourAt } from '../support/jpeg'
 import { startMockCamera } from '../support/mock-rtsp'
-import { decodeBrightness, nextFrames, openSource } from '../support/watch-channel'
+import { decodeBrightness, nextFrames, openSource, untilCaughtUp } from '../support/watch-channel'
 
 const CORNERS = ['top left', 'top right', 'bottom left', 'bottom right']
 const LIT_TOP_LEFT = 'color=c=black,drawbox=w=iw/2:h=ih/2:c=white:t=fill'
@@ -62,6 +62,7 @@ test.each(['', '-bf 2 -b_strategy 0'])('flipping and back loses no frame %s', as
 
   channel.orient({ rotation: 0, flipped: true })
   await untilMirrored(original, true)
+  await untilCaughtUp(original, () => take.mock.lastCall[0])
   channel.orient({ rotation: 0, flipped: false })
   await expect.poll(() => original.latest.format === format, { timeout: 30_000 }).toBe(true)
   await nextFrames(original, 3)

@@ -5,7 +5,7 @@ import { VideoConverter } from '../../src/media/video-converter'
 import { CAMERA_CLIPS, CLIP_FPS } from '../support/clips'
 import { startMockCamera } from '../support/mock-rtsp'
 import { frozen } from '../support/still-scenes'
-import { nextFrames, nextPictures, openSource } from '../support/watch-channel'
+import { nextFrames, nextPictures, openSource, untilCaughtUp } from '../support/watch-channel'
 
 const LIT_TOP_LEFT = 'color=c=black,drawbox=w=iw/2:h=ih/2:c=white:t=fill'
 
@@ -70,7 +70,9 @@ test('SD loses no frame when pictures start and stop', async () => {
   buffer.arrivals.on(({ at }) => shown.add(at))
   channel.original.arrivals.on(({ at }) => sent.push(at))
 
+  await untilCaughtUp(buffer, () => channel.original.latest)
   await nextPictures(channel, 3)
+  await untilCaughtUp(buffer, () => channel.original.latest)
   channel.watchPictures(undefined)
   const { format } = buffer.latest
   await expect.poll(() => buffer.latest.format !== format).toBe(true)

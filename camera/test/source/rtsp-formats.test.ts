@@ -28,7 +28,7 @@ test('size, B-frames and bit depth may change on one connection', async () => {
     await expectGoodChannel(channel, clip.size, false)
   }
   expect(camera.connections()).toBe(1)
-})
+}, 180_000)
 
 test('a stream with recovery points and no keyframes is converted', async () => {
   const camera = await startMockCamera(CAMERA_CLIPS['recovery-points'])

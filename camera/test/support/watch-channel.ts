@@ -32,6 +32,11 @@ export async function nextFrames<F extends Frame<unknown>>(buffer: WarmBuffer<F>
   return frames
 }
 
+/** A new converter takes up only the last second or so of what a starved one left undone. */
+export function untilCaughtUp(output: WarmBuffer<VideoFrame>, newestInput: () => Frame<unknown>) {
+  return expect.poll(() => newestInput().decodeAt - output.latest.decodeAt).toBeLessThan(700)
+}
+
 export async function nextPictures(channel: Channel, count: number) {
   const pictures: Picture[] = []
   channel.watchPictures((picture) => pictures.push(picture))
