@@ -11,11 +11,14 @@ const MAY_IMPORT = {
   cli: ['server', 'camera'],
 }
 
+const SOURCES = ['mobile/lib', 'camera/src', 'server/src']
+
 /** Each folder's entries, lowest first. What a list leaves out comes last, in the alphabet's order. */
 const LAYERS = {
   'mobile/lib': 'platform base devices live gallery captures alerts playback account start-app.ts',
   'mobile/lib/base': 'i18n sentry api',
   'mobile/lib/devices': 'settings pairing',
+  'mobile/lib/live': 'types.ts link loudspeaker.ts session live-view.ts screen talk',
   'camera/src': `clock.ts address.ts user-error.ts disk api device ptz media rtp stand-in source talk
     live capture card events cloud detection pairing probe uplink core index.ts`,
   'camera/src/source': 'rtsp onvif',
@@ -33,15 +36,25 @@ export const importZones = [
     ),
     message: `${target} may import ${allowed.join(' and ') || 'no workspace'}.`,
   })),
-  ...['mobile/lib', 'camera/src', 'server/src'].flatMap(zonesIn),
+  {
+    target: 'mobile/lib',
+    from: ['mobile/app', 'mobile/components'],
+    message: 'The screens lie above lib.',
+  },
+  ...SOURCES.flatMap(zonesIn),
 ]
 
-/** Orders the folders and the listed files, at every depth, so that none imports a later one. */
+/**
+ * Orders a folder's entries, at every depth, so that none imports a later one. Below a source's top,
+ * a file has a place only if it is listed or is the index, which comes last.
+ */
 function zonesIn(folder) {
-  const folders = readdirSync(path.join(ROOT, folder), { withFileTypes: true })
-    .filter((entry) => entry.isDirectory())
+  const entries = readdirSync(path.join(ROOT, folder), { withFileTypes: true })
+  const folders = entries.filter((entry) => entry.isDirectory()).map(({ name }) => name)
+  const files = entries
+    .filter((entry) => entry.isFile() && (SOURCES.includes(folder) || entry.name === 'index.ts'))
     .map(({ name }) => name)
-  const order = [...new Set([...(LAYERS[folder]?.split(/\s+/) ?? []), ...folders])]
+  const order = [...new Set([...(LAYERS[folder]?.split(/\s+/) ?? []), ...folders, ...files])]
   return [
     ...order.slice(0, -1).map((name, index) => ({
       target: `${folder}/${name}`,

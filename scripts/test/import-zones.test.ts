@@ -26,6 +26,9 @@ test.each([
   ['cli/a.ts', "import '../server/src'", 'Relative import from another package'],
   ['mobile/lib/gallery/a.js', "import '@/lib/captures'", 'It lies above gallery'],
   ['mobile/lib/base/i18n/a.js', "import '../api/client'", 'It lies above i18n'],
+  ['mobile/lib/live/talk/a.js', "import '@/lib/live'", 'It lies above talk'],
+  ['mobile/lib/live/link/a.js', "import '../live-view'", 'It lies above link'],
+  ['mobile/lib/base/a.js', "import '@/components/live/cover'", 'The screens lie above lib.'],
   ['camera/src/media/a.js', "import '../source'", 'It lies above media'],
   ['server/src/clips/a.js', "import '../server'", 'It lies above clips'],
 ])('refuses %s: %s', async (file, code, message) => {
