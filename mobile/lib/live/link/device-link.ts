@@ -37,6 +37,7 @@ export class DeviceLink {
   private failures = 0
   private reachableAt = -Infinity
   private redial?: ReturnType<typeof setTimeout>
+  private drains = 0
 
   constructor(
     private deviceId: string,
@@ -120,9 +121,11 @@ export class DeviceLink {
     // A switch of channel brings the next player at once, and needs no pause between them.
     void Promise.resolve().then(() => this.player ?? this.connection?.ask())
     const release = this.hold('screen')
+    const drain = ++this.drains
     setTimeout(() => {
       release()
-      if (this.drainingChannel === channel) this.drainingChannel = undefined
+      if (drain !== this.drains) return
+      this.drainingChannel = undefined
       if (this.player) return
       // Without the server there would be no successor, so `reachable` replaces it later.
       if (this.holdsUnusedSound && this.signalling.route(this.deviceId)) this.replace()

@@ -294,6 +294,28 @@ describe('a channel', () => {
     expect(InCallManager.stop).not.toHaveBeenCalled()
   })
 
+  it('is shown in the native view of the one before', async () => {
+    await watchLive()
+    const surfaces = new Set()
+    stops.push(view.store.subscribe(({ picture }) => surfaces.add(picture?.surface)))
+    view.setChannel(1)
+    await wait(1000)
+    expect([...surfaces]).toEqual(['stream-0'])
+  })
+
+  it('that is left just after the switch still has time for its last commands', async () => {
+    await watchLive()
+    const { peer } = camera
+    view.setMuted(false)
+    view.setChannel(1)
+    await wait(650)
+    stops.pop()()
+    await wait(500)
+    expect(peer.connectionState).toBe('new')
+    await wait(500)
+    expect(peer.connectionState).toBe('closed')
+  })
+
   it('that a restarted recorder no longer has is said to be gone', async () => {
     await watchLive()
     view.setChannel(1)
