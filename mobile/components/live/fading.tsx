@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import Animated from 'react-native-reanimated'
-import type { FadingControls } from '@/lib/live/screen/use-fading-controls'
+import type { FadingControls } from '@/lib/live/screen/immersive'
 
 const FADE_MS = 200
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
 import QRCode from 'react-native-qrcode-svg'
-import { useStayAwake } from '@/lib/live/screen/use-stay-awake'
+import { useStayAwake } from '@/lib/platform/display/use-stay-awake'
 
 const MAX_SIZE = 388
 const MARGINS = 32

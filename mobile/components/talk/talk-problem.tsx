@@ -3,8 +3,7 @@ import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui/banner'
 import { useLiveState } from '@/lib/live/screen/live-context'
-import { useTalk } from '@/lib/live/talk/talk-context'
-import { useTalkState } from '@/lib/live/talk/use-talk'
+import { useTalk, useTalkState } from '@/lib/live/talk/use-talk'
 import { microphone } from '@/lib/platform/rtc'
 
 export function TalkProblem({ className }: { className?: string }) {

@@ -6,7 +6,7 @@ import { useWhileInFront } from '@/lib/base/navigation'
 import { linkTo } from '@/lib/live/link/links'
 import { useLive } from '@/lib/live/screen/live-context'
 import { canOnlyListen, Talk } from '@/lib/live/talk/talk'
-import { TalkContext } from '@/lib/live/talk/talk-context'
+import { TalkContext } from '@/lib/live/talk/use-talk'
 
 const rings = { isRinging, subscribe: useRings.subscribe }
 

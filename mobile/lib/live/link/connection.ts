@@ -20,6 +20,7 @@ const TICK_MS = 250
 const UNANSWERED_TICKS = 8
 const PLAYING = { pingTicks: 2, quietTicks: 4, deadTicks: 9 }
 const IDLE = { pingTicks: 8, quietTicks: 14, deadTicks: 25 }
+const CLOCK_SAMPLES = 16
 
 /** The owner of a play request. Links and connections read it, and keep no copy. */
 export interface Player {
@@ -122,6 +123,10 @@ export class Connection {
     return this.negotiation.setMicrophone(track)
   }
 
+  send(message: ViewerMessage) {
+    sendOn(this.control, JSON.stringify(message))
+  }
+
   sendFile(text: string) {
     return sendOn(this.fileChannel, text)
   }
@@ -217,10 +222,6 @@ export class Connection {
   private ping() {
     this.send({ type: 'ping', sentAt: performance.now() })
   }
-
-  send(message: ViewerMessage) {
-    sendOn(this.control, JSON.stringify(message))
-  }
 }
 
 function sendOn(channel: RTCDataChannel, text: string) {
@@ -229,8 +230,6 @@ function sendOn(channel: RTCDataChannel, text: string) {
   return true
 }
 
-const SAMPLES = 16
-
 /** The camera's clock as seen from here. The quickest recent round trip gives the best reading. */
 class CameraClock {
   private samples: { offset: number; roundTripMs: number }[] = []
@@ -238,7 +237,7 @@ class CameraClock {
   add(sentAt: number, cameraAt: number) {
     const roundTripMs = performance.now() - sentAt
     const offset = cameraAt - (sentAt + roundTripMs / 2)
-    this.samples = [...this.samples.slice(1 - SAMPLES), { offset, roundTripMs }]
+    this.samples = [...this.samples.slice(1 - CLOCK_SAMPLES), { offset, roundTripMs }]
   }
 
   /** Turns a time of `performance.now()` into the camera's. Null before the first round trip. */

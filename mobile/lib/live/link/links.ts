@@ -8,6 +8,10 @@ import { findDevice } from '@/lib/devices/device-list'
 import { networkChanges } from '@/lib/platform/network'
 import { DeviceLink, type Signalling } from './device-link'
 
+const PRECONNECTED_DEVICES = 4
+/** Hanging up costs time that a tap must not pay, and the user is often back soon. */
+const LINGER_MS = 10_000
+
 export const foregroundChanges = new Emitter()
 
 /** By device. The first carries its captures and talk, and the others only play further channels. */
@@ -47,6 +51,22 @@ export function fileLine(deviceId: string) {
   return linkTo(deviceId).files
 }
 
+/** Holds idle connections to the first visible devices, so that a tap needs one message only. */
+export function usePreconnect(visible: Device[]) {
+  const ids = visible
+    .filter(({ status }) => status === 'online')
+    .slice(0, PRECONNECTED_DEVICES)
+    .map(({ id }) => id)
+    .join()
+
+  useFocusEffect(
+    useCallback(() => {
+      const releases = ids ? ids.split(',').map((id) => linkTo(id).hold('screen')) : []
+      return () => void setTimeout(() => releases.forEach((release) => release()), LINGER_MS)
+    }, [ids])
+  )
+}
+
 /** Keeps every device's link in step with the server, the network and the app's state. */
 export function runLinks() {
   const everyLink = (action: (link: DeviceLink) => void) => () => allLinks().forEach(action)
@@ -81,24 +101,4 @@ function receive(message: ServerToApp) {
   const link = allLinks().find(({ connection }) => connection?.peerId === message.peerId)
   if (message.type === 'signal') link?.connection?.receiveSignal(message.signal)
   else if (link?.connection?.state === 'opening') link.refused()
-}
-
-const PRECONNECTED_DEVICES = 4
-/** Hanging up costs time that a tap must not pay, and the user is often back soon. */
-const LINGER_MS = 10_000
-
-/** Holds idle connections to the first visible devices, so that a tap needs one message only. */
-export function usePreconnect(visible: Device[]) {
-  const ids = visible
-    .filter(({ status }) => status === 'online')
-    .slice(0, PRECONNECTED_DEVICES)
-    .map(({ id }) => id)
-    .join()
-
-  useFocusEffect(
-    useCallback(() => {
-      const releases = ids ? ids.split(',').map((id) => linkTo(id).hold('screen')) : []
-      return () => void setTimeout(() => releases.forEach((release) => release()), LINGER_MS)
-    }, [ids])
-  )
 }

@@ -3,6 +3,10 @@ import type { Rendition, StreamReport } from '@homecam/protocol'
 const RETRY_AFTER_MS = 15_000
 /** A failure this soon after a second try was no accident. */
 const CONFIRMED_WITHIN_MS = 30_000
+const MACROBLOCK = 16
+const CONFIRMING_SAMPLES = 4
+
+type Size = { width: number; height: number }
 
 /**
  * The best rendition that this viewer has not failed to decode. A phone that is only busy for a
@@ -28,11 +32,6 @@ export class DecoderLimit {
     this.retriedAt = now
   }
 }
-
-const MACROBLOCK = 16
-const CONFIRMING_SAMPLES = 4
-
-type Size = { width: number; height: number }
 
 /**
  * Chromium's H.264 decoder cuts every picture to the size of its first, for as long as both fill

@@ -3,11 +3,21 @@ import Mic from 'lucide-react-native/icons/mic'
 import MicOff from 'lucide-react-native/icons/mic-off'
 import Phone from 'lucide-react-native/icons/phone'
 import PhoneOff from 'lucide-react-native/icons/phone-off'
+import { createContext, use } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { useLive, useLiveState } from '@/lib/live/screen/live-context'
-import type { TalkState } from './talk'
-import { useTalk } from './talk-context'
+import type { Talk, TalkState } from './talk'
+
+export const TalkContext = createContext<Talk | null>(null)
+
+export function useTalk() {
+  return use(TalkContext)!
+}
+
+export function useTalkState<Value>(select: (state: TalkState) => Value) {
+  return useStore(useTalk().store, select)
+}
 
 export interface TalkAction {
   name: 'talk' | 'call'
@@ -65,8 +75,4 @@ export function useTalkActions(): TalkAction[] {
     onPress: () => void talk.start('call'),
   }
   return device.type === 'doorbell' ? [speak, call] : [speak]
-}
-
-export function useTalkState<Value>(select: (state: TalkState) => Value) {
-  return useStore(useTalk().store, select)
 }

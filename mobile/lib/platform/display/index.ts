@@ -1,4 +1,3 @@
-import type { Unsubscribe } from '@homecam/protocol'
 import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation'
 import { AccessibilityInfo, BackHandler } from 'react-native'
 import type { Display } from './types'
@@ -22,9 +21,7 @@ export const display: Display = {
   },
 
   needsControls: () => AccessibilityInfo.isScreenReaderEnabled(),
-}
 
-/** A phone always has a wake lock, so only the web twin has work to do. */
-export function playWakeVideo(): Unsubscribe {
-  return () => {}
+  // A phone always has a wake lock.
+  playWakeVideo: () => () => {},
 }

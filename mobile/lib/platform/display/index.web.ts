@@ -1,5 +1,4 @@
 import { lockAsync, OrientationLock } from 'expo-screen-orientation'
-import type { playWakeVideo as native } from './index'
 import type { Display } from './types'
 
 export const display: Display = {
@@ -33,6 +32,8 @@ export const display: Display = {
 
   // A browser does not tell of a screen reader, so faded controls stay in its reach instead.
   needsControls: async () => document.querySelector('button:focus-visible') !== null,
+
+  playWakeVideo,
 }
 
 async function fillDisplay(landscape: boolean) {
@@ -41,11 +42,10 @@ async function fillDisplay(landscape: boolean) {
 }
 
 /**
- * Stands in for the wake lock, which a page at plain HTTP lacks. Chromium keeps the screen on for
- * a playing stream of any size, if three quarters of it are in view. The live picture is not enough,
- * since it fails that while zoomed or frozen.
+ * Chromium keeps the screen on for a playing stream of any size, if three quarters of it are in
+ * view. The live picture is not enough, since it fails that while zoomed or frozen.
  */
-export const playWakeVideo: typeof native = () => {
+function playWakeVideo() {
   const canvas = Object.assign(document.createElement('canvas'), { width: 2, height: 2 })
   const stream = canvas.captureStream()
   canvas.getContext('2d')!.fillRect(0, 0, 2, 2)

@@ -8,4 +8,6 @@ export interface Display {
   onActivity(listener: () => void): Unsubscribe
   /** Whether the user is somewhere that would be lost if the controls went away. */
   needsControls(): Promise<boolean>
+  /** Stands in for the wake lock, which a page at plain HTTP lacks. */
+  playWakeVideo(): Unsubscribe
 }

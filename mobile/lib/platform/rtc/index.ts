@@ -2,8 +2,7 @@ import { Emitter } from '@homecam/protocol'
 import { Linking } from 'react-native'
 import InCallManager from 'react-native-incall-manager'
 import * as native from 'react-native-webrtc'
-import { mediaDevices } from 'react-native-webrtc'
-import { awakeHolders } from '@/lib/platform/display/awake-holders'
+import { isHeldAwake } from '@/lib/platform/display/use-stay-awake'
 import type { Microphone, Rtc } from './types'
 
 // react-native-webrtc has the browser's interface, under types of its own.
@@ -25,7 +24,7 @@ export const rtc: Rtc = {
     if (on) return InCallManager.start({ media: 'video' })
     InCallManager.stop()
     // That also clears the flag with which expo-keep-awake holds the screen on.
-    if (awakeHolders.size > 0) InCallManager.setKeepScreenOn(true)
+    if (isHeldAwake()) InCallManager.setKeepScreenOn(true)
   },
 }
 
@@ -33,7 +32,7 @@ export const microphone: Microphone = {
   async open() {
     try {
       // Echo cancellation is on by default in the phones' WebRTC.
-      const stream = await mediaDevices.getUserMedia({ audio: true })
+      const stream = await native.mediaDevices.getUserMedia({ audio: true })
       return {
         track: stream.getAudioTracks()[0] as unknown as MediaStreamTrack,
         // Stopping the track would leave the microphone held.

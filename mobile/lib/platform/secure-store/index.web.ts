@@ -1,20 +1,19 @@
 import type { ProofStore, Vault } from './types'
 
-const KEY = 'homecam.session'
+const SESSION_KEY = 'homecam.session'
+const proofKey = (ownerId: string) => `homecam.proof.${ownerId}`
 
 export const vault: Vault = {
-  read: () => localStorage.getItem(KEY) ?? '',
-  write: (text) => localStorage.setItem(KEY, text),
+  read: () => localStorage.getItem(SESSION_KEY) ?? '',
+  write: (text) => localStorage.setItem(SESSION_KEY, text),
   onOutsideChange: (listener) =>
     window.addEventListener('storage', ({ key }) => {
-      if (key === KEY || key === null) listener()
+      if (key === SESSION_KEY || key === null) listener()
     }),
 }
 
-const keyOf = (ownerId: string) => `homecam.proof.${ownerId}`
-
 export const proofStore: ProofStore = {
   cost: 2 ** 15,
-  read: (ownerId) => localStorage.getItem(keyOf(ownerId)) ?? undefined,
-  write: (ownerId, text) => localStorage.setItem(keyOf(ownerId), text),
+  read: (ownerId) => localStorage.getItem(proofKey(ownerId)) ?? undefined,
+  write: (ownerId, text) => localStorage.setItem(proofKey(ownerId), text),
 }

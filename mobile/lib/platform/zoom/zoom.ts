@@ -16,9 +16,25 @@ export interface Point {
 /** The offset is in the picture's own units, so a zoom shows the same spot in a resized frame. */
 export type Zoom = { scale: number; x: number; y: number }
 
+export interface ZoomTarget {
+  zoom: SharedValue<Zoom>
+  frame: Size
+  picture: Size
+}
+
+interface ZoomInputs {
+  /** Lets the surface zoom without touch gestures. */
+  props: ViewProps
+  /** The surface's corner, in the coordinates in which a pinch reports its focus. */
+  pinchOrigin(): { left: number; top: number }
+}
+
+export type UseZoomInputs = (surface: RefObject<View | null>, target: ZoomTarget) => ZoomInputs
+
 export const NO_ZOOM: Zoom = { scale: 1, x: 0, y: 0 }
 export const MAX_SCALE = 8
 const DOUBLE_TAP_SCALE = 2.5
+const STEP = 1.5
 
 // Worklets are not hoisted, so here each helper comes before its users.
 
@@ -71,23 +87,6 @@ export function toggleZoom(zoom: Zoom, focus: Point): Zoom {
   'worklet'
   return zoom.scale > 1 ? NO_ZOOM : zoomBy(zoom, DOUBLE_TAP_SCALE, focus)
 }
-
-const STEP = 1.5
-
-export interface ZoomTarget {
-  zoom: SharedValue<Zoom>
-  frame: Size
-  picture: Size
-}
-
-interface ZoomInputs {
-  /** Lets the surface zoom without touch gestures. */
-  props: ViewProps
-  /** The surface's corner, in the coordinates in which a pinch reports its focus. */
-  pinchOrigin(): { left: number; top: number }
-}
-
-export type UseZoomInputs = (surface: RefObject<View | null>, target: ZoomTarget) => ZoomInputs
 
 export function stepZoom(zoom: Zoom, direction: 'in' | 'out') {
   return zoomBy(zoom, direction === 'in' ? STEP : 1 / STEP, { x: 0, y: 0 })

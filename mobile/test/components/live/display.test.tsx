@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { AccessibilityInfo, BackHandler } from 'react-native'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
-import { CONTROLS_FADE_AFTER_MS } from '@/lib/live/screen/use-fading-controls'
+import { CONTROLS_FADE_AFTER_MS } from '@/lib/live/screen/immersive'
 import { rtc } from '@/lib/platform/rtc'
 import { button, openLive, pass, press, resize, update } from './harness'
 

@@ -3,8 +3,10 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
 import { useFocusEffect } from 'expo-router'
 import { useCallback, useId } from 'react'
 import { AppState } from 'react-native'
-import { playWakeVideo } from '@/lib/platform/display'
-import { awakeHolders } from '@/lib/platform/display/awake-holders'
+import { display } from './index'
+
+/** The screens that are keeping the display on. */
+const holders = new Set<string>()
 
 /** A browser drops its wake lock whenever the page is hidden, and has none at plain HTTP. */
 export function useStayAwake() {
@@ -12,13 +14,13 @@ export function useStayAwake() {
 
   useFocusEffect(
     useCallback(() => {
-      awakeHolders.add(tag)
+      holders.add(tag)
       let held = hold(tag)
       const subscription = AppState.addEventListener('change', (state) => {
         if (state === 'active') held = held.then((release) => release()).then(() => hold(tag))
       })
       return () => {
-        awakeHolders.delete(tag)
+        holders.delete(tag)
         subscription.remove()
         void held.then((release) => release())
       }
@@ -26,6 +28,13 @@ export function useStayAwake() {
   )
 }
 
+export function isHeldAwake() {
+  return holders.size > 0
+}
+
 function hold(tag: string): Promise<Unsubscribe> {
-  return activateKeepAwakeAsync(tag).then(() => () => deactivateKeepAwake(tag), playWakeVideo)
+  return activateKeepAwakeAsync(tag).then(
+    () => () => deactivateKeepAwake(tag),
+    display.playWakeVideo
+  )
 }
