@@ -7,7 +7,7 @@ import { EXPO_ENV } from '../../scripts/commands'
 import { MOBILE, ROOT, tool } from '../../scripts/paths'
 import type { Rig } from './rig'
 
-const INPUTS = ['app.config.ts', 'package.json', 'assets', 'config', 'lib/theme', 'public']
+const INPUTS = ['app.config.ts', 'package.json', 'assets', 'config', 'lib/base/theme', 'public']
 
 /** Gradle fetches these, so their manifests are not in node_modules. */
 const MAVEN_PERMISSIONS = {
