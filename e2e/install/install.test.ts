@@ -8,7 +8,7 @@ import { expect, test } from 'vitest'
 import { ROOT } from '../../scripts/paths'
 import { Account } from '../support/account'
 import { deviceCard, expectMovingVideo, signIn } from '../support/app'
-import { chromiumOptions, PHONE } from '../support/chromium'
+import { leanChromium, PHONE } from '../support/chromium'
 import { homecam } from '../support/homecam'
 import type { Rig } from '../support/rig'
 import { sharedMedia } from '../support/shared-media'
@@ -75,7 +75,7 @@ async function watchDemo(rig: Rig, program: string, source: string) {
     onStart: (started) => started.waitForStdout(/\n/),
   })
   const credentials = JSON.parse(demo.stdout)
-  const browser = await chromium.launch(chromiumOptions())
+  const browser = await chromium.launch(leanChromium())
   try {
     const page = await browser.newPage(PHONE)
     await signIn(page, credentials)

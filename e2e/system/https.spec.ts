@@ -6,13 +6,13 @@ import { rawRequest } from '../../server/test/http/raw-request'
 import { Account } from '../support/account'
 import { deviceCard, expectMovingVideo, signIn } from '../support/app'
 import { startCaddy } from '../support/caddy'
-import { chromiumOptions } from '../support/chromium'
+import { leanChromium } from '../support/chromium'
 import { ringByCommand } from '../support/doorbell'
 import { expect, test } from '../support/fixtures'
 import { claimWithCamera, startCamera, startServer } from '../support/homecam'
 import { smallSource } from './support/small-source'
 
-test.use({ launchOptions: chromiumOptions(['--ignore-certificate-errors']) })
+test.use({ launchOptions: leanChromium(['--ignore-certificate-errors']) })
 
 test('a household turns on HTTPS with a certificate of its own', async ({
   page,

@@ -4,7 +4,7 @@ import { pressButton } from '../../camera/src/events/button-socket'
 import { notification, startOnvifCamera } from '../../camera/test/support/mock-onvif'
 import { Account } from '../support/account'
 import { button, openSignedIn } from '../support/app'
-import { chromiumOptions, PHONE } from '../support/chromium'
+import { leanChromium, PHONE } from '../support/chromium'
 import { startCamera, startServer } from '../support/homecam'
 import { rigForTest } from '../support/vitest-rig'
 
@@ -12,7 +12,7 @@ const VISITOR = 'tns1:RuleEngine/MyRuleDetector/Visitor'
 
 test("a press on an ONVIF doorbell rings the app, with the visitor's picture", async () => {
   const rig = rigForTest()
-  const browser = await chromium.launch(chromiumOptions())
+  const browser = await chromium.launch(leanChromium())
   onTestFinished(() => browser.close())
   const doorbell = await startOnvifCamera({ only: '320x180' })
   const account = await Account.signUp((await startServer(rig)).url)
