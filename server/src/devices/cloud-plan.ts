@@ -65,7 +65,7 @@ export function holdersIn(db: Database, ownerId: string) {
 }
 
 /** What the account holds, how far back the device's clips go, and how far they will. */
-export async function describeUsage(context: Context, device: DeviceRow) {
+async function describeUsage(context: Context, device: DeviceRow) {
   const rows = await holdersIn(context.db, device.ownerId)
     .select(['active', 'retentionDays'])
     .select(({ selectFrom }) =>

@@ -86,7 +86,7 @@ export const handlers: Handlers = {
 
   listDevices: (context, { caller, query }) =>
     listDevices(context, caller.userId, query.withRemoved),
-  listTimeZones: listTimeZones,
+  listTimeZones,
   createPairingToken: (context, { caller, body }) =>
     createPairingToken(context, caller.userId, body),
   getDevice: (_, { caller }) => describeDevice(caller),

@@ -33,7 +33,7 @@ export const appRole: Role<SessionRow, AppMessage, ServerToApp> = {
     )
     const call = new CallSubscription(bus, session.userId, app.send)
     app.hold(call.leave)
-    for (const news of await ringStates(context, session.userId)) app.send(news)
+    for (const state of await ringStates(context, session.userId)) app.send(state)
 
     return async (message) => {
       if (message.type === 'call') return call.take(message.deviceId)
