@@ -1,7 +1,7 @@
 import { once } from 'node:events'
 import { type ClientRequest, type IncomingMessage, request as httpRequest } from 'node:http'
 import { request as httpsRequest } from 'node:https'
-import { pipeline, Readable } from 'node:stream'
+import { pipeline } from 'node:stream'
 import { text as readText } from 'node:stream/consumers'
 import {
   apiErrorSchema,
@@ -72,7 +72,7 @@ async function exchange(
     agent: false,
     signal,
   })
-  const timeoutMs = body instanceof Readable ? STALLED_UPLOAD_MS : REQUEST_TIMEOUT_MS
+  const timeoutMs = isStream(body) ? STALLED_UPLOAD_MS : REQUEST_TIMEOUT_MS
   const timeout = setTimeout(() => request.destroy(new Error('no answer')), timeoutMs)
   // Once the reply has begun, reading it reports the same error.
   request.on('error', () => {}).on('drain', () => timeout.refresh())
@@ -90,7 +90,7 @@ async function exchange(
 }
 
 function sendBody(request: ClientRequest, body: unknown) {
-  if (body instanceof Readable) {
+  if (isStream(body)) {
     // Else a server that refuses it early hangs up, and its refusal is lost.
     request.setHeader('Connection', 'keep-alive')
     request.setHeader('Content-Type', 'application/octet-stream')
@@ -102,4 +102,8 @@ function sendBody(request: ClientRequest, body: unknown) {
   // Node leaves it out of a DELETE, whose body the server then cannot read.
   request.setHeader('Content-Length', Buffer.byteLength(payload))
   request.end(payload)
+}
+
+function isStream(body: unknown): body is AsyncIterable<Uint8Array> {
+  return Symbol.asyncIterator in Object(body)
 }
