@@ -11,15 +11,19 @@ export const MAX_CACHED_CHARACTERS = 2_000_000
 
 const offlineThumbnails = offlineCache(z.string(), { maxCharacters: MAX_CACHED_CHARACTERS })
 
+/** Tells an outdated reply. The query's signal would also drop one whose card has scrolled away. */
+const lastRequested = new Map<Device['id'], Device['thumbnailAt']>()
+
 /** The newest picture at hand as a data address: the last one stays until the next has come. */
 export function useThumbnail({ id, thumbnailAt }: Device): string | undefined {
   const offline = useNetwork((network) => network.offline)
   const queryKey = ['thumbnail', id]
   useQuery({
     queryKey: [...queryKey, thumbnailAt],
-    async queryFn({ signal }) {
+    async queryFn() {
+      lastRequested.set(id, thumbnailAt)
       const uri = jpegUri(await request('getDeviceThumbnail', { id }))
-      if (!signal.aborted) queryClient.setQueryData(queryKey, uri)
+      if (lastRequested.get(id) === thumbnailAt) queryClient.setQueryData(queryKey, uri)
       return uri
     },
     enabled: thumbnailAt !== null && !offline,
@@ -36,5 +40,6 @@ export function useThumbnail({ id, thumbnailAt }: Device): string | undefined {
 }
 
 export function forgetThumbnail(deviceId: string) {
+  lastRequested.delete(deviceId)
   offlineThumbnails.remove(['thumbnail', deviceId])
 }

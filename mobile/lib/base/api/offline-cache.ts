@@ -26,16 +26,17 @@ export function offlineCache<Stored, Data = Stored>(
   { select, maxCharacters }: Options<Data, Stored> = {}
 ) {
   const entrySchema = z.object({ data: schema })
+  const toEntry = (data: unknown) => entryOf(select ? select(data as Data) : data)
   const { persistQuery } = experimental_createQueryPersister({
     prefix: PREFIX,
-    serialize: ({ state: { data } }) => entryOf(select ? select(data as Data) : data),
+    serialize: ({ state }) => toEntry(state.data),
     storage: {
       getItem: (key) => cache.getString(key),
       removeItem: (key) => void cache.remove(key),
       setItem(key, entry) {
         // The persister writes a moment late, and a sign-out may have come between.
-        const isHeld = queryClient.getQueryCache().get(key.slice(PREFIX.length + 1))
-        if (isHeld) write(key, entry, maxCharacters)
+        const held = queryClient.getQueryCache().get(key.slice(PREFIX.length + 1))?.state.data
+        if (held && toEntry(held) === entry) write(key, entry, maxCharacters)
       },
     },
   })

@@ -3,6 +3,7 @@ import { act, renderHook } from '@testing-library/react-native'
 import { alertListQuery, readOfflineCopy } from '@/lib/alerts/lists'
 import { forgetServerData, migrateOfflineCache } from '@/lib/base/api/offline-cache'
 import { queryClient } from '@/lib/base/api/query-client'
+import { endSession } from '@/lib/base/session'
 import { findDevice, reloadDevices, storeDevice, useDevices } from '@/lib/devices/device-list'
 import { MAX_CACHED_CHARACTERS, useThumbnail } from '@/lib/devices/thumbnails'
 import { useNetwork } from '@/lib/platform/network'
@@ -125,6 +126,50 @@ test("a removed device's thumbnail goes", async () => {
   expect(stored()).not.toContain(PICTURE)
 })
 
+describe('a thumbnail that arrives late', () => {
+  let replies
+  let card
+  async function arrive(index, jpeg) {
+    replies[index](new Response(jpeg))
+    await settle()
+  }
+
+  beforeEach(async () => {
+    replies = []
+    server.routes[THUMBNAIL] = () => new Promise((resolve) => replies.push(resolve))
+    await reloadDevices()
+    card = renderHook(useThumbnail, { wrapper, initialProps: porch })
+    await settle()
+  })
+
+  test('is stored after its card has left the screen', async () => {
+    card.unmount()
+    await settle()
+    await arrive(0, 'jpeg')
+    expect(stored()).toContain(PICTURE)
+  })
+
+  test('does not replace a newer one', async () => {
+    card.rerender({ ...porch, thumbnailAt: '2026-03-01T12:05:00.000Z' })
+    await settle()
+    await arrive(1, 'jpeg')
+    await arrive(0, 'older')
+    expect(card.result.current).toBe(PICTURE)
+    expect(stored()).toContain(PICTURE)
+  })
+
+  test.each([
+    ['its device is removed', () => storeDevice({ ...porch, status: 'removed' })],
+    ['a sign-out', () => endSession()],
+  ])('is dropped after %s', async (_, end) => {
+    card.unmount()
+    end()
+    await arrive(0, 'jpeg')
+    expect(queryClient.getQueryData(['thumbnail', porch.id])).toBeUndefined()
+    expect(stored()).not.toContain(PICTURE)
+  })
+})
+
 test('a full store breaks nothing', async () => {
   const warn = jest.spyOn(console, 'warn').mockReturnValue()
   const set = jest.spyOn(cache, 'set').mockImplementation(() => {
@@ -139,6 +184,8 @@ test('a write that a sign-out overtakes is dropped', async () => {
   await loadAll()
   storeDevice({ ...porch, name: 'Shed' })
   forgetServerData()
+  // Asking makes a new query under the same key.
+  expect(findDevice(porch.id)).toBeUndefined()
   await settle()
   expect(cache.getAllKeys()).toEqual([])
 })
