@@ -1,3 +1,4 @@
+import path from 'node:path'
 import { configure } from '@testing-library/react-native'
 import '@/lib/base/i18n'
 
@@ -11,3 +12,8 @@ jest.mock(
 jest.mock('react-native-nitro-modules', () => ({}))
 
 configure({ asyncUtilTimeout: 15_000 })
+
+// Before the test file's own imports, so that their order does not matter.
+if (expect.getState().testPath?.startsWith(path.join(__dirname, 'app', path.sep))) {
+  jest.requireActual('./app/setup')
+}

@@ -1,9 +1,9 @@
 import { DEFAULT_PLAN, DEFAULT_SETTINGS } from '@homecam/protocol'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { Switch } from 'react-native'
-import { fill, openApp, pass, press } from '@/test/support/app'
 import { countOnCamera } from '@/lib/captures'
 import { useNetwork } from '@/lib/platform/network'
+import { fill, openApp, pass, press } from '@/test/support/app'
 import { away, fakeServer, losingReply, refusal } from '@/test/support/fake-server'
 import { makeDevice, signInAs } from '@/test/support/fixtures'
 

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { openApp, pass, press } from '@/test/support/app'
 import { migrateOfflineCache } from '@/lib/base/api/offline-cache'
 import { queryClient } from '@/lib/base/api/query-client'
 import { usePreconnect } from '@/lib/live'
 import { viewFor } from '@/lib/live/live-view'
 import { cache } from '@/lib/platform/storage'
+import { openApp, pass, press } from '@/test/support/app'
 import { away, fakeServer, neverAnswers, refusal } from '@/test/support/fake-server'
 import { makeDevice, signInAs, uuid } from '@/test/support/fixtures'
 

@@ -15,26 +15,6 @@ import { endSession } from '@/lib/base/session'
 import { useNetwork } from '@/lib/platform/network'
 import { cache, storage } from '@/lib/platform/storage'
 
-// A test imports this file before the app's modules, or it gets the real ones in place of these.
-jest.mock('@/lib/live', () => ({
-  usePreconnect: jest.fn(),
-  runLinks: () => () => {},
-}))
-jest.mock('@/lib/live/live-view', () => {
-  const view = { preload: jest.fn() }
-  return { viewFor: jest.fn(() => view) }
-})
-jest.mock('@/lib/captures', () => ({
-  startCaptures: () => () => {},
-  countOnCamera: jest.fn(() => 0),
-}))
-jest.mock('@/components/live/live-screen', () => ({}))
-jest.mock('@/components/auth/left-captures', () => ({ LeftCaptures: () => null }))
-jest.mock('@/lib/gallery/owners', () => ({
-  ...jest.requireActual('@/lib/gallery/owners'),
-  startGallery: () => () => {},
-}))
-
 beforeEach(() => {
   endSession()
   queryClient.clear()
