@@ -51,6 +51,20 @@ describe('the link', () => {
     expect(phone.notices).toEqual([])
   })
 
+  it('throws at every send for a while, and the capture goes on afterwards', async () => {
+    const { world, phone } = await underWay()
+    const send = vi.spyOn(phone.line, 'send').mockImplementation(() => {
+      throw new Error('The send queue is full')
+    })
+    world.connect()
+    world.stop()
+    await world.play(3)
+    send.mockRestore()
+    await world.finish()
+    await expectWhole(world, 140)
+    expect(phone.notices).toEqual([])
+  })
+
   it('is down at Stop, and the clip still ends there', async () => {
     const { world, phone, item } = await underWay()
     phone.line.drop()
@@ -185,6 +199,27 @@ describe('the app', () => {
     await expectWhole(world, 140)
   })
 
+  it.each([
+    ['the loose file', /mp4$/],
+    ['the side log', /log$/],
+    ['the tight copy', /tight$/],
+  ])('is killed once it has removed %s, and finishes with no camera', async (_, fatalName) => {
+    const { world, phone, item } = await underWay()
+    let killed = false
+    phone.files.remove = async (name) => {
+      if (!phone.files.contents.delete(name) || killed || !fatalName.test(name)) return
+      killed = true
+      phone.kill()
+    }
+    world.stop()
+    await world.playUntil(() => killed)
+    phone.launch()
+    await world.playUntil(() => item.state === 'complete')
+    await expectWhole(world, 140)
+    world.connect()
+    await world.finish()
+  })
+
   it('is opened in a second tab, which leaves the recording alone', async () => {
     const { world, phone } = await underWay()
     const firstTab = phone.app
@@ -215,6 +250,14 @@ describe('the app', () => {
       'recording',
       0,
     ])
+  })
+
+  it('deletes an item whose capture another tab has just taken over', async () => {
+    const { phone, item } = await underWay()
+    const [[key, text]] = phone.stored
+    phone.stored.set(key, JSON.stringify({ ...JSON.parse(text), runner: 'another tab' }))
+    await phone.app.discard(item.id)
+    expect(phone.items).toEqual([])
   })
 
   it('signs out, and finishes the clip only for the same account', async () => {

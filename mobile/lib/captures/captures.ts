@@ -54,7 +54,8 @@ export class Captures {
   /** Deletes an item, and whatever the camera still holds of it. */
   async discard(mediaId: string) {
     const transfer = this.transferOf(mediaId)
-    await (transfer ? transfer.dispatch({ type: 'discard' }) : removeItem(this.env, mediaId))
+    const runsHere = transfer && this.env.jobs.holdsLease(transfer.capture)
+    await (runsHere ? transfer.dispatch({ type: 'discard' }) : removeItem(this.env, mediaId))
   }
 
   /** For a removed device. What has reached the phone is kept. */

@@ -44,9 +44,13 @@ export class CaptureChannel {
     return this.line.isOpen
   }
 
-  /** Returns false when no connection is open. */
+  /** False when no connection is open, or it throws, as a data channel with a full queue does. */
   send(message: PhoneCaptureMessage) {
-    return this.line.send(JSON.stringify(message))
+    try {
+      return this.line.send(JSON.stringify(message))
+    } catch {
+      return false
+    }
   }
 
   keepConnected(wanted: boolean) {

@@ -57,10 +57,6 @@ export class Download {
     })
   }
 
-  get satisfied() {
-    return this.sink.satisfied
-  }
-
   /** A chunk from before a resume can overlap what is here, or lie beyond it. */
   accept({ offset, data }: Chunk) {
     const { place } = this

@@ -1,5 +1,4 @@
 import { AppState } from 'react-native'
-import { create } from 'zustand'
 import { i18n } from '@/lib/base/i18n'
 import { newId } from '@/lib/base/new-id'
 import { useSession } from '@/lib/base/session'
