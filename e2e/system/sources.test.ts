@@ -3,7 +3,11 @@ import { expect, test } from 'vitest'
 import { cameraNow } from '../../camera/src/clock'
 import { renderJpeg } from '../../camera/src/media/still'
 import { CAMERA_CLIPS, makeClip, type ClipOptions } from '../../camera/test/support/clips'
-import { expectGoodChannel, nextFrames, openSource } from '../../camera/test/support/watch-channel'
+import {
+  expectGoodChannel,
+  nextFrames,
+  openRawSource,
+} from '../../camera/test/support/watch-channel'
 import { startClockSource } from '../support/clock-source'
 import { publishFile, startMediaMtx } from '../support/mediamtx'
 import { descendantsOf } from '../support/processes'
@@ -20,7 +24,7 @@ test.for(Object.entries(CLIPS))('a %s stream from MediaMTX plays rightly', async
   const rig = rigForTest()
   const server = await startMediaMtx(rig, { password: PASSWORD })
   const { url } = await publishFile(rig, server, await makeClip(clip))
-  const { channel, lines } = await openSource(url)
+  const { channel, lines } = await openRawSource(url)
   await expectGoodChannel(channel, clip.size ?? '320x180', !clip.options?.includes('-an'))
   const commands = descendantsOf(process.pid).map(({ command }) => command)
   expect([...lines, ...commands].join()).not.toMatch(/p@ss|p%40ss/)
@@ -30,8 +34,8 @@ test('MediaMTX’s refusals are told apart', async () => {
   const rig = rigForTest()
   const server = await startMediaMtx(rig, { password: PASSWORD })
   const { url } = await publishFile(rig, server, await makeClip())
-  const refused = await openSource(url.replace(PASSWORD, 'wrong'))
-  const lost = await openSource(server.readUrl('elsewhere'))
+  const refused = await openRawSource(url.replace(PASSWORD, 'wrong'))
+  const lost = await openRawSource(server.readUrl('elsewhere'))
   await expect.poll(() => refused.channel.status.fault).toBe('wrong_password')
   await expect.poll(() => lost.channel.status.fault).toBe('wrong_path')
   await server.stop()
@@ -41,7 +45,7 @@ test('MediaMTX’s refusals are told apart', async () => {
 test('a camera may come back with another codec, size and sound', async () => {
   const rig = rigForTest()
   const server = await startMediaMtx(rig)
-  const { channel } = await openSource(server.readUrl('file'))
+  const { channel } = await openRawSource(server.readUrl('file'))
   const clips = [
     { ...CAMERA_CLIPS.g711, size: '320x180' },
     { options: `${CAMERA_CLIPS.h265.options} -an`, size: '256x192' },
@@ -64,7 +68,7 @@ test('after a silence on an open socket, snapshots show the moment asked for', a
   const rig = rigForTest()
   const server = await startMediaMtx(rig)
   const source = await startClockSource(rig, server, { width: 640, height: 360, fps: 15 })
-  const { channel } = await openSource(source.url)
+  const { channel } = await openRawSource(source.url)
   await nextFrames(channel.original, 5)
   server.freeze()
   await expect.poll(() => channel.status.fault).toBe('silent')

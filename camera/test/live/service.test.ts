@@ -120,9 +120,9 @@ describe('the live service', () => {
     const viewer = await serve({ speaker: () => output }).open()
     const hasSpeaker = () => viewer.last('report')?.hasSpeaker
     viewer.send(PLAY)
-    await expect.poll(hasSpeaker, { timeout: 10_000 }).toBe(false)
+    await expect.poll(hasSpeaker).toBe(false)
     output = []
-    await expect.poll(hasSpeaker, { timeout: 10_000 }).toBe(true)
+    await expect.poll(hasSpeaker).toBe(true)
   })
 
   it('lets go of the pan-tilt on stop, on pause and on leaving', async () => {

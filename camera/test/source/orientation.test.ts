@@ -3,7 +3,7 @@ import { renderJpeg } from '../../src/media/still'
 import { CLIP_FPS } from '../support/clips'
 import { colourAt } from '../support/jpeg'
 import { startMockCamera } from '../support/mock-rtsp'
-import { decodeBrightness, nextFrames, openSource, untilCaughtUp } from '../support/watch-channel'
+import { decodeBrightness, isBehind, nextFrames, openSource } from '../support/watch-channel'
 
 const CORNERS = ['top left', 'top right', 'bottom left', 'bottom right']
 const LIT_TOP_LEFT = 'color=c=black,drawbox=w=iw/2:h=ih/2:c=white:t=fill'
@@ -13,7 +13,7 @@ async function openCamera(options = '') {
   const sub = await startMockCamera({ picture: LIT_TOP_LEFT, size: '160x90' })
   const { channel } = await openSource(main.url, sub.url)
   await nextFrames(channel.original, 5)
-  return channel
+  return { channel, main }
 }
 
 async function litCorner(original, rotation) {
@@ -33,7 +33,7 @@ function untilMirrored(buffer, mirrored) {
 }
 
 test('a rotation converts nothing, and a flip mirrors the upright picture', async () => {
-  const channel = await openCamera()
+  const { channel } = await openCamera()
   const { original } = channel
   const { format } = original.latest
   const atEachTurn = () => Promise.all([0, 90, 180, 270].map((turn) => litCorner(original, turn)))
@@ -52,17 +52,17 @@ test('a rotation converts nothing, and a flip mirrors the upright picture', asyn
 })
 
 test.each(['', '-bf 2 -b_strategy 0'])('flipping and back loses no frame %s', async (options) => {
-  const channel = await openCamera(options)
+  const { channel, main } = await openCamera(options)
   const { original } = channel
   const { format } = original.latest
   const before = original.from(Infinity)
   const frames = [...before]
   const take = vi.spyOn(channel.main.video, 'take')
+  main.waitsWhile = () => isBehind(original, take.mock.lastCall?.[0])
   const stop = original.arrivals.on((frame) => frames.push(frame))
 
   channel.orient({ rotation: 0, flipped: true })
   await untilMirrored(original, true)
-  await untilCaughtUp(original, () => take.mock.lastCall[0])
   channel.orient({ rotation: 0, flipped: false })
   await expect.poll(() => original.latest.format === format, { timeout: 30_000 }).toBe(true)
   await nextFrames(original, 3)

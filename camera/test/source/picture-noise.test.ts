@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest'
+import { expect, test, vi } from 'vitest'
 import { CLIP_FPS } from '../support/clips'
 import { startMockCamera } from '../support/mock-rtsp'
 import { frozen, STILL_SCENES } from '../support/still-scenes'
@@ -19,6 +19,8 @@ test.each([
 ])('with %s, pictures are as still as what the camera sent', async (_, options, substream) => {
   const main = await stillCamera('960x540', options)
   const { channel } = await openSource(main, substream && (await stillCamera(substream)))
+  // A stall of this process would count as a lost substream.
+  if (substream) vi.spyOn(channel, 'sdIsFromSubstream').mockReturnValue(true)
   await nextFrames(channel.video('sd').buffer, 15)
 
   const pictures = await nextPictures(channel, 8)

@@ -39,8 +39,9 @@ test('a camera that goes silent, then returns with sound only, recovers', async 
   const camera = await startMockCamera()
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] })
   onTestFinished(() => void vi.useRealTimers())
-  const { channel } = await openSource(camera.url)
+  const { channel, startWatchdog } = await openSource(camera.url)
   await nextFrames(channel.original, 3)
+  startWatchdog()
   camera.silent = true
   await expect.poll(() => vi.advanceTimersByTime(1000) && channel.status.fault).toBe('silent')
   camera.soundOnly = true

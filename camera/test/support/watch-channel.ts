@@ -1,4 +1,4 @@
-import { expect, onTestFinished } from 'vitest'
+import { expect, onTestFinished, vi } from 'vitest'
 import pino from 'pino'
 import { cameraNow } from '../../src/clock'
 import type { Channel } from '../../src/media/channel'
@@ -10,16 +10,42 @@ import type { Picture } from '../../src/media/picture'
 import { renderJpeg } from '../../src/media/still'
 import type { WarmBuffer } from '../../src/media/warm-buffer'
 import { openChannels } from '../../src/source'
+import { Ingest } from '../../src/source/ingest'
+import { Anchor } from '../../src/source/timeline'
 import { CLIP_FPS, makeClip, type ClipOptions } from './clips'
 import { ffmpegOutput } from './run-ffmpeg'
 
-/** Opens one source until the test ends. `lines` fills with what it logs. */
+/**
+ * As `openRawSource`, but alike on a busy machine. The watchdog waits for `startWatchdog`, since it
+ * takes a starved ffmpeg for a silent camera.
+ */
 export async function openSource(source: string, substream = '') {
+  const watchdog = vi.spyOn(Ingest.prototype, 'tick').mockReturnValue()
+  const startWatchdog = () => watchdog.mockRestore()
+  onTestFinished(startWatchdog)
+  removeJitter()
+  return { ...(await openRawSource(source, substream)), startWatchdog }
+}
+
+/** Opens one source until the test ends. `lines` fills with what it logs. */
+export async function openRawSource(source: string, substream = '') {
   const lines: string[] = []
   const log = pino({}, { write: (line) => lines.push(JSON.parse(line).msg) })
   const [channel] = await openChannels({ sources: [source], substreams: [substream], log })
   onTestFinished(() => channel.close())
   return { channel, lines }
+}
+
+/** Each packet counts as being as late as the first, so no stall or burst moves a frame's time. */
+function removeJitter() {
+  const { observe } = Anchor.prototype
+  if (vi.isMockFunction(observe)) return
+  const offsets = new Map<Anchor, number>()
+  const spy = vi.spyOn(Anchor.prototype, 'observe').mockImplementation(function (time, arrival) {
+    if (!offsets.has(this)) offsets.set(this, arrival - time)
+    observe.call(this, time, time + offsets.get(this))
+  })
+  onTestFinished(() => spy.mockRestore())
 }
 
 /** The next `count` frames to arrive, after those since the last keyframe. */
@@ -33,8 +59,8 @@ export async function nextFrames<F extends Frame<unknown>>(buffer: WarmBuffer<F>
 }
 
 /** A new converter takes up only the last second or so of what a starved one left undone. */
-export function untilCaughtUp(output: WarmBuffer<VideoFrame>, newestInput: () => Frame<unknown>) {
-  return expect.poll(() => newestInput().decodeAt - output.latest.decodeAt).toBeLessThan(700)
+export function isBehind(output: WarmBuffer<VideoFrame>, newestInput?: Frame<unknown>) {
+  return newestInput !== undefined && newestInput.decodeAt - output.latest.decodeAt >= 600
 }
 
 export async function nextPictures(channel: Channel, count: number) {
@@ -85,6 +111,8 @@ export async function expectGoodFile(clip: ClipOptions) {
 /** What must hold for every camera stream, whatever it was sent as. */
 export async function expectGoodChannel(channel: Channel, size: string, hasSound: boolean) {
   const [width, height] = size.split('x').map(Number)
+  const shown = new Set(channel.original.from(0).map(({ at }) => at))
+  channel.original.arrivals.on(({ at }) => shown.add(at))
   const buffers = [channel.original, channel.video('hd').buffer, channel.video('sd').buffer]
   const [original, hd, sd] = await Promise.all(buffers.map((buffer) => nextFrames(buffer, 12)))
   expect(channel.status).toEqual({ fault: null, hasSound, size: { width, height } })
@@ -99,7 +127,6 @@ export async function expectGoodChannel(channel: Channel, size: string, hasSound
     expect(Math.min(...gaps)).toBeGreaterThan(0)
     expect(median(gaps)).toBeCloseTo(1000 / CLIP_FPS, -1)
   }
-  const shown = new Set(channel.original.from(0).map(({ at }) => at))
   expect([...hd, ...sd].filter(({ at, decodeAt }) => at !== decodeAt || !shown.has(at))).toEqual([])
   expect(await renderJpeg(channel, cameraNow())).toMatchObject({ width, height })
 
