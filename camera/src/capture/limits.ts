@@ -1,4 +1,5 @@
 import {
+  HOUR_MS,
   RECORDING_ABANDONED_AFTER_MS,
   RECORDING_CAP_MS,
   RECORDING_LEAD_MS,
@@ -11,7 +12,7 @@ export const CAPTURE_LIMITS = {
   abandonedAfterMs: RECORDING_ABANDONED_AFTER_MS,
   lifetimeMs: UNCONFIRMED_CAPTURE_LIFETIME_MS,
   /** A restart forgets at most this much of a capture's age. */
-  ageSavingMs: 3_600_000,
+  ageSavingMs: HOUR_MS,
   /** Past this, new recordings are refused. Those under way carry on. */
   storeBytes: 4_000_000_000,
   /** Below this much free disk, nothing starts and recordings end. */

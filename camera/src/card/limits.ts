@@ -1,3 +1,5 @@
+import { DAY_MS } from '@homecam/protocol'
+
 export const CARD_LIMITS = {
   /** A segment, and a piece of one, ends at the first keyframe after this long. */
   segmentMs: 12_000,
@@ -16,10 +18,10 @@ export const CARD_LIMITS = {
   /** Not written to even on a full disk: more than the data folder's reserve gives back at once. */
   marginBytes: 2_000_000,
   /** A change of the time by more than this is believed only once it has lasted. */
-  leapMs: 30 * 86_400_000,
+  leapMs: 30 * DAY_MS,
   leapLastsMs: 120_000,
   /** Dates that the true time has agreed with for this long are never moved. */
-  provenMs: 86_400_000,
+  provenMs: DAY_MS,
   /** A disk that falls this far behind counts as failed. */
   unwrittenBytes: 256_000_000,
   /** How long a piece at the very end of the recording waits for its last frames. */

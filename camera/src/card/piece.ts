@@ -1,5 +1,6 @@
 import {
   encodeRecord,
+  HOUR_MS,
   ReelReader,
   type CardSpan,
   type NewRecord,
@@ -8,7 +9,7 @@ import {
 import type { Segment } from './segment'
 
 /** A segment lasts seconds, so a time this far from its start is damage. */
-const MAX_OFFSET_MS = 6 * 3_600_000
+const MAX_OFFSET_MS = 6 * HOUR_MS
 
 export interface Piece extends CardSpan {
   reel: Uint8Array

@@ -1,7 +1,6 @@
-import type { CardSpan } from '@homecam/protocol'
+import { HOUR_MS, type CardSpan } from '@homecam/protocol'
 import { mergeSpans, type Segment } from './segment'
 
-const HOUR_MS = 3_600_000
 /** A segment's number, its start within the hour, its length and its bytes. */
 const CELLS = 4
 /** An hour has about 300 segments. */

@@ -1,5 +1,5 @@
 import { join } from 'node:path'
-import { Emitter, type DeviceConfig, type DeviceType } from '@homecam/protocol'
+import { DAY_MS, Emitter, type DeviceConfig, type DeviceType } from '@homecam/protocol'
 import { startCaptureService } from '../capture/service'
 import { Card } from '../card/card'
 import { serveCard } from '../card/service'
@@ -18,7 +18,6 @@ import type { parseSpeaker } from '../talk/speaker'
 import { startUplink } from '../uplink/uplink'
 import { admitOwner, type FootageStorage } from './ownership'
 
-const DAY_MS = 86_400_000
 const STAND_IN_DRAIN_PCT = 60
 
 export interface ServiceChoices {

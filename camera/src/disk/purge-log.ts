@@ -1,4 +1,5 @@
-const QUIET_MS = 3_600_000
+import { HOUR_MS } from '@homecam/protocol'
+
 const NOTHING = { count: 0, bytes: 0, start: Infinity, end: -Infinity }
 
 type Purged = typeof NOTHING
@@ -35,7 +36,7 @@ export class PurgeLog {
     if (this.count === 0) return
     this.report(this.sum)
     this.sum = NOTHING
-    this.quiet = setTimeout(() => this.flush(), QUIET_MS).unref()
+    this.quiet = setTimeout(() => this.flush(), HOUR_MS).unref()
   }
 }
 

@@ -1,6 +1,6 @@
 import { once } from 'node:events'
 import { connect } from 'node:net'
-import { isHomeNetworkHost } from '@homecam/camera'
+import { DAY_MS, isHomeNetworkHost } from '@homecam/camera'
 import { certificateExpiry, probeHealth, probeSocket, serverOrigin } from '@homecam/camera/probe'
 import { leadsToRouter } from './addresses'
 import { causeOf, fail, ok, skip, warn, type Finding } from './finding'
@@ -8,7 +8,6 @@ import { causeOf, fail, ok, skip, warn, type Finding } from './finding'
 const CONNECT_MS = 5000
 const MAX_SKEW_SECONDS = 10
 const RENEW_WITHIN_DAYS = 14
-const DAY_MS = 86_400_000
 const NO_WAY_THERE = /ECONNREFUSED|EHOSTUNREACH|ENETUNREACH|ETIMEDOUT|no answer/
 
 const START_SERVER = 'Start `homecam server`, or give the --host and --port that it has.'

@@ -79,8 +79,8 @@ export class DoorbellLedger {
 
   async expectAllArrived(server, account) {
     await expect.poll(() => this.noteRings()).toBe(true)
-    const spooled = () => readdirSync(join(this.data, 'cloud'))
-    await expect.poll(spooled, { timeout: 120_000 }).toEqual([])
+    const queued = () => readdirSync(join(this.data, 'cloud'))
+    await expect.poll(queued, { timeout: 120_000 }).toEqual([])
     const db = await databaseIn(server.data)
     await this.expectAlerts(db)
     await this.expectClips(db, callerOf(server), account.session)

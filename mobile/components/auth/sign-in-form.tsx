@@ -1,4 +1,4 @@
-import { MAIL_CODE_LIFETIME_MS } from '@homecam/protocol'
+import { MAIL_CODE_LIFETIME_MS, MINUTE_MS } from '@homecam/protocol'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { Form } from '@/components/ui/form'
@@ -10,7 +10,7 @@ import { useSignInForm } from '@/lib/account/use-sign-in-form'
 import { LocalNetworkHint } from './local-network-hint'
 import { PasswordField } from './password-field'
 
-const CODE_MINUTES = MAIL_CODE_LIFETIME_MS / 60_000
+const CODE_MINUTES = MAIL_CODE_LIFETIME_MS / MINUTE_MS
 const FIELDS = {
   signIn: ['email', 'password'],
   signUp: ['email', 'password'],

@@ -1,4 +1,4 @@
-import { parseMessage, signOutToken } from '@homecam/protocol'
+import { DAY_MS, MINUTE_MS, parseMessage, signOutToken } from '@homecam/protocol'
 import { AppState } from 'react-native'
 import { z } from 'zod'
 import { send } from '@/lib/base/api/client'
@@ -9,9 +9,9 @@ import { storage } from '@/lib/platform/storage'
 
 const KEY_PREFIX = 'sign-out.'
 const FIRST_PAUSE_MS = 5000
-const LONGEST_PAUSE_MS = 5 * 60_000
+const LONGEST_PAUSE_MS = 5 * MINUTE_MS
 /** By then the server has ended an unused sign-in by itself. */
-const GIVE_UP_AFTER_MS = 180 * 24 * 60 * 60_000
+const GIVE_UP_AFTER_MS = 180 * DAY_MS
 
 const pendingSchema = z.object({ server: z.string(), token: z.string(), since: z.number() })
 type PendingSignOut = z.infer<typeof pendingSchema>

@@ -1,11 +1,9 @@
-import type { CloudPlan, Device } from '@homecam/protocol'
+import { DAY_MS, HOUR_MS, type CloudPlan, type Device } from '@homecam/protocol'
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { i18n } from '@/lib/base/i18n'
 import { formatted } from '@/lib/gallery/describe'
 import { clocksChangeOn, dayAround } from './timeline'
 
-const HOUR_MS = 3_600_000
-const DAY_MS = 24 * HOUR_MS
 /** Each unit serves until its count reaches `upTo`. */
 const UNITS = [
   { name: 'seconds', ms: 1000, upTo: 60 },

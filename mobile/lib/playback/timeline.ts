@@ -1,11 +1,17 @@
-import { CLIP_LEAD_MS, CLIP_TAIL_MS, type Alert, type AlertType } from '@homecam/protocol'
+import {
+  CLIP_LEAD_MS,
+  CLIP_TAIL_MS,
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  type Alert,
+  type AlertType,
+} from '@homecam/protocol'
 import { addDays } from 'date-fns/addDays'
 import { startOfDay } from 'date-fns/startOfDay'
 import type { Source, Span } from './footage'
 import { mergeSpans, overlapping, within } from './spans'
 
-const MINUTE_MS = 60_000
-const HOUR_MS = 60 * MINUTE_MS
 const STEPS_IN_VIEW = 4
 /** So that "previous" passes the event that has just begun to play. */
 const JUST_PLAYED_MS = 3000
@@ -28,7 +34,7 @@ export function withLeadIn({ start, end }: Span): Span {
 }
 
 export function clocksChangeOn({ start, end }: Span) {
-  return end - start !== 24 * HOUR_MS
+  return end - start !== DAY_MS
 }
 
 /** What the timeline shows. It follows `at` a step at a time, so that it mostly stands still. */
