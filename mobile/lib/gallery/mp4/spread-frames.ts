@@ -53,11 +53,12 @@ function spaced(stamped: number[], frameTicks: number) {
 
 /** With no steady run the rate is only a guess, which may even out jitter but move nothing far. */
 function withoutJitter(stamped: number[]) {
+  const distinct = spaced(stamped, 1)
   const usual = usualStep(stamped)
-  if (usual === undefined || usual < SHORTEST_FRAME_TICKS) return stamped
+  if (usual === undefined || usual < SHORTEST_FRAME_TICKS) return distinct
   const times = spaced(stamped, Math.floor(atWholeRate(usual)))
   const isNear = times.every((time, index) => Math.abs(time - stamped[index]!) <= MAX_JITTER_TICKS)
-  return isNear ? times : stamped
+  return isNear ? times : distinct
 }
 
 /** The very shortest run is one in which the camera's clock was corrected, so it takes a usual one. */
