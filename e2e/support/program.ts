@@ -3,6 +3,8 @@ import { once } from 'node:events'
 import { descendantsOf, expectGone } from './processes'
 import { waitFor } from './wait'
 
+/** Long enough for a busy machine to paint the demo's five scenes. */
+const PATIENCE_MS = 120_000
 const STOP_TIMEOUT_MS = 20_000
 
 const running = new Set<ChildProcessWithoutNullStreams>()
@@ -50,11 +52,12 @@ export class Program {
 
   /** Like `waitFor`, but it fails at once, with the program's output, if the program ends. */
   waitUntil<Value>(what: string, look: () => Value | Promise<Value>) {
-    return waitFor(what, async () => {
+    const lookWhileRunning = async () => {
       const value = await look()
       if (!value && !this.isRunning) throw new Error(`It ended before ${what}`)
       return value
-    }).catch((error: Error) => {
+    }
+    return waitFor(what, lookWhileRunning, PATIENCE_MS).catch((error: Error) => {
       throw new Error(`${this.options.name}: ${error.message}. Its output:\n${this.log}`)
     })
   }
