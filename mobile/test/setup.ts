@@ -11,6 +11,9 @@ jest.mock(
 // MMKV keeps its data in memory under Jest, but still imports its native bridge.
 jest.mock('react-native-nitro-modules', () => ({}))
 
+// React takes a stack trace for each element, and Jest's 100 frames make that slow.
+Error.stackTraceLimit = 15
+
 configure({ asyncUtilTimeout: 15_000 })
 
 // Before the test file's own imports, so that their order does not matter.
