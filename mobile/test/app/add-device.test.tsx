@@ -142,7 +142,7 @@ test('a wait that ends without the server does not say that no device connected'
 
 test('the demo offers its spare stand-in', async () => {
   server.routes['GET /health'] = () => ({ status: 'ok', signUp: 'open', demo: true })
-  server.routes['POST /demo/stand-in'] = () => new Response()
+  server.routes['POST /demo/stand-in'] = () => {}
   await press('Skip Wi-Fi')
   await press("Pair the demo's spare stand-in")
   const [{ body }] = server.calls('POST /demo/stand-in')

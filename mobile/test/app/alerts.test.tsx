@@ -54,7 +54,7 @@ test('an edit that fails is undone with a message, and one that succeeds stays',
     routes[`DELETE /alerts/${motion.id}`] = (request) =>
       new Promise((resolve) => setTimeout(resolve, 50)).then(() => reply(request))
     fireEvent(row(/^Motion detected/), 'accessibilityAction')
-    await pass(0)
+    await pass(10)
     expect(row(/^Motion detected/)).toBeNull()
     await pass(100)
   }

@@ -30,7 +30,7 @@ async function askToRemove(device) {
     [`GET ${path}/settings`]: () => ({ ...DEFAULT_SETTINGS, deviceId: device.id }),
     [`GET ${path}/cloud-plan`]: () => refusal(404, 'not_found'),
     [`GET ${path}`]: () => refusal(404, 'not_found'),
-    [`DELETE ${path}`]: () => new Response(),
+    [`DELETE ${path}`]: () => {},
   })
   await openApp(`/settings/${device.id}`)
   act(() => server.socket().accept())
