@@ -11,7 +11,7 @@ const MAY_IMPORT = {
   cli: ['server', 'camera'],
 }
 
-const SOURCES = ['mobile/lib', 'camera/src', 'server/src']
+const SOURCES = ['mobile/lib', 'mobile/components', 'camera/src', 'server/src']
 
 /** Each folder's entries, lowest first. What a list leaves out comes last, in the alphabet's order. */
 const LAYERS = {
@@ -19,6 +19,7 @@ const LAYERS = {
   'mobile/lib/base': 'i18n sentry api',
   'mobile/lib/devices': 'settings pairing',
   'mobile/lib/live': 'types.ts link loudspeaker.ts session live-view.ts screen talk',
+  'mobile/components': 'ui brand devices gallery auth ptz live playback ring',
   'camera/src': `clock.ts address.ts user-error.ts disk api device ptz media rtp stand-in source talk
     live capture card events cloud detection pairing probe uplink core index.ts`,
   'camera/src/source': 'rtsp onvif',

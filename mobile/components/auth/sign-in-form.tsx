@@ -7,7 +7,7 @@ import { FormField } from '@/components/ui/form-field'
 import { Text } from '@/components/ui/text'
 import { builtInServer, type SignInMethod } from '@/lib/account/sign-in'
 import { useSignInForm } from '@/lib/account/use-sign-in-form'
-import { LocalNetworkHint } from './local-network-hint'
+import { LocalNetworkHint } from '../devices/local-network-hint'
 import { PasswordField } from './password-field'
 
 const CODE_MINUTES = MAIL_CODE_LIFETIME_MS / MINUTE_MS

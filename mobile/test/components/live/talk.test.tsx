@@ -7,8 +7,8 @@ import { isInCall, LISTENING_MS } from '@/lib/alerts/ring/call'
 import { useRings } from '@/lib/alerts/ring/rings'
 import { i18n } from '@/lib/base/i18n'
 import { ringPush } from '../../support/pushes'
-import { button, openLive, pass, press, resize, update } from '../live/harness'
-import { view } from '../live/stand-ins'
+import { button, openLive, pass, press, resize, update } from './harness'
+import { view } from './stand-ins'
 
 /** Returns the function that releases it. */
 function giveMicrophone() {
