@@ -224,6 +224,25 @@ describe('a recording', () => {
     ])
   })
 
+  it('loses nothing of the second clip when the first is deleted as soon as it is complete', async () => {
+    const world = await World.start(plain)
+    const { phone } = world
+    phone.files.remove = async (name) => {
+      phone.files.contents.delete(name)
+      const first = phone.items.find(({ state, width }) => state === 'complete' && width === 160)
+      if (!first) return
+      phone.library.delete(first.id)
+      phone.app.galleryChanged()
+    }
+    world.record()
+    await world.play(3)
+    world.footage = { ...larger, audio: plain.audio }
+    await world.play(5)
+    world.stop()
+    await world.finish()
+    expect(phone.items).toMatchObject([{ state: 'complete', width: 192, durationSec: 5 }])
+  })
+
   it('goes on as a next clip at each rotation, which a trim keeps', async () => {
     const world = await World.start(plain)
     const rotations = [90, 180, 270]

@@ -113,7 +113,8 @@ export function itemStateOf(capture: Capture): Pick<LocalMedia, 'state' | 'stopp
 }
 
 export function mediaStateOf({ stage, file, accepted }: Receiving): LocalMedia['state'] {
-  if (file.step === 'whole') return file.state
+  // Until the next clip has an item, deleting this one deletes the rest of the recording too.
+  if (file.step === 'whole' && !file.next) return file.state
   if (file.step === 'partial') return 'cut_short'
   if (!accepted) return 'asked'
   return stage === 'recording' && file.step === 'writing' ? 'recording' : 'on_camera'

@@ -18,7 +18,15 @@ export function addItem({ library }: Environment, capture: Receiving, capturedAt
   })
 }
 
-/** The one place where a capture changes its item's state. Throws when the storage is full. */
+/** Gives the next clip its item, and with that finishes the one before. */
+export function addNextItem(env: Environment, before: Capture, next: Receiving) {
+  const { file } = before
+  if (file.step !== 'whole' || !file.next) return
+  addItem(env, next, file.next.capturedAt)
+  env.library.updateMedia(mediaIdOf(before), { state: file.state })
+}
+
+/** Throws when the storage is full. */
 export function showInGallery({ library }: Environment, capture: Capture) {
   const [item, wanted] = [library.findMedia(mediaIdOf(capture)), itemStateOf(capture)]
   if (!item || !wanted) return

@@ -11,7 +11,7 @@ import { CaptureChannel, ReceiveWindow } from './channel'
 import { ClipSink } from './clip-sink'
 import { Download, type SinkOwner } from './download'
 import type { Environment } from './environment'
-import { addItem, removeFiles, removeItem, showInGallery } from './items'
+import { addNextItem, removeFiles, removeItem, showInGallery } from './items'
 import { SnapshotSink } from './snapshot-sink'
 import {
   deadlinesOf,
@@ -86,8 +86,7 @@ export class Transfer implements SinkOwner {
     const [next] = transition(capture, event, this.conditions())
     if (!isReceiving(next) || !env.jobs.holdsLease(next)) throw new Error('The capture has ended')
     // The item comes first, since a stored capture without one counts as deleted.
-    const opened = event.type === 'next_part' && capture.file.step === 'whole' && capture.file.next
-    if (opened) addItem(env, next, opened.capturedAt)
+    if (event.type === 'next_part') addNextItem(env, capture, next)
     env.jobs.save(next)
     this.capture = next
     showInGallery(env, next)
