@@ -25,8 +25,8 @@ export type SignInMethod = keyof typeof METHODS
 
 export async function signInBy(server: string, method: SignInMethod, body: Partial<Credentials>) {
   const session = await METHODS[method](server, body as Credentials)
-  storage.set(LAST_SERVER_KEY, server)
   try {
+    storage.set(LAST_SERVER_KEY, server)
     if (body.password) rememberPassword(session.user.id, body.password)
   } catch (error) {
     // Full storage must not keep the user from signing in.
