@@ -13,7 +13,7 @@ import {
 import manifest from '../package.json'
 import { EXPO_ENV, announce, prepare } from './commands'
 import { contentHash } from './content-hash'
-import { writeModelLicences, writeWebLicences } from './licences'
+import { writeModelLicences, writeProgramLicences, writeWebLicences } from './licences'
 import { DIST, HOMECAM, MOBILE, ROOT, tool } from './paths'
 
 const STAGING = path.join(DIST, '.staging')
@@ -25,6 +25,9 @@ const COMMON_INPUTS = [
   'protocol',
 ]
 const CHUNK_PREFIX = 'homecam-'
+/** The CommonJS packages in the bundle need it for Node's own modules. */
+const DEFINE_REQUIRE =
+  "const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);"
 
 interface Part {
   name: string
@@ -98,7 +101,7 @@ function hashOf({ inputs, settings }: Part) {
 
 async function bundleProgram() {
   announce('Building the homecam command')
-  await esbuild
+  const { metafile } = await esbuild
     .build({
       absWorkingDir: ROOT,
       entryPoints: {
@@ -113,12 +116,18 @@ async function bundleProgram() {
       platform: 'node',
       target: 'node20.19',
       external: Object.keys(manifest.dependencies),
+      banner: { js: DEFINE_REQUIRE },
+      // Less to parse at each start. Names stay, for stack traces.
+      minifyWhitespace: true,
+      lineLimit: 200,
+      metafile: true,
     })
     .catch(() => {
       throw new UserError('The homecam command did not build.')
     })
   await esbuild.stop()
   await copyWeights()
+  await writeProgramLicences(DIST, Object.keys(metafile.inputs))
 
   // A chunk is named by its content, so the entry, moved last, switches to the new set at once.
   const chunks = await chunksIn(STAGING)

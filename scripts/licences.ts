@@ -14,17 +14,23 @@ const APACHE_LICENCE = 'node_modules/typescript/LICENSE.txt'
 
 /** Credits each package that the export's source maps name, and deletes the maps. */
 export async function writeWebLicences(folder: string) {
-  const packages = [STYLE_PACKAGE]
+  const files = [STYLE_PACKAGE]
   for (const name of await readdir(folder, { recursive: true })) {
     if (!name.endsWith('.map')) continue
     const map = path.join(folder, name)
     const { sources = [] } = JSON.parse(await readFile(map, 'utf8')) as { sources?: string[] }
-    packages.push(...sources.flatMap((source) => PACKAGE_FOLDER.exec(source)?.[0] ?? []))
+    files.push(...sources)
     await rm(map)
   }
-  const folders = new Set(packages.map((each) => path.join(ROOT, each)))
-  const notices = await Promise.all([...folders].filter(isPackage).sort().map(noticeOf))
-  await write(folder, ['The web app holds code from these packages.', ...new Set(notices)])
+  await write(folder, ['The web app holds code from these packages.', ...(await noticesFor(files))])
+}
+
+/** Credits each package that one of the bundled files belongs to. */
+export async function writeProgramLicences(folder: string, files: string[]) {
+  await write(folder, [
+    'The homecam command holds code from these packages.',
+    ...(await noticesFor(files)),
+  ])
 }
 
 export async function writeModelLicences(folder: string) {
@@ -35,6 +41,12 @@ export async function writeModelLicences(folder: string) {
     await noticeOf(path.dirname(packagedWeights())),
     await readFile(path.join(ROOT, APACHE_LICENCE), 'utf8'),
   ])
+}
+
+async function noticesFor(files: string[]) {
+  const packages = files.flatMap((file) => PACKAGE_FOLDER.exec(file)?.[0] ?? [])
+  const folders = new Set(packages.map((each) => path.join(ROOT, each)))
+  return new Set(await Promise.all([...folders].filter(isPackage).sort().map(noticeOf)))
 }
 
 function isPackage(folder: string) {

@@ -23,7 +23,7 @@ export function checkSettingNames(program: Command, places: Places) {
   for (const name of new Set([...places.keys(), ...Object.keys(process.env)])) {
     if (known.includes(name) || FOR_DEVELOPMENT.includes(name)) continue
     // HOMCAM_DATA is meant for us, and HOMELAB_DATA is not.
-    const isOurs = PREFIX.test(name) || known.some((each) => distance(name, each) <= 1)
+    const isOurs = PREFIX.test(name) || known.some((each) => isOneSlipFrom(name, each))
     if (!isOurs) continue
     const nearest = nearestTo(name, known)
     const place = places.get(name) ?? 'The environment'
@@ -36,6 +36,11 @@ export function checkSettingNames(program: Command, places: Places) {
 /** Of every command, since they share one file. */
 function variablesOf({ options, commands }: Command): string[] {
   return [...options.flatMap(({ envVar }) => envVar ?? []), ...commands.flatMap(variablesOf)]
+}
+
+/** Every variable meets every setting at each start, so the cheap comparison goes first. */
+function isOneSlipFrom(name: string, known: string) {
+  return /HOM|CAM/.test(lettersOf(name)) && distance(name, known) <= 1
 }
 
 function nearestTo(name: string, known: string[]) {

@@ -47,6 +47,7 @@ test('a git URL installs into a project, from a clone that has nothing built', a
 
 function expectWhole(installed: string) {
   const read = (file: string) => readFileSync(path.join(installed, file), 'utf8')
+  expect(read('dist/LICENCES.txt')).toMatch(/^express \d.*\s+\(The MIT License/m)
   expect(read('dist/web/LICENCES.txt')).toMatch(/^react-dom \d.*\s+MIT License/m)
   expect(read('dist/models/LICENCES.txt')).toMatch(/NanoDet.*BlazeFace.*Apache License/s)
   expect(readdirSync(installed).filter((name) => name !== 'node_modules')).toEqual([

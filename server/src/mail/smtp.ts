@@ -1,5 +1,4 @@
 import { parseUrlWithoutLogin, UserError } from '@homecam/protocol'
-import { createTransport } from 'nodemailer'
 import { AbortError } from 'p-retry'
 import type { MailCarrier } from './mailer'
 
@@ -22,14 +21,15 @@ export function smtpMailer(smtpUrl: string, options: SmtpOptions): MailCarrier {
   }
   // Mail that never leaves the computer needs no TLS, and a local server's certificate is its own.
   const isElsewhere = !THIS_COMPUTER.includes(endpoint.host)
-  const transport = createTransport({
+  const settings = {
     ...endpoint,
     requireTLS: isElsewhere,
     tls: { rejectUnauthorized: isElsewhere },
     auth: user ? { user, pass: options.smtpPassword } : undefined,
-  })
+  }
   return {
     async send({ to, ...mail }) {
+      const transport = (await import('nodemailer')).createTransport(settings)
       // As a text, the address would be parsed as a list of names and addresses.
       await transport.sendMail({ ...mail, from, to: { name: '', address: to } }).catch(explain)
     },
