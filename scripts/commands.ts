@@ -6,6 +6,7 @@ import { UserError } from '@homecam/protocol'
 import { ROOT } from './paths'
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const
+const LAST_OUTPUT_MS = 2000
 
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' }
 
@@ -34,9 +35,9 @@ export async function run([command, ...args]: string[], options: RunOptions = {}
       ? ['ignore', 'pipe', 'pipe']
       : ['inherit', options.aside ? process.stderr : 'inherit', 'inherit'],
   })
-  for (const input of [child.stdout, child.stderr]) {
-    if (input)
-      createInterface({ input }).on('line', (line) => console.log(`[${options.label}]`, line))
+  const outputs = [child.stdout, child.stderr].filter((output) => output !== null)
+  for (const input of outputs) {
+    createInterface({ input }).on('line', (line) => console.log(`[${options.label}]`, line))
   }
   let interrupted = false
   const passOn = (signal: NodeJS.Signals) => {
@@ -44,6 +45,10 @@ export async function run([command, ...args]: string[], options: RunOptions = {}
     interrupted = true
   }
   for (const signal of STOP_SIGNALS) process.on(signal, passOn)
+  // A process that the command left behind would hold its output open for ever.
+  child.once('exit', () => {
+    setTimeout(() => outputs.forEach((output) => output.destroy()), LAST_OUTPUT_MS).unref()
+  })
   const [code, signal] = (await once(child, 'close')) as [number | null, NodeJS.Signals]
   for (const signal of STOP_SIGNALS) process.off(signal, passOn)
 
@@ -57,6 +62,12 @@ export async function prepare(title: string, command: string[], options: RunOpti
   announce(title)
   const exitCode = await run(command, { ...options, aside: true })
   if (exitCode !== 0) throw new UserError(`This failed: ${command.join(' ')}`)
+}
+
+/** Like `Promise.all`, but a failure too waits for the rest, so that no command is left running. */
+export async function together<T>(jobs: Promise<T>[]) {
+  await Promise.allSettled(jobs)
+  return Promise.all(jobs)
 }
 
 export function announce(text: string) {

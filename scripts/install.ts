@@ -80,6 +80,7 @@ export async function installFromConda(name: CondaPackage) {
       'micromamba',
       'create',
       '--yes',
+      '--quiet',
       '--prefix',
       path.join(CACHE, name),
       '-c',

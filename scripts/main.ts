@@ -1,13 +1,23 @@
 import path from 'node:path'
 import { UserError } from '@homecam/protocol'
 import { build } from './build'
-import { EXPO_ENV, Interrupted, run } from './commands'
+import { EXPO_ENV, Interrupted, run, together } from './commands'
 import { installFromConda, installPackages, type PackageName } from './install'
 import { CACHE, HOMECAM, IN_NAMESPACE, MOBILE, ROOT, USER_FOLDER, tool } from './paths'
 import { CONDA_PROGRAMS, type CondaPackage } from './programs'
 import { EVERYDAY_SUITES, SYSTEM_SUITES, runSuites, totalOfAllSuites } from './suites'
 
 const TEST_PACKAGES: PackageName[] = ['ffmpeg', 'chromium', 'procps', 'openssl']
+const SYSTEM_TEST_PACKAGES: PackageName[] = [
+  ...TEST_PACKAGES,
+  'firefox',
+  'coturn',
+  'iproute2',
+  'nftables',
+  'socat',
+  'caddy',
+  'pgbouncer',
+]
 const DEV_SERVER_PORT = '8470'
 const DEV_APP_PORT = '8081'
 
@@ -97,16 +107,10 @@ try {
 }
 
 async function prepareSystemTests() {
-  await installPackages([
-    ...TEST_PACKAGES,
-    'firefox',
-    'coturn',
-    'iproute2',
-    'nftables',
-    'socat',
-    'caddy',
-    'pgbouncer',
-  ])
-  for (const name of Object.keys(CONDA_PROGRAMS) as CondaPackage[]) await installFromConda(name)
+  await together([installPackages(SYSTEM_TEST_PACKAGES), installCondaPrograms()])
   await build()
+}
+
+async function installCondaPrograms() {
+  for (const name of Object.keys(CONDA_PROGRAMS) as CondaPackage[]) await installFromConda(name)
 }

@@ -1,16 +1,13 @@
 import { existsSync, mkdirSync, readFileSync, readdirSync, rmSync, writeFileSync } from 'node:fs'
-import { availableParallelism } from 'node:os'
 import path from 'node:path'
-import pLimit from 'p-limit'
-import { Interrupted, run, type RunOptions } from './commands'
+import { run, together, type RunOptions } from './commands'
 import { DIST, IN_NAMESPACE, MOBILE, tool } from './paths'
 import { countResults, sum, type Tally } from './tally'
 
 const REPORTS = path.join(DIST, '.reports')
 const TALLIES = path.join(DIST, '.tallies')
-const SUITES_AT_ONCE = Math.max(1, availableParallelism() - 1)
-/** For work that only computes, so that it gives way to video, which plays in real time. */
-const NICE = ['nice', '-n', '19']
+/** Gives way to video, which plays in real time. At a lower priority, tests starve and time out. */
+const NICE = ['nice', '-n', '4']
 
 /** Gives the command that runs the suite and writes a JSON report to `report`. */
 type Suite = (report: string) => RunOptions & { command: string[]; first?: string[] }
@@ -37,22 +34,9 @@ export const SYSTEM_SUITES: Record<string, Suite> = {
   install: under(NICE, vitest('e2e/vitest.install.config.ts')),
 }
 
-/** Runs every suite, as many at once as the cores allow, and resolves with the exit code. */
+/** Runs the suites side by side, and resolves with the exit code. Each fits its workers to the cores. */
 export async function runSuites(suites: Record<string, Suite>) {
-  const limit = pLimit(SUITES_AT_ONCE)
-  let interruption: Interrupted | undefined
-  const results: Result[] = []
-  async function runUnlessInterrupted(name: string, suite: Suite) {
-    try {
-      if (!interruption) results.push(await runSuite(name, suite))
-    } catch (error) {
-      if (!(error instanceof Interrupted)) throw error
-      interruption = error
-    }
-  }
-  await Promise.all(Object.entries(suites).map((entry) => limit(runUnlessInterrupted, ...entry)))
-  if (interruption) throw interruption
-  return printTotal(results)
+  return printTotal(await together(Object.entries(suites).map((entry) => runSuite(...entry))))
 }
 
 /** Totals the suites that ran in this build folder, and the failed checks that have no report. */
