@@ -5,6 +5,8 @@ import { trackConnections } from '../support/page-connections'
 import { hasTurnedFrom, outlookAtRest, watchTurning } from '../support/page-turning'
 import { touch } from '../support/touch'
 
+test.use({ serviceWorkers: 'block' })
+
 declare global {
   interface Window {
     ptz: { sent: string[]; losesStop: boolean }

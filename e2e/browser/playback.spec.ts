@@ -3,6 +3,8 @@ import { expect, test } from '../support/fixtures'
 import { startCamera } from '../support/homecam'
 import { toneFile } from '../support/tone-file'
 
+test.use({ serviceWorkers: 'block' })
+
 test('with no card, Memory card shows "No card inserted"', async ({ page, rig, account }) => {
   const { deviceId } = await startCamera(rig, account, {
     name: 'Porch',

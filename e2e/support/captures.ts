@@ -2,7 +2,6 @@ import { expect, type Page } from '@playwright/test'
 import { button, deviceCard, expectMovingVideo, galleryItems, shareAsDownload, tab } from './app'
 import { decodeWarnings, probe } from './ffmpeg'
 import { readFrameTimes } from './read-file-clock'
-import { nextFrame } from './read-page-clock'
 import type { Rig } from './rig'
 
 /** Small and slow, so that a busy machine keeps up. */
@@ -15,13 +14,6 @@ export async function openLiveView(page: Page, name = 'Camera') {
   await deviceCard(page, name).click()
   await expectMovingVideo(page)
   await expect(page.getByText('Live', { exact: true })).toBeVisible()
-}
-
-/** Gives the time drawn in the picture just before the tap. */
-export async function tapWhileWatching(page: Page, name: 'Record' | 'Stop recording') {
-  const { time } = await nextFrame(page)
-  await button(page, name).click()
-  return time!
 }
 
 /** Goes back from Live View. */

@@ -19,6 +19,14 @@ const IDLE_RENDERERS = [
   'PreloadTopChromeWebUI',
   'SpareRendererForSitePerProcess',
 ]
+/** Playwright turns these off too, but Chromium reads only the last list that it is given. */
+const ONLINE_SERVICES = [
+  'OptimizationHints',
+  'LensOverlay',
+  'AimEnabled',
+  'PreconnectToSearch',
+  'NetworkTimeServiceQuerying',
+]
 
 /** For tests. Drawing in plain software costs less than the GPU that Chromium would emulate. */
 export function leanChromium(extraArgs: string[] = []) {
@@ -33,7 +41,7 @@ export function chromiumOptions(extraArgs: string[] = []): LaunchOptions {
   return {
     executablePath,
     args: [
-      `--disable-features=${[...MULTICAST, ...IDLE_RENDERERS].join()}`,
+      `--disable-features=${[...MULTICAST, ...IDLE_RENDERERS, ...ONLINE_SERVICES].join()}`,
       '--allow-loopback-in-peer-connection',
       '--disable-background-networking',
       '--disable-component-update',

@@ -11,6 +11,8 @@ export interface ShownFrame {
   height: number
   /** False for a live picture. */
   recorded: boolean
+  /** Only a live picture has one. */
+  rtpTimestamp?: number
 }
 
 /** Notes every frame that any visible <video> presents from now on, until the page is reloaded. */
@@ -33,9 +35,9 @@ export async function watchFrames(page: Page) {
 }
 
 /** The next frame that a <video> presents. */
-export async function nextFrame(page: Page) {
+export async function nextFrame(page: Page, matches: (frame: ShownFrame) => boolean = () => true) {
   const watcher = await watchFrames(page)
-  const frame = await watcher.waitForFrame(() => true)
+  const frame = await watcher.waitForFrame(matches)
   await watcher.stop()
   return frame
 }
@@ -72,10 +74,10 @@ function watchInPage(reader: ClockReader) {
     follow(video: HTMLVideoElement) {
       if (state.stopped || awaited.has(video)) return
       awaited.add(video)
-      video.requestVideoFrameCallback((_, { width, height }) => {
+      video.requestVideoFrameCallback((_, { width, height, rtpTimestamp }) => {
         const shownAt = Date.now()
         const grey = reader.read(video, { width, height })
-        const frame = { shownAt, width, height, recorded: !video.srcObject, grey }
+        const frame = { shownAt, width, height, rtpTimestamp, recorded: !video.srcObject, grey }
         if (video.style.opacity !== '0') state.frames.push(frame)
         awaited.delete(video)
         page.follow(video)

@@ -6,9 +6,9 @@ import { shareLastCapture } from './main-flow'
 import { listen } from './page-sound'
 import { readBeepPositions, readFrameTimes, readPictureTime } from './read-file-clock'
 import { ageOf, nextFrame, watchFrames } from './read-page-clock'
+import { TONE_HZ } from './tone-file'
 
 const WATCH_MS = 2000
-const TONE_HZ = 440
 
 export const SMALL = {
   width: 416,

@@ -18,6 +18,8 @@ import {
 } from '../support/stream-checks'
 import { EXTENT } from './support/extent'
 
+test.use({ serviceWorkers: 'block' })
+
 const PASSWORD = 'p@ss#/%1@'
 
 test('three faults get three messages, and the password is in none', async ({

@@ -9,6 +9,12 @@ import { rigForTest } from '../support/vitest-rig'
 const TURNED_ASPECT_RATIO = 540 / 960
 /** Not on a screen that another one covers. */
 const SHOWN = ':not([aria-hidden=true] *)'
+/** Firefox reports these as errors, though zod catches its trial of eval and a socket reconnects. */
+const HANDLED = [
+  /blocked a JavaScript eval/,
+  /establish a connection to the server at ws:/,
+  /The connection to ws:\S+ was interrupted/,
+]
 
 test('in Firefox a rotated camera plays turned, and so do its snapshot and clip', async () => {
   const rig = rigForTest()
@@ -21,10 +27,9 @@ test('in Firefox a rotated camera plays turned, and so do its snapshot and clip'
   onTestFinished(() => browser.close())
   const page = await browser.newPage()
   const errors = []
-  // Firefox also reports zod's own check of whether it may compile, which zod catches.
   page.on(
     'pageerror',
-    ({ message }) => /blocked a JavaScript eval/.test(message) || errors.push(message)
+    ({ message }) => HANDLED.some((text) => text.test(message)) || errors.push(message)
   )
   const tap = (name: string) => page.locator(`[aria-label^="${name}"]${SHOWN}`).click()
 

@@ -20,7 +20,15 @@ import { startCamera } from '../support/homecam'
 import { readFrameTimes, readPictureTime } from '../support/read-file-clock'
 
 const NAME = '../Front <b>door</b>: 1/2'
-const SOURCE = { seconds: 10, width: 640, height: 360, kbps: 3000, keyframeSeconds: 1, sound: true }
+const SOURCE = {
+  seconds: 10,
+  width: 640,
+  height: 360,
+  fps: 10,
+  kbps: 3000,
+  keyframeSeconds: 1,
+  sound: true,
+}
 const SIDEWAYS = [
   { width: 844, height: 390 },
   { width: 568, height: 320 },
@@ -150,8 +158,8 @@ test('a clip plays, seeks, and is trimmed to a copy of the chosen frames', async
 
   const drawnTimes = async (file: string) => (await readFrameTimes(file)).map(({ time }) => time)
   const [all, kept] = [await drawnTimes(original), await drawnTimes(trimmed)]
-  const lastKeyframe = 30 * Math.floor((all.length - 1) / 30)
-  expect(kept).toEqual(all.slice(30, lastKeyframe))
+  const lastKeyframe = SOURCE.fps * Math.floor((all.length - 1) / SOURCE.fps)
+  expect(kept).toEqual(all.slice(SOURCE.fps, lastKeyframe))
   expect(await decodeWarnings(trimmed)).toBe('')
   const poster = await page
     .locator('div:has(+ video) img')

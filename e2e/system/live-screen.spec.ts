@@ -28,6 +28,8 @@ const test = base.extend<{ standIn: string; picture: Locator }>({
   },
 })
 
+test.use({ serviceWorkers: 'block' })
+
 test.describe('with a battery, which makes the status longest', () => {
   test.use({ standIn: 'stand-in:porch' })
 

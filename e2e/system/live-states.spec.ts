@@ -8,6 +8,8 @@ import { inboundStats, trackConnections } from '../support/page-connections'
 import { LOOPBACK, freePort } from '../support/ports'
 import { SMALL, expectLastFrameMarked } from '../support/stream-checks'
 
+test.use({ serviceWorkers: 'block' })
+
 test('a lost camera and a lost network each say so, over the last frame', async ({
   page,
   context,

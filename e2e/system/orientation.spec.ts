@@ -9,6 +9,8 @@ import { litCorner, writeLitSource } from '../support/lit-corner'
 import { shareLastCapture } from '../support/main-flow'
 import { offerNoH264, offerNoOrientation } from '../support/page-connections'
 
+test.use({ serviceWorkers: 'block' })
+
 const UPRIGHT_SIZE = { width: 540, height: 960 }
 
 test('a quarter turn and a flip show live, in a snapshot and in a clip', async ({

@@ -14,6 +14,8 @@ import { readPictureTime } from '../support/read-file-clock'
 import { watchFrames } from '../support/read-page-clock'
 import { sharedMedia } from '../support/shared-media'
 
+test.use({ serviceWorkers: 'block' })
+
 const people = sharedMedia('video/one-by-one-person-detection.mp4')
 
 hurriedTest(

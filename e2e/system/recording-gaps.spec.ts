@@ -8,6 +8,8 @@ import { startCamera } from '../support/homecam'
 import { startMediaMtx } from '../support/mediamtx'
 import { readFrameTimes } from '../support/read-file-clock'
 
+test.use({ serviceWorkers: 'block' })
+
 const DAY = { ...SMALL_SOURCE, width: 416, height: 234, kbps: 200, fps: 30, sound: true }
 const NIGHT = { ...DAY, fps: 8, encoderArgs: ['-coder', '1', '-refs', '3', '-8x8dct', '1'] }
 

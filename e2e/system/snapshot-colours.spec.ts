@@ -5,6 +5,8 @@ import { ffmpeg } from '../support/ffmpeg'
 import { expect, test } from '../support/fixtures'
 import { startCamera } from '../support/homecam'
 
+test.use({ serviceWorkers: 'block' })
+
 const SOURCES = {
   'BT.709': ['tv', '-colorspace bt709 -color_primaries bt709 -color_trc bt709'],
   untagged: ['tv', '-bsf:v h264_metadata=matrix_coefficients=2'],

@@ -19,6 +19,8 @@ const test = base.extend<{ watch(): Promise<void> }>({
   },
 })
 
+test.use({ serviceWorkers: 'block' })
+
 test('a viewer that offers no H.264 gets VP8', async ({ page, watch }) => {
   await offerNoH264(page)
   await watch()

@@ -1,7 +1,7 @@
 import { chromium } from '@playwright/test'
 import { execFileSync } from 'node:child_process'
 import { writeFileSync } from 'node:fs'
-import { chromiumOptions } from '../chromium'
+import { leanChromium } from '../chromium'
 import type { Rig } from '../rig'
 
 /** This process's address on the LAN that scripts/in-namespace.sh makes. */
@@ -83,8 +83,8 @@ export function phoneOnLan(rig: Rig, address = '10.77.0.50') {
 }
 
 /** Chromium as users have it, hiding its addresses behind mDNS names. The caller closes it. */
-export function launchChromiumOn(rig: Rig, host: Host) {
-  const { executablePath, args = [] } = chromiumOptions()
+export function launchChromiumOn(rig: Rig, host: Host, options = leanChromium()) {
+  const { executablePath, args = [] } = options
   const launcher = `${rig.newFolder('chromium')}/launch`
   writeFileSync(launcher, `#!/bin/sh\nexec ${host.prefix.join(' ')} "$BROWSER_PATH" "$@"\n`, {
     mode: 0o755,

@@ -4,6 +4,8 @@ import { expect, test } from '../support/fixtures'
 import { startCamera } from '../support/homecam'
 import { expectFits, PHONE_SCREENS } from '../support/layout'
 
+test.use({ serviceWorkers: 'block' })
+
 test('Full screen and a turned phone show the whole picture and every control', async ({
   page,
   rig,

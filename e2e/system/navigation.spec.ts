@@ -3,6 +3,8 @@ import { pairBareDevice } from '../support/bare-device'
 import { expect } from '../support/fixtures'
 import { test } from '../support/hurried-server'
 
+test.use({ serviceWorkers: 'block' })
+
 test("the browser's Back loses nothing that was typed", async ({ page, account }) => {
   const field = (name) => page.getByRole('textbox', { name, exact: true })
   // `goBack` would wait for a navigation, which the app turns down.
