@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test'
 import { RECORDING_LEAD_MS } from '@homecam/protocol'
 import type { Credentials } from './account'
 import { button, deviceCard, expectMovingVideo, shareAsDownload, signIn } from './app'
+import { untilAccepted } from './captures'
 import { decodeWarnings, probe } from './ffmpeg'
 import { nextFrame, type ShownFrame } from './read-page-clock'
 
@@ -34,7 +35,10 @@ export async function watchCaptureAndShare(
   const watchedFrom = Date.now()
   await expectTrueOverlay(page, source)
 
-  const snapshot = await tapBetweenFrames(page, 'Snapshot')
+  const snapshot = await untilAccepted(
+    () => tapBetweenFrames(page, 'Snapshot'),
+    button(page, 'Last capture')
+  )
   const picture = await shareLastCapture(page, folder)
   const { width, height } = source
   expect(picture).toMatch(/Camera .*\.jpg$/)
@@ -44,7 +48,10 @@ export async function watchCaptureAndShare(
   await expectMovingVideo(page)
   await expect(page.getByTestId('live-badge')).toBeVisible()
   const leastLead = Math.min(RECORDING_LEAD_MS, Date.now() - watchedFrom)
-  const start = await tapBetweenFrames(page, 'Record')
+  const start = await untilAccepted(
+    () => tapBetweenFrames(page, 'Record'),
+    button(page, 'Stop recording')
+  )
   await nextFrame(page, (frame) => streamMsBetween(start.after, frame) >= recordMs)
   const stop = await tapBetweenFrames(page, 'Stop recording')
   const clip = await shareLastCapture(page, folder)

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test'
 import { button } from './app'
-import { TAP_SLACK_MS } from './captures'
+import { TAP_SLACK_MS, untilAccepted } from './captures'
 import { decodeWarnings, probe } from './ffmpeg'
 import { shareLastCapture } from './main-flow'
 import { listen } from './page-sound'
@@ -79,7 +79,7 @@ export async function expectTrueSnapshot(page: Page, { width, height }: Size, fo
 /** Records for as long as `meanwhile` takes, and ends back in Live View. */
 export async function record(page: Page, folder: string, meanwhile: () => Promise<void>) {
   await expect(page.getByTestId('live-badge')).toBeVisible()
-  const start = await timedTap(page, 'Record')
+  const start = await untilAccepted(() => timedTap(page, 'Record'), button(page, 'Stop recording'))
   await meanwhile()
   const stop = await timedTap(page, 'Stop recording')
   const file = await shareLastCapture(page, folder)

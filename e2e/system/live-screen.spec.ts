@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test'
 import { button, deviceCard, expectMovingVideo, openSignedIn } from '../support/app'
+import { untilAccepted } from '../support/captures'
 import { PHONE } from '../support/chromium'
 import { test as base, expect } from '../support/fixtures'
 import { startCamera } from '../support/homecam'
@@ -147,14 +148,6 @@ test('in landscape the controls fade, and a tap, the mouse or a key brings them 
   }
   expect(await picture.boundingBox()).toEqual({ x: 0, y: 0, ...WINDOWS.landscape })
 })
-
-/** A busy machine can stall the picture, and a capture is refused meanwhile. */
-async function untilAccepted(capture: () => Promise<void>, result: Locator) {
-  await expect(async () => {
-    await capture()
-    await expect(result).toBeVisible({ timeout: 5000 })
-  }).toPass()
-}
 
 async function tabTo(page: Page, target: Locator) {
   await expect(async () => {

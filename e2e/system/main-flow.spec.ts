@@ -1,4 +1,5 @@
 import { startClockSource, writeClockFile } from '../support/clock-source'
+import { probe } from '../support/ffmpeg'
 import { expect, test } from '../support/fixtures'
 import { startDemo } from '../support/homecam'
 import { watchCaptureAndShare } from '../support/main-flow'

@@ -7,6 +7,7 @@ import {
   shareUnbrokenClip,
   SMALL_SOURCE,
   TAP_SLACK_MS,
+  untilAccepted,
 } from '../support/captures'
 import { writeClockFile } from '../support/clock-source'
 import { expect, test as base } from '../support/fixtures'
@@ -116,11 +117,7 @@ test('a clip left for Wi-Fi stays on the camera, sign-out warns, and the gallery
   rig,
 }) => {
   await moveTo(page, 'cellular')
-  await expect(async () => {
-    if (await button(page, 'Stop recording').isVisible()) return
-    await button(page, 'Record').click({ timeout: 1000 })
-    await expect(button(page, 'Stop recording')).toBeVisible({ timeout: 2000 })
-  }).toPass()
+  await untilAccepted(() => button(page, 'Record').click(), button(page, 'Stop recording'))
   await button(page, 'Leave the transfer for Wi-Fi').click()
   await watchFor(page, 3000)
   const { from: stoppedAt } = await timedTap(page, 'Stop recording')
