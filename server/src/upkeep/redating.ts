@@ -7,6 +7,11 @@ import type { Database } from '../database/tables'
 
 /** Of what was stored, this much is corrected in one commit. */
 const SLICE_MS = MINUTE_MS
+const STAMPS = [
+  ['alerts', 'storedAt'],
+  ['alertedEvents', 'receivedAt'],
+  ['clips', 'storedAt'],
+] as const
 
 /** After a step of the wall clock, tells the devices and corrects the dates of alerts and clips. */
 export async function followWallClock(context: Context) {
@@ -27,7 +32,8 @@ export async function followWallClock(context: Context) {
   for (let rest = clocks.misdatings.shift(); rest; rest = clocks.misdatings.shift()) {
     try {
       while (rest.from < rest.until) {
-        const slice = { ...rest, until: Math.min(rest.until, rest.from + SLICE_MS) }
+        const until = Math.min(rest.until, (await firstStoredSince(db, rest.from)) + SLICE_MS)
+        const slice = { ...rest, until }
         await db.transaction().execute((transaction) => redate(transaction, slice, owners))
         rest.from = slice.until
         await setImmediate()
@@ -37,6 +43,20 @@ export async function followWallClock(context: Context) {
     }
   }
   for (const ownerId of owners) await announceChange(bus, ownerId, 'alerts')
+}
+
+/** Infinity if nothing was. */
+async function firstStoredSince(db: Database, since: number) {
+  let first = Infinity
+  for (const [table, column] of STAMPS) {
+    const { stamp } = await db
+      .selectFrom(table)
+      .select(({ fn }) => fn.min<string | null>(column).as('stamp'))
+      .where(column, '>=', new Date(since).toISOString())
+      .executeTakeFirstOrThrow()
+    if (stamp) first = Math.min(first, Date.parse(stamp))
+  }
+  return first
 }
 
 async function redate(db: Database, slice: Misdating, owners: Set<string>) {
