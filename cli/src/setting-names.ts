@@ -40,7 +40,9 @@ function variablesOf({ options, commands }: Command): string[] {
 
 /** Every variable meets every setting at each start, so the cheap comparison goes first. */
 function isOneSlipFrom(name: string, known: string) {
-  return /HOM|CAM/.test(lettersOf(name)) && distance(name, known) <= 1
+  return (
+    Math.abs(lettersOf(name).length - lettersOf(known).length) <= 1 && distance(name, known) <= 1
+  )
 }
 
 function nearestTo(name: string, known: string[]) {
