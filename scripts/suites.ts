@@ -26,10 +26,7 @@ export const EVERYDAY_SUITES: Record<string, Suite> = {
 export const SYSTEM_SUITES: Record<string, Suite> = {
   'system-browser': under(IN_NAMESPACE, playwright('e2e/playwright.system.config.ts')),
   system: under(IN_NAMESPACE, vitest('vitest.system.config.ts')),
-  'storage-elsewhere': under(
-    [...NICE, ...IN_NAMESPACE],
-    vitest('server/vitest.elsewhere.config.ts')
-  ),
+  'storage-elsewhere': under([...NICE, ...IN_NAMESPACE], vitest('vitest.elsewhere.config.ts')),
   // Outside the namespace, because npm needs its registry.
   install: under(NICE, vitest('e2e/vitest.install.config.ts')),
 }
