@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test'
+import { expect, type Page } from '@playwright/test'
 import { button, deviceCard, expectMovingVideo, galleryItems, shareAsDownload, tab } from './app'
 import { decodeWarnings, probe } from './ffmpeg'
 import { readFrameTimes } from './read-file-clock'
@@ -16,15 +16,18 @@ export async function openLiveView(page: Page, name = 'Camera') {
   await expect(page.getByText('Live', { exact: true })).toBeVisible()
 }
 
-/** A busy machine can stall the picture, and a capture is refused meanwhile. */
-export async function untilAccepted<Tap>(capture: () => Promise<Tap>, result: Locator) {
-  const taps: Tap[] = []
-  await expect(async () => {
-    const tookEffectLate = taps.length > 0 && (await result.isVisible())
-    if (!tookEffectLate) taps.push(await capture())
-    await expect(result).toBeVisible({ timeout: 5000 })
-  }).toPass()
-  return taps.at(-1)!
+export function capture(page: Page, name: 'Snapshot' | 'Record') {
+  return untilAccepted(page, () => button(page, name).click())
+}
+
+/** A busy machine can stall the picture, and the app refuses a capture meanwhile. */
+export async function untilAccepted<Tap>(page: Page, tap: () => Promise<Tap>) {
+  const refusal = page.getByText('the picture is not live')
+  for (;;) {
+    await expect(refusal).toBeHidden()
+    const result = await tap()
+    if (await refusal.isHidden()) return result
+  }
 }
 
 /** Goes back from Live View. */

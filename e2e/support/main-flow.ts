@@ -35,10 +35,7 @@ export async function watchCaptureAndShare(
   const watchedFrom = Date.now()
   await expectTrueOverlay(page, source)
 
-  const snapshot = await untilAccepted(
-    () => tapBetweenFrames(page, 'Snapshot'),
-    button(page, 'Last capture')
-  )
+  const snapshot = await untilAccepted(page, () => tapBetweenFrames(page, 'Snapshot'))
   const picture = await shareLastCapture(page, folder)
   const { width, height } = source
   expect(picture).toMatch(/Camera .*\.jpg$/)
@@ -48,10 +45,7 @@ export async function watchCaptureAndShare(
   await expectMovingVideo(page)
   await expect(page.getByTestId('live-badge')).toBeVisible()
   const leastLead = Math.min(RECORDING_LEAD_MS, Date.now() - watchedFrom)
-  const start = await untilAccepted(
-    () => tapBetweenFrames(page, 'Record'),
-    button(page, 'Stop recording')
-  )
+  const start = await untilAccepted(page, () => tapBetweenFrames(page, 'Record'))
   await nextFrame(page, (frame) => streamMsBetween(start.after, frame) >= recordMs)
   const stop = await tapBetweenFrames(page, 'Stop recording')
   const clip = await shareLastCapture(page, folder)

@@ -32,6 +32,13 @@ test('in Firefox a rotated camera plays turned, and so do its snapshot and clip'
     ({ message }) => HANDLED.some((text) => text.test(message)) || errors.push(message)
   )
   const tap = (name: string) => page.locator(`[aria-label^="${name}"]${SHOWN}`).click()
+  const isRefused = () => document.body.innerText.includes('the picture is not live')
+  async function capture(name: string) {
+    do {
+      await expect.poll(() => page.evaluate(isRefused)).toBe(false)
+      await tap(name)
+    } while (await page.evaluate(isRefused))
+  }
 
   await page.goto(account.url)
   await page.locator('input[aria-label="E-mail"]').fill(account.email)
@@ -41,13 +48,13 @@ test('in Firefox a rotated camera plays turned, and so do its snapshot and clip'
   await page.locator('[data-testid=live-resolution]').wait()
   await expect.poll(() => cornerOnScreen(page, '[data-testid=live-picture]')).toBe('top right')
 
-  await tap('Snapshot')
+  await capture('Snapshot')
   await tap('Last capture')
   await expect.poll(() => cornerOnScreen(page, '[aria-label^=Picture][role=img]')).toBe('top right')
   await tap('Back')
 
   await page.locator('[data-testid=live-badge]').wait()
-  await tap('Record')
+  await capture('Record')
   await page.waitForFunction(() =>
     /0:(0[2-9]|[1-5])/.test(
       document.querySelector('[data-testid=recording-timer]')?.textContent ?? ''

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test'
 import { button, deviceCard, expectMovingVideo, openSignedIn } from '../support/app'
-import { untilAccepted } from '../support/captures'
+import { capture, untilAccepted } from '../support/captures'
 import { PHONE } from '../support/chromium'
 import { test as base, expect } from '../support/fixtures'
 import { startCamera } from '../support/homecam'
@@ -39,7 +39,7 @@ test.describe('with a battery, which makes the status longest', () => {
     picture,
   }) => {
     const element = await picture.elementHandle()
-    await untilAccepted(() => button(page, 'Snapshot').click(), button(page, 'Last capture'))
+    await capture(page, 'Snapshot')
 
     for (const [name, size] of Object.entries(WINDOWS)) {
       await test.step(name, async () => {
@@ -118,7 +118,7 @@ test('the keyboard zooms, captures and works full screen', async ({ page, pictur
   await page.keyboard.press('Escape')
 
   await tabTo(page, button(page, 'Record'))
-  await untilAccepted(() => page.keyboard.press('Space'), button(page, 'Stop recording'))
+  await untilAccepted(page, () => page.keyboard.press('Space'))
   await expect(button(page, 'Stop recording')).toBeFocused()
   await page.keyboard.press('Space')
   await expect(button(page, 'Last capture')).toBeVisible()

@@ -1,5 +1,5 @@
 import { button, deviceCard, galleryItems, openSignedIn, tab } from '../support/app'
-import { openLiveView } from '../support/captures'
+import { capture, openLiveView } from '../support/captures'
 import { ringByCommand } from '../support/doorbell'
 import { expect, test } from '../support/fixtures'
 import { startCamera } from '../support/homecam'
@@ -40,7 +40,7 @@ test("a device's screens fit every phone, and no toast covers anything", async (
   await expectFitsEveryPhone(deviceCard(page, name))
 
   await openLiveView(page, name)
-  await button(page, 'Record').tap()
+  await capture(page, 'Record')
   await expectFitsEveryPhone(button(page, 'Stop recording'))
   await button(page, 'Stop recording').tap()
   await button(page, 'Status details').tap()
