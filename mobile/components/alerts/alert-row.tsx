@@ -17,6 +17,8 @@ import { formatted } from '@/lib/gallery/describe'
 import { ALERT_ICONS } from './alert-icons'
 
 const DELETING_SWIPE = 110
+/** On the web a press starts 50 ms late otherwise, when a quick drag has already begun. */
+const PRESS_AT_ONCE = { delayPressIn: 0 }
 
 interface Props {
   alert: Alert
@@ -50,6 +52,7 @@ export const AlertRow = memo(function AlertRow({ alert, readOnly }: Props) {
           accessibilityActions={readOnly ? [] : [{ name: 'delete', label: t('alerts.delete') }]}
           onAccessibilityAction={remove}
           className="flex-1 flex-row items-center gap-3 py-2 pl-4 pr-3 active:opacity-60"
+          {...PRESS_AT_ONCE}
           onPressIn={() => (wasDragged.current = false)}
           onPress={() => wasDragged.current || openAlert(alert)}>
           <Picture alert={alert} />
