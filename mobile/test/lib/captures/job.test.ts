@@ -33,7 +33,7 @@ test.each([
   ['not confirmed', { accepted: false }, 'asked', 'writing'],
   ['recording', {}, 'recording', 'writing'],
   ['in its second clip', { part: 2, partOffset: 900, namesChannel: true }, 'recording', 'writing'],
-  ['between two clips', closing({ next: { offset: 900, capturedAt: 7 } }), 'complete', 'whole'],
+  ['between two clips', closing({ next: { offset: 900, capturedAt: 7 } }), 'on_camera', 'whole'],
   ['left for Wi-Fi', { ...STOPPED, wifiOnly: true }, 'on_camera', 'writing'],
   ['cut short for now', STOPPED, 'cut_short', 'partial'],
   ['copied back', { ...STOPPED, ...closing({ tightened: true }) }, 'on_camera', 'tightening'],
