@@ -6,10 +6,13 @@ import { projectsFor, testsIn } from './scripts/test/projects.ts'
 const appFolder = fileURLToPath(new URL('./mobile/', import.meta.url))
 const properties = fileURLToPath(new URL('./scripts/test/properties.ts', import.meta.url))
 
-export const appAlias = [{ find: /^@\//, replacement: appFolder }]
+export const alias = [
+  { find: /^@\//, replacement: appFolder },
+  { find: '@test/properties', replacement: properties },
+]
 
 export default defineConfig({
-  resolve: { alias: [...appAlias, { find: '@test/properties', replacement: properties }] },
+  resolve: { alias },
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -6,6 +6,6 @@ import { fileURLToPath } from 'node:url'
  * both fork, and a fork runs `process.execPath`.
  */
 export default function isolateWorkers() {
-  process.env.HOMECAM_NODE ??= process.execPath
+  process.env.REAL_NODE ??= process.execPath
   process.execPath = fileURLToPath(new URL('node-in-namespace.sh', import.meta.url))
 }
