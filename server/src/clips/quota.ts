@@ -42,7 +42,7 @@ export async function logDroppedClips(context: Context) {
     )
     .execute()
   for (const { ownerId, deviceId, clips, bytes } of due) {
-    await inAccount(context, ownerId, ({ db }) =>
+    const { numUpdatedRows } = await inAccount(context, ownerId, ({ db }) =>
       db
         .updateTable('cloudPlans')
         .set((eb) => ({
@@ -51,8 +51,11 @@ export async function logDroppedClips(context: Context) {
           dropsLoggedAt: timestamp(context.running),
         }))
         .where('deviceId', '=', deviceId)
-        .execute()
+        .where('unloggedClips', '>=', clips)
+        .executeTakeFirstOrThrow()
     )
+    const wasLoggedMeanwhile = numUpdatedRows === 0n
+    if (wasLoggedMeanwhile) continue
     const what = `${clips} cloud clips (${(bytes / 1e6).toFixed(1)} MB) of device ${deviceId}`
     context.log.info(`Deleted ${what}: new ones needed the room`)
   }

@@ -139,7 +139,7 @@ test('drops are logged in sums, the first at once and then hourly', async () => 
   const line = (what) => `Deleted ${what} of device ${camera.id}: new ones needed the room`
   for (let minute = -5; minute < 0; minute++) {
     await add(camera, minute * MINUTE_MS, { bytes: 100_000 })
-    await stage.pass(0)
+    await Promise.all([stage.pass(0), stage.pass(0)])
   }
   await expect.poll(drops).toEqual([line('1 cloud clips (0.1 MB)')])
   await stage.restartAfter(0)
