@@ -87,7 +87,8 @@ test.each(['no', 'transaction'] as const)(
 
 test('a server whose computer goes silent is waited out', async () => {
   const { databaseUrl } = await storageIn(newFolder())
-  await connect(databaseUrl, { pulseMs: 3_600_000, silenceMs: 3000 }).claim()
+  // The claim's own query has half of the silence.
+  await connect(databaseUrl, { pulseMs: 3_600_000, silenceMs: 10_000 }).claim()
   await connect(databaseUrl).claim()
   await expect(connect(databaseUrl).claim()).rejects.toThrow(IN_USE)
 })

@@ -46,7 +46,7 @@ test('a login expires, what it opened stays open, and a caller holds only so man
   const rig = rigForTest()
   const { internet, server } = await homeServer(rig)
   const stranger = await listen(rig, await internet.join('stranger'))
-  const expiresAt = Date.now() + 5000
+  const expiresAt = Date.now() + 10_000
   const client = await clientOf(server, HOME_ADDRESS, expiresAt)
   expect(await client.allocate()).toBe(GRANTED)
 

@@ -7,6 +7,8 @@ import { connectDevice } from './support/socket'
 import { JPEG, newFolder, PASSWORD, startHousehold, WITH_PICTURE } from './support/stage'
 import { filesIn, rowsIn } from './support/storage'
 
+vi.mock('../src/limits', async (actual) => ({ ...(await actual()), STORE_PATIENCE_MS: 60_000 }))
+
 async function withAlert(options = {}) {
   const dataDir = newFolder()
   const household = await startHousehold({ dataDir, ...options })

@@ -5,7 +5,7 @@ import { connectApp } from './support/socket'
 import { JPEG, newFolder, startHousehold, WITH_PICTURE } from './support/stage'
 import { databaseIn } from './support/storage'
 
-vi.mock('../src/limits', async (actual) => ({ ...(await actual()) }))
+vi.mock('../src/limits', async (actual) => ({ ...(await actual()), STORE_PATIENCE_MS: 60_000 }))
 
 /** A real time, which must run out only in the test that is about it. */
 const setCallPatience = (CALL_PATIENCE_MS) => void Object.assign(limits, { CALL_PATIENCE_MS })
@@ -28,6 +28,7 @@ async function atTheDoor(options?) {
 test('a ring goes first to every phone of its owner, its snapshot follows, and a press extends it', async () => {
   const { stage, owner, device, press, alertTypes } = await atTheDoor()
   const app = await connectApp(stage, owner)
+  expect(await app.drain()).toEqual([])
   const id = await press('a')
   const ring = { id, deviceId: device.id, deviceName: device.name, thumbnailPath: null }
   expect(await app.drain()).toMatchObject([

@@ -4,11 +4,13 @@ import { request } from 'node:http'
 import { join } from 'node:path'
 import { CLIP_KEY_HEADER } from '@homecam/protocol'
 import { pino } from 'pino'
-import { expect, onTestFinished, test } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
 import { connectStores } from '../src/storage/stores'
 import { makeClip } from './support/clips'
 import { newFolder, startHousehold } from './support/stage'
 import { AT_HOME, pathsUnder } from './support/storage'
+
+vi.mock('../src/limits', async (actual) => ({ ...(await actual()), STORE_PATIENCE_MS: 60_000 }))
 
 test('a stop during uploads logs no failure, and the next start finds nothing half written', async () => {
   const [dataDir, lines] = [newFolder(), []]

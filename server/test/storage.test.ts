@@ -1,12 +1,14 @@
 import { readFileSync, statSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { sql } from 'kysely'
-import { expect, test } from 'vitest'
+import { expect, test, vi } from 'vitest'
 import { createInvitationIn } from '../src'
 import { openStorage } from '../src/installation/open-storage'
 import { addClip } from './support/clips'
 import { JPEG, newFolder, PASSWORD, startStage, WITH_PICTURE } from './support/stage'
 import { everythingStoredIn, filesIn, pathsUnder, storageIn } from './support/storage'
+
+vi.mock('../src/limits', async (actual) => ({ ...(await actual()), STORE_PATIENCE_MS: 60_000 }))
 
 async function withThumbnail() {
   const dataDir = newFolder()

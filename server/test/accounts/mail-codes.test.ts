@@ -72,6 +72,7 @@ test("mail is in the account's language, or else in that of the request", async 
 test('a reset ends the old password, the other sign-ins and their live views', async () => {
   const { stage, owner, device, email, request } = await withInbox()
   const camera = await connectDevice(stage, device)
+  expect(await camera.drain()).toEqual([])
   const form = { email, code: (await request()).code, password: 'a new password' }
   expect((await stage.post('/auth/reset', { ...form, password: 'short' })).status).toBe(400)
   const session = (await stage.post('/auth/reset', form)).body

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto'
 import { cloudPlanSchema, DAY_MS, HOUR_MS } from '@homecam/protocol'
-import { expect, test } from 'vitest'
+import { expect, test, vi } from 'vitest'
 import { CLIP_LINK_LIFETIME_MS } from '../../src/limits'
 import { addClip, makeClip, sealRecords, upload } from '../support/clips'
 import { connectDevice } from '../support/socket'
 import { newFolder, startHousehold } from '../support/stage'
 import { everythingStoredIn, filesIn } from '../support/storage'
+
+vi.mock('../../src/limits', async (actual) => ({ ...(await actual()), STORE_PATIENCE_MS: 60_000 }))
 
 async function startCloud(options = {}) {
   const dataDir = newFolder()

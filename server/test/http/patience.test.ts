@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import { connect } from 'node:net'
+import { setImmediate } from 'node:timers/promises'
 import { APP_SOCKET_PATH, CLIP_KEY_HEADER } from '@homecam/protocol'
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest'
 import * as limits from '../../src/limits'
@@ -8,6 +9,7 @@ import { household, signal } from '../sockets/household'
 import { makeClip } from '../support/clips'
 import { connectApp, dial } from '../support/socket'
 import { newFolder, startHousehold, startStage } from '../support/stage'
+import { databaseIn } from '../support/storage'
 import { newAuthority } from './authority'
 import { TRUSTING } from './callers'
 
@@ -75,11 +77,14 @@ test('headers may be neither large nor slow, and nor may a TLS handshake', async
 })
 
 test('a slow body is cut off, refused or not, but a slow upload is let through', async () => {
-  const { stage, device } = await startHousehold()
+  const dataDir = newFolder()
+  const { stage, device } = await startHousehold({ dataDir })
+  const admitted = (await databaseIn(dataDir)).selectFrom('discardedClips').select('id')
   set({ BODY_TIMEOUT_MS: SHORT_MS })
   holdTimeouts()
   const clip = await makeClip(stage.timeIn(-5000))
   const upload = await startUpload(stage, device, clip)
+  while (!(await admitted.executeTakeFirst())) await setImmediate()
   const slow = await Promise.all(
     ['/auth/signin', '/device/clips'].map((path) =>
       open(stage, head(path, { 'content-length': 10_000 }))
