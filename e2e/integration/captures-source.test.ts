@@ -1,9 +1,11 @@
 import { join } from 'node:path'
+import { PICTURE_GAP_MS } from '@homecam/protocol'
 import pino from 'pino'
-import { expect, it, onTestFinished } from 'vitest'
+import { expect, it, onTestFinished, vi } from 'vitest'
 import { startCaptureService } from '../../camera/src/capture/service'
 import { cameraNow } from '../../camera/src/clock'
 import { openChannels } from '../../camera/src/source'
+import { Ingest } from '../../camera/src/source/ingest'
 import { ffmpeg } from '../support/ffmpeg'
 import { DEVICE, Phone } from './captures-support/phone'
 import { inspect, scratch } from './captures-support/world'
@@ -16,6 +18,9 @@ it('makes ten snapshots and a clip of a real source with B-frames and G.711', as
     -c:v libx264 -preset veryfast -pix_fmt yuv420p -bf 2 -g 5 -c:a pcm_alaw -ar 8000`
   await ffmpeg([...making.split(/\s+/), source])
   const log = pino({ level: 'silent' })
+  // It would take a starved ffmpeg for a silent camera.
+  const watchdog = vi.spyOn(Ingest.prototype, 'tick').mockReturnValue()
+  onTestFinished(() => watchdog.mockRestore())
   const channels = await openChannels({ sources: [source], log })
   const dir = join(scratch, 'camera')
   const service = await startCaptureService({
@@ -36,6 +41,8 @@ it('makes ten snapshots and a clip of a real source with B-frames and G.711', as
   // A source that is starved as it opens sends a burst, which the clip's lead must not reach.
   const openedAt = cameraNow()
   await expect.poll(() => original.latest.at - openedAt).toBeGreaterThan(LEAD_MS + 1400)
+  // After a stall the newest picture may be too old for a snapshot.
+  await expect.poll(() => cameraNow() - original.latest.at).toBeLessThan(PICTURE_GAP_MS / 2)
 
   const moment = { channel: 0, at: cameraNow() }
   const startAt = original.from(moment.at - LEAD_MS)[0].at

@@ -125,6 +125,9 @@ test('a capture does not wait for ever for a disk that hangs', async () => {
 })
 
 test('a card serves one program at a time, and shows no other account its past', async () => {
+  // After a stall, the first card's lock would pass for stale.
+  const wall = vi.spyOn(Date, 'now').mockReturnValue(Date.now())
+  onTestFinished(() => wall.mockRestore())
   const { dir, card, play } = await start()
   await play(2)
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] })

@@ -156,7 +156,9 @@ describe('the live service', () => {
   it('closes the connections of a sign-in that has ended, and no others', async () => {
     const { line, fileLinks, open } = serve()
     const [ended, other] = [await open({ sessionId: 'ended' }), await open()]
-    await expect.poll(() => fileLinks.map(({ sessionId }) => sessionId)).toEqual(['ended', 'phone'])
+    await expect
+      .poll(() => fileLinks.map(({ sessionId }) => sessionId).sort())
+      .toEqual(['ended', 'phone'])
     line.messages.emit({ type: 'revoked', sessionIds: ['ended'] })
     await expect.poll(() => ended.control.isOpen()).toBe(false)
     expect(other.control.isOpen()).toBe(true)

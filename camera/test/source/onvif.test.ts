@@ -70,6 +70,9 @@ test('a fixed camera says that it cannot turn, and as a doorbell reports its pre
   channel.panTilt.steer({ cmd: 'ptz', dir: 'up', speed: 1 }, { refused })
   await expect.poll(() => refused.mock.calls).toEqual([['cannot_turn']])
   expect(channel.panTilt.isTurning).toBe(false)
+  // A stall would use up the second that unsubscribing is given.
+  const timeout = vi.spyOn(AbortSignal, 'timeout').mockReturnValue(new AbortController().signal)
+  onTestFinished(() => timeout.mockRestore())
   await channel.close()
   expect(camera.subscriptions.size).toBe(0)
 })

@@ -16,7 +16,14 @@ function serve({ speaker = 'muted', url = '' } = {}) {
   const ducker = { lowerUntil: vi.fn(), release: vi.fn() }
   const channel = { rtspAddress: () => (url ? parseAddress(url) : undefined), ducker: () => ducker }
   const log = pino({ enabled: false })
-  const service = new TalkService({ channels: [channel], speaker: parseSpeaker(speaker), log })
+  // These phones give no sign of life, so on the real clock stalls would drop them.
+  const goneAfterMs = vi.isFakeTimers() ? undefined : 600_000
+  const service = new TalkService({
+    channels: [channel],
+    speaker: parseSpeaker(speaker),
+    goneAfterMs,
+    log,
+  })
   onTestFinished(() => service.close())
 
   function call(id: string, sessionId = id) {
@@ -99,8 +106,6 @@ describe('one talk at a time', () => {
 
   it('says when the speaker fails', async () => {
     const phone = serve({ speaker: 'file:/no/such/folder/voice' }).call('a')
-    const alive = setInterval(() => phone.heard.emit(), 100)
-    onTestFinished(() => clearInterval(alive))
     await expect.poll(() => phone.told).toEqual(['on', 'failed'])
   })
 })
