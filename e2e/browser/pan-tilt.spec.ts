@@ -64,8 +64,22 @@ test('holding left turns the camera until release, even if the stop is lost', as
     await page.evaluate(() => (window.ptz.sent = []))
     await button(page, 'Pan left').hover()
     await page.mouse.down()
-    await page.evaluate(() => window.connections.at(-1)!.close())
-    await expect(button(page, 'Pan left')).toBeDisabled()
+    // The page itself watches, since the button can be back between two looks from here.
+    const seen = await page.evaluateHandle(() => {
+      const state = { disabled: false }
+      const look = () => {
+        state.disabled ||= !!document.querySelector('[aria-label="Pan left"][aria-disabled=true]')
+      }
+      new MutationObserver(look).observe(document, {
+        attributes: true,
+        childList: true,
+        subtree: true,
+      })
+      look()
+      window.connections.at(-1)!.close()
+      return state
+    })
+    await expect.poll(() => seen.jsonValue()).toEqual({ disabled: true })
     await expectMovingVideo(page)
     await expect(button(page, 'Pan left')).toBeEnabled()
     await page.evaluate(() => (window.ptz.sent = []))

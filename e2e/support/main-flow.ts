@@ -35,7 +35,7 @@ export async function watchCaptureAndShare(
   const watchedFrom = Date.now()
   await expectTrueOverlay(page, source)
 
-  const snapshot = await untilAccepted(page, () => tapBetweenFrames(page, 'Snapshot'))
+  const snapshot = await tapBetweenFrames(page, 'Snapshot')
   const picture = await shareLastCapture(page, folder)
   const { width, height } = source
   expect(picture).toMatch(/Camera .*\.jpg$/)
@@ -45,7 +45,7 @@ export async function watchCaptureAndShare(
   await expectMovingVideo(page)
   await expect(page.getByTestId('live-badge')).toBeVisible()
   const leastLead = Math.min(RECORDING_LEAD_MS, Date.now() - watchedFrom)
-  const start = await untilAccepted(page, () => tapBetweenFrames(page, 'Record'))
+  const start = await tapBetweenFrames(page, 'Record')
   await nextFrame(page, (frame) => streamMsBetween(start.after, frame) >= recordMs)
   const stop = await tapBetweenFrames(page, 'Stop recording')
   const clip = await shareLastCapture(page, folder)
@@ -83,8 +83,12 @@ export async function shareLastCapture(page: Page, folder: string) {
 }
 
 async function tapBetweenFrames(page: Page, name: string) {
-  const before = await nextFrame(page)
-  await button(page, name).click()
+  // A refusal's toast may be gone by the time that a stalled picture gives its next frame.
+  const before = await untilAccepted(page, async () => {
+    const frame = await nextFrame(page)
+    await button(page, name).click()
+    return frame
+  })
   return { before, after: await nextFrame(page) }
 }
 

@@ -11,6 +11,8 @@ export interface ShownFrame {
   height: number
   /** False for a live picture. */
   recorded: boolean
+  /** How long a recording had played by then. A page that stalls misses its first frames. */
+  playedMs: number
   /** Only a live picture has one. */
   rtpTimestamp?: number
 }
@@ -77,7 +79,10 @@ function watchInPage(reader: ClockReader) {
       video.requestVideoFrameCallback((_, { width, height, rtpTimestamp }) => {
         const shownAt = Date.now()
         const grey = reader.read(video, { width, height })
-        const frame = { shownAt, width, height, rtpTimestamp, recorded: !video.srcObject, grey }
+        const recorded = !video.srcObject
+        const { played } = video
+        const playedMs = recorded && played.length ? (played.end(0) - played.start(0)) * 1000 : 0
+        const frame = { shownAt, width, height, rtpTimestamp, recorded, playedMs, grey }
         if (video.style.opacity !== '0') state.frames.push(frame)
         awaited.delete(video)
         page.follow(video)

@@ -46,7 +46,8 @@ test("a second account on one phone saw the first one's alerts: signing out leav
   await button(page, 'Sign out').click()
   await expect.poll(() => countConnected(page)).toBe(0)
   await expect.poll(() => sockets.every((socket) => socket.isClosed())).toBe(true)
-  await expect(account.devices()).rejects.toThrow('401')
+  // The app signs out at once, and tells the server in the background.
+  await expect.poll(() => account.devices().catch(String)).toContain('gave 401')
   const stored = await page.evaluate(() => JSON.stringify(localStorage))
   for (const text of [account.session.refreshToken, 'Nursery door'])
     expect(stored).not.toContain(text)

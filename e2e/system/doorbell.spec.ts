@@ -63,8 +63,11 @@ test('a press rings two phones over their screens, and one of them gets the call
     await button(page, 'Answer').click()
     await expect(page).toHaveURL(new RegExp(`/live/${door.deviceId}`))
     await expect(button(page, 'End call')).toBeVisible()
-    await ringByCommand(door)
-    await expect(page.getByText('The doorbell was pressed.')).toBeVisible()
+    // The toast can be over before the command has exited.
+    await Promise.all([
+      expect(page.getByText('The doorbell was pressed.')).toBeVisible(),
+      ringByCommand(door),
+    ])
     await expect.poll(() => readdirSync(join(door.data, 'events'))).toEqual([])
     const { items } = await account.call('GET', '/alerts?type=doorbell_ring')
     expect(items).toHaveLength(1)

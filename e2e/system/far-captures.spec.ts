@@ -99,10 +99,14 @@ test('on SD, ten quick taps give ten full-size pictures of the frames on screen'
     document.addEventListener('pointerup', () => times.push(Date.now()), true)
     return times
   })
-  for (let tap = 0; tap < 10; tap++) await capture(page, 'Snapshot')
+  const accepted = []
+  while (accepted.length < 10) {
+    await capture(page, 'Snapshot')
+    accepted.push(await taps.evaluate((times) => times.at(-1)))
+  }
   await watcher.stop()
   const shown = await watcher.frames()
-  const onScreen = (await taps.jsonValue()).map(
+  const onScreen = accepted.map(
     (tappedAt) => shown.findLast(({ shownAt }) => shownAt <= tappedAt).time
   )
 

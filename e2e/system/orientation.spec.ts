@@ -1,7 +1,7 @@
 import { RECORDING_LEAD_MS, type Orientation } from '@homecam/protocol'
 import type { Page } from '@playwright/test'
 import { button, openSignedIn } from '../support/app'
-import { capture, openLiveView } from '../support/captures'
+import { capture, openLiveView, TAP_SLACK_MS } from '../support/captures'
 import { decodeWarnings, ffmpeg, probe } from '../support/ffmpeg'
 import { expect, test } from '../support/fixtures'
 import { startCamera } from '../support/homecam'
@@ -11,6 +11,7 @@ import { offerNoH264, offerNoOrientation } from '../support/page-connections'
 
 test.use({ serviceWorkers: 'block' })
 
+const KEYFRAME_GAP_MS = 1000
 const UPRIGHT_SIZE = { width: 540, height: 960 }
 
 test('a quarter turn and a flip show live, in a snapshot and in a clip', async ({
@@ -35,8 +36,8 @@ test('a quarter turn and a flip show live, in a snapshot and in a clip', async (
 
   await orient({ rotation: 270, flipped: true })
   await expectOnScreen(page, 'bottom right')
-  // A recording reaches back, and would open with frames from before the flip.
-  await page.waitForTimeout(RECORDING_LEAD_MS)
+  // A recording reaches back from a lagging picture to a keyframe, which must follow the flip.
+  await page.waitForTimeout(TAP_SLACK_MS + RECORDING_LEAD_MS + KEYFRAME_GAP_MS)
   await expectEverywhere(page, rig.newFolder('flipped'), 'bottom right')
 
   await button(page, 'Quality: HD').click()
