@@ -55,13 +55,17 @@ interface HoldableProps extends Look, Required<Pick<TalkAction, 'hold' | 'onPres
 
 function Holdable({ as: Control, hold, onPress, ...look }: HoldableProps) {
   const waiting = useRef<ReturnType<typeof setTimeout>>(undefined)
+  const startHold = () => {
+    waiting.current = undefined
+    hold.start()
+  }
   const { gesture, isDown, ...events } = useHeldControl(
     {
       onDown() {
+        // In two steps, so that a release that a stall of the app has held up comes between them.
         waiting.current = setTimeout(() => {
-          waiting.current = undefined
-          hold.start()
-        }, HOLD_MS)
+          waiting.current = setTimeout(startHold, HOLD_MS / 2)
+        }, HOLD_MS / 2)
       },
       onUp(isTap) {
         if (waiting.current === undefined) return hold.end()
