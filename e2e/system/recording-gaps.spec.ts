@@ -45,13 +45,22 @@ test('a source that is lost, returns slower and is lost again gives one clip, bl
   const file = await shareAsDownload(page, rig.newFolder('clip'))
   expect(await decodeWarnings(file)).toBe('')
 
-  const frames = await readFrameTimes(file)
+  const frames = withoutMisreadings(await readFrameTimes(file))
   const runs = frames.filter(({ time }, index) => index === 0 || !time !== !frames[index - 1].time)
   expect(runs.slice(0, 4).map(({ time }) => Boolean(time))).toEqual([true, false, true, false])
   for (const { position, time } of [runs[2], runs[1], runs[0], runs[3], runs[2]]) {
     expect((await brightestAt(page, position + 200)) > 100).toBe(Boolean(time))
   }
 })
+
+/** At this bitrate the drawn time can be unreadable in a frame or two. A gap lasts seconds. */
+function withoutMisreadings(frames) {
+  return frames.filter(({ time }, index) => {
+    const before = frames.slice(0, index).findLast((frame) => frame.time)?.position ?? 0
+    const after = frames.slice(index).find((frame) => frame.time)?.position ?? Infinity
+    return time || after - before > 1000
+  })
+}
 
 async function lose(page: Page, source) {
   await source.kill()
